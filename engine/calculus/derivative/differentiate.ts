@@ -1,0 +1,24 @@
+import { normalizeExpression } from '@/engine/expression/normal-form';
+import type { Expression } from '@/engine/expression/types';
+
+import { findDerivativeRule, type RuleMatch } from './rules';
+
+/** The rules that produce a derivative. The result and its steps are both read from this tree. */
+export interface RuleTree {
+  expression: Expression;
+  match: RuleMatch;
+  children: readonly RuleTree[];
+  derivative: Expression;
+}
+
+export function buildRuleTree(expression: Expression, variable: string): RuleTree {
+  const match = findDerivativeRule(expression, variable);
+  const children = match.parts.map((part) => buildRuleTree(part, variable));
+  const derivative = normalizeExpression(match.combineDerivatives(children.map((child) => child.derivative)));
+  return { expression, match, children, derivative };
+}
+
+/** Takes and returns normal form. Throws `UnsolvedError` when a function in `expression` has no derivative. */
+export function differentiateExpression(expression: Expression, variable: string): Expression {
+  return buildRuleTree(expression, variable).derivative;
+}
