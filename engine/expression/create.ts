@@ -102,7 +102,7 @@ export function createLogic(operator: LogicNode['operator'], operands: readonly 
   return operands.length === 1 ? operands[0] : { kind: 'logic', operator, operands };
 }
 
-/** Marks the part of a step's line that the step changed. Never compute with a marked node. */
+/** Marks the part of a step's line that the step changed. `normalizeExpression` removes the marks. */
 export function markChanged(expression: Expression): Expression {
   return { ...expression, isChanged: true };
 }

@@ -38,6 +38,7 @@ import {
   splitCoefficient,
   splitPower,
 } from './inspect';
+import { memoizeByNode } from './memoize';
 import { compareFactors, compareTerms } from './order';
 import { getNumerator } from './rational';
 import { multiplyRationalPowers, type RationalPower } from './rational-powers';
@@ -247,6 +248,9 @@ export function normalizeNode(expression: Expression): Expression {
   }
 }
 
-export function normalizeExpression(expression: Expression): Expression {
-  return normalizeNode(mapChildren(expression, normalizeExpression));
-}
+/** Brings a scalar tree to normal form and removes its `isChanged` marks. */
+export const normalizeExpression = memoizeByNode((expression): Expression =>
+  normalizeNode(
+    mapChildren(expression.isChanged ? { ...expression, isChanged: undefined } : expression, normalizeExpression),
+  ),
+);

@@ -30,3 +30,11 @@ export function rewriteBottomUp(
   const node = mappedNode === expression ? expression : normalizeNode(mappedNode);
   return rewriteNode(node) ?? node;
 }
+
+/** Replaces the outermost nodes for which `findReplacement` returns non-null, without simplifying. */
+export function replaceOutermost(
+  expression: Expression,
+  findReplacement: (node: Expression) => Expression | null,
+): Expression {
+  return findReplacement(expression) ?? mapChildren(expression, (child) => replaceOutermost(child, findReplacement));
+}

@@ -1,5 +1,70 @@
 import type { MessageTable, RuleTable } from './types';
 
-export const LIMIT_RULES = {} satisfies RuleTable;
+const latex = String.raw;
+const LHOPITAL_FORMULA = latex`\lim\frac{f(x)}{g(x)}=\lim\frac{f'(x)}{g'(x)}`;
 
-export const LIMIT_MESSAGES = {} satisfies MessageTable;
+export const LIMIT_RULES = {
+  limitOfConstant: { title: 'Limit of a constant', formula: latex`\lim c=c` },
+  limitBySubstitution: { title: 'Direct substitution', formula: latex`\lim_{x\to a}f(x)=f(a)` },
+  limitOfPart: { title: 'Find the limit of this part' },
+  limitOfSum: { title: 'Sum law for limits', formula: latex`\lim(u\pm v)=\lim u\pm\lim v` },
+  limitOfProduct: { title: 'Product law for limits', formula: latex`\lim(uv)=\lim u\cdot\lim v` },
+  limitOfPower: { title: 'Limit of a power' },
+  limitOfFunction: { title: 'Follow the function as its argument approaches its limit' },
+  limitOverSmallPositive: { title: 'The denominator tends to 0 through positive values' },
+  limitOverSmallNegative: { title: 'The denominator tends to 0 through negative values' },
+  limitOfRegularParts: { title: 'Take the limit of the parts that are not indeterminate' },
+  limitSelectPiece: { title: 'Use the piece that applies near the limit point' },
+  limitBoundedPart: { title: 'Bound the oscillating part' },
+  squeezeTheorem: { title: 'Squeeze theorem', formula: latex`g\le f\le h,\ \lim g=\lim h=L\ \Rightarrow\ \lim f=L` },
+  limitAlongSequence: { title: 'Approach along one sequence of points' },
+  limitAlongOtherSequence: { title: 'Another sequence gives another value, so there is no limit' },
+  limitAsExponential: { title: 'Write as a power of e', formula: latex`u^{v}=e^{v\ln u}` },
+  limitOfExponent: { title: 'Find the limit of the exponent' },
+  limitExponentiate: { title: 'Raise e to that limit', formula: latex`\lim e^{u}=e^{\lim u}` },
+  limitFactor: { title: 'Factor the numerator and the denominator' },
+  limitCancelFactor: { title: 'Cancel the common factor' },
+  limitCombineFractions: { title: 'Write as one fraction in lowest terms' },
+  limitByConjugate: { title: 'Multiply and divide by the conjugate' },
+  limitConjugateProduct: { title: 'Difference of squares', formula: latex`(a-b)(a+b)=a^{2}-b^{2}` },
+  standardLimit: { title: 'Standard limit' },
+  standardLimitOfSine: { title: 'Standard limit of sine', formula: latex`\lim_{u\to 0}\frac{\sin u}{u}=1` },
+  standardLimitOfCosine: {
+    title: 'Standard limit of cosine',
+    formula: latex`\lim_{u\to 0}\frac{1-\cos u}{u^{2}}=\frac{1}{2}`,
+  },
+  standardLimitOfExponential: {
+    title: 'Standard limit of the exponential',
+    formula: latex`\lim_{u\to 0}\frac{e^{u}-1}{u}=1`,
+  },
+  standardLimitOfLogarithm: {
+    title: 'Standard limit of the logarithm',
+    formula: latex`\lim_{u\to 0}\frac{\ln(1+u)}{u}=1`,
+  },
+  limitReplaceEquivalent: { title: 'Replace each factor whose ratio tends to 1' },
+  limitDominantTerms: { title: 'Keep the dominant terms' },
+  limitAsQuotient: { title: 'Write as a quotient' },
+  lhopitalForZeros: { title: "L'Hôpital's rule for the form 0/0", formula: LHOPITAL_FORMULA },
+  lhopitalForInfinities: { title: "L'Hôpital's rule for the form ∞/∞", formula: LHOPITAL_FORMULA },
+  lhopitalNumerator: { title: 'Differentiate the numerator' },
+  lhopitalDenominator: { title: 'Differentiate the denominator' },
+  limitUseDefinition: { title: 'Rewrite with the definition of the function' },
+  limitCombineLogarithms: { title: 'Combine the logarithms', formula: latex`\ln u-\ln v=\ln\frac{u}{v}` },
+  limitExpand: { title: 'Expand and collect like terms' },
+  limitCancelFactorials: { title: 'Cancel the factorials', formula: latex`(n+1)!=(n+1)\,n!` },
+  stirlingFormula: { title: "Stirling's formula", formula: latex`n!\sim\sqrt{2\pi n}\,n^{n}e^{-n}` },
+  limitBySeries: { title: 'Replace each factor by the first term of its Taylor series' },
+  limitChangeOfVariable: { title: 'Substitute {substitution}' },
+  leftHandLimit: { title: 'Left-hand limit' },
+  rightHandLimit: { title: 'Right-hand limit' },
+  oneSidedLimitsAgree: { title: 'The one-sided limits are equal' },
+  oneSidedLimitsDiffer: { title: 'The one-sided limits differ, so the limit does not exist' },
+} satisfies RuleTable;
+
+export const LIMIT_MESSAGES = {
+  limitUnsolved: "Surd couldn't find this limit.",
+  limitFromRightOnly: 'The function is real only to the right of {point}, so this is the right-hand limit.',
+  limitFromLeftOnly: 'The function is real only to the left of {point}, so this is the left-hand limit.',
+  limitOutsideDomain: 'The function has no real values as {variable} approaches {point} this way.',
+  oneSidedLimitValues: 'From the left it tends to {leftValue}, and from the right to {rightValue}.',
+} satisfies MessageTable;
