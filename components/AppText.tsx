@@ -1,0 +1,20 @@
+import { Text, type TextProps } from 'react-native';
+
+import { type ColorName, MAX_CONTROL_FONT_SCALE, type TextVariant } from '@/constants/theme';
+
+import { useTheme } from './theme/use-theme';
+
+interface AppTextProps extends TextProps {
+  variant?: TextVariant;
+  color?: ColorName;
+}
+
+export function AppText({ variant = 'bodyLarge', color = 'foregroundPrimary', style, ...textProps }: AppTextProps) {
+  const theme = useTheme();
+  return <Text {...textProps} style={[theme.typography[variant], { color: theme.color[color] }, style]} />;
+}
+
+/** One line of text inside a control that cannot grow with the system's text size. */
+export function ControlText(props: AppTextProps) {
+  return <AppText numberOfLines={1} maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE} {...props} />;
+}

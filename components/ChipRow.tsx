@@ -1,0 +1,29 @@
+import type { PropsWithChildren } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
+
+import type { Theme } from '@/constants/theme';
+
+import { useThemedStyles } from './theme/use-theme';
+
+/** A row of chips that scrolls sideways through the screen margins. */
+export function ChipRow({ children }: PropsWithChildren) {
+  const styles = useThemedStyles(buildStyles);
+  return (
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+      style={styles.viewport}
+      contentContainerStyle={styles.content}
+    >
+      {children}
+    </ScrollView>
+  );
+}
+
+function buildStyles({ spacing }: Theme) {
+  return StyleSheet.create({
+    viewport: { flexGrow: 0, flexShrink: 0, marginHorizontal: -spacing.large },
+    content: { gap: spacing.extraSmall, paddingHorizontal: spacing.large },
+  });
+}

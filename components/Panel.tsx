@@ -1,0 +1,22 @@
+import { StyleSheet, View, type ViewProps } from 'react-native';
+
+import type { Theme } from '@/constants/theme';
+
+import { useThemedStyles } from './theme/use-theme';
+
+export function Panel({ style, ...viewProps }: ViewProps) {
+  const styles = useThemedStyles(buildStyles);
+  return <View {...viewProps} style={[styles.panel, style]} />;
+}
+
+function buildStyles({ color, radius }: Theme) {
+  return StyleSheet.create({
+    panel: {
+      overflow: 'hidden',
+      borderRadius: radius.panel,
+      borderWidth: 1,
+      borderColor: color.outlineDefault,
+      backgroundColor: color.backgroundContainer,
+    },
+  });
+}

@@ -1,0 +1,77 @@
+import { type ComponentType, useState } from 'react';
+import { StyleSheet, TextInput, type TextInputProps, View } from 'react-native';
+
+import type { Theme } from '@/constants/theme';
+
+import { Icon } from './Icon';
+import { IconButton } from './IconButton';
+import { useTheme, useThemedStyles } from './theme/use-theme';
+
+interface SearchFieldProps {
+  value: string;
+  /** Also the spoken label. */
+  placeholder: string;
+  onChangeText: (text: string) => void;
+  /** A field inside a sheet passes `BottomSheetTextInput`, so that the sheet follows the keyboard. */
+  InputComponent?: ComponentType<TextInputProps>;
+}
+
+export function SearchField({ value, placeholder, onChangeText, InputComponent = TextInput }: SearchFieldProps) {
+  const { color, scheme } = useTheme();
+  const styles = useThemedStyles(buildStyles);
+  const [isFocused, setIsFocused] = useState(false);
+  return (
+    <View style={[styles.field, isFocused && styles.focusedField]}>
+      <Icon name="search-outline" color="foregroundTertiary" />
+      <InputComponent
+        accessibilityLabel={placeholder}
+        value={value}
+        placeholder={placeholder}
+        placeholderTextColor={color.foregroundTertiary}
+        selectionColor={color.tintForeground}
+        keyboardAppearance={scheme}
+        autoCapitalize="none"
+        autoCorrect={false}
+        returnKeyType="search"
+        onChangeText={onChangeText}
+        onFocus={() => setIsFocused(true)}
+        onBlur={() => setIsFocused(false)}
+        style={styles.input}
+      />
+      {value !== '' && (
+        <IconButton
+          icon="close-circle"
+          accessibilityLabel="Clear text"
+          variant="plain"
+          onPress={() => onChangeText('')}
+        />
+      )}
+    </View>
+  );
+}
+
+function buildStyles({ color, radius, size, spacing, typography }: Theme) {
+  return StyleSheet.create({
+    field: {
+      minHeight: size.control,
+      flexDirection: 'row',
+      alignItems: 'center',
+      paddingLeft: spacing.medium,
+      borderRadius: radius.field,
+      borderWidth: 1,
+      borderColor: color.outlineInput,
+      backgroundColor: color.backgroundField,
+    },
+    focusedField: { borderColor: color.tintForeground, boxShadow: `inset 0 0 0 1px ${color.tintForeground}` },
+    input: {
+      ...typography.bodyLarge,
+      flex: 1,
+      minWidth: 0,
+      alignSelf: 'stretch',
+      paddingHorizontal: spacing.small,
+      color: color.foregroundPrimary,
+      outlineStyle: 'solid',
+      outlineWidth: 0,
+    },
+  });
+}

@@ -1,0 +1,87 @@
+import { StyleSheet, View } from 'react-native';
+
+import type { Theme } from '@/constants/theme';
+import { useServices } from '@/lib/services';
+
+import { ControlText } from './AppText';
+import { Icon } from './Icon';
+import { useThemedStyles } from './theme/use-theme';
+import { Touchable } from './Touchable';
+import { usePressRepeat } from './use-press-repeat';
+
+interface StepperProps {
+  accessibilityLabel: string;
+  value: number;
+  /** The selectable values, ascending. */
+  values: readonly number[];
+  onChange: (value: number) => void;
+}
+
+export function Stepper({ accessibilityLabel, value, values, onChange }: StepperProps) {
+  const styles = useThemedStyles(buildStyles);
+  return (
+    <View style={styles.stepper}>
+      <StepButton
+        icon="remove"
+        accessibilityLabel={`Decrease ${accessibilityLabel}`}
+        targetValue={values.findLast((candidate) => candidate < value)}
+        onChange={onChange}
+      />
+      <ControlText variant="titleSmall" accessibilityLabel={`${accessibilityLabel}: ${value}`} aria-live="polite">
+        {String(value).replace('-', '−')}
+      </ControlText>
+      <StepButton
+        icon="add"
+        accessibilityLabel={`Increase ${accessibilityLabel}`}
+        targetValue={values.find((candidate) => candidate > value)}
+        onChange={onChange}
+      />
+    </View>
+  );
+}
+
+interface StepButtonProps extends Pick<StepperProps, 'accessibilityLabel' | 'onChange'> {
+  icon: 'add' | 'remove';
+  /** Undefined at the limit. */
+  targetValue: number | undefined;
+}
+
+function StepButton({ icon, accessibilityLabel, targetValue, onChange }: StepButtonProps) {
+  const styles = useThemedStyles(buildStyles);
+  const { haptics } = useServices();
+  const repeatProps = usePressRepeat(selectTargetValue);
+
+  function selectTargetValue() {
+    if (targetValue === undefined) return;
+    haptics.playEffect('selection');
+    onChange(targetValue);
+  }
+
+  return (
+    <Touchable
+      accessibilityLabel={accessibilityLabel}
+      disabled={targetValue === undefined}
+      onPress={selectTargetValue}
+      {...repeatProps}
+      style={styles.button}
+    >
+      <Icon name={icon} size={18} color={targetValue === undefined ? 'foregroundTertiary' : 'tintForeground'} />
+    </Touchable>
+  );
+}
+
+function buildStyles({ color, radius, size }: Theme) {
+  return StyleSheet.create({
+    stepper: {
+      minWidth: 108,
+      flexDirection: 'row',
+      alignItems: 'center',
+      justifyContent: 'space-between',
+      borderRadius: radius.field,
+      borderWidth: 1,
+      borderColor: color.outlineEmphasis,
+      backgroundColor: color.backgroundField,
+    },
+    button: { width: size.touchTarget, height: size.touchTarget, alignItems: 'center', justifyContent: 'center' },
+  });
+}
