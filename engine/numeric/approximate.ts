@@ -1,0 +1,37 @@
+import { MAX_EXACT_DIGIT_COUNT } from '@/engine/builtins/limits';
+import { convertDecimalToFraction } from '@/engine/cas/big-decimal';
+import { createApproximation } from '@/engine/expression/create';
+import type { ApproximationNode, Expression } from '@/engine/expression/types';
+
+import { type Ball, getLowerMagnitude } from './ball';
+import { convertMagnitudeToDecimal } from './magnitude';
+import { refineValue } from './refine';
+
+const GUARD_DIGIT_COUNT = 10;
+const CANCELLATION_DIGIT_COUNT = 100;
+
+/** Returns null when a fraction for `ball` would have more than `MAX_EXACT_DIGIT_COUNT` digits. */
+export function convertBallToApproximation({ midpoint, logRadius }: Ball): ApproximationNode | null {
+  const radius = convertMagnitudeToDecimal(logRadius);
+  if (Math.max(Math.abs(midpoint.exponent), Math.abs(radius.exponent)) > MAX_EXACT_DIGIT_COUNT) return null;
+  return createApproximation(convertDecimalToFraction(midpoint), convertDecimalToFraction(radius));
+}
+
+/**
+ * Bounds both parts of the constant `expression`, each to `digitCount` significant digits where that is possible. A part
+ * that is proven zero has midpoint and radius zero. Returns null when there is no finite value to bound.
+ */
+export function approximateExpression(
+  expression: Expression,
+  digitCount: number,
+): { real: ApproximationNode; imaginary: ApproximationNode } | null {
+  const value = refineValue(expression, {
+    initialPrecision: digitCount + GUARD_DIGIT_COUNT,
+    cancellationDigitCount: CANCELLATION_DIGIT_COUNT,
+    isReached: ({ real, imaginary }) =>
+      [real, imaginary].every((part) => part.logRadius <= getLowerMagnitude(part) - digitCount - GUARD_DIGIT_COUNT / 2),
+  });
+  if (value === null) return null;
+  const [real, imaginary] = [value.real, value.imaginary].map(convertBallToApproximation);
+  return real === null || imaginary === null ? null : { real, imaginary };
+}
