@@ -1,0 +1,89 @@
+/** The parser's messages and hints, in the user's words. */
+import { BUILTIN_FUNCTIONS } from '@/engine/builtins/functions';
+import { MAX_NESTING_DEPTH } from '@/engine/builtins/limits';
+
+import type { FunctionReference } from './types';
+
+export const SYNTAX_MESSAGES = {
+  tooLong: (maxLength: number) => `This is too long. The limit is ${maxLength.toLocaleString('en-US')} characters.`,
+  tooDeep: `This is nested too deeply. The limit is ${MAX_NESTING_DEPTH} levels.`,
+  missingOperand: (symbol: string) => `Something is missing before ${symbol}`,
+  misplacedSymbol: (symbol: string) => `${symbol} can't be used here`,
+  unmatchedBracket: (bracket: string) => `This ${bracket} has no matching opening bracket`,
+  unclosedBar: 'This | has no matching closing bar',
+  misplacedSubscript: 'A subscript goes after one letter, as in x_1',
+  missingOperator: 'An operator is missing between these numbers',
+  mixedNumber: 'Write a mixed number with a plus sign, as in 2+1/2',
+  secondDecimalPoint: 'A number can have only one decimal point',
+  loneDecimalPoint: 'Enter a digit after the decimal point',
+  numberAfterPercent: '% means percent. For a remainder use mod, as in 17 mod 5.',
+  letterAsTimes: 'x is an unknown here. To multiply, use × or *.',
+  ambiguousComma: 'This comma is unclear. Write decimals with a point, and thousands without a comma.',
+  misplacedComma: "A comma can't be used here. Put a list in square brackets, as in [1, 2].",
+  severalLines: 'Enter one calculation at a time, or one equation on each line',
+  unfinishedSystem: 'Enter another equation after the comma',
+  doubleFactorial: "Double factorial isn't supported. For the factorial of a factorial, write (5!)!",
+  gravityCall: 'g is a constant (standard gravity), not a function. To multiply, use g×(…).',
+  leibnizQuotient: 'Write a derivative as d/dx(…), with the function inside the brackets',
+  unequalOrders: 'The two orders of a derivative must match, as in d²/dx²',
+  ambiguousInverse: (name: string) => `${name} to the power −1 is unclear. For the reciprocal, write 1/${name}(…).`,
+  missingCallBrackets: (name: string) => `${name} is a function. Write it with brackets, as in ${name}(2).`,
+  misplacedPrime: "A prime works only on a function that you defined, as in f'(x). Otherwise use d/dx(…).",
+  misplacedAssignment: 'Put one name before :=, as in r:=3/4 or f(x):=x^2',
+};
+
+export const HINTS = {
+  expression: 'Enter an expression',
+  value: 'Enter a value',
+  numerator: 'Enter the numerator',
+  denominator: 'Enter the denominator',
+  exponent: 'Enter the exponent',
+  angle: 'Enter the angle',
+  variable: 'Enter the variable',
+  rightSide: 'Enter the right side',
+  derivativeOperand: 'Enter the function to differentiate',
+  integrand: 'Enter the function to integrate',
+  upperBound: 'Enter the upper bound',
+  element: 'Enter an element',
+  row: 'Enter the next row, starting with [',
+};
+
+const PARAMETER_HINTS = new Map([
+  ['expression', HINTS.expression],
+  ['equation', 'Enter the equation'],
+  ['variable', HINTS.variable],
+  ['index', 'Enter the index variable'],
+  ['lowerBound', 'Enter the lower bound'],
+  ['upperBound', HINTS.upperBound],
+  ['point', 'Enter the point'],
+  ['order', 'Enter the order'],
+  ['degree', 'Enter the degree'],
+  ['base', 'Enter the base'],
+  ['digits', 'Enter the number of decimal places'],
+  ['list', 'Enter the values'],
+  ['n', 'Enter n'],
+  ['r', 'Enter r'],
+]);
+
+export function getArgumentHint(callee: FunctionReference, argumentIndex: number): string {
+  if (callee.role !== 'builtin') return HINTS.value;
+  if (callee.name === 'integrate' && argumentIndex === 0) return HINTS.integrand;
+  return PARAMETER_HINTS.get(BUILTIN_FUNCTIONS[callee.name].parameterNames[argumentIndex]) ?? HINTS.value;
+}
+
+export function describeUnknownSymbol(symbol: string): string {
+  if (symbol.startsWith('\\')) return "Surd doesn't read LaTeX. Write plain math, as in sqrt(2)/3.";
+  switch (symbol) {
+    case '->':
+    case '→':
+      return 'Write a limit with commas, as in lim(sin(x)/x, x, 0)';
+    case '±':
+      return "± isn't supported. Calculate with + and then with −.";
+    case ';':
+      return 'Separate values with commas, as in [[1, 2], [3, 4]]';
+    case ':':
+      return 'To divide, use ÷ or /. To define a name, use :=.';
+    default:
+      return `Surd can't read “${symbol}”`;
+  }
+}

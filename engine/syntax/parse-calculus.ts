@@ -1,0 +1,52 @@
+import { convertToOperand, createPlaceholder, type Grammar } from './grammar';
+import { HINTS, SYNTAX_MESSAGES } from './messages';
+import { isAtItemEnd, parseGroup, parseSuperscript } from './parse-brackets';
+import { createBuiltinCall, parseScript } from './parse-calls';
+import { parseImplicitProduct } from './parse-implicit-product';
+import type { TokenStream } from './token-stream';
+import type { CallSyntax, DerivativeSyntax, SyntaxNode } from './types';
+
+function parseVariable(stream: TokenStream): DerivativeSyntax['variable'] {
+  const token = stream.acceptToken('name');
+  return token === null
+    ? createPlaceholder(stream, HINTS.variable)
+    : { kind: 'name', ...token.reference, span: token.span };
+}
+
+/** As on paper, `d/dx(x+1)^2` and `d/dx(x+1)(x-1)` differentiate the whole, and `d/dx x*y` takes the whole term. */
+function parseDerivativeOperand(stream: TokenStream, grammar: Grammar): SyntaxNode {
+  if (isAtItemEnd(stream)) return createPlaceholder(stream, HINTS.derivativeOperand);
+  const next = stream.peekToken();
+  const isCallForm = (next.type === '(' || next.type === '[') && next.span.start === stream.consumedEnd;
+  if (!isCallForm) return stream.parseNested(() => grammar.parseProduct(stream));
+  if (stream.peekToken(1).type === ')' && stream.peekToken(2).type === 'end')
+    return parseGroup(stream, grammar, HINTS.derivativeOperand);
+  return parseImplicitProduct(stream, grammar.parseFactor, () => stream.peekToken().type === '(');
+}
+
+export function parseDerivative(stream: TokenStream, grammar: Grammar, order: number): DerivativeSyntax {
+  const operator = stream.consumeToken();
+  const variable = parseVariable(stream);
+  const denominatorOrder = stream.acceptToken('derivativeOrder')?.order ?? 1;
+  if (denominatorOrder !== order) stream.reportError(SYNTAX_MESSAGES.unequalOrders, stream.getSpanFrom(operator));
+  const operand = convertToOperand(parseDerivativeOperand(stream, grammar));
+  return { kind: 'derivative', variable, order, operand, span: stream.getSpanFrom(operator) };
+}
+
+function parseBounds(stream: TokenStream, grammar: Grammar): SyntaxNode[] {
+  if (stream.acceptToken('_') === null) return [];
+  const lowerBound = parseScript(stream, grammar);
+  const upperBound =
+    stream.acceptToken('^') === null ? parseSuperscript(stream, grammar) : parseScript(stream, grammar);
+  return [lowerBound, upperBound ?? createPlaceholder(stream, HINTS.upperBound)];
+}
+
+/** Parses `∫f`, `∫f dx` and `∫_a^b f dx`. */
+export function parseIntegral(stream: TokenStream, grammar: Grammar): CallSyntax {
+  const sign = stream.consumeToken();
+  const bounds = parseBounds(stream, grammar);
+  const integrand = isAtItemEnd(stream) ? createPlaceholder(stream, HINTS.integrand) : grammar.parseSum(stream);
+  const hasVariable = stream.acceptToken('differential') !== null || bounds.length > 0;
+  const args = [convertToOperand(integrand), ...(hasVariable ? [parseVariable(stream)] : []), ...bounds];
+  return createBuiltinCall('integrate', { nameSpan: sign.span, args, span: stream.getSpanFrom(sign) });
+}

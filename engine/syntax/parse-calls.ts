@@ -1,0 +1,95 @@
+import { type BuiltinName, isNameIn, TRIGONOMETRY_FUNCTIONS } from '@/engine/builtins/functions';
+
+import { convertToOperand, createPlaceholder, type Grammar } from './grammar';
+import { getArgumentHint, HINTS, SYNTAX_MESSAGES } from './messages';
+import { isAtItemEnd, parseBracketed, parseItem, parseItems, parseSuperscript } from './parse-brackets';
+import { parseImplicitProduct } from './parse-implicit-product';
+import type { TokenStream } from './token-stream';
+import type { CallSyntax, FunctionReference, SyntaxNode } from './types';
+
+type CallArguments = Pick<CallSyntax, 'args' | 'brackets' | 'direction'>;
+
+export function createBuiltinCall(
+  name: BuiltinName,
+  parts: Pick<CallSyntax, 'nameSpan' | 'args' | 'span'>,
+): CallSyntax {
+  return { kind: 'call', callee: { role: 'builtin', name }, brackets: null, primeCount: 0, direction: null, ...parts };
+}
+
+/** Parses the operand after the `^` or `_` on a function name or an integral sign: a primary with an optional sign. */
+export function parseScript(stream: TokenStream, grammar: Grammar): SyntaxNode {
+  const sign = stream.acceptToken('+', '-');
+  const operand = convertToOperand(stream.parseNested(() => grammar.parsePrimary(stream)));
+  return sign === null ? operand : { kind: 'sign', operator: sign.type, operand, span: stream.getSpanFrom(sign) };
+}
+
+function isMinusOne(node: SyntaxNode): boolean {
+  if (node.kind === 'group') return isMinusOne(node.content);
+  return (
+    node.kind === 'sign' && node.operator === '-' && node.operand.kind === 'number' && node.operand.literal === '1'
+  );
+}
+
+function parseBracketedArguments(stream: TokenStream, grammar: Grammar, callee: FunctionReference): CallArguments {
+  const { content, brackets } = parseBracketed(stream, ')', () => {
+    const { items } = parseItems(stream, ({ length }) => parseItem(stream, grammar, getArgumentHint(callee, length)));
+    const direction = stream.acceptToken('limitDirection');
+    return { args: items, direction: direction && { sign: direction.sign, span: direction.span } };
+  });
+  return { ...content, brackets };
+}
+
+/** `sin 2x` takes the numbers and names that follow, up to the next function. `√2x` takes one factor. */
+function parseBareArgument(stream: TokenStream, grammar: Grammar, callee: FunctionReference): SyntaxNode {
+  if (isAtItemEnd(stream)) return createPlaceholder(stream, getArgumentHint(callee, 0));
+  const isRadical = callee.name === 'sqrt' || callee.name === 'cbrt';
+  const isBracketed = ['[', '{', '|'].includes(stream.peekToken().type);
+  if (isBracketed) return convertToOperand(grammar.parsePrimary(stream));
+  if (isRadical) return grammar.parseFactor(stream);
+  return parseImplicitProduct(stream, grammar.parseFactor, () => {
+    const { type } = stream.peekToken();
+    return type === 'name' || (type === '(' && stream.peekToken(-1).type === 'number');
+  });
+}
+
+function parseArguments(stream: TokenStream, grammar: Grammar, callee: FunctionReference): CallArguments {
+  if (stream.peekToken().type === '(') return parseBracketedArguments(stream, grammar, callee);
+  if (callee.role === 'definition') {
+    const category = stream.peekToken().type === 'end' ? 'incomplete' : 'syntax';
+    stream.reportError(SYNTAX_MESSAGES.missingCallBrackets(callee.name), stream.peekToken(-1).span, category);
+    return { args: [], brackets: null, direction: null };
+  }
+  const argument = stream.parseNested(() => parseBareArgument(stream, grammar, callee));
+  return { args: [argument], brackets: null, direction: null };
+}
+
+/** Parses a call whose name is the next token, with what may follow the name: `f'(x)`, `log_2(8)`, `sin^2(x)`. */
+export function parseCall(stream: TokenStream, grammar: Grammar, callee: FunctionReference): SyntaxNode {
+  const name = stream.consumeToken();
+  let primeCount = 0;
+  while (callee.role !== 'builtin' && stream.acceptToken('prime') !== null) primeCount++;
+  const base = callee.name === 'log' && stream.acceptToken('_') !== null ? [parseScript(stream, grammar)] : [];
+  const exponent = stream.acceptToken('^') === null ? parseSuperscript(stream, grammar) : parseScript(stream, grammar);
+  const headSpan = stream.getSpanFrom(name);
+  const { args, brackets, direction } = parseArguments(stream, grammar, callee);
+  const span = stream.getSpanFrom(name);
+  const call: CallSyntax = {
+    kind: 'call',
+    callee,
+    nameSpan: name.span,
+    args: [...args, ...base],
+    brackets,
+    primeCount,
+    direction,
+    span,
+  };
+  if (exponent === null) return call;
+
+  if (isMinusOne(exponent)) {
+    const inverseName = `a${callee.name}`;
+    if (isNameIn(TRIGONOMETRY_FUNCTIONS, inverseName))
+      return { ...call, callee: { role: 'builtin', name: inverseName }, nameSpan: headSpan };
+    stream.reportError(SYNTAX_MESSAGES.ambiguousInverse(callee.name), headSpan);
+  }
+  return { kind: 'power', notation: 'function', base: call, exponent, span };
+}

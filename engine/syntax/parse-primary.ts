@@ -1,0 +1,80 @@
+import { convertToOperand, createPlaceholder, type Grammar } from './grammar';
+import { HINTS, SYNTAX_MESSAGES } from './messages';
+import { getOperandHint, isAtItemEnd, parseBracketed, parseCollection, parseGroup } from './parse-brackets';
+import { parseDerivative, parseIntegral } from './parse-calculus';
+import { createBuiltinCall, parseCall } from './parse-calls';
+import type { TokenStream } from './token-stream';
+import type { TokenType } from './tokens';
+import type { ParseError, SyntaxNode } from './types';
+
+/** The symbols that the keypad shows for operators that are spelled differently in the text. */
+const KEY_SYMBOLS = new Map<TokenType, string>([
+  ['*', '×'],
+  ['/', '÷'],
+  ['^', 'the power'],
+  ['superscriptStart', 'the power'],
+]);
+
+function parseInvalid(stream: TokenStream, message: string, category?: ParseError['category']): SyntaxNode {
+  const { span } = stream.consumeToken();
+  stream.reportError(message, span, category);
+  return { kind: 'invalid', span };
+}
+
+function parseMissingOperand(stream: TokenStream): SyntaxNode {
+  const next = stream.peekToken();
+  if (!isAtItemEnd(stream)) {
+    const span = next.type === 'superscriptStart' ? stream.peekToken(1).span : next.span;
+    stream.reportError(SYNTAX_MESSAGES.missingOperand(KEY_SYMBOLS.get(next.type) ?? stream.getSource(span)), span);
+  }
+  return createPlaceholder(stream, next.type === '/' ? HINTS.numerator : getOperandHint(stream.peekToken(-1)));
+}
+
+function parseAbsoluteValue(stream: TokenStream, grammar: Grammar): SyntaxNode {
+  const open = stream.peekToken();
+  const { content, brackets } = parseBracketed(stream, '|', () => grammar.parseSum(stream));
+  if (brackets.close === null && stream.peekToken().type !== 'end')
+    stream.reportError(SYNTAX_MESSAGES.unclosedBar, open.span);
+  const span = stream.getSpanFrom(open);
+  return { ...createBuiltinCall('abs', { nameSpan: open.span, args: [convertToOperand(content)], span }), brackets };
+}
+
+/** Parses one operand without its operators. Consumes nothing and returns a placeholder when there is none. */
+export function parsePrimary(stream: TokenStream, grammar: Grammar): SyntaxNode {
+  const token = stream.peekToken();
+  switch (token.type) {
+    case 'number':
+      return { kind: 'number', literal: token.literal, span: stream.consumeToken().span };
+    case 'vulgarFraction': {
+      const { numerator, denominator } = token;
+      return { kind: 'vulgarFraction', numerator, denominator, span: stream.consumeToken().span };
+    }
+    case 'name':
+      return { kind: 'name', ...token.reference, span: stream.consumeToken().span };
+    case 'function':
+      return parseCall(stream, grammar, token.callee);
+    case 'derivative':
+      return parseDerivative(stream, grammar, token.order);
+    case 'integralSign':
+      return stream.parseNested(() => parseIntegral(stream, grammar));
+    case '(': {
+      const isEmptyNumerator = stream.peekToken(2).type === '/';
+      return parseGroup(stream, grammar, isEmptyNumerator ? HINTS.numerator : getOperandHint(stream.peekToken(-1)));
+    }
+    case '[':
+    case '{':
+      return parseCollection(stream, grammar);
+    case '|':
+      return parseAbsoluteValue(stream, grammar);
+    case 'invalid':
+      return parseInvalid(stream, token.message, token.category);
+    case '_':
+      return parseInvalid(stream, SYNTAX_MESSAGES.misplacedSubscript);
+    case 'prime':
+      return parseInvalid(stream, SYNTAX_MESSAGES.misplacedPrime);
+    case ':=':
+      return parseInvalid(stream, SYNTAX_MESSAGES.misplacedAssignment);
+    default:
+      return parseMissingOperand(stream);
+  }
+}

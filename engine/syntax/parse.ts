@@ -1,0 +1,109 @@
+import { GREEK_LETTERS } from '@/engine/builtins/greek-letters';
+import { MAX_INPUT_LENGTH } from '@/engine/builtins/limits';
+import type { SourceSpan } from '@/engine/protocol';
+
+import { createPlaceholder } from './grammar';
+import { HINTS, SYNTAX_MESSAGES } from './messages';
+import { validateDefinitionName, validateParameterNames } from './name-rules';
+import { normalizeCharacters } from './normalize-characters';
+import { isAtItemEnd, parseItems, reportMisplacedComma } from './parse-brackets';
+import { parseExpression } from './parse-operators';
+import { NestingDepthError, TokenStream } from './token-stream';
+import { tokenizeInput } from './tokenize';
+import { isOperandEnd, type Token } from './tokens';
+import type { DefinitionSignature, ParseError, ParseOptions, ParseResult, SyntaxNode } from './types';
+
+const ASSIGNMENT_HEAD = /^\s*([^\s()+\-*/^=,:]+)\s*(?:\(([^()]*)\)\s*)?:=/;
+/** Arithmetic in which the letter x stands for ×, such as `3x4`. */
+const LETTER_AS_TIMES = /^\s*[\d.]+(?:\s*x\s*[\d.]+)+[\s=]*$/i;
+
+function readAssignmentHead(text: string): DefinitionSignature | null {
+  const match = /[:：≔]/.test(text) ? ASSIGNMENT_HEAD.exec(normalizeCharacters(text).text) : null;
+  if (match === null) return null;
+  const name = Object.entries(GREEK_LETTERS).find(([, letter]) => letter === match[1])?.[0] ?? match[1];
+  return match[2] === undefined
+    ? { type: 'variable', name, params: [] }
+    : { type: 'function', name, params: match[2].split(',').map((parameter) => parameter.trim()) };
+}
+
+/** Parses one expression, or a system of relations that commas separate. */
+function parseStatement(stream: TokenStream): SyntaxNode {
+  const { items, firstComma } = parseItems(stream, () =>
+    isAtItemEnd(stream) ? createPlaceholder(stream, HINTS.expression) : parseExpression(stream),
+  );
+  if (firstComma === null) return items[0];
+  const lastItem = items[items.length - 1];
+  const isDecimalComma = lastItem.kind === 'number' && lastItem.span.start === firstComma.span.end;
+  if (isDecimalComma || items.slice(0, -1).some((item) => item.kind !== 'relation'))
+    reportMisplacedComma(stream, firstComma);
+  else if (lastItem.kind !== 'relation')
+    stream.reportError(SYNTAX_MESSAGES.unfinishedSystem, firstComma.span, 'incomplete');
+  return { kind: 'list', items, brackets: null, span: stream.getSpanFrom(items[0]) };
+}
+
+function selectError(errors: readonly ParseError[]): ParseError | null {
+  const sortedErrors = [...errors].sort((left, right) => left.span.start - right.span.start);
+  return sortedErrors.find((error) => error.category === 'syntax') ?? sortedErrors[0] ?? null;
+}
+
+function rejectText(text: string, message: string, span: SourceSpan): ParseResult {
+  return {
+    tree: { kind: 'invalid', span: { start: 0, end: text.length } },
+    error: { category: 'syntax', message, span },
+  };
+}
+
+/** Parses the statement that starts at `startIndex` of `tokens` and ends with them. */
+function parseTokens(text: string, tokens: readonly Token[], startIndex = 0): ParseResult {
+  const stream = new TokenStream(text, tokens, startIndex);
+  const tree = parseStatement(stream);
+  const { type, span } = stream.peekToken();
+  if (type !== 'end') return rejectText(text, SYNTAX_MESSAGES.misplacedSymbol(stream.getSource(span)), span);
+  return { tree, error: selectError(stream.errors) };
+}
+
+/** Reads `2+3=` as `2+3`. In a system or a call, a last `=` still needs its right side. */
+function parseWithTrailingEquals(text: string, tokens: readonly Token[]): ParseResult {
+  const equalsSign = tokens.at(-1);
+  if (equalsSign?.type !== '=' || !isOperandEnd(tokens.at(-2))) return parseTokens(text, tokens);
+  const { tree: operand, error } = parseTokens(text, tokens.slice(0, -1));
+  const takesEquations = operand.kind === 'list' || (operand.kind === 'call' && operand.callee.name === 'solve');
+  if (takesEquations && !operand.brackets?.close) return parseTokens(text, tokens);
+  const span = { start: operand.span.start, end: equalsSign.span.end };
+  return { tree: { kind: 'postfix', operator: '=', operatorSpan: equalsSign.span, operand, span }, error };
+}
+
+function parseAssignment(text: string, head: DefinitionSignature, { definitions = [] }: ParseOptions): ParseResult {
+  const { type, name, params } = head;
+  const tokens = tokenizeInput(text, { definitions: [...definitions, head], params });
+  const operatorIndex = tokens.findIndex((token) => token.type === ':=');
+  const target = parseTokens(text, tokens.slice(0, operatorIndex)).tree;
+  const { tree: body, error } = parseTokens(text, tokens, operatorIndex + 1);
+  const span = { start: target.span.start, end: body.span.end };
+  const message = validateDefinitionName(name) ?? (type === 'function' ? validateParameterNames(params) : null);
+  return {
+    tree: { kind: 'assignment', name, params, target, operatorSpan: tokens[operatorIndex].span, body, span },
+    error: message === null ? error : { category: 'syntax', message, span: target.span },
+  };
+}
+
+/** Parses any text. The tree covers the whole text even when there is an error. */
+export function parseInput(text: string, options: ParseOptions = {}): ParseResult {
+  const { maxLength = MAX_INPUT_LENGTH } = options;
+  if (text.length > maxLength)
+    return rejectText(text, SYNTAX_MESSAGES.tooLong(maxLength), { start: maxLength, end: text.length });
+  try {
+    const head = readAssignmentHead(text);
+    if (head !== null) return parseAssignment(text, head, options);
+    const result = parseWithTrailingEquals(text, tokenizeInput(text, options));
+    if (!LETTER_AS_TIMES.test(text)) return result;
+    const start = text.search(/x/i);
+    return {
+      ...result,
+      error: { category: 'syntax', message: SYNTAX_MESSAGES.letterAsTimes, span: { start, end: start + 1 } },
+    };
+  } catch (error) {
+    if (!(error instanceof NestingDepthError)) throw error;
+    return rejectText(text, SYNTAX_MESSAGES.tooDeep, { start: 0, end: text.length });
+  }
+}

@@ -1,0 +1,81 @@
+import { SYNTAX_MESSAGES } from './messages';
+import { matchAt, readBracketContent, type Scanner } from './scanner';
+import { splitWord } from './split-word';
+import { createToken, isOperandEnd, type SymbolType, type Token } from './tokens';
+import { findName, KEYWORDS, LETTER_PATTERN, VARIABLE_PATTERN } from './vocabulary';
+
+const WORD = new RegExp(`${LETTER_PATTERN}(?:${LETTER_PATTERN}|[\\d_])*`, 'y');
+const TRAILING_DIFFERENTIALS = new RegExp(`(?:d${VARIABLE_PATTERN})+$`);
+const INFIX_FUNCTION_NAMES = ['mod', 'nCr', 'nPr', 'union', 'intersection'] as const;
+const MIN_WORD_LETTER_COUNT = 4;
+
+/** Returns the operator that `letters` spells at the scanner's index, as in `17 mod 5`, `5C2` and `20% of 50`. */
+function findWordOperator({ text, index, tokens, vocabulary }: Scanner, letters: string): SymbolType | undefined {
+  if (vocabulary.has(letters)) return undefined;
+  const previous = tokens.at(-1);
+  const end = index + letters.length;
+  const lowerCaseLetters = letters.toLowerCase();
+  if (lowerCaseLetters === 'of' && previous?.type === '%') return '*';
+  if (/^[CP]$/.test(letters) && previous?.type === 'number' && matchAt(/\d+(?!\w)/y, text, end))
+    return letters === 'C' ? 'nCr' : 'nPr';
+  const infixName = INFIX_FUNCTION_NAMES.find((name) => name.toLowerCase() === lowerCaseLetters);
+  if (infixName === undefined) return KEYWORDS.get(lowerCaseLetters);
+  const bracketContent = readBracketContent(text, end);
+  const isCall = bracketContent !== null && (bracketContent.includes(',') || !isOperandEnd(previous));
+  return isCall ? undefined : infixName;
+}
+
+/** `rate` is a word, and so is `distance`, in which the known name `tan` is an accident. `sinxcosy` is not. */
+function isUndefinedWord(tokens: readonly Token[]): boolean {
+  const singleLetterCount = tokens.filter(({ span }) => span.end - span.start === 1).length;
+  return singleLetterCount >= MIN_WORD_LETTER_COUNT && singleLetterCount > 2 * (tokens.length - singleLetterCount);
+}
+
+function containsSum(bracketContent: string): boolean {
+  return /[^\s*/^+\-,=<>∠]\s*[+-]/.test(bracketContent.replace(/[\d.]e[+-]\d/gi, '0'));
+}
+
+/** Decides whether the names in `tokens`, followed by a bracket, are a call and not a product. */
+function isUndefinedCall(text: string, tokens: readonly Token[]): boolean {
+  const last = tokens[tokens.length - 1];
+  if (last.type !== 'name') return false;
+  if (matchAt(/'+\s*\(/y, text, last.span.end)) return last.reference.role === 'unknown';
+  const bracketContent = readBracketContent(text, last.span.end);
+  if (bracketContent === null) return false;
+  const isKnownValue = (token: Token) =>
+    token.type === 'name' && token.reference.role !== 'unknown' && token.reference.role !== 'undefined';
+  const isLetterConstant = last.reference.role === 'constant' && last.reference.name.length === 1;
+  if (isLetterConstant ? tokens.every(isKnownValue) : isKnownValue(last)) return false;
+  return !containsSum(bracketContent) || /[fgh\d]/.test(text[last.span.end - 1]);
+}
+
+function splitIntoNames(scanner: Scanner, word: string): Token[] {
+  const { text, index } = scanner;
+  const reference = { role: 'undefined', name: word } as const;
+  const splitTokens = splitWord(scanner, word);
+  const tokens =
+    splitTokens === null || isUndefinedWord(splitTokens)
+      ? [createToken({ type: 'name', reference }, index, word.length)]
+      : splitTokens;
+  // `log3(9)` is not `log(3)` times 9.
+  const isNumberedCall = matchAt(/\d+\(/y, text, tokens[tokens.length - 1].span.end) !== null;
+  return isNumberedCall || isUndefinedCall(text, tokens)
+    ? [createToken({ type: 'function', callee: reference }, index, word.length)]
+    : tokens;
+}
+
+export function scanWord(scanner: Scanner): Token[] | null {
+  const { text, index, scope, vocabulary } = scanner;
+  const word = matchAt(WORD, text, index)?.[0];
+  if (word === undefined) return null;
+
+  const letters = word.replace(/\d.*/, '');
+  const operator = vocabulary.has(word) ? undefined : findWordOperator(scanner, letters);
+  if (operator !== undefined) return [createToken({ type: operator }, index, letters.length)];
+
+  if (word === 'g' && !vocabulary.has(word) && matchAt(/g'*\s*\(/y, text, index))
+    return [createToken({ type: 'invalid', message: SYNTAX_MESSAGES.gravityCall }, index, 1)];
+
+  const mayEndInDifferential = scope.openIntegralCount > 0 && findName(word, vocabulary) === undefined;
+  return splitIntoNames(scanner, (mayEndInDifferential && word.replace(TRAILING_DIFFERENTIALS, '')) || word);
+}
