@@ -1,0 +1,70 @@
+import { memo } from 'react';
+import { View } from 'react-native';
+import Svg, { Path, Rect, Text } from 'react-native-svg';
+
+import { HIGHLIGHT_CLASS, PATH_UNITS_PER_EM, type TypesetMath } from '@/lib/typesetting/types';
+
+/** Italic glyphs and highlight boxes extend past the typeset box, and `Svg` clips its content. */
+export const OVERHANG_EM = 0.25;
+const HIGHLIGHT_PADDING_EM = 0.16;
+const HIGHLIGHT_SHAPE = { rx: 280, strokeWidth: 55, fillOpacity: 0.11, strokeOpacity: 0.3 };
+
+export interface MathDrawingProps {
+  math: TypesetMath;
+  /** The font size. */
+  size: number;
+  color: string;
+  /** Colors for `\class{name}{…}`, by name. */
+  classColors?: Partial<Record<string, string>>;
+}
+
+/** Draws typeset math in a box of exactly `math.width * size` by `math.height * size`. */
+export const MathDrawing = memo(function MathDrawing({ math, size, color, classColors }: MathDrawingProps) {
+  const [widthEm, heightEm] = [math.width + 2 * OVERHANG_EM, math.height + 2 * OVERHANG_EM];
+
+  function getColor(className: string | null): string {
+    return (className === null ? color : classColors?.[className]) ?? color;
+  }
+
+  return (
+    <View aria-hidden style={{ width: math.width * size, height: math.height * size, pointerEvents: 'none' }}>
+      <Svg
+        width={widthEm * size}
+        height={heightEm * size}
+        viewBox={[-OVERHANG_EM, -OVERHANG_EM, widthEm, heightEm].map(convertToPathUnits).join(' ')}
+        style={{ position: 'absolute', left: -OVERHANG_EM * size, top: -OVERHANG_EM * size }}
+      >
+        {math.highlights.map((box, index) => (
+          <Rect
+            key={index}
+            x={convertToPathUnits(box.x)}
+            y={convertToPathUnits(box.y - HIGHLIGHT_PADDING_EM)}
+            width={convertToPathUnits(box.width)}
+            height={convertToPathUnits(box.height + 2 * HIGHLIGHT_PADDING_EM)}
+            fill={getColor(HIGHLIGHT_CLASS)}
+            stroke={getColor(HIGHLIGHT_CLASS)}
+            {...HIGHLIGHT_SHAPE}
+          />
+        ))}
+        {math.layers.map(({ className, path }) => (
+          <Path key={className} d={path} fill={getColor(className)} />
+        ))}
+        {math.fallbackTexts.map(({ text, className, x, baselineY, fontSize }, index) => (
+          <Text
+            key={index}
+            x={convertToPathUnits(x)}
+            y={convertToPathUnits(baselineY)}
+            fontSize={convertToPathUnits(fontSize)}
+            fill={getColor(className)}
+          >
+            {text}
+          </Text>
+        ))}
+      </Svg>
+    </View>
+  );
+});
+
+function convertToPathUnits(lengthEm: number): number {
+  return Math.round(lengthEm * PATH_UNITS_PER_EM);
+}

@@ -1,0 +1,18 @@
+import { fireEvent, render, screen } from '@testing-library/react-native';
+import { ScrollView } from 'react-native';
+
+import { MathView } from './MathView';
+
+it('is read by its spoken label', () => {
+  render(<MathView latex="x^{2}" size={20} color="black" accessibilityLabel="x squared" />);
+  expect(screen.getByLabelText('x squared')).toBeOnTheScreen();
+});
+
+it.each([
+  { width: 200, expected: 0 },
+  { width: 100, expected: 1 },
+])('scrolls only when the minimum size does not fit: width $width', ({ width, expected }) => {
+  render(<MathView testID="math" latex={'1234567890'.repeat(2)} size={30} color="black" overflow="scroll" />);
+  fireEvent(screen.getByTestId('math').children[0], 'layout', { nativeEvent: { layout: { width } } });
+  expect(screen.UNSAFE_queryAllByType(ScrollView)).toHaveLength(expected);
+});

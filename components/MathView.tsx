@@ -1,0 +1,120 @@
+import { memo, useMemo, useState } from 'react';
+import {
+  type LayoutChangeEvent,
+  ScrollView,
+  type StyleProp,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+  type ViewStyle,
+} from 'react-native';
+
+import { fitLatex } from '@/lib/typesetting/fit';
+import { HIGHLIGHT_CLASS } from '@/lib/typesetting/types';
+
+import { MathDrawing, type MathDrawingProps, OVERHANG_EM } from './MathDrawing';
+
+const DEFAULT_MIN_SIZE = 18;
+const MAX_FONT_SCALE = 1.6;
+/** Layout rounds the measured width to whole pixels. */
+const WIDTH_TOLERANCE = 1;
+const ALIGNMENTS = { left: 'flex-start', center: 'center', right: 'flex-end' } as const;
+
+interface MathViewProps extends Omit<MathDrawingProps, 'math'> {
+  latex: string;
+  bold?: boolean;
+  /** The math as spoken. Without it the view is hidden from screen readers. */
+  accessibilityLabel?: string;
+  /**
+   * `visible` keeps the natural size. The others fill the parent's width and shrink to `minSize`; then `shrink` clips,
+   * `scroll` scrolls sideways, and `wrap` breaks lines at operators and scrolls what cannot be broken. Only `wrap`,
+   * which can grow in height, follows the system's text size.
+   */
+  overflow?: 'visible' | 'shrink' | 'scroll' | 'wrap';
+  minSize?: number;
+  /** Shrinks taller math, down to `minSize`. */
+  maxHeight?: number;
+  align?: keyof typeof ALIGNMENTS;
+  /** The color of `\changed{…}` and of its box. */
+  highlightColor?: string;
+  style?: StyleProp<ViewStyle>;
+  testID?: string;
+}
+
+export const MathView = memo(function MathView({
+  latex,
+  size,
+  color,
+  bold = false,
+  accessibilityLabel,
+  overflow = 'visible',
+  minSize = DEFAULT_MIN_SIZE,
+  maxHeight = Infinity,
+  align = 'left',
+  highlightColor,
+  classColors,
+  style,
+  testID,
+}: MathViewProps) {
+  const [maxWidth, setMaxWidth] = useState(Infinity);
+  const { fontScale } = useWindowDimensions();
+  const wrap = overflow === 'wrap';
+  const scale = wrap ? Math.min(fontScale, MAX_FONT_SCALE) : 1;
+  const fitted = useMemo(
+    () => fitLatex(latex, { size: size * scale, minSize: minSize * scale, bold, wrap, maxWidth, maxHeight }),
+    [latex, size, minSize, scale, bold, wrap, maxWidth, maxHeight],
+  );
+  const drawing = (
+    <MathDrawing {...fitted} color={color} classColors={{ [HIGHLIGHT_CLASS]: highlightColor, ...classColors }} />
+  );
+  const accessibilityProps = accessibilityLabel === undefined ? {} : { accessible: true, accessibilityLabel };
+
+  if (overflow === 'visible') {
+    return (
+      <View {...accessibilityProps} testID={testID} style={style}>
+        {drawing}
+      </View>
+    );
+  }
+
+  function handleLayout({ nativeEvent: { layout } }: LayoutChangeEvent): void {
+    // A screen that is covered by another one measures 0.
+    if (layout.width > 0) setMaxWidth(layout.width);
+  }
+
+  const overhang = OVERHANG_EM * fitted.size;
+  const isOverflowing = fitted.math.width * fitted.size > maxWidth + WIDTH_TOLERANCE;
+  // Absolute positioning keeps wide math from widening the parent, whose width it must fit.
+  const viewportStyle = [StyleSheet.absoluteFill, { margin: -overhang }];
+  return (
+    <View {...accessibilityProps} testID={testID} style={[styles.fill, style]}>
+      <View onLayout={handleLayout} style={[styles.fill, { height: fitted.math.height * fitted.size }]}>
+        {isOverflowing && overflow !== 'shrink' ? (
+          <ScrollView
+            horizontal
+            persistentScrollbar
+            style={viewportStyle}
+            contentContainerStyle={{ padding: overhang }}
+          >
+            {drawing}
+          </ScrollView>
+        ) : (
+          <View
+            style={[
+              viewportStyle,
+              styles.clip,
+              { padding: overhang, alignItems: ALIGNMENTS[isOverflowing ? 'left' : align] },
+            ]}
+          >
+            {drawing}
+          </View>
+        )}
+      </View>
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  fill: { alignSelf: 'stretch' },
+  clip: { overflow: 'hidden' },
+});

@@ -1,0 +1,26 @@
+import type { AsyncStorageStatic } from '@react-native-async-storage/async-storage';
+import { type ComponentType, createContext, useContext } from 'react';
+
+import type { Clipboard } from './clipboard';
+import type { Engine } from './engine/types';
+import type { Haptics } from './haptics';
+
+export type KeyValueStorage = Pick<AsyncStorageStatic, 'getItem' | 'setItem' | 'multiRemove'>;
+
+/** Everything outside the app's own code. An entry point builds these and passes them to `AppRoot`. */
+export interface Services {
+  engine: Engine;
+  /** The invisible view in which `engine` runs. `AppRoot` mounts it once. */
+  EngineHost: ComponentType;
+  storage: KeyValueStorage;
+  haptics: Haptics;
+  clipboard: Clipboard;
+}
+
+export const ServicesContext = createContext<Services | null>(null);
+
+export function useServices(): Services {
+  const services = useContext(ServicesContext);
+  if (services === null) throw new Error('useServices requires a ServicesContext provider');
+  return services;
+}

@@ -1,0 +1,48 @@
+/** The digits that an abbreviated number keeps at each end. */
+const KEPT_DIGIT_COUNT = 12;
+/** Digits, optionally grouped with thin spaces. */
+const NUMBER_PATTERN = /\d+(?:\\,\d+)*/g;
+const TOKEN_PATTERN = /\\(?:begin|end)\{\w+\}|\\\\(?:\[\w+\])?|\\[a-zA-Z]+|\\?./gs;
+const GROUP_START_PATTERN = /^(\{|\\left|\\begin.*)$/;
+const GROUP_END_PATTERN = /^(\}|\\right|\\end.*)$/;
+
+/**
+ * Shortens `latex` to about `maxGlyphCount` glyphs, marking each omission with dots. Typesetting time, and the bitmap
+ * that Android allocates for a drawing, grow with the glyph count.
+ */
+export function abbreviateLatex(latex: string, maxGlyphCount: number): string {
+  if (latex.length <= maxGlyphCount) return latex;
+  const shortenedLatex = latex.replace(NUMBER_PATTERN, (number) => abbreviateNumber(number, maxGlyphCount / 2));
+  return omitTrailingTerms(shortenedLatex, maxGlyphCount);
+}
+
+function abbreviateNumber(number: string, maxDigitCount: number): string {
+  const digits = number.replaceAll('\\,', '');
+  if (digits.length <= maxDigitCount) return number;
+  return `${digits.slice(0, KEPT_DIGIT_COUNT)}\\ldots ${digits.slice(-KEPT_DIGIT_COUNT)}`;
+}
+
+/** Past `maxGlyphCount`, ends each open group at its next separator, so that the result stays well-formed. */
+function omitTrailingTerms(latex: string, maxGlyphCount: number): string {
+  let result = '';
+  let glyphCount = 0;
+  let depth = 0;
+  let omittedDepth = Infinity;
+  for (const [token] of latex.matchAll(TOKEN_PATTERN)) {
+    if (GROUP_START_PATTERN.test(token)) depth += 1;
+    else if (GROUP_END_PATTERN.test(token)) depth -= 1;
+    else if (!' ^_&'.includes(token)) glyphCount += 1;
+    if (depth >= omittedDepth) continue;
+
+    const dots = glyphCount > maxGlyphCount && !result.endsWith('{') ? getDotsAfter(token) : '';
+    omittedDepth = dots === '' ? Infinity : depth;
+    result += token + dots;
+  }
+  return result;
+}
+
+/** Returns an empty string when `token` does not separate terms, items or rows. */
+function getDotsAfter(token: string): string {
+  if (token.startsWith('\\\\')) return '\\vdots ';
+  return ['+', '-', ',', '\\cdot'].includes(token) ? '\\cdots ' : '';
+}

@@ -1,0 +1,31 @@
+import { abbreviateLatex } from './abbreviate';
+import { typesetLatex } from './typeset';
+import type { TypesetMath } from './types';
+
+const MAX_GLYPH_COUNT = { singleLine: 400, wrapped: 800 };
+
+interface FitOptions {
+  size: number;
+  minSize: number;
+  bold: boolean;
+  wrap: boolean;
+  maxWidth: number;
+  maxHeight: number;
+}
+
+interface FittedMath {
+  math: TypesetMath;
+  /** The font size. `math` may exceed the box when this is `minSize`. */
+  size: number;
+}
+
+/** Typesets `latex` at the largest size that fits the box. With `wrap`, what is too wide at `minSize` is broken. */
+export function fitLatex(latex: string, { size, minSize, bold, wrap, maxWidth, maxHeight }: FitOptions): FittedMath {
+  const source = abbreviateLatex(latex, wrap ? MAX_GLYPH_COUNT.wrapped : MAX_GLYPH_COUNT.singleLine);
+  const math = typesetLatex(source, { bold });
+  const fittedSize = Math.min(size, Math.max(minSize, Math.min(maxWidth / math.width, maxHeight / math.height)));
+  // MathJax would break lines inside the cells of a matrix.
+  const canWrap = wrap && !source.includes('\\begin');
+  if (!canWrap || fittedSize <= maxWidth / math.width) return { math, size: fittedSize };
+  return { math: typesetLatex(source, { bold, maxWidthEm: maxWidth / fittedSize }), size: fittedSize };
+}

@@ -1,0 +1,127 @@
+import { createRectangleOutline, getGlyphOutline, printOutline } from './outline';
+import { applyTransformAttribute, parseNumbers, type Transform, translateTransform } from './svg-transform';
+import {
+  type FallbackText,
+  HIGHLIGHT_CLASS,
+  type MathBox,
+  type MathMarker,
+  MEASUREMENT_FILL,
+  PATH_UNITS_PER_EM,
+  PLACEHOLDER_CLASS,
+  type SvgElement,
+  type TypesetMath,
+} from './types';
+
+const PLACEHOLDER_CORNER_RADIUS = 140;
+
+/** What an element inherits from its ancestors. Lengths are in path units. */
+interface Scope {
+  transform: Transform;
+  viewport: MathBox | null;
+  className: string | null;
+  /** The attributes of the innermost MathML node. */
+  nodeAttributes: SvgElement['attributes'];
+}
+
+interface Output {
+  pathsByClassName: Map<string | null, string>;
+  fallbackTexts: FallbackText[];
+  highlights: MathBox[];
+  markers: Map<string, MathMarker>;
+}
+
+/** Merges MathJax's element tree into one path for each class. */
+export function flattenSvg(root: SvgElement): TypesetMath {
+  const [left, top, width, height] = parseNumbers(root.attributes.viewBox);
+  const output: Output = { pathsByClassName: new Map(), fallbackTexts: [], highlights: [], markers: new Map() };
+  const transform = { scaleX: 1, scaleY: 1, x: -left, y: -top };
+  for (const child of root.children)
+    visitElement(child, { transform, viewport: null, className: null, nodeAttributes: {} }, output);
+
+  const { pathsByClassName, ...annotations } = output;
+  return {
+    width: width / PATH_UNITS_PER_EM,
+    height: height / PATH_UNITS_PER_EM,
+    baselineY: -top / PATH_UNITS_PER_EM,
+    layers: [...pathsByClassName].map(([className, path]) => ({ className, path })),
+    ...annotations,
+  };
+}
+
+function visitElement(element: SvgElement, parentScope: Scope, output: Output): void {
+  const { tagName, attributes } = element;
+  const scope = enterElement(element, parentScope);
+  if (tagName === 'rect' && attributes.fill === MEASUREMENT_FILL) addMeasurement(readBox(element), scope, output);
+  else if (tagName === 'rect' || tagName === 'path') addShape(element, scope, output);
+  else if (element.text !== '') addFallbackText(element, scope, output);
+  for (const child of element.children) visitElement(child, scope, output);
+}
+
+function enterElement(element: SvgElement, parent: Scope): Scope {
+  const { attributes } = element;
+  const transform = applyTransformAttribute(parent.transform, attributes.transform);
+  if (element.tagName === 'svg') {
+    const box = readBox(element);
+    const [left, top] = parseNumbers(attributes.viewBox);
+    return {
+      ...parent,
+      transform: translateTransform(transform, box.x - left, box.y - top),
+      viewport: transformBox(box, transform),
+    };
+  }
+  return {
+    transform,
+    viewport: parent.viewport,
+    className: attributes.class?.split(' ')[0] ?? parent.className,
+    nodeAttributes: 'data-mml-node' in attributes ? attributes : parent.nodeAttributes,
+  };
+}
+
+function addShape(element: SvgElement, { transform, viewport, className }: Scope, output: Output): void {
+  const outline =
+    element.tagName === 'path'
+      ? getGlyphOutline(element.attributes.d ?? '')
+      : createRectangleOutline(readBox(element), className === PLACEHOLDER_CLASS ? PLACEHOLDER_CORNER_RADIUS : 0);
+  const previousPath = output.pathsByClassName.get(className) ?? '';
+  output.pathsByClassName.set(className, previousPath + printOutline(outline, transform, viewport));
+}
+
+function addMeasurement(localBox: MathBox, { transform, nodeAttributes }: Scope, output: Output): void {
+  const { x, y, width, height } = transformBox(localBox, transform);
+  const box = {
+    x: x / PATH_UNITS_PER_EM,
+    y: y / PATH_UNITS_PER_EM,
+    width: width / PATH_UNITS_PER_EM,
+    height: height / PATH_UNITS_PER_EM,
+  };
+  if (nodeAttributes.class?.split(' ').includes(HIGHLIGHT_CLASS)) output.highlights.push(box);
+  if (nodeAttributes.id !== undefined) {
+    const marker = { ...box, baselineY: transform.y / PATH_UNITS_PER_EM, scale: transform.scaleX };
+    output.markers.set(nodeAttributes.id, marker);
+  }
+}
+
+function addFallbackText({ text, attributes }: SvgElement, { transform, className }: Scope, output: Output): void {
+  output.fallbackTexts.push({
+    text,
+    className,
+    x: transform.x / PATH_UNITS_PER_EM,
+    baselineY: transform.y / PATH_UNITS_PER_EM,
+    fontSize: (parseFloat(attributes['font-size'] ?? '0') * transform.scaleX) / PATH_UNITS_PER_EM,
+  });
+}
+
+function readBox({ attributes: { x = '0', y = '0', width, height } }: SvgElement): MathBox {
+  return { x: Number(x), y: Number(y), width: Number(width), height: Number(height) };
+}
+
+function transformBox({ x, y, width, height }: MathBox, transform: Transform): MathBox {
+  const corner = translateTransform(transform, x, y);
+  const signedHeight = height * transform.scaleY;
+  return {
+    x: corner.x,
+    y: Math.min(corner.y, corner.y + signedHeight),
+    width: width * transform.scaleX,
+    height: Math.abs(signedHeight),
+  };
+}

@@ -1,0 +1,64 @@
+import svgpath from 'svgpath';
+
+import type { Transform } from './svg-transform';
+import type { MathBox } from './types';
+
+/** Path segments with absolute coordinates, in x, y pairs. */
+type Outline = { command: string; coordinates: number[] }[];
+
+/** Bounded by the number of glyphs in the font. */
+const glyphOutlines = new Map<string, Outline>();
+
+function parseOutline(pathData: string): Outline {
+  const outline: Outline = [];
+  svgpath(pathData)
+    .abs()
+    .unshort()
+    .iterate(([command, ...coordinates], _, x, y) => {
+      if (command === 'H') outline.push({ command: 'L', coordinates: [...coordinates, y] });
+      else if (command === 'V') outline.push({ command: 'L', coordinates: [x, ...coordinates] });
+      else outline.push({ command, coordinates });
+    });
+  return outline;
+}
+
+export function getGlyphOutline(pathData: string): Outline {
+  const outline = glyphOutlines.get(pathData) ?? parseOutline(pathData);
+  glyphOutlines.set(pathData, outline);
+  return outline;
+}
+
+/** Winds in the direction of the font's contours, so that a rule which overlaps a glyph leaves no hole. */
+export function createRectangleOutline({ x, y, width, height }: MathBox, radius: number): Outline {
+  const [right, top] = [x + width, y + height];
+  return [
+    { command: 'M', coordinates: [x, y + radius] },
+    { command: 'L', coordinates: [x, top - radius] },
+    { command: 'Q', coordinates: [x, top, x + radius, top] },
+    { command: 'L', coordinates: [right - radius, top] },
+    { command: 'Q', coordinates: [right, top, right, top - radius] },
+    { command: 'L', coordinates: [right, y + radius] },
+    { command: 'Q', coordinates: [right, y, right - radius, y] },
+    { command: 'L', coordinates: [x + radius, y] },
+    { command: 'Q', coordinates: [x, y, x, y + radius] },
+    { command: 'Z', coordinates: [] },
+  ];
+}
+
+/** Prints `outline` as path data. Clamping to `viewport` clips correctly because an extender glyph is straight. */
+export function printOutline(outline: Outline, transform: Transform, viewport: MathBox | null): string {
+  let pathData = '';
+  for (const { command, coordinates } of outline) {
+    pathData += command;
+    for (let index = 0; index < coordinates.length; index += 2) {
+      let x = transform.x + transform.scaleX * coordinates[index];
+      let y = transform.y + transform.scaleY * coordinates[index + 1];
+      if (viewport !== null) {
+        x = Math.min(Math.max(x, viewport.x), viewport.x + viewport.width);
+        y = Math.min(Math.max(y, viewport.y), viewport.y + viewport.height);
+      }
+      pathData += `${Math.round(x)} ${Math.round(y)} `;
+    }
+  }
+  return pathData;
+}

@@ -1,0 +1,64 @@
+import { typesetLatex } from './typeset';
+import { PATH_UNITS_PER_EM } from './types';
+
+const POLYNOMIAL = 'x^{6}+6x^{5}+15x^{4}+20x^{3}+15x^{2}+6x+1';
+
+it('returns the cached layout for repeated input', () => {
+  expect(typesetLatex('x+1')).toBe(typesetLatex('x+1'));
+});
+
+it('sets bold math wider than regular math', () => {
+  expect(typesetLatex('x+1', { bold: true }).width).toBeGreaterThan(typesetLatex('x+1').width);
+});
+
+it('gives each class its own path, where the innermost class wins', () => {
+  const { layers } = typesetLatex(String.raw`1\class{outer}{2\class{inner}{3}}\placeholder`);
+  expect(layers.map(({ className }) => className)).toEqual([null, 'outer', 'inner', 'placeholder']);
+});
+
+it('keeps the extenders of a tall bracket inside the box', () => {
+  const { layers, height } = typesetLatex(String.raw`\begin{bmatrix}1\\2\\3\\4\\5\\6\\7\\8\\9\\0\end{bmatrix}`);
+  const yCoordinates = [...layers[0].path.matchAll(/-?\d+ (-?\d+)/g)].map(([, y]) => Number(y) / PATH_UNITS_PER_EM);
+  expect(Math.min(...yCoordinates)).toBeCloseTo(0, 1);
+  expect(Math.max(...yCoordinates)).toBeCloseTo(height, 1);
+});
+
+it('falls back to text for characters that the font lacks', () => {
+  expect(typesetLatex(String.raw`\text{日本}`).fallbackTexts).toMatchObject([{ text: '日本' }]);
+});
+
+it('shows invalid LaTeX as its source', () => {
+  expect(typesetLatex('x^').layers).toEqual(typesetLatex(String.raw`\text{x}\unicode{94}`).layers);
+});
+
+describe('markers', () => {
+  it('do not change the layout', () => {
+    const { width } = typesetLatex(String.raw`\cssId{a}{}1\cssId{b}{+}x^{\cssId{c}{2}}`);
+    expect(width).toBe(typesetLatex('1+x^{2}').width);
+  });
+
+  it('give the position and width of their content', () => {
+    // Every digit of the TeX font is half an em wide.
+    expect(typesetLatex(String.raw`12\cssId{a}{345}`).markers.get('a')).toMatchObject({ x: 1, width: 1.5, scale: 1 });
+  });
+
+  it('are smaller and raised in an exponent', () => {
+    const { markers, baselineY } = typesetLatex(String.raw`x^{2\cssId{a}{}}`);
+    expect(markers.get('a').scale).toBeCloseTo(Math.SQRT1_2);
+    expect(markers.get('a').baselineY).toBeLessThan(baselineY);
+  });
+});
+
+describe('line breaking', () => {
+  it.each([
+    { name: 'a polynomial', latex: POLYNOMIAL },
+    { name: 'an integer', latex: '1234567890'.repeat(6) },
+    { name: 'a grouped integer', latex: `1${String.raw`\,234`.repeat(20)}` },
+  ])('fits $name to the width', ({ latex }) => {
+    expect(typesetLatex(latex, { maxWidthEm: 10 }).width).toBeLessThanOrEqual(10);
+  });
+
+  it('highlights a changed part on each line that it spans', () => {
+    expect(typesetLatex(`\\changed{${POLYNOMIAL}}`, { maxWidthEm: 14 }).highlights).toHaveLength(2);
+  });
+});

@@ -1,0 +1,28 @@
+import { build, type BuildOptions } from 'esbuild';
+
+import { CAS_SCRIPT_VARIABLE } from '@/engine/worker/messages';
+
+/** Bundles `entryPoint` into one ASCII script for the oldest supported WebViews. */
+export async function bundleScript(entryPoint: string, options: BuildOptions = {}): Promise<string> {
+  const { outputFiles } = await build({
+    entryPoints: [entryPoint],
+    bundle: true,
+    minify: true,
+    format: 'iife',
+    charset: 'ascii',
+    target: ['safari16.4', 'chrome100'],
+    define: { 'process.env': '{}' },
+    ...options,
+    write: false,
+  });
+  return outputFiles[0].text;
+}
+
+/** The CAS is a separate script, so that plain arithmetic does not wait for it to be parsed. */
+export async function bundleEngine(): Promise<{ workerSource: string; casSource: string }> {
+  const [workerSource, casSource] = await Promise.all([
+    bundleScript('engine/worker/worker-entry.ts'),
+    bundleScript('engine/cas/script.ts', { globalName: CAS_SCRIPT_VARIABLE }),
+  ]);
+  return { workerSource, casSource };
+}

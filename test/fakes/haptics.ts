@@ -1,0 +1,6 @@
+import type { HapticEffect, Haptics } from '@/lib/haptics';
+
+export function createFakeHaptics(): Haptics & { effects: HapticEffect[] } {
+  const effects: HapticEffect[] = [];
+  return { effects, playEffect: (effect) => effects.push(effect) };
+}
