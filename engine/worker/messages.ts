@@ -1,0 +1,34 @@
+/** The JSON messages between the app, the engine page and its worker. */
+import { type EvalResult, type EvaluateOptions, IDLE_RESULT } from '@/engine/protocol';
+
+/** Supersedes any request that has no result yet; a superseded request may get no reply. */
+export interface EvaluateRequest {
+  type: 'evaluate';
+  requestId: number;
+  input: string;
+  options: EvaluateOptions;
+}
+
+interface ResultMessage {
+  type: 'result';
+  requestId: number;
+  result: EvalResult;
+}
+
+/** The page answers `ping` with `ready`. */
+export type MessageToPage = EvaluateRequest | { type: 'loadCas' } | { type: 'ping' };
+export type MessageFromPage = ResultMessage | { type: 'ready' } | { type: 'startFailed' };
+
+/** The worker sends `ready` after `start`. It sends `loading` and then `ready` around a load of the CAS. */
+export type MessageToWorker = EvaluateRequest | { type: 'loadCas' } | { type: 'start'; casSource: string };
+export type MessageFromWorker = ResultMessage | { type: 'ready' } | { type: 'loading' };
+
+/** The variable to which the CAS script assigns its exports. */
+export const CAS_SCRIPT_VARIABLE = 'casScript';
+
+export const CRASH_RESULT: EvalResult = {
+  ...IDLE_RESULT,
+  status: 'error',
+  errorCategory: 'unsolved',
+  errorMessage: "Couldn't finish this calculation — try simplifying.",
+};
