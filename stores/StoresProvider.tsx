@@ -7,7 +7,7 @@ import { type AppStores, loadAppStores } from './app-stores';
 
 interface StoresContextValue {
   stores: AppStores;
-  /** Removes all stored data and replaces every store with a new one. Rejects when the removal fails. */
+  /** Removes all stored data and replaces every store with a new one. A toast reports the outcome. */
   clearAllData(): Promise<void>;
 }
 
@@ -20,9 +20,22 @@ export function StoresProvider({ children }: PropsWithChildren) {
 
   useEffect(() => {
     let isMounted = true;
-    async function loadStores() {
+    async function loadStores(): Promise<AppStores> {
       const { stores, deleteDatabase } = await loadAppStores({ engine, storage, createId: randomUUID });
-      if (isMounted) setContextValue({ stores, clearAllData: () => deleteDatabase().then(loadStores) });
+      async function clearAllData() {
+        try {
+          await deleteDatabase();
+        } catch {
+          stores.toast
+            .getState()
+            .showToast({ tone: 'warning', title: "Couldn't clear your data", message: 'Try again.' });
+          return;
+        }
+        const emptyStores = await loadStores();
+        emptyStores.toast.getState().showToast({ tone: 'success', title: 'All data cleared' });
+      }
+      if (isMounted) setContextValue({ stores, clearAllData });
+      return stores;
     }
     void loadStores();
     return () => {

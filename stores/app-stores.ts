@@ -2,10 +2,12 @@ import type { Services } from '@/lib/services';
 import { openDatabase } from '@/lib/storage/database';
 import { DRAFT_FORMAT } from '@/lib/storage/draft-format';
 
+import { createCalculatorStore } from './calculator/calculator-store';
 import { createDefinitionsStore } from './definitions-store';
 import { createDraftStore } from './draft-store';
 import { createHistoryStore } from './history-store';
 import { createMemoryStore } from './memory-store';
+import { createResultDetailStore } from './result-detail-store';
 import { createSettingsStore } from './settings-store';
 import { createToastStore, type Toast } from './toast-store';
 
@@ -50,6 +52,8 @@ export async function loadAppStores({ engine, storage, createId }: StoreServices
     getHistoryLimit: () => settings.getState().settings.historyLimit,
     showToast,
   });
+  const resultDetail = createResultDetailStore();
+  const calculator = createCalculatorStore({ engine, settings, definitions, draft, history });
 
-  return { stores: { toast, settings, draft, definitions, memory, history }, deleteDatabase };
+  return { stores: { toast, resultDetail, settings, draft, definitions, memory, history, calculator }, deleteDatabase };
 }

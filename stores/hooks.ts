@@ -9,9 +9,11 @@ function createStoreHook<State>(selectStore: (stores: AppStores) => StoreApi<Sta
   };
 }
 
+export const useCalculatorStore = createStoreHook((stores) => stores.calculator);
 export const useDefinitionsStore = createStoreHook((stores) => stores.definitions);
 export const useDraftStore = createStoreHook((stores) => stores.draft);
 export const useHistoryStore = createStoreHook((stores) => stores.history);
 export const useMemoryStore = createStoreHook((stores) => stores.memory);
+export const useResultDetailStore = createStoreHook((stores) => stores.resultDetail);
 export const useSettingsStore = createStoreHook((stores) => stores.settings);
 export const useToastStore = createStoreHook((stores) => stores.toast);

@@ -3,6 +3,7 @@ import { createStore } from 'zustand/vanilla';
 import { MAX_DEFINITION_BODY_LENGTH } from '@/engine/builtins/limits';
 import type { StoredValue } from '@/engine/protocol';
 import { createStoredVariable } from '@/lib/definitions/stored-variable';
+import { COMMIT_BUDGET_MS } from '@/lib/engine/budgets';
 import type { Engine } from '@/lib/engine/types';
 import type { StoredRecord } from '@/lib/storage/database';
 import { type Memory, MEMORY_FORMAT, type MemorySlot, ZERO_VALUE } from '@/lib/storage/memory-format';
@@ -11,8 +12,6 @@ import { MAX_PRECISION } from '@/lib/storage/settings-format';
 import { createTaskQueue } from '@/lib/task-queue';
 
 import type { ToastState } from './toast-store';
-
-const SUM_BUDGET_MS = 10_000;
 
 export type MemoryRegister = 'main' | MemorySlot;
 
@@ -40,7 +39,7 @@ export function createMemoryStore({ record, engine, showToast }: MemoryStoreOpti
     return engine.evaluate(input, {
       angleMode: operand.angleMode,
       precision: MAX_PRECISION,
-      budgetMs: SUM_BUDGET_MS,
+      budgetMs: COMMIT_BUDGET_MS,
       definitions: [createStoredVariable('M', total), createStoredVariable('V', operand)],
     });
   }

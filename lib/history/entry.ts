@@ -42,6 +42,7 @@ export function createHistoryEntry(
     latex: latex === result.exact ? undefined : latex,
     storedValue: isValueImplied && !storedValue.isApproximate ? undefined : storedValue,
     isApproxExact: (result.exact !== '' && result.approx !== null && !result.isApproxRounded) || undefined,
+    prefersDecimal: result.prefersDecimal || undefined,
     isVerbal: result.isVerbal || undefined,
   };
 }

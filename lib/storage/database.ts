@@ -4,8 +4,8 @@ import { DEFINITIONS_FORMAT } from './definitions-format';
 import { DRAFT_FORMAT } from './draft-format';
 import { HISTORY_FORMAT } from './history-format';
 import { MEMORY_FORMAT } from './memory-format';
-import { getStorageKeys, readRecord } from './read-record';
 import { type RecordFormat, serializeRecord } from './record-format';
+import { getStorageKeys, loadRecord } from './record-keys';
 import { SETTINGS_FORMAT } from './settings-format';
 import { createWriteQueue } from './write-queue';
 
@@ -24,18 +24,18 @@ interface DatabaseOptions {
 
 /** Reads every record. Writing is only possible through the result, so no write precedes the first read. */
 export async function openDatabase({ storage, reportReadError, reportWriteError }: DatabaseOptions) {
-  const writeQueue = createWriteQueue(storage);
+  const writeQueue = createWriteQueue();
   const storageKeys: string[] = [];
 
   async function openRecord<Data>(format: RecordFormat<Data>): Promise<StoredRecord<Data>> {
     storageKeys.push(...getStorageKeys(format.key));
-    const { data: initialData, target, isUnreadable } = await readRecord(storage, format);
+    const { data: initialData, isUnreadable, writeRecord } = await loadRecord(storage, format);
     if (isUnreadable) reportReadError();
     let hasLastWriteFailed = false;
     return {
       initialData,
       async saveData(data) {
-        const isWritten = await writeQueue.enqueueWrite(target, serializeRecord(data));
+        const isWritten = await writeQueue.enqueueWrite(writeRecord, serializeRecord(data));
         if (!isWritten) reportWriteError({ key: format.key, isRepeated: hasLastWriteFailed });
         hasLastWriteFailed = !isWritten;
       },
@@ -52,6 +52,6 @@ export async function openDatabase({ storage, reportReadError, reportWriteError 
   return {
     records: { history, definitions, memory, settings, draft },
     /** Removes every key. Afterwards `records` write nothing, and the database must be opened again. */
-    deleteDatabase: () => writeQueue.removeKeysAndClose(storageKeys),
+    deleteDatabase: () => writeQueue.closeAfterTask(() => storage.multiRemove(storageKeys)),
   };
 }

@@ -5,7 +5,7 @@ import { angleModeSchema, createListSchema, type RecordFormat, removeDuplicates 
 export const DEFINITION_TYPES = ['variable', 'constant', 'function'] as const;
 export type DefinitionType = (typeof DEFINITION_TYPES)[number];
 
-export const DEFINITION_NAME_PATTERN = /^[A-Za-z][A-Za-z0-9_]{0,15}$/;
+const DEFINITION_NAME_PATTERN = /^[A-Za-z][A-Za-z0-9_]{0,15}$/;
 
 export const engineDefinitionSchema = z.object({
   type: z.enum(DEFINITION_TYPES),

@@ -30,6 +30,7 @@ const historyEntrySchema = z.object({
   definitions: z.array(engineDefinitionSchema).nullable().optional(),
   /** Set when `approxResult` equals the exact value. */
   isApproxExact: z.literal(true).optional(),
+  prefersDecimal: z.literal(true).optional(),
   /** Set when the result is words, such as `No solution`. */
   isVerbal: z.literal(true).optional(),
   /** Set when the result was too long to store whole. */

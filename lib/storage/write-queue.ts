@@ -1,47 +1,38 @@
-import type { KeyValueStorage } from '@/lib/services';
 import { createTaskQueue } from '@/lib/task-queue';
 
-import type { WriteTarget } from './read-record';
+import type { RecordWriter } from './record-keys';
 
-/** Runs the writes to `storage` one at a time, so that the last state of each target wins. */
-export function createWriteQueue(storage: KeyValueStorage) {
+/** Runs writes one at a time, so that the last state of each record wins. */
+export function createWriteQueue() {
   const enqueueTask = createTaskQueue();
-  const pendingValues = new Map<WriteTarget, string>();
+  const pendingValues = new Map<RecordWriter, string>();
   let isClosed = false;
 
-  async function writeValue(target: WriteTarget, json: string): Promise<boolean> {
-    if (target.key === null) return false;
-    try {
-      await storage.setItem(target.key, json);
-      if (target.mergedKeys.length > 0) await storage.multiRemove(target.mergedKeys);
-      return true;
-    } catch {
-      return false;
+  /** Returns the writers that failed. Their values stay pending. */
+  async function flushPendingValues(): Promise<RecordWriter[]> {
+    const failedWriters = [];
+    for (const [writeRecord, json] of [...pendingValues]) {
+      try {
+        await writeRecord(json);
+        if (pendingValues.get(writeRecord) === json) pendingValues.delete(writeRecord);
+      } catch {
+        failedWriters.push(writeRecord);
+      }
     }
-  }
-
-  /** Returns the targets whose write failed. Their values stay pending. */
-  async function flushPendingValues(): Promise<WriteTarget[]> {
-    const failedTargets = [];
-    for (const [target, json] of [...pendingValues]) {
-      const isWritten = await writeValue(target, json);
-      if (!isWritten) failedTargets.push(target);
-      else if (pendingValues.get(target) === json) pendingValues.delete(target);
-    }
-    return failedTargets;
+    return failedWriters;
   }
 
   return {
-    /** Resolves to false when the write fails. The next write to any target then retries it. */
-    enqueueWrite(target: WriteTarget, json: string): Promise<boolean> {
-      pendingValues.set(target, json);
-      return enqueueTask(async () => isClosed || !(await flushPendingValues()).includes(target));
+    /** Resolves to false when the write fails. The next write of any record then retries it. */
+    enqueueWrite(writeRecord: RecordWriter, json: string): Promise<boolean> {
+      pendingValues.set(writeRecord, json);
+      return enqueueTask(async () => isClosed || !(await flushPendingValues()).includes(writeRecord));
     },
 
-    /** Removes `keys` and discards every later write. Rejects, and stays open, when the removal fails. */
-    removeKeysAndClose(keys: readonly string[]): Promise<void> {
+    /** Runs `finalTask` after the queued writes, and discards every later write. Stays open when it rejects. */
+    closeAfterTask(finalTask: () => Promise<void>): Promise<void> {
       return enqueueTask(async () => {
-        await storage.multiRemove(keys);
+        await finalTask();
         isClosed = true;
       });
     },

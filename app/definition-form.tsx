@@ -1,0 +1,1 @@
+export { DefinitionFormScreen as default } from '@/screens/definition-form/DefinitionFormScreen';

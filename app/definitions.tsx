@@ -1,0 +1,1 @@
+export { DefinitionsScreen as default } from '@/screens/definitions/DefinitionsScreen';

@@ -1,0 +1,24 @@
+import { longPressControl, pressControls } from '../browser/actions';
+import { createSampleEntries } from '../sample-data';
+import type { ScreenshotState } from './types';
+
+const route = '/history';
+const entries = createSampleEntries();
+
+export const STATES: ScreenshotState[] = [
+  { name: 'empty', route },
+  { name: 'list', route, entries, devices: ['phone', 'small', 'landscape', 'tablet'] },
+  {
+    name: 'older',
+    route,
+    entries,
+    async prepare(page) {
+      await page.getByTestId('history-entry').first().hover();
+      await page.mouse.wheel(0, 2000);
+    },
+  },
+  { name: 'search', route, entries, prepare: (page) => page.getByLabel('Search history').fill('sin') },
+  { name: 'no-matches', route, entries, prepare: (page) => page.getByLabel('Search history').fill('tanh') },
+  { name: 'actions', route, entries, prepare: (page) => longPressControl(page.getByTestId('history-entry').nth(1)) },
+  { name: 'clear-all', route, entries, prepare: (page) => pressControls(page, 'Clear all') },
+];

@@ -1,0 +1,32 @@
+import { buildCalculation, buildDefinition } from '@/test/store-helpers';
+
+import { createHistoryEntry, getEntryValue } from './entry';
+
+const IDENTITY = { id: '1', createdAt: '2026-03-04T09:38:00.000Z' };
+
+it.each([
+  { text: '1/2', angleMode: 'RAD' },
+  { text: '1/2', angleMode: 'DEG' },
+  { text: '0.5000000000001', angleMode: 'RAD', isApproximate: true },
+  null,
+])('returns the stored value %j unchanged', (storedValue) => {
+  expect(getEntryValue(createHistoryEntry(buildCalculation('1/2', { storedValue }), IDENTITY))).toEqual(storedValue);
+});
+
+it('abbreviates and marks a very long result, and offers no value for it', () => {
+  const entry = createHistoryEntry(buildCalculation('10^9999+7', { exact: `${10n ** 9999n + 7n}` }), IDENTITY);
+  expect(entry).toMatchObject({ exactResult: '1000000000…0000000007', isAbbreviated: true, storedValue: null });
+});
+
+it('keeps the definitions that the input uses, directly or not, and no others', () => {
+  const definitions = ['f(x)=a*x', 'a=2', 'b=3'].map((source) => buildDefinition(source));
+  expect(createHistoryEntry({ ...buildCalculation('f(5)'), definitions }, IDENTITY).definitions).toEqual([
+    { type: 'function', name: 'f', params: ['x'], body: 'a*x' },
+    { type: 'variable', name: 'a', params: [], body: '2' },
+  ]);
+});
+
+it('marks definitions that are too long to keep', () => {
+  const definitions = [buildDefinition(`Ans=${'9'.repeat(10_000)}`)];
+  expect(createHistoryEntry({ ...buildCalculation('Ans mod 2'), definitions }, IDENTITY).definitions).toBeNull();
+});

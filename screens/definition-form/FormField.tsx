@@ -1,0 +1,94 @@
+import { useState } from 'react';
+import { type Control, useController } from 'react-hook-form';
+import { StyleSheet, TextInput, type TextInputProps, View } from 'react-native';
+
+import { AppText } from '@/components/AppText';
+import { ErrorBanner } from '@/components/ErrorBanner';
+import { SectionLabel } from '@/components/SectionLabel';
+import { useTheme, useThemedStyles } from '@/components/theme/use-theme';
+import type { Theme } from '@/constants/theme';
+import type { DefinitionError } from '@/lib/definitions/validate';
+
+import type { FormValues } from './form-values';
+
+interface FormFieldProps extends TextInputProps {
+  control: Control<FormValues>;
+  name: Exclude<keyof FormValues, 'type'>;
+  label: string;
+  hint?: string;
+  /** Shown instead of `hint`, for a consequence that does not block saving. */
+  warning?: string;
+  isOptional?: boolean;
+  /** The errors of the whole form. The field shows the first one that is its own. */
+  errors: readonly DefinitionError[];
+}
+
+export function FormField({ control, name, label, hint, warning, isOptional, errors, ...inputProps }: FormFieldProps) {
+  const { color, scheme } = useTheme();
+  const styles = useThemedStyles(buildStyles);
+  const { ref, value, onChange, onBlur } = useController({ control, name }).field;
+  const [isFocused, setIsFocused] = useState(false);
+  const error = errors.find(({ field }) => field === name);
+  const note = warning ?? hint;
+  const optionalNote = (
+    <AppText variant="labelSmall" color="foregroundTertiary">
+      Optional
+    </AppText>
+  );
+  return (
+    <View style={styles.field}>
+      <SectionLabel label={label} trailing={isOptional && optionalNote} />
+      <TextInput
+        autoCapitalize="none"
+        autoComplete="off"
+        autoCorrect={false}
+        {...inputProps}
+        ref={ref}
+        accessibilityLabel={label}
+        accessibilityHint={error ? `${error.title}. ${error.message}` : note}
+        value={value}
+        placeholderTextColor={color.foregroundTertiary}
+        selectionColor={color.tintForeground}
+        keyboardAppearance={scheme}
+        onChangeText={onChange}
+        onFocus={(event) => {
+          setIsFocused(true);
+          inputProps.onFocus?.(event);
+        }}
+        onBlur={() => {
+          setIsFocused(false);
+          onBlur();
+        }}
+        style={[styles.input, isFocused && styles.focusedInput, error && styles.invalidInput]}
+      />
+      {error && <ErrorBanner key={error.title} title={error.title} message={error.message} />}
+      {!error && note !== undefined && (
+        <AppText variant="labelSmall" color={warning ? 'statusWarning' : 'foregroundTertiary'} style={styles.note}>
+          {note}
+        </AppText>
+      )}
+    </View>
+  );
+}
+
+function buildStyles({ color, radius, size, spacing, typography }: Theme) {
+  return StyleSheet.create({
+    field: { gap: spacing.extraSmall },
+    input: {
+      ...typography.bodyLarge,
+      minHeight: size.control,
+      paddingHorizontal: spacing.medium,
+      paddingVertical: spacing.small,
+      borderRadius: radius.field,
+      borderWidth: 1,
+      borderColor: color.outlineInput,
+      outlineStyle: 'solid',
+      outlineWidth: 0,
+      color: color.foregroundPrimary,
+      backgroundColor: color.backgroundField,
+    },
+    focusedInput: { borderColor: color.tintForeground, outlineWidth: 1, outlineColor: color.tintForeground },
+    invalidInput: { borderColor: color.statusDanger, outlineWidth: 1, outlineColor: color.statusDanger },
+    note: { paddingHorizontal: 2 },
+  });
+}

@@ -1,0 +1,62 @@
+import { Fragment, useMemo, useState } from 'react';
+
+import { Button } from '@/components/Button';
+import { openDefinitionForm } from '@/components/definition-form/route';
+import { Divider } from '@/components/Divider';
+import { EmptyView } from '@/components/EmptyView';
+import { ListRow } from '@/components/ListRow';
+import { MathIcon } from '@/components/MathIcon';
+import { Panel } from '@/components/Panel';
+import { SectionLabel } from '@/components/SectionLabel';
+import { mapUndefinedNames } from '@/lib/definitions/dependencies';
+import type { Definition, DefinitionType } from '@/lib/storage/definitions-format';
+import { useDefinitionsStore } from '@/stores/hooks';
+
+import { DefinitionMenu } from './DefinitionMenu';
+import { DefinitionRow } from './DefinitionRow';
+
+const EMPTY_MESSAGE = 'Define your own constants and functions.';
+
+/** The user's definitions of one type. */
+export function DefinitionList({ type }: { type: DefinitionType }) {
+  const definitions = useDefinitionsStore((state) => state.definitions);
+  const undefinedNames = useMemo(() => mapUndefinedNames(definitions), [definitions]);
+  const [menuDefinition, setMenuDefinition] = useState<Definition | null>(null);
+  const listedDefinitions = definitions.filter((definition) => definition.type === type);
+  const isEmpty = listedDefinitions.length === 0;
+
+  function addDefinition() {
+    openDefinitionForm({ type });
+  }
+
+  // The Constants tab shows a single row instead, so that the built-in constants stay in view.
+  if (isEmpty && type !== 'constant') {
+    return (
+      <EmptyView
+        icon={<MathIcon latex="f(x)" size={23} />}
+        title={EMPTY_MESSAGE}
+        hint="Each one becomes a chip on the keypad, one tap away."
+        action={<Button isRound icon="add" label={`Add ${type}`} onPress={addDefinition} />}
+      />
+    );
+  }
+  return (
+    <>
+      <SectionLabel label="Yours" />
+      <Panel>
+        {isEmpty && <ListRow icon="add" title={`Add ${type}`} caption={EMPTY_MESSAGE} onPress={addDefinition} />}
+        {listedDefinitions.map((definition, index) => (
+          <Fragment key={definition.id}>
+            {index > 0 && <Divider />}
+            <DefinitionRow
+              definition={definition}
+              undefinedName={undefinedNames.get(definition)}
+              onOpenMenu={setMenuDefinition}
+            />
+          </Fragment>
+        ))}
+      </Panel>
+      {menuDefinition && <DefinitionMenu definition={menuDefinition} onClose={() => setMenuDefinition(null)} />}
+    </>
+  );
+}

@@ -1,0 +1,44 @@
+import { router } from 'expo-router';
+import { useState } from 'react';
+
+import { openDefinitionForm } from '@/components/definition-form/route';
+import { DeleteDefinitionConfirmation } from '@/components/DeleteDefinitionConfirmation';
+import { ListGroup } from '@/components/ListGroup';
+import { ListRow } from '@/components/ListRow';
+import { Sheet } from '@/components/Sheet';
+import { formatSignature } from '@/lib/definitions/display';
+import type { Definition } from '@/lib/storage/definitions-format';
+import { useCalculatorStore } from '@/stores/hooks';
+
+interface DefinitionMenuProps {
+  definition: Definition;
+  onClose: () => void;
+}
+
+export function DefinitionMenu({ definition, onClose }: DefinitionMenuProps) {
+  const insertDefinition = useCalculatorStore((state) => state.insertDefinition);
+  const [isConfirmingDelete, setIsConfirmingDelete] = useState(false);
+
+  function insertName() {
+    onClose();
+    insertDefinition(definition);
+    router.dismissTo('/');
+  }
+
+  function editDefinition() {
+    onClose();
+    openDefinitionForm({ id: definition.id });
+  }
+
+  if (isConfirmingDelete)
+    return <DeleteDefinitionConfirmation definition={definition} onDeleted={onClose} onCancel={onClose} />;
+  return (
+    <Sheet title={formatSignature(definition)} subtitle={definition.description} onClose={onClose}>
+      <ListGroup>
+        <ListRow icon="return-down-back-outline" title="Insert" caption="Into the calculator" onPress={insertName} />
+        <ListRow icon="create-outline" title="Edit" onPress={editDefinition} />
+        <ListRow isDestructive icon="trash-outline" title="Delete" onPress={() => setIsConfirmingDelete(true)} />
+      </ListGroup>
+    </Sheet>
+  );
+}

@@ -1,0 +1,90 @@
+import { memo } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '@/components/AppText';
+import { Badge } from '@/components/Badge';
+import { openDefinitionForm } from '@/components/definition-form/route';
+import { IconButton } from '@/components/IconButton';
+import { RowMath } from '@/components/RowMath';
+import { useThemedStyles } from '@/components/theme/use-theme';
+import { Touchable } from '@/components/Touchable';
+import type { Theme } from '@/constants/theme';
+import { formatRelativeTime } from '@/lib/dates';
+import { findDependencies } from '@/lib/definitions/dependencies';
+import { formatDefinitionLatex, formatDefinitionSpeech } from '@/lib/definitions/display';
+import { groupLatexDigits } from '@/lib/notation';
+import type { Definition } from '@/lib/storage/definitions-format';
+import { useDefinitionsStore } from '@/stores/hooks';
+
+interface DefinitionRowProps {
+  definition: Definition;
+  undefinedName: string | undefined;
+  onOpenMenu: (definition: Definition) => void;
+}
+
+export const DefinitionRow = memo(function DefinitionRow({
+  definition,
+  undefinedName,
+  onOpenMenu,
+}: DefinitionRowProps) {
+  const styles = useThemedStyles(buildStyles);
+  const definitions = useDefinitionsStore((state) => state.definitions);
+  const warning = undefinedName && `Undefined: ${undefinedName}`;
+  const caption = definition.description ?? describeDependencies(definition, definitions);
+  const timeLabel = formatRelativeTime(definition.updatedAt);
+  const spokenParts = [formatDefinitionSpeech(definition, definitions), warning, caption, timeLabel];
+  return (
+    <View style={styles.row}>
+      <Touchable
+        testID="definition"
+        accessibilityLabel={spokenParts.filter(Boolean).join('. ')}
+        accessibilityHint={`Edits the ${definition.type}`}
+        longPressLabel="Insert, edit or delete"
+        onPress={() => openDefinitionForm({ id: definition.id })}
+        onLongPress={() => onOpenMenu(definition)}
+        style={styles.content}
+      >
+        <RowMath latex={groupLatexDigits(formatDefinitionLatex(definition, definitions))} size={20} />
+        <View style={styles.captionLine}>
+          {warning ? (
+            <Badge tone="warning" label={warning} />
+          ) : (
+            <AppText variant="labelSmall" color="foregroundTertiary" numberOfLines={2} style={styles.caption}>
+              {caption}
+            </AppText>
+          )}
+          <AppText variant="labelSmall" color="foregroundTertiary">
+            {timeLabel}
+          </AppText>
+        </View>
+      </Touchable>
+      <IconButton
+        icon="ellipsis-vertical"
+        variant="plain"
+        accessibilityLabel={`Actions for ${definition.name}`}
+        onPress={() => onOpenMenu(definition)}
+      />
+    </View>
+  );
+});
+
+function describeDependencies(definition: Definition, definitions: readonly Definition[]): string {
+  const names = findDependencies(definition, definitions).map(({ name }) => name);
+  return names.length === 0 ? '' : `Uses ${names.join(', ')}`;
+}
+
+function buildStyles({ spacing }: Theme) {
+  return StyleSheet.create({
+    row: { flexDirection: 'row', alignItems: 'center' },
+    content: {
+      flex: 1,
+      minHeight: 70,
+      justifyContent: 'center',
+      gap: spacing.small,
+      paddingLeft: spacing.large,
+      paddingVertical: spacing.medium,
+    },
+    captionLine: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between', gap: spacing.medium },
+    caption: { flex: 1 },
+  });
+}

@@ -1,0 +1,33 @@
+import { screen } from '@testing-library/react-native';
+
+import { createFakeEngine } from '@/test/fakes/engine';
+import { advanceTime, renderApp } from '@/test/render-app';
+import { createSeededStorage } from '@/test/store-helpers';
+import { pressControls } from '@/test/user-actions';
+
+async function openQuadraticExample() {
+  const engine = createFakeEngine({ results: { 'x^2-5x+6=0': { exact: '{2,3}' } } });
+  const storage = createSeededStorage({ draft: { input: '1+', answer: null } });
+  const app = await renderApp({ route: '/examples', engine, storage });
+  await pressControls('Quadratic: x squared minus 5 x plus 6 equals 0');
+  await advanceTime(300);
+  return { ...app, engine };
+}
+
+it('replaces the input with a tapped example and evaluates it live', async () => {
+  const { engine, getPathname } = await openQuadraticExample();
+  expect(getPathname()).toBe('/');
+  expect(engine.requests.at(-1).input).toBe('x^2-5x+6=0');
+});
+
+it('adds nothing to history', async () => {
+  const { storage } = await openQuadraticExample();
+  expect(storage.values.has('history')).toBe(false);
+});
+
+it('shows only the selected topic', async () => {
+  await renderApp({ route: '/examples', engine: createFakeEngine() });
+  await pressControls('Sets');
+  expect(screen.getByText('Union')).toBeOnTheScreen();
+  expect(screen.queryByText('Quadratic')).toBeNull();
+});

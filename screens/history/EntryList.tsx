@@ -1,0 +1,47 @@
+import { FlashList, type FlashListRef, type ListRenderItemInfo } from '@shopify/flash-list';
+import { useEffect, useRef } from 'react';
+
+import { useScreenContentPadding } from '@/components/ScreenScrollView';
+import { SectionLabel } from '@/components/SectionLabel';
+import { formatDay } from '@/lib/dates';
+import type { HistoryEntry } from '@/lib/storage/history-format';
+
+import { EntryRow } from './EntryRow';
+import type { ListItem } from './list-items';
+
+interface EntryListProps {
+  items: readonly ListItem[];
+  searchTerm: string;
+  onPress: (entry: HistoryEntry) => void;
+  onLongPress: (entry: HistoryEntry) => void;
+}
+
+export function EntryList({ items, ...rowProps }: EntryListProps) {
+  const padding = useScreenContentPadding();
+  const listRef = useRef<FlashListRef<ListItem>>(null);
+
+  useEffect(() => {
+    listRef.current?.scrollToTop({ animated: false });
+  }, [rowProps.searchTerm]);
+
+  function renderItem({ item }: ListRenderItemInfo<ListItem>) {
+    if (item.type !== 'entry')
+      return <SectionLabel label={item.type === 'day' ? formatDay(item.timestamp) : item.label} />;
+    const { entry, isFirst, isLast, isInDayGroup } = item;
+    return <EntryRow entry={entry} isFirst={isFirst} isLast={isLast} isInDayGroup={isInDayGroup} {...rowProps} />;
+  }
+
+  return (
+    <FlashList
+      ref={listRef}
+      data={items}
+      renderItem={renderItem}
+      keyExtractor={(item) => item.key}
+      getItemType={(item) => item.type}
+      maintainVisibleContentPosition={{ disabled: true }}
+      keyboardDismissMode="on-drag"
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={{ ...padding, paddingTop: 0 }}
+    />
+  );
+}

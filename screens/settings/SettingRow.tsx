@@ -1,0 +1,40 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import type { IconName } from '@/components/Icon';
+import { ListRow } from '@/components/ListRow';
+import { useThemedStyles } from '@/components/theme/use-theme';
+import type { Theme } from '@/constants/theme';
+
+/** The narrowest window, at the default text size, in which a title and its control fit side by side. */
+const MIN_INLINE_WIDTH = 340;
+
+interface SettingRowProps {
+  icon: IconName;
+  title: string;
+  caption?: string;
+  children: ReactNode;
+}
+
+/** A list row whose control moves under the title when the text is large or the window is narrow. */
+export function SettingRow({ children, ...rowProps }: SettingRowProps) {
+  const styles = useThemedStyles(buildStyles);
+  const { width, fontScale } = useWindowDimensions();
+  if (width / fontScale >= MIN_INLINE_WIDTH) return <ListRow {...rowProps} trailing={children} />;
+  return (
+    <View>
+      <ListRow {...rowProps} />
+      <View style={styles.stackedControl}>{children}</View>
+    </View>
+  );
+}
+
+function buildStyles({ size, spacing }: Theme) {
+  return StyleSheet.create({
+    stackedControl: {
+      flexDirection: 'row',
+      paddingLeft: size.iconTile + 2 * spacing.medium,
+      paddingBottom: spacing.medium,
+    },
+  });
+}

@@ -1,0 +1,66 @@
+import { StyleSheet, View } from 'react-native';
+import Animated, { useReducedMotion } from 'react-native-reanimated';
+
+import type { IconName } from '@/components/Icon';
+import { ListRow } from '@/components/ListRow';
+import { useTheme, useThemedStyles } from '@/components/theme/use-theme';
+import { Touchable } from '@/components/Touchable';
+import type { Theme } from '@/constants/theme';
+import { useServices } from '@/lib/services';
+
+const THUMB_SIZE = 22;
+const THUMB_OFFSET = 20;
+const TRACK_PADDING = 3;
+
+interface SwitchRowProps {
+  icon: IconName;
+  title: string;
+  caption?: string;
+  value: boolean;
+  onChange: (value: boolean) => void;
+}
+
+/** A list row that is a switch as a whole. */
+export function SwitchRow({ value, onChange, ...rowProps }: SwitchRowProps) {
+  const { haptics } = useServices();
+  const { motion } = useTheme();
+  const styles = useThemedStyles(buildStyles);
+  const transitionDuration = useReducedMotion() ? 0 : motion.selectionMs;
+
+  function toggleValue() {
+    onChange(!value);
+    haptics.playEffect('selection');
+  }
+
+  const indicator = (
+    <View style={[styles.track, value && styles.checkedTrack]}>
+      <Animated.View
+        style={[styles.thumb, { left: value ? THUMB_OFFSET : 0, transitionProperty: 'left', transitionDuration }]}
+      />
+    </View>
+  );
+  return (
+    <Touchable
+      role="switch"
+      aria-checked={value}
+      accessibilityLabel={rowProps.title}
+      accessibilityHint={rowProps.caption}
+      onPress={toggleValue}
+    >
+      <ListRow {...rowProps} trailing={indicator} />
+    </Touchable>
+  );
+}
+
+function buildStyles({ color, radius }: Theme) {
+  return StyleSheet.create({
+    track: {
+      width: THUMB_SIZE + THUMB_OFFSET + 2 * TRACK_PADDING,
+      padding: TRACK_PADDING,
+      borderRadius: radius.round,
+      backgroundColor: color.outlineInput,
+    },
+    checkedTrack: { backgroundColor: color.tintSolid },
+    thumb: { width: THUMB_SIZE, height: THUMB_SIZE, borderRadius: radius.round, backgroundColor: color.onSolid },
+  });
+}
