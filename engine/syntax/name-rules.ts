@@ -1,5 +1,6 @@
 import { findBuiltinName, KEYWORDS, LETTER_PATTERN, MAX_NAME_LENGTH } from './vocabulary';
 
+export const DEFINITION_NAME_PATTERN = new RegExp(`^[A-Za-z]\\w{0,${MAX_NAME_LENGTH - 1}}$`);
 const SINGLE_LETTER = new RegExp(`^${LETTER_PATTERN}$`);
 
 /** Returns why `name` cannot name a definition, in the user's words, or null when it can. */
@@ -10,8 +11,10 @@ export function validateDefinitionName(name: string): string | null {
   const isGreekLetter = content?.type === 'name' && content.reference.role === 'unknown';
   if ((content !== undefined && !isGreekLetter) || KEYWORDS.has(name.toLowerCase()))
     return `${name} is a built-in name. Choose another.`;
-  if (!/^[A-Za-z]\w*$/.test(name)) return 'A name starts with a letter from A to Z, followed by letters, digits or _';
-  return name.length > MAX_NAME_LENGTH ? `A name has at most ${MAX_NAME_LENGTH} characters` : null;
+  if (name.length > MAX_NAME_LENGTH) return `A name has at most ${MAX_NAME_LENGTH} characters`;
+  return DEFINITION_NAME_PATTERN.test(name)
+    ? null
+    : 'A name starts with a letter from A to Z, followed by letters, digits or _';
 }
 
 /** Like `validateDefinitionName`, except that any single letter is allowed: a parameter hides `c`, `e`, `g` or `i`. */

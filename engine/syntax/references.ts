@@ -1,12 +1,18 @@
 import { BUILTIN_FUNCTIONS } from '@/engine/builtins/functions';
 import { MAX_DEFINITION_BODY_LENGTH } from '@/engine/builtins/limits';
-import type { EngineDefinition } from '@/engine/protocol';
+import type { EngineDefinition, SourceSpan } from '@/engine/protocol';
 
 import { parseInput } from './parse';
+import { tokenizeInput } from './tokenize';
 import { getChildNodes, listNodes } from './traverse';
 import type { DefinitionSignature, SyntaxNode } from './types';
 
 type DefinitionBody = Pick<EngineDefinition, 'body' | 'params'>;
+
+interface Reference {
+  name: string;
+  span: SourceSpan;
+}
 
 /** The unknowns that a definition may leave free. */
 const FREE_UNKNOWN_NAMES = new Set(['x', 'y', 'z', 't']);
@@ -19,32 +25,50 @@ function listBoundNames(node: SyntaxNode): string[] {
   return listNodes(node.args[1]).flatMap((variable) => (variable.kind === 'name' ? [variable.name] : []));
 }
 
-function listFreeNames(node: SyntaxNode): string[] {
-  if (node.kind === 'name') return node.role === 'constant' || node.role === 'parameter' ? [] : [node.name];
-  const calleeNames = node.kind === 'call' && node.callee.role !== 'builtin' ? [node.callee.name] : [];
+function listReferences(node: SyntaxNode): Reference[] {
+  if (node.kind === 'name') return node.role === 'constant' || node.role === 'parameter' ? [] : [node];
+  const callees =
+    node.kind === 'call' && node.callee.role !== 'builtin' ? [{ ...node.callee, span: node.nameSpan }] : [];
   const boundNames = listBoundNames(node);
   // A variable is bound in the first two children only: the bounds of a sum are outside its scope.
-  const childNames = getChildNodes(node).flatMap((child, index) =>
-    listFreeNames(child).filter((name) => index > 1 || !boundNames.includes(name)),
+  const childReferences = getChildNodes(node).flatMap((child, index) =>
+    listReferences(child).filter(({ name }) => index > 1 || !boundNames.includes(name)),
   );
-  return [...calleeNames, ...childNames];
+  return [...callees, ...childReferences];
 }
 
-/** Lists, once each, the definitions that `body` uses and the names in it that a later definition could take. */
+function parseReferences({ body, params }: DefinitionBody, definitions: readonly DefinitionSignature[]): Reference[] {
+  return listReferences(parseInput(body, { definitions, params, maxLength: MAX_DEFINITION_BODY_LENGTH }).tree);
+}
+
+/** Lists, once each, the definitions that the body uses and the names in it that a later definition could take. */
 export function collectReferencedNames(
-  { body, params }: DefinitionBody,
+  definition: DefinitionBody,
   definitions: readonly DefinitionSignature[],
 ): string[] {
-  const { tree } = parseInput(body, { definitions, params, maxLength: MAX_DEFINITION_BODY_LENGTH });
-  return [...new Set(listFreeNames(tree))];
+  return [...new Set(parseReferences(definition, definitions).map(({ name }) => name))];
 }
 
-/** Returns the first name in the body that is neither defined nor a free unknown. */
+/**
+ * Returns the first name in the body that is neither defined nor a free unknown. A run of letters that has no known
+ * name in it, such as `tax`, is returned whole.
+ */
 export function findUndefinedName(
   definition: DefinitionBody,
   definitions: readonly DefinitionSignature[],
 ): string | null {
-  const isUndefined = (name: string) =>
-    !FREE_UNKNOWN_NAMES.has(name) && !definitions.some((other) => other.name === name);
-  return collectReferencedNames(definition, definitions).find(isUndefined) ?? null;
+  const reference = parseReferences(definition, definitions).find(
+    ({ name }) => !FREE_UNKNOWN_NAMES.has(name) && !definitions.some((other) => other.name === name),
+  );
+  if (reference === undefined) return null;
+  const { body, params } = definition;
+  const runStart = body.slice(0, reference.span.start).search(/[a-z]*$/i);
+  const letterRun = /^[a-z]+\b/i.exec(body.slice(runStart))?.[0] ?? reference.name;
+  const isOneName = tokenizeInput(letterRun, { definitions, params }).every(
+    (token) =>
+      token.type === 'name' &&
+      /^[a-z]$/i.test(token.reference.name) &&
+      ['unknown', 'constant'].includes(token.reference.role),
+  );
+  return isOneName ? letterRun : reference.name;
 }

@@ -1,0 +1,50 @@
+import { MAX_DEFINITION_BODY_LENGTH } from '@/engine/builtins/limits';
+import type { SourceSpan } from '@/engine/protocol';
+import { layOutTree } from '@/engine/syntax/layout/lay-out';
+import type { CursorStop, Row } from '@/engine/syntax/layout/types';
+import { parseInput } from '@/engine/syntax/parse';
+import { listNodes } from '@/engine/syntax/traverse';
+import type { Brackets, DefinitionSignature, SyntaxNode } from '@/engine/syntax/types';
+
+import { listCursorStops, listRows } from './cursor-stops';
+
+/** A text with the structure that the commands and the view derive from it. */
+export interface EditorDocument {
+  readonly text: string;
+  readonly definitions: readonly DefinitionSignature[];
+  /** The nodes of the syntax tree, each before its children. */
+  readonly nodes: readonly SyntaxNode[];
+  readonly layout: Row;
+  readonly stops: readonly CursorStop[];
+}
+
+export type BracketedNode = Extract<SyntaxNode, { brackets: unknown }> & { readonly brackets: Brackets };
+
+export function createDocument(text: string, definitions: readonly DefinitionSignature[]): EditorDocument {
+  // Input that is past the engine's length limit is still typeset, so that it can be shortened.
+  const { tree } = parseInput(text, { definitions, maxLength: MAX_DEFINITION_BODY_LENGTH });
+  const layout = layOutTree(tree, { text, isEditable: true });
+  return { text, definitions, nodes: listNodes(tree), layout, stops: listCursorStops(layout) };
+}
+
+export function isBracketed(node: SyntaxNode): node is BracketedNode {
+  return 'brackets' in node && node.brackets !== null;
+}
+
+/** Lists the nodes whose brackets contain `index`, the innermost first. */
+export function listEnclosingNodes({ nodes }: EditorDocument, index: number): BracketedNode[] {
+  return nodes
+    .filter(isBracketed)
+    .filter(({ brackets: { open, close } }) => open.end <= index && index <= (close?.start ?? Infinity))
+    .reverse();
+}
+
+/** Whether the closing bracket of `node` is drawn as itself, and not as the edge of a template. */
+export function hasVisibleClosingBracket({ layout }: EditorDocument, { brackets }: BracketedNode): boolean {
+  return listRows(layout).some((row) => row.some((node) => node.kind === 'fence' && node.closeSpan === brackets.close));
+}
+
+/** Whether `span` ends at `cursor`, ignoring spaces. */
+export function endsAtCursor({ text }: EditorDocument, span: SourceSpan, cursor: number): boolean {
+  return span.end <= cursor && text.slice(span.end, cursor).trim() === '';
+}

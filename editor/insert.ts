@@ -1,0 +1,93 @@
+import { MAX_DEFINITION_BODY_LENGTH } from '@/engine/builtins/limits';
+import type { SourceSpan } from '@/engine/protocol';
+import { groupFactors } from '@/engine/syntax/layout/products';
+import { parseInput } from '@/engine/syntax/parse';
+import type { SyntaxNode } from '@/engine/syntax/types';
+
+import { CLOSING_BRACKETS, insertClosingBracket, insertComma, insertOpeningBracket } from './brackets';
+import { findActiveStop } from './cursor-stops';
+import { type EditorDocument, endsAtCursor } from './document';
+import { BOX_MARK, isPostfixKey } from './keys';
+import { insertText, spliceText } from './splice';
+import type { EditorValue } from './types';
+
+const FRACTION_KEY = `(${BOX_MARK})/(${BOX_MARK})`;
+const POWER_OF_TEN_KEY = `*10^(${BOX_MARK})`;
+
+/** The values that keep their meaning next to any operator, and the statements that cannot be an operand. */
+const UNBRACKETED_KINDS = new Set<SyntaxNode['kind']>([
+  'number',
+  'name',
+  'call',
+  'group',
+  'list',
+  'set',
+  'relation',
+  'logic',
+]);
+
+function isAfterOperand(document: EditorDocument, cursor: number): boolean {
+  const isInEmptyBox = findActiveStop(document.stops, cursor).kind === 'box';
+  return !isInEmptyBox && document.nodes.some(({ span }) => endsAtCursor(document, span, cursor));
+}
+
+function isClosedGroup(node: SyntaxNode): boolean {
+  return node.kind === 'group' && node.brackets.close !== null;
+}
+
+/** Lists the fractions and powers in `node` whose end has a cursor position on the main line. */
+function listStackedSpans(node: SyntaxNode): SourceSpan[] {
+  if (node.kind === 'power') return node.notation === 'superscript' || isClosedGroup(node.exponent) ? [node.span] : [];
+  if (node.kind !== 'product') return [];
+  return groupFactors(node).flatMap(({ node: factor }) =>
+    factor.kind === 'quotient' && isClosedGroup(factor.denominator) ? [factor.span] : [],
+  );
+}
+
+/** After a finished fraction or power, the key applies to all of it: ½ and `²` give (½)², not 1 over 2². */
+function insertPostfix(document: EditorDocument, cursor: number, keyText: string): EditorValue {
+  const { text, nodes } = document;
+  const span = nodes.flatMap(listStackedSpans).findLast((candidate) => endsAtCursor(document, candidate, cursor));
+  if (span === undefined) return insertTemplate(text, cursor, keyText);
+  // The sign of a fraction is drawn before it, and stays outside the power.
+  const start = span.start + text.slice(span.start).search(/[^+\-−]/);
+  const bracketed = spliceText(text, { start, end: span.end }, `(${text.slice(start, span.end)})`);
+  return insertTemplate(bracketed.text, bracketed.cursor, keyText);
+}
+
+/** An operand before the cursor becomes the numerator, because a fraction beside it would look like a mixed number. */
+function insertFraction(document: EditorDocument, cursor: number): EditorValue {
+  const { text } = document;
+  if (isAfterOperand(document, cursor)) return insertTemplate(text, cursor, `/(${BOX_MARK})`);
+  const takesOneFactor = /([\^/÷∠√∛a-z]|\*\*)[\s+-]*$/i.test(text.slice(0, cursor));
+  return insertTemplate(text, cursor, takesOneFactor ? `(${FRACTION_KEY})` : FRACTION_KEY);
+}
+
+function insertTemplate(text: string, cursor: number, template: string): EditorValue {
+  const [beforeCursor, ...afterCursor] = template.split(BOX_MARK);
+  return insertText(text, cursor, beforeCursor, afterCursor.join(''));
+}
+
+export function insertKey(document: EditorDocument, cursor: number, keyText: string): EditorValue {
+  const { text } = document;
+  if (keyText === ',') return insertComma(document, cursor);
+  if (CLOSING_BRACKETS.has(keyText)) return insertOpeningBracket(document, cursor, keyText);
+  if ([...CLOSING_BRACKETS.values()].includes(keyText)) return insertClosingBracket(document, cursor, keyText);
+  if (keyText === FRACTION_KEY) return insertFraction(document, cursor);
+  if (keyText === POWER_OF_TEN_KEY && !isAfterOperand(document, cursor))
+    return insertTemplate(text, cursor, keyText.slice(1));
+  if (isPostfixKey(keyText)) return insertPostfix(document, cursor, keyText);
+  // `2e` followed by `-3` would be scientific notation.
+  const isEulerAfterDigit = /^e\b/.test(keyText) && /[\d.]/.test(text.charAt(cursor - 1));
+  return insertTemplate(text, cursor, isEulerAfterDigit ? `×${keyText}` : keyText);
+}
+
+/** Inserts a stored result as one operand, whatever is next to it now or is typed after it. */
+export function insertValue(document: EditorDocument, cursor: number, valueText: string): EditorValue {
+  const { text } = document;
+  const { tree } = parseInput(valueText, { maxLength: MAX_DEFINITION_BODY_LENGTH });
+  const operand = UNBRACKETED_KINDS.has(tree.kind) ? valueText : `(${valueText})`;
+  const prefix = isAfterOperand(document, cursor) ? '*' : '';
+  const suffix = /^\s*[\d.(]/.test(text.slice(cursor)) ? '*' : '';
+  return insertText(text, cursor, prefix + operand, suffix);
+}
