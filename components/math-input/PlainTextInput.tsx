@@ -1,0 +1,86 @@
+import { useDeferredValue, useMemo, useState } from 'react';
+import { StyleSheet, TextInput, type TextInputSelectionChangeEvent, View } from 'react-native';
+
+import { MathView } from '@/components/MathView';
+import { useTheme, useThemedStyles } from '@/components/theme/use-theme';
+import { MAX_CONTROL_FONT_SCALE, type Theme } from '@/constants/theme';
+import { formatInputLatex } from '@/engine/syntax/input-latex';
+
+import type { MathInputProps } from './MathInput';
+
+const PREVIEW = { size: 19, minSize: 13, maxHeight: 48 };
+
+interface PlainTextInputProps extends Pick<MathInputProps, 'value' | 'definitions' | 'onCommand'> {
+  onSubmit: () => void;
+}
+
+/** Edits the input as plain text with the system keyboard, above a typeset preview of how it is read. */
+export function PlainTextInput({ value: { text, cursor }, definitions, onCommand, onSubmit }: PlainTextInputProps) {
+  const theme = useTheme();
+  const styles = useThemedStyles(buildStyles);
+  /** The editor has a cursor only, so a selected range is kept here for as long as the text and its end match. */
+  const [range, setRange] = useState({ text, start: cursor, end: cursor });
+  const selectionStart = range.text === text && range.end === cursor ? range.start : cursor;
+  const previewText = useDeferredValue(text);
+  const latex = useMemo(() => formatInputLatex(previewText, definitions), [previewText, definitions]);
+
+  /** An edit leaves the text after the selection unchanged, which gives the cursor in the same render as the text. */
+  function changeText(newText: string): void {
+    onCommand({ type: 'replace', text: newText, cursor: cursor + newText.length - text.length });
+  }
+
+  function changeSelection({ nativeEvent: { selection } }: TextInputSelectionChangeEvent): void {
+    setRange({ text, ...selection });
+    if (selection.end !== cursor) onCommand({ type: 'setCursor', cursor: selection.end });
+  }
+
+  return (
+    <View style={styles.container}>
+      <TextInput
+        accessibilityLabel="Expression"
+        value={text}
+        selection={{ start: selectionStart, end: cursor }}
+        onChangeText={changeText}
+        onSelectionChange={changeSelection}
+        onSubmitEditing={onSubmit}
+        placeholder="Enter an expression"
+        placeholderTextColor={theme.color.displaySecondary}
+        selectionColor={theme.color.displayCaret}
+        keyboardAppearance={theme.scheme}
+        maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
+        autoFocus
+        autoCapitalize="none"
+        autoComplete="off"
+        autoCorrect={false}
+        spellCheck={false}
+        smartInsertDelete={false}
+        disableFullscreenUI
+        returnKeyType="go"
+        submitBehavior="submit"
+        style={styles.field}
+      />
+      <MathView
+        latex={latex}
+        color={theme.color.displaySecondary}
+        overflow="scroll"
+        {...PREVIEW}
+        style={styles.preview}
+      />
+    </View>
+  );
+}
+
+function buildStyles(theme: Theme) {
+  return StyleSheet.create({
+    container: { flex: 1, justifyContent: 'center' },
+    field: {
+      ...theme.typography.inputText,
+      minHeight: theme.size.touchTarget,
+      padding: 0,
+      color: theme.color.displayPrimary,
+      outlineWidth: 0,
+      outlineStyle: 'solid',
+    },
+    preview: { flexShrink: 1, height: PREVIEW.maxHeight, overflow: 'hidden' },
+  });
+}
