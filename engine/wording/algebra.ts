@@ -1,5 +1,53 @@
 import type { MessageTable, RuleTable } from './types';
 
-export const ALGEBRA_RULES = {} satisfies RuleTable;
+export const ALGEBRA_RULES = {
+  expandAndCollect: { title: 'Multiply out and collect like terms' },
+  takeOutCommonFactor: { title: 'Take out the common factor', formula: 'ab+ac=a(b+c)' },
+  writeAsSingleFraction: { title: 'Write as a single fraction' },
+  cancelSharedFactors: { title: 'Cancel the common factors' },
 
-export const ALGEBRA_MESSAGES = {} satisfies MessageTable;
+  addExponents: { title: 'Add the exponents of equal bases', formula: 'a^m a^n=a^{m+n}' },
+  splitPowerBases: {
+    title: 'Write the powers with the same bases',
+    formula: String.raw`\left(a^m b\right)^x=a^{mx}b^x`,
+  },
+  mergePowerBases: { title: 'Multiply the bases of equal exponents', formula: 'a^x b^x=(ab)^x' },
+  mergeAbsoluteValues: { title: 'Absolute value of a product', formula: String.raw`|ab|=|a|\,|b|` },
+  useDomainSign: { title: 'Drop the absolute value, since the domain makes its content non-negative' },
+  expandLogarithms: {
+    title: 'Expand with the logarithm laws',
+    formula: String.raw`\log\left(a^m b^n\right)=m\log a+n\log b`,
+  },
+  condenseLogarithms: {
+    title: 'Combine with the logarithm laws',
+    formula: String.raw`m\log a+n\log b=\log\left(a^m b^n\right)`,
+  },
+  unrollFactorial: { title: 'Write out the larger factorial', formula: String.raw`n!=n\,(n-1)!` },
+  useGoldenRatio: { title: 'Use the value of the golden ratio', formula: String.raw`\varphi=\frac{1+\sqrt{5}}{2}` },
+
+  writeWithSineAndCosine: { title: 'Write in terms of sine and cosine' },
+  usePythagoreanIdentity: { title: 'Pythagorean identity', formula: String.raw`\sin^2a+\cos^2a=1` },
+  contractCompoundAngles: { title: 'Recognise a sum, difference or double-angle formula' },
+  useQuotientIdentities: {
+    title: 'Quotient and reciprocal identities',
+    formula: String.raw`\tan a=\frac{\sin a}{\cos a},\quad\sec a=\frac{1}{\cos a},\quad\csc a=\frac{1}{\sin a}`,
+  },
+  useComplementaryAngle: { title: 'Use the complementary angle' },
+  addInverseAngles: {
+    title: 'Add the angles with the sum formula',
+    formula: String.raw`\tan(a+b)=\frac{\tan a+\tan b}{1-\tan a\tan b}`,
+  },
+
+  useLongDivision: { title: 'Use polynomial long division' },
+  factorDenominator: { title: 'Factor the denominator' },
+  writePartialFractionForm: { title: 'Write the form of the partial fractions' },
+  clearPartialFractions: { title: 'Multiply both sides by the denominator' },
+  substituteFactorZero: { title: 'Substitute {substitution}' },
+  equatePowerCoefficients: { title: 'Compare the coefficients of each power' },
+  solveForNumerators: { title: 'Solve for the constants' },
+  writePartialFractions: { title: 'Put the constants into the partial fractions' },
+} satisfies RuleTable;
+
+export const ALGEBRA_MESSAGES = {
+  notRationalFunction: 'Partial fractions need one polynomial in {variable} divided by another.',
+} satisfies MessageTable;

@@ -1,0 +1,61 @@
+/** Writes the functions of sums and multiples of angles with the functions of the single angles. */
+import type Fraction from 'fraction.js';
+
+import type { Derivation } from '@/engine/derivation/types';
+import { createNumber, createSum, TWO } from '@/engine/expression/create';
+import { getTerms, splitCoefficient } from '@/engine/expression/inspect';
+import { divideExpressions, subtractExpressions } from '@/engine/expression/normal-form';
+import { areIdentical, countNodes, listSubexpressions } from '@/engine/expression/traverse';
+import type { Expression } from '@/engine/expression/types';
+
+import { applyAngleAddition, applyDoubleAngle, isRatioCall } from '../trigonometric-ratios';
+import { getPiCoefficient } from '../values/special-angles';
+
+import { applyIdentity } from './identity';
+import { expandIfSmall } from './rational-forms';
+
+const MAX_ANGLE_MULTIPLE = 10n;
+const MAX_ANGLE_TERM_COUNT = 4;
+const MAX_NODE_COUNT = 2000;
+
+/** Returns how many single angles the term of an angle holds. */
+export type MultipleCounter = (angleTerm: Expression) => Fraction;
+
+/** Counts in the largest angle that divides all like angles of `expression`: in sin(4*x)/cos(6*x) that is 2*x. */
+export function createCommonAngleCounter(expression: Expression): MultipleCounter {
+  const angleTerms = listSubexpressions(expression)
+    .filter(isRatioCall)
+    .flatMap((call) => getTerms(expandIfSmall(call.args[0])).map(splitCoefficient));
+  return (angleTerm) => {
+    const { coefficient, rest } = splitCoefficient(angleTerm);
+    const likeTerms = angleTerms.filter((term) => areIdentical(term.rest, rest));
+    return coefficient.div(likeTerms.reduce((divisor, term) => divisor.gcd(term.coefficient), coefficient));
+  };
+}
+
+export function expandAngles(derivation: Derivation, countMultiple: MultipleCounter): Derivation {
+  function getMultiple(angle: Expression): bigint {
+    if (angle.kind === 'sum' || getPiCoefficient(angle) !== null) return 1n;
+    const multiple = countMultiple(angle);
+    return multiple.d === 1n && multiple.n <= MAX_ANGLE_MULTIPLE ? multiple.n : 1n;
+  }
+
+  const withoutSums = applyIdentity(derivation, 'useAngleAddition', (node) => {
+    if (!isRatioCall(node)) return null;
+    const angle = expandIfSmall(node.args[0]);
+    if (angle.kind === 'sum' && angle.terms.length <= MAX_ANGLE_TERM_COUNT)
+      return applyAngleAddition(node.name, angle.terms[0], createSum(...angle.terms.slice(1)));
+    const multiple = getMultiple(angle);
+    if (multiple === 1n || multiple % 2n === 0n) return null;
+    const singleAngle = divideExpressions(angle, createNumber(multiple));
+    return applyAngleAddition(node.name, subtractExpressions(angle, singleAngle), singleAngle);
+  });
+  const withoutDoubles = applyIdentity(withoutSums, 'useDoubleAngle', (node) =>
+    isRatioCall(node) && getMultiple(node.args[0]) % 2n === 0n
+      ? applyDoubleAngle(node.name, divideExpressions(node.args[0], TWO))
+      : null,
+  );
+  return withoutDoubles === derivation || countNodes(withoutDoubles.result) > MAX_NODE_COUNT
+    ? withoutDoubles
+    : expandAngles(withoutDoubles, countMultiple);
+}

@@ -1,0 +1,104 @@
+/** The ways to write one rational function of generators: expanded, as one fraction, and factored. */
+import type { Derivation } from '@/engine/derivation/types';
+import { createNumber, createProduct, NEGATIVE_ONE } from '@/engine/expression/create';
+import { getFactors, getInteger, hasNegativeCoefficient, splitCoefficient } from '@/engine/expression/inspect';
+import { divideExpressions, multiplyExpressions, negateExpression } from '@/engine/expression/normal-form';
+import { getNumerator } from '@/engine/expression/rational';
+import { splitQuotient } from '@/engine/expression/split';
+import type { Expression } from '@/engine/expression/types';
+import type { RuleId } from '@/engine/wording';
+
+import { factorOutCommonFactor } from '../common-factor';
+import { estimateExpansionSize } from '../expansion-size';
+import { hasSymbolicDenominator } from '../expression-kinds';
+import { expandExpression, factorToProduct, isExpanded } from '../polynomial';
+import { listSumFactors, mapSumFactors } from '../product-form';
+import { applyRule } from '../rewrite';
+import { writeAsSingleFraction } from '../single-fraction';
+import { evaluateKnownValues } from '../values/known-values';
+
+import { selectSimplest } from './complexity';
+
+/** A sum is expanded up to this size, because its terms may cancel. */
+const MAX_SUM_TERM_COUNT = 300;
+/** The expansion of a single product is shorter only when it has very few terms. */
+const MAX_PRODUCT_TERM_COUNT = 12;
+
+/** Expands `expression` when that can shorten it. */
+export function expandIfSmall(expression: Expression): Expression {
+  const maxTermCount = expression.kind === 'sum' ? MAX_SUM_TERM_COUNT : MAX_PRODUCT_TERM_COUNT;
+  return estimateExpansionSize(expression).termCount <= maxTermCount ? expandExpression(expression) : expression;
+}
+
+/** Writes `expression` as one fraction, unless that takes a large expansion. */
+export function combineIfSmall(expression: Expression): Expression {
+  const sums = listSumFactors(mapSumFactors(expression, factorOutCommonFactor));
+  const isSmall = sums.every((sum) => estimateExpansionSize(sum).termCount <= MAX_SUM_TERM_COUNT);
+  return isSmall ? writeAsSingleFraction(expression) : expression;
+}
+
+/** Writes `expression` as a product of irreducible factors, unless that takes a large expansion. */
+export function factorIfSmall(expression: Expression): Expression {
+  return mapSumFactors(combineIfSmall(expression), (sum) => (isExpanded(sum) ? factorToProduct(sum) : sum));
+}
+
+/** Merges the factors of a radicand into its radical, as in (x^2-1)/sqrt(1-x^2) = -sqrt(1-x^2). */
+function mergeIntoRadicals(product: Expression): Expression {
+  if (listSumFactors(product).length === 0) return product;
+  const candidates = getFactors(product).flatMap((factor) => {
+    if (factor.kind !== 'power' || factor.base.kind !== 'sum' || getInteger(factor.exponent) !== null) return [];
+    const radicand = factor.base;
+    return [combineIfSmall(radicand), factorIfSmall(radicand)].flatMap((factoredRadicand) => [
+      multiplyExpressions(divideExpressions(product, factoredRadicand), radicand),
+      divideExpressions(multiplyExpressions(product, factoredRadicand), radicand),
+    ]);
+  });
+  const simplest = selectSimplest([product, ...candidates]);
+  return simplest === product ? product : mergeIntoRadicals(simplest);
+}
+
+/** Moves a leading minus sign into a bracket where that is shorter, as in -(x-1)/(x+1) = (1-x)/(x+1). */
+export function absorbMinusSign(product: Expression): Expression {
+  if (!hasNegativeCoefficient(product)) return product;
+  const candidates = listSumFactors(product).map((negatedSum) =>
+    mapSumFactors(product, (sum) => (sum === negatedSum ? createProduct(NEGATIVE_ONE, negateExpression(sum)) : sum)),
+  );
+  return selectSimplest([product, ...candidates]);
+}
+
+/** Chooses between the expanded and the factored form, for the numerator and the denominator of `fraction` apart. */
+export function shortenFraction(fraction: Expression): Expression {
+  const { numerator, denominator } = splitQuotient(mergeIntoRadicals(fraction));
+  if (listSumFactors(fraction).some((sum) => !isExpanded(sum))) return fraction;
+  // A polynomial by itself is simplified when it is expanded, so only a fraction is factored.
+  const [factoredNumerator, factoredDenominator] = [numerator, denominator].map((part) =>
+    denominator.kind === 'number' ? part : factorToProduct(part),
+  );
+  const { coefficient, rest } = splitCoefficient(numerator);
+  const expandedNumerator = divideExpressions(
+    expandIfSmall(multiplyExpressions(createNumber(getNumerator(coefficient)), rest)),
+    createNumber(coefficient.d),
+  );
+  const quotient = divideExpressions(
+    selectSimplest([numerator, factoredNumerator, expandedNumerator]),
+    selectSimplest([denominator, factoredDenominator, expandIfSmall(denominator)]),
+  );
+  const factoredQuotient = mergeIntoRadicals(divideExpressions(factoredNumerator, factoredDenominator));
+  return selectSimplest([quotient, factoredQuotient].map(absorbMinusSign));
+}
+
+/** Names what `combineIfSmall` does to `expression`. */
+export function getCombiningRule(expression: Expression): RuleId {
+  if (!hasSymbolicDenominator(expression)) return isExpanded(expression) ? 'takeOutCommonFactor' : 'expandAndCollect';
+  return listSumFactors(expression).some(hasSymbolicDenominator) ? 'writeAsSingleFraction' : 'cancelSharedFactors';
+}
+
+export function listRationalForms(derivation: Derivation): Derivation[] {
+  return [
+    derivation,
+    applyRule(derivation, 'expandAndCollect', (expression) => evaluateKnownValues(expandIfSmall(expression))),
+    applyRule(derivation, getCombiningRule(derivation.result), (expression) =>
+      evaluateKnownValues(shortenFraction(combineIfSmall(expression))),
+    ),
+  ];
+}

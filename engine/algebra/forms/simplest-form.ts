@@ -1,0 +1,92 @@
+/** Searches the forms that the identities produce for the one of least complexity. */
+import { createStep } from '@/engine/derivation/create';
+import { UnsolvedError } from '@/engine/derivation/errors';
+import type { Derivation } from '@/engine/derivation/types';
+import { IMAGINARY_UNIT } from '@/engine/expression/create';
+import { containsConstant, equalsNumber } from '@/engine/expression/inspect';
+import { memoizeByNode } from '@/engine/expression/memoize';
+import { addExpressions, multiplyExpressions } from '@/engine/expression/normal-form';
+import { areIdentical, countNodes, getChildren, getStructuralKey, mapChildren } from '@/engine/expression/traverse';
+import type { Expression } from '@/engine/expression/types';
+
+import { splitComplexParts } from '../complex-parts';
+import { isNumericConstant, isRationalFunction, isSumOfMonomials } from '../expression-kinds';
+import { applyRule, embedSteps, startDerivation } from '../rewrite';
+import { evaluateKnownValues } from '../values/known-values';
+
+import { selectSimplestDerivation } from './complexity';
+import { listConstantForms } from './constant-forms';
+import { gatherOverDenominator } from './constant-layout';
+import { listExponentialForms } from './exponential-forms';
+import { listFunctionForms } from './function-forms';
+import { listLogarithmicForms } from './logarithmic-forms';
+import { listRadicalForms } from './radical-forms';
+import { listRationalForms } from './rational-forms';
+import { listTrigonometricForms } from './trigonometric-forms';
+
+const IDENTITY_FAMILIES = [
+  listRadicalForms,
+  listExponentialForms,
+  listLogarithmicForms,
+  listTrigonometricForms,
+  listFunctionForms,
+  listConstantForms,
+];
+const MAX_IDENTITY_NODE_COUNT = 400;
+
+/** Repeats while the complexity decreases, so it terminates. */
+function searchForms(derivation: Derivation): Derivation {
+  if (isSumOfMonomials(derivation.result)) return derivation;
+  const rationalForm = selectSimplestDerivation(listRationalForms(derivation));
+  if (isRationalFunction(rationalForm.result) || countNodes(derivation.result) > MAX_IDENTITY_NODE_COUNT)
+    return rationalForm;
+  const candidates = new Map<string, Derivation>();
+  for (const candidate of IDENTITY_FAMILIES.flatMap((listForms) => listForms(derivation))) {
+    const key = getStructuralKey(candidate.result);
+    if (!candidates.has(key) && !areIdentical(candidate.result, derivation.result)) candidates.set(key, candidate);
+  }
+  const simplest = selectSimplestDerivation([rationalForm, ...[...candidates.values()].flatMap(listRationalForms)]);
+  return simplest === derivation ? derivation : searchForms(simplest);
+}
+
+/** Simplifies the children of `expression` apart from each other. */
+function simplifyChildren(expression: Expression): Derivation {
+  const derivations = getChildren(expression).map(simplifyTree);
+  const substeps = derivations.flatMap(({ steps }) => steps);
+  if (substeps.length === 0) return startDerivation(expression);
+  const result = evaluateKnownValues(mapChildren(expression, (_, index) => derivations[index].result));
+  const steps = derivations.flatMap((derivation, changedIndex) =>
+    embedSteps(derivation.steps, (line) =>
+      mapChildren(expression, (child, index) => {
+        if (index === changedIndex) return line;
+        return index < changedIndex ? derivations[index].result : child;
+      }),
+    ),
+  );
+  return { result, steps: [...steps, createStep('simplify', result)] };
+}
+
+const simplifyTree = memoizeByNode((expression): Derivation => {
+  if (getChildren(expression).length === 0 || isSumOfMonomials(expression)) return startDerivation(expression);
+  const withSimpleChildren = simplifyChildren(expression);
+  try {
+    return searchForms(withSimpleChildren);
+  } catch (error) {
+    // A candidate that is too large to expand is not the simplest form.
+    if (error instanceof UnsolvedError) return withSimpleChildren;
+    throw error;
+  }
+});
+
+/** `value` is a result of `evaluateExact`. A line of the steps may repeat the one before it. */
+export function deriveSimplestForm(value: Expression): Derivation {
+  if (containsConstant(value, 'inf')) return startDerivation(value);
+  const parts = isNumericConstant(value) ? splitComplexParts(value) : null;
+  if (parts === null) return simplifyTree(value);
+  if (equalsNumber(parts.imaginary, 0))
+    return applyRule(simplifyTree(value), 'writeAsSingleFraction', gatherOverDenominator);
+  const [real, imaginary] = [parts.real, parts.imaginary].map((part) => deriveSimplestForm(part).result);
+  return applyRule(startDerivation(value), 'groupComplexParts', () =>
+    addExpressions(real, multiplyExpressions(imaginary, IMAGINARY_UNIT)),
+  );
+}

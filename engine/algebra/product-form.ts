@@ -1,0 +1,28 @@
+/** Helpers for a product of powers in normal form. */
+import { getFactors, getInteger, splitPower } from '@/engine/expression/inspect';
+import { multiplyExpressions, raiseToPower } from '@/engine/expression/normal-form';
+import type { Expression, SumNode } from '@/engine/expression/types';
+
+function getSumBase(factor: Expression): SumNode | null {
+  const { base, exponent } = splitPower(factor);
+  return base.kind === 'sum' && getInteger(exponent) !== null ? base : null;
+}
+
+/** Lists the sums that occur in `product` with an integer exponent. */
+export function listSumFactors(product: Expression): SumNode[] {
+  return getFactors(product).flatMap((factor) => getSumBase(factor) ?? []);
+}
+
+/** Applies `transform` to each sum that occurs in `product` with an integer exponent. */
+export function mapSumFactors(product: Expression, transform: (sum: SumNode) => Expression): Expression {
+  const factors = getFactors(product);
+  const mappedFactors = factors.map((factor) => {
+    const sum = getSumBase(factor);
+    if (sum === null) return factor;
+    const mappedSum = transform(sum);
+    return mappedSum === sum ? factor : raiseToPower(mappedSum, splitPower(factor).exponent);
+  });
+  return mappedFactors.every((factor, index) => factor === factors[index])
+    ? product
+    : multiplyExpressions(...mappedFactors);
+}

@@ -1,0 +1,44 @@
+import { isCallTo } from '@/engine/expression/inspect';
+import { memoizeByNode } from '@/engine/expression/memoize';
+import { normalizeNode } from '@/engine/expression/normal-form';
+import { areIdentical, mapChildren } from '@/engine/expression/traverse';
+import type { Expression } from '@/engine/expression/types';
+
+import type { Rewrite } from '../rewrite';
+import { isRatioCall } from '../trigonometric-ratios';
+
+import { rewriteComplexCall } from './complex';
+import { rewriteInverseCircular, rewriteInverseHyperbolic, rewriteInverseReciprocal } from './inverse-trigonometry';
+import { isLogarithm, rewriteLogarithm } from './logarithm';
+import { rewriteAbsoluteValue, rewriteExtremum, rewriteRounding, rewriteSign } from './piecewise';
+import { rewritePower } from './powers';
+import { rewriteProduct } from './products';
+import { rewriteRatioCall } from './trigonometry';
+
+/** Returns the rule that applies to `node`, whose children are evaluated, or null when `node` is evaluated too. */
+export function findValueRewrite(node: Expression): Rewrite | null {
+  if (node.kind === 'product') return rewriteProduct(node);
+  if (node.kind === 'power') return rewritePower(node, evaluateKnownValues);
+  if (node.kind !== 'call') return null;
+  if (isRatioCall(node)) return rewriteRatioCall(node);
+  if (isLogarithm(node)) return rewriteLogarithm(node);
+  if (isCallTo(node, 'asin', 'acos', 'atan')) return rewriteInverseCircular(node, evaluateKnownValues);
+  if (isCallTo(node, 'asec', 'acsc', 'acot')) return rewriteInverseReciprocal(node);
+  if (isCallTo(node, 'asinh', 'acosh', 'atanh')) return rewriteInverseHyperbolic(node);
+  if (isCallTo(node, 're', 'im', 'conj', 'arg')) return rewriteComplexCall(node);
+  if (isCallTo(node, 'floor', 'ceil', 'round')) return rewriteRounding(node);
+  if (isCallTo(node, 'min', 'max')) return rewriteExtremum(node);
+  if (isCallTo(node, 'abs')) return rewriteAbsoluteValue(node);
+  return isCallTo(node, 'sign') ? rewriteSign(node) : null;
+}
+
+/** Like `evaluateExact`, but without the test for hidden zeros, which is itself built on this function. */
+export const evaluateKnownValues = memoizeByNode((expression): Expression => {
+  const node = mapChildren(expression, evaluateKnownValues);
+  const normalNode = normalizeNode(node);
+  if (normalNode.kind === 'number') return normalNode;
+  // Normalizing can form new children, as (1+i)*(1+i)*x forms (1+i)^2.
+  if (!areIdentical(normalNode, node)) return evaluateKnownValues(normalNode);
+  const rewrite = findValueRewrite(node);
+  return rewrite === null ? node : evaluateKnownValues(rewrite.expression);
+});

@@ -1,0 +1,60 @@
+/** Known values of products that the normal form leaves as they are. */
+import { createNumber, createPower, createProduct, INFINITY } from '@/engine/expression/create';
+import { containsConstant, isConstantNamed } from '@/engine/expression/inspect';
+import { multiplyExpressions } from '@/engine/expression/normal-form';
+import { areIdentical } from '@/engine/expression/traverse';
+import type { Expression, ProductNode } from '@/engine/expression/types';
+import { computeSign } from '@/engine/numeric/sign';
+
+import { isNumericConstant, isRadicalNumber } from '../expression-kinds';
+import { readPowerOfSum } from '../distribute';
+import { expandExpression } from '../polynomial';
+import { createRewrite, type Rewrite } from '../rewrite';
+
+import { isRadical } from './conjugate';
+import { isNestedRadical } from './denest';
+
+function replaceFactors(product: ProductNode, factors: readonly Expression[], replacement: Expression): Expression {
+  return createProduct(replacement, ...product.factors.filter((factor) => !factors.includes(factor)));
+}
+
+/** Multiplies one factor at a time, so that like terms are collected before their count grows. */
+function multiplyOut(factors: readonly Expression[]): Expression {
+  return factors.reduce((product, factor) => expandExpression(multiplyExpressions(product, factor)));
+}
+
+function rewriteInfiniteProduct(product: ProductNode): Rewrite | null {
+  const finiteFactors = product.factors.filter((factor) => !isConstantNamed(factor, 'inf'));
+  if (finiteFactors.length === product.factors.length || !finiteFactors.every(isNumericConstant)) return null;
+  const sign = computeSign(createProduct(...finiteFactors));
+  return sign === null ? null : createRewrite('useKnownValue', multiplyExpressions(createNumber(sign), INFINITY));
+}
+
+function rewriteProductOfSums(product: ProductNode): Rewrite | null {
+  // A power of a sum that is still here is transcendental or too large to multiply out.
+  const candidates = product.factors.filter((factor) => factor.kind === 'sum' || readPowerOfSum(factor) === null);
+  const isComplexNumber =
+    isNumericConstant(product) && candidates.some((factor) => factor.kind === 'sum' && containsConstant(factor, 'i'));
+  const factors = isComplexNumber ? candidates : candidates.filter(isRadicalNumber);
+  const sumCount = factors.filter((factor) => factor.kind === 'sum').length;
+  // A single bracket stays beside other factors, as in (1+sqrt(5))*x/2.
+  if (sumCount < (factors.length === product.factors.length ? 1 : 2)) return null;
+  return createRewrite('multiplyOutBrackets', replaceFactors(product, factors, multiplyOut(factors)));
+}
+
+/** Applies root(a)*root(b) = root(a*b) where a radicand is a sum, so that each term has one nested radical. */
+function rewriteProductOfRadicals(product: ProductNode): Rewrite | null {
+  const radicals = product.factors
+    .filter(isRadical)
+    .filter((radical) => isRadicalNumber(radical) && !containsConstant(radical, 'i'));
+  const exponent = radicals.find(isNestedRadical)?.exponent;
+  if (exponent === undefined) return null;
+  const likeRadicals = radicals.filter((radical) => areIdentical(radical.exponent, exponent));
+  if (likeRadicals.length < 2) return null;
+  const radical = createPower(multiplyOut(likeRadicals.map(({ base }) => base)), exponent);
+  return createRewrite('multiplyRadicands', replaceFactors(product, likeRadicals, radical));
+}
+
+export function rewriteProduct(product: ProductNode): Rewrite | null {
+  return rewriteInfiniteProduct(product) ?? rewriteProductOfSums(product) ?? rewriteProductOfRadicals(product);
+}

@@ -1,0 +1,163 @@
+/** Known values of the circular and hyperbolic functions. */
+import type Fraction from 'fraction.js';
+
+import {
+  createCall,
+  createDifference,
+  createNegation,
+  createPower,
+  createProduct,
+  createSum,
+  E,
+  IMAGINARY_UNIT,
+  INFINITY,
+  ONE,
+  ONE_HALF,
+  TWO,
+  UNDEFINED,
+  ZERO,
+} from '@/engine/expression/create';
+import {
+  containsConstant,
+  equalsNumber,
+  getInfinitySign,
+  getTerms,
+  hasNegativeCoefficient,
+  isCallTo,
+  splitCoefficient,
+} from '@/engine/expression/inspect';
+import { addExpressions, multiplyExpressions, negateExpression } from '@/engine/expression/normal-form';
+import { getNumerator } from '@/engine/expression/rational';
+import type { Expression } from '@/engine/expression/types';
+
+import { splitComplexParts } from '../complex-parts';
+import { MAX_PARTIAL_PRODUCT_COUNT } from '../distribute';
+import { estimateExpansionSize } from '../expansion-size';
+import { expandExpression } from '../polynomial';
+import { createRewrite, type Rewrite } from '../rewrite';
+import {
+  applyAngleAddition,
+  CIRCULAR_FAMILY,
+  createSideRatio,
+  getRatioFamily,
+  HYPERBOLIC_FAMILY,
+  isOddRatio,
+  type RatioCall,
+  type RatioName,
+} from '../trigonometric-ratios';
+
+import { rewriteRatioOfInverse } from './inverse-composition';
+import { createPiMultiple, findSpecialValue, getPiCoefficient } from './special-angles';
+
+const COFUNCTIONS: Partial<Record<RatioName, RatioName>> = {
+  sin: 'cos',
+  cos: 'sin',
+  tan: 'cot',
+  cot: 'tan',
+  sec: 'csc',
+  csc: 'sec',
+};
+const NEGATIVE_RATIOS_BY_QUADRANT: readonly (readonly RatioName[])[] = [
+  [],
+  ['cos', 'sec', 'tan', 'cot'],
+  ['sin', 'csc', 'cos', 'sec'],
+  ['sin', 'csc', 'tan', 'cot'],
+];
+
+/** Returns the zero-based quadrant of the angle `piCoefficient*pi`. */
+function getQuadrant(piCoefficient: Fraction): number {
+  return Number(BigInt.asUintN(2, getNumerator(piCoefficient.mul(2).floor())));
+}
+
+function applyQuadrantSign(name: RatioName, quadrant: number, magnitude: Expression): Expression {
+  return NEGATIVE_RATIOS_BY_QUADRANT[quadrant].includes(name) ? createNegation(magnitude) : magnitude;
+}
+
+function rewritePiMultiple(name: RatioName, piCoefficient: Fraction): Rewrite | null {
+  const referenceCoefficient = piCoefficient.sub(piCoefficient.add(ONE_HALF.value).floor()).abs();
+  if (!referenceCoefficient.equals(piCoefficient)) {
+    const magnitude = createCall(name, createPiMultiple(referenceCoefficient));
+    return createRewrite('useReferenceAngle', applyQuadrantSign(name, getQuadrant(piCoefficient), magnitude));
+  }
+  const value = findSpecialValue(name, piCoefficient);
+  return value === null ? null : createRewrite('useSpecialAngle', value);
+}
+
+/** Removes a multiple of π/2 from the angle, as in sin(x+π/2) = cos(x). */
+function rewriteShiftedAngle({ name, args: [angle] }: RatioCall): Rewrite | null {
+  if (getRatioFamily(name) !== CIRCULAR_FAMILY) return null;
+  const piCoefficient = getPiCoefficient(angle);
+  if (piCoefficient !== null) return rewritePiMultiple(name, piCoefficient);
+  if (!containsConstant(angle, 'pi') || estimateExpansionSize(angle).termCount > MAX_PARTIAL_PRODUCT_COUNT) return null;
+  const terms = getTerms(expandExpression(angle));
+  const shift = terms.map(getPiCoefficient).find((coefficient) => coefficient !== null);
+  if (shift === undefined || shift.d > 2n) return null;
+  const remainder = addExpressions(...terms.filter((term) => getPiCoefficient(term) === null));
+  const magnitude = createCall(shift.d === 2n ? (COFUNCTIONS[name] ?? name) : name, remainder);
+  return createRewrite('useAngleShift', applyQuadrantSign(name, getQuadrant(shift), magnitude));
+}
+
+/** Returns the raw form of `call` with the opposite angle. */
+export function reflectAngle({ name, args: [angle] }: RatioCall): Expression {
+  const reflection = createCall(name, negateExpression(angle));
+  return isOddRatio(name) ? createNegation(reflection) : reflection;
+}
+
+function rewriteNegativeAngle(call: RatioCall): Rewrite | null {
+  if (!getTerms(call.args[0]).every(hasNegativeCoefficient)) return null;
+  return createRewrite(isOddRatio(call.name) ? 'useOddFunction' : 'useEvenFunction', reflectAngle(call));
+}
+
+function rewriteInfiniteAngle({ name, args: [angle] }: RatioCall): Rewrite | null {
+  if (getInfinitySign(angle) !== 1) return null;
+  if (getRatioFamily(name) === CIRCULAR_FAMILY) return createRewrite('useKnownValue', UNDEFINED);
+  if (name === 'tanh' || name === 'coth') return createRewrite('useKnownValue', ONE);
+  return createRewrite('useKnownValue', name === 'sinh' || name === 'cosh' ? INFINITY : ZERO);
+}
+
+/** Applies sin(b*i) = i*sinh(b) and cos(b*i) = cosh(b), which also hold with the two families exchanged. */
+function rewriteComplexAngle({ name, args: [angle] }: RatioCall): Rewrite | null {
+  const parts = splitComplexParts(angle);
+  if (parts === null || equalsNumber(parts.imaginary, 0)) return null;
+  if (!equalsNumber(parts.real, 0))
+    return createRewrite(
+      'useAngleAddition',
+      applyAngleAddition(name, parts.real, multiplyExpressions(parts.imaginary, IMAGINARY_UNIT)),
+    );
+  const { sine, cosine } = getRatioFamily(name) === CIRCULAR_FAMILY ? HYPERBOLIC_FAMILY : CIRCULAR_FAMILY;
+  const opposite = createProduct(createCall(sine, parts.imaginary), IMAGINARY_UNIT);
+  return createRewrite(
+    'useImaginaryAngle',
+    createSideRatio(name, { opposite, adjacent: createCall(cosine, parts.imaginary), hypotenuse: ONE }),
+  );
+}
+
+/** Returns the raw form of the hyperbolic `call` in powers of `e`. */
+export function writeWithExponentials({ name, args: [argument] }: RatioCall): Expression {
+  const [growth, decay] = [argument, negateExpression(argument)].map((exponent) => createPower(E, exponent));
+  return createSideRatio(name, {
+    opposite: createDifference(growth, decay),
+    adjacent: createSum(growth, decay),
+    hypotenuse: TWO,
+  });
+}
+
+function rewriteHyperbolicOfLogarithm(call: RatioCall): Rewrite | null {
+  if (getRatioFamily(call.name) !== HYPERBOLIC_FAMILY) return null;
+  const [argument] = call.args;
+  const isLogarithm = getTerms(argument).every((term) => isCallTo(splitCoefficient(term).rest, 'ln'));
+  return isLogarithm || equalsNumber(argument, 0)
+    ? createRewrite('useHyperbolicDefinition', writeWithExponentials(call))
+    : null;
+}
+
+export function rewriteRatioCall(call: RatioCall): Rewrite | null {
+  return (
+    rewriteShiftedAngle(call) ??
+    rewriteNegativeAngle(call) ??
+    rewriteInfiniteAngle(call) ??
+    rewriteComplexAngle(call) ??
+    rewriteHyperbolicOfLogarithm(call) ??
+    rewriteRatioOfInverse(call)
+  );
+}

@@ -1,0 +1,27 @@
+import { createList } from '@/engine/expression/create';
+import type { Expression } from '@/engine/expression/types';
+import { getFreeVariables } from '@/engine/expression/variables';
+
+import { convertFromMathJson } from './from-math-json';
+import { runWithCas } from './library';
+import { UNKNOWN_PREFIX } from './names';
+import { convertOperation } from './to-math-json';
+
+/**
+ * Applies the library's `operator` to `operands`, whose unknowns are real. Returns the unverified result in normal
+ * form, or null when the library fails, leaves the operation unevaluated or returns what Surd cannot represent.
+ */
+export function evaluateWithCas(operator: string, ...operands: Expression[]): Expression | null {
+  const operation = convertOperation(operator, operands);
+  if (operation === null) return null;
+  const result = runWithCas((engine) => {
+    for (const name of getFreeVariables(createList(operands))) engine.declare(UNKNOWN_PREFIX + name, 'real');
+    try {
+      return engine.expr(operation).evaluate().json;
+    } catch {
+      // The library reports its iteration, recursion and size limits by throwing.
+      return null;
+    }
+  });
+  return result === null ? null : convertFromMathJson(result);
+}
