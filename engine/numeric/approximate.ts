@@ -1,6 +1,7 @@
 import { MAX_EXACT_DIGIT_COUNT } from '@/engine/builtins/limits';
 import { convertDecimalToFraction } from '@/engine/cas/big-decimal';
-import { createApproximation } from '@/engine/expression/create';
+import { createApproximation, IMAGINARY_UNIT, ZERO } from '@/engine/expression/create';
+import { addExpressions, multiplyExpressions } from '@/engine/expression/normal-form';
 import type { ApproximationNode, Expression } from '@/engine/expression/types';
 
 import { type Ball, getLowerMagnitude } from './ball';
@@ -9,6 +10,8 @@ import { refineValue } from './refine';
 
 const GUARD_DIGIT_COUNT = 10;
 const CANCELLATION_DIGIT_COUNT = 100;
+/** Twice the highest display precision, which leaves room for later operations. */
+const NUMERIC_ONLY_DIGIT_COUNT = 60;
 
 /** Returns null when a fraction for `ball` would have more than `MAX_EXACT_DIGIT_COUNT` digits. */
 export function convertBallToApproximation({ midpoint, logRadius }: Ball): ApproximationNode | null {
@@ -34,4 +37,14 @@ export function approximateExpression(
   if (value === null) return null;
   const [real, imaginary] = [value.real, value.imaginary].map(convertBallToApproximation);
   return real === null || imaginary === null ? null : { real, imaginary };
+}
+
+/** Writes the constant `expression` as `a+bi` with approximation nodes, without a part that is proven zero. */
+export function convertToNumericOnly(expression: Expression): Expression | null {
+  const value = approximateExpression(expression, NUMERIC_ONLY_DIGIT_COUNT);
+  if (value === null) return null;
+  const [real, imaginary] = [value.real, value.imaginary].map((part) =>
+    part.midpoint.n === 0n && part.radius.n === 0n ? ZERO : part,
+  );
+  return addExpressions(real, multiplyExpressions(imaginary, IMAGINARY_UNIT));
 }

@@ -18,7 +18,7 @@ import {
 import { expandDefinition } from './definitions';
 import { evaluatePrimitiveCall } from './evaluate-call';
 import { evaluatePower } from './evaluate-power';
-import { EvaluationFailure, type FailureReason } from './failure';
+import { catchFailure, EvaluationFailure, type FailureReason } from './failure';
 import { addMagnitudes } from './magnitude';
 import type { EvaluationPass } from './pass';
 import { computePi, computeRealExp } from './real-functions';
@@ -115,10 +115,5 @@ function createPass({ precision, bindings, realDomainVariables = [] }: BallOptio
 
 /** Returns a ball that contains the value of a scalar `expression`, raw or in normal form, or why there is none. */
 export function evaluateBall(expression: Expression, options: BallOptions): ComplexBall | FailureReason {
-  try {
-    return createPass(options).evaluateNode(expression);
-  } catch (error) {
-    if (error instanceof EvaluationFailure) return error.reason;
-    throw error;
-  }
+  return catchFailure(() => createPass(options).evaluateNode(expression));
 }

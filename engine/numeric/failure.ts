@@ -5,12 +5,22 @@
  */
 export type FailureReason = 'undefined' | 'imprecise' | 'unsupported';
 
-/** Ends one evaluation pass. `evaluateBall` catches it and returns `reason`. */
+/** Ends one evaluation pass. */
 export class EvaluationFailure extends Error {
   readonly reason: FailureReason;
 
   constructor(reason: FailureReason) {
     super(`Numeric evaluation failed with reason ${reason}`);
     this.reason = reason;
+  }
+}
+
+/** Returns the result of `compute`, or the reason of the `EvaluationFailure` that it throws. */
+export function catchFailure<Result>(compute: () => Result): Result | FailureReason {
+  try {
+    return compute();
+  } catch (error) {
+    if (error instanceof EvaluationFailure) return error.reason;
+    throw error;
   }
 }

@@ -24,10 +24,14 @@ export function countLiteralDigits(expression: Expression): number {
 }
 
 /** Verifies points in order, until one is refuted or `maxCount` are verified. */
-function verifyPoints(points: readonly SamplePoint[], maxCount: number, checks: PointChecks): Verification {
+export function verifyPoints(
+  points: readonly SamplePoint[],
+  maxCount: number,
+  verifyPoint: PointChecks['verifyPoint'],
+): Verification {
   let verifiedCount = 0;
   for (const point of points) {
-    const verification = checks.verifyPoint(point);
+    const verification = verifyPoint(point);
     if (verification === 'refuted') return verification;
     if (verification === 'verified') verifiedCount += 1;
     if (verifiedCount === maxCount) break;
@@ -39,10 +43,13 @@ function verifyPoints(points: readonly SamplePoint[], maxCount: number, checks: 
  * Screens all `points` with doubles, which is fast and finds errors of sign, branch and domain. Error bounds then decide
  * each point that differs and a few that agree, so a rounding error never refutes a result.
  */
-export function verifyBySampling(points: readonly SamplePoint[], checks: PointChecks): Verification {
+export function verifyBySampling(
+  points: readonly SamplePoint[],
+  { screenPoint, verifyPoint }: PointChecks,
+): Verification {
   const pointsByScreening: Record<Screening, SamplePoint[]> = { agrees: [], differs: [], unknown: [] };
-  for (const point of points) pointsByScreening[checks.screenPoint(point)].push(point);
+  for (const point of points) pointsByScreening[screenPoint(point)].push(point);
   const { agrees, differs, unknown } = pointsByScreening;
-  const verification = verifyPoints([...differs, ...agrees], differs.length + AGREEING_POINT_COUNT, checks);
-  return verification === 'inconclusive' ? verifyPoints(unknown, UNSCREENED_POINT_COUNT, checks) : verification;
+  const verification = verifyPoints([...differs, ...agrees], differs.length + AGREEING_POINT_COUNT, verifyPoint);
+  return verification === 'inconclusive' ? verifyPoints(unknown, UNSCREENED_POINT_COUNT, verifyPoint) : verification;
 }

@@ -1,0 +1,82 @@
+/** Sums and products whose operands are scalars, vectors and matrices. */
+import { createStep } from '@/engine/derivation/create';
+import { MathError } from '@/engine/derivation/errors';
+import type { Derivation, WordingParameters } from '@/engine/derivation/types';
+import { createList, createProduct, createSum } from '@/engine/expression/create';
+import { equalsNumber } from '@/engine/expression/inspect';
+import { multiplyExpressions, normalizeExpression } from '@/engine/expression/normal-form';
+import type { Expression } from '@/engine/expression/types';
+import type { RuleId } from '@/engine/wording';
+
+import { simplifyCell } from './cells';
+import { createMatrixNode, mapCells, type Matrix, transposeMatrix } from './matrix';
+import { describeShape, describeShapes, isVectorNode, readMatrix } from './operands';
+import { deriveMatrixProduct } from './product';
+
+/** Returns `matrix` as a vector when `model` is one. */
+function createNodeLike(model: Expression, matrix: Matrix): Expression {
+  return isVectorNode(model) ? createList(matrix.flat()) : createMatrixNode(matrix);
+}
+
+/** Shows the raw `calculations` in the shape of `model`, then works them out. */
+function deriveCellwise(
+  model: Expression,
+  calculations: Matrix,
+  ruleId: RuleId,
+  parameters?: WordingParameters,
+): Derivation {
+  const result = createNodeLike(
+    model,
+    mapCells(calculations, (cell) => simplifyCell(normalizeExpression(cell))),
+  );
+  return {
+    result,
+    steps: [
+      createStep(ruleId, createNodeLike(model, calculations), { parameters }),
+      createStep('simplifyEntries', result),
+    ],
+  };
+}
+
+export function deriveSum(terms: readonly Expression[]): Derivation {
+  const mismatchedTerm = terms.find((term) => describeShape(term) !== describeShape(terms[0]));
+  if (mismatchedTerm !== undefined) throw new MathError('matrixSumMismatch', describeShapes(terms[0], mismatchedTerm));
+  const matrices = terms.map((term) => readMatrix(term));
+  const sums = mapCells(matrices[0], (_, rowIndex, columnIndex) =>
+    createSum(...matrices.map((matrix) => matrix[rowIndex][columnIndex])),
+  );
+  return deriveCellwise(terms[0], sums, 'addMatrices');
+}
+
+/** A vector is a row on the left and a column on the right, except that it is a row after a single column. */
+function derivePairProduct(leftNode: Expression, rightNode: Expression): Derivation {
+  if (isVectorNode(leftNode) && isVectorNode(rightNode)) throw new MathError('ambiguousVectorProduct');
+  const left = readMatrix(leftNode);
+  const isColumnVector = isVectorNode(rightNode) && left[0].length > 1;
+  const right = isColumnVector ? transposeMatrix(readMatrix(rightNode)) : readMatrix(rightNode);
+  if (left[0].length !== right.length)
+    throw new MathError('matrixProductMismatch', describeShapes(leftNode, rightNode));
+  const { result, steps } = deriveMatrixProduct(left, right);
+  return { result: createNodeLike(isColumnVector ? rightNode : leftNode, result), steps };
+}
+
+function deriveScalarMultiple(factor: Expression, operand: Expression): Derivation {
+  const products = mapCells(readMatrix(operand), (cell) => createProduct(factor, cell));
+  const derivation = deriveCellwise(operand, products, 'scaleMatrix', { factor });
+  // The step of the enclosing difference shows the change of sign.
+  return equalsNumber(factor, -1) ? { ...derivation, steps: [] } : derivation;
+}
+
+/** Multiplies the matrices and vectors among `factors` from left to right, then applies the scalars. */
+export function deriveProduct(factors: readonly Expression[]): Derivation {
+  const [firstOperand, ...laterOperands] = factors.filter((factor) => factor.kind === 'list');
+  let derivation: Derivation = { result: firstOperand, steps: [] };
+  for (const operand of laterOperands) {
+    const { result, steps } = derivePairProduct(derivation.result, operand);
+    derivation = { result, steps: [...derivation.steps, ...steps] };
+  }
+  const scalar = multiplyExpressions(...factors.filter((factor) => factor.kind !== 'list'));
+  if (equalsNumber(scalar, 1)) return derivation;
+  const { result, steps } = deriveScalarMultiple(scalar, derivation.result);
+  return { result, steps: [...derivation.steps, ...steps] };
+}
