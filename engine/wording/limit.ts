@@ -63,6 +63,7 @@ export const LIMIT_RULES = {
 
 export const LIMIT_MESSAGES = {
   limitUnsolved: "Surd couldn't find this limit.",
+  limitPointHasVariable: "The point that {variable} approaches can't contain {variable}.",
   limitFromRightOnly: 'The function is real only to the right of {point}, so this is the right-hand limit.',
   limitFromLeftOnly: 'The function is real only to the left of {point}, so this is the left-hand limit.',
   limitOutsideDomain: 'The function has no real values as {variable} approaches {point} this way.',

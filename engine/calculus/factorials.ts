@@ -1,0 +1,55 @@
+import { createCall, createNumber } from '@/engine/expression/create';
+import { getInteger, isCallTo } from '@/engine/expression/inspect';
+import {
+  addExpressions,
+  divideExpressions,
+  multiplyExpressions,
+  subtractExpressions,
+} from '@/engine/expression/normal-form';
+import { rewriteBottomUp } from '@/engine/expression/substitute';
+import { listSubexpressions } from '@/engine/expression/traverse';
+import type { Expression } from '@/engine/expression/types';
+import { multiplyIntegerRange } from '@/engine/numeric/factorial';
+
+const MAX_ARGUMENT_DIFFERENCE = 20n;
+const MAX_EVALUATED_ARGUMENT = 100n;
+
+function createFactorial(argument: Expression): Expression {
+  const integer = getInteger(argument);
+  if (integer !== null && integer >= 0n && integer <= MAX_EVALUATED_ARGUMENT)
+    return createNumber(multiplyIntegerRange(1n, integer));
+  // A one-operand sum distributes a rational factor, so that 2*(k+1) is comparable with 2*k.
+  return createCall('factorial', addExpressions(argument));
+}
+
+function rewriteAsFactorials(node: Expression): Expression | null {
+  if (isCallTo(node, 'factorial')) return createFactorial(node.args[0]);
+  if (!isCallTo(node, 'nCr', 'nPr')) return null;
+  const [n, r] = node.args;
+  const permutationCount = divideExpressions(createFactorial(n), createFactorial(subtractExpressions(n, r)));
+  return node.name === 'nPr' ? permutationCount : divideExpressions(permutationCount, createFactorial(r));
+}
+
+/** Writes factorials whose arguments differ by an integer in terms of the smallest, so that (k+1)!/k! is k+1. */
+export function reduceFactorials(expression: Expression): Expression {
+  const rewritten = rewriteBottomUp(expression, rewriteAsFactorials);
+  const factorialArguments = listSubexpressions(rewritten).flatMap((node) =>
+    isCallTo(node, 'factorial') ? node.args : [],
+  );
+  return rewriteBottomUp(rewritten, (node) => {
+    if (!isCallTo(node, 'factorial')) return null;
+    const [argument] = node.args;
+    const differences = factorialArguments.map((other) => getInteger(subtractExpressions(argument, other)) ?? 0n);
+    const factorCount = Math.max(
+      0,
+      ...differences.filter((difference) => difference <= MAX_ARGUMENT_DIFFERENCE).map(Number),
+    );
+    const leadingFactors = Array.from({ length: factorCount }, (_, index) =>
+      subtractExpressions(argument, createNumber(index)),
+    );
+    return multiplyExpressions(
+      ...leadingFactors,
+      createFactorial(subtractExpressions(argument, createNumber(factorCount))),
+    );
+  });
+}

@@ -1,0 +1,58 @@
+import { evaluateExact } from '@/engine/algebra/exact-value';
+import { decideZero } from '@/engine/algebra/zero-test';
+import { isNameIn, TRIGONOMETRY_FUNCTIONS } from '@/engine/builtins/functions';
+import { createCall, createDifference, createQuotient, createSum, ONE_HALF, ZERO } from '@/engine/expression/create';
+import { containsConstant, getInfinitySign } from '@/engine/expression/inspect';
+import { replaceVariable } from '@/engine/expression/substitute';
+import { listSubexpressions } from '@/engine/expression/traverse';
+import type { CallNode, Expression } from '@/engine/expression/types';
+import { containsVariable } from '@/engine/expression/variables';
+
+const CONTINUOUS_FUNCTIONS = ['ln', 'log', 'abs', 'min', 'max', 're', 'im', 'conj'];
+
+function isProvenNonInteger(value: Expression): boolean {
+  return decideZero(evaluateExact(createDifference(value, createCall('floor', value)))) === false;
+}
+
+/** True when the function of `call` has no jump at the finite values in `call.args`. It may have a pole there. */
+export function hasNoJumpAtArguments({ name, args }: CallNode): boolean {
+  switch (name) {
+    case 'floor':
+    case 'ceil':
+      return isProvenNonInteger(args[0]);
+    case 'round':
+      return args.length === 1 && isProvenNonInteger(createSum(args[0], ONE_HALF));
+    case 'mod':
+      return isProvenNonInteger(createQuotient(args[0], args[1]));
+    case 'sign':
+    case 'acot':
+      return decideZero(evaluateExact(args[0])) === false;
+    default:
+      return isNameIn(TRIGONOMETRY_FUNCTIONS, name) || CONTINUOUS_FUNCTIONS.includes(name);
+  }
+}
+
+export function isFreeOfJumps(expression: Expression, variable: string, point: Expression): boolean {
+  return listSubexpressions(expression)
+    .filter((node) => node.kind === 'call')
+    .filter((call) => containsVariable(call, variable))
+    .every((call) =>
+      hasNoJumpAtArguments({ ...call, args: call.args.map((argument) => replaceVariable(argument, variable, point)) }),
+    );
+}
+
+/** Evaluates a finite value so that a zero is the literal 0. Returns null when it is undefined or undecided. */
+export function evaluateFiniteValue(expression: Expression): Expression | null {
+  const value = evaluateExact(expression);
+  if (value.kind === 'undefined' || containsConstant(value, 'inf')) return null;
+  const isZero = decideZero(value);
+  if (isZero === null) return null;
+  return isZero ? ZERO : value;
+}
+
+/** Compares two values that may be infinite. Returns null when it cannot decide. */
+export function decideEqualValues(left: Expression, right: Expression): boolean | null {
+  if (getInfinitySign(left) !== 0 || getInfinitySign(right) !== 0)
+    return getInfinitySign(left) === getInfinitySign(right);
+  return decideZero(evaluateExact(createDifference(left, right)));
+}

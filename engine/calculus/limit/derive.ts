@@ -1,0 +1,110 @@
+import { evaluateExact } from '@/engine/algebra/exact-value';
+import { simplifyExpression } from '@/engine/algebra/simplify';
+import { createStep, createValueAnswer, createVerdictAnswer } from '@/engine/derivation/create';
+import { MathError, UnsolvedError } from '@/engine/derivation/errors';
+import type { Answer, Derivation, DerivationStep } from '@/engine/derivation/types';
+import { createRelation } from '@/engine/expression/create';
+import { getInfinitySign } from '@/engine/expression/inspect';
+import { subtractExpressions } from '@/engine/expression/normal-form';
+import type { Expression } from '@/engine/expression/types';
+import { containsVariable } from '@/engine/expression/variables';
+import { formatText } from '@/engine/format/text';
+import { collectDomainConditions } from '@/engine/verify/domain';
+import { verifyLimit } from '@/engine/verify/limit';
+
+import { decideEqualValues } from './continuity';
+import { findEventualSign } from './eventual-sign';
+import { deriveOneSidedLimit, orientApproach } from './find-limit';
+import { runLimitSearch } from './search';
+import { createLimit, createLimitEquation } from './steps';
+import type { Approach } from './types';
+
+/** A limit that needs a deeper search is found for each side separately. */
+const MAX_TWO_SIDED_DEPTH = 4;
+
+/** True when a condition of the real domain is proven to fail near the limit point. */
+function liesOutsideDomain(rawExpression: Expression, side: Approach): boolean {
+  return collectDomainConditions(rawExpression).some(({ left, operator, right }) => {
+    if (operator === '=' || operator === '≠' || !containsVariable(left, side.variable)) return false;
+    const difference = subtractExpressions(evaluateExact(left), evaluateExact(right));
+    return (
+      runLimitSearch(side, (search) => findEventualSign(difference, search), 2) === (operator.startsWith('>') ? -1 : 1)
+    );
+  });
+}
+
+function finishLimit(
+  expression: Expression,
+  sides: readonly Approach[],
+  derivation: Derivation | null,
+): Derivation<Answer> {
+  if (derivation?.result.kind === 'undefined') return createVerdictAnswer('doesNotExist', derivation.steps);
+  if (derivation === null || sides.some((side) => verifyLimit(expression, side, derivation.result) === 'refuted'))
+    throw new UnsolvedError('limitUnsolved');
+  const result = getInfinitySign(derivation.result) === 0 ? simplifyExpression(derivation.result) : derivation.result;
+  const isRewritten = derivation.steps.length > 0 && formatText(result) !== formatText(derivation.result);
+  return createValueAnswer({
+    result,
+    steps: isRewritten ? [...derivation.steps, createStep('simplify', result)] : derivation.steps,
+  });
+}
+
+function createSideStep(expression: Expression, side: Approach, { result, steps }: Derivation): DerivationStep {
+  const line =
+    result.kind === 'undefined'
+      ? [createLimit(expression, side), 'does not exist']
+      : createLimitEquation(expression, side, result);
+  return createStep(side.direction < 0 ? 'leftHandLimit' : 'rightHandLimit', line, { substeps: steps });
+}
+
+function compareSides(expression: Expression, approach: Approach, sides: readonly Approach[]): Derivation<Answer> {
+  const [left, right] = sides.map((side) => deriveOneSidedLimit(expression, side));
+  if (left === null || right === null) throw new UnsolvedError('limitUnsolved');
+  const steps = [left, right].map((derivation, index) => createSideStep(expression, sides[index], derivation));
+  if (left.result.kind === 'undefined' || right.result.kind === 'undefined')
+    return createVerdictAnswer('doesNotExist', steps);
+
+  const areEqual = decideEqualValues(left.result, right.result);
+  if (areEqual === null) throw new UnsolvedError('undecidable');
+  if (areEqual) {
+    const conclusion = createStep('oneSidedLimitsAgree', createLimitEquation(expression, approach, right.result));
+    return finishLimit(expression, sides, {
+      result: right.result,
+      steps: right.steps.length > 0 ? [...steps, conclusion] : [],
+    });
+  }
+  return {
+    ...createVerdictAnswer('doesNotExist', [
+      ...steps,
+      createStep('oneSidedLimitsDiffer', createRelation(left.result, '≠', right.result)),
+    ]),
+    notes: [{ code: 'oneSidedLimitValues', parameters: { leftValue: left.result, rightValue: right.result } }],
+  };
+}
+
+export function deriveLimit(rawExpression: Expression, requestedApproach: Approach): Derivation<Answer> {
+  const expression = evaluateExact(rawExpression);
+  const approach = orientApproach(requestedApproach);
+  const { variable, point } = approach;
+  if (containsVariable(point, variable)) throw new MathError('limitPointHasVariable', { variable });
+  const requestedSides =
+    approach.direction === 0 ? ([-1, 1] as const).map((direction) => ({ ...approach, direction })) : [approach];
+  const sides = requestedSides.filter((side) => !liesOutsideDomain(rawExpression, side));
+  if (sides.length === 0) throw new MathError('limitOutsideDomain', { variable, point });
+  if (!containsVariable(expression, variable)) {
+    return createValueAnswer({
+      result: expression,
+      steps: [createStep('limitOfConstant', createLimitEquation(rawExpression, approach, expression))],
+    });
+  }
+
+  if (sides.length === 1) {
+    const derivation = finishLimit(expression, sides, deriveOneSidedLimit(expression, sides[0]));
+    const code = sides[0].direction > 0 ? 'limitFromRightOnly' : 'limitFromLeftOnly';
+    return requestedSides.length === 1 ? derivation : { ...derivation, notes: [{ code, parameters: { point } }] };
+  }
+  const twoSidedDerivation = runLimitSearch(approach, (search) => search.deriveLimit(expression), MAX_TWO_SIDED_DEPTH);
+  return twoSidedDerivation === null
+    ? compareSides(expression, approach, sides)
+    : finishLimit(expression, sides, twoSidedDerivation);
+}

@@ -1,0 +1,132 @@
+import type { BuiltinName } from '@/engine/builtins/functions';
+import { createStep } from '@/engine/derivation/create';
+import type { Derivation } from '@/engine/derivation/types';
+import {
+  createNumber,
+  INFINITY,
+  NEGATIVE_INFINITY,
+  NEGATIVE_ONE,
+  ONE,
+  PI,
+  TWO,
+  ZERO,
+} from '@/engine/expression/create';
+import { containsConstant, equalsNumber, getInfinitySign } from '@/engine/expression/inspect';
+import {
+  divideExpressions,
+  multiplyExpressions,
+  negateExpression,
+  subtractExpressions,
+} from '@/engine/expression/normal-form';
+import { getChildren, mapChildren } from '@/engine/expression/traverse';
+import type { Expression, PowerNode } from '@/engine/expression/types';
+import type { RuleId } from '@/engine/wording';
+
+import { evaluateFiniteValue, hasNoJumpAtArguments } from '../continuity';
+import { findEventualSign, getValueSign } from '../eventual-sign';
+import { createLimitEquation, summarizeLimit } from '../steps';
+import type { LimitSearch } from '../types';
+
+const HALF_PI = divideExpressions(PI, TWO);
+
+/** Each function's limits at `-inf` and at `inf`; null where the function is not real. */
+const END_BEHAVIOR: Partial<Record<BuiltinName, [Expression | null, Expression]>> = {
+  ln: [null, INFINITY],
+  abs: [INFINITY, INFINITY],
+  sign: [NEGATIVE_ONE, ONE],
+  floor: [NEGATIVE_INFINITY, INFINITY],
+  ceil: [NEGATIVE_INFINITY, INFINITY],
+  factorial: [null, INFINITY],
+  atan: [negateExpression(HALF_PI), HALF_PI],
+  asec: [HALF_PI, HALF_PI],
+  acsc: [ZERO, ZERO],
+  sinh: [NEGATIVE_INFINITY, INFINITY],
+  cosh: [INFINITY, INFINITY],
+  tanh: [NEGATIVE_ONE, ONE],
+  coth: [NEGATIVE_ONE, ONE],
+  sech: [ZERO, ZERO],
+  csch: [ZERO, ZERO],
+  asinh: [NEGATIVE_INFINITY, INFINITY],
+  acosh: [null, INFINITY],
+};
+
+function isInfinite(value: Expression): boolean {
+  return getInfinitySign(value) !== 0;
+}
+
+function addInfiniteValues(values: readonly Expression[]): Expression | null {
+  const [firstInfinity, ...otherInfinities] = values.filter(isInfinite);
+  const isDeterminate = otherInfinities.every((value) => getInfinitySign(value) === getInfinitySign(firstInfinity));
+  return isDeterminate && !values.some((value) => containsConstant(value, 'i')) ? firstInfinity : null;
+}
+
+function multiplyInfiniteValues(values: readonly Expression[]): Expression | null {
+  const sign = values.reduce((product, value) => product * (getValueSign(value) ?? 0), 1);
+  return sign === 0 ? null : multiplyExpressions(createNumber(sign), INFINITY);
+}
+
+/** Handles a base that tends to 0 or an infinity, and an exponent that tends to an infinity. */
+function raiseExtremeValues(
+  power: PowerNode,
+  [base, exponent]: readonly Expression[],
+  search: LimitSearch,
+): Expression | null {
+  const baseSign = getValueSign(base);
+  const exponentSign = getValueSign(exponent);
+  if (baseSign === null || !exponentSign) return null;
+  const magnitudeComparison = isInfinite(base)
+    ? 1
+    : getValueSign(subtractExpressions(multiplyExpressions(createNumber(baseSign), base), ONE));
+  if (!magnitudeComparison) return null;
+  if (magnitudeComparison !== exponentSign) return ZERO;
+  const sign = findEventualSign(power, search);
+  return sign === null ? null : multiplyExpressions(createNumber(sign), INFINITY);
+}
+
+/** Returns null for an indeterminate form. */
+function combineValues(expression: Expression, values: readonly Expression[], search: LimitSearch): Expression | null {
+  const hasInfiniteValue = values.some(isInfinite);
+  if (expression.kind === 'power' && (hasInfiniteValue || equalsNumber(values[0], 0)))
+    return raiseExtremeValues(expression, values, search);
+  const combined = mapChildren(expression, (_, index) => values[index]);
+  if (combined.kind === 'call') {
+    if (hasInfiniteValue) return END_BEHAVIOR[combined.name]?.[getInfinitySign(values[0]) > 0 ? 1 : 0] ?? null;
+    if (combined.name === 'ln' && equalsNumber(values[0], 0)) return NEGATIVE_INFINITY;
+    if (!hasNoJumpAtArguments(combined)) return null;
+  }
+  if (!hasInfiniteValue) return evaluateFiniteValue(combined);
+  return expression.kind === 'sum' ? addInfiniteValues(values) : multiplyInfiniteValues(values);
+}
+
+function selectRule(expression: Expression, [firstValue]: readonly Expression[], result: Expression): RuleId {
+  if (expression.kind === 'sum') return 'limitOfSum';
+  if (expression.kind === 'product') return 'limitOfProduct';
+  if (expression.kind !== 'power') return 'limitOfFunction';
+  if (!equalsNumber(firstValue, 0) || !isInfinite(result)) return 'limitOfPower';
+  return getInfinitySign(result) > 0 ? 'limitOverSmallPositive' : 'limitOverSmallNegative';
+}
+
+/** The limit of a sum, product, power or composition is that operation on the limits, unless it is indeterminate. */
+export function applyLimitLaws(expression: Expression, search: LimitSearch): Derivation | null {
+  const parts = getChildren(expression);
+  const derivations: Derivation[] = [];
+  for (const part of parts) {
+    const derivation = search.deriveLimit(part);
+    if (derivation === null || derivation.result.kind === 'undefined') return null;
+    derivations.push(derivation);
+  }
+  const values = derivations.map((derivation) => derivation.result);
+  const result = combineValues(expression, values, search);
+  if (result === null) return null;
+  const substeps = parts.flatMap((part, index) =>
+    part.kind === 'symbol' ? [] : summarizeLimit(part, search.approach, derivations[index]),
+  );
+  return {
+    result,
+    steps: [
+      createStep(selectRule(expression, values, result), createLimitEquation(expression, search.approach, result), {
+        substeps,
+      }),
+    ],
+  };
+}

@@ -1,0 +1,81 @@
+import { evaluateExact } from '@/engine/algebra/exact-value';
+import { createStep } from '@/engine/derivation/create';
+import type { Derivation, DerivationStep } from '@/engine/derivation/types';
+import { createCall, createQuotient, NEGATIVE_ONE, ONE, ONE_HALF, TWO } from '@/engine/expression/create';
+import { equalsNumber, isCallTo } from '@/engine/expression/inspect';
+import {
+  divideExpressions,
+  multiplyExpressions,
+  negateExpression,
+  raiseToPower,
+  subtractExpressions,
+} from '@/engine/expression/normal-form';
+import type { Expression } from '@/engine/expression/types';
+import { containsVariable } from '@/engine/expression/variables';
+import type { RuleId } from '@/engine/wording';
+
+import { replaceEquivalentFactors } from '../equivalent-factors';
+import { continueWithRewrite, createLimitEquation } from '../steps';
+import type { LimitSearch } from '../types';
+
+interface StandardForm {
+  ruleId: RuleId;
+  /** The form applies when this tends to 0. */
+  smallQuantity: Expression;
+  equivalent: Expression;
+}
+
+/** Matches `c*(1-cos(u))` and `c*(1-a^u)`. */
+function matchDifferenceFromOne(factor: Expression, variable: string): StandardForm | null {
+  if (factor.kind !== 'sum' || factor.terms.length !== 2) return null;
+  const constant = factor.terms.find((term) => !containsVariable(term, variable));
+  if (constant === undefined) return null;
+  const subtrahend = negateExpression(divideExpressions(subtractExpressions(factor, constant), constant));
+  if (isCallTo(subtrahend, 'cos')) {
+    const [angle] = subtrahend.args;
+    return {
+      ruleId: 'standardLimitOfCosine',
+      smallQuantity: angle,
+      equivalent: multiplyExpressions(constant, ONE_HALF, raiseToPower(angle, TWO)),
+    };
+  }
+  if (subtrahend.kind !== 'power' || !containsVariable(subtrahend.exponent, variable)) return null;
+  const exponent = multiplyExpressions(subtrahend.exponent, evaluateExact(createCall('ln', subtrahend.base)));
+  return {
+    ruleId: 'standardLimitOfExponential',
+    smallQuantity: exponent,
+    equivalent: multiplyExpressions(NEGATIVE_ONE, constant, exponent),
+  };
+}
+
+function matchStandardForm(factor: Expression, variable: string): StandardForm | null {
+  if (isCallTo(factor, 'sin', 'tan', 'asin', 'atan', 'sinh', 'tanh', 'asinh', 'atanh')) {
+    return {
+      ruleId: factor.name === 'sin' ? 'standardLimitOfSine' : 'standardLimit',
+      smallQuantity: factor.args[0],
+      equivalent: factor.args[0],
+    };
+  }
+  if (!isCallTo(factor, 'ln')) return matchDifferenceFromOne(factor, variable);
+  const distanceFromOne = subtractExpressions(factor.args[0], ONE);
+  return { ruleId: 'standardLimitOfLogarithm', smallQuantity: distanceFromOne, equivalent: distanceFromOne };
+}
+
+/** Replaces factors such as sin(u) with u, because sin(u)/u tends to 1 as u tends to 0. */
+export function applyStandardLimits(expression: Expression, search: LimitSearch): Derivation | null {
+  const standardSteps: DerivationStep[] = [];
+  const rewritten = replaceEquivalentFactors(expression, search, (factor) => {
+    const form = matchStandardForm(factor, search.approach.variable);
+    if (form === null || !equalsNumber(search.findValue(form.smallQuantity) ?? ONE, 0)) return null;
+    standardSteps.push(
+      createStep(form.ruleId, createLimitEquation(createQuotient(factor, form.equivalent), search.approach, ONE)),
+    );
+    return form.equivalent;
+  });
+  if (standardSteps.length === 0) return null;
+  const remainder = continueWithRewrite(expression, search, { ruleId: 'limitReplaceEquivalent', rewritten });
+  if (remainder === null) return null;
+  const isStandardLimitItself =
+    standardSteps.length === 1 && remainder.steps.length === 1 && equalsNumber(remainder.result, 1);
+  return { ...remainder, steps: isStandardLimitItself ? standardSteps : [...standardSteps, ...remainder.steps] };
+}

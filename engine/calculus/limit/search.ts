@@ -1,0 +1,143 @@
+import type { Derivation } from '@/engine/derivation/types';
+import { getInfinitySign } from '@/engine/expression/inspect';
+import { getStructuralKey } from '@/engine/expression/traverse';
+import type { Expression } from '@/engine/expression/types';
+import { containsVariable } from '@/engine/expression/variables';
+
+import { evaluateFiniteValue } from './continuity';
+import { cancelCommonFactors } from './methods/cancellation';
+import { multiplyByConjugate } from './methods/conjugate';
+import { applyFunctionDefinitions } from './methods/definitions';
+import { keepDominantTerms } from './methods/dominant-terms';
+import { rewritePowerAsExponential, rewriteProductAsExponential } from './methods/exponential-form';
+import { removeFactorials } from './methods/factorial-growth';
+import { applyLhopitalRule } from './methods/lhopital';
+import { applyLimitLaws } from './methods/limit-laws';
+import { combineLogarithms, expandAndCollect } from './methods/logarithms';
+import { compareSequences } from './methods/oscillation';
+import { selectPieces } from './methods/piecewise';
+import { substituteReciprocal } from './methods/reciprocal-substitution';
+import { evaluateRegularParts } from './methods/regular-parts';
+import { keepLeadingSeriesTerms } from './methods/series-expansion';
+import { applySqueezeTheorem } from './methods/squeeze';
+import { applyStandardLimits } from './methods/standard-limits';
+import { applyDirectSubstitution } from './methods/substitution';
+import type { Approach, LimitMethod, LimitSearch } from './types';
+
+const DIRECT_METHODS = [
+  applyDirectSubstitution,
+  applyLimitLaws,
+  selectPieces,
+  applySqueezeTheorem,
+  applyFunctionDefinitions,
+  removeFactorials,
+  rewritePowerAsExponential,
+];
+const GENERAL_METHODS = [
+  multiplyByConjugate,
+  applyStandardLimits,
+  combineLogarithms,
+  evaluateRegularParts,
+  compareSequences,
+  applyLhopitalRule,
+  keepLeadingSeriesTerms,
+  expandAndCollect,
+];
+const METHODS_AT_FINITE_POINT: readonly LimitMethod[] = [
+  ...DIRECT_METHODS,
+  cancelCommonFactors,
+  ...GENERAL_METHODS,
+  keepDominantTerms,
+  rewriteProductAsExponential,
+];
+const METHODS_AT_INFINITY: readonly LimitMethod[] = [
+  ...DIRECT_METHODS,
+  keepDominantTerms,
+  cancelCommonFactors,
+  ...GENERAL_METHODS,
+  rewriteProductAsExponential,
+  substituteReciprocal,
+];
+
+/** Iterative deepening finds the derivation with the fewest costly rewrites, such as L'Hôpital's rule. */
+const SEARCH_DEPTHS = [1, 2, 3, 4, 6, 8];
+/** These two bound the search, because rewrites with no cost can follow each other without end. */
+const MAX_ATTEMPT_COUNT = 1200;
+const MAX_NESTING_DEPTH = 40;
+
+interface SearchState {
+  solvedLimits: Map<string, Derivation>;
+  /** The greatest depth at which each limit has failed. */
+  failedDepths: Map<string, number>;
+  activeKeys: Set<string>;
+  attemptCount: number;
+}
+
+function applyFirstMethod(expression: Expression, search: LimitSearch): Derivation | null {
+  for (const applyMethod of getInfinitySign(search.approach.point) === 0
+    ? METHODS_AT_FINITE_POINT
+    : METHODS_AT_INFINITY) {
+    const derivation = applyMethod(expression, search);
+    if (derivation !== null) return derivation;
+  }
+  return null;
+}
+
+function createSearch(approach: Approach, remainingDepth: number, state: SearchState): LimitSearch {
+  function deriveLimit(expression: Expression, cost = 0): Derivation | null {
+    const depth = remainingDepth - cost;
+    if (depth < 0) return null;
+    if (!containsVariable(expression, approach.variable)) {
+      const result = evaluateFiniteValue(expression);
+      return result && { result, steps: [] };
+    }
+    const key = [
+      approach.variable,
+      approach.direction,
+      getStructuralKey(approach.point),
+      getStructuralKey(expression),
+    ].join(' ');
+    const solvedLimit = state.solvedLimits.get(key);
+    if (solvedLimit !== undefined) return solvedLimit;
+    const isExhausted = state.attemptCount >= MAX_ATTEMPT_COUNT || state.activeKeys.size >= MAX_NESTING_DEPTH;
+    if (isExhausted || state.activeKeys.has(key) || depth <= (state.failedDepths.get(key) ?? -1)) return null;
+
+    state.attemptCount += 1;
+    state.activeKeys.add(key);
+    const derivation = applyFirstMethod(expression, createSearch(approach, depth, state));
+    state.activeKeys.delete(key);
+    if (derivation === null) state.failedDepths.set(key, depth);
+    else state.solvedLimits.set(key, derivation);
+    return derivation;
+  }
+
+  return {
+    approach,
+    remainingDepth,
+    deriveLimit,
+    findValue(expression) {
+      const result = deriveLimit(expression)?.result;
+      return result === undefined || result.kind === 'undefined' ? null : result;
+    },
+    changeApproach: (newApproach) => createSearch(newApproach, remainingDepth, state),
+  };
+}
+
+/** Runs `query` with increasing search depth, up to `maxDepth`, and returns its first non-null result. */
+export function runLimitSearch<Result>(
+  approach: Approach,
+  query: (search: LimitSearch) => Result | null,
+  maxDepth = Infinity,
+): Result | null {
+  const state: SearchState = {
+    solvedLimits: new Map(),
+    failedDepths: new Map(),
+    activeKeys: new Set(),
+    attemptCount: 0,
+  };
+  for (const depth of SEARCH_DEPTHS.filter((candidate) => candidate <= maxDepth)) {
+    const result = query(createSearch(approach, depth, state));
+    if (result !== null) return result;
+  }
+  return null;
+}
