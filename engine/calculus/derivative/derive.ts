@@ -1,0 +1,57 @@
+import { evaluateExact } from '@/engine/algebra/exact-value';
+import { simplifyExpression } from '@/engine/algebra/simplify';
+import { createStep } from '@/engine/derivation/create';
+import { MathError, UnsolvedError } from '@/engine/derivation/errors';
+import type { Derivation, DerivationStep } from '@/engine/derivation/types';
+import { createCall, createEquation, createNumber, createSymbol, markChanged } from '@/engine/expression/create';
+import { equalsNumber, getInteger } from '@/engine/expression/inspect';
+import type { Expression } from '@/engine/expression/types';
+import { formatText } from '@/engine/format/text';
+import { verifyDerivative } from '@/engine/verify/derivative';
+
+import { buildRuleTree } from './differentiate';
+import { listDerivativeSteps } from './steps';
+
+const MAX_ORDER = 1000;
+/** Of a higher derivative's many orders, only the first few and the last are shown. */
+const MAX_SHOWN_ORDER_COUNT = 8;
+
+export interface DerivativeProblem {
+  expression: Expression;
+  variable: string;
+  order: Expression;
+}
+
+function deriveFirstDerivative(expression: Expression, variable: string): Derivation {
+  const tree = buildRuleTree(expression, variable);
+  const { steps, lastShown } = listDerivativeSteps(tree, variable);
+  const result = simplifyExpression(evaluateExact(tree.derivative));
+  if (verifyDerivative(result, expression, variable) === 'refuted') throw new UnsolvedError('unsolved');
+  return {
+    result,
+    steps: formatText(result) === formatText(lastShown) ? steps : [...steps, createStep('simplify', result)],
+  };
+}
+
+export function deriveDerivative({ expression, variable, order }: DerivativeProblem): Derivation {
+  const finalOrder = Number(getInteger(order) ?? -1);
+  if (finalOrder < 0 || finalOrder > MAX_ORDER) throw new MathError('invalidDerivativeOrder', { maximum: MAX_ORDER });
+  let result = evaluateExact(expression);
+  if (finalOrder === 1) return deriveFirstDerivative(result, variable);
+
+  const steps: DerivationStep[] = [];
+  for (let currentOrder = 1; currentOrder <= finalOrder; currentOrder += 1) {
+    const derivation = deriveFirstDerivative(evaluateExact(result), variable);
+    const isShown = currentOrder === finalOrder || (currentOrder < MAX_SHOWN_ORDER_COUNT && !equalsNumber(result, 0));
+    result = derivation.result;
+    const line = createEquation(
+      createCall('diff', expression, createSymbol(variable), createNumber(currentOrder)),
+      markChanged(result),
+    );
+    if (isShown)
+      steps.push(
+        createStep('derivativeOfOrder', line, { parameters: { order: currentOrder }, substeps: derivation.steps }),
+      );
+  }
+  return { result, steps };
+}
