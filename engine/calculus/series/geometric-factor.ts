@@ -1,0 +1,41 @@
+import { evaluateExact } from '@/engine/algebra/exact-value';
+import { getPolynomialCoefficients } from '@/engine/algebra/polynomial';
+import { createCall, createProduct, ONE } from '@/engine/expression/create';
+import { getFactors } from '@/engine/expression/inspect';
+import { multiplyExpressions, raiseToPower } from '@/engine/expression/normal-form';
+import type { Expression } from '@/engine/expression/types';
+import { containsVariable, hasFreeVariables } from '@/engine/expression/variables';
+import { compareValues } from '@/engine/numeric/sign';
+
+/** The term `scale * ratio^index * remainder`. */
+export interface GeometricSplit {
+  scale: Expression;
+  ratio: Expression;
+  remainder: Expression;
+}
+
+export function splitGeometricFactor(term: Expression, index: string): GeometricSplit {
+  const scales: Expression[] = [];
+  const ratios: Expression[] = [];
+  const otherFactors: Expression[] = [];
+  for (const factor of getFactors(term)) {
+    const isExponential = factor.kind === 'power' && !containsVariable(factor.base, index);
+    const coefficients = isExponential ? getPolynomialCoefficients(factor.exponent, index) : null;
+    if (isExponential && coefficients?.length === 2) {
+      scales.push(raiseToPower(factor.base, coefficients[0]));
+      ratios.push(raiseToPower(factor.base, coefficients[1]));
+    } else {
+      (containsVariable(factor, index) ? otherFactors : scales).push(factor);
+    }
+  }
+  return {
+    scale: multiplyExpressions(...scales),
+    ratio: evaluateExact(multiplyExpressions(...ratios)),
+    remainder: createProduct(...otherFactors),
+  };
+}
+
+/** Returns the sign of `abs(ratio)-1`, or null when it depends on an unknown. */
+export function compareModulusToOne(ratio: Expression): number | null {
+  return hasFreeVariables(ratio) ? null : compareValues(createCall('abs', ratio), ONE);
+}

@@ -1,0 +1,164 @@
+/** Sums of k^m*r^k, which include the sums of powers and the geometric series. */
+import { buildPolynomial, expandExpression } from '@/engine/algebra/polynomial';
+import { collectByDependentPart } from '@/engine/calculus/like-terms';
+import { createStep } from '@/engine/derivation/create';
+import type { Derivation, Note } from '@/engine/derivation/types';
+import {
+  createCall,
+  createDifference,
+  createNumber,
+  createPower,
+  createProduct,
+  createQuotient,
+  createRelation,
+  createSum,
+  createSymbol,
+  markChanged,
+  ONE,
+  TWO,
+  ZERO,
+} from '@/engine/expression/create';
+import { equalsNumber, getInteger, splitPower } from '@/engine/expression/inspect';
+import {
+  addExpressions,
+  divideExpressions,
+  multiplyExpressions,
+  normalizeExpression,
+  raiseToPower,
+  subtractExpressions,
+} from '@/engine/expression/normal-form';
+import { substituteVariable } from '@/engine/expression/substitute';
+import type { Expression } from '@/engine/expression/types';
+import { hasFreeVariables } from '@/engine/expression/variables';
+import type { RuleId } from '@/engine/wording';
+
+import { compareModulusToOne, splitGeometricFactor } from './geometric-factor';
+import { countTerms, createIteration, createSumEquation, isInfiniteRange } from './range';
+import type { IndexRange } from './types';
+
+const MAX_DEGREE = 40;
+
+/** The textbook formulas for the sum of k^m from 1 to n, by m. */
+const POWER_SUM_FORMULAS: Partial<Record<number, { ruleId: RuleId; evaluateAt(n: Expression): Expression }>> = {
+  1: { ruleId: 'sumOfIntegers', evaluateAt: (n) => createQuotient(createProduct(n, addExpressions(n, ONE)), TWO) },
+  2: {
+    ruleId: 'sumOfSquares',
+    evaluateAt: (n) =>
+      createQuotient(createProduct(n, addExpressions(n, ONE), addExpressions(n, n, ONE)), createNumber(6)),
+  },
+  3: {
+    ruleId: 'sumOfCubes',
+    evaluateAt: (n) => createPower(createQuotient(createProduct(n, addExpressions(n, ONE)), TWO), TWO),
+  },
+};
+
+/** Returns the polynomial q for which r*q(k+1) - q(k) = k^degree, by comparing coefficients from the top down. */
+function solveAntidifference(degree: number, ratio: Expression, index: string): Expression {
+  const isPolynomial = equalsNumber(ratio, 1);
+  const residuals: Expression[] = Array.from({ length: degree + 1 }, (_, power) => (power === degree ? ONE : ZERO));
+  const coefficients: Expression[] = [ZERO];
+  for (let power = degree; power >= 0; power -= 1) {
+    const unknownPower = isPolynomial ? power + 1 : power;
+    const coefficient = divideExpressions(
+      residuals[power],
+      isPolynomial ? createNumber(unknownPower) : subtractExpressions(ratio, ONE),
+    );
+    coefficients[unknownPower] = coefficient;
+    let binomial = 1n;
+    for (let lowerPower = 0; lowerPower < power; lowerPower += 1) {
+      residuals[lowerPower] = subtractExpressions(
+        residuals[lowerPower],
+        multiplyExpressions(coefficient, ratio, createNumber(binomial)),
+      );
+      binomial = (binomial * BigInt(unknownPower - lowerPower)) / BigInt(lowerPower + 1);
+    }
+  }
+  return buildPolynomial(coefficients, index);
+}
+
+/** Returns the unsimplified sum of `term`, which is `scale * ratio^k * k^degree`. */
+function applyFormula(term: Expression, degree: number, range: IndexRange): { ruleId: RuleId; value: Expression } {
+  const { index, lowerBound, upperBound } = range;
+  const { scale, ratio } = splitGeometricFactor(term, index);
+  const formula = equalsNumber(ratio, 1) && equalsNumber(scale, 1) ? POWER_SUM_FORMULAS[degree] : undefined;
+  if (formula !== undefined) {
+    const startsAtOne = equalsNumber(lowerBound, 0) || equalsNumber(lowerBound, 1);
+    const total = formula.evaluateAt(upperBound);
+    return {
+      ruleId: formula.ruleId,
+      value: startsAtOne ? total : createDifference(total, formula.evaluateAt(subtractExpressions(lowerBound, ONE))),
+    };
+  }
+  if (degree === 0) {
+    if (equalsNumber(ratio, 1))
+      return { ruleId: 'sumOfConstant', value: multiplyExpressions(scale, countTerms(range)) };
+    const firstTerm = substituteVariable(term, index, lowerBound);
+    if (isInfiniteRange(range))
+      return { ruleId: 'geometricSeries', value: createQuotient(firstTerm, createDifference(ONE, ratio)) };
+    return {
+      ruleId: 'geometricSum',
+      value: createProduct(
+        firstTerm,
+        createQuotient(createDifference(ONE, createPower(ratio, countTerms(range))), createDifference(ONE, ratio)),
+      ),
+    };
+  }
+  const antidifference = multiplyExpressions(
+    scale,
+    solveAntidifference(degree, ratio, index),
+    raiseToPower(ratio, createSymbol(index)),
+  );
+  const upperValue = isInfiniteRange(range)
+    ? ZERO
+    : substituteVariable(antidifference, index, addExpressions(upperBound, ONE));
+  const value = subtractExpressions(upperValue, substituteVariable(antidifference, index, lowerBound));
+  return equalsNumber(ratio, 1)
+    ? { ruleId: 'sumOfPowers', value: expandExpression(value) }
+    : { ruleId: 'arithmeticGeometricSum', value };
+}
+
+function sumOneTerm(term: Expression, range: IndexRange): Derivation | null {
+  const { ratio, remainder } = splitGeometricFactor(term, range.index);
+  const { base, exponent } = splitPower(remainder);
+  const degree = equalsNumber(remainder, 1) ? 0 : Number((base.kind === 'symbol' ? getInteger(exponent) : null) ?? -1);
+  const mayConverge = !isInfiniteRange(range) || hasFreeVariables(ratio) || compareModulusToOne(ratio) === -1;
+  if (degree < 0 || degree > MAX_DEGREE || !mayConverge) return null;
+  const { ruleId, value } = applyFormula(term, degree, range);
+  const condition = isInfiniteRange(range)
+    ? createRelation(createCall('abs', ratio), '<', ONE)
+    : createRelation(ratio, '≠', ONE);
+  const notes: Note[] = hasFreeVariables(ratio) ? [{ code: 'sumCondition', parameters: { condition } }] : [];
+  return {
+    result: normalizeExpression(value),
+    steps: [createStep(ruleId, createSumEquation(term, range, value))],
+    notes,
+  };
+}
+
+function attachConstant(constant: Expression, factor: Expression): Expression {
+  return equalsNumber(constant, 1) ? factor : createProduct(constant, factor);
+}
+
+export function sumPowersAndGeometricTerms(term: Expression, range: IndexRange): Derivation | null {
+  const wholeSum = equalsNumber(splitGeometricFactor(term, range.index).remainder, 1) ? sumOneTerm(term, range) : null;
+  if (wholeSum !== null) return wholeSum;
+  const parts = collectByDependentPart(expandExpression(term), range.index);
+  const sums = parts.map(({ dependent }) => sumOneTerm(dependent, range));
+  if (!sums.every((sum) => sum !== null)) return null;
+  if (parts.length === 1 && equalsNumber(parts[0].constant, 1)) return sums[0];
+
+  const splitSum = createSum(
+    ...parts.map(({ constant, dependent }) => attachConstant(constant, createIteration('sum', dependent, range))),
+  );
+  const total = createSum(
+    ...parts.map(({ constant }, partIndex) => attachConstant(constant, markChanged(sums[partIndex].result))),
+  );
+  return {
+    result: normalizeExpression(total),
+    steps: [
+      createStep('sumLinearity', splitSum),
+      createStep('sumEachPart', total, { substeps: sums.flatMap((sum) => sum.steps) }),
+    ],
+    notes: sums.flatMap((sum) => sum.notes ?? []),
+  };
+}

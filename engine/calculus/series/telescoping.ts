@@ -1,0 +1,136 @@
+import { evaluateExact } from '@/engine/algebra/exact-value';
+import { expandExpression } from '@/engine/algebra/polynomial';
+import { findLimit } from '@/engine/calculus/limit/find-limit';
+import { collectByDependentPart } from '@/engine/calculus/like-terms';
+import { createStep } from '@/engine/derivation/create';
+import type { Derivation } from '@/engine/derivation/types';
+import {
+  createCall,
+  createDifference,
+  createEquation,
+  createNumber,
+  createSymbol,
+  INFINITY,
+  markChanged,
+  ONE,
+  ZERO,
+} from '@/engine/expression/create';
+import { equalsNumber, isCallTo } from '@/engine/expression/inspect';
+import {
+  addExpressions,
+  divideExpressions,
+  multiplyExpressions,
+  subtractExpressions,
+} from '@/engine/expression/normal-form';
+import { rewriteBottomUp, substituteVariable } from '@/engine/expression/substitute';
+import { areIdentical } from '@/engine/expression/traverse';
+import type { Expression } from '@/engine/expression/types';
+import { findUnusedName } from '@/engine/expression/variables';
+import type { RuleId } from '@/engine/wording';
+
+import { createIteration, createSumEquation, isInfiniteRange, shiftIndex } from './range';
+import { factorQuotient, findPartialFractions } from './rational-terms';
+import type { IndexRange } from './types';
+
+const MAX_SHIFT = 12;
+
+/** Returns F with `term` = F(k+1) - F(k), when the parts of `term` are shifts of each other that cancel. */
+export function findTelescopingForm(term: Expression, index: string): Expression | null {
+  const parts = collectByDependentPart(evaluateExact(term), index);
+  for (let shift = 1; shift <= MAX_SHIFT && parts.length > 1; shift += 1) {
+    for (const earlierPart of parts) {
+      const shifted = shiftIndex(earlierPart.dependent, index, shift);
+      const laterPart = parts.find((part) => part !== earlierPart && areIdentical(part.dependent, shifted));
+      if (laterPart === undefined) continue;
+      // c*f(k+s) is c*f(k) plus the difference of c*(f(k) + … + f(k+s-1)), which leaves one part fewer.
+      const earlierTerm = multiplyExpressions(laterPart.constant, earlierPart.dependent);
+      const otherTerms = parts
+        .filter((part) => part !== laterPart)
+        .map(({ constant, dependent }) => multiplyExpressions(constant, dependent));
+      const remainder = findTelescopingForm(addExpressions(earlierTerm, ...otherTerms), index);
+      return (
+        remainder &&
+        addExpressions(
+          remainder,
+          ...Array.from({ length: shift }, (_, offset) => shiftIndex(earlierTerm, index, offset)),
+        )
+      );
+    }
+  }
+  return parts.length === 0 ? ZERO : null;
+}
+
+function splitLogarithms(term: Expression): Expression {
+  return rewriteBottomUp(term, (node) =>
+    isCallTo(node, 'ln', 'log')
+      ? addExpressions(
+          ...factorQuotient(node.args[0]).map(({ factor, multiplicity }) =>
+            multiplyExpressions(createNumber(multiplicity), createCall(node.name, factor, ...node.args.slice(1))),
+          ),
+        )
+      : null,
+  );
+}
+
+/** 1/(a+b) = (a-b)/(a^2-b^2) */
+function rationalizeDenominators(term: Expression): Expression {
+  const rationalized = rewriteBottomUp(term, (node) => {
+    if (
+      node.kind !== 'power' ||
+      !equalsNumber(node.exponent, -1) ||
+      node.base.kind !== 'sum' ||
+      node.base.terms.length !== 2
+    )
+      return null;
+    const conjugate = subtractExpressions(node.base.terms[0], node.base.terms[1]);
+    return divideExpressions(conjugate, expandExpression(multiplyExpressions(conjugate, node.base)));
+  });
+  return expandExpression(rationalized);
+}
+
+const REWRITES: readonly { ruleId: RuleId; rewriteTerm(term: Expression, index: string): Expression | null }[] = [
+  { ruleId: 'sumSplitLogarithms', rewriteTerm: splitLogarithms },
+  { ruleId: 'sumPartialFractions', rewriteTerm: findPartialFractions },
+  { ruleId: 'sumRationalize', rewriteTerm: rationalizeDenominators },
+];
+
+function cancelInnerTerms(term: Expression, range: IndexRange): Derivation | null {
+  const antidifference = findTelescopingForm(term, range.index);
+  if (antidifference === null) return null;
+  const lastIndex = createSymbol(findUnusedName(addExpressions(term, range.lowerBound), ['n', 'N', 'm']));
+  const upperBound = isInfiniteRange(range) ? lastIndex : range.upperBound;
+  const [lowerValue, upperValue] = [range.lowerBound, addExpressions(upperBound, ONE)].map((value) =>
+    substituteVariable(antidifference, range.index, value),
+  );
+  const partialSum = evaluateExact(createDifference(upperValue, lowerValue));
+  const step = createStep('telescopingSum', createSumEquation(term, { ...range, upperBound }, partialSum));
+  if (!isInfiniteRange(range)) return { result: partialSum, steps: [step] };
+  const result = findLimit(partialSum, lastIndex.name, INFINITY, -1);
+  if (result === null || result.kind === 'undefined') return null;
+  return {
+    result,
+    steps: [
+      step,
+      createStep(
+        'limitOfPartialSums',
+        createEquation(createCall('limit', partialSum, lastIndex, INFINITY, ZERO), markChanged(result)),
+      ),
+    ],
+  };
+}
+
+/** The result is `inf` or `-inf` when the partial sums are unbounded. */
+export function sumTelescopingTerms(term: Expression, range: IndexRange): Derivation | null {
+  const asWritten = cancelInnerTerms(term, range);
+  if (asWritten !== null) return asWritten;
+  for (const { ruleId, rewriteTerm } of REWRITES) {
+    const rewritten = rewriteTerm(term, range.index);
+    const derivation = rewritten === null || areIdentical(rewritten, term) ? null : cancelInnerTerms(rewritten, range);
+    if (rewritten !== null && derivation !== null)
+      return {
+        ...derivation,
+        steps: [createStep(ruleId, createEquation(term, markChanged(rewritten))), ...derivation.steps],
+      };
+  }
+  return null;
+}
