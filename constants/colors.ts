@@ -70,6 +70,7 @@ const SHARED_PALETTE = {
   displayCaret: '#7DD3FC',
   displayControl: applyOpacity(NAVY, 0.36),
   displayNotice: applyOpacity(NAVY, 0.74),
+  displayBadge: '#15398F',
   displayOutline: applyOpacity(WHITE, 0.22),
   displayWarning: '#FBBF24',
   displayDanger: '#FCA5A5',
