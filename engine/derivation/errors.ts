@@ -16,3 +16,26 @@ export class MathError extends Error {
 
 /** The input may have a result, but the engine could not establish one. */
 export class UnsolvedError extends MathError {}
+
+/** An operand is undefined, which makes the whole result `Undefined`. */
+export class UndefinedValueError extends Error {}
+
+/** The user must choose which of `unknowns` to solve for. */
+export class SeveralUnknownsError extends MathError {
+  readonly unknowns: readonly string[];
+
+  constructor(unknowns: readonly string[]) {
+    super('severalUnknowns', { variable: unknowns.includes('x') ? 'x' : unknowns[0] });
+    this.unknowns = unknowns;
+  }
+}
+
+/** Returns null when `compute` throws a `MathError`. */
+export function recoverFromMathError<Result>(compute: () => Result): Result | null {
+  try {
+    return compute();
+  } catch (error) {
+    if (error instanceof MathError) return null;
+    throw error;
+  }
+}

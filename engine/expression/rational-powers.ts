@@ -16,7 +16,7 @@ const TRIAL_DIVISION_LIMIT = 10_000n;
 const PERFECT_POWER_INDEXES = [2n, 3n, 5n, 7n];
 
 /** Returns pairwise coprime factors with their multiplicities. Only the last factor can be composite. */
-function factorByTrialDivision(value: bigint): Map<bigint, bigint> {
+export function factorByTrialDivision(value: bigint): Map<bigint, bigint> {
   const multiplicities = new Map<bigint, bigint>();
   let cofactor = value;
   for (
@@ -57,7 +57,7 @@ function lowerRadicalIndex(power: RationalPower): RationalPower {
   return extractPerfectPower(power, [index, ...PERFECT_POWER_INDEXES.filter((prime) => index % prime === 0n)]);
 }
 
-function exceedsDigitLimit({ base, exponent }: RationalPower): boolean {
+export function exceedsDigitLimit({ base, exponent }: RationalPower): boolean {
   return (
     Math.max(estimateLog10(base.n), estimateLog10(base.d)) * Number(exponent.n / exponent.d) >= MAX_EXACT_DIGIT_COUNT
   );

@@ -1,0 +1,130 @@
+import { deriveValue } from '@/engine/algebra/derive';
+import { evaluateExact } from '@/engine/algebra/exact-value';
+import { createStep, createValueAnswer } from '@/engine/derivation/create';
+import { MathError, UndefinedValueError } from '@/engine/derivation/errors';
+import type { Answer, ComputeContext, Derivation, DerivationStep, Note } from '@/engine/derivation/types';
+import { createEquation, createSet, createSum, markChanged, UNDEFINED } from '@/engine/expression/create';
+import { containsKind } from '@/engine/expression/inspect';
+import { getChildren, mapChildren } from '@/engine/expression/traverse';
+import type { Expression } from '@/engine/expression/types';
+import { deriveMatrixArithmetic } from '@/engine/matrix/derive';
+
+import { createIntegrationConstant, isSumOfAntiderivatives } from './antiderivatives';
+import { finishCollection, isCollection, requireScalar } from './collections';
+import { findOperationHandler } from './handlers';
+import { computeStatement, isStatement } from './statements';
+import type { OperandEvaluator } from './types';
+
+/** The working that the operands of one input have produced so far. */
+interface Worksheet {
+  context: ComputeContext;
+  steps: DerivationStep[];
+  notes: Note[];
+  /** True when one `+C` on the final result stands for the constants of all nested antiderivatives. */
+  sharesIntegrationConstant: boolean;
+}
+
+function convertAnswerToValue(answer: Answer, sheet: Worksheet): Expression {
+  if (answer.kind === 'value') return answer.value;
+  if (answer.kind === 'antiderivative')
+    return sheet.sharesIntegrationConstant
+      ? answer.value
+      : createSum(answer.value, createIntegrationConstant(answer.value));
+  if (answer.kind === 'solutions' && answer.variables.length === 1)
+    return createSet(answer.solutions.map(({ values }) => values[0]));
+  if (answer.kind === 'verdict' && (answer.verdict === 'diverges' || answer.verdict === 'doesNotExist'))
+    return UNDEFINED;
+  throw new MathError('valueExpected');
+}
+
+function requireDefined(value: Expression): Expression {
+  if (containsKind(value, 'undefined')) throw new UndefinedValueError();
+  return value;
+}
+
+/** Applies `evaluateScalar` to a reduced scalar, or to each element of a reduced collection. */
+function evaluateElements(reduced: Expression, evaluateScalar: (scalar: Expression) => Expression): Expression {
+  if (!isCollection(reduced)) return requireDefined(evaluateScalar(reduced));
+  return finishCollection({ ...reduced, items: reduced.items.map((item) => evaluateElements(item, evaluateScalar)) });
+}
+
+function createEvaluator(sheet: Worksheet): OperandEvaluator {
+  return {
+    context: sheet.context,
+    reduceOperand: (operand) => reduceOperand(operand, sheet),
+    reduceScalar: (operand) => requireScalar(reduceOperand(operand, sheet)),
+    evaluateOperand: (operand) => evaluateElements(reduceOperand(operand, sheet), evaluateExact),
+    computeValue: (expression) => computeValue(expression, sheet.context),
+  };
+}
+
+/** Computes `expression` when it is an operation. Otherwise returns it with its operands reduced. */
+function reduceNode(expression: Expression, sheet: Worksheet): Derivation<Answer> | Expression {
+  if (expression.kind === 'relation' || expression.kind === 'logic') throw new MathError('valueExpected');
+  if (expression.kind === 'call') {
+    const handleOperation = findOperationHandler(expression.name);
+    if (handleOperation !== null) return handleOperation(expression, createEvaluator(sheet));
+  }
+  const reduced = mapChildren(expression, (operand) => reduceOperand(operand, sheet));
+  const operands = getChildren(reduced);
+  if (isCollection(reduced) || !operands.some(isCollection)) return reduced;
+  if (reduced.kind === 'call') throw new MathError('scalarArgumentExpected', { name: reduced.name });
+  if (operands.some((operand) => operand.kind === 'set')) throw new MathError('arithmeticOnSet');
+  const evaluated = mapChildren(reduced, (operand) => evaluateElements(operand, evaluateExact));
+  const isArithmetic = evaluated.kind === 'sum' || evaluated.kind === 'product' || evaluated.kind === 'power';
+  return isArithmetic ? createValueAnswer(deriveMatrixArithmetic(evaluated)) : reduced;
+}
+
+function reduceOperand(operand: Expression, sheet: Worksheet): Expression {
+  const outcome = reduceNode(operand, sheet);
+  if ('kind' in outcome) return outcome;
+  const value = requireDefined(convertAnswerToValue(outcome.result, sheet));
+  sheet.notes.push(...(outcome.notes ?? []));
+  if (outcome.steps.length > 0)
+    sheet.steps.push(
+      createStep('workOutPart', createEquation(operand, markChanged(value)), { substeps: outcome.steps }),
+    );
+  return value;
+}
+
+function computeRoot(expression: Expression, sheet: Worksheet): Derivation<Answer> {
+  if (isStatement(expression)) return computeStatement(expression, [], createEvaluator(sheet));
+  const outcome = reduceNode(expression, sheet);
+  if (!('kind' in outcome)) return outcome;
+  if (isCollection(outcome))
+    return createValueAnswer({
+      result: evaluateElements(outcome, (item) => deriveValue(item, sheet.context).result),
+      steps: [],
+    });
+  if (sheet.steps.length > 0) sheet.steps.push(createStep('substituteParts', outcome));
+  const derivation = deriveValue(outcome, sheet.context);
+  return {
+    ...derivation,
+    result: { kind: sheet.sharesIntegrationConstant ? 'antiderivative' : 'value', value: derivation.result },
+  };
+}
+
+function createWorksheet(expression: Expression, context: ComputeContext): Worksheet {
+  return { context, steps: [], notes: [], sharesIntegrationConstant: isSumOfAntiderivatives(expression) };
+}
+
+/** Computes a resolved input, nested operations first. */
+export function computeAnswer(expression: Expression, context: ComputeContext): Derivation<Answer> {
+  const sheet = createWorksheet(expression, context);
+  try {
+    const { result, steps, notes = [] } = computeRoot(expression, sheet);
+    return { result, steps: [...sheet.steps, ...steps], notes: [...sheet.notes, ...notes] };
+  } catch (error) {
+    if (error instanceof UndefinedValueError) return createValueAnswer({ result: UNDEFINED, steps: [] });
+    throw error;
+  }
+}
+
+export function computeValue(expression: Expression, context: ComputeContext): Expression {
+  try {
+    return createEvaluator(createWorksheet(expression, context)).evaluateOperand(expression);
+  } catch (error) {
+    if (error instanceof UndefinedValueError) return UNDEFINED;
+    throw error;
+  }
+}

@@ -1,0 +1,41 @@
+import { derivePolar } from '@/engine/algebra/derive';
+import {
+  type BuiltinName,
+  INTEGER_FUNCTIONS,
+  isNameIn,
+  MATRIX_FUNCTIONS,
+  SET_FUNCTIONS,
+  STATISTICS_FUNCTIONS,
+} from '@/engine/builtins/functions';
+import { createValueAnswer } from '@/engine/derivation/create';
+import type { Answer, Derivation } from '@/engine/derivation/types';
+import { deriveDiscreteCall } from '@/engine/discrete/derive';
+import type { CallNode } from '@/engine/expression/types';
+import { deriveMatrixCall } from '@/engine/matrix/derive';
+
+import { ALGEBRA_HANDLERS } from './algebra-handlers';
+import { CALCULUS_HANDLERS } from './calculus-handlers';
+import { requireScalar } from './collections';
+import type { OperandEvaluator, OperationHandler } from './types';
+
+function computeMatrixCall(call: CallNode, { evaluateOperand, context }: OperandEvaluator): Derivation<Answer> {
+  return createValueAnswer(deriveMatrixCall({ ...call, args: call.args.map(evaluateOperand) }, context));
+}
+
+function computeDiscreteCall(call: CallNode, { evaluateOperand }: OperandEvaluator): Derivation<Answer> {
+  return deriveDiscreteCall({ ...call, args: call.args.map(evaluateOperand) });
+}
+
+function computePolarForm(call: CallNode, { evaluateOperand, context }: OperandEvaluator): Derivation<Answer> {
+  return derivePolar(requireScalar(evaluateOperand(call.args[0])), context);
+}
+
+/** Returns null for a scalar function such as `sin`, which is evaluated with the expression around it. */
+export function findOperationHandler(name: BuiltinName): OperationHandler | null {
+  if (isNameIn(ALGEBRA_HANDLERS, name)) return ALGEBRA_HANDLERS[name];
+  if (isNameIn(CALCULUS_HANDLERS, name)) return CALCULUS_HANDLERS[name];
+  if (isNameIn(MATRIX_FUNCTIONS, name)) return computeMatrixCall;
+  if ([SET_FUNCTIONS, INTEGER_FUNCTIONS, STATISTICS_FUNCTIONS].some((table) => isNameIn(table, name)))
+    return computeDiscreteCall;
+  return name === 'polar' ? computePolarForm : null;
+}

@@ -1,0 +1,59 @@
+import { isCallTo } from '@/engine/expression/inspect';
+import { getChildren } from '@/engine/expression/traverse';
+import type { Expression } from '@/engine/expression/types';
+import { getFreeVariables } from '@/engine/expression/variables';
+import type { EngineDefinition } from '@/engine/protocol';
+import { listNodes } from '@/engine/syntax/traverse';
+import type { SyntaxNode } from '@/engine/syntax/types';
+
+import { bindName } from './calls';
+import { convertSyntax } from './convert-syntax';
+import { convertDefinitionBody } from './definitions';
+import type { Resolver, Scope } from './types';
+
+export type ResolveOptions = Pick<Resolver, 'angleMode' | 'definitions' | 'computeValue'>;
+
+export interface ResolvedInput {
+  expression: Expression;
+  /** The value of each defined variable or constant that the input names. */
+  variableValues: ReadonlyMap<string, Expression>;
+}
+
+/** The physical constants whose names are also common unknowns. */
+const SINGLE_LETTER_CONSTANTS = ['c', 'g'];
+
+function createRootScope(options: ResolveOptions): Scope {
+  const resolver = { ...options, convertSyntax, variableValues: new Map<string, Expression>(), callCount: 0 };
+  return { resolver, definitionStack: [], boundNames: new Map(), reservedNames: [] };
+}
+
+/** Counts the equations and inequalities for which the input names no variable. */
+function countEquations(expression: Expression): number {
+  if (isCallTo(expression, 'solve')) {
+    const [equations, variables] = expression.args.map(getChildren);
+    return variables.length === 0 ? equations.length : 0;
+  }
+  const items = expression.kind === 'list' || expression.kind === 'set' ? expression.items : [expression];
+  return items.filter((item) => item.kind === 'relation' || item.kind === 'logic').length;
+}
+
+export function resolveInput(tree: SyntaxNode, options: ResolveOptions): ResolvedInput {
+  const writtenNames = new Set(listNodes(tree).flatMap((node) => (node.kind === 'name' ? [node.name] : [])));
+  let scope = createRootScope(options);
+  let expression = convertSyntax(tree, scope);
+  for (const name of SINGLE_LETTER_CONSTANTS.filter((letter) => writtenNames.has(letter))) {
+    if (getFreeVariables(expression).length >= countEquations(expression)) break;
+    scope = bindName(scope, name);
+    expression = convertSyntax(tree, scope);
+  }
+  return {
+    expression,
+    variableValues: new Map([...scope.resolver.variableValues].filter(([name]) => writtenNames.has(name))),
+  };
+}
+
+/** Converts the body of `definition` as if it were saved, in place of any definition of the same name. */
+export function resolveNewDefinition(definition: EngineDefinition, options: ResolveOptions): Expression {
+  const definitions = [definition, ...options.definitions.filter(({ name }) => name !== definition.name)];
+  return convertDefinitionBody(definition, createRootScope({ ...options, definitions }));
+}

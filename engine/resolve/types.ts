@@ -1,0 +1,23 @@
+import type { Expression } from '@/engine/expression/types';
+import type { AngleMode, EngineDefinition } from '@/engine/protocol';
+import type { SyntaxNode } from '@/engine/syntax/types';
+
+/** The state that one request shares between its input and every definition that it uses. */
+export interface Resolver {
+  readonly angleMode: AngleMode;
+  readonly definitions: readonly EngineDefinition[];
+  readonly variableValues: Map<string, Expression>;
+  callCount: number;
+  convertSyntax(node: SyntaxNode, scope: Scope): Expression;
+  computeValue(expression: Expression): Expression;
+}
+
+export interface Scope {
+  readonly resolver: Resolver;
+  /** The definitions that are being expanded, outermost first. Empty in the input itself. */
+  readonly definitionStack: readonly EngineDefinition[];
+  /** The symbol name of each bound variable, by its written name. */
+  readonly boundNames: ReadonlyMap<string, string>;
+  /** Symbol names that a bound variable must not take, because it would capture them. */
+  readonly reservedNames: readonly string[];
+}

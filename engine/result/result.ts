@@ -1,0 +1,140 @@
+import { createStep } from '@/engine/derivation/create';
+import { type MathError, SeveralUnknownsError, UnsolvedError } from '@/engine/derivation/errors';
+import type { Answer, Derivation } from '@/engine/derivation/types';
+import { markChanged } from '@/engine/expression/create';
+import { normalizeExpression } from '@/engine/expression/normal-form';
+import { replaceOutermost } from '@/engine/expression/substitute';
+import type { Expression } from '@/engine/expression/types';
+import {
+  type AngleMode,
+  type EngineDefinition,
+  type EvalResult,
+  type EvaluateOptions,
+  IDLE_RESULT,
+  type Step,
+} from '@/engine/protocol';
+import { formatInputLatex } from '@/engine/syntax/input-latex';
+import { listNodes } from '@/engine/syntax/traverse';
+import { MESSAGES } from '@/engine/wording';
+
+import { formatAnswer } from './answer';
+import { convertToDegreeMode, getAngleConversion } from './degrees';
+import { formatDetails } from './details';
+import { classifyInput } from './kind';
+import {
+  createSolveAction,
+  hasTrigonometricCalculus,
+  listInputNotes,
+  listPhysicalConstantNotes,
+  type ParsedInput,
+} from './notes';
+import { type AngleConverter, fillTemplate, formatNotes, formatStep } from './wording';
+
+/** Past this many characters in one value, its decimal is easier to read. */
+const MAX_READABLE_LENGTH = 48;
+
+function keepRadians(expression: Expression): Expression {
+  return expression;
+}
+
+function selectAngleConverter(angleMode: AngleMode): AngleConverter {
+  return angleMode === 'DEG' ? convertToDegreeMode : keepRadians;
+}
+
+/** The rules of calculus hold in radians, so its steps convert first and stay in radians. */
+function formatSteps(
+  input: Expression,
+  { steps }: Derivation<Answer>,
+  fields: EvalResult,
+  angleMode: AngleMode,
+): Step[] {
+  if (angleMode === 'RAD' || steps.length === 0 || !hasTrigonometricCalculus(input))
+    return steps.map((step) => formatStep(step, selectAngleConverter(angleMode)));
+  const inRadians = replaceOutermost(input, (node) =>
+    getAngleConversion(node) === 'argument' ? markChanged(normalizeExpression(node)) : null,
+  );
+  const formattedSteps = [createStep('convertToRadians', inRadians), ...steps].map((step) =>
+    formatStep(step, keepRadians),
+  );
+  const isAlreadyStated = fields.exact === '' || formattedSteps.at(-1)?.expression.endsWith(fields.exact);
+  return isAlreadyStated || fields.isVerbal
+    ? formattedSteps
+    : [
+        ...formattedSteps,
+        formatStep(createStep('convertToDegrees', [{ text: fields.exact, latex: fields.exactLatex }]), keepRadians),
+      ];
+}
+
+function prefersDecimal({ tree }: ParsedInput, { exact, approx, solutions }: EvalResult): boolean {
+  if (approx === null) return false;
+  const hasDecimalInput = listNodes(tree).some(
+    (node) => (node.kind === 'number' && /\D/.test(node.literal)) || (node.kind === 'postfix' && node.operator === '%'),
+  );
+  const values = (solutions.length > 0 ? solutions : [exact]).flatMap((text) =>
+    /^[[{]/.test(text) ? text.split(',') : [text],
+  );
+  return exact === '' || hasDecimalInput || values.some((text) => text.length > MAX_READABLE_LENGTH);
+}
+
+export function formatResult(
+  input: ParsedInput,
+  derivation: Derivation<Answer>,
+  { angleMode, precision, includeDetails }: EvaluateOptions,
+): EvalResult {
+  const answer = derivation.result;
+  const options = { angleMode, precision, convertAngles: selectAngleConverter(angleMode) };
+  const fields: EvalResult = { ...IDLE_RESULT, ...formatAnswer(answer, options) };
+  const usesConstantValues = fields.approx !== null || fields.isVerbal;
+  const notes = [
+    ...listInputNotes(input, answer, angleMode),
+    ...(derivation.notes ?? []),
+    ...(usesConstantValues ? listPhysicalConstantNotes(input.expression) : []),
+  ];
+  return {
+    ...fields,
+    ...(includeDetails && answer.kind === 'value' && !fields.isVerbal ? formatDetails(answer.value, options) : {}),
+    status: 'ok',
+    kind: classifyInput(input.expression),
+    prefersDecimal: prefersDecimal(input, fields),
+    steps: formatSteps(input.expression, derivation, fields, angleMode),
+    notes: formatNotes(notes, options.convertAngles),
+  };
+}
+
+export function formatError(
+  error: MathError,
+  input: Pick<ParsedInput, 'text' | 'tree'>,
+  angleMode: AngleMode,
+): EvalResult {
+  const undefinedName = error.code === 'undefinedName' ? error.parameters.name : null;
+  const nameSpans = listNodes(input.tree).flatMap((node) => {
+    if (node.kind === 'call')
+      return node.callee.role === 'undefined' && node.callee.name === undefinedName ? [node.nameSpan] : [];
+    return node.kind === 'name' && node.role === 'undefined' && node.name === undefinedName ? [node.span] : [];
+  });
+  return {
+    ...IDLE_RESULT,
+    status: 'error',
+    errorMessage: fillTemplate(MESSAGES[error.code], error.parameters, selectAngleConverter(angleMode)),
+    errorCategory: error instanceof UnsolvedError ? 'unsolved' : 'math',
+    errorSpan: nameSpans[0] ?? null,
+    followUps:
+      error instanceof SeveralUnknownsError ? error.unknowns.map((unknown) => createSolveAction(input, unknown)) : [],
+  };
+}
+
+/** A body that has no value yet, such as one with an undefined name, can still be saved. The reason becomes a note. */
+export function formatPendingDefinition(
+  definition: EngineDefinition,
+  failure: EvalResult,
+  definitions: readonly EngineDefinition[],
+): EvalResult {
+  return {
+    ...IDLE_RESULT,
+    status: 'ok',
+    exact: definition.body,
+    exactLatex: formatInputLatex(definition.body, definitions),
+    notes: failure.errorMessage === null ? [] : [{ message: failure.errorMessage, action: null }],
+    definition,
+  };
+}
