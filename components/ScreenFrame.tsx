@@ -59,7 +59,7 @@ export function ScreenFrame({
 }
 
 /** A screen that was opened by a link has no screen under it, so Back leads to the Calculator. */
-function navigateBack() {
+export function navigateBack(): void {
   if (router.canGoBack()) router.back();
   else router.replace('/');
 }

@@ -1,0 +1,1 @@
+export { MatrixEditorScreen as default } from '@/screens/matrix-editor/MatrixEditorScreen';

@@ -1,0 +1,63 @@
+import { useMemo } from 'react';
+import { type StyleProp, View, type ViewStyle } from 'react-native';
+
+import type { ColorName } from '@/constants/theme';
+import { formatInputLatex } from '@/engine/syntax/input-latex';
+import { formatSpeech } from '@/engine/syntax/speech';
+import type { DefinitionSignature } from '@/engine/syntax/types';
+import { groupLatexDigits } from '@/lib/notation';
+import { fitLatex } from '@/lib/typesetting/fit';
+
+import { ControlText } from './AppText';
+import { MathDrawing } from './MathDrawing';
+import { useTheme } from './theme/use-theme';
+
+const MAX_TYPESET_LENGTH = 80;
+/** Math that needs a smaller fraction of its size to fit is not legible. */
+const MIN_SCALE = 0.65;
+
+interface ValueViewProps {
+  text: string;
+  /** The definitions that `text` may name. */
+  definitions?: readonly DefinitionSignature[];
+  size: number;
+  maxWidth: number;
+  maxHeight: number;
+  color?: ColorName;
+  style?: StyleProp<ViewStyle>;
+}
+
+/** An expression in a small box: typeset where it fits, otherwise one line of text that ends in an ellipsis. */
+export function ValueView({
+  text,
+  definitions,
+  size,
+  maxWidth,
+  maxHeight,
+  color = 'foregroundPrimary',
+  style,
+}: ValueViewProps) {
+  const theme = useTheme();
+  const fitted = useMemo(() => {
+    if (text.length > MAX_TYPESET_LENGTH) return null;
+    const latex = groupLatexDigits(formatInputLatex(text, definitions));
+    return fitLatex(latex, { size, minSize: 0, maxWidth, maxHeight, bold: false, wrap: false });
+  }, [text, definitions, size, maxWidth, maxHeight]);
+
+  return (
+    <View style={[{ maxWidth }, style]}>
+      {fitted !== null && fitted.size >= MIN_SCALE * size ? (
+        <MathDrawing {...fitted} color={theme.color[color]} />
+      ) : (
+        <ControlText variant="labelMedium" color={color} style={{ fontSize: 0.85 * size }}>
+          {text}
+        </ControlText>
+      )}
+    </View>
+  );
+}
+
+/** Returns `text` as a screen reader says it. */
+export function describeValue(text: string, definitions?: readonly DefinitionSignature[]): string {
+  return text.length > MAX_TYPESET_LENGTH ? 'a long value' : formatSpeech(text, definitions);
+}

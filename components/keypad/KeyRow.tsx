@@ -1,0 +1,33 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import type { KeyAction, KeyDefinition } from '@/constants/keypad/keys';
+
+import { Key } from './Key';
+import { useKeyMetrics } from './key-metrics';
+
+interface KeyRowProps {
+  isTall?: boolean;
+  children: ReactNode;
+}
+
+/** A row of keys. It has its natural height unless the keypad is given a height to fill. */
+export function KeyRow({ isTall = false, children }: KeyRowProps) {
+  const { shortPitch, tallPitch } = useKeyMetrics();
+  return <View style={[styles.row, { height: isTall ? tallPitch : shortPitch }]}>{children}</View>;
+}
+
+interface KeyListProps {
+  keys: readonly KeyDefinition[];
+  onAction: (action: KeyAction) => void;
+}
+
+export function KeyList({ keys, onAction }: KeyListProps) {
+  return keys.map((key) => (
+    <Key key={key.label} face={key} isRepeatable={key.isRepeatable} onPress={() => onAction(key.action)} />
+  ));
+}
+
+const styles = StyleSheet.create({
+  row: { flexGrow: 1, flexShrink: 1, flexDirection: 'row' },
+});

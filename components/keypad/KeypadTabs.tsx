@@ -1,0 +1,41 @@
+import { StyleSheet } from 'react-native';
+
+import { KEYPAD_TABS, type KeypadTab } from '@/constants/keypad/tabs';
+import type { Theme } from '@/constants/theme';
+
+import { type SelectionProps, SelectionRow } from '../SelectionRow';
+import { useThemedStyles } from '../theme/use-theme';
+import { useKeyMetrics } from './key-metrics';
+
+export function KeypadTabs(selectionProps: Pick<SelectionProps<KeypadTab>, 'value' | 'onChange'>) {
+  const styles = useThemedStyles(buildStyles);
+  const { gap } = useKeyMetrics();
+  return (
+    <SelectionRow
+      {...selectionProps}
+      accessibilityLabel="Keypad tabs"
+      options={KEYPAD_TABS}
+      optionRole="tab"
+      textVariant="labelMedium"
+      textColor="foregroundTertiary"
+      selectedTextColor="tintForeground"
+      style={{ marginHorizontal: gap / 2 }}
+      optionStyle={styles.tab}
+      indicatorStyle={styles.indicator}
+    />
+  );
+}
+
+function buildStyles({ color, radius, spacing }: Theme) {
+  return StyleSheet.create({
+    tab: { flexGrow: 1, paddingHorizontal: spacing.tiny },
+    indicator: {
+      top: 7,
+      bottom: 7,
+      borderRadius: radius.round,
+      borderWidth: 1.5,
+      borderColor: color.tintForeground,
+      backgroundColor: color.tintContainer,
+    },
+  });
+}

@@ -1,0 +1,16 @@
+import { useCallback, useEffect, useState } from 'react';
+import { Keyboard } from 'react-native';
+
+/** Tracks whether the system keyboard replaces the keypad. Dismissing the keyboard brings the keypad back. */
+export function useInputMode() {
+  const [isKeyboardMode, setIsKeyboardMode] = useState(false);
+  const showKeyboard = useCallback(() => setIsKeyboardMode(true), []);
+  const showKeypad = useCallback(() => setIsKeyboardMode(false), []);
+
+  useEffect(() => {
+    const subscription = Keyboard.addListener('keyboardDidHide', showKeypad);
+    return () => subscription.remove();
+  }, [showKeypad]);
+
+  return { isKeyboardMode, showKeyboard, showKeypad };
+}

@@ -1,0 +1,58 @@
+import { router } from 'expo-router';
+
+import { KeyboardAccessory } from '@/components/keypad/KeyboardAccessory';
+import { Keypad } from '@/components/keypad/Keypad';
+import { useInputMode } from '@/components/keypad/use-input-mode';
+import { useWindowClass } from '@/components/use-window-class';
+import { COMMIT_KEY } from '@/constants/keypad/fixed-rows';
+import { useSettingsStore } from '@/stores/hooks';
+import { useStoresContext } from '@/stores/StoresProvider';
+
+import { CalculatorLayout } from './CalculatorLayout';
+import { Display } from './Display';
+import { LiveSteps } from './LiveSteps';
+import { OverwriteConfirmation } from './OverwriteConfirmation';
+import { useCommit } from './use-commit';
+
+export function CalculatorScreen() {
+  const { calculator } = useStoresContext().stores;
+  const showSteps = useSettingsStore((state) => state.settings.showSteps);
+  const { isTablet } = useWindowClass();
+  const { isKeyboardMode, showKeyboard, showKeypad } = useInputMode();
+  const { isSaved, commitInput, confirmOverwrite } = useCommit();
+  const hasLiveSteps = isTablet && showSteps && !isKeyboardMode;
+
+  const keypad = isKeyboardMode ? (
+    <KeyboardAccessory target={calculator} onShowKeypad={showKeypad} />
+  ) : (
+    <Keypad
+      target={calculator}
+      submitKey={COMMIT_KEY}
+      onSubmit={commitInput}
+      onShowKeyboard={showKeyboard}
+      onOpenMatrixEditor={openMatrixEditor}
+    />
+  );
+  return (
+    <>
+      <CalculatorLayout
+        isKeyboardMode={isKeyboardMode}
+        display={
+          <Display
+            isKeyboardMode={isKeyboardMode}
+            hasLiveSteps={hasLiveSteps}
+            isSaved={isSaved}
+            onSubmit={commitInput}
+          />
+        }
+        steps={hasLiveSteps && <LiveSteps />}
+        keypad={keypad}
+      />
+      <OverwriteConfirmation onConfirm={confirmOverwrite} />
+    </>
+  );
+}
+
+function openMatrixEditor() {
+  router.navigate('/matrix');
+}

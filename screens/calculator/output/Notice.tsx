@@ -1,0 +1,78 @@
+import { ScrollView, StyleSheet, View } from 'react-native';
+
+import { AppText } from '@/components/AppText';
+import { Entrance } from '@/components/Entrance';
+import { Icon } from '@/components/Icon';
+import { useThemedStyles } from '@/components/theme/use-theme';
+import { Touchable } from '@/components/Touchable';
+import { useAnnouncement } from '@/components/use-announcement';
+import { useWindowClass } from '@/components/use-window-class';
+import type { Theme } from '@/constants/theme';
+
+const TONE_ICONS = {
+  error: { name: 'alert-circle', color: 'displayDanger' },
+  timeout: { name: 'hourglass-outline', color: 'displayWarning' },
+} as const;
+
+interface NoticeProps {
+  tone: keyof typeof TONE_ICONS;
+  title: string;
+  hint?: string;
+  shouldShake: boolean;
+  onPress?: () => void;
+}
+
+export function Notice({ tone, title, hint, shouldShake, onPress }: NoticeProps) {
+  const styles = useThemedStyles(buildStyles);
+  const { isCompact } = useWindowClass();
+  useAnnouncement(title);
+  const cardStyle = [styles.card, isCompact && styles.compactCard];
+  const content = (
+    <>
+      <Icon {...TONE_ICONS[tone]} size={24} />
+      <View style={styles.textColumn}>
+        <AppText variant={isCompact ? 'labelLarge' : 'titleSmall'} color="displayPrimary">
+          {title}
+        </AppText>
+        {hint !== undefined && (
+          <AppText variant="bodySmall" color="displaySecondary">
+            {hint}
+          </AppText>
+        )}
+      </View>
+    </>
+  );
+
+  return (
+    <ScrollView keyboardShouldPersistTaps="always" style={styles.viewport} contentContainerStyle={styles.content}>
+      <Entrance role="alert" accessible={onPress === undefined} shouldShake={shouldShake}>
+        {onPress === undefined ? (
+          <View style={cardStyle}>{content}</View>
+        ) : (
+          <Touchable accessibilityLabel={title} accessibilityHint={hint} onPress={onPress} style={cardStyle}>
+            {content}
+          </Touchable>
+        )}
+      </Entrance>
+    </ScrollView>
+  );
+}
+
+function buildStyles({ color, radius, spacing }: Theme) {
+  return StyleSheet.create({
+    viewport: { flexGrow: 0, marginHorizontal: -spacing.small },
+    content: { padding: spacing.tiny, paddingTop: spacing.extraSmall },
+    card: {
+      flexDirection: 'row',
+      alignItems: 'center',
+      gap: spacing.medium,
+      padding: spacing.medium,
+      borderRadius: radius.panel,
+      borderWidth: 1,
+      borderColor: color.displayOutline,
+      backgroundColor: color.displayNotice,
+    },
+    compactCard: { gap: spacing.small, paddingVertical: spacing.small },
+    textColumn: { flex: 1, gap: 1 },
+  });
+}

@@ -1,0 +1,62 @@
+import { StyleSheet, View } from 'react-native';
+
+import { ControlText } from '@/components/AppText';
+import { Entrance } from '@/components/Entrance';
+import { Icon } from '@/components/Icon';
+import { describeValue, ValueView } from '@/components/ValueView';
+import { useThemedStyles } from '@/components/theme/use-theme';
+import type { Theme } from '@/constants/theme';
+import { ZERO_VALUE } from '@/lib/storage/memory-format';
+import { useMemoryStore } from '@/stores/hooks';
+
+const BADGE_HEIGHT = 24;
+
+/** "Saved" and the value of the main memory. They sit on the divider, where they take no width from the result. */
+export function OutputStatus({ isSaved }: { isSaved: boolean }) {
+  const styles = useThemedStyles(buildStyles);
+  const memoryValue = useMemoryStore((state) => state.memory.main);
+  return (
+    <View style={styles.row}>
+      {isSaved && (
+        <Entrance style={styles.badge}>
+          <Icon name="checkmark-circle" size={15} color="displayPrimary" />
+          <ControlText variant="labelMedium" color="displayPrimary">
+            Saved
+          </ControlText>
+        </Entrance>
+      )}
+      {memoryValue.text !== ZERO_VALUE.text && (
+        <View accessible accessibilityLabel={`Memory: ${describeValue(memoryValue.text)}`} style={styles.badge}>
+          <ControlText variant="labelMedium" color="displayPrimary">
+            M =
+          </ControlText>
+          <ValueView text={memoryValue.text} size={15} maxWidth={90} maxHeight={17} color="displayPrimary" />
+        </View>
+      )}
+    </View>
+  );
+}
+
+function buildStyles({ color, radius, spacing }: Theme) {
+  return StyleSheet.create({
+    row: {
+      position: 'absolute',
+      top: -BADGE_HEIGHT / 2,
+      right: -spacing.tiny,
+      flexDirection: 'row',
+      gap: spacing.extraSmall,
+      pointerEvents: 'none',
+    },
+    badge: {
+      height: BADGE_HEIGHT,
+      flexDirection: 'row',
+      alignItems: 'center',
+      gap: spacing.tiny,
+      paddingHorizontal: spacing.small + 2,
+      borderRadius: radius.round,
+      borderWidth: 1,
+      borderColor: color.displayOutline,
+      backgroundColor: color.displayBadge,
+    },
+  });
+}

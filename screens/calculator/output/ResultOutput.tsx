@@ -1,0 +1,80 @@
+import { useMemo } from 'react';
+import { Keyboard, StyleSheet, View } from 'react-native';
+
+import { DisplayButton } from '@/components/DisplayButton';
+import { Entrance } from '@/components/Entrance';
+import { Icon } from '@/components/Icon';
+import { Touchable } from '@/components/Touchable';
+import { useAnnouncement } from '@/components/use-announcement';
+import type { Size } from '@/components/use-layout-size';
+import { useOpenResultDetail } from '@/components/use-open-result-detail';
+import type { Evaluation } from '@/stores/calculator/live-evaluator';
+import { useCalculatorStore, useSettingsStore } from '@/stores/hooks';
+
+import type { DisplayMode } from '../use-display-mode';
+import { NOTE_HEIGHT, NoteRow } from './NoteRow';
+import { listDisplayNotes, summarizeResult } from './result-summary';
+import { ResultLines } from './ResultLines';
+
+export interface ResultOutputProps {
+  evaluation: Evaluation;
+  size: Size;
+  displayMode: DisplayMode;
+  /** True when the steps are already on the screen. */
+  hasLiveSteps: boolean;
+  isSaved: boolean;
+}
+
+/** A result with its notes. All of it but a note opens Result Detail. */
+export function ResultOutput({ evaluation, size, displayMode, hasLiveSteps, isSaved }: ResultOutputProps) {
+  const { result } = evaluation;
+  const { notation, showSteps } = useSettingsStore((state) => state.settings);
+  const isFinished = useCalculatorStore((state) => state.isFinished);
+  const openResultDetail = useOpenResultDetail();
+  const summary = useMemo(() => summarizeResult(result, displayMode, notation), [result, displayMode, notation]);
+  const notes = listDisplayNotes(result, isFinished);
+  const label = `Result: ${summary.primary.speech}`;
+  const hasStepsToOpen = showSteps && !hasLiveSteps && result.steps.length > 0;
+  useAnnouncement(isFinished && !isSaved ? null : `${isSaved ? 'Saved. ' : ''}${label}`);
+
+  function openDetail() {
+    Keyboard.dismiss();
+    openResultDetail(evaluation);
+  }
+
+  return (
+    <Entrance>
+      <Touchable
+        testID="result"
+        accessibilityLabel={label}
+        aria-valuetext={summary.secondary?.speech}
+        accessibilityHint="Opens the details"
+        onPress={openDetail}
+      >
+        <ResultLines summary={summary} area={size} notesHeight={notes.length === 0 ? 0 : NOTE_HEIGHT} />
+      </Touchable>
+      <View style={styles.bottomRow}>
+        <View style={styles.notes}>{notes.length > 0 && <NoteRow notes={notes} />}</View>
+        <DisplayButton isPrimary label={hasStepsToOpen ? 'Steps' : 'Details'} onPress={openDetail}>
+          <View style={styles.chevron}>
+            <Icon name="chevron-forward" size={16} color="onDisplayPrimary" />
+          </View>
+        </DisplayButton>
+      </View>
+    </Entrance>
+  );
+}
+
+const styles = StyleSheet.create({
+  bottomRow: {
+    position: 'absolute',
+    left: 0,
+    right: -5,
+    bottom: 6,
+    flexDirection: 'row',
+    gap: 6,
+    pointerEvents: 'box-none',
+  },
+  notes: { flex: 1, top: 5, pointerEvents: 'box-none' },
+  chevron: { marginRight: -4 },
+});

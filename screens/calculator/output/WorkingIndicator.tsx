@@ -1,0 +1,34 @@
+import { useEffect, useState } from 'react';
+import { ActivityIndicator, StyleSheet } from 'react-native';
+
+import { ControlText } from '@/components/AppText';
+import { Entrance } from '@/components/Entrance';
+import { useTheme } from '@/components/theme/use-theme';
+import { DEBOUNCE_MS } from '@/stores/calculator/live-evaluator';
+
+const INDICATOR_DELAY_MS = 200;
+
+/** Appears once the engine has run for 200 ms, so that a quick result causes no flicker. */
+export function WorkingIndicator({ isLive }: { isLive: boolean }) {
+  const { color } = useTheme();
+  const [isVisible, setIsVisible] = useState(false);
+
+  useEffect(() => {
+    const timer = setTimeout(() => setIsVisible(true), (isLive ? DEBOUNCE_MS : 0) + INDICATOR_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, [isLive]);
+
+  if (!isVisible) return null;
+  return (
+    <Entrance style={styles.row}>
+      <ActivityIndicator aria-hidden color={color.displaySecondary} />
+      <ControlText variant="resultDecimal" color="displaySecondary">
+        Working…
+      </ControlText>
+    </Entrance>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: 8 },
+});

@@ -1,0 +1,60 @@
+import type { EvalResult, ResultNote } from '@/engine/protocol';
+import type { Notation } from '@/lib/notation';
+import { getResultLines, type ResultLine } from '@/lib/result-display';
+
+import type { DisplayMode } from '../use-display-mode';
+
+export type SummaryLine = { speech: string } & ({ latex: string } | { text: string });
+
+/** The two lines of the output area. */
+export interface ResultSummary {
+  primary: SummaryLine;
+  secondary: SummaryLine | null;
+}
+
+export function summarizeResult(result: EvalResult, displayMode: DisplayMode, notation: Notation): ResultSummary {
+  const { exact, decimal } = getResultLines(result, notation);
+  const orderedLines = displayMode === 'exactFirst' ? [exact, decimal] : [decimal, exact];
+  const [firstLine, secondLine] = orderedLines.filter((line) => line !== null);
+  if (result.isVerbal || firstLine === undefined) return { primary: createTextLine(result.exact), secondary: null };
+
+  const isFirstRounded = firstLine === decimal && (result.isApproxRounded || exact === null);
+  const isSecondRounded = secondLine === decimal && result.isApproxRounded;
+  return {
+    primary: isFirstRounded
+      ? prefixRelation({ ...firstLine, text: null }, true)
+      : { latex: firstLine.latex, speech: firstLine.speech },
+    secondary:
+      secondLine === undefined ? countSolutions(result) : prefixRelation(compactLine(secondLine), isSecondRounded),
+  };
+}
+
+/** Returns the engine's notes, after the label of a numeric-only result and the prompt of an unsaved definition. */
+export function listDisplayNotes({ exact, definition, notes }: EvalResult, isFinished: boolean): ResultNote[] {
+  const messages = [
+    ...(exact === '' ? ['approx'] : []),
+    ...(definition !== null && !isFinished ? [`Press = to save ${definition.name}`] : []),
+  ];
+  return [...messages.map((message) => ({ message, action: null })), ...notes];
+}
+
+function prefixRelation({ latex, text, speech, isStatement }: ResultLine, isRounded: boolean): SummaryLine {
+  const prefixedSpeech = `${isRounded ? 'approximately' : 'equals'} ${speech}`;
+  if (isStatement) return { latex, speech: prefixedSpeech };
+  if (text !== null) return { text: `${isRounded ? '≈' : '='} ${text}`, speech: prefixedSpeech };
+  return { latex: `${isRounded ? '\\approx' : '='} ${latex}`, speech: prefixedSpeech };
+}
+
+/** A solution with a parameter, such as `pi*n`, stands for a whole family, so such a list has no count. */
+function countSolutions({ solutionDetails }: EvalResult): SummaryLine | null {
+  const isCountable = solutionDetails.length > 1 && solutionDetails.every(({ domain }) => domain !== null);
+  return isCountable ? createTextLine(`${solutionDetails.length} solutions`) : null;
+}
+
+function compactLine(line: ResultLine): ResultLine {
+  return { ...line, latex: `\\textstyle ${line.latex}` };
+}
+
+function createTextLine(text: string): SummaryLine {
+  return { text, speech: text };
+}

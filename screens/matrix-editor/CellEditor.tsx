@@ -1,0 +1,44 @@
+import { useCallback } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { KeyboardAccessory } from '@/components/keypad/KeyboardAccessory';
+import { Keypad } from '@/components/keypad/Keypad';
+import { KeypadLayout } from '@/components/keypad/KeypadLayout';
+import { useInputMode } from '@/components/keypad/use-input-mode';
+import { useLayoutSize } from '@/components/use-layout-size';
+import { NEXT_CELL_KEY } from '@/constants/keypad/fixed-rows';
+
+import { CellCard } from './CellCard';
+import { CellGrid } from './grid/CellGrid';
+import type { MatrixStore } from './matrix-store';
+
+/** The Matrix Editor while a cell is being typed: the grid, the cell's input and the docked keypad. */
+export function CellEditor({ store }: { store: MatrixStore }) {
+  const { isKeyboardMode, showKeyboard, showKeypad } = useInputMode();
+  const [gridArea, measureGridArea] = useLayoutSize({ width: 0, height: 190 });
+  const finishEditing = useCallback(() => store.getState().activateCell(null), [store]);
+
+  const keypad = isKeyboardMode ? (
+    <KeyboardAccessory target={store} onShowKeypad={showKeypad} />
+  ) : (
+    <Keypad
+      target={store}
+      submitKey={NEXT_CELL_KEY}
+      onSubmit={store.getState().activateNextCell}
+      onShowKeyboard={showKeyboard}
+      onOpenMatrixEditor={finishEditing}
+    />
+  );
+  return (
+    <KeypadLayout isKeyboardMode={isKeyboardMode} hasSideInsets={false} keypad={keypad}>
+      <View onLayout={measureGridArea} style={styles.gridArea}>
+        <CellGrid store={store} maxHeight={gridArea.height} />
+      </View>
+      <CellCard store={store} isKeyboardMode={isKeyboardMode} />
+    </KeypadLayout>
+  );
+}
+
+const styles = StyleSheet.create({
+  gridArea: { flex: 1, justifyContent: 'center', overflow: 'hidden' },
+});

@@ -1,0 +1,51 @@
+import { useStore } from 'zustand';
+
+import { ControlText } from '@/components/AppText';
+import { Chip } from '@/components/Chip';
+import { ChipRow } from '@/components/ChipRow';
+import { useDefinitionsStore } from '@/stores/hooks';
+
+import { createEmptyDraft, formatSize, type MatrixDraft } from './matrix-draft';
+import type { MatrixStore } from './matrix-store';
+import { useDiscardGuard } from './use-discard-guard';
+
+interface MatrixChipsProps {
+  store: MatrixStore;
+  savedMatrices: readonly MatrixDraft[];
+}
+
+/** Opens a new matrix or a saved one. */
+export function MatrixChips({ store, savedMatrices }: MatrixChipsProps) {
+  const { draft, openDraft } = useStore(store);
+  const definitions = useDefinitionsStore((state) => state.definitions);
+  const { discardConfirmation, runGuarded } = useDiscardGuard(store);
+  const sortedMatrices = [...savedMatrices].sort((first, second) => first.name.localeCompare(second.name));
+  return (
+    <ChipRow>
+      <Chip
+        isDashed
+        icon="add"
+        label="New"
+        accessibilityLabel="New matrix"
+        onPress={() => runGuarded(() => openDraft(createEmptyDraft(definitions)))}
+      />
+      {sortedMatrices.map((matrix) => {
+        const isSelected = matrix.name === draft.savedName;
+        return (
+          <Chip
+            key={matrix.name}
+            label={matrix.name}
+            accessibilityLabel={`Open matrix ${matrix.name}`}
+            isSelected={isSelected}
+            onPress={() => runGuarded(() => openDraft(matrix))}
+          >
+            <ControlText variant="bodySmall" color={isSelected ? 'onSolid' : 'foregroundTertiary'}>
+              {formatSize(matrix)}
+            </ControlText>
+          </Chip>
+        );
+      })}
+      {discardConfirmation}
+    </ChipRow>
+  );
+}

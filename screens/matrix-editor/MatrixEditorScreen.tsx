@@ -1,0 +1,50 @@
+import { useMemo, useState } from 'react';
+import { useStore } from 'zustand';
+
+import { IconButton } from '@/components/IconButton';
+import { navigateBack, ScreenFrame } from '@/components/ScreenFrame';
+import { UnsavedChangesGuard } from '@/components/UnsavedChangesGuard';
+import { useServices } from '@/lib/services';
+import { useDefinitionsStore, useSettingsStore } from '@/stores/hooks';
+import { useStoresContext } from '@/stores/StoresProvider';
+
+import { CellEditor } from './CellEditor';
+import { createEmptyDraft, listSavedMatrices } from './matrix-draft';
+import { createMatrixStore, hasUnsavedCells, UNSAVED_CELLS_MESSAGE } from './matrix-store';
+import { MatrixMenu } from './MatrixMenu';
+import { MatrixOverview } from './MatrixOverview';
+import { SaveButton } from './SaveButton';
+
+export function MatrixEditorScreen() {
+  const { engine } = useServices();
+  const { stores } = useStoresContext();
+  const definitions = useDefinitionsStore((state) => state.definitions);
+  const angleMode = useSettingsStore((state) => state.settings.angleMode);
+  const savedMatrices = useMemo(() => listSavedMatrices(definitions, angleMode), [definitions, angleMode]);
+  const [store] = useState(() =>
+    createMatrixStore({ engine, stores, initialDraft: savedMatrices.at(0) ?? createEmptyDraft(definitions) }),
+  );
+  const isEditingCell = useStore(store, (state) => state.activeCell !== null);
+  const hasChanges = useStore(store, hasUnsavedCells);
+  const [isMenuOpen, setIsMenuOpen] = useState(false);
+
+  return (
+    <ScreenFrame
+      title="Matrix Editor"
+      hasBackdrop={!isEditingCell}
+      action={
+        <IconButton
+          icon="ellipsis-horizontal"
+          accessibilityLabel="Matrix options"
+          onPress={() => setIsMenuOpen(true)}
+        />
+      }
+      footer={!isEditingCell && <SaveButton store={store} savedMatrices={savedMatrices} />}
+      onBack={isEditingCell ? () => store.getState().activateCell(null) : navigateBack}
+    >
+      {isEditingCell ? <CellEditor store={store} /> : <MatrixOverview store={store} savedMatrices={savedMatrices} />}
+      {isMenuOpen && <MatrixMenu store={store} onClose={() => setIsMenuOpen(false)} />}
+      <UnsavedChangesGuard hasChanges={hasChanges} message={UNSAVED_CELLS_MESSAGE} />
+    </ScreenFrame>
+  );
+}
