@@ -1,18 +1,11 @@
-import { memo, useMemo, useState } from 'react';
-import {
-  type LayoutChangeEvent,
-  ScrollView,
-  type StyleProp,
-  StyleSheet,
-  useWindowDimensions,
-  View,
-  type ViewStyle,
-} from 'react-native';
+import { memo, useMemo } from 'react';
+import { ScrollView, type StyleProp, StyleSheet, useWindowDimensions, View, type ViewStyle } from 'react-native';
 
 import { fitLatex } from '@/lib/typesetting/fit';
 import { HIGHLIGHT_CLASS } from '@/lib/typesetting/types';
 
 import { MathDrawing, type MathDrawingProps, OVERHANG_EM } from './MathDrawing';
+import { useLayoutSize } from './use-layout-size';
 
 const DEFAULT_MIN_SIZE = 18;
 const MAX_FONT_SCALE = 1.6;
@@ -56,7 +49,7 @@ export const MathView = memo(function MathView({
   style,
   testID,
 }: MathViewProps) {
-  const [maxWidth, setMaxWidth] = useState(Infinity);
+  const [{ width: maxWidth }, handleLayout] = useLayoutSize({ width: Infinity, height: 0 });
   const { fontScale } = useWindowDimensions();
   const wrap = overflow === 'wrap';
   const scale = wrap ? Math.min(fontScale, MAX_FONT_SCALE) : 1;
@@ -75,11 +68,6 @@ export const MathView = memo(function MathView({
         {drawing}
       </View>
     );
-  }
-
-  function handleLayout({ nativeEvent: { layout } }: LayoutChangeEvent): void {
-    // A screen that is covered by another one measures 0.
-    if (layout.width > 0) setMaxWidth(layout.width);
   }
 
   const overhang = OVERHANG_EM * fitted.size;

@@ -5,7 +5,7 @@ import { bundleEngine, bundleScript } from './bundle-engine';
 /** The CAS library needs `eval`, and contains a `fetch` call that must stay blocked. */
 const CONTENT_SECURITY_POLICY = "default-src 'none'; script-src 'unsafe-inline' 'unsafe-eval' blob:; worker-src blob:";
 /** WebKit's parse time grows quadratically with the length of one script element. */
-const CHUNK_PATTERN = /.{1,60000}/gs;
+const CHUNK_PATTERN = /.{1,60000}/gsu;
 
 function embedSource(name: string, source: string): string {
   return source.replace(CHUNK_PATTERN, (chunk) => `<script type="text/plain" data-source="${name}">${chunk}</script>`);

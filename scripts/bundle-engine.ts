@@ -2,7 +2,7 @@ import { build, type BuildOptions } from 'esbuild';
 
 import { CAS_SCRIPT_VARIABLE } from '@/engine/worker/messages';
 
-/** Bundles `entryPoint` into one ASCII script for the oldest supported WebViews. */
+/** Bundles `entryPoint` into one script for the oldest supported WebViews. */
 export async function bundleScript(entryPoint: string, options: BuildOptions = {}): Promise<string> {
   const { outputFiles } = await build({
     entryPoints: [entryPoint],
@@ -24,5 +24,13 @@ export async function bundleEngine(): Promise<{ workerSource: string; casSource:
     bundleScript('engine/worker/worker-entry.ts'),
     bundleScript('engine/cas/script.ts', { globalName: CAS_SCRIPT_VARIABLE }),
   ]);
-  return { workerSource, casSource };
+  return { workerSource, casSource: escapeNonAscii(casSource) };
+}
+
+/** esbuild leaves regular expressions unescaped, and one non-ASCII character doubles a string's size in memory. */
+function escapeNonAscii(source: string): string {
+  return source.replace(
+    /[\u0080-\uffff]/g,
+    (character) => `\\u${character.charCodeAt(0).toString(16).padStart(4, '0')}`,
+  );
 }
