@@ -1,0 +1,63 @@
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Button } from '@/components/Button';
+import { EmptyView } from '@/components/EmptyView';
+import { Panel } from '@/components/Panel';
+import { SectionLabel } from '@/components/SectionLabel';
+import { useThemedStyles } from '@/components/theme/use-theme';
+import type { Theme } from '@/constants/theme';
+import type { EvalResult } from '@/engine/protocol';
+
+import { isStepExpandable, StepCards, type StepExpansion } from './StepCards';
+
+/** The Steps section of a result: its heading, and its step cards or the notice that it has none. It does not scroll. */
+export function StepList({ result }: { result: EvalResult }) {
+  const { steps } = result;
+  const styles = useThemedStyles(buildStyles);
+  const [areAllExpanded, setAllExpanded] = useState(false);
+  // The steps whose state is the opposite of `areAllExpanded`. A lone step holds all the work, so it starts expanded.
+  const [toggledNumbers, setToggledNumbers] = useState(steps.length === 1 ? ['1'] : []);
+
+  const expansion: StepExpansion = {
+    isExpanded: (stepNumber) => areAllExpanded !== toggledNumbers.includes(stepNumber),
+    toggleStep: (stepNumber) =>
+      setToggledNumbers((numbers) =>
+        numbers.includes(stepNumber) ? numbers.filter((number) => number !== stepNumber) : [...numbers, stepNumber],
+      ),
+  };
+
+  function toggleAllSteps(): void {
+    setAllExpanded(!areAllExpanded);
+    setToggledNumbers([]);
+  }
+
+  const toggleAllButton = (
+    <View style={styles.toggleAll}>
+      <Button variant="text" label={areAllExpanded ? 'Collapse all' : 'Expand all'} onPress={toggleAllSteps} />
+    </View>
+  );
+  return (
+    <View style={styles.section}>
+      <SectionLabel label="Steps" trailing={steps.some(isStepExpandable) && toggleAllButton} />
+      {steps.length > 0 ? (
+        <StepCards steps={steps} parentNumbers={[]} expansion={expansion} />
+      ) : (
+        <Panel>
+          <EmptyView
+            icon="footsteps-outline"
+            title="Steps not available for this result"
+            hint={result.exact === '' ? 'The result above was found numerically.' : 'The result above is still exact.'}
+          />
+        </Panel>
+      )}
+    </View>
+  );
+}
+
+function buildStyles({ spacing }: Theme) {
+  return StyleSheet.create({
+    section: { gap: spacing.extraSmall },
+    toggleAll: { marginVertical: -spacing.extraSmall },
+  });
+}

@@ -1,0 +1,16 @@
+import { router } from 'expo-router';
+import { useCallback } from 'react';
+
+import { useResultDetailStore } from '@/stores/hooks';
+import type { Calculation } from '@/stores/result-detail-store';
+
+export function useOpenResultDetail(): (calculation: Calculation) => void {
+  const setCalculation = useResultDetailStore((state) => state.setCalculation);
+  return useCallback(
+    (calculation) => {
+      setCalculation(calculation);
+      router.push('/result');
+    },
+    [setCalculation],
+  );
+}

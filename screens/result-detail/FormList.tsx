@@ -1,0 +1,56 @@
+import { Fragment } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '@/components/AppText';
+import { Divider } from '@/components/Divider';
+import { IconButton } from '@/components/IconButton';
+import { MathView } from '@/components/MathView';
+import { Panel } from '@/components/Panel';
+import { useTheme, useThemedStyles } from '@/components/theme/use-theme';
+import { useCopyText } from '@/components/use-copy-text';
+import type { Theme } from '@/constants/theme';
+
+import type { LabelledForm } from './result-forms';
+
+const MATH_SIZE = { size: 19, minSize: 16 };
+
+/** One row for each form that differs from the leading one. */
+export function FormList({ forms }: { forms: LabelledForm[] }) {
+  const { color } = useTheme();
+  const styles = useThemedStyles(buildStyles);
+  const copyText = useCopyText();
+  return (
+    <Panel>
+      {forms.map((form, index) => (
+        <Fragment key={form.label}>
+          {index > 0 && <Divider />}
+          <View style={styles.row}>
+            <View accessible accessibilityLabel={`${form.label}: ${form.speech}`} style={styles.content}>
+              <AppText variant="overline" color="foregroundTertiary">
+                {form.label}
+              </AppText>
+              {form.text === null ? (
+                <MathView latex={form.latex} {...MATH_SIZE} color={color.foregroundPrimary} overflow="wrap" />
+              ) : (
+                <AppText variant="resultDecimal">{form.text}</AppText>
+              )}
+            </View>
+            <IconButton
+              variant="plain"
+              icon="copy-outline"
+              accessibilityLabel={`Copy ${form.label.toLowerCase()}`}
+              onPress={() => copyText(form.copyText)}
+            />
+          </View>
+        </Fragment>
+      ))}
+    </Panel>
+  );
+}
+
+function buildStyles({ spacing }: Theme) {
+  return StyleSheet.create({
+    row: { flexDirection: 'row', alignItems: 'center', paddingLeft: spacing.large, paddingRight: spacing.tiny },
+    content: { flex: 1, gap: spacing.extraSmall, paddingVertical: spacing.medium },
+  });
+}

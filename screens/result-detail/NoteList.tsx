@@ -1,0 +1,46 @@
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '@/components/AppText';
+import { Chip } from '@/components/Chip';
+import { Icon } from '@/components/Icon';
+import { Panel } from '@/components/Panel';
+import { useThemedStyles } from '@/components/theme/use-theme';
+import type { Theme } from '@/constants/theme';
+import type { ResultAction, ResultNote } from '@/engine/protocol';
+
+interface NoteListProps {
+  notes: ResultNote[];
+  onAction: (action: ResultAction) => void;
+}
+
+export function NoteList({ notes, onAction }: NoteListProps) {
+  const styles = useThemedStyles(buildStyles);
+  return (
+    <Panel style={styles.panel}>
+      {notes.map(({ message, action }) => (
+        <View key={message} style={styles.note}>
+          <Icon name="information-circle-outline" size={18} color="tintForeground" />
+          <View style={styles.content}>
+            <AppText variant="bodyMedium" color="foregroundSecondary">
+              {message}
+            </AppText>
+            {action !== null && <Chip label={action.label} onPress={() => onAction(action)} />}
+          </View>
+        </View>
+      ))}
+    </Panel>
+  );
+}
+
+function buildStyles({ color, spacing }: Theme) {
+  return StyleSheet.create({
+    panel: {
+      gap: spacing.small,
+      padding: spacing.medium,
+      borderColor: color.tintOutline,
+      backgroundColor: color.tintContainer,
+    },
+    note: { flexDirection: 'row', gap: spacing.small },
+    content: { flex: 1, alignItems: 'flex-start' },
+  });
+}

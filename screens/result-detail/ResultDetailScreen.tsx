@@ -1,0 +1,71 @@
+import { Redirect } from 'expo-router';
+import { useState } from 'react';
+import { ActivityIndicator } from 'react-native';
+
+import { Button } from '@/components/Button';
+import { EmptyView } from '@/components/EmptyView';
+import { ErrorBanner } from '@/components/ErrorBanner';
+import { ScreenFrame } from '@/components/ScreenFrame';
+import { ScreenScrollView } from '@/components/ScreenScrollView';
+import { useTheme } from '@/components/theme/use-theme';
+import { useOpenResultDetail } from '@/components/use-open-result-detail';
+import type { ResultAction } from '@/engine/protocol';
+import { useResultDetailStore, useSettingsStore } from '@/stores/hooks';
+import type { Calculation } from '@/stores/result-detail-store';
+
+import { ResultCard } from './ResultCard';
+import { ResultView } from './ResultView';
+import { useDetailedResult } from './use-detailed-result';
+
+export function ResultDetailScreen() {
+  const calculation = useResultDetailStore((state) => state.calculation);
+  return calculation === null ? <Redirect href="/" /> : <CalculationDetail initialCalculation={calculation} />;
+}
+
+function CalculationDetail({ initialCalculation }: { initialCalculation: Calculation }) {
+  // A follow-up opens another of these screens, so each keeps the calculation that it was opened with.
+  const [calculation, setCalculation] = useState(initialCalculation);
+  const { result, hasDetails } = useDetailedResult(calculation);
+  const patchSettings = useSettingsStore((state) => state.patchSettings);
+  const openResultDetail = useOpenResultDetail();
+  const { color } = useTheme();
+  const { input, angleMode, definitions } = calculation;
+
+  function runAction(action: ResultAction): void {
+    if (action.type === 'replaceInput') {
+      openResultDetail({ input: action.input, angleMode, definitions });
+    } else {
+      patchSettings({ angleMode: action.angleMode });
+      setCalculation({ input, angleMode: action.angleMode, definitions });
+    }
+  }
+
+  if (result?.status === 'ok')
+    return <ResultView calculation={calculation} result={result} hasDetails={hasDetails} onAction={runAction} />;
+
+  return (
+    <ScreenFrame title="Result" hasBackdrop={false}>
+      <ScreenScrollView>
+        <ResultCard calculation={calculation} />
+        {result?.errorMessage ? (
+          <>
+            <ErrorBanner title={result.errorMessage} />
+            {result.errorCategory !== 'math' && (
+              <Button
+                variant="tinted"
+                label="Try again"
+                onPress={() => setCalculation({ input, angleMode, definitions })}
+              />
+            )}
+          </>
+        ) : (
+          <EmptyView
+            icon={<ActivityIndicator color={color.tintForeground} />}
+            title="Working…"
+            hint="The result and its steps will appear here."
+          />
+        )}
+      </ScreenScrollView>
+    </ScreenFrame>
+  );
+}

@@ -1,0 +1,113 @@
+import { router } from 'expo-router';
+import { useState } from 'react';
+
+import { Button } from '@/components/Button';
+import { IconButton } from '@/components/IconButton';
+import { MemorySheet } from '@/components/memory-sheet/MemorySheet';
+import { ScreenFrame } from '@/components/ScreenFrame';
+import { ScreenScrollView } from '@/components/ScreenScrollView';
+import { StepList } from '@/components/step-list/StepList';
+import { useCopyText } from '@/components/use-copy-text';
+import type { EvalResult, ResultAction, StoredValue } from '@/engine/protocol';
+import { useCalculatorStore, useSettingsStore } from '@/stores/hooks';
+import type { Calculation } from '@/stores/result-detail-store';
+
+import { ActionsSheet } from './ActionsSheet';
+import { getResultMath } from './export-result';
+import { FollowUpChips } from './FollowUpChips';
+import { FormList } from './FormList';
+import { NoteList } from './NoteList';
+import { listResultForms } from './result-forms';
+import { ResultCard } from './ResultCard';
+import { SolutionList } from './SolutionList';
+
+interface ResultViewProps {
+  calculation: Calculation;
+  result: EvalResult;
+  hasDetails: boolean;
+  onAction: (action: ResultAction) => void;
+}
+
+/** Result Detail for a successful result. */
+export function ResultView({ calculation, result, hasDetails, onAction }: ResultViewProps) {
+  const settings = useSettingsStore((state) => state.settings);
+  const insertValue = useCalculatorStore((state) => state.insertValue);
+  const copyText = useCopyText();
+  const [openSheet, setOpenSheet] = useState<'actions' | 'memory' | null>(null);
+  const [leadingForm, ...otherForms] = listResultForms(result, settings, hasDetails);
+  const { storedValue } = result;
+
+  function insertIntoInput(value: StoredValue): void {
+    insertValue(value);
+    router.dismissTo('/');
+  }
+
+  const footer = (
+    <>
+      <Button
+        isStretched
+        variant="tinted"
+        icon="copy-outline"
+        label="Copy"
+        onPress={() => copyText(getResultMath(result).text)}
+      />
+      {storedValue !== null && (
+        <>
+          <Button
+            isStretched
+            variant="tinted"
+            icon="download-outline"
+            label="Store"
+            onPress={() => setOpenSheet('actions')}
+          />
+          <Button
+            isStretched
+            icon="return-down-back-outline"
+            label="Insert"
+            onPress={() => insertIntoInput(storedValue)}
+          />
+        </>
+      )}
+    </>
+  );
+
+  return (
+    <ScreenFrame
+      title="Result"
+      hasBackdrop={false}
+      action={
+        <IconButton
+          icon="ellipsis-horizontal"
+          accessibilityLabel="More actions"
+          onPress={() => setOpenSheet('actions')}
+        />
+      }
+      footer={footer}
+    >
+      <ScreenScrollView>
+        <ResultCard calculation={calculation} output={{ result, form: leadingForm }} />
+        {result.notes.length > 0 && <NoteList notes={result.notes} onAction={onAction} />}
+        {/* Each solution's row has both its exact and its decimal form. */}
+        {result.solutions.length > 0 ? (
+          <SolutionList result={result} />
+        ) : (
+          otherForms.length > 0 && <FormList forms={otherForms} />
+        )}
+        {result.followUps.length > 0 && <FollowUpChips actions={result.followUps} onAction={onAction} />}
+        {settings.showSteps && <StepList result={result} />}
+      </ScreenScrollView>
+      {openSheet === 'actions' && (
+        <ActionsSheet
+          calculation={calculation}
+          result={result}
+          onInsert={insertIntoInput}
+          onOpenMemory={() => setOpenSheet('memory')}
+          onClose={() => setOpenSheet(null)}
+        />
+      )}
+      {openSheet === 'memory' && (
+        <MemorySheet value={storedValue} onRecall={insertIntoInput} onClose={() => setOpenSheet(null)} />
+      )}
+    </ScreenFrame>
+  );
+}

@@ -1,0 +1,94 @@
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '@/components/AppText';
+import { Badge } from '@/components/Badge';
+import { IconButton } from '@/components/IconButton';
+import { IconTile } from '@/components/IconTile';
+import { ListGroup } from '@/components/ListGroup';
+import { MathIcon } from '@/components/MathIcon';
+import { MathView } from '@/components/MathView';
+import { useTheme, useThemedStyles } from '@/components/theme/use-theme';
+import { useCopyText } from '@/components/use-copy-text';
+import { useIncrementalItems } from '@/components/use-incremental-items';
+import type { Theme } from '@/constants/theme';
+import type { EvalResult, SolutionDetail } from '@/engine/protocol';
+import { formatDecimalLatex, formatDecimalText, groupLatexDigits, type Notation } from '@/lib/notation';
+import { describeValues } from '@/lib/result-display';
+import { useSettingsStore } from '@/stores/hooks';
+
+const MATH_SIZE = { size: 21, minSize: 16 };
+const DOMAIN_LABELS = { real: 'Real', complex: 'Complex' };
+
+export function SolutionList({ result: { solutions, solutionDetails } }: { result: EvalResult }) {
+  return (
+    <ListGroup>
+      {useIncrementalItems(solutionDetails).map((detail, index) => (
+        <SolutionRow key={index} text={solutions[index]} detail={detail} solutionNumber={index + 1} />
+      ))}
+    </ListGroup>
+  );
+}
+
+function formatCaption({ approx, isApproximate, multiplicity }: SolutionDetail, notation: Notation): string {
+  const decimal = approx && `≈ ${formatDecimalText(approx.text, notation).replaceAll(',', ', ')}`;
+  return [isApproximate ? 'approx' : decimal, multiplicity > 1 && `Multiplicity ${multiplicity}`]
+    .filter(Boolean)
+    .join(' · ');
+}
+
+interface SolutionRowProps {
+  text: string;
+  detail: SolutionDetail;
+  solutionNumber: number;
+}
+
+function SolutionRow({ text, detail, solutionNumber }: SolutionRowProps) {
+  const { color } = useTheme();
+  const styles = useThemedStyles(buildStyles);
+  const notation = useSettingsStore((state) => state.settings.notation);
+  const copyText = useCopyText();
+  const { variableLatex, latex, isApproximate, domain } = detail;
+  const nameLatex = variableLatex === null ? String(solutionNumber) : `{${variableLatex}}_{${solutionNumber}}`;
+  const caption = formatCaption(detail, notation);
+
+  return (
+    <View style={styles.row}>
+      <IconTile icon={<MathIcon latex={nameLatex} />} />
+      <View style={styles.content}>
+        <MathView
+          latex={isApproximate ? formatDecimalLatex(latex, notation) : groupLatexDigits(latex)}
+          accessibilityLabel={`Solution ${solutionNumber}: ${describeValues([text])}`}
+          {...MATH_SIZE}
+          color={color.foregroundPrimary}
+          overflow="wrap"
+        />
+        {caption !== '' && (
+          <AppText variant="bodySmall" color="foregroundTertiary">
+            {caption}
+          </AppText>
+        )}
+      </View>
+      {domain !== null && <Badge label={DOMAIN_LABELS[domain]} />}
+      <IconButton
+        variant="plain"
+        icon="copy-outline"
+        accessibilityLabel={`Copy solution ${solutionNumber}`}
+        onPress={() => copyText(text)}
+      />
+    </View>
+  );
+}
+
+function buildStyles({ spacing }: Theme) {
+  return StyleSheet.create({
+    row: {
+      minHeight: 57,
+      flexDirection: 'row',
+      alignItems: 'center',
+      paddingLeft: spacing.medium,
+      paddingRight: spacing.tiny,
+      paddingVertical: spacing.small,
+    },
+    content: { flex: 1, gap: spacing.tiny, marginLeft: spacing.medium, marginRight: spacing.small },
+  });
+}
