@@ -1,0 +1,33 @@
+import { evaluateExact } from '@/engine/algebra/exact-value';
+import { findFirstResult } from '@/engine/calculus/integral/attempt';
+import { invertExpression } from '@/engine/calculus/integral/forms/terms';
+import { findLimit } from '@/engine/calculus/limit/find-limit';
+import { createStep } from '@/engine/derivation/create';
+import type { Derivation } from '@/engine/derivation/types';
+import { createEquation, createSymbol, markChanged, ZERO } from '@/engine/expression/create';
+import { getInfinitySign } from '@/engine/expression/inspect';
+import { multiplyExpressions, subtractExpressions } from '@/engine/expression/normal-form';
+import { replaceVariable } from '@/engine/expression/substitute';
+import { hasFreeVariables } from '@/engine/expression/variables';
+import { computeSign } from '@/engine/numeric/sign';
+
+import { concludeDivergence, createDefiniteIntegral } from '../steps';
+import type { DefiniteProblem } from '../types';
+import { createEndLimit, listEnds } from './fundamental-theorem';
+
+/** Proves divergence where the integrand is at least as large as `1/x` at infinity, or as `1/(x-a)` at a bound `a`. */
+export function applyComparisonTest(problem: DefiniteProblem): Derivation | null {
+  const { integrand, variable } = problem;
+  if (hasFreeVariables(createDefiniteIntegral(problem))) return null;
+  return findFirstResult(listEnds(problem), (end) => {
+    const isInfinite = getInfinitySign(end.point) !== 0;
+    if (!isInfinite && evaluateExact(replaceVariable(integrand, variable, end.point)).kind !== 'undefined') return null;
+    const distance = subtractExpressions(createSymbol(variable), isInfinite ? ZERO : end.point);
+    const ratio = multiplyExpressions(integrand, distance);
+    const limit = findLimit(ratio, variable, end.point, end.direction);
+    if (limit === null || (computeSign(limit) ?? 0) === 0) return null;
+    const line = createEquation(createEndLimit(ratio, variable, end), markChanged(limit));
+    const parameters = { comparison: invertExpression(distance) };
+    return concludeDivergence(problem, [createStep('definiteComparisonTest', line, { parameters })]);
+  });
+}

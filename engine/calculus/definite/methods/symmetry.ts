@@ -1,0 +1,65 @@
+import { evaluateExact } from '@/engine/algebra/exact-value';
+import { partitionFactors } from '@/engine/calculus/integral/forms/terms';
+import type { Derivation } from '@/engine/derivation/types';
+import { createEquation, createSum, createSymbol, ONE_HALF, TWO, ZERO } from '@/engine/expression/create';
+import { equalsNumber } from '@/engine/expression/inspect';
+import {
+  addExpressions,
+  divideExpressions,
+  multiplyExpressions,
+  subtractExpressions,
+} from '@/engine/expression/normal-form';
+import { replaceVariable } from '@/engine/expression/substitute';
+import { areIdentical } from '@/engine/expression/traverse';
+import type { Expression } from '@/engine/expression/types';
+import { containsVariable } from '@/engine/expression/variables';
+import { verifyEquivalence } from '@/engine/verify/equivalence';
+
+import { isBoundedInterval, mapIntegral } from '../interval';
+import { verifyDefiniteIntegral } from '../numeric-value';
+import { applyDefiniteFormula, continueWithIntegral, isDivergent } from '../steps';
+import type { DefiniteProblem } from '../types';
+
+/** True when the two are equal by algebra. Sampling only rules out the unequal pairs cheaply. */
+function areProvenEqual(left: Expression, right: Expression): boolean {
+  return areIdentical(left, right) || verifyEquivalence(left, right) === 'verified';
+}
+
+/**
+ * Uses the reflection `x → a+b-x`. When it leaves a factor `g` unchanged, and the other factor `w` and its reflection
+ * add up to a constant, `w` can be replaced by its value at the midpoint. An odd integrand is the case where that is 0.
+ */
+export function applySymmetry(problem: DefiniteProblem): Derivation | null {
+  const { integrand, variable, lowerBound, upperBound, bindParameters } = problem;
+  if (!isBoundedInterval(problem)) return null;
+  const boundSum = addExpressions(lowerBound, upperBound);
+  function reflectExpression(expression: Expression): Expression {
+    return evaluateExact(replaceVariable(expression, variable, subtractExpressions(boundSum, createSymbol(variable))));
+  }
+
+  const [symmetricPart, weight] = partitionFactors(integrand, (factor) =>
+    areProvenEqual(factor, reflectExpression(factor)),
+  );
+  if (!containsVariable(weight, variable)) return null;
+  const weightSum = addExpressions(weight, reflectExpression(weight));
+  const constant = evaluateExact(replaceVariable(weightSum, variable, divideExpressions(boundSum, TWO)));
+  if (constant.kind === 'undefined' || !areProvenEqual(weightSum, constant)) return null;
+
+  const identity = createEquation(createSum(weight, reflectExpression(weight)), constant);
+  const derivation = equalsNumber(constant, 0)
+    ? applyDefiniteFormula(
+        problem,
+        equalsNumber(boundSum, 0) ? 'definiteOddFunction' : 'definiteOddAboutMidpoint',
+        ZERO,
+      )
+    : continueWithIntegral(
+        problem,
+        { integrand: multiplyExpressions(ONE_HALF, constant, symmetricPart) },
+        { ruleId: 'definiteReflection', explanation: [identity, 'gives'] },
+      );
+  if (derivation === null || isDivergent(derivation)) return null;
+  // The argument needs the integral to converge, which only a converged quadrature shows here.
+  return verifyDefiniteIntegral(mapIntegral(problem, bindParameters), bindParameters(derivation.result)) === 'verified'
+    ? derivation
+    : null;
+}

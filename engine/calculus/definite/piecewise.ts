@@ -1,0 +1,91 @@
+import { multiplyEachTerm } from '@/engine/calculus/integral/forms/terms';
+import { isSmooth } from '@/engine/calculus/limit/smoothness';
+import { createCall, createNumber, ONE, ONE_HALF, UNDEFINED } from '@/engine/expression/create';
+import { containsKind, isCallTo } from '@/engine/expression/inspect';
+import {
+  addExpressions,
+  divideExpressions,
+  multiplyExpressions,
+  negateExpression,
+  normalizeExpression,
+  subtractExpressions,
+} from '@/engine/expression/normal-form';
+import { replaceOutermost, rewriteBottomUp } from '@/engine/expression/substitute';
+import { areIdentical, listSubexpressions } from '@/engine/expression/traverse';
+import type { CallNode, Expression } from '@/engine/expression/types';
+import { containsVariable } from '@/engine/expression/variables';
+import { compileRealFunction } from '@/engine/numeric/sample';
+import { computeFloor, computeSign } from '@/engine/numeric/sign';
+
+import { listCriticalExpressions, listVanishingFactors } from './critical-points';
+import { sampleInside } from './interval';
+import { createScanGrid } from './scan';
+import type { DefiniteIntegral, DefiniteProblem } from './types';
+
+const MAX_STEP_COUNT = 200n;
+
+/** Writes the other piecewise functions in `abs` and `floor`, exactly except at their jumps. */
+export function convertToAbsAndFloor(expression: Expression, variable: string): Expression {
+  return rewriteBottomUp(expression, (node) => {
+    if (node.kind !== 'call' || !containsVariable(node, variable)) return null;
+    const [first, second] = node.args;
+    switch (node.name) {
+      case 'ceil':
+        return negateExpression(createCall('floor', negateExpression(first)));
+      case 'round':
+        return node.args.length === 1 ? createCall('floor', addExpressions(first, ONE_HALF)) : null;
+      case 'mod':
+        return subtractExpressions(
+          first,
+          multiplyExpressions(second, createCall('floor', divideExpressions(first, second))),
+        );
+      case 'min':
+      case 'max':
+        return node.args.reduce((left, right) => {
+          const distance = createCall('abs', subtractExpressions(left, right));
+          return multiplyEachTerm(
+            addExpressions(left, right, node.name === 'max' ? distance : negateExpression(distance)),
+            ONE_HALF,
+          );
+        });
+      default:
+        return null;
+    }
+  });
+}
+
+/** Lists the calls to `abs`, `sign` and `floor` in `variable` that have no such call inside them. */
+export function listInnermostPiecewiseCalls(expression: Expression, variable: string): CallNode[] {
+  return listSubexpressions(expression)
+    .filter((node) => isCallTo(node, 'abs', 'sign', 'floor'))
+    .filter((call) => containsVariable(call, variable) && isSmooth(call.args[0], variable));
+}
+
+/** Lists the expressions at whose zeros `call` changes its formula, or returns null when there are too many. */
+export function listSwitchExpressions(call: CallNode, integral: DefiniteIntegral): Expression[] | null {
+  const [argument] = call.args;
+  if (call.name !== 'floor') return [...listVanishingFactors(argument), ...listCriticalExpressions(argument)];
+  const computeValue = compileRealFunction(argument, [integral.variable]);
+  const values = createScanGrid(integral).map((point) => Math.floor(computeValue(point)));
+  const lowestLevel = Math.min(...values);
+  const levelCount = Math.max(...values) - lowestLevel + 2;
+  if (!Number.isFinite(levelCount) || levelCount > MAX_STEP_COUNT) return null;
+  const levels = Array.from({ length: levelCount }, (_, index) => createNumber(lowestLevel + index));
+  return [...levels.map((level) => subtractExpressions(argument, level)), ...listCriticalExpressions(argument)];
+}
+
+/** Replaces `calls` by their formulas on the interval, inside which none of them may switch. Null when undecided. */
+export function selectBranches(
+  expression: Expression,
+  calls: readonly CallNode[],
+  problem: DefiniteProblem,
+): Expression | null {
+  const selected = replaceOutermost(expression, (node) => {
+    const call = calls.find((candidate) => areIdentical(candidate, node));
+    if (call === undefined) return null;
+    const level = (call.name === 'floor' ? computeFloor : computeSign)(sampleInside(call.args[0], problem));
+    if (level === null) return UNDEFINED;
+    return multiplyEachTerm(call.name === 'abs' ? call.args[0] : ONE, createNumber(level));
+  });
+  return containsKind(selected, 'undefined') ? null : normalizeExpression(selected);
+}

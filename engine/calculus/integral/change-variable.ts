@@ -1,0 +1,98 @@
+import { writeAsSingleFraction } from '@/engine/algebra/single-fraction';
+import { differentiateExpression } from '@/engine/calculus/derivative/differentiate';
+import { createStep } from '@/engine/derivation/create';
+import type { Derivation, DerivationStep } from '@/engine/derivation/types';
+import { createEquation, markChanged } from '@/engine/expression/create';
+import { isCallTo } from '@/engine/expression/inspect';
+import { divideExpressions } from '@/engine/expression/normal-form';
+import { rewriteBottomUp, substituteVariable } from '@/engine/expression/substitute';
+import { containsNode } from '@/engine/expression/traverse';
+import type { Expression, SymbolNode } from '@/engine/expression/types';
+import { containsVariable } from '@/engine/expression/variables';
+import type { RuleId } from '@/engine/wording';
+
+import { simplifyCompositions } from './forms/compositions';
+import { hasNestedFraction } from './forms/polynomials';
+import { type Replacement, replaceSubexpression } from './forms/replace';
+import { isNonNegativeOnDomain, simplifySigns } from './forms/signs';
+import { factorEachSum } from './forms/terms';
+import { convertToSineCosine } from './forms/trigonometry';
+import { createScaledIntegral, formatDifferential } from './steps';
+import type { IntegrationProblem } from './types';
+
+export interface Substitution {
+  /** The new variable. */
+  symbol: SymbolNode;
+  /** The value of `symbol` in the old variable. */
+  definition: Expression;
+  /** The integrand in the new variable, with the factor from the differential. */
+  integrand: Expression;
+  ruleId?: RuleId;
+  /** Rewrites a node of the result, after substituting back, in the form that the old integrand has. */
+  restoreNode?: (node: Expression) => Expression | null;
+}
+
+/** Returns the derivative as one fraction where the chain rule leaves a fraction within a sum. */
+export function differentiateToFraction(expression: Expression, variable: string): Expression {
+  const derivative = differentiateExpression(expression, variable);
+  return expression.kind === 'call' && hasNestedFraction(derivative) ? writeAsSingleFraction(derivative) : derivative;
+}
+
+/**
+ * Writes the integral in the variable `u = definition`, or returns null when the old variable remains.
+ * `isolateOperand` decides how far the equation `definition = u` may be solved to remove it.
+ */
+export function findSubstitution(
+  { integrand, variable, createUnusedSymbol }: IntegrationProblem,
+  definition: Expression,
+  isolateOperand: (replacement: Replacement, variable: string) => Replacement | null,
+): Substitution | null {
+  const symbol = createUnusedSymbol();
+  let replacement: Replacement | null = { target: definition, value: symbol };
+  let quotient = divideExpressions(
+    factorEachSum(replaceSubexpression(integrand, replacement, variable)),
+    factorEachSum(replaceSubexpression(differentiateToFraction(definition, variable), replacement, variable)),
+  );
+  quotient = convertToSineCosine(quotient, variable);
+  while (replacement !== null && containsVariable(quotient, variable)) {
+    quotient = replaceSubexpression(quotient, replacement, variable);
+    replacement = isolateOperand(replacement, variable);
+  }
+  if (containsVariable(quotient, variable) || quotient.kind === 'undefined') return null;
+  return { symbol, definition, integrand: simplifySigns(quotient, isNonNegativeOnDomain(definition) ? [symbol] : []) };
+}
+
+/** Replaces `atan(tan(x))` by `x`. Both have the derivative 1, and `x` has no jumps. */
+function cancelArctangent(node: Expression): Expression | null {
+  return isCallTo(node, 'atan') && isCallTo(node.args[0], 'tan') ? node.args[0].args[0] : null;
+}
+
+/** Integrates in the new variable and substitutes back. */
+export function continueWithSubstitution(
+  problem: IntegrationProblem,
+  { symbol, definition, integrand, ruleId = 'integralSubstitution', restoreNode = () => null }: Substitution,
+): Derivation | null {
+  const { variable } = problem;
+  const derivation = problem.integrate(integrand, symbol.name);
+  if (derivation === null) return null;
+  const substituted = rewriteBottomUp(substituteVariable(derivation.result, symbol.name, definition), restoreNode);
+  const hasArctangent = containsNode(integrand, (node) => isCallTo(node, 'atan'));
+  const result = simplifySigns(
+    simplifyCompositions(hasArctangent ? substituted : rewriteBottomUp(substituted, cancelArctangent), variable),
+  );
+  const differential = formatDifferential(symbol.name, differentiateToFraction(definition, variable), variable);
+  const newIntegral = markChanged(createScaledIntegral(integrand, symbol.name));
+  return {
+    result,
+    steps: [
+      createStep(ruleId, [createEquation(symbol, definition), 'and', differential, 'give', newIntegral]),
+      ...omitConstantMultipleStep(derivation.steps),
+      createStep('integralSubstituteBack', [createEquation(symbol, definition), 'gives', markChanged(result)]),
+    ],
+  };
+}
+
+/** For a line that already shows the constant factor in front of the integral. */
+export function omitConstantMultipleStep(steps: readonly DerivationStep[]): readonly DerivationStep[] {
+  return steps[0].ruleId === 'integralConstantMultiple' ? steps.slice(1) : steps;
+}

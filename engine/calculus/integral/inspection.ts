@@ -1,0 +1,72 @@
+/** Guesses the shape of an antiderivative from the factors of the integrand, and fits its coefficients. */
+import { differentiateExpression } from '@/engine/calculus/derivative/differentiate';
+import { isSmooth } from '@/engine/calculus/limit/smoothness';
+import { createStep } from '@/engine/derivation/create';
+import type { Derivation } from '@/engine/derivation/types';
+import { createCall, createEquation, createNumber, createSymbol, markChanged, ONE } from '@/engine/expression/create';
+import { getFactors, getTerms, splitPower } from '@/engine/expression/inspect';
+import { addExpressions, divideExpressions, multiplyExpressions } from '@/engine/expression/normal-form';
+import { splitConstantFactor } from '@/engine/expression/split';
+import { countNodes } from '@/engine/expression/traverse';
+import type { Expression } from '@/engine/expression/types';
+import { containsVariable, getFreeVariables } from '@/engine/expression/variables';
+
+import { listDistinct } from './forms/terms';
+import { FUNCTION_FAMILIES, listAngles } from './forms/trigonometry';
+import { fitLinearCombination } from './linear-fit';
+import { expandNumerator } from './methods/expanding';
+import { applyFormula, prependStep } from './steps';
+import type { Integral } from './types';
+
+const MAX_GUESS_COUNT = 150;
+const MAX_SHIFTED_FACTOR_COUNT = 4;
+
+/** Lists `term` with the exponent of each subset of its factors raised by 1, since differentiation lowers exponents. */
+function listRaisedTerms(term: Expression, variable: string): Expression[] {
+  const bases = getFactors(term)
+    .map((factor) => splitPower(factor).base)
+    .filter((base) => containsVariable(base, variable));
+  return bases
+    .slice(0, MAX_SHIFTED_FACTOR_COUNT)
+    .reduce((terms, base) => [...terms, ...terms.map((raised) => multiplyExpressions(raised, base))], [term]);
+}
+
+function listGuesses({ integrand, variable }: Integral): Expression[] {
+  const waves = FUNCTION_FAMILIES.flatMap((family) =>
+    listAngles(integrand, variable, family).flatMap((angle) => [
+      createCall(family.sine, angle),
+      createCall(family.cosine, angle),
+    ]),
+  );
+  const multipliers = [ONE, ...waves].flatMap((wave) => [wave, multiplyExpressions(createSymbol(variable), wave)]);
+  const guesses = getTerms(integrand)
+    .flatMap((term) => getTerms(expandNumerator(term, variable)))
+    .map((term) => splitConstantFactor(term, variable).dependent)
+    .flatMap((term) => [term, ...getFactors(term).map((factor) => divideExpressions(term, factor))])
+    .flatMap((term) => listRaisedTerms(term, variable));
+  return listDistinct(
+    listDistinct(guesses).flatMap((guess) => multipliers.map((multiplier) => multiplyExpressions(guess, multiplier))),
+  )
+    .filter((guess) => containsVariable(guess, variable))
+    .sort((left, right) => countNodes(left) - countNodes(right))
+    .slice(0, MAX_GUESS_COUNT);
+}
+
+/** Finds antiderivatives such as `e^x/(x+1)`, whose derivative has terms that are not integrable one by one. */
+export function integrateByInspection(integral: Integral): Derivation | null {
+  const { integrand, variable } = integral;
+  const { constant, dependent } = splitConstantFactor(integrand, variable);
+  if (getFreeVariables(dependent).length !== 1 || !isSmooth(integrand, variable)) return null;
+  const guesses = listGuesses(integral);
+  const derivatives = guesses.map((guess) => differentiateExpression(guess, variable));
+  const coefficients = fitLinearCombination(dependent, derivatives, variable);
+  if (coefficients === null) return null;
+  const result = addExpressions(
+    ...guesses.map((guess, index) => multiplyExpressions(constant, createNumber(coefficients[index]), guess)),
+  );
+  const derivative = createCall('diff', result, createSymbol(variable));
+  return prependStep(
+    createStep('integralRecognizeDerivative', createEquation(integrand, markChanged(derivative))),
+    applyFormula(integral, 'integralOfDerivative', result),
+  );
+}

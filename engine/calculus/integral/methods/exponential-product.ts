@@ -1,0 +1,37 @@
+import { decideZero } from '@/engine/algebra/zero-test';
+import { differentiateExpression } from '@/engine/calculus/derivative/differentiate';
+import { createStep } from '@/engine/derivation/create';
+import type { Derivation } from '@/engine/derivation/types';
+import { createPower, E, markChanged, ZERO } from '@/engine/expression/create';
+import { getFactors } from '@/engine/expression/inspect';
+import { addExpressions, divideExpressions } from '@/engine/expression/normal-form';
+import { substituteVariable } from '@/engine/expression/substitute';
+import type { Expression, PowerNode } from '@/engine/expression/types';
+import { containsVariable } from '@/engine/expression/variables';
+
+import { takeLogarithm } from '../forms/compositions';
+import { multiplyEachTerm } from '../forms/terms';
+import { applyFormula, continueWithRewrite, createIntegral, prependStep } from '../steps';
+import type { IntegrationProblem } from '../types';
+
+export function isExponential(node: Expression, variable: string): node is PowerNode {
+  return node.kind === 'power' && !containsVariable(node.base, variable) && containsVariable(node.exponent, variable);
+}
+
+/** Integrates a product such as `2^x*e^(3*x)`, which is a constant multiple of its own derivative. */
+export function integrateExponentialProduct(problem: IntegrationProblem): Derivation | null {
+  const { integrand, variable } = problem;
+  const factors = getFactors(integrand);
+  if (factors.length < 2 || !factors.every((factor) => isExponential(factor, variable))) return null;
+  const logarithm = addExpressions(
+    ...factors.map(({ base, exponent }) => multiplyEachTerm(exponent, takeLogarithm(base))),
+  );
+  const rate = differentiateExpression(logarithm, variable);
+  if (containsVariable(rate, variable)) return null;
+  if (decideZero(rate) !== false)
+    return continueWithRewrite(problem, 'simplifyIntegrand', substituteVariable(integrand, variable, ZERO));
+  return prependStep(
+    createStep('integralCommonBase', createIntegral(markChanged(createPower(E, logarithm)), variable)),
+    applyFormula(problem, 'integralOfScaledExp', divideExpressions(integrand, rate)),
+  );
+}

@@ -1,0 +1,62 @@
+import { expandExpression, factorToProduct } from '@/engine/algebra/polynomial';
+import { combineFractions } from '@/engine/algebra/rational-function';
+import type { Derivation } from '@/engine/derivation/types';
+import { createCall, createNumber } from '@/engine/expression/create';
+import { getFactors } from '@/engine/expression/inspect';
+import { divideExpressions, multiplyExpressions, raiseToPower, takeSquareRoot } from '@/engine/expression/normal-form';
+import { getNumerator } from '@/engine/expression/rational';
+import { splitConstantFactor } from '@/engine/expression/split';
+import { rewriteBottomUp } from '@/engine/expression/substitute';
+import type { Expression } from '@/engine/expression/types';
+
+import { estimateDegree, isPolynomialIn, isRationalIn } from '../forms/polynomials';
+import { listNonNegativeOperands, simplifySigns } from '../forms/signs';
+import { splitRationalPower } from '../forms/terms';
+import { continueWithRewrite } from '../steps';
+import type { IntegrationProblem } from '../types';
+
+/** Takes the perfect powers and the denominator out of a root of a rational function. */
+function simplifyRadical(node: Expression, variable: string): Expression | null {
+  const { base, exponent } = splitRationalPower(node);
+  if (exponent.d === 1n || !isRationalIn(base, variable) || estimateDegree(base, variable) <= 1) return null;
+  const { numerator, denominator } = combineFractions(base);
+  const factored = divideExpressions(factorToProduct(numerator), factorToProduct(denominator));
+  const powers = getFactors(splitConstantFactor(factored, variable).dependent).map(splitRationalPower);
+  const outerExponent = createNumber(exponent);
+  if (powers.every((power) => power.exponent.equals(1))) return raiseToPower(expandExpression(factored), outerExponent);
+  if (exponent.d % 2n === 1n)
+    return multiplyExpressions(...getFactors(factored).map((factor) => raiseToPower(factor, outerExponent)));
+
+  const roots = powers.map((power) =>
+    raiseToPower(createCall('abs', power.base), createNumber(power.exponent.div(exponent.d).floor())),
+  );
+  const extracted = multiplyExpressions(...roots);
+  const radicand = expandExpression(divideExpressions(factored, raiseToPower(extracted, createNumber(exponent.d))));
+  return multiplyExpressions(
+    raiseToPower(extracted, createNumber(getNumerator(exponent))),
+    raiseToPower(radicand, outerExponent),
+  );
+}
+
+/** Applies `sqrt(p)*sqrt(q) = sqrt(p*q)`, which holds wherever the left side is real. */
+function mergeSquareRoots(term: Expression, variable: string): Expression {
+  const radicands = getFactors(term)
+    .map(splitRationalPower)
+    .filter(({ base, exponent }) => exponent.d === 2n && isPolynomialIn(base, variable))
+    .map(({ base }) => base);
+  if (radicands.length < 2) return term;
+  const cofactor = divideExpressions(term, multiplyExpressions(...radicands.map(takeSquareRoot)));
+  return multiplyExpressions(cofactor, takeSquareRoot(expandExpression(multiplyExpressions(...radicands))));
+}
+
+export function integrateBySimplifyingRadicals(problem: IntegrationProblem): Derivation | null {
+  const { integrand, variable } = problem;
+  const simplified = rewriteBottomUp(integrand, (node) => simplifyRadical(node, variable));
+  return (
+    continueWithRewrite(
+      problem,
+      'integralSimplifyRadical',
+      simplifySigns(simplified, listNonNegativeOperands(simplified)),
+    ) ?? continueWithRewrite(problem, 'integralMergeRadicals', mergeSquareRoots(integrand, variable))
+  );
+}

@@ -1,0 +1,49 @@
+import { differentiateExpression } from '@/engine/calculus/derivative/differentiate';
+import type { Derivation } from '@/engine/derivation/types';
+import { createSymbol, TWO } from '@/engine/expression/create';
+import { getTerms } from '@/engine/expression/inspect';
+import {
+  addExpressions,
+  divideExpressions,
+  multiplyExpressions,
+  raiseToPower,
+  subtractExpressions,
+} from '@/engine/expression/normal-form';
+import { splitConstantFactor, splitQuotient } from '@/engine/expression/split';
+import { areIdentical } from '@/engine/expression/traverse';
+import type { Expression } from '@/engine/expression/types';
+
+import { invertExpression } from '../forms/terms';
+import { CIRCULAR_RATIOS, createSineCosine } from '../forms/trigonometry';
+import { continueWithRewrite } from '../steps';
+import type { IntegrationProblem } from '../types';
+
+/** Returns `[a, b]` for `a*sin(x)+b*cos(x)`, or null for any other expression. */
+function readAmplitudes(expression: Expression, variable: string): Expression[] | null {
+  const waves = Object.values(createSineCosine(createSymbol(variable), CIRCULAR_RATIOS));
+  const terms = getTerms(expression).map((term) => splitConstantFactor(term, variable));
+  if (!terms.every(({ dependent }) => waves.some((wave) => areIdentical(wave, dependent)))) return null;
+  return waves.map((wave) =>
+    addExpressions(...terms.filter(({ dependent }) => areIdentical(wave, dependent)).map(({ constant }) => constant)),
+  );
+}
+
+/** Integrates `(a*sin(x)+b*cos(x))/D` for `D = c*sin(x)+d*cos(x)` by writing the numerator as `A*D+B*D'`. */
+export function integrateSineCosineQuotient(problem: IntegrationProblem): Derivation | null {
+  const { integrand, variable } = problem;
+  const { numerator, denominator } = splitQuotient(integrand);
+  const [top, bottom] = [readAmplitudes(numerator, variable), readAmplitudes(denominator, variable)];
+  if (top === null || bottom === null) return null;
+  const [[a, b], [c, d]] = [top, bottom];
+  const scale = invertExpression(addExpressions(raiseToPower(c, TWO), raiseToPower(d, TWO)));
+  const logarithmicDerivative = divideExpressions(differentiateExpression(denominator, variable), denominator);
+  const split = addExpressions(
+    multiplyExpressions(scale, addExpressions(multiplyExpressions(a, c), multiplyExpressions(b, d))),
+    multiplyExpressions(
+      scale,
+      subtractExpressions(multiplyExpressions(b, c), multiplyExpressions(a, d)),
+      logarithmicDerivative,
+    ),
+  );
+  return continueWithRewrite(problem, 'integralSplitNumerator', split);
+}

@@ -1,0 +1,169 @@
+import { extractCommonFactor, factorOutCommonFactor } from '@/engine/algebra/common-factor';
+import { evaluateExact } from '@/engine/algebra/exact-value';
+import { expandExpression } from '@/engine/algebra/polynomial';
+import { writeAsSingleFraction } from '@/engine/algebra/single-fraction';
+import { createCall, createNumber, ONE } from '@/engine/expression/create';
+import {
+  containsKind,
+  equalsNumber,
+  getFactors,
+  getTerms,
+  isCallTo,
+  isConstantNamed,
+  splitPower,
+} from '@/engine/expression/inspect';
+import {
+  addExpressions,
+  divideExpressions,
+  multiplyExpressions,
+  negateExpression,
+  raiseToPower,
+} from '@/engine/expression/normal-form';
+import { splitConstantFactor } from '@/engine/expression/split';
+import { rewriteBottomUp } from '@/engine/expression/substitute';
+import { areIdentical, countNodes, listSubexpressions } from '@/engine/expression/traverse';
+import type { Expression } from '@/engine/expression/types';
+
+import { isRationalIn } from './forms/polynomials';
+import { createRealLogarithm, isNonNegativeOnDomain } from './forms/signs';
+import {
+  factorEachSum,
+  getExponentOf,
+  invertExpression,
+  listDistinct,
+  multiplyEachTerm,
+  partitionFactors,
+  raiseToInteger,
+  selectShortest,
+  splitConstantTerm,
+  splitRationalPower,
+} from './forms/terms';
+import { buildMonomial, readMonomial } from './forms/trigonometric-monomial';
+import { FUNCTION_FAMILIES, listAngles } from './forms/trigonometry';
+import { isExponential } from './methods/exponential-product';
+
+/** Above this size, multiplying out costs more time than a shorter form is worth. */
+const MAX_TIDIED_NODE_COUNT = 1500;
+const MAX_COMBINED_EXPONENT = 12;
+
+/** Multiplies out each bracket with a term that is not rational, so that like terms of different brackets meet. */
+function listFlatTerms(expression: Expression, variable: string): Expression[] {
+  return getTerms(expression).flatMap((term) => {
+    const { dependent } = splitConstantFactor(term, variable);
+    const bracket = getFactors(dependent).find(
+      (factor) => factor.kind === 'sum' && (factor === dependent || !isRationalIn(factor, variable)),
+    );
+    if (bracket === undefined) return [term];
+    return listFlatTerms(multiplyEachTerm(bracket, divideExpressions(term, bracket)), variable);
+  });
+}
+
+function shortenArgument(node: Expression): Expression | null {
+  if (!isCallTo(node, 'atan', 'asin', 'abs', 'ln')) return null;
+  const [argument] = node.args;
+  if (!containsKind(argument, 'sum') || estimateLargestExponent(argument) > MAX_COMBINED_EXPONENT) return null;
+  const forms = [writeAsSingleFraction(argument), argument, expandExpression(argument)];
+  return selectShortest(forms.map((form) => evaluateExact(createCall(node.name, form))));
+}
+
+function estimateLargestExponent(expression: Expression): number {
+  const powers = listSubexpressions(expression).map(splitRationalPower);
+  return Math.max(...powers.map(({ base, exponent }) => (base.kind === 'sum' ? exponent.abs().valueOf() : 0)));
+}
+
+/** Shortens `k*ln(u)` by dropping the constant factor of `u` or by splitting `u`, which changes it by a constant. */
+function shortenLogarithm(term: Expression, variable: string): Expression {
+  const { constant, dependent } = splitConstantFactor(term, variable);
+  if (!isCallTo(dependent, 'ln')) return term;
+  const [argument] = dependent.args;
+  const isAbsolute = isCallTo(argument, 'abs');
+  const factored = splitConstantFactor(factorEachSum(isAbsolute ? argument.args[0] : argument), variable);
+  const keepsSign = !isAbsolute && isNonNegativeOnDomain(factored.constant);
+  const splitLogarithms = getFactors(factored.dependent).map((factor) => {
+    const { base, exponent } = splitPower(factor);
+    return multiplyExpressions(constant, exponent, isConstantNamed(base, 'e') ? ONE : createRealLogarithm(base));
+  });
+  return selectShortest([
+    multiplyExpressions(
+      constant,
+      keepsSign ? createCall('ln', factored.dependent) : createRealLogarithm(factored.dependent),
+    ),
+    term,
+    addExpressions(...splitLogarithms),
+  ]);
+}
+
+/** Returns what is left of `term` without its rational factors and the integer parts of its exponents. */
+function getIrrationalPart(term: Expression, variable: string): Expression {
+  const factors = getFactors(splitConstantFactor(term, variable).dependent).map((factor) => {
+    const { base, exponent } = splitRationalPower(factor);
+    return isRationalIn(base, variable) ? raiseToPower(base, createNumber(exponent.sub(exponent.floor()))) : factor;
+  });
+  return multiplyExpressions(...factors);
+}
+
+/** Adds terms that differ by a rational factor, as one product where that is shorter. */
+function combineLikeTerms(terms: readonly Expression[], irrationalPart: Expression, variable: string): Expression {
+  const sum = addExpressions(...terms);
+  if (estimateLargestExponent(sum) > MAX_COMBINED_EXPONENT) return sum;
+  if (terms.length === 1 && !containsKind(sum, 'sum')) return sum;
+  if (equalsNumber(irrationalPart, 1)) {
+    const flatSum = addExpressions(...terms.map((term) => selectShortest([writeAsSingleFraction(term), term])));
+    return selectShortest([flatSum, splitConstantTerm(expandExpression(flatSum), variable).dependent]);
+  }
+  const coefficient = writeAsSingleFraction(multiplyEachTerm(sum, invertExpression(irrationalPart)));
+  const { commonFactor, cofactor } = extractCommonFactor(terms);
+  const factored = multiplyExpressions(commonFactor, factorOutCommonFactor(expandExpression(cofactor)));
+  return selectShortest([factored, multiplyExpressions(coefficient, irrationalPart), sum]);
+}
+
+/** Applies `1+tan(u)^2 = 1/cos(u)^2`, which undoes what a tangent substitution leaves. */
+function applySecantIdentity(node: Expression): Expression | null {
+  if (node.kind !== 'sum' || node.terms.length !== 2 || !equalsNumber(node.terms[1], 1)) return null;
+  const { base, exponent } = splitPower(node.terms[0]);
+  return isCallTo(base, 'tan') && equalsNumber(exponent, 2)
+    ? raiseToInteger(createCall('cos', base.args[0]), -2)
+    : null;
+}
+
+/** Writes the trigonometric ratios of each angle in `term` without a fraction where that is no longer. */
+function shortenRatios(term: Expression, variable: string): Expression {
+  const rewrittenTerms = FUNCTION_FAMILIES.flatMap((family) =>
+    listAngles(term, variable, family).flatMap((angle) => {
+      const [ratios, rest] = partitionFactors(term, (factor) => readMonomial(factor, angle, family) !== null);
+      const monomial = readMonomial(ratios, angle, family);
+      return monomial === null ? [] : multiplyExpressions(buildMonomial(monomial), rest);
+    }),
+  );
+  return selectShortest([...rewrittenTerms, term]);
+}
+
+/** Returns a short form that differs from `antiderivative` by a constant on each interval of its domain. */
+export function tidyAntiderivative(antiderivative: Expression, variable: string): Expression {
+  if (countNodes(antiderivative) > MAX_TIDIED_NODE_COUNT) return antiderivative;
+  const shortened = rewriteBottomUp(antiderivative, (node) => applySecantIdentity(node) ?? shortenArgument(node));
+  const flatSum = addExpressions(
+    ...listFlatTerms(shortened, variable).map((term) => shortenLogarithm(shortenRatios(term, variable), variable)),
+  );
+  const terms = getTerms(splitConstantTerm(flatSum, variable).dependent);
+  const irrationalParts = terms.map((term) => getIrrationalPart(term, variable));
+  const groups = listDistinct(irrationalParts).map((part) =>
+    combineLikeTerms(
+      terms.filter((_, index) => areIdentical(irrationalParts[index], part)),
+      part,
+      variable,
+    ),
+  );
+  const collected = addExpressions(...groups);
+  const factored = factorOutCommonFactor(collected);
+  const hasCommonExponential = getFactors(factored).some(
+    (factor) => isExponential(factor, variable) && groups.every((group) => getExponentOf(group, factor).equals(1)),
+  );
+  if (!hasCommonExponential) return collected;
+  const { commonFactor, cofactor } = extractCommonFactor(getTerms(collected));
+  return selectShortest([
+    factored,
+    multiplyExpressions(negateExpression(commonFactor), negateExpression(cofactor)),
+    collected,
+  ]);
+}
