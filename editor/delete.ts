@@ -124,7 +124,9 @@ export function deleteBackward(document: EditorDocument, cursor: number): Editor
   const symbolSpan = symbolSpans.find(isBeforeCursor);
   if (symbolSpan) return deleteSpan(document, symbolSpan);
 
-  const token = tokenizeInput(text, { definitions }).findLast(({ span }) => span.start < Math.min(span.end, cursor));
+  const tokens = tokenizeInput(text, { definitions });
+  if (tokens.length === 0) return { text: '', cursor: 0 };
+  const token = tokens.findLast(({ span }) => span.start < Math.min(span.end, cursor));
   if (token === undefined) return { text, cursor };
   const parent = listEnclosingNodes(document, cursor).at(0);
   return token.type === ',' && parent

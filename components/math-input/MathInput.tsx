@@ -1,15 +1,9 @@
 import { useMemo, useRef, useState } from 'react';
-import {
-  type GestureResponderEvent,
-  type LayoutChangeEvent,
-  Pressable,
-  StyleSheet,
-  useWindowDimensions,
-  View,
-} from 'react-native';
+import { type GestureResponderEvent, Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { ControlText } from '@/components/AppText';
 import { useThemedStyles } from '@/components/theme/use-theme';
+import { useLayoutSize } from '@/components/use-layout-size';
 import { useLongPress } from '@/components/use-long-press';
 import { MAX_CONTROL_FONT_SCALE, type Theme } from '@/constants/theme';
 import { createDocument } from '@/editor/document';
@@ -20,7 +14,7 @@ import { findCaretShape, findNearestCursor, measureDocument } from '@/lib/input-
 
 import { Caret } from './Caret';
 import { CaretScrollView } from './CaretScrollView';
-import { DEFAULT_MAX_SIZE, fitFontSize, getDrawnRegion, type Viewport } from './fit-input';
+import { DEFAULT_MAX_SIZE, fitFontSize, getDrawnRegion } from './fit-input';
 import { InputDrawing } from './InputDrawing';
 import { useInputSpeech } from './use-input-speech';
 
@@ -53,7 +47,7 @@ export function MathInput({
 }: MathInputProps) {
   const styles = useThemedStyles(buildStyles);
   const window = useWindowDimensions();
-  const [viewport, setViewport] = useState<Viewport>(window);
+  const [viewport, measureViewport] = useLayoutSize(window);
   const [pageX, setPageX] = useState(0);
   const [pageY, setPageY] = useState(0);
   const touchedCursorRef = useRef<number | null>(null);
@@ -76,12 +70,6 @@ export function MathInput({
     y: (caretShape.y - bounds.y) * size,
     height: caretShape.height * size,
   };
-
-  function measureViewport({ nativeEvent: { layout } }: LayoutChangeEvent): void {
-    // A screen that is covered by another one can have no size.
-    if (layout.width > 0 && layout.height > 0)
-      setViewport({ width: Math.floor(layout.width), height: Math.floor(layout.height) });
-  }
 
   function trackTouch({ nativeEvent: { locationX, locationY } }: GestureResponderEvent): boolean {
     const top = Math.max(viewport.height - bounds.height * size, 0) / 2;

@@ -65,9 +65,11 @@ export function normalizeCharacters(source: string): NormalizedText {
   let text = '';
   let sourceIndex = 0;
   characters.forEach((character, index) => {
-    text += normalizeCharacter(characters, index);
+    const cleanForm = normalizeCharacter(characters, index);
+    text += cleanForm;
     while (sourceIndexes.length < text.length) sourceIndexes.push(sourceIndex);
     sourceIndex += character.length;
+    if (cleanForm.endsWith(SUPERSCRIPT_END)) sourceIndexes[text.length - 1] = sourceIndex;
   });
   sourceIndexes.push(source.length);
   return { text, sourceIndexes };

@@ -89,18 +89,15 @@ function parseProduct(stream: TokenStream): SyntaxNode {
 function continueProduct(stream: TokenStream, first: SyntaxNode): SyntaxNode {
   const parseOperand = first.kind === 'polar' ? parsePolarFactor : parseFactor;
   const product = createProduct(stream, first, parseProductLinks(stream, parseOperand));
-  const unit = stream.acceptToken('rad');
-  const result: SyntaxNode =
-    unit === null
-      ? parseOptionalAngle(stream, product)
-      : {
-          kind: 'postfix',
-          operator: 'rad',
-          operatorSpan: unit.span,
-          operand: product,
-          span: stream.getSpanFrom(product),
-        };
+  const result = parseRadianUnit(stream, product) ?? parseOptionalAngle(stream, product);
   return result === product ? product : stream.parseNested(() => continueProduct(stream, result));
+}
+
+function parseRadianUnit(stream: TokenStream, operand: SyntaxNode): SyntaxNode | null {
+  const unit = stream.acceptToken('rad');
+  if (unit === null) return null;
+  const span = stream.getSpanFrom(operand);
+  return continuePower(stream, { kind: 'postfix', operator: 'rad', operatorSpan: unit.span, operand, span });
 }
 
 /** After one polar number, each factor may be another: `10∠30/2∠15`. */
@@ -139,15 +136,15 @@ function parseFactor(stream: TokenStream): SyntaxNode {
 }
 
 function parseCombination(stream: TokenStream): SyntaxNode {
-  const total = parsePower(stream);
+  const total = continuePower(stream, parsePrimary(stream, GRAMMAR));
   const operator = stream.acceptToken('nCr', 'nPr');
   if (operator === null) return total;
   const args = [total, stream.parseNested(() => parseFactor(stream))];
   return createBuiltinCall(operator.type, { nameSpan: operator.span, args, span: stream.getSpanFrom(total) });
 }
 
-function parsePower(stream: TokenStream): SyntaxNode {
-  const base = parsePostfixes(stream, parsePrimary(stream, GRAMMAR));
+function continuePower(stream: TokenStream, operand: SyntaxNode): SyntaxNode {
+  const base = parsePostfixes(stream, operand);
   if (stream.acceptToken('^') === null) return base;
   const exponent = convertToOperand(stream.parseNested(() => parseFactor(stream)));
   return { kind: 'power', notation: 'caret', base: convertToOperand(base), exponent, span: stream.getSpanFrom(base) };

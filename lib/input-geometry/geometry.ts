@@ -9,7 +9,8 @@ import { measureRow } from './measure';
 const MIN_ASCENT = 0.9;
 const MIN_DESCENT = 0.3;
 /** Room for the caret, an error mark and the overhang of an italic letter. */
-const PADDING = 0.16;
+const HORIZONTAL_PADDING = 0.12;
+const VERTICAL_PADDING = 0.07;
 
 /** Where each part of the input is drawn, in em. */
 export interface InputGeometry {
@@ -20,11 +21,12 @@ export interface InputGeometry {
 }
 
 export function measureDocument({ layout, stops }: EditorDocument): InputGeometry {
-  const { width, ascent, descent, shapes } = measureRow(layout, 1, 'display');
-  const top = -Math.max(ascent, MIN_ASCENT) - PADDING;
+  const { width, shapes } = measureRow(layout, 1, 'display');
+  const top = shapes.reduce((y, shape) => Math.min(y, shape.y), -MIN_ASCENT) - VERTICAL_PADDING;
+  const bottom = shapes.reduce((y, shape) => Math.max(y, shape.y + shape.height), MIN_DESCENT) + VERTICAL_PADDING;
   const reachableStops = new Set(stops);
   return {
-    bounds: { x: -PADDING, y: top, width: width + 2 * PADDING, height: Math.max(descent, MIN_DESCENT) + PADDING - top },
+    bounds: { x: -HORIZONTAL_PADDING, y: top, width: width + 2 * HORIZONTAL_PADDING, height: bottom - top },
     glyphs: shapes.filter((shape) => shape.kind === 'glyph'),
     rules: shapes.filter((shape) => shape.kind === 'rule'),
     stopShapes: shapes
@@ -39,8 +41,9 @@ export function findCaretShape({ stopShapes }: InputGeometry, cursor: number): S
   return stopShapes[stops.indexOf(findActiveStop(stops, cursor))];
 }
 
-/** Returns the cursor whose caret, or empty box, is nearest to the point. */
-export function findNearestCursor({ stopShapes }: InputGeometry, x: number, y: number): number {
+/** Returns the cursor whose caret, or empty box, is nearest to the point. Past the right edge it is the last. */
+export function findNearestCursor({ bounds, stopShapes }: InputGeometry, x: number, y: number): number {
+  if (x > bounds.x + bounds.width) return stopShapes[stopShapes.length - 1].stop.index;
   const distances = stopShapes.map((shape) =>
     Math.hypot(
       Math.max(shape.x - x, x - shape.x - shape.width, 0),

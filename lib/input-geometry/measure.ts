@@ -43,7 +43,7 @@ function measureNode(node: LayoutNode, previousBox: Box, scale: number, fraction
     case 'box':
       return measureStop(node, scale);
     case 'thinSpace':
-      return createSpace(THIN_SPACE_WIDTH * scale);
+      return createSpace(THIN_SPACE_WIDTH);
     case 'fraction':
       return measureFraction(node, scale, fractionStyle, measureCompactRow);
     case 'scripts':

@@ -10,6 +10,8 @@ import type { LayoutContext, Row } from './types';
 
 /** Text past the length or nesting limit is one invalid node, of which only the two ends are shown. */
 const INVALID_END_LENGTH = 12;
+/** Excludes the marks that normalization puts around a superscript or subscript. */
+const NUMBER_CHARACTER = /[\d\s.,+-]/;
 
 export function formatUserName(name: string): string {
   return formatLatexName(isNameIn(GREEK_LETTERS, name) ? GREEK_LETTERS[name] : name);
@@ -33,7 +35,7 @@ export function layOutNumber({ span }: NumberSyntax, context: LayoutContext): Ro
     end: span.start + sourceIndexes[index + 1],
   });
   const characterRows = Array.from(text, (character, index) =>
-    layOutToken(formatNumberCharacter(character), getSpan(index)),
+    NUMBER_CHARACTER.test(character) ? layOutToken(formatNumberCharacter(character), getSpan(index)) : [],
   );
   const exponentIndex = text.search(/e/i);
   if (exponentIndex === -1) return characterRows.flat();

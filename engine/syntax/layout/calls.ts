@@ -26,7 +26,10 @@ function layOutBareOperand(operand: SyntaxNode, context: LayoutContext): Row {
 
 function layOutArguments({ brackets }: CallSyntax, args: readonly SyntaxNode[], context: LayoutContext): Row {
   if (args.length === 0) return [];
-  if (args.length === 1 && isMatrixSyntax(args[0])) return [THIN_SPACE, ...context.layOutNode(args[0]), THIN_SPACE];
+  if (args.length === 1 && isMatrixSyntax(args[0])) {
+    const matrix = context.layOutNode(args[0]);
+    return context.isEditable ? [THIN_SPACE, ...matrix, THIN_SPACE] : matrix;
+  }
   // The first stop is dropped, because a key between a name and its bracket would separate the two.
   if (brackets !== null) return layOutBrackets(brackets, layOutItems(args, context), context).slice(1);
   if (args.length === 1) return layOutBareOperand(args[0], context);

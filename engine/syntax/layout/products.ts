@@ -73,14 +73,19 @@ function layOutOperator(left: Factor['node'], { link, node: right }: Factor, { i
   const { operatorSpan } = link;
   if (link.operator === 'mod') return layOutToken('\\mathbin{\\mathrm{mod}}', operatorSpan, 'binary');
   if (!isImplicit(link)) {
-    if (isEditable || startsLikeNumber(right)) return layOutToken('\\times ', operatorSpan, 'binary');
-    if (isWord(left) || isWord(right) || (isNamedCall(left) && !isNamedCall(right)))
+    // Beside a letter, × is easily taken for x.
+    const isBesideLetter = getBase(left).kind === 'name' || getBase(right).kind === 'name';
+    if (startsLikeNumber(right) || (isEditable && !isBesideLetter))
+      return layOutToken('\\times ', operatorSpan, 'binary');
+    if (isEditable || isWord(left) || isWord(right) || (isNamedCall(left) && !isNamedCall(right)))
       return layOutToken('\\cdot ', operatorSpan, 'binary');
   }
   if (startsLikeNumber(right) && left.kind !== 'invalid')
     return left.kind === 'number' ? [THIN_SPACE, THIN_SPACE] : [createTemplateSymbol('\\cdot ', 'binary')];
+  const isAfterRadical = left.kind === 'call' && RADICAL_NAMES.has(left.callee.name);
   // TeX spaces a function name itself, but an editable layout is drawn symbol by symbol.
-  const needsSpace = isWord(left) || isWord(right) || (isEditable && (isNamedCall(left) || isNamedCall(right)));
+  const needsSpace =
+    isAfterRadical || isWord(left) || isWord(right) || (isEditable && (isNamedCall(left) || isNamedCall(right)));
   return needsSpace ? [THIN_SPACE] : [];
 }
 
