@@ -1,10 +1,10 @@
-import { createProduct, createSum, IMAGINARY_UNIT, ZERO } from '@/engine/expression/create';
-import { containsConstant, getFactors, getTerms, isConstantNamed } from '@/engine/expression/inspect';
-import { addExpressions } from '@/engine/expression/normal-form';
+import { createCall, createProduct, createSum, IMAGINARY_UNIT, ZERO } from '@/engine/expression/create';
+import { containsConstant, getFactors, getTerms, isCallTo, isConstantNamed } from '@/engine/expression/inspect';
+import { addExpressions, divideExpressions, multiplyExpressions } from '@/engine/expression/normal-form';
 import type { Expression } from '@/engine/expression/types';
 
-import { expandExpression } from './polynomial';
 import { estimateExpansionSize } from './expansion-size';
+import { expandExpression } from './polynomial';
 
 const MAX_TERM_COUNT = 200;
 
@@ -37,4 +37,17 @@ export function splitComplexParts(value: Expression): ComplexParts | null {
 /** Returns the raw tree `real+imaginary*i`. */
 export function createComplexNumber(real: Expression, imaginary: Expression): Expression {
   return createSum(real, createProduct(imaginary, IMAGINARY_UNIT));
+}
+
+/** Returns `r` when `value` is r*cos(a) ± r*sin(a)*i, and otherwise null. `r` may be negative. */
+export function readPolarScale(value: Expression): Expression | null {
+  const parts = splitComplexParts(value);
+  if (parts === null) return null;
+  for (const cosine of getFactors(parts.real).filter((factor) => isCallTo(factor, 'cos'))) {
+    const [angle] = cosine.args;
+    const scale = divideExpressions(parts.real, cosine);
+    const sign = divideExpressions(parts.imaginary, multiplyExpressions(scale, createCall('sin', angle)));
+    if (sign.kind === 'number' && sign.value.abs().equals(1)) return scale;
+  }
+  return null;
 }

@@ -1,7 +1,7 @@
-import { getChildren, getStructuralKey } from '@/engine/expression/traverse';
 import { getInteger, splitPower } from '@/engine/expression/inspect';
 import { memoizeByNode } from '@/engine/expression/memoize';
 import { estimateLog10 } from '@/engine/expression/rational';
+import { getChildren, getStructuralKey } from '@/engine/expression/traverse';
 
 import { readPowerOfSum } from './distribute';
 

@@ -3,7 +3,7 @@ import type Fraction from 'fraction.js';
 
 import { readCoefficients } from '@/engine/cas/coefficients';
 import { replaceGenerators } from '@/engine/cas/generators';
-import { divideWithCas, expandWithCas, factorWithCas } from '@/engine/cas/polynomial';
+import { divideWithCas, expandWithCas, factorWithCas, isIrreducible } from '@/engine/cas/polynomial';
 import { UnsolvedError } from '@/engine/derivation/errors';
 import { createProduct, ZERO } from '@/engine/expression/create';
 import { getFactors, getInteger, getTerms, splitPower } from '@/engine/expression/inspect';
@@ -12,6 +12,7 @@ import {
   divideExpressions,
   multiplyExpressions,
   negateExpression,
+  normalizeNode,
   raiseToPower,
 } from '@/engine/expression/normal-form';
 import { containsNode } from '@/engine/expression/traverse';
@@ -56,7 +57,9 @@ function expandTerm(term: Expression): Expression {
   const productCount = countPartialProducts(term);
   if (productCount === 1) return term;
   if (productCount > MAX_PARTIAL_PRODUCT_COUNT) return expandLargeTerm(term);
-  return addExpressions(...listPartialProducts(getFactors(term)).map((factors) => multiplyExpressions(...factors)));
+  return addExpressions(
+    ...listPartialProducts(getFactors(term)).map((factors) => multiplyExpressions(...factors.map(normalizeNode))),
+  );
 }
 
 function expandBrackets(term: Expression): Expression {
@@ -166,4 +169,8 @@ export function findRationalZeros(polynomial: Expression, variable: string): Fra
 export function findLinearZero(polynomial: Expression, variable: string): Expression | null {
   const coefficients = getPolynomialCoefficients(polynomial, variable);
   return coefficients?.length === 2 ? divideExpressions(negateExpression(coefficients[0]), coefficients[1]) : null;
+}
+
+export function isProvenIrreducible(polynomial: Expression): boolean {
+  return isIrreducible(expandExpression(replaceGenerators([polynomial]).expressions[0]));
 }

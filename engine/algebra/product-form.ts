@@ -1,6 +1,8 @@
 /** Helpers for a product of powers in normal form. */
-import { getFactors, getInteger, splitPower } from '@/engine/expression/inspect';
+import { createNumber } from '@/engine/expression/create';
+import { getFactors, getInteger, splitCoefficient, splitPower } from '@/engine/expression/inspect';
 import { multiplyExpressions, raiseToPower } from '@/engine/expression/normal-form';
+import { splitQuotient } from '@/engine/expression/split';
 import type { Expression, SumNode } from '@/engine/expression/types';
 
 function getSumBase(factor: Expression): SumNode | null {
@@ -25,4 +27,11 @@ export function mapSumFactors(product: Expression, transform: (sum: SumNode) => 
   return mappedFactors.every((factor, index) => factor === factors[index])
     ? product
     : multiplyExpressions(...mappedFactors);
+}
+
+/** Like `splitQuotient`, but the denominator of the rational coefficient goes below the fraction bar too. */
+export function splitIntegerQuotient(term: Expression): { numerator: Expression; denominator: Expression } {
+  const { numerator, denominator } = splitQuotient(term);
+  const scale = createNumber(splitCoefficient(numerator).coefficient.d);
+  return { numerator: multiplyExpressions(scale, numerator), denominator: multiplyExpressions(scale, denominator) };
 }

@@ -1,11 +1,8 @@
-import { createNumber } from '@/engine/expression/create';
-import { splitCoefficient } from '@/engine/expression/inspect';
-import { multiplyExpressions } from '@/engine/expression/normal-form';
-import { splitQuotient } from '@/engine/expression/split';
 import type { Expression } from '@/engine/expression/types';
 
 import { deriveDecomposition } from './partial-fractions/decompose';
 import { expandExpression } from './polynomial';
+import { splitIntegerQuotient } from './product-form';
 import { writeAsSingleFraction } from './single-fraction';
 
 /**
@@ -13,12 +10,8 @@ import { writeAsSingleFraction } from './single-fraction';
  * expanded polynomials. Calls, radicals and constants act as further variables.
  */
 export function combineFractions(expression: Expression): { numerator: Expression; denominator: Expression } {
-  const { numerator, denominator } = splitQuotient(writeAsSingleFraction(expression));
-  const scale = createNumber(splitCoefficient(numerator).coefficient.d);
-  return {
-    numerator: expandExpression(multiplyExpressions(scale, numerator)),
-    denominator: multiplyExpressions(scale, denominator),
-  };
+  const { numerator, denominator } = splitIntegerQuotient(writeAsSingleFraction(expression));
+  return { numerator: expandExpression(numerator), denominator };
 }
 
 /**

@@ -29,6 +29,11 @@ function listDenominatorSums(product: Expression): SumNode[] {
   return listSumFactors(splitQuotient(product).denominator);
 }
 
+/** Factors the denominators of `terms` as far as their lowest common denominator needs. */
+export function factorSharedDenominators(terms: readonly Expression[]): readonly Expression[] {
+  return exposeSharedFactors(terms, terms.flatMap(listDenominatorSums));
+}
+
 function isImproperRadical(factor: Expression): boolean {
   if (factor.kind !== 'power' || factor.base.kind !== 'sum' || factor.exponent.kind !== 'number') return false;
   return factor.exponent.value.gt(1);
@@ -43,9 +48,8 @@ function expandNumerator(numerator: Expression): Expression {
 }
 
 function addOverCommonDenominator(sum: SumNode): Expression {
-  const terms = sum.terms.map(writeAsSingleFraction);
   const { commonFactor, cofactor } = extractCommonFactor(
-    exposeSharedFactors(terms, terms.flatMap(listDenominatorSums)),
+    factorSharedDenominators(sum.terms.map(writeAsSingleFraction)),
   );
   const numerator = factorOutCommonFactor(expandNumerator(cofactor));
   // A squared radical can release a new denominator, as sqrt(1+1/(x+1))^2 does.

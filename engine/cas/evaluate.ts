@@ -1,21 +1,24 @@
+import type { MathJsonExpression } from '@cortex-js/compute-engine/math-json';
+
 import { createList } from '@/engine/expression/create';
 import type { Expression } from '@/engine/expression/types';
 import { getFreeVariables } from '@/engine/expression/variables';
 
 import { convertFromMathJson } from './from-math-json';
 import { runWithCas } from './library';
-import { UNKNOWN_PREFIX } from './names';
+import { encodeUnknownName } from './names';
 import { convertOperation } from './to-math-json';
 
 /**
- * Applies the library's `operator` to `operands`, whose unknowns are real. Returns the unverified result in normal
- * form, or null when the library fails, leaves the operation unevaluated or returns what Surd cannot represent.
+ * Evaluates `operation`, in which `realUnknowns` are real. Returns the unverified result in normal form, or null when
+ * the library fails, leaves the operation unevaluated or returns what Surd cannot represent.
  */
-export function evaluateWithCas(operator: string, ...operands: Expression[]): Expression | null {
-  const operation = convertOperation(operator, operands);
-  if (operation === null) return null;
+export function evaluateMathJson(
+  operation: MathJsonExpression,
+  realUnknowns: readonly string[] = [],
+): Expression | null {
   const result = runWithCas((engine) => {
-    for (const name of getFreeVariables(createList(operands))) engine.declare(UNKNOWN_PREFIX + name, 'real');
+    for (const name of realUnknowns) engine.declare(encodeUnknownName(name), 'real');
     try {
       return engine.expr(operation).evaluate().json;
     } catch {
@@ -24,4 +27,10 @@ export function evaluateWithCas(operator: string, ...operands: Expression[]): Ex
     }
   });
   return result === null ? null : convertFromMathJson(result);
+}
+
+/** Applies the library's `operator` to `operands`, whose unknowns are real, through `evaluateMathJson`. */
+export function evaluateWithCas(operator: string, ...operands: Expression[]): Expression | null {
+  const operation = convertOperation(operator, operands);
+  return operation === null ? null : evaluateMathJson(operation, getFreeVariables(createList(operands)));
 }

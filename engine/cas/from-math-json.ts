@@ -26,7 +26,7 @@ import {
 import { parseDecimalLiteral } from '@/engine/expression/rational';
 import type { Expression } from '@/engine/expression/types';
 
-import { CAS_CONSTANTS, CAS_FUNCTIONS, PHYSICAL_CONSTANT_PREFIX, UNKNOWN_PREFIX } from './names';
+import { CAS_CONSTANTS, CAS_FUNCTIONS, decodeUnknownName, PHYSICAL_CONSTANT_PREFIX } from './names';
 
 const CONSTANT_NAMES = new Map([...CAS_CONSTANTS].map(([name, casName]) => [casName, name]));
 const FUNCTION_NAMES = new Map([...CAS_FUNCTIONS].map(([name, casName]) => [casName, name]));
@@ -53,7 +53,8 @@ function convertLiteral(literal: string): Expression | null {
 }
 
 function convertSymbol(casName: string): Expression | null {
-  if (casName.startsWith(UNKNOWN_PREFIX)) return createSymbol(casName.slice(UNKNOWN_PREFIX.length));
+  const unknownName = decodeUnknownName(casName);
+  if (unknownName !== null) return createSymbol(unknownName);
   if (casName.startsWith(PHYSICAL_CONSTANT_PREFIX)) {
     const name = casName.slice(PHYSICAL_CONSTANT_PREFIX.length);
     return isNameIn(PHYSICAL_CONSTANTS, name) ? createConstant(name) : null;

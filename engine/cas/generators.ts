@@ -61,16 +61,17 @@ export function replaceGenerators(expressions: readonly Expression[]): Generator
   }
 
   const generatorsByName = new Map<string, Expression>();
-  const replacementsByUnit = new Map<string, Expression>();
+  const replacementsByUnit = new Map<string, { symbol: Expression; degreeGcd: Fraction }>();
   for (const [key, { unit, degreeGcd }] of units) {
     if (unit.base.kind === 'symbol' && equalsNumber(unit.exponent, 1) && degreeGcd.equals(1)) continue;
     const name = findUnusedName(createList(expressions), [`G${generatorsByName.size}`]);
     generatorsByName.set(name, raiseToPower(unit.base, multiplyExpressions(createNumber(degreeGcd), unit.exponent)));
-    replacementsByUnit.set(key, raiseToPower(createSymbol(name), createNumber(degreeGcd.inverse())));
+    replacementsByUnit.set(key, { symbol: createSymbol(name), degreeGcd });
   }
 
   function replaceUnit(unit: PowerNode, degree: Fraction): Expression {
-    return createPower(replacementsByUnit.get(getStructuralKey(unit)) ?? unit.base, createNumber(degree));
+    const { symbol = unit.base, degreeGcd = ONE.value } = replacementsByUnit.get(getStructuralKey(unit)) ?? {};
+    return createPower(symbol, createNumber(degree.div(degreeGcd)));
   }
   return {
     expressions:

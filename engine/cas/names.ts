@@ -3,7 +3,7 @@ import type { BuiltinName } from '@/engine/builtins/functions';
 import type { RelationOperator } from '@/engine/expression/types';
 
 /** The prefixes keep users' names, such as `D` and `N`, apart from the library's own. */
-export const UNKNOWN_PREFIX = 'u_';
+const UNKNOWN_PREFIX = 'u_';
 export const PHYSICAL_CONSTANT_PREFIX = 'p_';
 
 export const CAS_CONSTANTS = new Map<ConstantName, string>([
@@ -64,3 +64,14 @@ export const CAS_RELATIONS: Record<RelationOperator, string> = {
   '>': 'Greater',
   '>=': 'GreaterEqual',
 };
+
+/** Spells `name` with character codes, because the library rejects a symbol that mixes Latin and Greek letters. */
+export function encodeUnknownName(name: string): string {
+  return UNKNOWN_PREFIX + [...name].map((character) => character.codePointAt(0)).join('_');
+}
+
+/** Returns null when `casName` does not come from `encodeUnknownName`. */
+export function decodeUnknownName(casName: string): string | null {
+  if (!casName.startsWith(UNKNOWN_PREFIX)) return null;
+  return String.fromCodePoint(...casName.slice(UNKNOWN_PREFIX.length).split('_').map(Number));
+}

@@ -37,9 +37,13 @@ function convertFactorization({ coefficient, factors }: RationalFactorization, v
   );
 }
 
-/** A factor either divides every coefficient, or has the main variable and so remains a factor at the sample point. */
-function isIrreducible(coefficients: readonly Expression[]): boolean {
-  if (mayHaveCommonFactor(coefficients)) return false;
+/**
+ * True when the expanded `polynomial` is proven not to factor. A factor either divides each coefficient of the first
+ * variable, or contains that variable and so remains a factor at the sample point.
+ */
+export function isIrreducible(polynomial: Expression): boolean {
+  const coefficients = readCoefficients(polynomial, getFreeVariables(polynomial)[0]);
+  if (coefficients === null || mayHaveCommonFactor(coefficients)) return false;
   if (coefficients.length === 2) return true;
   const factors = factorAtSamplePoint(coefficients)?.factors ?? [];
   return factors.length === 1 && factors[0].multiplicity === 1;
@@ -54,7 +58,7 @@ export function factorWithCas(polynomial: Expression): Expression | null {
   const coefficients = readCoefficients(polynomial, variable);
   if (coefficients === null) return null;
   if (otherVariables.length > 0)
-    return isIrreducible(coefficients) ? polynomial : keepIfEqual(evaluateWithCas('Factor', polynomial), polynomial);
+    return isIrreducible(polynomial) ? polynomial : keepIfEqual(evaluateWithCas('Factor', polynomial), polynomial);
   if (coefficients.length === 2) return polynomial;
   const factorization = factorAtSamplePoint(coefficients);
   return factorization === null ? null : convertFactorization(factorization, variable);

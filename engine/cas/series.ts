@@ -1,18 +1,10 @@
 /** The library's unverified limits, series expansions, sums and products. Each is null when the library has none. */
-import type { MathJsonExpression } from '@cortex-js/compute-engine/math-json';
-
 import { createNumber, createSymbol, ZERO } from '@/engine/expression/create';
 import { getInfinitySign } from '@/engine/expression/inspect';
 import type { Expression } from '@/engine/expression/types';
 
-import { evaluateWithCas } from './evaluate';
-import { convertFromMathJson } from './from-math-json';
-import { runWithCas } from './library';
+import { evaluateMathJson, evaluateWithCas } from './evaluate';
 import { convertOperation, convertToMathJson } from './to-math-json';
-
-function evaluateMathJson(operation: MathJsonExpression): Expression | null {
-  return convertFromMathJson(runWithCas((engine) => engine.expr(operation).evaluate().json));
-}
 
 export function findLimitWithCas(
   expression: Expression,

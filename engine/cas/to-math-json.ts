@@ -5,7 +5,7 @@ import { getNumerator } from '@/engine/expression/rational';
 import { getChildren } from '@/engine/expression/traverse';
 import type { Expression } from '@/engine/expression/types';
 
-import { CAS_CONSTANTS, CAS_FUNCTIONS, CAS_RELATIONS, PHYSICAL_CONSTANT_PREFIX, UNKNOWN_PREFIX } from './names';
+import { CAS_CONSTANTS, CAS_FUNCTIONS, CAS_RELATIONS, encodeUnknownName, PHYSICAL_CONSTANT_PREFIX } from './names';
 
 const CAS_OPERATORS = { sum: 'Add', product: 'Multiply', power: 'Power', list: 'List', set: 'Set' };
 
@@ -27,7 +27,7 @@ export function convertToMathJson(expression: Expression): MathJsonExpression | 
       return expression.value.d === 1n ? numerator : ['Rational', numerator, convertInteger(expression.value.d)];
     }
     case 'symbol':
-      return UNKNOWN_PREFIX + expression.name;
+      return encodeUnknownName(expression.name);
     case 'constant':
       return CAS_CONSTANTS.get(expression.name) ?? PHYSICAL_CONSTANT_PREFIX + expression.name;
     case 'call': {

@@ -4,9 +4,10 @@ export const ALGEBRA_RULES = {
   expandAndCollect: { title: 'Multiply out and collect like terms' },
   takeOutCommonFactor: { title: 'Take out the common factor', formula: 'ab+ac=a(b+c)' },
   writeAsSingleFraction: { title: 'Write as a single fraction' },
+  factorDenominators: { title: 'Factor the denominators' },
+  factorTopAndBottom: { title: 'Factor the numerator and the denominator' },
   cancelSharedFactors: { title: 'Cancel the common factors' },
 
-  addExponents: { title: 'Add the exponents of equal bases', formula: 'a^m a^n=a^{m+n}' },
   splitPowerBases: {
     title: 'Write the powers with the same bases',
     formula: String.raw`\left(a^m b\right)^x=a^{mx}b^x`,
@@ -38,6 +39,20 @@ export const ALGEBRA_RULES = {
     formula: String.raw`\tan(a+b)=\frac{\tan a+\tan b}{1-\tan a\tan b}`,
   },
 
+  writeTermsAsSquares: { title: 'Write each term as a square' },
+  writeTermsAsCubes: { title: 'Write each term as a cube' },
+  factorDifferenceOfSquares: { title: 'Difference of two squares', formula: 'a^2-b^2=(a-b)(a+b)' },
+  factorDifferenceOfCubes: { title: 'Difference of two cubes', formula: 'a^3-b^3=(a-b)(a^2+ab+b^2)' },
+  factorSumOfCubes: { title: 'Sum of two cubes', formula: 'a^3+b^3=(a+b)(a^2-ab+b^2)' },
+  factorPerfectSquare: { title: 'Perfect square trinomial', formula: String.raw`a^2\pm 2ab+b^2=(a\pm b)^2` },
+  factorPerfectCube: { title: 'Perfect cube', formula: 'a^3+3a^2b+3ab^2+b^3=(a+b)^3' },
+  factorTrinomial: { title: 'Factor the trinomial: {first} and {second} multiply to {product} and add to {sum}' },
+  splitMiddleTerm: { title: 'Split the middle term: {first} and {second} multiply to {product} and add to {sum}' },
+  factorEachGroup: { title: 'Factor by grouping' },
+  takeOutCommonBracket: { title: 'Take out the common bracket' },
+  useFactorTheorem: { title: 'Factor theorem: {zero} is a root, so divide by {factor}' },
+  splitIntoIrreducibleFactors: { title: 'Split into factors of lower degree' },
+
   useLongDivision: { title: 'Use polynomial long division' },
   factorDenominator: { title: 'Factor the denominator' },
   writePartialFractionForm: { title: 'Write the form of the partial fractions' },
@@ -49,5 +64,8 @@ export const ALGEBRA_RULES = {
 } satisfies RuleTable;
 
 export const ALGEBRA_MESSAGES = {
+  cancelledPoles: 'For {conditions}. Otherwise the original divides by zero.',
+  irreduciblePolynomial: "This doesn't factor with rational coefficients.",
+  factoringIncomplete: "Surd couldn't factor this completely.",
   notRationalFunction: 'Partial fractions need one polynomial in {variable} divided by another.',
 } satisfies MessageTable;

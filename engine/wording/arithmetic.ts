@@ -1,6 +1,58 @@
 import type { MessageTable, RuleTable } from './types';
 
 export const ARITHMETIC_RULES = {
+  addNumbers: { title: 'Add' },
+  subtractNumbers: { title: 'Subtract' },
+  addAndSubtractNumbers: { title: 'Add and subtract from left to right' },
+  multiplyNumbers: { title: 'Multiply' },
+  divideNumbers: { title: 'Divide' },
+  evaluatePower: { title: 'Work out the power' },
+  cancelMinusSigns: { title: 'Two minus signs make a plus', formula: '-(-a)=a' },
+  divideByZero: { title: 'Division by zero has no value' },
+  findNoValue: { title: 'This operation has no value' },
+
+  useLowestCommonDenominator: { title: 'Use the lowest common denominator, {denominator}' },
+  combineNumerators: {
+    title: 'Combine the numerators',
+    formula: String.raw`\frac{a}{c}\pm\frac{b}{c}=\frac{a\pm b}{c}`,
+  },
+  multiplyFractions: {
+    title: 'Multiply the numerators and the denominators',
+    formula: String.raw`\frac{a}{b}\cdot\frac{c}{d}=\frac{ac}{bd}`,
+  },
+  multiplyByReciprocal: {
+    title: 'To divide, multiply by the reciprocal',
+    formula: String.raw`a\div\frac{b}{c}=a\cdot\frac{c}{b}`,
+  },
+  reduceFraction: { title: 'Divide top and bottom by {divisor}' },
+  multiplyTopAndBottom: { title: 'Multiply top and bottom by {multiplier}' },
+  divideEachTerm: { title: 'Divide each term' },
+  divideCoefficients: { title: 'Divide the coefficient' },
+  writeDecimalsAsFractions: { title: 'Write each decimal as a fraction' },
+
+  useZeroExponent: { title: 'Zero exponent', formula: 'a^0=1' },
+  useNegativeExponent: { title: 'Negative exponent', formula: String.raw`a^{-n}=\frac{1}{a^n}` },
+  addExponents: { title: 'Add the exponents of equal bases', formula: 'a^m a^n=a^{m+n}' },
+  subtractExponents: {
+    title: 'Cancel equal bases by subtracting exponents',
+    formula: String.raw`\frac{a^m}{a^n}=a^{m-n}`,
+  },
+  multiplyExponents: { title: 'Power of a power', formula: String.raw`\left(a^m\right)^n=a^{mn}` },
+  raiseEachFactor: { title: 'Power of a product', formula: '(ab)^n=a^n b^n' },
+
+  useDistributiveLaw: { title: 'Distributive law', formula: 'a(b+c)=ab+ac' },
+  distributeMinusSign: { title: 'Change the sign of each term in the bracket', formula: '-(a+b)=-a-b' },
+  multiplyEachTerm: {
+    title: 'Multiply each term by each term of the other bracket',
+    formula: '(a+b)(c+d)=ac+ad+bc+bd',
+  },
+  multiplySumAndDifference: { title: 'Product of a sum and a difference', formula: '(a+b)(a-b)=a^2-b^2' },
+  squareBinomial: { title: 'Square of a binomial', formula: '(a+b)^2=a^2+2ab+b^2' },
+  useBinomialTheorem: { title: 'Binomial theorem', formula: String.raw`(a+b)^n=\sum_{k=0}^{n}{n\choose k}a^{n-k}b^k` },
+  multiplyTerms: { title: 'Work out each product' },
+  addLikeTerms: { title: 'Collect like terms' },
+  dropZeroTerm: { title: 'Adding zero changes nothing' },
+
   useKnownValue: { title: 'Use the known value' },
   takeAbsoluteValue: { title: 'Take the absolute value' },
   takeSign: { title: 'Find the sign' },
@@ -10,6 +62,15 @@ export const ARITHMETIC_RULES = {
   takeMinimum: { title: 'Pick the smallest value' },
   takeMaximum: { title: 'Pick the largest value' },
 
+  takeExactRoot: { title: 'Take the root' },
+  cancelRootAndPower: { title: 'The power undoes the root', formula: String.raw`\left(\sqrt[n]{a}\right)^n=a` },
+  workOutDenominator: { title: 'Work out the denominator' },
+  factorRadicand: { title: 'Find the largest perfect power under the root' },
+  splitRootOfFraction: {
+    title: 'Root of a fraction',
+    formula: String.raw`\sqrt[n]{\frac{a}{b}}=\frac{\sqrt[n]{a}}{\sqrt[n]{b}}`,
+  },
+  lowerRootIndex: { title: 'Lower the index of the root', formula: String.raw`\sqrt[kn]{a^k}=\sqrt[n]{a}` },
   simplifyRadical: { title: 'Take perfect powers out of the root', formula: String.raw`\sqrt{a^2b}=|a|\sqrt{b}` },
   multiplyRadicands: { title: 'Combine the roots', formula: String.raw`\sqrt{a}\,\sqrt{b}=\sqrt{ab}` },
   writePowerAsRoot: {
@@ -22,6 +83,7 @@ export const ARITHMETIC_RULES = {
   multiplyOutPower: { title: 'Multiply out the power' },
   multiplyOutBrackets: { title: 'Multiply out the brackets' },
 
+  writeAsPowerOfBase: { title: 'Write the number as a power of the base' },
   useLogarithmOfOne: { title: 'The logarithm of 1 is 0' },
   useLogarithmDefinition: { title: 'Definition of the logarithm', formula: String.raw`\log_b\left(b^k\right)=k` },
   useLogarithmOfPower: { title: 'Power rule for logarithms', formula: String.raw`\log\left(a^k\right)=k\log a` },
@@ -59,6 +121,15 @@ export const ARITHMETIC_RULES = {
   useHyperbolicIdentity: { title: 'Hyperbolic identity', formula: String.raw`\cosh^2a-\sinh^2a=1` },
   useLogarithmicForm: { title: 'Write the inverse hyperbolic function as a logarithm' },
 
+  useImaginaryUnit: { title: 'Square root of a negative number', formula: String.raw`\sqrt{-a}=\sqrt{a}\,i` },
+  useSquareOfI: { title: 'Replace i² with −1' },
+  usePowersOfI: { title: 'The powers of i repeat in fours', formula: String.raw`i^2=-1,\quad i^3=-i,\quad i^4=1` },
+  writeInPolarForm: { title: 'Write in polar form', formula: String.raw`z=r(\cos\theta+i\sin\theta)` },
+  findPolarModulus: { title: 'Find the distance from the origin' },
+  findPolarAngle: {
+    title: 'Find the angle, in the quadrant of the number',
+    formula: String.raw`\cos\theta=\frac{a}{r},\quad\sin\theta=\frac{b}{r}`,
+  },
   takeRealPart: { title: 'Take the real part', formula: String.raw`\operatorname{Re}(a+bi)=a` },
   takeImaginaryPart: { title: 'Take the imaginary part', formula: String.raw`\operatorname{Im}(a+bi)=b` },
   takeConjugate: { title: 'Change the sign of the imaginary part', formula: String.raw`\overline{a+bi}=a-bi` },
@@ -88,4 +159,8 @@ export const ARITHMETIC_RULES = {
   },
 } satisfies RuleTable;
 
-export const ARITHMETIC_MESSAGES = {} satisfies MessageTable;
+export const ARITHMETIC_MESSAGES = {
+  realNumbersExpected: '{name} works with real numbers only.',
+  wholeDigitCountExpected: 'The number of decimal places in round must be a whole number.',
+  polarNeedsNumber: 'polar needs a number, with no unknowns.',
+} satisfies MessageTable;

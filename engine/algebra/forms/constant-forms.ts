@@ -18,8 +18,8 @@ import type { Expression } from '@/engine/expression/types';
 import { compileRealFunction } from '@/engine/numeric/sample';
 import { isZeroValue } from '@/engine/numeric/sign';
 
+import { applyRule } from '../derivation-steps';
 import { isNumericConstant } from '../expression-kinds';
-import { applyRule } from '../rewrite';
 import { isRatioCall } from '../trigonometric-ratios';
 import { isNestedRadical } from '../values/denest';
 import { evaluateKnownValues } from '../values/known-values';
@@ -27,8 +27,8 @@ import { evaluateKnownValues } from '../values/known-values';
 import { applyIdentity } from './identity';
 
 const GOLDEN_RATIO = createQuotient(createSum(ONE, createCall('sqrt', createNumber(5))), TWO);
-/** A multiple of the denominators that the square of a textbook value has. */
-const SQUARE_DENOMINATOR = 2 ** 10 * 3 ** 2 * 5;
+/** A multiple of the denominators that a textbook value or its square has. */
+const VALUE_DENOMINATOR = 2 ** 10 * 3 ** 2 * 5;
 const ANGLE_DENOMINATOR = 12;
 const MAX_NUMERATOR = 1e9;
 const ROUNDING_TOLERANCE = 1e-5;
@@ -44,9 +44,10 @@ function guessRational(value: number, denominator: number): Expression | null {
 function identifyAlgebraicValue(constant: Expression): Expression {
   if (!containsNode(constant, (node) => isRatioCall(node) || isNestedRadical(node))) return constant;
   const estimate = compileRealFunction(constant, [])();
-  const square = guessRational(estimate * estimate, SQUARE_DENOMINATOR);
-  if (square === null) return constant;
-  const guess = multiplyExpressions(createNumber(estimate < 0 ? -1 : 1), takeSquareRoot(square));
+  const square = guessRational(estimate * estimate, VALUE_DENOMINATOR);
+  const root = square && multiplyExpressions(createNumber(estimate < 0 ? -1 : 1), takeSquareRoot(square));
+  const guess = guessRational(estimate, VALUE_DENOMINATOR) ?? root;
+  if (guess === null) return constant;
   return isZeroValue(createDifference(constant, guess)) === true ? guess : constant;
 }
 

@@ -8,9 +8,9 @@ import { areIdentical, listSubexpressions } from '@/engine/expression/traverse';
 import type { Expression, NumberNode, PowerNode } from '@/engine/expression/types';
 
 import { getRationalContent } from '../common-factor';
+import { applyRule } from '../derivation-steps';
 import { isNonNegative } from '../non-negative';
 import { listPrimePowers } from '../perfect-power';
-import { applyRule } from '../rewrite';
 import { getRatioFamily, HYPERBOLIC_FAMILY, isRatioCall, type RatioCall } from '../trigonometric-ratios';
 import { evaluateKnownValues } from '../values/known-values';
 import { createLogarithm, getLogarithmBase, isLogarithm } from '../values/logarithm';

@@ -2,7 +2,8 @@ import { createStep } from '@/engine/derivation/create';
 import type { Derivation } from '@/engine/derivation/types';
 import { markChanged } from '@/engine/expression/create';
 import { memoizeByNode } from '@/engine/expression/memoize';
-import { areIdentical, mapChildren } from '@/engine/expression/traverse';
+import { replaceOutermost } from '@/engine/expression/substitute';
+import { areIdentical } from '@/engine/expression/traverse';
 import type { Expression } from '@/engine/expression/types';
 import type { RuleId } from '@/engine/wording';
 
@@ -10,11 +11,6 @@ import { evaluateKnownValues } from '../values/known-values';
 
 /** Returns the raw replacement of `node`, or null when the identity does not apply to it. */
 export type Identity = (node: Expression) => Expression | null;
-
-/** Replaces the outermost nodes to which `identity` applies, without simplifying. */
-export function replaceOutermost(expression: Expression, identity: Identity): Expression {
-  return identity(expression) ?? mapChildren(expression, (child) => replaceOutermost(child, identity));
-}
 
 /** Continues `derivation` with a line that highlights each use of `identity`, and a line that tidies it. */
 export function applyIdentity(derivation: Derivation, ruleId: RuleId, identity: Identity): Derivation {

@@ -7,6 +7,7 @@ import {
   createProduct,
   createQuotient,
   createRational,
+  ONE,
 } from '@/engine/expression/create';
 import {
   containsConstant,
@@ -56,9 +57,10 @@ function extractPerfectPowers(node: Expression): Expression | null {
   );
 }
 
-/** Returns the root of the magnitude of `coefficient` when it is rational, and otherwise 1. */
-function findCoefficientRoot(coefficient: NumberNode, index: bigint): Expression {
-  return createNumber(findRationalRoot(coefficient.value.abs(), index) ?? 1);
+/** Returns the rational root of `coefficient`, or else 1. The sign goes with an odd root. */
+function findCoefficientRoot({ value }: NumberNode, index: bigint): Expression {
+  const magnitude = findRationalRoot(value.abs(), index) ?? ONE.value;
+  return createNumber(index % 2n === 0n ? magnitude : magnitude.mul(value.s));
 }
 
 /** Applies abs(u) = u where an even root or a logarithm of `u` restricts the domain to u ≥ 0. */

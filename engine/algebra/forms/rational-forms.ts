@@ -9,20 +9,21 @@ import type { Expression } from '@/engine/expression/types';
 import type { RuleId } from '@/engine/wording';
 
 import { factorOutCommonFactor } from '../common-factor';
+import { applyRule } from '../derivation-steps';
 import { estimateExpansionSize } from '../expansion-size';
-import { hasSymbolicDenominator } from '../expression-kinds';
+import { hasSymbolicDenominator, isRationalFunction } from '../expression-kinds';
 import { expandExpression, factorToProduct, isExpanded } from '../polynomial';
 import { listSumFactors, mapSumFactors } from '../product-form';
-import { applyRule } from '../rewrite';
 import { writeAsSingleFraction } from '../single-fraction';
 import { evaluateKnownValues } from '../values/known-values';
 
-import { selectSimplest } from './complexity';
+import { measureComplexity, selectSimplest } from './complexity';
 
 /** A sum is expanded up to this size, because its terms may cancel. */
 const MAX_SUM_TERM_COUNT = 300;
 /** The expansion of a single product is shorter only when it has very few terms. */
 const MAX_PRODUCT_TERM_COUNT = 12;
+const MAX_FRACTION_GROWTH = 3;
 
 /** Expands `expression` when that can shorten it. */
 export function expandIfSmall(expression: Expression): Expression {
@@ -93,12 +94,26 @@ export function getCombiningRule(expression: Expression): RuleId {
   return listSumFactors(expression).some(hasSymbolicDenominator) ? 'writeAsSingleFraction' : 'cancelSharedFactors';
 }
 
+export function getDenominatorDegree(term: Expression): number {
+  return estimateExpansionSize(splitQuotient(term).denominator).totalDegree;
+}
+
+/** A fraction in lowest terms is preferred even when it is somewhat longer, as for (x^3-y^3)/(x^2-y^2). */
+export function isComparablyShort(fraction: Expression, original: Expression): boolean {
+  return measureComplexity(fraction) <= MAX_FRACTION_GROWTH * measureComplexity(original);
+}
+
 export function listRationalForms(derivation: Derivation): Derivation[] {
+  const { result } = derivation;
+  if (listSumFactors(result).length === 0) return [derivation];
+  const fraction = applyRule(derivation, getCombiningRule(result), () =>
+    evaluateKnownValues(shortenFraction(combineIfSmall(result))),
+  );
+  const isCancelled = getDenominatorDegree(fraction.result) < getDenominatorDegree(result);
+  if (isCancelled && isRationalFunction(result) && isComparablyShort(fraction.result, result)) return [fraction];
   return [
     derivation,
-    applyRule(derivation, 'expandAndCollect', (expression) => evaluateKnownValues(expandIfSmall(expression))),
-    applyRule(derivation, getCombiningRule(derivation.result), (expression) =>
-      evaluateKnownValues(shortenFraction(combineIfSmall(expression))),
-    ),
+    applyRule(derivation, 'expandAndCollect', () => evaluateKnownValues(expandIfSmall(result))),
+    fraction,
   ];
 }

@@ -1,18 +1,16 @@
 /** Searches the forms that the identities produce for the one of least complexity. */
-import { createStep } from '@/engine/derivation/create';
-import { UnsolvedError } from '@/engine/derivation/errors';
+import { recoverFromMathError } from '@/engine/derivation/errors';
 import type { Derivation } from '@/engine/derivation/types';
 import { IMAGINARY_UNIT } from '@/engine/expression/create';
 import { containsConstant, equalsNumber } from '@/engine/expression/inspect';
 import { memoizeByNode } from '@/engine/expression/memoize';
 import { addExpressions, multiplyExpressions } from '@/engine/expression/normal-form';
-import { areIdentical, countNodes, getChildren, getStructuralKey, mapChildren } from '@/engine/expression/traverse';
+import { areIdentical, countNodes, getChildren, getStructuralKey } from '@/engine/expression/traverse';
 import type { Expression } from '@/engine/expression/types';
 
 import { splitComplexParts } from '../complex-parts';
+import { applyRule, deriveChildren, startDerivation } from '../derivation-steps';
 import { isNumericConstant, isRationalFunction, isSumOfMonomials } from '../expression-kinds';
-import { applyRule, embedSteps, startDerivation } from '../rewrite';
-import { evaluateKnownValues } from '../values/known-values';
 
 import { selectSimplestDerivation } from './complexity';
 import { listConstantForms } from './constant-forms';
@@ -49,33 +47,11 @@ function searchForms(derivation: Derivation): Derivation {
   return simplest === derivation ? derivation : searchForms(simplest);
 }
 
-/** Simplifies the children of `expression` apart from each other. */
-function simplifyChildren(expression: Expression): Derivation {
-  const derivations = getChildren(expression).map(simplifyTree);
-  const substeps = derivations.flatMap(({ steps }) => steps);
-  if (substeps.length === 0) return startDerivation(expression);
-  const result = evaluateKnownValues(mapChildren(expression, (_, index) => derivations[index].result));
-  const steps = derivations.flatMap((derivation, changedIndex) =>
-    embedSteps(derivation.steps, (line) =>
-      mapChildren(expression, (child, index) => {
-        if (index === changedIndex) return line;
-        return index < changedIndex ? derivations[index].result : child;
-      }),
-    ),
-  );
-  return { result, steps: [...steps, createStep('simplify', result)] };
-}
-
 const simplifyTree = memoizeByNode((expression): Derivation => {
   if (getChildren(expression).length === 0 || isSumOfMonomials(expression)) return startDerivation(expression);
-  const withSimpleChildren = simplifyChildren(expression);
-  try {
-    return searchForms(withSimpleChildren);
-  } catch (error) {
-    // A candidate that is too large to expand is not the simplest form.
-    if (error instanceof UnsolvedError) return withSimpleChildren;
-    throw error;
-  }
+  const withSimpleChildren = deriveChildren(expression, simplifyTree);
+  // A candidate that is too large to expand is not the simplest form.
+  return recoverFromMathError(() => searchForms(withSimpleChildren)) ?? withSimpleChildren;
 });
 
 /** `value` is a result of `evaluateExact`. A line of the steps may repeat the one before it. */

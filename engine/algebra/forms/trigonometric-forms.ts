@@ -7,9 +7,9 @@ import { containsNode, listSubexpressions } from '@/engine/expression/traverse';
 import type { Expression } from '@/engine/expression/types';
 
 import { factorOutCommonFactor } from '../common-factor';
+import { applyRule } from '../derivation-steps';
 import { isExpanded } from '../polynomial';
 import { listSumFactors, mapSumFactors } from '../product-form';
-import { applyRule } from '../rewrite';
 import { isRatioCall, type RatioCall, writeWithSineAndCosine } from '../trigonometric-ratios';
 import { evaluateKnownValues } from '../values/known-values';
 

@@ -1,15 +1,13 @@
 /** The two textbook methods for the unknown coefficients of a partial-fraction template. */
-import { evaluateWithCas } from '@/engine/cas/evaluate';
-import { replaceGenerators } from '@/engine/cas/generators';
 import { createStep } from '@/engine/derivation/create';
-import { UnsolvedError } from '@/engine/derivation/errors';
 import type { Derivation } from '@/engine/derivation/types';
 import { createEquation, createList, createSymbol, ZERO } from '@/engine/expression/create';
-import { equalsNumber, getMatrixRows } from '@/engine/expression/inspect';
+import { equalsNumber } from '@/engine/expression/inspect';
 import { addExpressions, divideExpressions, multiplyExpressions } from '@/engine/expression/normal-form';
 import { compareFactors } from '@/engine/expression/order';
 import { substituteVariable } from '@/engine/expression/substitute';
 import type { Expression } from '@/engine/expression/types';
+import { deriveReducedEchelonForm } from '@/engine/matrix/row-reduction';
 
 import { findLinearZero, getPolynomialCoefficients } from '../polynomial';
 import { writeAsSingleFraction } from '../single-fraction';
@@ -52,17 +50,6 @@ function substituteZeros({
   return { result: solutions.map(({ value }) => value), steps: solutions.map(({ step }) => step) };
 }
 
-function solveAugmentedRows(rows: readonly (readonly Expression[])[]): Expression[] {
-  const columnCount = rows.length + 1;
-  const { expressions, restoreGenerators } = replaceGenerators(rows.flat());
-  const matrix = createList(
-    rows.map((_, index) => createList(expressions.slice(index * columnCount, (index + 1) * columnCount))),
-  );
-  const reducedRows = getMatrixRows(evaluateWithCas('RowReduce', matrix) ?? ZERO);
-  if (reducedRows === null) throw new UnsolvedError('unsolved');
-  return reducedRows.map((row) => reduceValue(restoreGenerators(row[rows.length])));
-}
-
 function equateCoefficients({
   numerator,
   denominator,
@@ -76,7 +63,9 @@ function equateCoefficients({
   });
   columns.push(getPolynomialCoefficients(numerator, variable) ?? []);
   const rows = unknowns.map((_, degree) => columns.map((column) => column.at(degree) ?? ZERO)).reverse();
-  const values = solveAugmentedRows(rows);
+  const values = deriveReducedEchelonForm(rows, unknowns.length).result.matrix.map((row) =>
+    reduceValue(row[unknowns.length]),
+  );
 
   const equations = rows.map((row) =>
     createEquation(

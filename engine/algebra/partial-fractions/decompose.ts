@@ -1,3 +1,4 @@
+import { buildPolynomial } from '@/engine/cas/coefficients';
 import { createStep } from '@/engine/derivation/create';
 import { UnsolvedError } from '@/engine/derivation/errors';
 import type { Derivation, DerivationStep } from '@/engine/derivation/types';
@@ -9,7 +10,6 @@ import { areIdentical } from '@/engine/expression/traverse';
 import type { Expression } from '@/engine/expression/types';
 
 import {
-  buildPolynomial,
   dividePolynomials,
   expandExpression,
   factorPolynomial,

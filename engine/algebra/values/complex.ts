@@ -16,14 +16,15 @@ import {
   UNDEFINED,
   ZERO,
 } from '@/engine/expression/create';
-import { equalsNumber, isConstantNamed } from '@/engine/expression/inspect';
-import { multiplyExpressions, subtractExpressions } from '@/engine/expression/normal-form';
+import { equalsNumber, isCallTo, isConstantNamed, splitCoefficient } from '@/engine/expression/inspect';
+import { divideExpressions, multiplyExpressions, subtractExpressions } from '@/engine/expression/normal-form';
 import { countNodes } from '@/engine/expression/traverse';
 import type { CallNode, Expression, PowerNode } from '@/engine/expression/types';
 import { hasFreeVariables } from '@/engine/expression/variables';
 import { computeSign } from '@/engine/numeric/sign';
 
 import { type ComplexParts, createComplexNumber, splitComplexParts } from '../complex-parts';
+import { restoreRatios } from '../forms/trigonometric-products';
 import { createRewrite, type Rewrite } from '../rewrite';
 
 import type { Evaluator } from './types';
@@ -40,7 +41,11 @@ function rewriteArgument({ real, imaginary }: ComplexParts): Rewrite | null {
       imaginarySign === 0 ? UNDEFINED : multiplyExpressions(createRational(imaginarySign, 2), PI),
     );
   if (imaginarySign === 0) return createRewrite('takeArgumentOnAxis', realSign > 0 ? ZERO : PI);
-  const angle = createCall('atan', createQuotient(imaginary, real));
+  const tangent = restoreRatios(divideExpressions(imaginary, real));
+  const angle = createCall(
+    'atan',
+    isCallTo(splitCoefficient(tangent).rest, 'tan', 'cot') ? tangent : createQuotient(imaginary, real),
+  );
   if (realSign > 0) return createRewrite('takeArgument', angle);
   return createRewrite(
     'takeArgumentInLeftHalf',
@@ -78,7 +83,7 @@ function rewriteComplexSquareRoot(radicand: Expression, { real, imaginary }: Com
   );
 }
 
-function createPolarProduct(modulus: Expression, angle: Expression): Expression {
+export function createPolarProduct(modulus: Expression, angle: Expression): Expression {
   const unitNumber = createComplexNumber(createCall('cos', angle), createCall('sin', angle));
   return equalsNumber(modulus, 1) ? unitNumber : createProduct(modulus, unitNumber);
 }

@@ -1,4 +1,5 @@
 /** Roots of sums that are sums of simpler roots, such as sqrt(3+2*sqrt(2)) = 1+sqrt(2). */
+import { buildPolynomial } from '@/engine/cas/coefficients';
 import {
   createDifference,
   createNumber,
@@ -24,7 +25,7 @@ import { containsNode } from '@/engine/expression/traverse';
 import type { Expression, SumNode } from '@/engine/expression/types';
 import { computeSign } from '@/engine/numeric/sign';
 
-import { buildPolynomial, findRationalZeros } from '../polynomial';
+import { findRationalZeros } from '../polynomial';
 
 import { findConjugate, isRadical } from './conjugate';
 import type { Evaluator } from './types';

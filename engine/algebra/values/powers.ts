@@ -35,9 +35,9 @@ import type { Expression, PowerNode, SumNode } from '@/engine/expression/types';
 import { compareValues, computeSign } from '@/engine/numeric/sign';
 
 import { getRationalContent } from '../common-factor';
-import { splitComplexParts } from '../complex-parts';
-import { isNumericConstant, isRadicalNumber } from '../expression-kinds';
+import { readPolarScale, splitComplexParts } from '../complex-parts';
 import { estimateExpansionSize } from '../expansion-size';
+import { isNumericConstant, isRadicalNumber } from '../expression-kinds';
 import { expandExpression } from '../polynomial';
 import { createRewrite, type Rewrite } from '../rewrite';
 
@@ -72,6 +72,7 @@ function hasWritableExpansion(sum: SumNode, exponent: bigint): boolean {
 
 function rewriteIntegerPower(sum: SumNode, exponent: bigint, evaluate: Evaluator): Rewrite | null {
   if (!isRadicalNumber(sum) && !containsConstant(sum, 'i')) return null;
+  if (readPolarScale(sum) !== null) return rewriteComplexPower(createPower(sum, createNumber(exponent)), evaluate);
   if (!hasWritableExpansion(sum, exponent < 0n ? -exponent : exponent)) return null;
   if (exponent > 0n) return createRewrite('multiplyOutPower', raiseByRepeatedSquaring(sum, exponent));
   const rationalization = findRationalizingFactor(sum, evaluate);
@@ -133,12 +134,22 @@ function rewriteConstantPower(power: PowerNode, evaluate: Evaluator): Rewrite | 
   const baseSign = isStructurallyPositive(base) ? 1 : computeSign(base);
   if (baseSign === null) return null;
   if (baseSign === 0) return rewritePowerOfZero(exponent);
+  if (baseSign > 0 && base.kind === 'power')
+    return createRewrite(
+      'multiplyExponents',
+      createPower(evaluate(createCall('abs', base.base)), createProduct(base.exponent, exponent)),
+    );
   if (exponent.kind !== 'number')
     return baseSign < 0 || containsConstant(exponent, 'i') ? rewriteComplexPower(power, evaluate) : null;
   if (baseSign < 0)
     return createRewrite(
       'separateNegativeRadicand',
       createProduct(raiseToPower(NEGATIVE_ONE, exponent), createPower(negateExpression(base), exponent)),
+    );
+  if (base.kind === 'product' && base.factors.every((factor) => computeSign(factor) === 1))
+    return createRewrite(
+      'raiseEachFactor',
+      createProduct(...base.factors.map((factor) => createPower(factor, exponent))),
     );
   return base.kind === 'sum' && isRadicalNumber(base) ? rewriteNestedRadical(base, exponent.value, evaluate) : null;
 }

@@ -1,13 +1,13 @@
 /** Known values of products that the normal form leaves as they are. */
 import { createNumber, createPower, createProduct, INFINITY } from '@/engine/expression/create';
-import { containsConstant, isConstantNamed } from '@/engine/expression/inspect';
+import { containsConstant, getInfinitySign, isConstantNamed } from '@/engine/expression/inspect';
 import { multiplyExpressions } from '@/engine/expression/normal-form';
 import { areIdentical } from '@/engine/expression/traverse';
 import type { Expression, ProductNode } from '@/engine/expression/types';
 import { computeSign } from '@/engine/numeric/sign';
 
-import { isNumericConstant, isRadicalNumber } from '../expression-kinds';
 import { readPowerOfSum } from '../distribute';
+import { isNumericConstant, isRadicalNumber } from '../expression-kinds';
 import { expandExpression } from '../polynomial';
 import { createRewrite, type Rewrite } from '../rewrite';
 
@@ -26,6 +26,7 @@ function multiplyOut(factors: readonly Expression[]): Expression {
 function rewriteInfiniteProduct(product: ProductNode): Rewrite | null {
   const finiteFactors = product.factors.filter((factor) => !isConstantNamed(factor, 'inf'));
   if (finiteFactors.length === product.factors.length || !finiteFactors.every(isNumericConstant)) return null;
+  if (getInfinitySign(product) !== 0) return null;
   const sign = computeSign(createProduct(...finiteFactors));
   return sign === null ? null : createRewrite('useKnownValue', multiplyExpressions(createNumber(sign), INFINITY));
 }

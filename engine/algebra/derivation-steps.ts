@@ -1,0 +1,85 @@
+/** Builds and joins derivations whose lines are successive forms of one expression. */
+import { createStep } from '@/engine/derivation/create';
+import type { Derivation, DerivationStep } from '@/engine/derivation/types';
+import { markChanged } from '@/engine/expression/create';
+import { memoizeByNode } from '@/engine/expression/memoize';
+import { areIdentical, containsNode, getChildren, mapChildren } from '@/engine/expression/traverse';
+import type { Expression } from '@/engine/expression/types';
+import { formatText } from '@/engine/format/text';
+import type { RuleId } from '@/engine/wording';
+
+import { evaluateKnownValues } from './values/known-values';
+
+export function startDerivation(expression: Expression): Derivation {
+  return { result: expression, steps: [] };
+}
+
+export function continueDerivation(derivation: Derivation, deriveNext: (result: Expression) => Derivation): Derivation {
+  const next = deriveNext(derivation.result);
+  return { result: next.result, steps: [...derivation.steps, ...next.steps] };
+}
+
+/** Applies `transform` to the result of `derivation`, and adds a step when that changes it. */
+export function applyRule(
+  derivation: Derivation,
+  ruleId: RuleId,
+  transform: (expression: Expression) => Expression,
+): Derivation {
+  const result = transform(derivation.result);
+  if (areIdentical(result, derivation.result)) return derivation;
+  return { result, steps: [...derivation.steps, createStep(ruleId, result)] };
+}
+
+function getLineExpression({ line }: DerivationStep): Expression | null {
+  const [part] = line;
+  return line.length === 1 && typeof part === 'object' && 'kind' in part ? part : null;
+}
+
+/** Shows each of `steps`, whose lines are forms of one part, within the whole that `embedLine` builds around it. */
+export function embedSteps(
+  steps: readonly DerivationStep[],
+  embedLine: (line: Expression) => Expression,
+): DerivationStep[] {
+  return steps.map((step) => {
+    const line = getLineExpression(step);
+    if (line === null) return step;
+    const hasHighlight = containsNode(line, (node) => node.isChanged === true);
+    return { ...step, line: [embedLine(hasHighlight ? line : markChanged(line))] };
+  });
+}
+
+/** Applies `deriveChild` to each child of the normal form `expression`, from left to right. */
+export function deriveChildren(expression: Expression, deriveChild: (child: Expression) => Derivation): Derivation {
+  const derivations = getChildren(expression).map((child) => deriveChild(child));
+  const steps = derivations.flatMap((derivation, changedIndex) =>
+    embedSteps(derivation.steps, (line) =>
+      mapChildren(expression, (child, index) => {
+        if (index === changedIndex) return line;
+        return index < changedIndex ? derivations[index].result : child;
+      }),
+    ),
+  );
+  if (steps.length === 0) return startDerivation(expression);
+  const result = evaluateKnownValues(mapChildren(expression, (_, index) => derivations[index].result));
+  return { result, steps: [...steps, createStep('simplify', result)] };
+}
+
+const listWrittenSymbols = memoizeByNode((expression) =>
+  (formatText(expression).match(/[\d.]+|[\p{L}_]+|[-/^]/gu) ?? []).sort().join(' '),
+);
+
+/** True when two forms of one value differ only in their order and brackets. */
+export function isRearrangement(left: Expression, right: Expression): boolean {
+  return left === right || listWrittenSymbols(left) === listWrittenSymbols(right);
+}
+
+/** Drops each step whose line only rearranges the line before it. The first line follows `start`. */
+export function removeRepeatedLines(start: Expression, steps: readonly DerivationStep[]): DerivationStep[] {
+  const lines = [start, ...steps.map(getLineExpression)];
+  return steps.filter(({ ruleId }, index) => {
+    // The printer writes 2^-3 as 1/2^3, but the user sees the input as it was typed.
+    if (index === 0 && ruleId === 'useNegativeExponent') return true;
+    const [previousLine, line] = lines.slice(index, index + 2);
+    return previousLine === null || line === null || !isRearrangement(previousLine, line);
+  });
+}

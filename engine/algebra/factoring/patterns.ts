@@ -1,0 +1,173 @@
+/** The standard factoring patterns. Each takes a sum with no common factor, and returns its lines or null. */
+import {
+  createDifference,
+  createNumber,
+  createPower,
+  createProduct,
+  createSum,
+  NEGATIVE_ONE,
+  TWO,
+} from '@/engine/expression/create';
+import {
+  equalsNumber,
+  getFactors,
+  hasNegativeCoefficient,
+  splitCoefficient,
+  splitPower,
+} from '@/engine/expression/inspect';
+import {
+  addExpressions,
+  divideExpressions,
+  multiplyExpressions,
+  negateExpression,
+  normalizeExpression,
+  raiseToPower,
+  subtractExpressions,
+} from '@/engine/expression/normal-form';
+import { findRationalRoot } from '@/engine/expression/rational';
+import { areIdentical } from '@/engine/expression/traverse';
+import type { Expression, SumNode } from '@/engine/expression/types';
+
+import { extractCommonFactor } from '../common-factor';
+import { expandExpression } from '../polynomial';
+import { createRewrite, type Rewrite } from '../rewrite';
+
+const THREE = createNumber(3);
+
+/** Returns the term whose `index`-th power is `term`, or null when it would need a radical. */
+function findTermRoot(term: Expression, index: bigint): Expression | null {
+  const { coefficient, rest } = splitCoefficient(term);
+  const coefficientRoot = findRationalRoot(coefficient.abs(), index);
+  if (coefficientRoot === null || (coefficient.lt(0) && index % 2n === 0n)) return null;
+  const powers = equalsNumber(rest, 1) ? [] : getFactors(rest).map(splitPower);
+  if (powers.some(({ exponent }) => splitCoefficient(exponent).coefficient.div(index).d !== 1n)) return null;
+  return multiplyExpressions(
+    createNumber(coefficientRoot.mul(coefficient.s)),
+    ...powers.map(({ base, exponent }) => raiseToPower(base, divideExpressions(exponent, createNumber(index)))),
+  );
+}
+
+function factorDifferenceOfSquares({ terms }: SumNode): Rewrite[] | null {
+  if (terms.length !== 2) return null;
+  const [minuend, negativeTerm] = hasNegativeCoefficient(terms[0]) ? [terms[1], terms[0]] : terms;
+  const [first, second] = [findTermRoot(minuend, 2n), findTermRoot(negateExpression(negativeTerm), 2n)];
+  if (first === null || second === null) return null;
+  return [
+    createRewrite('writeTermsAsSquares', createDifference(createPower(first, TWO), createPower(second, TWO))),
+    createRewrite(
+      'factorDifferenceOfSquares',
+      createProduct(subtractExpressions(first, second), addExpressions(first, second)),
+    ),
+  ];
+}
+
+function factorCubes({ terms }: SumNode): Rewrite[] | null {
+  if (terms.length !== 2) return null;
+  const [first, second] = terms.map((term) => findTermRoot(term, 3n));
+  if (first === null || second === null) return null;
+  const isDifference = hasNegativeCoefficient(second);
+  const cubes = isDifference
+    ? createDifference(createPower(first, THREE), createPower(negateExpression(second), THREE))
+    : createSum(createPower(first, THREE), createPower(second, THREE));
+  const trinomial = addExpressions(
+    raiseToPower(first, TWO),
+    multiplyExpressions(NEGATIVE_ONE, first, second),
+    raiseToPower(second, TWO),
+  );
+  return [
+    createRewrite('writeTermsAsCubes', cubes),
+    createRewrite(
+      isDifference ? 'factorDifferenceOfCubes' : 'factorSumOfCubes',
+      createProduct(addExpressions(first, second), trinomial),
+    ),
+  ];
+}
+
+/** Returns (a+b)^exponent when that is the sum of `terms`. */
+function findBinomialPower(terms: readonly Expression[], exponent: bigint): Expression | null {
+  if (terms.length !== Number(exponent) + 1) return null;
+  const roots = terms.map((term) => findTermRoot(term, exponent)).filter((root) => root !== null);
+  const binomials = roots.flatMap((first, index) =>
+    roots.slice(index + 1).flatMap((second) => [addExpressions(first, second), subtractExpressions(first, second)]),
+  );
+  const expansion = expandExpression(addExpressions(...terms));
+  const powers = binomials.map((binomial) => raiseToPower(binomial, createNumber(exponent)));
+  return powers.find((power) => areIdentical(expandExpression(power), expansion)) ?? null;
+}
+
+function factorPerfectPower({ terms }: SumNode): Rewrite[] | null {
+  const power = findBinomialPower(terms, 2n) ?? findBinomialPower(terms, 3n);
+  return power && [createRewrite(terms.length === 3 ? 'factorPerfectSquare' : 'factorPerfectCube', power)];
+}
+
+function factorPairs(firstPair: readonly Expression[], secondPair: readonly Expression[]): Rewrite[] | null {
+  const groups = [firstPair, secondPair].map(extractCommonFactor);
+  const [{ cofactor }] = groups;
+  if (!areIdentical(cofactor, groups[1].cofactor)) return null;
+  const commonFactors = groups.map((group) => group.commonFactor);
+  return [
+    createRewrite('factorEachGroup', createSum(...commonFactors.map((factor) => createProduct(factor, cofactor)))),
+    createRewrite('takeOutCommonBracket', createProduct(addExpressions(...commonFactors), cofactor)),
+  ];
+}
+
+/** Factors a*u^2+b*u*v+c*v^2 with the two numbers whose product is a*c and whose sum is b. */
+function factorTrinomial({ terms }: SumNode): Rewrite[] | null {
+  if (terms.length !== 3) return null;
+  const [first, middle, last] = terms.map(splitCoefficient);
+  if (!areIdentical(multiplyExpressions(first.rest, last.rest), raiseToPower(middle.rest, TWO))) return null;
+  const product = first.coefficient.mul(last.coefficient);
+  const discriminant = middle.coefficient.mul(middle.coefficient).sub(product.mul(4));
+  const root = discriminant.gt(0) ? findRationalRoot(discriminant, 2n) : null;
+  if (root === null) return null;
+
+  const numbers = [root.neg(), root].map((offset) => createNumber(middle.coefficient.add(offset).div(2)));
+  const middleTerms = numbers.map((number) => multiplyExpressions(number, middle.rest));
+  const grouping = factorPairs([terms[0], middleTerms[0]], [middleTerms[1], terms[2]]);
+  if (grouping === null) return null;
+  const parameters = {
+    first: numbers[0],
+    second: numbers[1],
+    product: createNumber(product),
+    sum: createNumber(middle.coefficient),
+  };
+  return first.coefficient.equals(1)
+    ? [createRewrite('factorTrinomial', normalizeExpression(grouping[1].expression), parameters)]
+    : [createRewrite('splitMiddleTerm', createSum(terms[0], ...middleTerms, terms[2]), parameters), ...grouping];
+}
+
+function factorByGrouping({ terms }: SumNode): Rewrite[] | null {
+  if (terms.length !== 4) return null;
+  for (const partner of terms.slice(1)) {
+    const grouping = factorPairs(
+      [terms[0], partner],
+      terms.slice(1).filter((term) => term !== partner),
+    );
+    if (grouping !== null) return grouping;
+  }
+  return null;
+}
+
+/** Factors a^2+2*a*b+b^2-c^2. */
+function factorGroupedSquare({ terms }: SumNode): Rewrite[] | null {
+  if (terms.length !== 4) return null;
+  for (const loneTerm of terms.filter(hasNegativeCoefficient)) {
+    const square = findBinomialPower(
+      terms.filter((term) => term !== loneTerm),
+      2n,
+    );
+    const lines = square && factorDifferenceOfSquares({ kind: 'sum', terms: [square, loneTerm] });
+    if (square !== null && lines !== null)
+      return [createRewrite('factorPerfectSquare', createSum(square, loneTerm)), ...lines];
+  }
+  return null;
+}
+
+export const FACTORING_PATTERNS = [
+  factorDifferenceOfSquares,
+  factorCubes,
+  factorPerfectPower,
+  factorTrinomial,
+  factorByGrouping,
+  factorGroupedSquare,
+];

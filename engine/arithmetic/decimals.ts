@@ -1,0 +1,63 @@
+/** Keeps the working in decimals for as long as the user's decimals give terminating ones. */
+import { createRewrite, type Rewrite } from '@/engine/algebra/rewrite';
+import { createNumber, createQuotient } from '@/engine/expression/create';
+import { parseDecimalLiteral } from '@/engine/expression/rational';
+import { replaceOutermost } from '@/engine/expression/substitute';
+import { containsNode } from '@/engine/expression/traverse';
+import type { Expression, NumberNode } from '@/engine/expression/types';
+import { formatRationalAsDecimal } from '@/engine/format/decimal';
+import type { RuleId } from '@/engine/wording';
+
+import { getSumRule } from './fractions';
+import { isDivisor, type Operation } from './operation';
+
+const MAX_DECIMAL_DIGIT_COUNT = 15;
+
+export function isDecimal(node: Expression): node is NumberNode {
+  return node.kind === 'number' && node.literal !== undefined;
+}
+
+function convertToDecimal(value: Expression): NumberNode | null {
+  if (value.kind !== 'number') return null;
+  const literal = formatRationalAsDecimal(value.value, MAX_DECIMAL_DIGIT_COUNT);
+  return parseDecimalLiteral(literal).equals(value.value) ? { ...value, literal } : null;
+}
+
+function getOperationRule(node: Expression): RuleId | null {
+  switch (node.kind) {
+    case 'sum':
+      return getSumRule(node.terms);
+    case 'product':
+      return node.factors.some(isDivisor) ? 'divideNumbers' : 'multiplyNumbers';
+    case 'power':
+      return 'evaluatePower';
+    default:
+      return null;
+  }
+}
+
+/** Explains an operation that has a decimal operand: in decimals when all its numbers are, and otherwise in fractions. */
+export function explainDecimalOperation({ node, value }: Operation): Rewrite[] {
+  const ruleId = getOperationRule(node);
+  const decimal = convertToDecimal(value);
+  const hasFraction = containsNode(
+    node,
+    (operand) => operand.kind === 'number' && operand.literal === undefined && operand.value.d !== 1n,
+  );
+  if (ruleId !== null && decimal !== null && !hasFraction) return [createRewrite(ruleId, decimal)];
+  return [
+    createRewrite(
+      'writeDecimalsAsFractions',
+      replaceOutermost(node, (operand) => (isDecimal(operand) ? createNumber(operand.value) : null)),
+    ),
+  ];
+}
+
+/** Writes a finished decimal over a power of ten, as 0.75 is 75/100. */
+export function writeOverPowerOfTen({ value }: NumberNode): Expression {
+  let denominator = 1n;
+  while (denominator % value.d !== 0n) denominator *= 10n;
+  return denominator === 1n
+    ? createNumber(value)
+    : createQuotient(createNumber(value.mul(denominator)), createNumber(denominator));
+}
