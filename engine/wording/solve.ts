@@ -1,5 +1,234 @@
 import type { MessageTable, RuleTable } from './types';
 
-export const SOLVE_RULES = {} satisfies RuleTable;
+const REARRANGING_RULES = {
+  solveSimplifySides: { title: 'Simplify each side' },
+  solveDecimalsToFractions: { title: 'Write the decimals as fractions' },
+  solveExpand: { title: 'Multiply out the brackets' },
+  solveCombineLikeTerms: { title: 'Combine like terms' },
+  solveSwapSides: { title: 'Swap the sides' },
+  solveAdd: { title: 'Add {value} to both sides' },
+  solveSubtract: { title: 'Subtract {value} from both sides' },
+  solveMultiply: { title: 'Multiply both sides by {value}' },
+  solveDivide: { title: 'Divide both sides by {value}' },
+  solveClearFractions: { title: 'Multiply both sides by the common denominator {value}' },
+  solveZeroNumerator: { title: 'A fraction is zero where its numerator is' },
+  solveMoveToOneSide: { title: 'Move every term to one side' },
+  solveFactorOut: { title: 'Factor out {value}' },
+  solveCancelVariable: { title: 'Cancel the terms in {variable}' },
+  solveAlwaysTrue: { title: 'The two sides are always equal' },
+  solveNeverTrue: { title: 'The two sides are never equal' },
+  solveSubstitute: { title: 'Substitute {substitution}' },
+  solveSubstituteBack: { title: 'Substitute back {substitution}' },
+  solveEachEquation: { title: 'Solve each equation' },
+  solveStatement: { title: 'Solve {statement}' },
+  solveRealParts: { title: 'Compare the real parts' },
+  solveImaginaryParts: { title: 'Compare the imaginary parts' },
+  solveCompareSides: { title: 'Work out each side and compare' },
+} satisfies RuleTable;
 
-export const SOLVE_MESSAGES = {} satisfies MessageTable;
+const POLYNOMIAL_RULES = {
+  solveFactor: { title: 'Factor' },
+  solveZeroProduct: { title: 'Zero product rule', formula: String.raw`ab=0\iff a=0\text{ or }b=0` },
+  solveZeroPower: { title: 'A power is zero where its base is' },
+  solveSquareRoots: { title: 'Take the square root of both sides', formula: String.raw`u^2=a\iff u=\pm\sqrt{a}` },
+  solveDiscriminant: { title: 'Find the discriminant', formula: String.raw`\Delta=b^2-4ac` },
+  solveNegativeDiscriminant: { title: 'A negative discriminant means no real solution' },
+  solveQuadraticFormula: { title: 'Quadratic formula', formula: String.raw`x=\frac{-b\pm\sqrt{b^2-4ac}}{2a}` },
+  solveRootsOfUnity: {
+    title: 'Take all the complex roots',
+    formula: String.raw`\sqrt[n]{r}\left(\cos\frac{\theta+2\pi k}{n}+i\sin\frac{\theta+2\pi k}{n}\right)`,
+  },
+  solveCardano: {
+    title: "Cardano's formula for t³ + pt + q = 0",
+    formula: String.raw`t=\sqrt[3]{-\tfrac{q}{2}+\sqrt{D}}+\sqrt[3]{-\tfrac{q}{2}-\sqrt{D}},\ \allowbreak D=\tfrac{q^2}{4}+\tfrac{p^3}{27}`,
+  },
+  solveTrigonometricCubic: {
+    title: "Viète's formula for three real roots of t³ + pt + q = 0",
+    formula: String.raw`t=2r\cos\frac{\arccos\left(-\frac{q}{2r^3}\right)+2\pi k}{3},\ \allowbreak r=\sqrt{-\tfrac{p}{3}}`,
+  },
+  solveResolventCubic: {
+    title: 'Solve the resolvent cubic of t⁴ + pt² + qt + r = 0',
+    formula: String.raw`m^3+2pm^2+(p^2-4r)m-q^2=0`,
+  },
+  solveFerrari: {
+    title: "Ferrari's formula",
+    formula: String.raw`t=\frac{s\pm\sqrt{-m-2p-2q/s}}{2},\ \allowbreak s=\pm\sqrt{m}`,
+  },
+  solveNumericPolynomial: { title: 'Find the roots numerically' },
+  solveNoRealRoots: { title: 'No root of this polynomial is real' },
+} satisfies RuleTable;
+
+const FUNCTION_RULES = {
+  solveIsolateRadical: { title: 'Isolate the radical' },
+  solveSquareSides: { title: 'Square both sides' },
+  solveCubeSides: { title: 'Cube both sides' },
+  solveRaiseSides: { title: 'Raise both sides to the power {exponent}' },
+  solveTakeRoot: { title: 'Take the root of both sides' },
+  solveEqualUpToSign: { title: 'The sides are equal up to their sign, which can change at zero' },
+  solveEvenPowerNonNegative: { title: 'An even power is never negative' },
+  solveEvenRootNonNegative: { title: 'An even root is never negative' },
+  solveAbsoluteValue: { title: 'Remove the absolute value', formula: String.raw`|u|=a\iff u=a\text{ or }u=-a` },
+  solveEqualAbsoluteValues: { title: 'Remove both absolute values', formula: String.raw`|u|=|v|\iff u=\pm v` },
+  solveAbsoluteValueCases: {
+    title: 'Take each sign of the absolute value',
+    formula: String.raw`|u|=u\text{ or }|u|=-u`,
+  },
+  solveAbsoluteValueIntervals: { title: 'Remove the absolute values on each interval' },
+  solveAbsoluteValueNonNegative: { title: 'An absolute value is never negative' },
+  solvePiecewiseCases: { title: 'Take each possible value of {call}' },
+  solveOnInterval: { title: 'For {condition}' },
+  solveExponentialPositive: { title: 'A power of a positive base is always positive' },
+  solveSeparateTerms: { title: 'Put one term on each side' },
+  solveCommonBase: { title: 'Write the powers with a common base' },
+  solveEquateExponents: { title: 'Equate the exponents', formula: String.raw`b^u=b^v\iff u=v` },
+  solveTakeLogarithm: {
+    title: 'Take the logarithm of both sides',
+    formula: String.raw`b^u=a\iff u=\frac{\ln a}{\ln b}`,
+  },
+  solveTakeLogarithms: { title: 'Take the logarithm of both sides', formula: String.raw`\ln(b^u)=u\ln b` },
+  solveCollectLogarithms: { title: 'Collect the logarithms' },
+  solveCombineLogarithms: { title: 'Combine the logarithms', formula: String.raw`m\log u+n\log v=\log(u^m v^n)` },
+  solveExpandLogarithms: { title: 'Expand the logarithms', formula: String.raw`\log(u^m v^n)=m\log u+n\log v` },
+  solveChangeOfBase: { title: 'Change of base', formula: String.raw`\log_b u=\frac{\log_a u}{\log_a b}` },
+  solveEquateArguments: { title: 'Equate the arguments', formula: String.raw`\log_b u=\log_b v\implies u=v` },
+  solveExponentialForm: { title: 'Write in exponential form', formula: String.raw`\log_b u=a\iff u=b^a` },
+  solveEvaluatePower: { title: 'Work out the power' },
+  solveHyperbolicDefinition: {
+    title: 'Write the hyperbolic functions as exponentials',
+    formula: String.raw`\sinh u=\frac{e^u-e^{-u}}{2},\ \allowbreak\cosh u=\frac{e^u+e^{-u}}{2}`,
+  },
+  solveApplyFunction: { title: 'Apply {name} to both sides' },
+  solveOutsideRange: { title: 'The value is outside the range of {name}' },
+  solveRemainder: { title: 'Add any multiple of the modulus to the remainder' },
+  solveExpandFactorials: { title: 'Write out the factors', formula: String.raw`\frac{n!}{(n-r)!}=n(n-1)\cdots(n-r+1)` },
+  solveCompareFactorials: { title: 'Compare with the factorials 1, 1, 2, 6, 24, …' },
+  solveWriteAsFunction: { title: 'No algebraic method applies, so look for the zeros of the difference' },
+  solveNumericSearch: {
+    title: "Bracket each zero and refine it by Newton's method",
+    formula: String.raw`x_{k+1}=x_k-\frac{f(x_k)}{f'(x_k)}`,
+  },
+  solveBoundedAwayFromZero: { title: 'Bounds on the function and its slope show that it never reaches zero' },
+} satisfies RuleTable;
+
+const TRIGONOMETRY_RULES = {
+  solvePrincipalAngle: { title: 'Find the principal angle' },
+  solveSine: { title: 'Add full turns to the angle and to its supplement' },
+  solveCosine: { title: 'Add full turns to the angle and to its negative' },
+  solveTangent: { title: 'The solutions repeat every half turn' },
+  solveFullTurns: { title: 'The solutions repeat every full turn' },
+  solveTakeReciprocals: { title: 'Take the reciprocal of both sides' },
+  solveZeroCotangent: { title: 'The cotangent is zero where the cosine is' },
+  solveSameFunction: { title: 'Write both sides with the same function' },
+  solveEqualSines: { title: 'The angles are equal or supplementary, up to full turns' },
+  solveEqualCosines: { title: 'The angles are equal or opposite, up to full turns' },
+  solveEqualTangents: { title: 'The angles are equal, up to half turns' },
+  solvePythagoreanSine: { title: 'Pythagorean identity', formula: String.raw`\sin^2 u+\cos^2 u=1` },
+  solvePythagoreanTangent: { title: 'Pythagorean identity', formula: String.raw`1+\tan^2 u=\sec^2 u` },
+  solvePythagoreanCotangent: { title: 'Pythagorean identity', formula: String.raw`1+\cot^2 u=\csc^2 u` },
+  solveDivideByCosine: {
+    title: 'Divide by {value}, which is not zero at any solution',
+    formula: String.raw`\frac{\sin u}{\cos u}=\tan u`,
+  },
+  solveAuxiliaryAngle: {
+    title: 'Write the sum as one sine',
+    formula: String.raw`a\sin u+b\cos u=R\sin(u+\varphi),\ \allowbreak R^2=a^2+b^2,\ \allowbreak\tan\varphi=\tfrac{b}{a}`,
+  },
+  solveSineAndCosine: { title: 'Write with sines and cosines' },
+  solveSumToProduct: { title: 'Sum-to-product formula' },
+  solveProductToSum: { title: 'Write the products of sines and cosines as sums' },
+  solveDoubleAngle: {
+    title: 'Double-angle formula',
+    formula: String.raw`\sin 2u=2\sin u\cos u,\ \allowbreak\cos 2u=\cos^2 u-\sin^2 u`,
+  },
+  solveMultipleAngle: { title: 'Multiple-angle formula' },
+  solveAngleAddition: { title: 'Angle addition formula' },
+  solveHalfTurn: { title: 'Add the solutions where the half-angle tangent is undefined' },
+  solveIsolateInverse: { title: 'Isolate one inverse function' },
+} satisfies RuleTable;
+
+const CHECKING_RULES = {
+  solveCheck: { title: 'Check in the original equation' },
+  solveCheckValue: { title: '{solution} makes the sides equal' },
+  solveRejectExtraneous: { title: 'Reject the extraneous solution {solution}' },
+  solveRejectOutsideDomain: { title: 'Reject the extraneous solution {solution}, which is outside the domain' },
+  solveRejectNonReal: { title: 'Reject the value that is not real' },
+  solveRejectFamilies: { title: 'Reject the extraneous solutions, which fail in the original equation' },
+  solveCollectSolutions: { title: 'Collect the solutions' },
+} satisfies RuleTable;
+
+const SYSTEM_RULES = {
+  solveAugmentedMatrix: { title: 'Write the augmented matrix' },
+  solveReadSolution: { title: 'Read the solution from the last column' },
+  solveReadDependentSolution: { title: 'Write the leading unknowns in terms of the free ones' },
+  solveInconsistentRow: { title: 'One row is a false statement, so the system is inconsistent' },
+  solveForUnknown: { title: 'Solve {equation} for {variable}' },
+  solveSubstituteInto: { title: 'Substitute back into {equation}' },
+  solveScaleEquation: { title: 'Multiply {equation} by {value}' },
+  solveAddEquations: { title: 'Add the two equations' },
+  solveSubtractEquations: { title: 'Subtract one equation from the other' },
+  solveZeroCoefficient: { title: 'The coefficient of {variable} may also be zero' },
+  solveTriangularize: { title: 'Eliminate the unknowns one by one (Gröbner basis)' },
+  solveCase: { title: 'Case {condition}' },
+} satisfies RuleTable;
+
+const INEQUALITY_RULES = {
+  solveMultiplyAndReverse: { title: 'Multiply both sides by {value}, which reverses the inequality' },
+  solveDivideAndReverse: { title: 'Divide both sides by {value}, which reverses the inequality' },
+  solveAbsoluteValueBelow: { title: 'Remove the absolute value', formula: String.raw`|u|<a\iff -a<u<a` },
+  solveAbsoluteValueAbove: { title: 'Remove the absolute value', formula: String.raw`|u|>a\iff u<-a\text{ or }u>a` },
+  solveUndoRounding: { title: 'Find the values that round this way' },
+  solveSingleFraction: { title: 'Write as one factored fraction' },
+  solveCriticalZeros: { title: 'Critical points: where the left side is zero' },
+  solveCriticalBreakpoints: { title: 'Critical points: where the domain ends or the formula changes' },
+  solveSignChart: { title: 'Find the sign on each interval' },
+  solveTestPoint: { title: 'For {condition}, test {point}' },
+  solveTestAnyPoint: { title: 'The sign never changes, so test {point}' },
+  solveSelectIntervals: { title: 'Keep the values where {relation}' },
+  solveOnePeriod: { title: 'Solve on one period first' },
+  solveRepeatPeriod: { title: 'Repeat in every period' },
+  solveIntersect: { title: 'Keep the values that meet every condition' },
+  solveUnite: { title: 'Keep the values that meet either condition' },
+} satisfies RuleTable;
+
+export const SOLVE_RULES = {
+  ...REARRANGING_RULES,
+  ...POLYNOMIAL_RULES,
+  ...FUNCTION_RULES,
+  ...TRIGONOMETRY_RULES,
+  ...CHECKING_RULES,
+  ...SYSTEM_RULES,
+  ...INEQUALITY_RULES,
+};
+
+/** Words inside the line of a step. */
+export const SOLVE_WORDS = {
+  or: 'or',
+  noSolution: 'no solution',
+  allValues: 'all real values',
+  identityCase: 'one case holds for every value',
+  requires: 'the equation needs',
+  isUndefined: 'is undefined',
+  positiveFor: 'positive for',
+  negativeFor: 'negative for',
+  zeroFor: 'zero for',
+  undefinedFor: 'undefined for',
+};
+
+export const SOLVE_MESSAGES = {
+  solveOverReals: 'Solved over the real numbers.',
+  solveAnyInteger: '{name} is any integer.',
+  solveRestrictedInteger: 'In {family}, {name} is any integer with {condition}.',
+  solveExcludedPoints: 'The equation is defined only for {condition}.',
+  solveAssumption: 'Assumes {condition}.',
+  solveOwnAssumption: '{solution} assumes {condition}.',
+  solveConditional: '{solution} is a solution only for some values of the other letters.',
+  solveFreeUnknowns: 'There are infinitely many solutions: {names} can be chosen freely.',
+  solveSearchedInterval: 'Searched the interval from −{radius} to {radius}. There may be other solutions.',
+  solveRealRootsOnly: 'Only the real solutions are listed. There are also complex ones.',
+  solveUnsolved: "Surd couldn't solve this.",
+  solveUnverified: "Surd found a possible solution but couldn't confirm it.",
+  solveNoRootFound: "Surd's search found no real solution, but it couldn't prove that there is none.",
+  solveInequalityParameters: "Surd can't solve this, because the answer depends on the values of the other letters.",
+  solveComplexOrder: "Complex numbers can't be compared with < or >.",
+  solveInfiniteOperand: "An equation or inequality with an unknown can't contain ∞.",
+} satisfies MessageTable;

@@ -1,0 +1,193 @@
+/** Checks candidate solutions in the equations as they were typed. */
+import { findFirstResult } from '@/engine/calculus/integral/attempt';
+import { listDistinct } from '@/engine/calculus/integral/forms/terms';
+import { createStep } from '@/engine/derivation/create';
+import { recoverFromMathError, UnsolvedError } from '@/engine/derivation/errors';
+import type { Derivation, DerivationStep, Note } from '@/engine/derivation/types';
+import { createList, createLogic, createNumber } from '@/engine/expression/create';
+import { containsKind } from '@/engine/expression/inspect';
+import { areIdentical, countNodes, getChildren } from '@/engine/expression/traverse';
+import type { Expression, RelationNode } from '@/engine/expression/types';
+import { getFreeVariables } from '@/engine/expression/variables';
+import { convertToNumericOnly } from '@/engine/numeric/approximate';
+import { evaluateBall } from '@/engine/numeric/evaluate';
+import { isRealValue } from '@/engine/numeric/sign';
+import { collectDomainConditions } from '@/engine/verify/domain';
+import { bindVariables, listSamplePoints } from '@/engine/verify/sample-points';
+import { SOLVE_WORDS } from '@/engine/wording/solve';
+
+import { listAssumptionNotes } from './notes';
+import { applyAssignment, createAssignmentLine, decideRelation, mapSides } from './relations';
+import type { Assignment, Root, SolveContext } from './types';
+
+/** A substituted equation above this size is too long to read as a step. */
+const MAX_SHOWN_NODE_COUNT = 70;
+/** A rational identity that holds at one generic point holds at all. Real equations need points of every sign. */
+const SAMPLE_COUNTS = { complex: 2, real: 24 };
+
+export interface OriginalProblem {
+  readonly equations: readonly RelationNode[];
+  /** Inner conditions come first, because an outer one has a value only where they hold. */
+  readonly conditions: readonly RelationNode[];
+  readonly context: SolveContext;
+}
+
+export interface CandidateSolution {
+  readonly assignment: Assignment;
+  readonly assumptions: readonly RelationNode[];
+}
+
+type Rejection =
+  | { readonly reason: 'nonReal' }
+  | { readonly reason: 'domain' | 'unequal' | 'undefined'; readonly relation: RelationNode };
+
+export function createOriginalProblem(equations: readonly RelationNode[], context: SolveContext): OriginalProblem {
+  return { equations, conditions: collectDomainConditions(createList(equations)).reverse(), context };
+}
+
+export function applyToRelation(relation: RelationNode, assignment: Assignment): RelationNode {
+  return mapSides(relation, (side) => applyAssignment(side, assignment));
+}
+
+export function findViolatedCondition(
+  { conditions }: OriginalProblem,
+  assignment: Assignment,
+): RelationNode | undefined {
+  return conditions.find((condition) => decideRelation(applyToRelation(condition, assignment)) === false);
+}
+
+export function isUndefinedValue(value: Expression): boolean {
+  return evaluateBall(value, { precision: 20 }) === 'undefined';
+}
+
+/** Returns null when the constants of `assignment` are a solution. Throws `UnsolvedError` when that is undecided. */
+export function findRejection(original: OriginalProblem, assignment: Assignment): Rejection | null {
+  const isExcluded = (value: Expression) =>
+    isUndefinedValue(value) || (original.context.domain === 'real' && isRealValue(value) === false);
+  if ([...assignment.values()].some(isExcluded)) return { reason: 'nonReal' };
+  const violatedCondition = findViolatedCondition(original, assignment);
+  if (violatedCondition !== undefined) return { reason: 'domain', relation: violatedCondition };
+  return findFirstResult(original.equations, (relation): Rejection | null => {
+    const substituted = applyToRelation(relation, assignment);
+    const holds = decideRelation(substituted);
+    if (holds !== null) return holds ? null : { reason: 'unequal', relation };
+    if (getChildren(substituted).some(isUndefinedValue)) return { reason: 'undefined', relation };
+    throw new UnsolvedError('solveUnverified');
+  });
+}
+
+/** Checks a candidate with parameters at sample values that satisfy its assumptions. */
+function listSampleRejections(
+  original: OriginalProblem,
+  { assignment, assumptions }: CandidateSolution,
+): (Rejection | null)[] {
+  const substituted = createList([
+    ...original.equations.map((equation) => applyToRelation(equation, assignment)),
+    ...assignment.values(),
+  ]);
+  const parameters = getFreeVariables(substituted);
+  if (parameters.length === 0) return [findRejection(original, assignment)];
+  const { domain, integerName } = original.context;
+  const parameterConditions = original.conditions.filter((condition) =>
+    getFreeVariables(condition).every((name) => parameters.includes(name)),
+  );
+  const rejections: (Rejection | null)[] = [];
+  for (const point of listSamplePoints(substituted, parameters.length)) {
+    const sample = new Map(
+      [...bindVariables(parameters, point)].map(([name, value]) => [
+        name,
+        createNumber(name === integerName ? value.round() : value),
+      ]),
+    );
+    const sampleAssignment = new Map([
+      ...sample,
+      ...[...assignment].map(([name, value]) => [name, applyAssignment(value, sample)] as const),
+    ]);
+    if (
+      ![...parameterConditions, ...assumptions].every((assumption) =>
+        decideRelation(applyToRelation(assumption, sampleAssignment)),
+      )
+    )
+      continue;
+    rejections.push(...(recoverFromMathError(() => [findRejection(original, sampleAssignment)]) ?? []));
+    if (rejections.length === SAMPLE_COUNTS[domain]) break;
+  }
+  return rejections;
+}
+
+export function createAssignmentCondition(assignment: Assignment): Expression {
+  return createLogic(
+    'and',
+    [...assignment].map(([name, value]) => createAssignmentLine(name, value)),
+  );
+}
+
+function createRejectionStep(rejection: Rejection, assignment: Assignment): DerivationStep {
+  const parameters = { solution: createAssignmentCondition(assignment) };
+  if (rejection.reason === 'nonReal') return createStep('solveRejectNonReal', parameters.solution);
+  if (rejection.reason === 'domain')
+    return createStep('solveRejectOutsideDomain', [SOLVE_WORDS.requires, rejection.relation], { parameters });
+  const substituted = applyToRelation(rejection.relation, assignment);
+  if (rejection.reason === 'undefined')
+    return createStep('solveRejectOutsideDomain', [substituted, SOLVE_WORDS.isUndefined], { parameters });
+  const shown =
+    countNodes(substituted) > MAX_SHOWN_NODE_COUNT
+      ? mapSides(substituted, (side) => convertToNumericOnly(side) ?? side)
+      : substituted;
+  return createStep('solveRejectExtraneous', { ...shown, operator: '≠' }, { parameters });
+}
+
+export function listCheckSteps({ equations }: OriginalProblem, assignment: Assignment): DerivationStep[] {
+  const line = createLogic(
+    'and',
+    equations.map((equation) => applyToRelation(equation, assignment)),
+  );
+  const parameters = { solution: createAssignmentCondition(assignment) };
+  return countNodes(line) > MAX_SHOWN_NODE_COUNT || containsKind(line, 'approximation')
+    ? []
+    : [createStep('solveCheckValue', line, { parameters })];
+}
+
+/** Keeps the `candidates` that solve the original problem. The steps name each rejected one. */
+export function checkCandidates<Candidate extends CandidateSolution>(
+  original: OriginalProblem,
+  candidates: readonly Candidate[],
+): Derivation<Candidate[]> {
+  const result: Candidate[] = [];
+  const steps: DerivationStep[] = [];
+  const notes: Note[] = [];
+  for (const candidate of candidates) {
+    const outcomes = listSampleRejections(original, candidate);
+    const rejection = outcomes.find((outcome) => outcome !== null);
+    // No rewrite of a rational equation adds a root inside its domain, so such a root reveals a fault.
+    if (rejection?.reason === 'unequal' && original.context.domain === 'complex')
+      throw new UnsolvedError('solveUnverified');
+    if (rejection !== undefined && !outcomes.includes(null)) {
+      steps.push(createRejectionStep(rejection, candidate.assignment));
+      continue;
+    }
+    result.push(candidate);
+    if (rejection !== undefined)
+      notes.push({
+        code: 'solveConditional',
+        parameters: { solution: createAssignmentCondition(candidate.assignment) },
+      });
+  }
+  return { result, steps, notes: [...listCandidateAssumptionNotes(result), ...notes] };
+}
+
+/** States the assumptions that all `candidates` share once, and the others for their own candidate. */
+function listCandidateAssumptionNotes(candidates: readonly CandidateSolution[]): Note[] {
+  const isShared = (assumption: RelationNode) =>
+    candidates.every(({ assumptions }) => assumptions.some((other) => areIdentical(other, assumption)));
+  const ownNotes = candidates.flatMap(({ assignment, assumptions }): Note[] => {
+    const conditions = listDistinct(assumptions.filter((assumption) => !isShared(assumption)));
+    const parameters = { solution: createAssignmentCondition(assignment), condition: createLogic('and', conditions) };
+    return conditions.length === 0 ? [] : [{ code: 'solveOwnAssumption', parameters }];
+  });
+  return [...listAssumptionNotes(candidates.flatMap(({ assumptions }) => assumptions).filter(isShared)), ...ownNotes];
+}
+
+export function convertRootToCandidate(root: Root, variable: string): Root & CandidateSolution {
+  return { ...root, assignment: new Map([[variable, root.value]]) };
+}

@@ -1,0 +1,32 @@
+import { UnsolvedError } from '@/engine/derivation/errors';
+import type { ComputeContext } from '@/engine/derivation/types';
+import { getInteger } from '@/engine/expression/inspect';
+import { normalizeExpression } from '@/engine/expression/normal-form';
+import { containsNode } from '@/engine/expression/traverse';
+import type { Expression } from '@/engine/expression/types';
+import { containsVariable, findUnusedName } from '@/engine/expression/variables';
+
+import type { SolveContext } from './types';
+
+function isIrrationalOperation(node: Expression): boolean {
+  return node.kind === 'call' || (node.kind === 'power' && getInteger(normalizeExpression(node.exponent)) === null);
+}
+
+/** Polynomial and rational equations are solved over the complex numbers, and all others over the reals. */
+export function chooseDomain(statement: Expression, variables: readonly string[]): SolveContext['domain'] {
+  const isIrrational = containsNode(
+    statement,
+    (node) => isIrrationalOperation(node) && variables.some((variable) => containsVariable(node, variable)),
+  );
+  return isIrrational ? 'real' : 'complex';
+}
+
+export function createRealContext(statement: Expression, variable: string, context: ComputeContext): SolveContext {
+  const integerName = findUnusedName(statement, ['n', 'k', 'm']);
+  return { ...context, variable, domain: 'real', integerName, allowsCubicFormula: false };
+}
+
+export function requireSolved<Result>(result: Result | null): Result {
+  if (result === null) throw new UnsolvedError('solveUnsolved');
+  return result;
+}

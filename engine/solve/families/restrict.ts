@@ -1,0 +1,79 @@
+/** Finds the integers for which the members of a family solve an equation that is not periodic. */
+import { UnsolvedError } from '@/engine/derivation/errors';
+import { createNumber, createRelation, createSymbol } from '@/engine/expression/create';
+import type { Expression, RelationNode, RelationOperator } from '@/engine/expression/types';
+
+import { findNearestIndex, getMember, listIntegers, readFamily } from './family';
+
+const CENTRAL_INDEXES = listIntegers(-8, 8);
+/** A family that is not linear has no computable boundaries, so these indexes check that its tails stay as they are. */
+const DISTANT_INDEXES = [-40, 40];
+const BOUNDARY_MARGIN = 4;
+const MAX_LISTED_MEMBER_COUNT = 100;
+
+export interface RestrictedFamily {
+  /** The condition on the integer; an empty list allows every integer, and null allows only `isolatedValues`. */
+  readonly conditions: readonly RelationNode[] | null;
+  readonly isolatedValues: readonly Expression[];
+}
+
+interface Run {
+  first: number;
+  last: number;
+  readonly isValid: boolean;
+}
+
+/** Throws `UnsolvedError` when the validity changes between two sampled indexes that are not adjacent. */
+function listRuns(indexes: readonly number[], isValidIndex: (index: number) => boolean): Run[] {
+  const runs: Run[] = [];
+  for (const index of [...new Set(indexes)].sort((left, right) => left - right)) {
+    const isValid = isValidIndex(index);
+    const run = runs.at(-1);
+    if (run?.isValid === isValid) run.last = index;
+    else if (run === undefined || run.last === index - 1) runs.push({ first: index, last: index, isValid });
+    else throw new UnsolvedError('solveUnsolved');
+  }
+  return runs;
+}
+
+function listIndexes(runs: readonly Run[], isValid: boolean): number[] {
+  const selectedRuns = runs.filter((run) => run.isValid === isValid);
+  if (selectedRuns.some(({ first, last }) => last - first > MAX_LISTED_MEMBER_COUNT))
+    throw new UnsolvedError('solveUnsolved');
+  return selectedRuns.flatMap(({ first, last }) => listIntegers(first, last));
+}
+
+/** The validity of the members of `value` can change only near the `breakpoints` of the equation. */
+export function restrictFamily(
+  value: Expression,
+  integerName: string,
+  breakpoints: readonly Expression[],
+  isSolution: (member: Expression) => boolean,
+): RestrictedFamily {
+  const family = readFamily(value, integerName);
+  const boundaryIndexes =
+    family === null
+      ? DISTANT_INDEXES
+      : breakpoints
+          .map((point) => findNearestIndex(family, point))
+          .flatMap((index) => listIntegers(index - BOUNDARY_MARGIN, index + BOUNDARY_MARGIN));
+  const runs = listRuns([...CENTRAL_INDEXES, ...boundaryIndexes], (index) =>
+    isSolution(getMember(value, integerName, index)),
+  );
+  const [lowerTail, upperTail] = [runs[0], runs[runs.length - 1]];
+  // A short tail means that the validity still alternates.
+  if ([lowerTail, upperTail].some(({ first, last }) => last - first < BOUNDARY_MARGIN - 1))
+    throw new UnsolvedError('solveUnsolved');
+
+  const innerRuns = runs.slice(1, -1);
+  const createCondition = (operator: RelationOperator, index: number) =>
+    createRelation(createSymbol(integerName), operator, createNumber(index));
+  if (lowerTail.isValid && upperTail.isValid)
+    return {
+      conditions: listIndexes(innerRuns, false).map((index) => createCondition('≠', index)),
+      isolatedValues: [],
+    };
+  const isolatedValues = listIndexes(innerRuns, true).map((index) => getMember(value, integerName, index));
+  if (upperTail.isValid) return { conditions: [createCondition('>=', upperTail.first)], isolatedValues };
+  return { conditions: lowerTail.isValid ? [createCondition('<=', lowerTail.last)] : null, isolatedValues };
+}

@@ -1,0 +1,95 @@
+/** Answers for equations that hold on whole intervals. */
+import { evaluateExact } from '@/engine/algebra/exact-value';
+import { isRatioCall } from '@/engine/algebra/trigonometric-ratios';
+import { listDistinct } from '@/engine/calculus/integral/forms/terms';
+import { createVerdictAnswer } from '@/engine/derivation/create';
+import type { Answer, Derivation, DerivationStep, Note, RealInterval } from '@/engine/derivation/types';
+import { createLogic, createRelation, createSymbol } from '@/engine/expression/create';
+import { getInteger } from '@/engine/expression/inspect';
+import { normalizeExpression } from '@/engine/expression/normal-form';
+import { containsNode } from '@/engine/expression/traverse';
+import type { Expression, RelationNode } from '@/engine/expression/types';
+import { containsVariable, getFreeVariables, hasFreeVariables } from '@/engine/expression/variables';
+import { collectDomainConditions } from '@/engine/verify/domain';
+
+import { findCandidatesByStrategies } from './candidates';
+import { arrangeForDisplay } from './display';
+import { convertIntervalsToAnswer, isRealLine, isSinglePoint, joinAdjacentIntervals } from './inequality/intervals';
+import { solveOverRealLine } from './inequality/solve-condition';
+import { listIntegerNotes } from './notes';
+import { sortDistinctRoots } from './ordering';
+import { mapSides, subtractSides } from './relations';
+import type { SolveContext } from './types';
+import { isIdenticallyZero } from './values';
+
+function createAllValuesAnswer(
+  steps: readonly DerivationStep[],
+  exclusions: readonly RelationNode[],
+  { integerName }: SolveContext,
+): Derivation<Answer> {
+  const condition = arrangeForDisplay(createLogic('and', listDistinct(exclusions)), integerName);
+  const notes: Note[] = exclusions.length === 0 ? [] : [{ code: 'solveExcludedPoints', parameters: { condition } }];
+  return {
+    ...createVerdictAnswer('allValues', steps),
+    notes: [...notes, ...listIntegerNotes(exclusions, integerName)],
+  };
+}
+
+/** Rewrites `x^2-1 ≠ 0` as `x ≠ -1` and `x ≠ 1`. Any other condition stays as it is. */
+function listExcludedPoints(condition: RelationNode, context: SolveContext): RelationNode[] {
+  const isSolvable = condition.operator === '≠' && containsVariable(condition, context.variable);
+  const candidates = isSolvable
+    ? findCandidatesByStrategies({ ...condition, operator: '=' }, { ...context, allowsCubicFormula: false })
+    : null;
+  if (candidates === null || candidates.hasIdentity) return [condition];
+  return sortDistinctRoots(candidates.roots).map(({ value }) =>
+    createRelation(createSymbol(context.variable), '≠', value),
+  );
+}
+
+/** False for the functions whose identities can hold on one interval and fail on another. */
+function isMeromorphic(node: Expression): boolean {
+  if (node.kind === 'call') return isRatioCall(node) || node.name === 'exp';
+  return (
+    node.kind !== 'power' || !hasFreeVariables(node.base) || getInteger(normalizeExpression(node.exponent)) !== null
+  );
+}
+
+/** Presents isolated points as solutions, and the real line without some points as an identity with exclusions. */
+export function convertSolutionSet(
+  { result: intervals, steps, notes }: Derivation<RealInterval[]>,
+  context: SolveContext,
+): Derivation<Answer> {
+  const { variable } = context;
+  if (intervals.length > 0 && intervals.every(isSinglePoint)) {
+    const solutions = intervals.map(({ lowerBound }) => ({ values: [lowerBound], multiplicity: 1 }));
+    return { result: { kind: 'solutions', variables: [variable], solutions }, steps, notes };
+  }
+  const closure = joinAdjacentIntervals(intervals.map((interval) => ({ ...interval, includesUpperBound: true })));
+  if (!closure.some(isRealLine)) return { result: convertIntervalsToAnswer(variable, intervals), steps, notes };
+  return createAllValuesAnswer(
+    steps,
+    intervals.slice(1).map(({ lowerBound }) => createRelation(createSymbol(variable), '≠', lowerBound)),
+    context,
+  );
+}
+
+/** Solves the raw `equation`, one of whose cases `steps` reduced to an identity. */
+export function solveIdentity(
+  equation: RelationNode,
+  steps: readonly DerivationStep[],
+  context: SolveContext,
+): Derivation<Answer> {
+  const hasOneFormula = !containsNode(
+    equation,
+    (node) => containsVariable(node, context.variable) && !isMeromorphic(node),
+  );
+  const hasParameters = getFreeVariables(equation).some((name) => name !== context.variable);
+  if ((hasOneFormula || hasParameters) && isIdenticallyZero(subtractSides(mapSides(equation, evaluateExact))))
+    return createAllValuesAnswer(
+      steps,
+      collectDomainConditions(equation).flatMap((condition) => listExcludedPoints(condition, context)),
+      context,
+    );
+  return convertSolutionSet(solveOverRealLine(equation, context), context);
+}

@@ -1,0 +1,139 @@
+import type Fraction from 'fraction.js';
+
+import { UnsolvedError } from '@/engine/derivation/errors';
+import type { Answer, LinePart, RealInterval } from '@/engine/derivation/types';
+import {
+  createEquation,
+  createLogic,
+  createNumber,
+  createRelation,
+  createSymbol,
+  INFINITY,
+  NEGATIVE_INFINITY,
+  ZERO,
+} from '@/engine/expression/create';
+import { getInfinitySign } from '@/engine/expression/inspect';
+import { areIdentical } from '@/engine/expression/traverse';
+import type { Expression } from '@/engine/expression/types';
+import { approximateExpression } from '@/engine/numeric/approximate';
+import { requireSolved } from '@/engine/solve/context';
+import type { Bounds } from '@/engine/solve/types';
+import { compareReals, sortDistinctReals } from '@/engine/solve/values';
+import { countLiteralDigits } from '@/engine/verify/sampling';
+import { SOLVE_WORDS } from '@/engine/wording/solve';
+
+export const REAL_LINE: Bounds = { lowerBound: NEGATIVE_INFINITY, upperBound: INFINITY };
+
+const TEST_POINT_DIGIT_COUNT = 35;
+
+/** Lists the open intervals into which the ascending `points` divide `bounds`. */
+export function listGaps(points: readonly Expression[], bounds: Bounds): Bounds[] {
+  const ends = sortDistinctReals([bounds.lowerBound, ...points, bounds.upperBound]);
+  return ends.slice(1).map((upperBound, index) => ({ lowerBound: ends[index], upperBound }));
+}
+
+export function isSinglePoint({ lowerBound, upperBound }: Bounds): boolean {
+  return areIdentical(lowerBound, upperBound);
+}
+
+/** Partitions the closed `bounds` into `points`, its own finite ends and the open intervals between them, ascending. */
+export function partitionAtPoints(points: readonly Expression[], bounds: Bounds): RealInterval[] {
+  const listPoint = (point: Expression) =>
+    getInfinitySign(point) === 0
+      ? [{ lowerBound: point, upperBound: point, includesLowerBound: true, includesUpperBound: true }]
+      : [];
+  const gaps = listGaps(points, bounds);
+  return [
+    ...listPoint(gaps.at(0)?.lowerBound ?? bounds.lowerBound),
+    ...gaps.flatMap((gap) => [
+      { ...gap, includesLowerBound: false, includesUpperBound: false },
+      ...listPoint(gap.upperBound),
+    ]),
+  ];
+}
+
+/** Joins the neighbours among ascending `parts` of one partition. */
+export function joinAdjacentIntervals(parts: readonly RealInterval[]): RealInterval[] {
+  const intervals: RealInterval[] = [];
+  for (const part of parts) {
+    const previous = intervals.at(-1);
+    if (
+      previous &&
+      areIdentical(previous.upperBound, part.lowerBound) &&
+      (previous.includesUpperBound || part.includesLowerBound)
+    )
+      intervals[intervals.length - 1] = {
+        ...previous,
+        upperBound: part.upperBound,
+        includesUpperBound: part.includesUpperBound,
+      };
+    else intervals.push(part);
+  }
+  return intervals;
+}
+
+export function containsPoint(interval: RealInterval, point: Expression): boolean {
+  return (
+    compareReals(interval.lowerBound, point) < Number(interval.includesLowerBound) &&
+    compareReals(point, interval.upperBound) < Number(interval.includesUpperBound)
+  );
+}
+
+/** Returns a rational on the inner side of `bound`, or null for an infinite one. `direction` points inward. */
+function approximateBound(bound: Expression, direction: -1 | 1): Fraction | null {
+  if (bound.kind === 'number') return bound.value;
+  if (getInfinitySign(bound) !== 0) return null;
+  const { midpoint, radius } = requireSolved(
+    approximateExpression(bound, TEST_POINT_DIGIT_COUNT + countLiteralDigits(bound)),
+  ).real;
+  return midpoint.add(radius.mul(direction));
+}
+
+/** Returns the single point, or else the decimal inside the open interval that has the fewest digits and is nearest to 0. */
+export function chooseTestPoint(bounds: Bounds): Expression {
+  if (isSinglePoint(bounds)) return bounds.lowerBound;
+  const [lower, upper] = [approximateBound(bounds.lowerBound, 1), approximateBound(bounds.upperBound, -1)];
+  if (lower && upper && lower.gte(upper)) throw new UnsolvedError('undecidable');
+  // The loop ends once the spacing 1/scale is below the width of the interval.
+  for (let scale = 1n; ; scale *= 10n) {
+    const points = [ZERO.value, lower?.mul(scale).floor().add(1).div(scale), upper?.mul(scale).ceil().sub(1).div(scale)]
+      .filter((point) => point !== undefined)
+      .filter((point) => !lower?.gte(point) && !upper?.lte(point))
+      .sort((left, right) => left.abs().compare(right.abs()));
+    if (points.length > 0) return createNumber(points[0]);
+  }
+}
+
+export function convertIntervalsToLine(variable: string, intervals: readonly RealInterval[]): LinePart[] {
+  if (intervals.length === 0) return [SOLVE_WORDS.noSolution];
+  return isRealLine(intervals[0])
+    ? [SOLVE_WORDS.allValues]
+    : [
+        createLogic(
+          'or',
+          intervals.map((interval) => convertIntervalToCondition(variable, interval)),
+        ),
+      ];
+}
+
+export function isRealLine({ lowerBound, upperBound }: Bounds): boolean {
+  return getInfinitySign(lowerBound) !== 0 && getInfinitySign(upperBound) !== 0;
+}
+
+export function convertIntervalsToAnswer(variable: string, intervals: readonly RealInterval[]): Answer {
+  if (intervals.length === 0) return { kind: 'verdict', verdict: 'noSolution' };
+  return isRealLine(intervals[0])
+    ? { kind: 'verdict', verdict: 'allValues' }
+    : { kind: 'intervals', variable, intervals };
+}
+
+export function convertIntervalToCondition(variable: string, interval: RealInterval): Expression {
+  const { lowerBound, upperBound, includesLowerBound, includesUpperBound } = interval;
+  const symbol = createSymbol(variable);
+  if (isSinglePoint(interval)) return createEquation(symbol, lowerBound);
+  if (getInfinitySign(upperBound) !== 0) return createRelation(symbol, includesLowerBound ? '>=' : '>', lowerBound);
+  const upperCondition = createRelation(symbol, includesUpperBound ? '<=' : '<', upperBound);
+  return getInfinitySign(lowerBound) === 0
+    ? createRelation(lowerBound, includesLowerBound ? '<=' : '<', upperCondition)
+    : upperCondition;
+}

@@ -1,0 +1,173 @@
+/** Between its zeros and its breakpoints a function keeps its sign, so one test point decides each interval. */
+import { isRationalFunction } from '@/engine/algebra/expression-kinds';
+import { factorToProduct } from '@/engine/algebra/polynomial';
+import { writeAsSingleFraction } from '@/engine/algebra/single-fraction';
+import { ELEMENTARY_FUNCTIONS, isNameIn, TRIGONOMETRY_FUNCTIONS } from '@/engine/builtins/functions';
+import { createStep } from '@/engine/derivation/create';
+import { UnsolvedError } from '@/engine/derivation/errors';
+import type { Derivation, DerivationStep, LinePart, RealInterval } from '@/engine/derivation/types';
+import { createCall, createDifference, createEquation, createRelation, ZERO } from '@/engine/expression/create';
+import { isCallTo } from '@/engine/expression/inspect';
+import { replaceVariable } from '@/engine/expression/substitute';
+import { containsNode } from '@/engine/expression/traverse';
+import type { Expression, RelationNode } from '@/engine/expression/types';
+import { containsVariable, getFreeVariables } from '@/engine/expression/variables';
+import type { Sign } from '@/engine/numeric/ball';
+import { findBreakpoints } from '@/engine/solve/breakpoints';
+import {
+  applyToRelation,
+  createOriginalProblem,
+  findRejection,
+  findViolatedCondition,
+  type OriginalProblem,
+} from '@/engine/solve/check';
+import { requireSolved } from '@/engine/solve/context';
+import { findCandidates } from '@/engine/solve/find-candidates';
+import { normalizeSides } from '@/engine/solve/prepare';
+import { listCandidatePoints } from '@/engine/solve/real-zeros';
+import { createAssignmentLine, SATISFYING_SIGNS, subtractSides } from '@/engine/solve/relations';
+import { appendRewrite, listValuesAsLine, moveTermsLeft } from '@/engine/solve/steps';
+import { factorLeftSide } from '@/engine/solve/strategies/factor';
+import { hasVariableInDenominator } from '@/engine/solve/strategies/rational';
+import type { SolveContext } from '@/engine/solve/types';
+import { compareReals } from '@/engine/solve/values';
+import { SOLVE_WORDS } from '@/engine/wording/solve';
+
+import {
+  chooseTestPoint,
+  convertIntervalsToLine,
+  convertIntervalToCondition,
+  isRealLine,
+  isSinglePoint,
+  joinAdjacentIntervals,
+  partitionAtPoints,
+  REAL_LINE,
+} from './intervals';
+
+function hasUnlistedJumps(node: Expression, variable: string): boolean {
+  if (node.kind !== 'call' || !containsVariable(node, variable)) return false;
+  const isElementary = isNameIn(ELEMENTARY_FUNCTIONS, node.name) || isNameIn(TRIGONOMETRY_FUNCTIONS, node.name);
+  return !isElementary || isCallTo(node, 'floor', 'ceil', 'round');
+}
+
+interface ChartEntry {
+  readonly interval: RealInterval;
+  readonly testPoint: Expression;
+  /** The sign of the left side minus the right side, or null outside the domain. */
+  readonly sign: Sign | null;
+}
+
+function testInterval(interval: RealInterval, original: OriginalProblem): ChartEntry {
+  const testPoint = chooseTestPoint(interval);
+  const assignment = new Map([[original.context.variable, testPoint]]);
+  if (findViolatedCondition(original, assignment) !== undefined) return { interval, testPoint, sign: null };
+  // Both sides are real inside the domain, also where rounding leaves the sign of a zero radicand undecided.
+  const { left, right } = applyToRelation(original.equations[0], assignment);
+  return { interval, testPoint, sign: compareReals(createCall('re', createDifference(left, right)), ZERO) };
+}
+
+function createSignStep(
+  { interval, testPoint, sign }: ChartEntry,
+  chartedSide: Expression,
+  variable: string,
+): DerivationStep {
+  const parameters = {
+    condition: convertIntervalToCondition(variable, interval),
+    point: createAssignmentLine(variable, testPoint),
+  };
+  if (sign === null) return createStep('solveOnInterval', [chartedSide, SOLVE_WORDS.isUndefined], { parameters });
+  const operator = (['<', '=', '>'] as const)[sign + 1];
+  const line = createRelation(replaceVariable(chartedSide, variable, testPoint), operator, ZERO);
+  return createStep(isRealLine(interval) ? 'solveTestAnyPoint' : 'solveTestPoint', line, { parameters });
+}
+
+/** Reads "positive for x<-2 or x>3, negative for -2<x<3". */
+function summarizeSigns(entries: readonly ChartEntry[], variable: string): LinePart[] {
+  const labels = [
+    [1, SOLVE_WORDS.positiveFor],
+    [-1, SOLVE_WORDS.negativeFor],
+    [0, SOLVE_WORDS.zeroFor],
+    [null, SOLVE_WORDS.undefinedFor],
+  ] as const;
+  const clauses = labels.flatMap(([sign, label]) => {
+    const intervals = entries.filter((entry) => entry.sign === sign).map(({ interval }) => interval);
+    return intervals.length === 0 ? [] : [',', label, ...convertIntervalsToLine(variable, intervals)];
+  });
+  return clauses.slice(1);
+}
+
+function listChartSteps(
+  entries: readonly ChartEntry[],
+  chartedSide: Expression,
+  zeroSteps: readonly DerivationStep[],
+  variable: string,
+): DerivationStep[] {
+  const listPoints = (hasSign: (sign: Sign | null) => boolean) =>
+    entries.filter(({ interval, sign }) => isSinglePoint(interval) && hasSign(sign)).map(({ testPoint }) => testPoint);
+  const breakpoints = listPoints((sign) => sign !== 0);
+  const gaps = entries.filter(({ interval }) => !isSinglePoint(interval));
+  return [
+    createStep(
+      'solveCriticalZeros',
+      listValuesAsLine(
+        variable,
+        listPoints((sign) => sign === 0),
+      ),
+      { substeps: zeroSteps },
+    ),
+    ...(breakpoints.length === 0
+      ? []
+      : [createStep('solveCriticalBreakpoints', listValuesAsLine(variable, breakpoints))]),
+    createStep('solveSignChart', summarizeSigns(gaps, variable), {
+      substeps: gaps.map((entry) => createSignStep(entry, chartedSide, variable)),
+    }),
+  ];
+}
+
+/** Brings `raw` to the form whose sign a student reads off: one factored fraction, compared with zero. */
+function deriveChartedForm(raw: RelationNode, context: SolveContext): Derivation<RelationNode> {
+  const normalized = normalizeSides(raw);
+  const moved = moveTermsLeft(normalized.result);
+  const derivation = { result: moved.result, steps: [...normalized.steps, ...moved.steps] };
+  if (raw.operator === '=')
+    return appendRewrite(normalized, 'solveMoveToOneSide', createEquation(subtractSides(normalized.result), ZERO));
+  if (!isRationalFunction(moved.result.left)) return derivation;
+  if (hasVariableInDenominator(moved.result, context.variable)) {
+    const factored = { ...moved.result, left: factorToProduct(writeAsSingleFraction(moved.result.left)) };
+    return appendRewrite(
+      derivation,
+      moved.result.left.kind === 'sum' ? 'solveSingleFraction' : 'solveFactor',
+      factored,
+    );
+  }
+  const factoring = factorLeftSide(moved.result, context);
+  return factoring === null
+    ? derivation
+    : { result: factoring.result, steps: [...derivation.steps, ...factoring.steps] };
+}
+
+/** Solves the raw `relation` within the search bounds of `context`. */
+export function solveBySignChart(relation: RelationNode, context: SolveContext): Derivation<RealInterval[]> {
+  const { variable, searchBounds = REAL_LINE } = context;
+  if (getFreeVariables(relation).some((name) => name !== variable))
+    throw new UnsolvedError('solveInequalityParameters');
+  if (containsNode(relation, (node) => hasUnlistedJumps(node, variable))) throw new UnsolvedError('solveUnsolved');
+
+  const { result: charted, steps } = deriveChartedForm(relation, context);
+  const zeros = requireSolved(findCandidates(createEquation(charted.left, ZERO), context));
+  const original = createOriginalProblem([{ ...relation, operator: '=' }], context);
+  const zeroPoints = requireSolved(listCandidatePoints(zeros, context)).filter(
+    (point) => findRejection(original, new Map([[variable, point]])) === null,
+  );
+  const entries = partitionAtPoints([...zeroPoints, ...findBreakpoints(relation, context)], searchBounds).map(
+    (interval) => testInterval(interval, original),
+  );
+  const satisfiedEntries = entries.filter(
+    ({ sign }) => sign !== null && SATISFYING_SIGNS[relation.operator].includes(sign),
+  );
+  const result = joinAdjacentIntervals(satisfiedEntries.map(({ interval }) => interval));
+  const selection = createStep('solveSelectIntervals', convertIntervalsToLine(variable, result), {
+    parameters: { relation: charted },
+  });
+  return { result, steps: [...steps, ...listChartSteps(entries, charted.left, zeros.steps, variable), selection] };
+}

@@ -1,0 +1,74 @@
+import { createComplexNumber } from '@/engine/algebra/complex-parts';
+import { evaluateExact } from '@/engine/algebra/exact-value';
+import { isNumericConstant } from '@/engine/algebra/expression-kinds';
+import { expandExpression, factorToProduct } from '@/engine/algebra/polynomial';
+import {
+  multiplyEachTerm,
+  partitionFactors,
+  raiseToInteger,
+  splitRationalPower,
+} from '@/engine/calculus/integral/forms/terms';
+import { createCall, createNumber, createRational, ZERO } from '@/engine/expression/create';
+import { containsKind, getFactors, splitCoefficient } from '@/engine/expression/inspect';
+import {
+  addExpressions,
+  divideExpressions,
+  multiplyExpressions,
+  negateExpression,
+  raiseToPower,
+} from '@/engine/expression/normal-form';
+import { splitQuotient } from '@/engine/expression/split';
+import type { Expression } from '@/engine/expression/types';
+import { FULL_TURN } from '@/engine/solve/trigonometry/angles';
+import { simplifyValue } from '@/engine/solve/values';
+
+/** Returns one value whose `degree`-th power is `value`. Its sign is arbitrary, so `a^2` has the root `a`. */
+export function takeAnyRoot(value: Expression, degree: number): Expression {
+  const exponent = createRational(1, degree);
+  if (!isNumericConstant(value)) {
+    const [powers, radicand] = partitionFactors(factorToProduct(value), (factor) =>
+      splitRationalPower(factor).exponent.divisible(degree),
+    );
+    const extracted = getFactors(powers)
+      .map(splitRationalPower)
+      .map((power) => raiseToPower(power.base, createNumber(power.exponent.div(degree))));
+    const root = isNumericConstant(radicand) ? takeAnyRoot(radicand, degree) : takeSymbolicRoot(radicand, degree);
+    return multiplyExpressions(...extracted, root);
+  }
+  return simplifyValue(raiseToPower(value, exponent));
+}
+
+/** Extracts only perfect powers from the rational coefficient, and keeps the rest of `radicand` under one radical. */
+function takeSymbolicRoot(radicand: Expression, degree: number): Expression {
+  const exponent = createRational(1, degree);
+  const magnitude = createNumber(splitCoefficient(radicand).coefficient.abs());
+  const extracted = createNumber(splitCoefficient(raiseToPower(magnitude, exponent)).coefficient);
+  const { numerator, denominator } = splitQuotient(divideExpressions(radicand, raiseToInteger(extracted, degree)));
+  return multiplyExpressions(
+    extracted,
+    raiseToPower(divideExpressions(expandExpression(numerator), denominator), exponent),
+  );
+}
+
+function createUnitComplex(angle: Expression): Expression {
+  return evaluateExact(createComplexNumber(createCall('cos', angle), createCall('sin', angle)));
+}
+
+/** Lists the `degree` complex roots of the non-zero `value`. */
+export function listComplexRoots(value: Expression, degree: number): Expression[] {
+  if (degree === 2) {
+    const root = takeAnyRoot(value, degree);
+    return [negateExpression(root), root];
+  }
+  const hasPolarForm = isNumericConstant(value) && !containsKind(value, 'approximation');
+  const magnitude = takeAnyRoot(hasPolarForm ? evaluateExact(createCall('abs', value)) : value, degree);
+  const argument = hasPolarForm ? evaluateExact(createCall('arg', value)) : ZERO;
+  return Array.from({ length: degree }, (_, index) => {
+    const angle = multiplyEachTerm(
+      addExpressions(argument, multiplyExpressions(createNumber(index), FULL_TURN)),
+      createRational(1, degree),
+    );
+    const root = expandExpression(multiplyExpressions(magnitude, createUnitComplex(angle)));
+    return containsKind(root, 'approximation') ? simplifyValue(root) : root;
+  });
+}

@@ -1,0 +1,73 @@
+import { getRationalContent } from '@/engine/algebra/common-factor';
+import { getPolynomialCoefficients } from '@/engine/algebra/polynomial';
+import { multiplyEachTerm } from '@/engine/calculus/integral/forms/terms';
+import { buildPolynomial } from '@/engine/cas/coefficients';
+import { createEquation, createList, createNumber, createSymbol, ZERO } from '@/engine/expression/create';
+import { containsConstant, containsKind, getTerms } from '@/engine/expression/inspect';
+import type { Expression } from '@/engine/expression/types';
+import { compareSolutionValues } from '@/engine/solve/ordering';
+import { mapSides } from '@/engine/solve/relations';
+import {
+  appendRewrite,
+  moveTermsLeft,
+  prependSteps,
+  reduceToContradiction,
+  reduceToEquation,
+  reduceToValues,
+} from '@/engine/solve/steps';
+import type { EquationProblem, Reduction, SolveContext } from '@/engine/solve/types';
+import { isIdenticallyZero, listAssumptions } from '@/engine/solve/values';
+
+import { applyCubicFormula } from './cubic';
+import { approximatePolynomialRoots } from './numeric-roots';
+import { applyQuadraticFormula } from './quadratic';
+import { applyQuarticFormula } from './quartic';
+
+function applyFormulaOfDegree(coefficients: readonly Expression[], context: SolveContext): Reduction | null {
+  const degree = coefficients.length - 1;
+  if (degree === 2) return applyQuadraticFormula(coefficients, context);
+  if (!context.allowsCubicFormula || containsKind(createList(coefficients), 'approximation')) return null;
+  if (degree === 3) return applyCubicFormula(coefficients, context);
+  return degree === 4 ? applyQuarticFormula(coefficients, context) : null;
+}
+
+function findRootsNumerically(
+  coefficients: readonly Expression[],
+  { variable, domain }: SolveContext,
+): Reduction | null {
+  const roots = approximatePolynomialRoots(coefficients)?.filter(
+    (root) => domain === 'complex' || !containsConstant(root, 'i'),
+  );
+  if (roots === undefined) return null;
+  return roots.length > 0
+    ? reduceToValues('solveNumericPolynomial', createSymbol(variable), roots.sort(compareSolutionValues))
+    : reduceToContradiction('solveNoRealRoots', createEquation(buildPolynomial(coefficients, variable), ZERO));
+}
+
+/** Solves a polynomial equation that does not factor: in radicals up to degree 4, and numerically above. */
+export function solvePolynomialByFormula(problem: EquationProblem): Reduction | null {
+  let standardForm = moveTermsLeft(problem.equation);
+  const value = createNumber(getRationalContent(getTerms(standardForm.result.left)).d);
+  standardForm = appendRewrite(
+    standardForm,
+    'solveClearFractions',
+    mapSides(standardForm.result, (side) => multiplyEachTerm(side, value)),
+    { value },
+  );
+  const coefficients = getPolynomialCoefficients(standardForm.result.left, problem.variable);
+  if (coefficients === null || coefficients.length < 3) return null;
+  const leading = coefficients[coefficients.length - 1];
+  if (isIdenticallyZero(leading))
+    return reduceToEquation(
+      problem,
+      'simplify',
+      createEquation(buildPolynomial(coefficients.slice(0, -1), problem.variable), ZERO),
+    );
+  const reduction = applyFormulaOfDegree(coefficients, problem) ?? findRootsNumerically(coefficients, problem);
+  return (
+    reduction && {
+      ...prependSteps(standardForm.steps, reduction),
+      assumptions: [...listAssumptions(leading, '≠'), ...(reduction.assumptions ?? [])],
+    }
+  );
+}

@@ -1,0 +1,23 @@
+import { getRatioFamily, isRatioCall } from '@/engine/algebra/trigonometric-ratios';
+import { writeWithExponentials } from '@/engine/algebra/values/trigonometry';
+import { normalizeExpression } from '@/engine/expression/normal-form';
+import { rewriteBottomUp } from '@/engine/expression/substitute';
+import type { Expression } from '@/engine/expression/types';
+import { containsVariable } from '@/engine/expression/variables';
+import { mapSides } from '@/engine/solve/relations';
+import { reduceToEquation } from '@/engine/solve/steps';
+import type { EquationProblem, Reduction } from '@/engine/solve/types';
+
+export function writeHyperbolicAsExponentials(problem: EquationProblem): Reduction | null {
+  function applyDefinition(node: Expression): Expression | null {
+    const isHyperbolic = isRatioCall(node) && getRatioFamily(node.name).sine === 'sinh';
+    return isHyperbolic && containsVariable(node, problem.variable)
+      ? normalizeExpression(writeWithExponentials(node))
+      : null;
+  }
+  return reduceToEquation(
+    problem,
+    'solveHyperbolicDefinition',
+    mapSides(problem.equation, (side) => rewriteBottomUp(side, applyDefinition)),
+  );
+}

@@ -1,0 +1,61 @@
+import { solvePolynomialByFormula } from '@/engine/solve/polynomial/formulas';
+import { applyAuxiliaryAngle } from '@/engine/solve/trigonometry/auxiliary-angle';
+import { equateAngles } from '@/engine/solve/trigonometry/equal-angles';
+import { unifyAngles } from '@/engine/solve/trigonometry/expand-angles';
+import { substituteHalfAngleTangent } from '@/engine/solve/trigonometry/half-angle-tangent';
+import { divideByCosine } from '@/engine/solve/trigonometry/homogeneous';
+import { applyFunctionToInverses } from '@/engine/solve/trigonometry/inverse-functions';
+import { applyProductToSum } from '@/engine/solve/trigonometry/product-to-sum';
+import { applyPythagoreanIdentity } from '@/engine/solve/trigonometry/pythagorean';
+import { writeInSineAndCosine } from '@/engine/solve/trigonometry/sine-cosine';
+import { applySumToProduct } from '@/engine/solve/trigonometry/sum-to-product';
+import type { EquationStrategy } from '@/engine/solve/types';
+
+import { decideConstantEquation } from './constant';
+import { expandCountingFunctions } from './counting';
+import { expandBrackets } from './expand';
+import { equateExponentials, unifyExponentials } from './exponential';
+import { factorEquation } from './factor';
+import { writeHyperbolicAsExponentials } from './hyperbolic';
+import { invertIsolatedFunction } from './invert';
+import { solveLinearEquation } from './linear';
+import { substituteLinearBaseOfHighPower, substituteLinearRadical } from './linear-base';
+import { combineLogarithms, unifyLogarithms } from './logarithmic';
+import { splitPiecewiseFunction } from './piecewise';
+import { eliminateRadical } from './radical';
+import { clearDenominators } from './rational';
+import { substituteRepeatedPart } from './substitution';
+import { applyZeroProductRule } from './zero-product';
+
+/** In the order in which a student would try them. */
+export const EQUATION_STRATEGIES: readonly EquationStrategy[] = [
+  decideConstantEquation,
+  applyZeroProductRule,
+  invertIsolatedFunction,
+  substituteLinearBaseOfHighPower,
+  solveLinearEquation,
+  equateExponentials,
+  equateAngles,
+  combineLogarithms,
+  substituteRepeatedPart,
+  splitPiecewiseFunction,
+  clearDenominators,
+  expandBrackets,
+  unifyLogarithms,
+  applyPythagoreanIdentity,
+  factorEquation,
+  solvePolynomialByFormula,
+  substituteLinearRadical,
+  eliminateRadical,
+  unifyExponentials,
+  writeHyperbolicAsExponentials,
+  applyFunctionToInverses,
+  divideByCosine,
+  applyAuxiliaryAngle,
+  writeInSineAndCosine,
+  applySumToProduct,
+  applyProductToSum,
+  unifyAngles,
+  substituteHalfAngleTangent,
+  expandCountingFunctions,
+];

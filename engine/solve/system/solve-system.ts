@@ -1,0 +1,91 @@
+import { getRationalContent } from '@/engine/algebra/common-factor';
+import { evaluateExact } from '@/engine/algebra/exact-value';
+import { multiplyEachTerm } from '@/engine/calculus/integral/forms/terms';
+import type { Answer, Derivation, Note } from '@/engine/derivation/types';
+import { createNumber, createSymbol } from '@/engine/expression/create';
+import { equalsNumber, getTerms } from '@/engine/expression/inspect';
+import { getChildren } from '@/engine/expression/traverse';
+import type { Expression, RelationNode } from '@/engine/expression/types';
+import { hasFreeVariables } from '@/engine/expression/variables';
+import { isRealValue } from '@/engine/numeric/sign';
+import { applyToRelation, checkCandidates, createOriginalProblem } from '@/engine/solve/check';
+import { arrangeForDisplay } from '@/engine/solve/display';
+import { createSolutionsAnswer } from '@/engine/solve/equation';
+import { listAssumptionNotes } from '@/engine/solve/notes';
+import { areEqualValues, compareSolutionValues } from '@/engine/solve/ordering';
+import { normalizeSides } from '@/engine/solve/prepare';
+import { mapSides } from '@/engine/solve/relations';
+import { appendRewrite, startRewriting } from '@/engine/solve/steps';
+import type { SolveContext } from '@/engine/solve/types';
+
+import { solveByRowReduction } from './linear-system';
+import { findSystemCandidates } from './system-candidates';
+
+/** Orders real solutions first, and then by the value of each unknown in turn. */
+function comparePoints(left: readonly Expression[], right: readonly Expression[]): number {
+  const isComplex = (point: readonly Expression[]) => point.some((value) => isRealValue(value) === false);
+  const comparisons = left.map((value, index) => compareSolutionValues(value, right[index]));
+  return (
+    Number(isComplex(left)) - Number(isComplex(right)) || (comparisons.find((comparison) => comparison !== 0) ?? 0)
+  );
+}
+
+/** Simplifies each equation and gives it integer coefficients. */
+function normalizeSystem(raw: readonly RelationNode[]): Derivation<RelationNode[]> {
+  const derivations = raw.map((equation) => {
+    const normalized = mapSides(equation, evaluateExact);
+    const value = createNumber(getRationalContent(getChildren(normalized).flatMap(getTerms)).d);
+    if (equalsNumber(value, 1) || normalized.left.kind === 'symbol') return normalizeSides(equation);
+    return appendRewrite(
+      startRewriting(equation),
+      'solveScaleEquation',
+      mapSides(normalized, (side) => multiplyEachTerm(side, value)),
+      { equation, value },
+    );
+  });
+  return { result: derivations.map(({ result }) => result), steps: derivations.flatMap(({ steps }) => steps) };
+}
+
+export function solveSystem(
+  raw: readonly RelationNode[],
+  unknowns: readonly string[],
+  context: SolveContext,
+): Derivation<Answer> {
+  const normalized = normalizeSystem(raw);
+  const problem = { equations: normalized.result, unknowns, context };
+  const candidates = solveByRowReduction(problem) ?? findSystemCandidates(problem);
+  const original = createOriginalProblem(raw, context);
+  const checked = checkCandidates(original, candidates.result);
+
+  const points = checked.result
+    .map(({ assignment }) => unknowns.map((name) => assignment.get(name) ?? createSymbol(name)))
+    .filter(
+      (point, index, all) =>
+        !all
+          .slice(0, index)
+          .some((other) => other.every((value, valueIndex) => areEqualValues(value, point[valueIndex]))),
+    )
+    .sort(comparePoints);
+  const solutions = points.map((point) => ({
+    values: point.map((value) => arrangeForDisplay(value, context.integerName)),
+    multiplicity: 1,
+  }));
+
+  const dependentSolutions = checked.result.filter(({ assignment }) => assignment.size < unknowns.length);
+  const freeUnknowns = unknowns.filter((name) => dependentSolutions.some(({ assignment }) => !assignment.has(name)));
+  const conditions = dependentSolutions.flatMap(({ assignment }) =>
+    original.conditions.map((condition) => mapSides(applyToRelation(condition, assignment), evaluateExact)),
+  );
+  const freeNotes: Note[] =
+    freeUnknowns.length === 0 ? [] : [{ code: 'solveFreeUnknowns', parameters: { names: freeUnknowns.join(', ') } }];
+  return {
+    result: createSolutionsAnswer(unknowns, solutions, candidates),
+    steps: [...normalized.steps, ...candidates.steps, ...checked.steps],
+    notes: [
+      ...freeNotes,
+      ...listAssumptionNotes(conditions.filter(hasFreeVariables)),
+      ...(checked.notes ?? []),
+      ...(candidates.notes ?? []),
+    ],
+  };
+}

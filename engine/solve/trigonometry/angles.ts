@@ -1,0 +1,82 @@
+import type Fraction from 'fraction.js';
+
+import { expandExpression } from '@/engine/algebra/polynomial';
+import { invertExpression, listDistinct, multiplyEachTerm } from '@/engine/calculus/integral/forms/terms';
+import { DEGREES_PER_RADIAN } from '@/engine/expression/angle-units';
+import { createDifference, createEquation, createRational, PI, TWO } from '@/engine/expression/create';
+import { getTerms, isCallTo } from '@/engine/expression/inspect';
+import { divideExpressions, multiplyExpressions } from '@/engine/expression/normal-form';
+import { splitConstantFactor } from '@/engine/expression/split';
+import { listSubexpressions } from '@/engine/expression/traverse';
+import type { CallNode, Expression, RelationNode } from '@/engine/expression/types';
+import { containsVariable, hasFreeVariables } from '@/engine/expression/variables';
+import { compileRealFunction } from '@/engine/numeric/sample';
+import { buildFamilyValue, type Family } from '@/engine/solve/families/family';
+import { mapSides } from '@/engine/solve/relations';
+import type { SolveContext } from '@/engine/solve/types';
+import { isZeroConstant } from '@/engine/solve/values';
+
+export type CircularCall = CallNode & { name: 'sin' | 'cos' | 'tan' | 'cot' | 'sec' | 'csc' };
+
+export const FULL_TURN = multiplyExpressions(TWO, PI);
+export const QUARTER_TURN = divideExpressions(PI, TWO);
+
+/** The multiples of π at which a value is recognized: every half degree, and sevenths and elevenths of a turn. */
+const ANGLE_DENOMINATOR = 720 * 7 * 11;
+const RECOGNITION_TOLERANCE = 1e-6;
+
+export function isCircularCall(node: Expression): node is CircularCall {
+  return isCallTo(node, 'sin', 'cos', 'tan', 'cot', 'sec', 'csc');
+}
+
+export function listCircularCalls(expression: Expression, variable: string): CircularCall[] {
+  return listSubexpressions(expression)
+    .filter(isCircularCall)
+    .filter((call) => containsVariable(call, variable));
+}
+
+/** Converts an angle in radians to the unit in which the user reads it. */
+export function convertToAngleUnit(angle: Expression, { angleMode }: SolveContext): Expression {
+  return angleMode === 'DEG' ? expandExpression(multiplyExpressions(angle, DEGREES_PER_RADIAN)) : angle;
+}
+
+/** Returns `angle = offset + period*n` in the user's angle unit. */
+export function createAngleEquation(angle: Expression, family: Family, context: SolveContext): RelationNode {
+  return mapSides(createEquation(angle, buildFamilyValue(family, context.integerName)), (side) =>
+    convertToAngleUnit(side, context),
+  );
+}
+
+/** Returns the rational that `value/unit` equals, also where no rule shows it, as for `atan(2)+atan(3)` and π. */
+export function findRationalRatio(value: Expression, unit: Expression): Fraction | null {
+  const ratio = multiplyEachTerm(value, invertExpression(unit));
+  if (ratio.kind === 'number') return ratio.value;
+  if (hasFreeVariables(ratio)) return null;
+  const numerator = compileRealFunction(ratio, [])() * ANGLE_DENOMINATOR;
+  if (!(Math.abs(numerator - Math.round(numerator)) < RECOGNITION_TOLERANCE)) return null;
+  const candidate = createRational(Math.round(numerator), ANGLE_DENOMINATOR);
+  return isZeroConstant(createDifference(ratio, candidate)) ? candidate.value : null;
+}
+
+/** A term `coefficient*f(angle)`. */
+export interface CircularTerm {
+  readonly coefficient: Expression;
+  readonly name: CircularCall['name'];
+  readonly angle: Expression;
+}
+
+/** Returns null unless each term of `sum` is a constant multiple of one circular function. */
+export function readCircularTerms(sum: Expression, variable: string): CircularTerm[] | null {
+  const terms = getTerms(sum).flatMap((term) => {
+    const { constant, dependent } = splitConstantFactor(term, variable);
+    return isCircularCall(dependent) ? { coefficient: constant, name: dependent.name, angle: dependent.args[0] } : [];
+  });
+  return terms.length === getTerms(sum).length ? terms : null;
+}
+
+/** Returns the angle of which all circular functions in `expression` are the sine or the cosine, or null. */
+export function findSharedAngle(expression: Expression, variable: string): Expression | null {
+  const calls = listCircularCalls(expression, variable);
+  const angles = listDistinct(calls.map((call) => call.args[0]));
+  return angles.length === 1 && calls.every((call) => isCallTo(call, 'sin', 'cos')) ? angles[0] : null;
+}

@@ -1,0 +1,72 @@
+import { evaluateExact } from '@/engine/algebra/exact-value';
+import { isNameIn } from '@/engine/builtins/functions';
+import { invertExpression } from '@/engine/calculus/integral/forms/terms';
+import { createStep } from '@/engine/derivation/create';
+import { createCall, createEquation, ONE, PI, ZERO } from '@/engine/expression/create';
+import { containsKind, equalsNumber } from '@/engine/expression/inspect';
+import { subtractExpressions } from '@/engine/expression/normal-form';
+import { areIdentical } from '@/engine/expression/traverse';
+import type { Expression } from '@/engine/expression/types';
+import { containsVariable } from '@/engine/expression/variables';
+import { compareValues } from '@/engine/numeric/sign';
+import type { Family } from '@/engine/solve/families/family';
+import { mergeFamilies } from '@/engine/solve/families/merge';
+import { mapSides } from '@/engine/solve/relations';
+import { prependSteps, reduceToCases, reduceToContradiction, reduceToValues } from '@/engine/solve/steps';
+import type { Reduction, SolveContext } from '@/engine/solve/types';
+import { listAssumptions, simplifyValue } from '@/engine/solve/values';
+
+import { type CircularCall, convertToAngleUnit, createAngleEquation, FULL_TURN } from './angles';
+
+const RECIPROCALS = { sec: 'cos', csc: 'sin', cot: 'tan' } as const;
+const PRIMARY_FUNCTIONS = {
+  sin: { inverseName: 'asin', ruleId: 'solveSine' },
+  cos: { inverseName: 'acos', ruleId: 'solveCosine' },
+  tan: { inverseName: 'atan', ruleId: 'solveTangent' },
+} as const;
+
+function listFamilies(name: keyof typeof PRIMARY_FUNCTIONS, value: Expression, principalAngle: Expression): Family[] {
+  if (name === 'tan' || equalsNumber(value, 0)) return [{ offset: principalAngle, period: PI }];
+  const mirroredAngle = subtractExpressions(name === 'sin' ? PI : ZERO, principalAngle);
+  return [principalAngle, mirroredAngle].map((offset) => ({ offset, period: FULL_TURN }));
+}
+
+/** Solves `call = value` for the angle, as periodic families. */
+export function invertCircularFunction(call: CircularCall, value: Expression, context: SolveContext): Reduction | null {
+  // A family inside a family would need a second integer.
+  if (containsVariable(value, context.integerName)) return null;
+  const {
+    name,
+    args: [angle],
+  } = call;
+  const contradiction = reduceToContradiction('solveOutsideRange', createEquation(call, value), { name });
+  if (isNameIn(RECIPROCALS, name)) {
+    if (!equalsNumber(value, 0))
+      return reduceToValues('solveTakeReciprocals', createCall(RECIPROCALS[name], angle), [
+        simplifyValue(invertExpression(value)),
+      ]);
+    return name === 'cot' ? reduceToValues('solveZeroCotangent', createCall('cos', angle), [ZERO]) : contradiction;
+  }
+  const magnitude = createCall('abs', value);
+  if (name !== 'tan' && compareValues(magnitude, ONE) === 1) return contradiction;
+
+  const { inverseName, ruleId } = PRIMARY_FUNCTIONS[name];
+  const inverseCall = createCall(inverseName, value);
+  const principalAngle = containsKind(value, 'approximation') ? simplifyValue(inverseCall) : evaluateExact(inverseCall);
+  const principalLine = mapSides(createEquation(inverseCall, principalAngle), (side) =>
+    convertToAngleUnit(side, context),
+  );
+  const families = mergeFamilies(listFamilies(name, value, principalAngle));
+  const singleFamilyRuleId = areIdentical(families[0].period, PI) ? 'solveTangent' : 'solveFullTurns';
+  const reduction = reduceToCases(
+    families.length === 1 ? singleFamilyRuleId : ruleId,
+    families.map((family) => createAngleEquation(angle, family, context)),
+  );
+  return {
+    ...prependSteps(
+      containsKind(principalAngle, 'call') ? [] : [createStep('solvePrincipalAngle', principalLine)],
+      reduction,
+    ),
+    assumptions: name === 'tan' ? [] : listAssumptions(magnitude, '<=', ONE),
+  };
+}

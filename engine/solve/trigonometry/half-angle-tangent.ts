@@ -1,0 +1,50 @@
+import { evaluateExact } from '@/engine/algebra/exact-value';
+import { multiplyEachTerm } from '@/engine/calculus/integral/forms/terms';
+import { CIRCULAR_RATIOS, replaceRatios, type SineCosine } from '@/engine/calculus/integral/forms/trigonometry';
+import { createCall, createSymbol, NEGATIVE_ONE, ONE, ONE_HALF, PI, TWO, ZERO } from '@/engine/expression/create';
+import {
+  addExpressions,
+  divideExpressions,
+  multiplyExpressions,
+  raiseToPower,
+  subtractExpressions,
+} from '@/engine/expression/normal-form';
+import { areIdentical } from '@/engine/expression/traverse';
+import type { Expression } from '@/engine/expression/types';
+import { containsVariable } from '@/engine/expression/variables';
+import { mapSides } from '@/engine/solve/relations';
+import { reduceToCases } from '@/engine/solve/steps';
+import { chooseSubstitutionName, reduceBySubstitution } from '@/engine/solve/strategies/substitution';
+import type { EquationProblem, Reduction } from '@/engine/solve/types';
+import { isZeroConstant } from '@/engine/solve/values';
+
+import { createAngleEquation, findSharedAngle, FULL_TURN } from './angles';
+
+/** Substitutes `u = tan(x/2)`, which makes an equation in `sin(x)` and `cos(x)` rational. */
+export function substituteHalfAngleTangent(problem: EquationProblem): Reduction | null {
+  const { equation, difference, variable } = problem;
+  const angle = findSharedAngle(equation, variable);
+  if (angle === null) return null;
+  const replaceAngle = (expression: Expression, values: SineCosine) =>
+    replaceRatios(expression, CIRCULAR_RATIOS, (other) => (areIdentical(other, angle) ? values : null));
+
+  const tangent = createSymbol(chooseSubstitutionName(problem));
+  const square = raiseToPower(tangent, TWO);
+  const [sine, cosine] = [multiplyExpressions(TWO, tangent), subtractExpressions(ONE, square)].map((numerator) =>
+    divideExpressions(numerator, addExpressions(ONE, square)),
+  );
+  const substituted = mapSides(equation, (side) => replaceAngle(side, { sine, cosine }));
+  if (containsVariable(substituted, variable)) return null;
+  const reduction = reduceBySubstitution(
+    tangent.name,
+    createCall('tan', multiplyEachTerm(angle, ONE_HALF)),
+    substituted,
+  );
+
+  const valueAtHalfTurn = evaluateExact(replaceAngle(difference, { sine: ZERO, cosine: NEGATIVE_ONE }));
+  if (!isZeroConstant(valueAtHalfTurn)) return reduction;
+  const halfTurn = reduceToCases('solveHalfTurn', [
+    createAngleEquation(angle, { offset: PI, period: FULL_TURN }, problem),
+  ]);
+  return { steps: [...reduction.steps, ...halfTurn.steps], cases: [...reduction.cases, ...halfTurn.cases] };
+}

@@ -1,0 +1,26 @@
+import { linearizeProducts } from '@/engine/algebra/forms/trigonometric-polynomial';
+import { listDistinct, splitConstantTerm } from '@/engine/calculus/integral/forms/terms';
+import { TWO } from '@/engine/expression/create';
+import { equalsNumber } from '@/engine/expression/inspect';
+import { raiseToPower } from '@/engine/expression/normal-form';
+import { areIdentical } from '@/engine/expression/traverse';
+import { mapSides, subtractSides } from '@/engine/solve/relations';
+import { reduceToEquation } from '@/engine/solve/steps';
+import type { EquationProblem, Reduction } from '@/engine/solve/types';
+
+import { readCircularTerms } from './angles';
+
+/** Converts products and powers of sines and cosines to sums, where that leaves one function or two equal ones. */
+export function applyProductToSum(problem: EquationProblem): Reduction | null {
+  const { variable } = problem;
+  const converted = mapSides(problem.equation, linearizeProducts);
+  const { constant, dependent } = splitConstantTerm(subtractSides(converted), variable);
+  const terms = equalsNumber(dependent, 0) ? [] : readCircularTerms(dependent, variable);
+  if (terms === null || terms.length > 2) return null;
+  const squaredCoefficients = listDistinct(terms.map(({ coefficient }) => raiseToPower(coefficient, TWO)));
+  const isSolvable =
+    terms.length < 2 ||
+    (equalsNumber(constant, 0) && squaredCoefficients.length === 1) ||
+    areIdentical(terms[0].angle, terms[1].angle);
+  return isSolvable ? reduceToEquation(problem, 'solveProductToSum', converted) : null;
+}

@@ -1,0 +1,83 @@
+/** Decisions about the values that occur while solving. */
+import { factorOutCommonFactor } from '@/engine/algebra/common-factor';
+import { isNonNegative } from '@/engine/algebra/non-negative';
+import { simplifyExpression } from '@/engine/algebra/simplify';
+import { decideZero } from '@/engine/algebra/zero-test';
+import { listDistinct } from '@/engine/calculus/integral/forms/terms';
+import { UnsolvedError } from '@/engine/derivation/errors';
+import { createDifference, createRelation, ZERO } from '@/engine/expression/create';
+import { containsKind, getFactors, getTerms, isStructurallyPositive, splitPower } from '@/engine/expression/inspect';
+import {
+  addExpressions,
+  negateExpression,
+  normalizeExpression,
+  subtractExpressions,
+} from '@/engine/expression/normal-form';
+import { splitQuotient } from '@/engine/expression/split';
+import { areIdentical, countNodes } from '@/engine/expression/traverse';
+import type { Expression, RelationNode, RelationOperator } from '@/engine/expression/types';
+import { hasFreeVariables } from '@/engine/expression/variables';
+import { convertToNumericOnly } from '@/engine/numeric/approximate';
+import type { Sign } from '@/engine/numeric/ball';
+import { compareValues, computeSign, isZeroValue } from '@/engine/numeric/sign';
+import { verifyEquivalence } from '@/engine/verify/equivalence';
+
+/** Also true for a transcendental identity, such as `ln(4)-2*ln(2)`, whose value no precision separates from zero. */
+export function isZeroConstant(value: Expression): boolean {
+  return !hasFreeVariables(value) && (isZeroValue(value) ?? verifyEquivalence(value, ZERO) === 'verified');
+}
+
+/** True when `value` is zero for all values of its unknowns. Throws `UnsolvedError` when that is undecided. */
+export function isIdenticallyZero(value: Expression): boolean {
+  const isZero = hasFreeVariables(value) ? decideZero(value) : isZeroValue(value);
+  if (isZero !== null) return isZero;
+  const verification = verifyEquivalence(value, ZERO);
+  if (verification === 'inconclusive') throw new UnsolvedError('undecidable');
+  return verification === 'verified';
+}
+
+function isAlwaysPositive(value: Expression): boolean {
+  const terms = getTerms(addExpressions(value));
+  return terms.some(isStructurallyPositive) && terms.every(isNonNegative);
+}
+
+/** Returns null for a non-real value and for one whose sign depends on an unknown. */
+export function decideSign(value: Expression): Sign | null {
+  if (!hasFreeVariables(value)) return computeSign(value) ?? (isZeroConstant(value) ? 0 : null);
+  if (isAlwaysPositive(value)) return 1;
+  return isAlwaysPositive(negateExpression(value)) ? -1 : null;
+}
+
+/** Compares real constants or infinities. Throws `UnsolvedError` for any other operands. */
+export function compareReals(left: Expression, right: Expression): Sign {
+  if (areIdentical(left, right)) return 0;
+  const sign = compareValues(left, right) ?? decideSign(createDifference(left, right));
+  if (sign === null) throw new UnsolvedError('unsolved');
+  return sign;
+}
+
+export function sortDistinctReals(values: readonly Expression[]): Expression[] {
+  return listDistinct(values)
+    .sort((left, right) => compareReals(left, right) || countNodes(left) - countNodes(right))
+    .filter((value, index, sorted) => index === 0 || compareReals(sorted[index - 1], value) !== 0);
+}
+
+/** Returns the form in which a solution shows `value`. */
+export function simplifyValue(value: Expression): Expression {
+  if (value.kind === 'number') return value;
+  if (containsKind(value, 'approximation')) return convertToNumericOnly(value) ?? normalizeExpression(value);
+  return simplifyExpression(value);
+}
+
+/** Returns `value operator bound` as an assumption, unless `value` has no parameter. */
+export function listAssumptions(
+  value: Expression,
+  operator: RelationOperator,
+  bound: Expression = ZERO,
+): RelationNode[] {
+  if (!hasFreeVariables(value) || decideSign(subtractExpressions(value, bound)) !== null) return [];
+  if (operator !== '≠') return [createRelation(value, operator, bound)];
+  const factors = getFactors(splitQuotient(factorOutCommonFactor(value)).numerator);
+  const bases = factors.map((factor) => splitPower(factor).base).filter(hasFreeVariables);
+  return bases.map((base) => createRelation(base, '≠', ZERO));
+}
