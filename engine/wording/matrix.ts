@@ -65,12 +65,12 @@ export const MATRIX_MESSAGES = {
   unequalRowLengths: 'Every row needs the same number of entries: row 1 has {firstLength}, but row {row} has {length}.',
   invalidMatrixCell: 'Each entry of a matrix or vector must be a single value.',
   matrixTooLarge: 'A matrix can have up to {limit} rows and {limit} columns.',
-  squareMatrixExpected: '{name} needs a square matrix, but this is a {shape}.',
-  matrixSumMismatch: "Can't add or subtract a {leftShape} and a {rightShape}.",
-  matrixProductMismatch: "Can't multiply a {leftShape} by a {rightShape}.",
+  squareMatrixExpected: '{name} needs a square matrix, but this is {shape}.',
+  matrixSumMismatch: "Can't add or subtract {leftShape} and {rightShape}.",
+  matrixProductMismatch: "Can't multiply {leftShape} by {rightShape}.",
   ambiguousVectorProduct: 'To multiply two vectors, use dot(u,v) or cross(u,v).',
-  dotProductMismatch: "Can't take the dot product of a {leftShape} and a {rightShape}.",
-  crossProductMismatch: 'cross needs two vectors of length 3, but these are a {leftShape} and a {rightShape}.',
+  dotProductMismatch: "Can't take the dot product of {leftShape} and {rightShape}.",
+  crossProductMismatch: 'cross needs two vectors of length 3, but these are {leftShape} and {rightShape}.',
   integerMatrixPowerExpected: 'The power of a matrix must be a whole number.',
   matrixExponent: "An exponent can't be a matrix or a vector.",
   invalidIdentitySize: 'identity needs a whole number from 1 to {limit}.',
@@ -83,7 +83,8 @@ export const MATRIX_MESSAGES = {
 /** Phrases that fill the parameters of `MATRIX_MESSAGES`. */
 export const MATRIX_PHRASES = {
   power: 'A power',
-  scalar: 'single value',
-  describeVector: (length: number) => `vector of length ${length}`,
-  describeMatrix: (rowCount: number, columnCount: number) => `${rowCount}×${columnCount} matrix`,
+  scalar: 'a single value',
+  describeVector: (length: number) => `a vector of length ${length}`,
+  describeMatrix: (rowCount: number, columnCount: number) =>
+    `${rowCount === 8 ? 'an' : 'a'} ${rowCount}×${columnCount} matrix`,
 };
