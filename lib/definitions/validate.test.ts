@@ -67,6 +67,10 @@ it.each([
   expect(validateSource(source, saved, { id })).toEqual([{ field: 'body', title: 'Circular definition', message }]);
 });
 
+it.each(['f(x)=x^2', 'f(x):=x^2'])('asks for only the right side when the body of f is %s', (body) => {
+  expect(validateSource(`f(x)=${body}`)[0].message).toBe('Enter only the part after the equals sign.');
+});
+
 it('does not take a parameter for the definition of the same name', () => {
   expect(validateSource('a=f(2)', ['f(a)=a^2'])).toEqual([]);
 });

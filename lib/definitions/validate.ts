@@ -58,7 +58,7 @@ function validateParameters({ type, name, params }: EngineDefinition): Definitio
 }
 
 function validateSyntax(candidate: EngineDefinition, otherDefinitions: readonly Definition[]): DefinitionError | null {
-  const { type, body, params } = candidate;
+  const { type, name, body, params } = candidate;
   const bodyNoun = type === 'function' ? 'formula' : 'value';
   if (body.trim() === '')
     return {
@@ -74,7 +74,9 @@ function validateSyntax(candidate: EngineDefinition, otherDefinitions: readonly 
     params,
     maxLength: MAX_DEFINITION_BODY_LENGTH,
   });
-  if (tree.kind === 'assignment') return { field: 'body', title, message: 'Enter only the part after :=.' };
+  const [leadingName] = body.split(/[\s(=]/);
+  if (tree.kind === 'assignment' || (tree.kind === 'relation' && leadingName === name))
+    return { field: 'body', title, message: 'Enter only the part after the equals sign.' };
   return error && { field: 'body', title, message: error.message, isIncomplete: error.category === 'incomplete' };
 }
 

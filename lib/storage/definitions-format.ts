@@ -1,11 +1,11 @@
 import { z } from 'zod';
 
+import { DEFINITION_NAME_PATTERN } from '@/engine/syntax/name-rules';
+
 import { angleModeSchema, createListSchema, type RecordFormat, removeDuplicates } from './record-format';
 
 export const DEFINITION_TYPES = ['variable', 'constant', 'function'] as const;
 export type DefinitionType = (typeof DEFINITION_TYPES)[number];
-
-const DEFINITION_NAME_PATTERN = /^[A-Za-z][A-Za-z0-9_]{0,15}$/;
 
 export const engineDefinitionSchema = z.object({
   type: z.enum(DEFINITION_TYPES),

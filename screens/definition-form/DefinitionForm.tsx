@@ -18,6 +18,7 @@ import { useDefinitionsStore } from '@/stores/hooks';
 import { DefinitionPreview } from './DefinitionPreview';
 import { FormField } from './FormField';
 import { useDefinitionForm } from './use-definition-form';
+import { useFieldScroll } from './use-field-scroll';
 import { useSymbolInsertion } from './use-symbol-insertion';
 
 const MAX_DESCRIPTION_LENGTH = 120;
@@ -37,10 +38,11 @@ export function DefinitionForm({ original }: { original: DefinitionCandidate }) 
   const { control, candidate, errors, isSaved, hasChanges, setFocus, setValue, saveCandidate } =
     useDefinitionForm(original);
   const { selectionProps, insertSymbol } = useSymbolInsertion(control);
+  const { scrollViewProps, revealField } = useFieldScroll();
   const renameWarning = useRenameWarning(original.id);
   const [isEditingBody, setIsEditingBody] = useState(false);
   const { type } = candidate;
-  const fieldProps = { control, errors, onFocus: () => setIsEditingBody(false) };
+  const fieldProps = { control, errors, onFocusedLayout: revealField, onFocus: () => setIsEditingBody(false) };
 
   useEffect(() => {
     if (isSaved) navigateBack();
@@ -65,7 +67,7 @@ export function DefinitionForm({ original }: { original: DefinitionCandidate }) 
         </>
       }
     >
-      <ScreenScrollView>
+      <ScreenScrollView {...scrollViewProps}>
         <SegmentedControl
           variant="tabs"
           accessibilityLabel="Type"

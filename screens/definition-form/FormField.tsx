@@ -1,6 +1,6 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { type Control, useController } from 'react-hook-form';
-import { StyleSheet, TextInput, type TextInputProps, View } from 'react-native';
+import { type LayoutRectangle, StyleSheet, TextInput, type TextInputProps, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { ErrorBanner } from '@/components/ErrorBanner';
@@ -21,13 +21,22 @@ interface FormFieldProps extends TextInputProps {
   isOptional?: boolean;
   /** The errors of the whole form. The field shows the first one that is its own. */
   errors: readonly DefinitionError[];
+  /** Receives the layout of the label, input and error together, on focus and whenever it changes while focused. */
+  onFocusedLayout: (layout: LayoutRectangle) => void;
 }
 
-export function FormField({ control, name, label, hint, warning, isOptional, errors, ...inputProps }: FormFieldProps) {
+export function FormField(props: FormFieldProps) {
+  const { control, name, label, hint, warning, isOptional, errors, onFocusedLayout, ...inputProps } = props;
   const { color, scheme } = useTheme();
   const styles = useThemedStyles(buildStyles);
   const { ref, value, onChange, onBlur } = useController({ control, name }).field;
   const [isFocused, setIsFocused] = useState(false);
+  const [layout, setLayout] = useState<LayoutRectangle | null>(null);
+
+  useEffect(() => {
+    if (isFocused && layout !== null) onFocusedLayout(layout);
+  }, [isFocused, layout, onFocusedLayout]);
+
   const error = errors.find(({ field }) => field === name);
   const note = warning ?? hint;
   const optionalNote = (
@@ -36,7 +45,7 @@ export function FormField({ control, name, label, hint, warning, isOptional, err
     </AppText>
   );
   return (
-    <View style={styles.field}>
+    <View onLayout={(event) => setLayout(event.nativeEvent.layout)} style={styles.field}>
       <SectionLabel label={label} trailing={isOptional && optionalNote} />
       <TextInput
         autoCapitalize="none"

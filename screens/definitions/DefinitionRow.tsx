@@ -32,6 +32,7 @@ export const DefinitionRow = memo(function DefinitionRow({
   const warning = undefinedName && `Undefined: ${undefinedName}`;
   const caption = definition.description ?? describeDependencies(definition, definitions);
   const timeLabel = formatRelativeTime(definition.updatedAt);
+  const isSingleLine = !warning && caption === '';
   const spokenParts = [formatDefinitionSpeech(definition, definitions), warning, caption, timeLabel];
   return (
     <View style={styles.row}>
@@ -42,14 +43,15 @@ export const DefinitionRow = memo(function DefinitionRow({
         longPressLabel="Insert, edit or delete"
         onPress={() => openDefinitionForm({ id: definition.id })}
         onLongPress={() => onOpenMenu(definition)}
-        style={styles.content}
+        style={[styles.content, isSingleLine && styles.line]}
       >
-        <RowMath latex={groupLatexDigits(formatDefinitionLatex(definition, definitions))} size={20} />
-        <View style={styles.captionLine}>
-          {warning ? (
-            <Badge tone="warning" label={warning} />
-          ) : (
-            <AppText variant="labelSmall" color="foregroundTertiary" numberOfLines={2} style={styles.caption}>
+        <View style={isSingleLine && styles.stretched}>
+          <RowMath latex={groupLatexDigits(formatDefinitionLatex(definition, definitions))} size={20} />
+        </View>
+        <View style={styles.line}>
+          {warning && <Badge tone="warning" label={warning} />}
+          {!warning && caption !== '' && (
+            <AppText variant="labelSmall" color="foregroundTertiary" numberOfLines={2} style={styles.stretched}>
               {caption}
             </AppText>
           )}
@@ -84,7 +86,7 @@ function buildStyles({ spacing }: Theme) {
       paddingLeft: spacing.large,
       paddingVertical: spacing.medium,
     },
-    captionLine: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between', gap: spacing.medium },
-    caption: { flex: 1 },
+    line: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between', gap: spacing.medium },
+    stretched: { flex: 1 },
   });
 }

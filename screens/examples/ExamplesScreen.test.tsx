@@ -31,3 +31,10 @@ it('shows only the selected topic', async () => {
   expect(screen.getByText('Union')).toBeOnTheScreen();
   expect(screen.queryByText('Quadratic')).toBeNull();
 });
+
+it('shows the rest of a topic on request', async () => {
+  await renderApp({ route: '/examples', engine: createFakeEngine() });
+  expect(screen.queryByText('Cubic')).toBeNull();
+  await pressControls('Show all 16 examples of equations');
+  expect(screen.getByText('Cubic')).toBeOnTheScreen();
+});

@@ -1,5 +1,5 @@
 import { FlashList, type FlashListRef, type ListRenderItemInfo } from '@shopify/flash-list';
-import { useEffect, useRef } from 'react';
+import { memo, useEffect, useRef } from 'react';
 
 import { useScreenContentPadding } from '@/components/ScreenScrollView';
 import { SectionLabel } from '@/components/SectionLabel';
@@ -9,6 +9,9 @@ import type { HistoryEntry } from '@/lib/storage/history-format';
 import { EntryRow } from './EntryRow';
 import type { ListItem } from './list-items';
 
+/** Each rendered row is typeset again when its highlight changes, so few are kept outside the viewport. */
+const DRAW_DISTANCE = 150;
+
 interface EntryListProps {
   items: readonly ListItem[];
   searchTerm: string;
@@ -16,7 +19,7 @@ interface EntryListProps {
   onLongPress: (entry: HistoryEntry) => void;
 }
 
-export function EntryList({ items, ...rowProps }: EntryListProps) {
+export const EntryList = memo(function EntryList({ items, ...rowProps }: EntryListProps) {
   const padding = useScreenContentPadding();
   const listRef = useRef<FlashListRef<ListItem>>(null);
 
@@ -35,6 +38,7 @@ export function EntryList({ items, ...rowProps }: EntryListProps) {
     <FlashList
       ref={listRef}
       data={items}
+      drawDistance={DRAW_DISTANCE}
       renderItem={renderItem}
       keyExtractor={(item) => item.key}
       getItemType={(item) => item.type}
@@ -44,4 +48,4 @@ export function EntryList({ items, ...rowProps }: EntryListProps) {
       contentContainerStyle={{ ...padding, paddingTop: 0 }}
     />
   );
-}
+});

@@ -1,4 +1,4 @@
-import { memo } from 'react';
+import { memo, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Divider } from '@/components/Divider';
@@ -25,13 +25,14 @@ interface EntryRowProps {
 export const EntryRow = memo(function EntryRow(props: EntryRowProps) {
   const { entry, searchTerm, isFirst, isLast, isInDayGroup, onPress, onLongPress } = props;
   const styles = useThemedStyles(buildStyles);
+  const speech = useMemo(() => formatEntrySpeech(entry), [entry]);
   const timeLabel = isInDayGroup ? formatTime(entry.createdAt) : formatTimeOrDay(entry.createdAt);
   return (
     <View style={[styles.row, isFirst && styles.firstRow, isLast && styles.lastRow]}>
       {!isFirst && <Divider isInset />}
       <Touchable
         testID="history-entry"
-        accessibilityLabel={`${formatEntrySpeech(entry)}. ${entry.pinned ? 'Pinned, ' : ''}${timeLabel}`}
+        accessibilityLabel={`${speech}. ${entry.pinned ? 'Pinned, ' : ''}${timeLabel}`}
         accessibilityHint="Inserts the calculation into the calculator"
         longPressLabel="Pin, copy or delete"
         onPress={() => onPress(entry)}

@@ -1,8 +1,9 @@
+import { useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { Icon } from '@/components/Icon';
-import { RowMath } from '@/components/RowMath';
+import { MIN_ROW_MATH_WIDTH, RowMath } from '@/components/RowMath';
 import { useThemedStyles } from '@/components/theme/use-theme';
 import type { Theme } from '@/constants/theme';
 import { convertAngleMode } from '@/lib/insertion/angle-mode';
@@ -23,8 +24,11 @@ interface EntrySummaryProps {
 export function EntrySummary({ entry, timeLabel, searchTerm = '' }: EntrySummaryProps) {
   const styles = useThemedStyles(buildStyles);
   const settings = useSettingsStore((state) => state.settings);
-  const { primaryLatex, secondaryLatex, caption } = formatEntryResult(entry, settings);
-  const inputLatex = highlightMatches(formatEntryInputLatex(entry), searchTerm);
+  const { primaryLatex, secondaryLatex, caption } = useMemo(
+    () => formatEntryResult(entry, settings),
+    [entry, settings],
+  );
+  const inputLatex = useMemo(() => formatEntryInputLatex(entry), [entry]);
   const { input, angleMode } = entry;
   const differsInCurrentMode = convertAngleMode({ text: input, angleMode }, settings.angleMode) !== input;
   return (
@@ -33,7 +37,7 @@ export function EntrySummary({ entry, timeLabel, searchTerm = '' }: EntrySummary
       <View style={styles.mathColumn}>
         <View style={styles.inputLine}>
           <View style={styles.input}>
-            <RowMath latex={inputLatex} size={17} color="foregroundSecondary" />
+            <RowMath latex={highlightMatches(inputLatex, searchTerm)} size={17} color="foregroundSecondary" />
           </View>
           {entry.pinned && <Icon name="bookmark" size={14} color="tintForeground" />}
           <AppText variant="labelSmall" color="foregroundTertiary">
@@ -78,11 +82,18 @@ function buildStyles({ color, spacing }: Theme) {
       gap: spacing.medium,
       padding: spacing.medium,
     },
-    mathColumn: { flex: 1, gap: spacing.tiny },
-    inputLine: { minHeight: 22, flexDirection: 'row', alignItems: 'center', gap: spacing.tiny },
-    input: { flex: 1, marginRight: spacing.small },
+    mathColumn: { flex: 1, gap: spacing.extraSmall },
+    inputLine: {
+      minHeight: 22,
+      flexDirection: 'row',
+      flexWrap: 'wrap',
+      alignContent: 'center',
+      alignItems: 'center',
+      gap: spacing.tiny,
+    },
+    input: { flex: 1, minWidth: MIN_ROW_MATH_WIDTH, marginRight: spacing.small },
     resultLine: {
-      minHeight: 26,
+      minHeight: 24,
       flexDirection: 'row',
       flexWrap: 'wrap',
       alignItems: 'center',

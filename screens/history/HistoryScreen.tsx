@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import { useCallback, useMemo, useState } from 'react';
+import { useCallback, useDeferredValue, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/Button';
@@ -50,7 +50,8 @@ function SearchableEntries({ entries }: { entries: readonly HistoryEntry[] }) {
   const insertText = useCalculatorStore((state) => state.insertText);
   const [query, setQuery] = useState('');
   const [selectedEntry, setSelectedEntry] = useState<HistoryEntry | null>(null);
-  const searchTerm = normalizeSearchText(query);
+  const deferredQuery = useDeferredValue(query);
+  const searchTerm = normalizeSearchText(deferredQuery);
   const items = useMemo(() => buildListItems(entries, searchTerm), [entries, searchTerm]);
 
   const insertEntry = useCallback(
@@ -72,7 +73,7 @@ function SearchableEntries({ entries }: { entries: readonly HistoryEntry[] }) {
         <ScreenScrollView>
           <EmptyView
             icon="search-outline"
-            title={`No matches for “${query.trim()}”`}
+            title={`No matches for “${deferredQuery.trim()}”`}
             hint="Search looks at both inputs and results."
             action={<Button isRound variant="tinted" label="Clear search" onPress={() => setQuery('')} />}
           />

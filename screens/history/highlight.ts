@@ -10,7 +10,6 @@ const TOKEN_RULES: readonly [pattern: RegExp, text: string][] = [
   [/\\sqrt\{([\w+-]+)\}/, 'sqrt($1)'],
   [/\^\{(-?\w+)\}/, '^$1'],
   [/\\(pi|lim|sum|inf)(?:ty)?(?![A-Za-z])/, '$1'],
-  [/\\(?:cdot|times) ?(\d)/, '*$1'],
   [/\\(?:cdot|times)(?![A-Za-z])|\\,| /, ''],
   [/\\(?:begin|end|class|cssId|unicode)\{[^{}]*\}|\\\\(?:\[\w+\])?/, BOUNDARY],
   [/(?:\\left|\\right|[_^])(?:\\[A-Za-z]+|\\?.)/, BOUNDARY],
@@ -21,17 +20,19 @@ const TOKEN_PATTERN = new RegExp(TOKEN_RULES.map(([pattern]) => pattern.source).
 
 /** Wraps each visible occurrence of `searchTerm`, which must be normalized, in `\changed{…}`. */
 export function highlightMatches(latex: string, searchTerm: string): string {
-  if (searchTerm === '') return latex;
+  // Multiplication signs have no text in `TOKEN_RULES`, because typeset math often omits them.
+  const term = searchTerm.replaceAll('*', '');
+  if (term === '') return latex;
   const tokens = Array.from(latex.matchAll(TOKEN_PATTERN), ([token]) => token);
   const tokenTexts = tokens.map(getTokenText);
   const text = tokenTexts.join('');
   const tokenIndexByOffset = tokenTexts.flatMap((tokenText, index) => Array<number>(tokenText.length).fill(index));
 
-  let offset = text.indexOf(searchTerm);
+  let offset = text.indexOf(term);
   while (offset !== -1) {
-    const lastIndex = tokenIndexByOffset[offset + searchTerm.length - 1];
+    const lastIndex = tokenIndexByOffset[offset + term.length - 1];
     wrapTokens(tokens, tokenIndexByOffset[offset], lastIndex);
-    offset = text.indexOf(searchTerm, tokenIndexByOffset.lastIndexOf(lastIndex) + 1);
+    offset = text.indexOf(term, tokenIndexByOffset.lastIndexOf(lastIndex) + 1);
   }
   return tokens.join('');
 }
