@@ -24,9 +24,11 @@ export function PlainTextInput({ value: { text, cursor }, definitions, onCommand
   const previewText = useDeferredValue(text);
   const latex = useMemo(() => formatInputLatex(previewText, definitions), [previewText, definitions]);
 
-  /** An edit leaves the text after the selection unchanged, which gives the cursor in the same render as the text. */
+  /** The text and the selection must change in one render, so the cursor is derived from the unchanged suffix. */
   function changeText(newText: string): void {
-    onCommand({ type: 'replace', text: newText, cursor: cursor + newText.length - text.length });
+    const suffix = text.slice(cursor);
+    const isForwardDeletion = !newText.endsWith(suffix);
+    onCommand({ type: 'replace', text: newText, cursor: isForwardDeletion ? cursor : newText.length - suffix.length });
   }
 
   function changeSelection({ nativeEvent: { selection } }: TextInputSelectionChangeEvent): void {

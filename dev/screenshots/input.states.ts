@@ -4,12 +4,13 @@ import { pressControls, typeInput } from '../browser/actions';
 import type { ScreenshotState } from './types';
 
 /** With reduced motion the caret does not blink, so it is in every picture. */
-function createCaretState(name: string, input: string, leftMoveCount: number): ScreenshotState {
+function createCaretState(name: string, input: string, leftMoveCount: number, awaitedText?: string): ScreenshotState {
   async function prepare(page: Page): Promise<void> {
     await page.emulateMedia({ reducedMotion: 'reduce' });
     await page.reload();
     await typeInput(page, input);
     await pressControls(page, 'Keypad', ...Array.from({ length: leftMoveCount }, () => 'Move left'));
+    if (awaitedText !== undefined) await page.getByText(awaitedText).waitFor();
   }
   return { name, prepare };
 }
@@ -22,6 +23,6 @@ export const STATES: ScreenshotState[] = [
   createCaretState('matrix-cell', 'det([[1,25],[3,4]])', 10),
   createCaretState('empty-boxes', '∫(x^2,x,,)', 2),
   createCaretState('open-brackets', '2(1/2+sin(x', 0),
-  createCaretState('marked-error', 'sin(30)+*3', 0),
+  createCaretState('marked-error', 'sin(30)+*3', 0, 'Something is missing'),
   createCaretState('scrolled', Array.from({ length: 30 }, (_, index) => `x^${index + 2}`).join('+'), 0),
 ];

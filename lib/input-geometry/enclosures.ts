@@ -18,9 +18,9 @@ const FENCE = { padding: 0.04, maxUnstretchedExtent: 0.68 };
 const RADICAL = { minAscent: 0.6, padding: 0.08, degreeScale: 0.5, degreeOverlap: 0.5 };
 const TABLE = { columnGap: 0.7, rowGap: 0.25, padding: 0.1, minAscent: 0.75, minDescent: 0.25 };
 
-/** Rounds a length to tenths, so that few distinct sizes are typeset. */
+/** Rounds a length down to tenths, so that few distinct sizes are typeset. */
 function formatEm(length: number): string {
-  return `${length.toFixed(1)}em`;
+  return `${Math.floor(length * 10) / 10}em`;
 }
 
 function formatStrut(ascent: number, descent: number): string {
