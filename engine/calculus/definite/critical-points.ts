@@ -1,27 +1,21 @@
+import { estimateDegree } from '@/engine/algebra/patterns/polynomials';
+import { listDistinct } from '@/engine/algebra/patterns/terms';
 import { findLinearZero } from '@/engine/algebra/polynomial';
 import { differentiateExpression } from '@/engine/calculus/derivative/differentiate';
-import { estimateDegree } from '@/engine/calculus/integral/forms/polynomials';
-import { listDistinct } from '@/engine/calculus/integral/forms/terms';
+import { listVanishingFactors } from '@/engine/calculus/integral/conditions';
 import { isSmooth } from '@/engine/calculus/limit/smoothness';
 import { containsConstant, containsKind, isCallTo } from '@/engine/expression/inspect';
 import { subtractExpressions } from '@/engine/expression/normal-form';
 import { listSubexpressions } from '@/engine/expression/traverse';
 import type { Expression } from '@/engine/expression/types';
-import { containsVariable, getFreeVariables, hasFreeVariables } from '@/engine/expression/variables';
+import { containsVariable, getFreeVariables } from '@/engine/expression/variables';
 import { compileRealFunction } from '@/engine/numeric/sample';
+import { findRealZeros } from '@/engine/solve/real-zeros';
 import { collectDomainConditions } from '@/engine/verify/domain';
 
 import { mapIntegral, sortInteriorPoints } from './interval';
 import { createScanGrid, findSignChanges } from './scan';
 import type { Bounds, DefiniteIntegral, DefiniteProblem } from './types';
-
-/** Lists factors whose zeros together are the zeros of `expression`. */
-export function listVanishingFactors(expression: Expression): Expression[] {
-  if (!hasFreeVariables(expression)) return [];
-  if (expression.kind === 'product') return expression.factors.flatMap(listVanishingFactors);
-  if (expression.kind === 'power') return listVanishingFactors(expression.base);
-  return isCallTo(expression, 'abs') ? listVanishingFactors(expression.args[0]) : [expression];
-}
 
 /** Lists the expressions at whose zeros `expression` can be undefined, jump or have a corner. */
 export function listCriticalExpressions(expression: Expression): Expression[] {

@@ -1,4 +1,4 @@
-import { listDistinct } from '@/engine/calculus/integral/forms/terms';
+import { listDistinct } from '@/engine/algebra/patterns/terms';
 import { createRational, ONE } from '@/engine/expression/create';
 import { getInfinitySign } from '@/engine/expression/inspect';
 import {

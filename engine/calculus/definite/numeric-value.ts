@@ -1,6 +1,7 @@
+import { convertToAbsAndFloor } from '@/engine/algebra/patterns/piecewise';
+import { isPolynomialIn } from '@/engine/algebra/patterns/polynomials';
+import { listDistinct } from '@/engine/algebra/patterns/terms';
 import { differentiateExpression } from '@/engine/calculus/derivative/differentiate';
-import { isPolynomialIn } from '@/engine/calculus/integral/forms/polynomials';
-import { listDistinct } from '@/engine/calculus/integral/forms/terms';
 import { isSmooth } from '@/engine/calculus/limit/smoothness';
 import { createNumber, ZERO } from '@/engine/expression/create';
 import { getFactors } from '@/engine/expression/inspect';
@@ -21,7 +22,7 @@ import type { Verification } from '@/engine/verify/types';
 
 import { listKnownCriticalPoints } from './critical-points';
 import { isBoundedInterval, reverseIntegral, sortInteriorPoints } from './interval';
-import { convertToAbsAndFloor, listInnermostPiecewiseCalls, listSwitchExpressions } from './piecewise';
+import { listInnermostPiecewiseCalls, listSwitchExpressions } from './piecewise';
 import { convertToDouble, createScanGrid, findSignChanges } from './scan';
 import type { DefiniteIntegral } from './types';
 

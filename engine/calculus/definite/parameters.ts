@@ -4,18 +4,17 @@
  */
 import { factorOutCommonFactor } from '@/engine/algebra/common-factor';
 import { evaluateExact } from '@/engine/algebra/exact-value';
+import { isExponential, takeLogarithm } from '@/engine/algebra/patterns/compositions';
+import { isNonNegativeOnDomain } from '@/engine/algebra/patterns/signs';
+import { listDistinct } from '@/engine/algebra/patterns/terms';
 import { getPolynomialCoefficients } from '@/engine/algebra/polynomial';
-import { findFirstResult } from '@/engine/calculus/integral/attempt';
-import { createAssumptionNotes } from '@/engine/calculus/integral/derive';
-import { takeLogarithm } from '@/engine/calculus/integral/forms/compositions';
-import { isNonNegativeOnDomain } from '@/engine/calculus/integral/forms/signs';
-import { listDistinct } from '@/engine/calculus/integral/forms/terms';
-import { isExponential } from '@/engine/calculus/integral/methods/exponential-product';
+import { createAssumptionNotes, createCondition, listVanishingFactors } from '@/engine/calculus/integral/conditions';
+import { findFirstResult } from '@/engine/derivation/attempt';
 import { MathError } from '@/engine/derivation/errors';
 import type { Derivation, Note } from '@/engine/derivation/types';
-import { createRational, createRelation, createSymbol, ZERO } from '@/engine/expression/create';
-import { getInfinitySign, getTerms } from '@/engine/expression/inspect';
-import { multiplyExpressions, negateExpression, subtractExpressions } from '@/engine/expression/normal-form';
+import { createRational, createSymbol } from '@/engine/expression/create';
+import { getInfinitySign } from '@/engine/expression/inspect';
+import { multiplyExpressions } from '@/engine/expression/normal-form';
 import { replaceVariable, substituteVariable } from '@/engine/expression/substitute';
 import { listSubexpressions } from '@/engine/expression/traverse';
 import type { Expression } from '@/engine/expression/types';
@@ -24,7 +23,7 @@ import { computeSign } from '@/engine/numeric/sign';
 import { collectDomainConditions } from '@/engine/verify/domain';
 import type { Verification } from '@/engine/verify/types';
 
-import { listCriticalExpressions, listVanishingFactors } from './critical-points';
+import { listCriticalExpressions } from './critical-points';
 import { mapIntegral } from './interval';
 import { verifyDefiniteIntegral } from './numeric-value';
 import { searchDefiniteIntegral } from './search';
@@ -78,12 +77,6 @@ function listBoundaries(integral: DefiniteIntegral, value: Expression, parameter
   return listDistinct(boundaries.map(factorOutCommonFactor).flatMap(listVanishingFactors));
 }
 
-/** Writes that `boundary` has the given sign, with a numeric term on the right: `p>1`. */
-function createSignCondition(boundary: Expression, sign: number | null): Expression {
-  const offset = getTerms(boundary).find((term) => term.kind === 'number') ?? ZERO;
-  return createRelation(subtractExpressions(boundary, offset), sign === -1 ? '<' : '>', negateExpression(offset));
-}
-
 /** Returns the notes that say where `value` holds, or null when sign conditions do not exclude a refuting sample. */
 function findValidityNotes(
   integral: DefiniteIntegral,
@@ -111,7 +104,9 @@ function findValidityNotes(
     if (!crossedBoundaries.some((boundary) => neededBoundaries.includes(boundary)))
       neededBoundaries.push(...crossedBoundaries);
   }
-  const conditions = neededBoundaries.map((boundary) => createSignCondition(boundary, computeSign(binder(boundary))));
+  const conditions = neededBoundaries.map((boundary) =>
+    createCondition(boundary, computeSign(binder(boundary)) === -1 ? '<' : '>'),
+  );
   const maySkipPole = collectDomainConditions(integral.integrand).some(
     ({ left, operator }) =>
       operator === '≠' && containsVariable(left, integral.variable) && !isNonNegativeOnDomain(left),

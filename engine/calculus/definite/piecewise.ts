@@ -1,58 +1,22 @@
-import { multiplyEachTerm } from '@/engine/calculus/integral/forms/terms';
+import { multiplyEachTerm } from '@/engine/algebra/patterns/terms';
+import { listVanishingFactors } from '@/engine/calculus/integral/conditions';
 import { isSmooth } from '@/engine/calculus/limit/smoothness';
-import { createCall, createNumber, ONE, ONE_HALF, UNDEFINED } from '@/engine/expression/create';
+import { createNumber, ONE, UNDEFINED } from '@/engine/expression/create';
 import { containsKind, isCallTo } from '@/engine/expression/inspect';
-import {
-  addExpressions,
-  divideExpressions,
-  multiplyExpressions,
-  negateExpression,
-  normalizeExpression,
-  subtractExpressions,
-} from '@/engine/expression/normal-form';
-import { replaceOutermost, rewriteBottomUp } from '@/engine/expression/substitute';
+import { normalizeExpression, subtractExpressions } from '@/engine/expression/normal-form';
+import { replaceOutermost } from '@/engine/expression/substitute';
 import { areIdentical, listSubexpressions } from '@/engine/expression/traverse';
 import type { CallNode, Expression } from '@/engine/expression/types';
 import { containsVariable } from '@/engine/expression/variables';
 import { compileRealFunction } from '@/engine/numeric/sample';
 import { computeFloor, computeSign } from '@/engine/numeric/sign';
 
-import { listCriticalExpressions, listVanishingFactors } from './critical-points';
+import { listCriticalExpressions } from './critical-points';
 import { sampleInside } from './interval';
 import { createScanGrid } from './scan';
 import type { DefiniteIntegral, DefiniteProblem } from './types';
 
 const MAX_STEP_COUNT = 200n;
-
-/** Writes the other piecewise functions in `abs` and `floor`, exactly except at their jumps. */
-export function convertToAbsAndFloor(expression: Expression, variable: string): Expression {
-  return rewriteBottomUp(expression, (node) => {
-    if (node.kind !== 'call' || !containsVariable(node, variable)) return null;
-    const [first, second] = node.args;
-    switch (node.name) {
-      case 'ceil':
-        return negateExpression(createCall('floor', negateExpression(first)));
-      case 'round':
-        return node.args.length === 1 ? createCall('floor', addExpressions(first, ONE_HALF)) : null;
-      case 'mod':
-        return subtractExpressions(
-          first,
-          multiplyExpressions(second, createCall('floor', divideExpressions(first, second))),
-        );
-      case 'min':
-      case 'max':
-        return node.args.reduce((left, right) => {
-          const distance = createCall('abs', subtractExpressions(left, right));
-          return multiplyEachTerm(
-            addExpressions(left, right, node.name === 'max' ? distance : negateExpression(distance)),
-            ONE_HALF,
-          );
-        });
-      default:
-        return null;
-    }
-  });
-}
 
 /** Lists the calls to `abs`, `sign` and `floor` in `variable` that have no such call inside them. */
 export function listInnermostPiecewiseCalls(expression: Expression, variable: string): CallNode[] {

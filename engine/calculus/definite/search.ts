@@ -1,7 +1,7 @@
-import { attemptWithinLimits, findFirstResult } from '@/engine/calculus/integral/attempt';
 import { findAntiderivative } from '@/engine/calculus/integral/find-antiderivative';
 import { createIntegral } from '@/engine/calculus/integral/steps';
 import { isSmooth } from '@/engine/calculus/limit/smoothness';
+import { attemptWithinLimits, findFirstResult } from '@/engine/derivation/attempt';
 import { MathError } from '@/engine/derivation/errors';
 import type { Derivation } from '@/engine/derivation/types';
 import { ZERO } from '@/engine/expression/create';
@@ -25,11 +25,12 @@ import type { DefiniteIntegral, DefiniteMethod, DefiniteProblem } from './types'
 
 /** For an integrand that is real and continuous strictly inside its interval. */
 const METHODS: readonly DefiniteMethod[] = [
-  applyFundamentalTheorem,
-  applyComparisonTest,
   applyGammaIntegral,
   applyDirichletIntegral,
   applyStandardIntegral,
+  applyFundamentalTheorem,
+  applyComparisonTest,
+  applySymmetry,
   applyDefiniteSubstitution,
   applyDefiniteLinearity,
 ];
@@ -53,7 +54,7 @@ function applyMethods(problem: DefiniteProblem): Derivation | null {
     (!containsConstant(integrand, 'i') && isRealValue(sampleInside(integrand, problem)) === false)
   )
     throw new MathError('integrandNotReal', { lowerBound, upperBound });
-  return findFirstResult([...METHODS, applySymmetry], (applyMethod) => attemptWithinLimits(() => applyMethod(problem)));
+  return findFirstResult(METHODS, (applyMethod) => attemptWithinLimits(() => applyMethod(problem)));
 }
 
 /** Returns the exact value, or `UNDEFINED` for a divergent integral. The value is not yet checked by quadrature. */

@@ -1,7 +1,7 @@
 import { evaluateExact } from '@/engine/algebra/exact-value';
+import { selectSimplest } from '@/engine/algebra/forms/complexity';
 import { expandExpression } from '@/engine/algebra/polynomial';
 import { simplifyExpression } from '@/engine/algebra/simplify';
-import { selectShortest } from '@/engine/calculus/integral/forms/terms';
 import { prependStep } from '@/engine/calculus/integral/steps';
 import { createStep } from '@/engine/derivation/create';
 import type { Derivation, DerivationStep, LinePart } from '@/engine/derivation/types';
@@ -36,7 +36,7 @@ export function concludeDivergence(integral: DefiniteIntegral, steps: readonly D
 
 export function simplifyValue(value: Expression): Expression {
   const expanded = expandExpression(evaluateExact(value));
-  return expanded.kind === 'number' ? expanded : selectShortest([expanded, simplifyExpression(expanded)]);
+  return expanded.kind === 'number' ? expanded : selectSimplest([expanded, simplifyExpression(expanded)]);
 }
 
 /** Finishes a definite integral with one formula. */

@@ -1,3 +1,10 @@
+import { simplifyCompositions } from '@/engine/algebra/patterns/compositions';
+import { hasNestedFraction } from '@/engine/algebra/patterns/polynomials';
+import { scaleRadicands } from '@/engine/algebra/patterns/radicals';
+import { type Replacement, replaceSubexpression } from '@/engine/algebra/patterns/replace';
+import { isNonNegativeOnDomain, simplifySigns } from '@/engine/algebra/patterns/signs';
+import { factorEachSum } from '@/engine/algebra/patterns/terms';
+import { convertToSineCosine } from '@/engine/algebra/patterns/trigonometry';
 import { writeAsSingleFraction } from '@/engine/algebra/single-fraction';
 import { differentiateExpression } from '@/engine/calculus/derivative/differentiate';
 import { createStep } from '@/engine/derivation/create';
@@ -11,12 +18,6 @@ import type { Expression, SymbolNode } from '@/engine/expression/types';
 import { containsVariable } from '@/engine/expression/variables';
 import type { RuleId } from '@/engine/wording';
 
-import { simplifyCompositions } from './forms/compositions';
-import { hasNestedFraction } from './forms/polynomials';
-import { type Replacement, replaceSubexpression } from './forms/replace';
-import { isNonNegativeOnDomain, simplifySigns } from './forms/signs';
-import { factorEachSum } from './forms/terms';
-import { convertToSineCosine } from './forms/trigonometry';
 import { createScaledIntegral, formatDifferential } from './steps';
 import type { IntegrationProblem } from './types';
 
@@ -48,12 +49,14 @@ export function findSubstitution(
   isolateOperand: (replacement: Replacement, variable: string) => Replacement | null,
 ): Substitution | null {
   const symbol = createUnusedSymbol();
-  let replacement: Replacement | null = { target: definition, value: symbol };
-  let quotient = divideExpressions(
-    factorEachSum(replaceSubexpression(integrand, replacement, variable)),
-    factorEachSum(replaceSubexpression(differentiateToFraction(definition, variable), replacement, variable)),
+  const [numerator, denominator] = [integrand, differentiateToFraction(definition, variable)].map((part) =>
+    scaleRadicands(
+      factorEachSum(replaceSubexpression(part, { target: definition, value: symbol }, variable)),
+      variable,
+    ),
   );
-  quotient = convertToSineCosine(quotient, variable);
+  let quotient = convertToSineCosine(divideExpressions(numerator, denominator), variable);
+  let replacement: Replacement | null = { target: definition, value: symbol };
   while (replacement !== null && containsVariable(quotient, variable)) {
     quotient = replaceSubexpression(quotient, replacement, variable);
     replacement = isolateOperand(replacement, variable);

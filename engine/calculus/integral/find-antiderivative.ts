@@ -1,25 +1,25 @@
+import { listNonNegativeOperands, simplifySigns } from '@/engine/algebra/patterns/signs';
+import { listDistinct } from '@/engine/algebra/patterns/terms';
+import { isRadical } from '@/engine/algebra/values/conjugate';
 import { integrateWithCas } from '@/engine/cas/integral';
+import { attemptWithinLimits, findFirstResult } from '@/engine/derivation/attempt';
 import { createStep } from '@/engine/derivation/create';
 import type { Derivation } from '@/engine/derivation/types';
+import { createCall, ONE_HALF, TWO } from '@/engine/expression/create';
+import { containsConstant, isCallTo } from '@/engine/expression/inspect';
+import { multiplyExpressions, raiseToPower } from '@/engine/expression/normal-form';
 import { rewriteBottomUp } from '@/engine/expression/substitute';
-import { areIdentical } from '@/engine/expression/traverse';
+import { areIdentical, containsNode } from '@/engine/expression/traverse';
 import type { Expression } from '@/engine/expression/types';
 import { verifyAntiderivative } from '@/engine/verify/antiderivative';
 import type { RuleId } from '@/engine/wording';
 
-import { findFirstResult } from './attempt';
-import { listNonNegativeOperands, simplifySigns } from './forms/signs';
-import { integrateByInspection } from './inspection';
+import { INSPECTION_METHODS, TEXTBOOK_METHODS } from './method-order';
 import { removeJumps } from './remove-jumps';
 import { searchAntiderivative } from './search';
 import { restoreAbsoluteValue } from './sign-symbol';
 import { tidyAntiderivative } from './tidy';
 import type { Integral } from './types';
-
-function integrateWithLibrary({ integrand, variable }: Integral): Derivation | null {
-  const result = integrateWithCas(integrand, variable);
-  return result && { result, steps: [] };
-}
 
 /** Continues with `result`, as a step when it differs from the last one. A result without steps gets none. */
 function appendResult(derivation: Derivation, ruleId: RuleId, result: Expression): Derivation {
@@ -30,22 +30,46 @@ function appendResult(derivation: Derivation, ruleId: RuleId, result: Expression
 function finishAntiderivative(derivation: Derivation, { integrand, variable }: Integral): Derivation {
   const assumptions = listNonNegativeOperands(integrand);
   const continuous = appendResult(derivation, 'integralRemoveJumps', removeJumps(derivation.result, variable));
-  const tidied = tidyAntiderivative(simplifySigns(continuous.result, assumptions), variable);
+  const tidied =
+    attemptWithinLimits(() => tidyAntiderivative(simplifySigns(continuous.result, assumptions), variable)) ??
+    continuous.result;
   return appendResult(
     continuous,
     'simplify',
-    rewriteBottomUp(simplifySigns(tidied, assumptions), restoreAbsoluteValue),
+    simplifySigns(rewriteBottomUp(tidied, restoreAbsoluteValue), assumptions),
   );
 }
 
-/** Returns a verified antiderivative in its final form, or null. The integrand must be in normal form. */
+/** `ln(abs(u))` has the derivative `u'/u` only for a real `u`. A root of a parameter, or `i`, can make `u` complex. */
+function makeLogarithmAnalytic(node: Expression): Expression | null {
+  if (!isCallTo(node, 'ln') || !isCallTo(node.args[0], 'abs')) return null;
+  const [operand] = node.args[0].args;
+  if (containsConstant(operand, 'i')) return createCall('ln', operand);
+  return containsNode(operand, isRadical)
+    ? multiplyExpressions(ONE_HALF, createCall('ln', raiseToPower(operand, TWO)))
+    : null;
+}
+
+/** Brings `candidate` to its final form. Returns null unless that form is verified. */
+function acceptCandidate(candidate: Derivation | null, integral: Integral): Derivation | null {
+  if (candidate === null || candidate.result.kind === 'undefined') return null;
+  const derivation = finishAntiderivative(candidate, integral);
+  const verifiedResult = listDistinct([
+    derivation.result,
+    rewriteBottomUp(derivation.result, makeLogarithmAnalytic),
+  ]).find((result) => verifyAntiderivative(result, integral.integrand, integral.variable) === 'verified');
+  return verifiedResult ? appendResult(derivation, 'simplify', verifiedResult) : null;
+}
+
+/** Returns a verified antiderivative with its steps, or null. The integrand must be in normal form. */
 export function findAntiderivative(integral: Integral): Derivation | null {
-  return findFirstResult([searchAntiderivative, integrateByInspection, integrateWithLibrary], (findCandidate) => {
-    const candidate = findCandidate(integral);
-    if (candidate === null || candidate.result.kind === 'undefined') return null;
-    const derivation = finishAntiderivative(candidate, integral);
-    return verifyAntiderivative(derivation.result, integral.integrand, integral.variable) === 'verified'
-      ? derivation
-      : null;
-  });
+  return findFirstResult([TEXTBOOK_METHODS, INSPECTION_METHODS], (methods) =>
+    acceptCandidate(searchAntiderivative(integral, methods), integral),
+  );
+}
+
+/** Returns the library's antiderivative, verified and without steps, or null. */
+export function findLibraryAntiderivative(integral: Integral): Derivation | null {
+  const result = integrateWithCas(integral.integrand, integral.variable);
+  return acceptCandidate(result && { result, steps: [] }, integral);
 }

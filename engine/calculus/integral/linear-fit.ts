@@ -3,9 +3,9 @@ import Fraction from 'fraction.js';
 import type { Expression } from '@/engine/expression/types';
 import { compileRealFunction } from '@/engine/numeric/sample';
 
-const SAMPLE_COUNT = 240;
+const SAMPLE_COUNT = 160;
 const SAMPLE_RADIUS = 4.1;
-const MIN_SPARE_SAMPLE_COUNT = 8;
+const MAX_TERM_COUNT = 24;
 const DEPENDENCE_TOLERANCE = 1e-7;
 const FIT_TOLERANCE = 1e-11;
 /** Every coefficient that the fit can return is a multiple of the reciprocal of this. */
@@ -15,17 +15,24 @@ const COMMON_DENOMINATOR = 5040;
 interface Combination {
   values: number[];
   weights: number[];
+  initialLength: number;
 }
 
-function removeProjections(combination: Combination, orthonormalBasis: readonly Combination[]): Combination {
-  // A second pass restores the orthogonality that rounding loses in the first.
-  return [...orthonormalBasis, ...orthonormalBasis].reduce(({ values, weights }, unit) => {
-    const projection = values.reduce((sum, value, index) => sum + value * unit.values[index], 0);
-    return {
-      values: values.map((value, index) => value - projection * unit.values[index]),
-      weights: weights.map((weight, index) => weight - projection * unit.weights[index]),
-    };
-  }, combination);
+function computeDotProduct(left: Combination, right: Combination): number {
+  return left.values.reduce((sum, value, index) => sum + value * right.values[index], 0);
+}
+
+function removeProjection(combination: Combination, direction: Combination): Combination {
+  const multiple = computeDotProduct(combination, direction) / computeDotProduct(direction, direction);
+  return {
+    ...combination,
+    values: combination.values.map((value, index) => value - multiple * direction.values[index]),
+    weights: combination.weights.map((weight, index) => weight - multiple * direction.weights[index]),
+  };
+}
+
+function measureRelativeLength(combination: Combination): number {
+  return Math.sqrt(computeDotProduct(combination, combination)) / combination.initialLength;
 }
 
 /** Returns one row for each point where all `functions` are real, scaled to unit length so that no pole dominates. */
@@ -51,26 +58,29 @@ export function fitLinearCombination(
 ): Fraction[] | null {
   const rows = sampleRows([...functions, target], variable);
   function readColumn(columnIndex: number): Combination {
+    const values = rows.map((row) => row[columnIndex]);
     return {
-      values: rows.map((row) => row[columnIndex]),
+      values,
       weights: functions.map((_, index) => Number(index === columnIndex)),
+      initialLength: Math.hypot(...values),
     };
   }
 
-  const basis: Combination[] = [];
+  // Orthogonal least squares: each round removes the direction that shortens the residual most.
+  let columns = functions.map((_, index) => readColumn(index));
   let residual = readColumn(functions.length);
-  const targetLength = Math.hypot(...residual.values);
-  for (let index = 0; index < functions.length && basis.length + MIN_SPARE_SAMPLE_COUNT < rows.length; index += 1) {
-    const column = readColumn(index);
-    const { values, weights } = removeProjections(column, basis);
-    const length = Math.hypot(...values);
-    if (length <= DEPENDENCE_TOLERANCE * Math.hypot(...column.values)) continue;
-    basis.push({ values: values.map((value) => value / length), weights: weights.map((weight) => weight / length) });
-    residual = removeProjections(residual, basis.slice(-1));
-    if (Math.hypot(...residual.values) <= FIT_TOLERANCE * targetLength && residual.weights.every(Number.isFinite))
+  for (let termCount = 0; termCount < MAX_TERM_COUNT; termCount += 1) {
+    columns = columns.filter((column) => measureRelativeLength(column) > DEPENDENCE_TOLERANCE);
+    const gains = columns.map((column) => computeDotProduct(column, residual) ** 2 / computeDotProduct(column, column));
+    const bestGain = Math.max(...gains);
+    const direction = columns.find((_, index) => gains[index] >= bestGain * (1 - DEPENDENCE_TOLERANCE));
+    if (direction === undefined) return null;
+    residual = removeProjection(residual, direction);
+    if (measureRelativeLength(residual) <= FIT_TOLERANCE)
       return residual.weights.map(
         (weight) => new Fraction(BigInt(Math.round(-weight * COMMON_DENOMINATOR)), BigInt(COMMON_DENOMINATOR)),
       );
+    columns = columns.map((column) => removeProjection(column, direction));
   }
   return null;
 }

@@ -18,6 +18,7 @@ import { areIdentical, listSubexpressions } from '@/engine/expression/traverse';
 import type { CallNode, Expression } from '@/engine/expression/types';
 import { containsVariable } from '@/engine/expression/variables';
 import { isRealValue } from '@/engine/numeric/sign';
+import { findRealZeros } from '@/engine/solve/real-zeros';
 
 /** Returns the change of `antiderivative` where `sign(operand)` changes at `zero`, or null when it is not finite. */
 function measureJump(

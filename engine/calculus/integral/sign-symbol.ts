@@ -1,23 +1,26 @@
+import { simplifySigns } from '@/engine/algebra/patterns/signs';
+import { getExponentOf, raiseToInteger, splitRationalPower } from '@/engine/algebra/patterns/terms';
+import { factorToProduct } from '@/engine/algebra/polynomial';
 import { createStep } from '@/engine/derivation/create';
 import type { Derivation, DerivationStep } from '@/engine/derivation/types';
 import { createCall, createEquation, markChanged } from '@/engine/expression/create';
-import { isCallTo } from '@/engine/expression/inspect';
+import { getFactors, isCallTo } from '@/engine/expression/inspect';
 import { divideExpressions, multiplyExpressions } from '@/engine/expression/normal-form';
 import { rewriteBottomUp, substituteVariable } from '@/engine/expression/substitute';
 import { areIdentical } from '@/engine/expression/traverse';
 import type { Expression, SymbolNode } from '@/engine/expression/types';
 
-import { simplifySigns } from './forms/signs';
-import { getExponentOf, raiseToInteger, splitRationalPower } from './forms/terms';
-
 /** Writes `sign(u)*u` as `abs(u)`. */
 export function restoreAbsoluteValue(node: Expression): Expression | null {
-  if (node.kind !== 'product') return null;
-  const sign = node.factors.find((factor) => isCallTo(factor, 'sign'));
+  const sign = getFactors(node).find((factor) => isCallTo(factor, 'sign'));
   if (sign === undefined) return null;
   const [operand] = sign.args;
-  if (operand.kind === 'product' || getExponentOf(node, operand).equals(0)) return null;
-  return multiplyExpressions(divideExpressions(node, multiplyExpressions(sign, operand)), createCall('abs', operand));
+  const factored = operand.kind === 'sum' ? factorToProduct(node) : node;
+  if (getExponentOf(factored, operand).equals(0)) return null;
+  return multiplyExpressions(
+    divideExpressions(factored, multiplyExpressions(sign, operand)),
+    createCall('abs', operand),
+  );
 }
 
 /** Replaces `signSymbol` by `sign(operand)` in a derivation's result, as its last step. */

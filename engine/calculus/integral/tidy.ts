@@ -1,17 +1,23 @@
 import { extractCommonFactor, factorOutCommonFactor } from '@/engine/algebra/common-factor';
 import { evaluateExact } from '@/engine/algebra/exact-value';
+import { selectSimplest } from '@/engine/algebra/forms/complexity';
+import { restoreRatios } from '@/engine/algebra/forms/trigonometric-products';
+import { isExponential } from '@/engine/algebra/patterns/compositions';
+import { isPolynomialIn, isRationalIn } from '@/engine/algebra/patterns/polynomials';
+import {
+  getExponentOf,
+  invertExpression,
+  listDistinct,
+  multiplyEachTerm,
+  raiseToInteger,
+  splitConstantTerm,
+  splitRationalPower,
+} from '@/engine/algebra/patterns/terms';
+import { convertToSineCosine } from '@/engine/algebra/patterns/trigonometry';
 import { expandExpression } from '@/engine/algebra/polynomial';
 import { writeAsSingleFraction } from '@/engine/algebra/single-fraction';
-import { createCall, createNumber, ONE } from '@/engine/expression/create';
-import {
-  containsKind,
-  equalsNumber,
-  getFactors,
-  getTerms,
-  isCallTo,
-  isConstantNamed,
-  splitPower,
-} from '@/engine/expression/inspect';
+import { createCall, createNumber, createSum } from '@/engine/expression/create';
+import { containsKind, equalsNumber, getFactors, getTerms, isCallTo, splitPower } from '@/engine/expression/inspect';
 import {
   addExpressions,
   divideExpressions,
@@ -24,23 +30,7 @@ import { rewriteBottomUp } from '@/engine/expression/substitute';
 import { areIdentical, countNodes, listSubexpressions } from '@/engine/expression/traverse';
 import type { Expression } from '@/engine/expression/types';
 
-import { isRationalIn } from './forms/polynomials';
-import { createRealLogarithm, isNonNegativeOnDomain } from './forms/signs';
-import {
-  factorEachSum,
-  getExponentOf,
-  invertExpression,
-  listDistinct,
-  multiplyEachTerm,
-  partitionFactors,
-  raiseToInteger,
-  selectShortest,
-  splitConstantTerm,
-  splitRationalPower,
-} from './forms/terms';
-import { buildMonomial, readMonomial } from './forms/trigonometric-monomial';
-import { FUNCTION_FAMILIES, listAngles } from './forms/trigonometry';
-import { isExponential } from './methods/exponential-product';
+import { mergeOppositeLogarithms, shortenLogarithm } from './tidy-logarithms';
 
 /** Above this size, multiplying out costs more time than a shorter form is worth. */
 const MAX_TIDIED_NODE_COUNT = 1500;
@@ -58,39 +48,24 @@ function listFlatTerms(expression: Expression, variable: string): Expression[] {
   });
 }
 
+/** Multiplies out a radicand or a denominator that substituting back has left unexpanded. */
+function shortenBase(node: Expression): Expression | null {
+  if (node.kind !== 'power' || node.base.kind !== 'sum' || estimateLargestExponent(node.base) > MAX_COMBINED_EXPONENT)
+    return null;
+  return raiseToPower(selectSimplest([expandExpression(node.base), node.base]), node.exponent);
+}
+
 function shortenArgument(node: Expression): Expression | null {
   if (!isCallTo(node, 'atan', 'asin', 'abs', 'ln')) return null;
   const [argument] = node.args;
   if (!containsKind(argument, 'sum') || estimateLargestExponent(argument) > MAX_COMBINED_EXPONENT) return null;
   const forms = [writeAsSingleFraction(argument), argument, expandExpression(argument)];
-  return selectShortest(forms.map((form) => evaluateExact(createCall(node.name, form))));
+  return selectSimplest(forms.map((form) => evaluateExact(createCall(node.name, form))));
 }
 
 function estimateLargestExponent(expression: Expression): number {
   const powers = listSubexpressions(expression).map(splitRationalPower);
   return Math.max(...powers.map(({ base, exponent }) => (base.kind === 'sum' ? exponent.abs().valueOf() : 0)));
-}
-
-/** Shortens `k*ln(u)` by dropping the constant factor of `u` or by splitting `u`, which changes it by a constant. */
-function shortenLogarithm(term: Expression, variable: string): Expression {
-  const { constant, dependent } = splitConstantFactor(term, variable);
-  if (!isCallTo(dependent, 'ln')) return term;
-  const [argument] = dependent.args;
-  const isAbsolute = isCallTo(argument, 'abs');
-  const factored = splitConstantFactor(factorEachSum(isAbsolute ? argument.args[0] : argument), variable);
-  const keepsSign = !isAbsolute && isNonNegativeOnDomain(factored.constant);
-  const splitLogarithms = getFactors(factored.dependent).map((factor) => {
-    const { base, exponent } = splitPower(factor);
-    return multiplyExpressions(constant, exponent, isConstantNamed(base, 'e') ? ONE : createRealLogarithm(base));
-  });
-  return selectShortest([
-    multiplyExpressions(
-      constant,
-      keepsSign ? createCall('ln', factored.dependent) : createRealLogarithm(factored.dependent),
-    ),
-    term,
-    addExpressions(...splitLogarithms),
-  ]);
 }
 
 /** Returns what is left of `term` without its rational factors and the integer parts of its exponents. */
@@ -102,19 +77,30 @@ function getIrrationalPart(term: Expression, variable: string): Expression {
   return multiplyExpressions(...factors);
 }
 
+function combineRationalTerms(terms: readonly Expression[], variable: string): Expression {
+  const polynomial = createSum(...terms.filter((term) => isPolynomialIn(term, variable)));
+  const fractions = terms
+    .filter((term) => !isPolynomialIn(term, variable))
+    .map((term) => selectSimplest([writeAsSingleFraction(term), term]));
+  const fractionSum = addExpressions(...fractions);
+  return addExpressions(
+    selectSimplest([polynomial, splitConstantTerm(expandExpression(polynomial), variable).dependent]),
+    selectSimplest([fractionSum, writeAsSingleFraction(fractionSum)]),
+  );
+}
+
 /** Adds terms that differ by a rational factor, as one product where that is shorter. */
 function combineLikeTerms(terms: readonly Expression[], irrationalPart: Expression, variable: string): Expression {
   const sum = addExpressions(...terms);
   if (estimateLargestExponent(sum) > MAX_COMBINED_EXPONENT) return sum;
   if (terms.length === 1 && !containsKind(sum, 'sum')) return sum;
   if (equalsNumber(irrationalPart, 1)) {
-    const flatSum = addExpressions(...terms.map((term) => selectShortest([writeAsSingleFraction(term), term])));
-    return selectShortest([flatSum, splitConstantTerm(expandExpression(flatSum), variable).dependent]);
+    return combineRationalTerms(terms, variable);
   }
   const coefficient = writeAsSingleFraction(multiplyEachTerm(sum, invertExpression(irrationalPart)));
   const { commonFactor, cofactor } = extractCommonFactor(terms);
   const factored = multiplyExpressions(commonFactor, factorOutCommonFactor(expandExpression(cofactor)));
-  return selectShortest([factored, multiplyExpressions(coefficient, irrationalPart), sum]);
+  return selectSimplest([factored, multiplyExpressions(coefficient, irrationalPart), sum]);
 }
 
 /** Applies `1+tan(u)^2 = 1/cos(u)^2`, which undoes what a tangent substitution leaves. */
@@ -126,26 +112,21 @@ function applySecantIdentity(node: Expression): Expression | null {
     : null;
 }
 
-/** Writes the trigonometric ratios of each angle in `term` without a fraction where that is no longer. */
 function shortenRatios(term: Expression, variable: string): Expression {
-  const rewrittenTerms = FUNCTION_FAMILIES.flatMap((family) =>
-    listAngles(term, variable, family).flatMap((angle) => {
-      const [ratios, rest] = partitionFactors(term, (factor) => readMonomial(factor, angle, family) !== null);
-      const monomial = readMonomial(ratios, angle, family);
-      return monomial === null ? [] : multiplyExpressions(buildMonomial(monomial), rest);
-    }),
-  );
-  return selectShortest([...rewrittenTerms, term]);
+  return selectSimplest([restoreRatios(convertToSineCosine(term, variable)), term]);
 }
 
 /** Returns a short form that differs from `antiderivative` by a constant on each interval of its domain. */
 export function tidyAntiderivative(antiderivative: Expression, variable: string): Expression {
   if (countNodes(antiderivative) > MAX_TIDIED_NODE_COUNT) return antiderivative;
-  const shortened = rewriteBottomUp(antiderivative, (node) => applySecantIdentity(node) ?? shortenArgument(node));
+  const shortened = rewriteBottomUp(
+    rewriteBottomUp(antiderivative, shortenBase),
+    (node) => applySecantIdentity(node) ?? shortenArgument(node),
+  );
   const flatSum = addExpressions(
     ...listFlatTerms(shortened, variable).map((term) => shortenLogarithm(shortenRatios(term, variable), variable)),
   );
-  const terms = getTerms(splitConstantTerm(flatSum, variable).dependent);
+  const terms = mergeOppositeLogarithms(getTerms(splitConstantTerm(flatSum, variable).dependent), variable);
   const irrationalParts = terms.map((term) => getIrrationalPart(term, variable));
   const groups = listDistinct(irrationalParts).map((part) =>
     combineLikeTerms(
@@ -161,7 +142,7 @@ export function tidyAntiderivative(antiderivative: Expression, variable: string)
   );
   if (!hasCommonExponential) return collected;
   const { commonFactor, cofactor } = extractCommonFactor(getTerms(collected));
-  return selectShortest([
+  return selectSimplest([
     factored,
     multiplyExpressions(negateExpression(commonFactor), negateExpression(cofactor)),
     collected,

@@ -1,7 +1,7 @@
 import { evaluateExact } from '@/engine/algebra/exact-value';
-import { findFirstResult } from '@/engine/calculus/integral/attempt';
-import { invertExpression } from '@/engine/calculus/integral/forms/terms';
+import { invertExpression } from '@/engine/algebra/patterns/terms';
 import { findLimit } from '@/engine/calculus/limit/find-limit';
+import { findFirstResult } from '@/engine/derivation/attempt';
 import { createStep } from '@/engine/derivation/create';
 import type { Derivation } from '@/engine/derivation/types';
 import { createEquation, createSymbol, markChanged, ZERO } from '@/engine/expression/create';

@@ -1,11 +1,9 @@
 import { evaluateExact } from '@/engine/algebra/exact-value';
+import { linearizeProducts } from '@/engine/algebra/forms/trigonometric-polynomial';
+import { estimateDegree } from '@/engine/algebra/patterns/polynomials';
+import { partitionFactors, raiseToInteger } from '@/engine/algebra/patterns/terms';
 import { expandExpression } from '@/engine/algebra/polynomial';
 import { differentiateExpression } from '@/engine/calculus/derivative/differentiate';
-import { estimateDegree } from '@/engine/calculus/integral/forms/polynomials';
-import { partitionFactors, raiseToInteger } from '@/engine/calculus/integral/forms/terms';
-import { CIRCULAR_RATIOS } from '@/engine/calculus/integral/forms/trigonometry';
-import { expandNumerator } from '@/engine/calculus/integral/methods/expanding';
-import { convertProductToSum } from '@/engine/calculus/integral/methods/product-to-sum';
 import { createStep } from '@/engine/derivation/create';
 import type { Derivation } from '@/engine/derivation/types';
 import {
@@ -37,17 +35,11 @@ import type { Expression } from '@/engine/expression/types';
 import { containsVariable } from '@/engine/expression/variables';
 
 import { hasBounds, isPositiveAtSample } from '../interval';
+import { readRate, splitVariablePower } from '../power-terms';
 import { applyDefiniteFormula, createDefiniteIntegral } from '../steps';
 import type { DefiniteProblem } from '../types';
-import { readPowerTerm, splitVariablePower } from './gamma-integral';
 
 const MAX_POLE_ORDER = 12;
-
-/** Returns `k` for `k*x`, and null for any other expression. */
-export function readRate(expression: Expression, variable: string): Expression | null {
-  const term = readPowerTerm(expression, variable);
-  return term?.exponent.equals(1) ? term.coefficient : null;
-}
 
 /**
  * Returns the share of `term = c*e^(-a*x)*wave(b*x)` in the integral of a sum of such terms over `x`. The cosine terms
@@ -79,11 +71,7 @@ export function applyDirichletIntegral(problem: DefiniteProblem): Derivation | n
   const poleOrder = -exponent.valueOf();
   if (!hasBounds(problem, ZERO, INFINITY) || exponent.d !== 1n || poleOrder < 1 || poleOrder > MAX_POLE_ORDER)
     return null;
-  const waveSum = addExpressions(
-    ...getTerms(expandNumerator(cofactor, variable)).map((term) =>
-      convertProductToSum(term, variable, CIRCULAR_RATIOS),
-    ),
-  );
+  const waveSum = linearizeProducts(expandExpression(cofactor));
   let numerator = waveSum;
   for (let order = 1; order <= poleOrder; order += 1) {
     if (!equalsNumber(evaluateExact(replaceVariable(numerator, variable, ZERO)), 0)) return null;

@@ -1,37 +1,21 @@
 import type Fraction from 'fraction.js';
 
-import { factorOutCommonFactor } from '@/engine/algebra/common-factor';
-import { takeLogarithm } from '@/engine/calculus/integral/forms/compositions';
-import { getExponentOf, splitConstantTerm, splitRationalPower } from '@/engine/calculus/integral/forms/terms';
-import { isExponential } from '@/engine/calculus/integral/methods/exponential-product';
+import { isExponential, takeLogarithm } from '@/engine/algebra/patterns/compositions';
+import { splitConstantTerm } from '@/engine/algebra/patterns/terms';
 import type { Derivation } from '@/engine/derivation/types';
-import { createNumber, createSymbol, INFINITY, NEGATIVE_ONE, ONE, PI, ZERO } from '@/engine/expression/create';
+import { createNumber, INFINITY, NEGATIVE_ONE, ONE, PI, ZERO } from '@/engine/expression/create';
 import { divideExpressions, multiplyExpressions, raiseToPower, takeSquareRoot } from '@/engine/expression/normal-form';
 import { splitConstantFactor } from '@/engine/expression/split';
 import type { Expression } from '@/engine/expression/types';
 
 import { hasBounds, isPositiveAtSample } from '../interval';
+import { readPowerTerm, splitVariablePower } from '../power-terms';
 import { applyDefiniteFormula } from '../steps';
 import type { DefiniteProblem } from '../types';
 
-const MAX_GAMMA_ARGUMENT = 500;
-
-/** Reads `coefficient*x^exponent`, with a rational exponent other than 0. */
-export function readPowerTerm(
-  term: Expression,
-  variable: string,
-): { coefficient: Expression; exponent: Fraction } | null {
-  const { constant, dependent } = splitConstantFactor(factorOutCommonFactor(term), variable);
-  const { base, exponent } = splitRationalPower(dependent);
-  return base.kind === 'symbol' ? { coefficient: constant, exponent } : null;
-}
-
-/** Splits `term` into the exponent of `x` and the other factors. */
-export function splitVariablePower(term: Expression, variable: string): { exponent: Fraction; cofactor: Expression } {
-  const symbol = createSymbol(variable);
-  const exponent = getExponentOf(term, symbol);
-  return { exponent, cofactor: divideExpressions(term, raiseToPower(symbol, createNumber(exponent))) };
-}
+const MAX_GAMMA_ARGUMENT = 5000;
+/** Up to this integer argument, a textbook integrates by parts instead. */
+const MAX_ELEMENTARY_ARGUMENT = 6;
 
 /** Returns Γ at a positive integer or half-integer, and null elsewhere. */
 function evaluateGamma(argument: Fraction): Expression | null {
@@ -53,7 +37,7 @@ export function applyGammaIntegral(problem: DefiniteProblem): Derivation | null 
   if (decay === null) return null;
   const rate = multiplyExpressions(NEGATIVE_ONE, decay.coefficient, takeLogarithm(dependent.base));
   const argument = exponent.add(1).div(decay.exponent);
-  const gamma = evaluateGamma(argument);
+  const gamma = argument.d === 1n && argument.lte(MAX_ELEMENTARY_ARGUMENT) ? null : evaluateGamma(argument);
   if (gamma === null || !isPositiveAtSample(rate, problem)) return null;
   const value = divideExpressions(
     multiplyExpressions(constant, raiseToPower(dependent.base, exponentParts.constant), gamma),

@@ -1,7 +1,8 @@
+import { convertToAbsAndFloor } from '@/engine/algebra/patterns/piecewise';
 import type { Derivation } from '@/engine/derivation/types';
 
 import { findInteriorZeros } from '../critical-points';
-import { convertToAbsAndFloor, listInnermostPiecewiseCalls, listSwitchExpressions, selectBranches } from '../piecewise';
+import { listInnermostPiecewiseCalls, listSwitchExpressions, selectBranches } from '../piecewise';
 import { continueWithIntegral, splitInterval } from '../steps';
 import type { DefiniteProblem } from '../types';
 

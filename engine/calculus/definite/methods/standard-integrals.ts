@@ -1,9 +1,9 @@
 /** Families of definite integrals with a known value and no elementary antiderivative. */
-import { findFirstResult } from '@/engine/calculus/integral/attempt';
-import { readQuadratic } from '@/engine/calculus/integral/forms/polynomials';
-import { factorEachSum, invertExpression, splitConstantTerm } from '@/engine/calculus/integral/forms/terms';
-import { CIRCULAR_RATIOS, readRatio } from '@/engine/calculus/integral/forms/trigonometry';
-import { isExponential } from '@/engine/calculus/integral/methods/exponential-product';
+import { isExponential } from '@/engine/algebra/patterns/compositions';
+import { readQuadratic } from '@/engine/algebra/patterns/polynomials';
+import { factorEachSum, invertExpression, splitConstantTerm } from '@/engine/algebra/patterns/terms';
+import { CIRCULAR_RATIOS, readRatio } from '@/engine/algebra/patterns/trigonometry';
+import { findFirstResult } from '@/engine/derivation/attempt';
 import type { Derivation } from '@/engine/derivation/types';
 import {
   createCall,
@@ -33,10 +33,9 @@ import { multiplyIntegerRange } from '@/engine/numeric/factorial';
 import type { RuleId } from '@/engine/wording';
 
 import { hasBounds, isPositiveAtSample } from '../interval';
+import { readPowerTerm, readRate, splitVariablePower } from '../power-terms';
 import { applyDefiniteFormula } from '../steps';
 import type { DefiniteProblem } from '../types';
-import { readRate } from './dirichlet-integral';
-import { readPowerTerm, splitVariablePower } from './gamma-integral';
 
 interface StandardIntegral {
   ruleId: RuleId;

@@ -1,12 +1,11 @@
 /** Changes of variable that can turn an integral without an elementary antiderivative into a standard one. */
 import { evaluateExact } from '@/engine/algebra/exact-value';
+import { isExponential, simplifyCompositions } from '@/engine/algebra/patterns/compositions';
+import { readQuadratic } from '@/engine/algebra/patterns/polynomials';
+import { getExponentOf } from '@/engine/algebra/patterns/terms';
+import { CIRCULAR_RATIOS, listAngles } from '@/engine/algebra/patterns/trigonometry';
 import { expandExpression } from '@/engine/algebra/polynomial';
-import { findFirstResult } from '@/engine/calculus/integral/attempt';
-import { simplifyCompositions } from '@/engine/calculus/integral/forms/compositions';
-import { readQuadratic } from '@/engine/calculus/integral/forms/polynomials';
-import { getExponentOf } from '@/engine/calculus/integral/forms/terms';
-import { CIRCULAR_RATIOS, listAngles } from '@/engine/calculus/integral/forms/trigonometry';
-import { isExponential } from '@/engine/calculus/integral/methods/exponential-product';
+import { findFirstResult } from '@/engine/derivation/attempt';
 import type { Derivation } from '@/engine/derivation/types';
 import {
   createCall,
@@ -37,9 +36,9 @@ import type { Expression, SymbolNode } from '@/engine/expression/types';
 import { findUnusedName } from '@/engine/expression/variables';
 
 import { hasBounds, isBoundedInterval } from '../interval';
+import { readPowerTerm } from '../power-terms';
 import { continueWithIntegral, createDefiniteIntegral } from '../steps';
 import type { Bounds, DefiniteProblem } from '../types';
-import { readPowerTerm } from './gamma-integral';
 
 /** The substitution `x = value`, where `value` is monotonic in the new variable between the new bounds. */
 interface VariableChange extends Bounds {

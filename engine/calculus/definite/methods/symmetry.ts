@@ -1,5 +1,6 @@
 import { evaluateExact } from '@/engine/algebra/exact-value';
-import { partitionFactors } from '@/engine/calculus/integral/forms/terms';
+import { partitionFactors } from '@/engine/algebra/patterns/terms';
+import { HYPERBOLIC_RATIOS, readRatio } from '@/engine/algebra/patterns/trigonometry';
 import type { Derivation } from '@/engine/derivation/types';
 import { createEquation, createSum, createSymbol, ONE_HALF, TWO, ZERO } from '@/engine/expression/create';
 import { equalsNumber } from '@/engine/expression/inspect';
@@ -10,9 +11,10 @@ import {
   subtractExpressions,
 } from '@/engine/expression/normal-form';
 import { replaceVariable } from '@/engine/expression/substitute';
-import { areIdentical } from '@/engine/expression/traverse';
+import { areIdentical, containsNode } from '@/engine/expression/traverse';
 import type { Expression } from '@/engine/expression/types';
-import { containsVariable } from '@/engine/expression/variables';
+import { containsVariable, hasFreeVariables } from '@/engine/expression/variables';
+import { measureLongestLiteral } from '@/engine/numeric/refine';
 import { verifyEquivalence } from '@/engine/verify/equivalence';
 
 import { isBoundedInterval, mapIntegral } from '../interval';
@@ -20,9 +22,17 @@ import { verifyDefiniteIntegral } from '../numeric-value';
 import { applyDefiniteFormula, continueWithIntegral, isDivergent } from '../steps';
 import type { DefiniteProblem } from '../types';
 
-/** True when the two are equal by algebra. Sampling only rules out the unequal pairs cheaply. */
-function areProvenEqual(left: Expression, right: Expression): boolean {
-  return areIdentical(left, right) || verifyEquivalence(left, right) === 'verified';
+const MAX_RATE_DIGIT_COUNT = 1.5;
+
+/** True for a function such as `e^(-1000*x^2)`, which can equal a constant to all checked digits at every sample. */
+function isSteep(node: Expression): boolean {
+  const isExponentialType =
+    (node.kind === 'power' && hasFreeVariables(node.exponent)) || readRatio(node, HYPERBOLIC_RATIOS) !== null;
+  return isExponentialType && measureLongestLiteral(node) > MAX_RATE_DIGIT_COUNT;
+}
+
+function areEquivalent(left: Expression, right: Expression): boolean {
+  return areIdentical(left, right) || (!containsNode(left, isSteep) && verifyEquivalence(left, right) === 'verified');
 }
 
 /**
@@ -38,12 +48,12 @@ export function applySymmetry(problem: DefiniteProblem): Derivation | null {
   }
 
   const [symmetricPart, weight] = partitionFactors(integrand, (factor) =>
-    areProvenEqual(factor, reflectExpression(factor)),
+    areEquivalent(factor, reflectExpression(factor)),
   );
   if (!containsVariable(weight, variable)) return null;
   const weightSum = addExpressions(weight, reflectExpression(weight));
   const constant = evaluateExact(replaceVariable(weightSum, variable, divideExpressions(boundSum, TWO)));
-  if (constant.kind === 'undefined' || !areProvenEqual(weightSum, constant)) return null;
+  if (constant.kind === 'undefined' || !areEquivalent(weightSum, constant)) return null;
 
   const identity = createEquation(createSum(weight, reflectExpression(weight)), constant);
   const derivation = equalsNumber(constant, 0)

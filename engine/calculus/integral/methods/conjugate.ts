@@ -1,28 +1,21 @@
 import { factorOutCommonFactor } from '@/engine/algebra/common-factor';
+import { listRadicals } from '@/engine/algebra/patterns/radicals';
+import { splitRationalPower } from '@/engine/algebra/patterns/terms';
 import { expandExpression } from '@/engine/algebra/polynomial';
+import { findConjugate } from '@/engine/algebra/values/conjugate';
+import { findFirstResult } from '@/engine/derivation/attempt';
 import type { Derivation } from '@/engine/derivation/types';
-import { createNumber, createSum, TWO } from '@/engine/expression/create';
+import { createNumber } from '@/engine/expression/create';
 import { getFactors } from '@/engine/expression/inspect';
-import {
-  divideExpressions,
-  multiplyExpressions,
-  raiseToPower,
-  subtractExpressions,
-} from '@/engine/expression/normal-form';
+import { divideExpressions, multiplyExpressions, normalizeNode, raiseToPower } from '@/engine/expression/normal-form';
 import type { Expression } from '@/engine/expression/types';
 
-import { findFirstResult } from '../attempt';
-import { listRadicals } from '../forms/radicals';
-import { getExponentOf, splitRationalPower } from '../forms/terms';
 import { continueWithRewrite } from '../steps';
 import type { IntegrationProblem } from '../types';
 
-/** Returns `sum` with the sign of its first square root changed, or null when it has none. */
-function findConjugate(sum: Expression, variable: string): Expression | null {
+function hasOnlySquareRoots(sum: Expression, variable: string): boolean {
   const radicals = listRadicals(sum, variable);
-  if (sum.kind !== 'sum' || radicals.length === 0 || radicals.some(({ index }) => index !== 2)) return null;
-  const rootTerms = sum.terms.filter((term) => getExponentOf(term, radicals[0].radicand).d === 2n);
-  return rootTerms.length === 0 ? null : subtractExpressions(sum, multiplyExpressions(TWO, createSum(...rootTerms)));
+  return radicals.length > 0 && radicals.every(({ index }) => index === 2);
 }
 
 /** Removes a square root from a sum in the denominator: `1/(p+sqrt(q)) = (p-sqrt(q))/(p^2-q)`. */
@@ -30,10 +23,11 @@ export function integrateByConjugate(problem: IntegrationProblem): Derivation | 
   const { integrand, variable } = problem;
   const rationalized = findFirstResult(getFactors(integrand), (factor) => {
     const { base, exponent } = splitRationalPower(factor);
-    const conjugate = exponent.d === 1n && exponent.lt(0) ? findConjugate(base, variable) : null;
+    const isDenominator = base.kind === 'sum' && exponent.d === 1n && exponent.lt(0);
+    const conjugate = isDenominator && hasOnlySquareRoots(base, variable) ? findConjugate(base) : null;
     if (conjugate === null) return null;
     const norm = factorOutCommonFactor(expandExpression(multiplyExpressions(base, conjugate)));
-    const replacement = raiseToPower(divideExpressions(norm, conjugate), createNumber(exponent));
+    const replacement = raiseToPower(divideExpressions(norm, normalizeNode(conjugate)), createNumber(exponent));
     return multiplyExpressions(divideExpressions(integrand, factor), replacement);
   });
   return rationalized && continueWithRewrite(problem, 'integralConjugate', rationalized);

@@ -1,4 +1,6 @@
 import { factorOutCommonFactor } from '@/engine/algebra/common-factor';
+import { isExponential } from '@/engine/algebra/patterns/compositions';
+import { estimateDegree } from '@/engine/algebra/patterns/polynomials';
 import { createStep } from '@/engine/derivation/create';
 import type { Derivation, DerivationStep } from '@/engine/derivation/types';
 import { createEquation, createSum, markChanged, NEGATIVE_ONE, ONE } from '@/engine/expression/create';
@@ -12,10 +14,8 @@ import {
 import type { Expression } from '@/engine/expression/types';
 import { containsVariable } from '@/engine/expression/variables';
 
-import { estimateDegree } from '../forms/polynomials';
 import { applyFormula, createIntegral, createScaledIntegral } from '../steps';
 import type { IntegrationProblem } from '../types';
-import { isExponential } from './exponential-product';
 import { chooseParts } from './parts';
 
 /** True when the second derivative of `factor` is a constant multiple of `factor`. */

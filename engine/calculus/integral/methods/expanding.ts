@@ -1,3 +1,4 @@
+import { multiplyEachTerm, splitRationalPower } from '@/engine/algebra/patterns/terms';
 import type { Derivation } from '@/engine/derivation/types';
 import { createProduct } from '@/engine/expression/create';
 import { getFactors, getTerms } from '@/engine/expression/inspect';
@@ -5,7 +6,6 @@ import { addExpressions } from '@/engine/expression/normal-form';
 import type { Expression } from '@/engine/expression/types';
 import { containsVariable } from '@/engine/expression/variables';
 
-import { multiplyEachTerm, splitRationalPower } from '../forms/terms';
 import { continueWithRewrite } from '../steps';
 import type { IntegrationProblem } from '../types';
 

@@ -1,27 +1,20 @@
+import { getRatioFamily, HYPERBOLIC_FAMILY, isRatioCall } from '@/engine/algebra/trigonometric-ratios';
+import { writeWithExponentials } from '@/engine/algebra/values/trigonometry';
 import type { Derivation } from '@/engine/derivation/types';
-import { E, TWO } from '@/engine/expression/create';
-import {
-  addExpressions,
-  divideExpressions,
-  negateExpression,
-  raiseToPower,
-  subtractExpressions,
-} from '@/engine/expression/normal-form';
+import { normalizeExpression } from '@/engine/expression/normal-form';
+import { rewriteBottomUp } from '@/engine/expression/substitute';
 import { containsVariable } from '@/engine/expression/variables';
 
-import { HYPERBOLIC_RATIOS, replaceRatios } from '../forms/trigonometry';
 import { continueWithRewrite } from '../steps';
 import type { IntegrationProblem } from '../types';
 
 /** Replaces the hyperbolic functions by their definitions. */
 export function integrateByExponentialForm(problem: IntegrationProblem): Derivation | null {
-  const rewritten = replaceRatios(problem.integrand, HYPERBOLIC_RATIOS, (angle) => {
-    if (!containsVariable(angle, problem.variable)) return null;
-    const [growth, decay] = [raiseToPower(E, angle), raiseToPower(E, negateExpression(angle))];
-    return {
-      sine: divideExpressions(subtractExpressions(growth, decay), TWO),
-      cosine: divideExpressions(addExpressions(growth, decay), TWO),
-    };
+  const rewritten = rewriteBottomUp(problem.integrand, (node) => {
+    const isHyperbolic = isRatioCall(node) && getRatioFamily(node.name) === HYPERBOLIC_FAMILY;
+    return isHyperbolic && containsVariable(node, problem.variable)
+      ? normalizeExpression(writeWithExponentials(node))
+      : null;
   });
   return continueWithRewrite(problem, 'integralExponentialForm', rewritten);
 }

@@ -1,3 +1,5 @@
+import { isExponential, takeLogarithm } from '@/engine/algebra/patterns/compositions';
+import { multiplyEachTerm } from '@/engine/algebra/patterns/terms';
 import { decideZero } from '@/engine/algebra/zero-test';
 import { differentiateExpression } from '@/engine/calculus/derivative/differentiate';
 import { createStep } from '@/engine/derivation/create';
@@ -6,17 +8,10 @@ import { createPower, E, markChanged, ZERO } from '@/engine/expression/create';
 import { getFactors } from '@/engine/expression/inspect';
 import { addExpressions, divideExpressions } from '@/engine/expression/normal-form';
 import { substituteVariable } from '@/engine/expression/substitute';
-import type { Expression, PowerNode } from '@/engine/expression/types';
 import { containsVariable } from '@/engine/expression/variables';
 
-import { takeLogarithm } from '../forms/compositions';
-import { multiplyEachTerm } from '../forms/terms';
 import { applyFormula, continueWithRewrite, createIntegral, prependStep } from '../steps';
 import type { IntegrationProblem } from '../types';
-
-export function isExponential(node: Expression, variable: string): node is PowerNode {
-  return node.kind === 'power' && !containsVariable(node.base, variable) && containsVariable(node.exponent, variable);
-}
 
 /** Integrates a product such as `2^x*e^(3*x)`, which is a constant multiple of its own derivative. */
 export function integrateExponentialProduct(problem: IntegrationProblem): Derivation | null {

@@ -1,3 +1,6 @@
+import { isExponential } from '@/engine/algebra/patterns/compositions';
+import { isolateFromConstant } from '@/engine/algebra/patterns/replace';
+import { findCommonUnit, splitConstantTerm } from '@/engine/algebra/patterns/terms';
 import type { Derivation } from '@/engine/derivation/types';
 import { getFactors, getTerms } from '@/engine/expression/inspect';
 import { raiseToPower } from '@/engine/expression/normal-form';
@@ -5,11 +8,8 @@ import { containsNode, listSubexpressions } from '@/engine/expression/traverse';
 import { containsVariable } from '@/engine/expression/variables';
 
 import { continueWithSubstitution, findSubstitution } from '../change-variable';
-import { isolateFromConstant } from '../forms/replace';
-import { findCommonUnit, splitConstantTerm } from '../forms/terms';
 import type { IntegrationProblem } from '../types';
 import { expandNumerator, integrateByExpanding } from './expanding';
-import { isExponential } from './exponential-product';
 
 /** Substitutes `u = a^(k*x)`, with the greatest `k` that makes every exponential an integer power of `u`. */
 export function integrateByExponentialSubstitution(problem: IntegrationProblem): Derivation | null {

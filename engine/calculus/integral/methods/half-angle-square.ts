@@ -1,3 +1,10 @@
+import { multiplyEachTerm, splitConstantTerm } from '@/engine/algebra/patterns/terms';
+import {
+  CIRCULAR_RATIOS,
+  FUNCTION_FAMILIES,
+  HYPERBOLIC_RATIOS,
+  listAngles,
+} from '@/engine/algebra/patterns/trigonometry';
 import type { Derivation } from '@/engine/derivation/types';
 import { createCall, ONE, ONE_HALF, PI, TWO } from '@/engine/expression/create';
 import { isCallTo } from '@/engine/expression/inspect';
@@ -13,8 +20,6 @@ import { rewriteBottomUp } from '@/engine/expression/substitute';
 import { areIdentical } from '@/engine/expression/traverse';
 import type { Expression } from '@/engine/expression/types';
 
-import { multiplyEachTerm, splitConstantTerm } from '../forms/terms';
-import { CIRCULAR_RATIOS, FUNCTION_FAMILIES, HYPERBOLIC_RATIOS, listAngles } from '../forms/trigonometry';
 import { continueWithRewrite } from '../steps';
 import type { IntegrationProblem } from '../types';
 import { expandNumerator } from './expanding';

@@ -1,4 +1,6 @@
 import { factorOutCommonFactor } from '@/engine/algebra/common-factor';
+import { estimateDegree, isPolynomialIn, reduceFractionModulo } from '@/engine/algebra/patterns/polynomials';
+import { partitionFactors, raiseToInteger, splitRationalPower } from '@/engine/algebra/patterns/terms';
 import { writeAsSingleFraction } from '@/engine/algebra/single-fraction';
 import { differentiateExpression } from '@/engine/calculus/derivative/differentiate';
 import type { Derivation } from '@/engine/derivation/types';
@@ -6,10 +8,11 @@ import { createNumber } from '@/engine/expression/create';
 import { multiplyExpressions, subtractExpressions } from '@/engine/expression/normal-form';
 import type { Expression } from '@/engine/expression/types';
 
-import { isPolynomialIn, reduceFractionModulo } from '../forms/polynomials';
-import { partitionFactors, raiseToInteger, splitRationalPower } from '../forms/terms';
 import { continueWithReduction } from '../steps';
 import type { IntegrationProblem } from '../types';
+
+/** Up to this degree of the denominator, a textbook uses partial fractions instead. */
+const MAX_PARTIAL_FRACTION_DEGREE = 4;
 
 /** The fraction `numerator/factor^multiplicity` of two polynomials. */
 export interface PartialFraction {
@@ -25,12 +28,14 @@ export function readPartialFraction(term: Expression, variable: string): Partial
   return isFraction ? { numerator, factor: base, multiplicity: Number(exponent.n) } : null;
 }
 
-/** Lowers the power of an irreducible denominator `q`: `∫P/q^k = B/q^(k-1) + ∫R/q^(k-1)`. */
+/** Lowers the power of a square-free denominator `q`: `∫P/q^k = B/q^(k-1) + ∫R/q^(k-1)`. */
 export function integrateByHermiteReduction(problem: IntegrationProblem): Derivation | null {
   const { integrand, variable } = problem;
   const fraction = readPartialFraction(integrand, variable);
   if (fraction === null || fraction.multiplicity === 1) return null;
   const { numerator, factor, multiplicity } = fraction;
+  const degree = estimateDegree(factor, variable);
+  if (degree === 1 || degree * multiplicity <= MAX_PARTIAL_FRACTION_DEGREE) return null;
   const denominator = multiplyExpressions(createNumber(1 - multiplicity), differentiateExpression(factor, variable));
   const integratedPart = multiplyExpressions(
     factorOutCommonFactor(reduceFractionModulo({ numerator, denominator }, factor, variable)),

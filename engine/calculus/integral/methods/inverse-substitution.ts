@@ -1,3 +1,6 @@
+import { isInverseFunctionCall } from '@/engine/algebra/patterns/compositions';
+import { isolateByInverse, replaceSubexpression } from '@/engine/algebra/patterns/replace';
+import { findFirstResult } from '@/engine/derivation/attempt';
 import type { Derivation } from '@/engine/derivation/types';
 import { createCall, NEGATIVE_ONE, ONE, TWO } from '@/engine/expression/create';
 import { isCallTo } from '@/engine/expression/inspect';
@@ -6,11 +9,8 @@ import { listSubexpressions } from '@/engine/expression/traverse';
 import type { Expression } from '@/engine/expression/types';
 import { containsVariable } from '@/engine/expression/variables';
 
-import { findFirstResult } from '../attempt';
 import { continueWithSubstitution, findSubstitution, type Substitution } from '../change-variable';
-import { isolateByInverse, replaceSubexpression } from '../forms/replace';
 import type { IntegrationProblem } from '../types';
-import { isInverseFunctionCall } from './parts';
 
 /** The root in the derivative of each function, in the variable `u` that stands for the call. It is non-negative. */
 const ROOT_IDENTITIES = [

@@ -1,3 +1,4 @@
+import { multiplyEachTerm } from '@/engine/algebra/patterns/terms';
 import { createStep } from '@/engine/derivation/create';
 import type { Derivation, DerivationStep } from '@/engine/derivation/types';
 import { createEquation, createSum, markChanged } from '@/engine/expression/create';
@@ -8,7 +9,6 @@ import type { Expression } from '@/engine/expression/types';
 import { containsVariable } from '@/engine/expression/variables';
 
 import { omitConstantMultipleStep } from '../change-variable';
-import { multiplyEachTerm } from '../forms/terms';
 import { createScaledIntegral } from '../steps';
 import type { Integral, IntegrationProblem } from '../types';
 

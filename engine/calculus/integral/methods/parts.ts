@@ -1,8 +1,13 @@
+import { isExponential, isInverseFunctionCall } from '@/engine/algebra/patterns/compositions';
+import { estimateDegree, isPolynomialIn } from '@/engine/algebra/patterns/polynomials';
+import { listNonNegativeOperands, simplifySigns } from '@/engine/algebra/patterns/signs';
+import { partitionFactors, splitRationalPower } from '@/engine/algebra/patterns/terms';
 import { expandExpression } from '@/engine/algebra/polynomial';
+import { findFirstResult } from '@/engine/derivation/attempt';
 import { createStep } from '@/engine/derivation/create';
 import type { Derivation, DerivationStep } from '@/engine/derivation/types';
 import { createEquation, createSum, markChanged, NEGATIVE_ONE } from '@/engine/expression/create';
-import { equalsNumber, getFactors, isCallTo } from '@/engine/expression/inspect';
+import { equalsNumber, getFactors } from '@/engine/expression/inspect';
 import {
   addExpressions,
   divideExpressions,
@@ -13,16 +18,11 @@ import { getChildren } from '@/engine/expression/traverse';
 import type { Expression } from '@/engine/expression/types';
 import { containsVariable } from '@/engine/expression/variables';
 
-import { findFirstResult } from '../attempt';
 import { differentiateToFraction } from '../change-variable';
-import { estimateDegree, isPolynomialIn } from '../forms/polynomials';
-import { listNonNegativeOperands, simplifySigns } from '../forms/signs';
-import { partitionFactors, splitRationalPower } from '../forms/terms';
 import { continueWithReduction, formatDifferential, prependStep } from '../steps';
 import { tidyAntiderivative } from '../tidy';
 import type { IntegrationProblem } from '../types';
 import { expandNumerator } from './expanding';
-import { isExponential } from './exponential-product';
 
 /** From this degree on, a textbook lists the repeated integrations in a table. */
 const MIN_TABULAR_DEGREE = 3;
@@ -86,10 +86,6 @@ function applyTabularParts(problem: IntegrationProblem, polynomial: Expression):
     substeps: choices.map((choice) => choice.step),
   });
   return { result: addExpressions(...terms), steps: [step] };
-}
-
-export function isInverseFunctionCall(node: Expression): boolean {
-  return isCallTo(node, 'ln', 'asin', 'acos', 'atan', 'acot', 'asec', 'acsc', 'asinh', 'acosh', 'atanh');
 }
 
 /** True for a positive integer power of a logarithm or an inverse function, which differentiation simplifies. */

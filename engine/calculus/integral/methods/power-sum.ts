@@ -1,3 +1,6 @@
+import { estimateDegree } from '@/engine/algebra/patterns/polynomials';
+import { isolateFromConstant } from '@/engine/algebra/patterns/replace';
+import { findFirstResult } from '@/engine/derivation/attempt';
 import type { Derivation } from '@/engine/derivation/types';
 import { getFactors, getInteger, splitPower } from '@/engine/expression/inspect';
 import { divideExpressions } from '@/engine/expression/normal-form';
@@ -5,10 +8,7 @@ import { getChildren } from '@/engine/expression/traverse';
 import type { Expression } from '@/engine/expression/types';
 import { containsVariable } from '@/engine/expression/variables';
 
-import { findFirstResult } from '../attempt';
 import { continueWithSubstitution, findSubstitution } from '../change-variable';
-import { estimateDegree } from '../forms/polynomials';
-import { isolateFromConstant } from '../forms/replace';
 import type { Integral, IntegrationProblem } from '../types';
 import { integrateByExpanding } from './expanding';
 

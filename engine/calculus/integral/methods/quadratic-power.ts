@@ -1,6 +1,16 @@
 import type Fraction from 'fraction.js';
 
+import {
+  computeDiscriminant,
+  estimateDegree,
+  type Quadratic,
+  readQuadratic,
+} from '@/engine/algebra/patterns/polynomials';
+import { takeUnsignedRoot } from '@/engine/algebra/patterns/radicals';
+import { isAssumedNegative } from '@/engine/algebra/patterns/signs';
+import { partitionFactors, splitRationalPower } from '@/engine/algebra/patterns/terms';
 import { expandExpression } from '@/engine/algebra/polynomial';
+import { isRadical } from '@/engine/algebra/values/conjugate';
 import { differentiateExpression } from '@/engine/calculus/derivative/differentiate';
 import { createStep } from '@/engine/derivation/create';
 import type { Derivation } from '@/engine/derivation/types';
@@ -14,13 +24,11 @@ import {
   subtractExpressions,
 } from '@/engine/expression/normal-form';
 import { substituteVariable } from '@/engine/expression/substitute';
-import { areIdentical } from '@/engine/expression/traverse';
+import { areIdentical, containsNode } from '@/engine/expression/traverse';
 import type { Expression } from '@/engine/expression/types';
 import { containsVariable } from '@/engine/expression/variables';
 
 import { continueWithSubstitution } from '../change-variable';
-import { computeDiscriminant, estimateDegree, type Quadratic, readQuadratic } from '../forms/polynomials';
-import { partitionFactors, splitRationalPower } from '../forms/terms';
 import { continueWithReduction, continueWithRewrite, createIntegral, prependStep } from '../steps';
 import type { IntegrationProblem } from '../types';
 
@@ -69,13 +77,20 @@ function reducePower(problem: IntegrationProblem, { c, base, exponent }: Quadrat
   });
 }
 
+/** Such a denominator is split into partial fractions instead. */
+function hasRationalRoots(quadratic: Quadratic): boolean {
+  const discriminant = computeDiscriminant(quadratic);
+  return !isAssumedNegative(discriminant) && !containsNode(takeUnsignedRoot(discriminant), isRadical);
+}
+
 /** Integrates `(m*x+n)*(a*x^2+b*x+c)^p` for a negative integer or a half-integer `p`. */
 export function integrateQuadraticPower(problem: IntegrationProblem): Derivation | null {
   const { integrand, variable } = problem;
   const [numerator, power] = partitionFactors(integrand, (factor) => estimateDegree(factor, variable) === 1);
   const { base, exponent } = splitRationalPower(power);
   const quadratic = exponent.d <= 2n && numerator.kind !== 'product' ? readQuadratic(base, variable) : null;
-  if (quadratic === null) return null;
+  if (quadratic === null || (exponent.d === 1n && hasRationalRoots(quadratic))) return null;
+  if (equalsNumber(computeDiscriminant(quadratic), 0)) return null;
   const quadraticPower = { ...quadratic, base, exponent };
   if (containsVariable(numerator, variable)) return splitNumerator(problem, numerator, quadraticPower);
   if (!equalsNumber(quadratic.b, 0)) return completeSquare(problem, quadraticPower);

@@ -1,5 +1,14 @@
 /** Integrates `R(x)/sqrt(Q)`, where `R` is rational and `Q` is quadratic, one partial fraction of `R` at a time. */
 import { factorOutCommonFactor } from '@/engine/algebra/common-factor';
+import {
+  estimateDegree,
+  isPolynomialIn,
+  isRationalIn,
+  readQuadratic,
+  reduceFractionModulo,
+} from '@/engine/algebra/patterns/polynomials';
+import { createRoot, listRadicals } from '@/engine/algebra/patterns/radicals';
+import { raiseToInteger } from '@/engine/algebra/patterns/terms';
 import { dividePolynomials } from '@/engine/algebra/polynomial';
 import { decomposePartialFractions } from '@/engine/algebra/rational-function';
 import { writeAsSingleFraction } from '@/engine/algebra/single-fraction';
@@ -16,15 +25,6 @@ import {
 } from '@/engine/expression/normal-form';
 import type { Expression } from '@/engine/expression/types';
 
-import {
-  estimateDegree,
-  isPolynomialIn,
-  isRationalIn,
-  readQuadratic,
-  reduceFractionModulo,
-} from '../forms/polynomials';
-import { createRoot, listRadicals } from '../forms/radicals';
-import { raiseToInteger } from '../forms/terms';
 import { continueWithReduction, continueWithRewrite } from '../steps';
 import type { IntegrationProblem } from '../types';
 import { type PartialFraction, readPartialFraction } from './hermite-reduction';

@@ -1,5 +1,6 @@
 import { factorOutCommonFactor } from '@/engine/algebra/common-factor';
 import { deriveDecomposition } from '@/engine/algebra/partial-fractions/decompose';
+import { estimateDegree, hasNestedFraction, isPolynomialIn, isRationalIn } from '@/engine/algebra/patterns/polynomials';
 import { dividePolynomials } from '@/engine/algebra/polynomial';
 import { writeAsSingleFraction } from '@/engine/algebra/single-fraction';
 import { createStep } from '@/engine/derivation/create';
@@ -9,7 +10,6 @@ import { splitPower } from '@/engine/expression/inspect';
 import { addExpressions, divideExpressions } from '@/engine/expression/normal-form';
 import { splitConstantFactor, splitQuotient } from '@/engine/expression/split';
 
-import { estimateDegree, hasNestedFraction, isPolynomialIn, isRationalIn } from '../forms/polynomials';
 import { continueWithRewrite, createIntegral, prependStep } from '../steps';
 import type { IntegrationProblem } from '../types';
 

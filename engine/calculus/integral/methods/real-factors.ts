@@ -1,5 +1,9 @@
 import { factorOutCommonFactor } from '@/engine/algebra/common-factor';
 import { evaluateExact } from '@/engine/algebra/exact-value';
+import { computeDiscriminant, reduceFractionModulo } from '@/engine/algebra/patterns/polynomials';
+import { takeUnsignedRoot } from '@/engine/algebra/patterns/radicals';
+import { isAssumedNegative } from '@/engine/algebra/patterns/signs';
+import { multiplyEachTerm } from '@/engine/algebra/patterns/terms';
 import { dividePolynomials, getPolynomialCoefficients } from '@/engine/algebra/polynomial';
 import { differentiateExpression } from '@/engine/calculus/derivative/differentiate';
 import { buildPolynomial } from '@/engine/cas/coefficients';
@@ -18,10 +22,6 @@ import {
 import { areIdentical } from '@/engine/expression/traverse';
 import type { Expression } from '@/engine/expression/types';
 
-import { computeDiscriminant, reduceFractionModulo } from '../forms/polynomials';
-import { takeUnsignedRoot } from '../forms/radicals';
-import { isAssumedNegative } from '../forms/signs';
-import { multiplyEachTerm } from '../forms/terms';
 import { continueWithRewrite } from '../steps';
 import type { IntegrationProblem } from '../types';
 import { readPartialFraction } from './hermite-reduction';

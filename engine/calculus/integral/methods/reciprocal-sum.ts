@@ -1,9 +1,13 @@
+import { estimateDegree, isRationalIn } from '@/engine/algebra/patterns/polynomials';
+import { createRoot, listRadicals } from '@/engine/algebra/patterns/radicals';
+import { splitRationalPower } from '@/engine/algebra/patterns/terms';
 import { dividePolynomials, expandExpression } from '@/engine/algebra/polynomial';
 import { combineFractions } from '@/engine/algebra/rational-function';
 import { writeAsSingleFraction } from '@/engine/algebra/single-fraction';
 import { decideZero } from '@/engine/algebra/zero-test';
 import { differentiateExpression } from '@/engine/calculus/derivative/differentiate';
 import { buildPolynomial } from '@/engine/cas/coefficients';
+import { findFirstResult } from '@/engine/derivation/attempt';
 import type { Derivation } from '@/engine/derivation/types';
 import {
   createEquation,
@@ -29,11 +33,7 @@ import { areIdentical } from '@/engine/expression/traverse';
 import type { Expression } from '@/engine/expression/types';
 import { containsVariable } from '@/engine/expression/variables';
 
-import { findFirstResult } from '../attempt';
 import { continueWithSubstitution } from '../change-variable';
-import { estimateDegree, isRationalIn } from '../forms/polynomials';
-import { createRoot, listRadicals } from '../forms/radicals';
-import { splitRationalPower } from '../forms/terms';
 import { createSignStep, restoreSign } from '../sign-symbol';
 import { prependStep } from '../steps';
 import type { IntegrationProblem } from '../types';

@@ -1,6 +1,11 @@
 import Fraction from 'fraction.js';
 
+import { flattenRationalFunction, isRationalIn } from '@/engine/algebra/patterns/polynomials';
+import { createRoot, listRadicals, type Radical } from '@/engine/algebra/patterns/radicals';
+import { isolateFromLinearQuotient, replaceSubexpression } from '@/engine/algebra/patterns/replace';
+import { factorEachSum, raiseToInteger, splitConstantTerm, splitRationalPower } from '@/engine/algebra/patterns/terms';
 import { differentiateExpression } from '@/engine/calculus/derivative/differentiate';
+import { findFirstResult } from '@/engine/derivation/attempt';
 import type { Derivation } from '@/engine/derivation/types';
 import { createNumber } from '@/engine/expression/create';
 import { equalsNumber } from '@/engine/expression/inspect';
@@ -16,12 +21,7 @@ import { areIdentical } from '@/engine/expression/traverse';
 import type { Expression } from '@/engine/expression/types';
 import { containsVariable } from '@/engine/expression/variables';
 
-import { findFirstResult } from '../attempt';
 import { continueWithSubstitution, type Substitution } from '../change-variable';
-import { flattenRationalFunction, isRationalIn } from '../forms/polynomials';
-import { createRoot, listRadicals, type Radical } from '../forms/radicals';
-import { isolateFromLinearQuotient, replaceSubexpression } from '../forms/replace';
-import { factorEachSum, raiseToInteger, splitConstantTerm, splitRationalPower } from '../forms/terms';
 import type { Integral, IntegrationProblem } from '../types';
 
 /** Replaces the root of `radical` by `symbol*divisor`, as the substitution `symbol = root/divisor` allows. */

@@ -1,10 +1,10 @@
+import { flattenRationalFunction } from '@/engine/algebra/patterns/polynomials';
+import { createRoot, listRadicals } from '@/engine/algebra/patterns/radicals';
+import { isolateByInverse } from '@/engine/algebra/patterns/replace';
+import { findFirstResult } from '@/engine/derivation/attempt';
 import type { Derivation } from '@/engine/derivation/types';
 
-import { findFirstResult } from '../attempt';
 import { continueWithSubstitution, findSubstitution } from '../change-variable';
-import { flattenRationalFunction } from '../forms/polynomials';
-import { createRoot, listRadicals } from '../forms/radicals';
-import { isolateByInverse } from '../forms/replace';
 import type { IntegrationProblem } from '../types';
 
 /** Substitutes `u` for a root, as in `u = sqrt(x+1)`, where that leaves fewer radicals. */

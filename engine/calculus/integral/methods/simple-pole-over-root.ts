@@ -1,4 +1,5 @@
 import { factorOutCommonFactor } from '@/engine/algebra/common-factor';
+import { computeDiscriminant, estimateDegree, type Quadratic } from '@/engine/algebra/patterns/polynomials';
 import { expandExpression, getPolynomialCoefficients } from '@/engine/algebra/polynomial';
 import { simplifyExpression } from '@/engine/algebra/simplify';
 import { differentiateExpression } from '@/engine/calculus/derivative/differentiate';
@@ -19,7 +20,6 @@ import { substituteVariable } from '@/engine/expression/substitute';
 import type { Expression } from '@/engine/expression/types';
 
 import { continueWithSubstitution } from '../change-variable';
-import { computeDiscriminant, estimateDegree, type Quadratic } from '../forms/polynomials';
 import { continueWithRewrite } from '../steps';
 import type { IntegrationProblem } from '../types';
 import type { PartialFraction } from './hermite-reduction';

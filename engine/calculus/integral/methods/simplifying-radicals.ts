@@ -1,3 +1,6 @@
+import { estimateDegree, isPolynomialIn, isRationalIn } from '@/engine/algebra/patterns/polynomials';
+import { listNonNegativeOperands, simplifySigns } from '@/engine/algebra/patterns/signs';
+import { partitionFactors, splitRationalPower } from '@/engine/algebra/patterns/terms';
 import { expandExpression, factorToProduct } from '@/engine/algebra/polynomial';
 import { combineFractions } from '@/engine/algebra/rational-function';
 import type { Derivation } from '@/engine/derivation/types';
@@ -9,9 +12,6 @@ import { splitConstantFactor } from '@/engine/expression/split';
 import { rewriteBottomUp } from '@/engine/expression/substitute';
 import type { Expression } from '@/engine/expression/types';
 
-import { estimateDegree, isPolynomialIn, isRationalIn } from '../forms/polynomials';
-import { listNonNegativeOperands, simplifySigns } from '../forms/signs';
-import { splitRationalPower } from '../forms/terms';
 import { continueWithRewrite } from '../steps';
 import type { IntegrationProblem } from '../types';
 
@@ -23,7 +23,11 @@ function simplifyRadical(node: Expression, variable: string): Expression | null 
   const factored = divideExpressions(factorToProduct(numerator), factorToProduct(denominator));
   const powers = getFactors(splitConstantFactor(factored, variable).dependent).map(splitRationalPower);
   const outerExponent = createNumber(exponent);
-  if (powers.every((power) => power.exponent.equals(1))) return raiseToPower(expandExpression(factored), outerExponent);
+  if (powers.every((power) => power.exponent.equals(1))) {
+    // An odd root of `x*(a+b*x^n)` splits into the two factors of a binomial differential.
+    const parts = partitionFactors(factored, (factor) => factor.kind === 'symbol' && exponent.d % 2n === 1n);
+    return multiplyExpressions(...parts.map((part) => raiseToPower(expandExpression(part), outerExponent)));
+  }
   if (exponent.d % 2n === 1n)
     return multiplyExpressions(...getFactors(factored).map((factor) => raiseToPower(factor, outerExponent)));
 

@@ -1,3 +1,5 @@
+import { invertExpression } from '@/engine/algebra/patterns/terms';
+import { CIRCULAR_RATIOS, createSineCosine } from '@/engine/algebra/patterns/trigonometry';
 import { differentiateExpression } from '@/engine/calculus/derivative/differentiate';
 import type { Derivation } from '@/engine/derivation/types';
 import { createSymbol, TWO } from '@/engine/expression/create';
@@ -13,8 +15,6 @@ import { splitConstantFactor, splitQuotient } from '@/engine/expression/split';
 import { areIdentical } from '@/engine/expression/traverse';
 import type { Expression } from '@/engine/expression/types';
 
-import { invertExpression } from '../forms/terms';
-import { CIRCULAR_RATIOS, createSineCosine } from '../forms/trigonometry';
 import { continueWithRewrite } from '../steps';
 import type { IntegrationProblem } from '../types';
 

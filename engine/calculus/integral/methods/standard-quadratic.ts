@@ -1,4 +1,8 @@
 import { extractCommonFactor } from '@/engine/algebra/common-factor';
+import { type Quadratic, readQuadratic } from '@/engine/algebra/patterns/polynomials';
+import { takeUnsignedRoot } from '@/engine/algebra/patterns/radicals';
+import { createRealLogarithm, isAssumedNegative } from '@/engine/algebra/patterns/signs';
+import { invertExpression, splitRationalPower } from '@/engine/algebra/patterns/terms';
 import { expandExpression } from '@/engine/algebra/polynomial';
 import type { Derivation } from '@/engine/derivation/types';
 import { createCall, createSymbol, NEGATIVE_ONE, ONE, TWO } from '@/engine/expression/create';
@@ -12,10 +16,6 @@ import {
   takeSquareRoot,
 } from '@/engine/expression/normal-form';
 
-import { type Quadratic, readQuadratic } from '../forms/polynomials';
-import { takeUnsignedRoot } from '../forms/radicals';
-import { createRealLogarithm, isAssumedNegative } from '../forms/signs';
-import { invertExpression, splitRationalPower } from '../forms/terms';
 import { applyFormula } from '../steps';
 import type { IntegrationProblem } from '../types';
 

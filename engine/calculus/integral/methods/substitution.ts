@@ -1,3 +1,6 @@
+import { isolateFromConstant } from '@/engine/algebra/patterns/replace';
+import { factorEachSum, findCommonUnit, listDistinct, splitRationalPower } from '@/engine/algebra/patterns/terms';
+import { findFirstResult } from '@/engine/derivation/attempt';
 import type { Derivation } from '@/engine/derivation/types';
 import { createSymbol } from '@/engine/expression/create';
 import { isCallTo, splitPower } from '@/engine/expression/inspect';
@@ -7,13 +10,12 @@ import { areIdentical, getChildren, listSubexpressions } from '@/engine/expressi
 import type { Expression } from '@/engine/expression/types';
 import { containsVariable } from '@/engine/expression/variables';
 
-import { findFirstResult } from '../attempt';
 import { continueWithSubstitution, findSubstitution } from '../change-variable';
-import { isolateFromConstant } from '../forms/replace';
-import { factorEachSum, findCommonUnit, listDistinct, splitRationalPower } from '../forms/terms';
 import type { Integral, IntegrationProblem } from '../types';
 
 const MAX_ATTEMPT_COUNT = 2;
+/** Larger than any rounding error of `measureDifficulty`. */
+const MIN_DIFFICULTY_GAIN = 1e-9;
 
 /** Returns `x^k` for the greatest `k` that can make `x*integrand` a function of `x^k`. */
 function findPowerCandidate({ integrand, variable }: Integral): Expression[] {
@@ -40,26 +42,26 @@ function listCandidates(integral: Integral): Expression[] {
 }
 
 /** Counts the nodes that depend on `variable`, and a little for each degree, so that a lower power is simpler. */
-function measureComplexity(expression: Expression, variable: string): number {
+function measureDifficulty(expression: Expression, variable: string): number {
   if (!containsVariable(expression, variable)) return 0;
   const ownCost = 1 + Math.log(1 + splitRationalPower(expression).exponent.abs().valueOf()) / 100;
-  return getChildren(expression).reduce((cost, child) => cost + measureComplexity(child, variable), ownCost);
+  return getChildren(expression).reduce((cost, child) => cost + measureDifficulty(child, variable), ownCost);
 }
 
 /** Applies `∫f(g(x))*g'(x) dx = ∫f(u) du` with the `g` that leaves the simplest integrand. */
 export function integrateBySubstitution(problem: IntegrationProblem): Derivation | null {
-  const currentComplexity = measureComplexity(problem.integrand, problem.variable);
+  const currentDifficulty = measureDifficulty(problem.integrand, problem.variable);
   const attempts = listCandidates(problem)
     .flatMap((candidate) => findSubstitution(problem, candidate, isolateFromConstant) ?? [])
     .map((substitution) => {
       const { name } = substitution.symbol;
       return {
         substitution,
-        complexity: measureComplexity(splitConstantFactor(substitution.integrand, name).dependent, name),
+        difficulty: measureDifficulty(splitConstantFactor(substitution.integrand, name).dependent, name),
       };
     })
-    .filter(({ complexity }) => complexity < currentComplexity - Number.EPSILON * 1000)
-    .sort((left, right) => left.complexity - right.complexity)
+    .filter(({ difficulty }) => difficulty < currentDifficulty - MIN_DIFFICULTY_GAIN)
+    .sort((left, right) => left.difficulty - right.difficulty)
     .slice(0, MAX_ATTEMPT_COUNT);
   return findFirstResult(attempts, ({ substitution }) => continueWithSubstitution(problem, substitution));
 }

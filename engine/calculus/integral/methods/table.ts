@@ -1,3 +1,5 @@
+import { takeLogarithm } from '@/engine/algebra/patterns/compositions';
+import { invertExpression } from '@/engine/algebra/patterns/terms';
 import type { BuiltinName } from '@/engine/builtins/functions';
 import type { Derivation } from '@/engine/derivation/types';
 import { createCall, createSymbol, E, ONE, TWO } from '@/engine/expression/create';
@@ -15,8 +17,6 @@ import type { Expression } from '@/engine/expression/types';
 import { containsVariable } from '@/engine/expression/variables';
 import type { RuleId } from '@/engine/wording';
 
-import { takeLogarithm } from '../forms/compositions';
-import { invertExpression } from '../forms/terms';
 import { applyFormula } from '../steps';
 import type { IntegrationProblem } from '../types';
 

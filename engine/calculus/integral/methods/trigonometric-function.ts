@@ -1,5 +1,23 @@
 import { extractCommonFactor } from '@/engine/algebra/common-factor';
+import { estimateDegree, flattenRationalFunction } from '@/engine/algebra/patterns/polynomials';
+import { replaceSubexpression } from '@/engine/algebra/patterns/replace';
+import {
+  findCommonUnit,
+  getExponentOf,
+  invertExpression,
+  multiplyEachTerm,
+  splitConstantTerm,
+} from '@/engine/algebra/patterns/terms';
+import {
+  CIRCULAR_RATIOS,
+  createSineCosine,
+  expandMultipleAngles,
+  FUNCTION_FAMILIES,
+  type FunctionFamily,
+  listAngles,
+} from '@/engine/algebra/patterns/trigonometry';
 import { differentiateExpression } from '@/engine/calculus/derivative/differentiate';
+import { findFirstResult } from '@/engine/derivation/attempt';
 import { createStep } from '@/engine/derivation/create';
 import type { Derivation } from '@/engine/derivation/types';
 import {
@@ -23,19 +41,7 @@ import { areIdentical, containsNode, countNodes } from '@/engine/expression/trav
 import type { Expression, SymbolNode } from '@/engine/expression/types';
 import { containsVariable } from '@/engine/expression/variables';
 
-import { findFirstResult } from '../attempt';
 import { continueWithSubstitution, type Substitution } from '../change-variable';
-import { estimateDegree, flattenRationalFunction } from '../forms/polynomials';
-import { replaceSubexpression } from '../forms/replace';
-import { findCommonUnit, getExponentOf, invertExpression, multiplyEachTerm, splitConstantTerm } from '../forms/terms';
-import {
-  CIRCULAR_RATIOS,
-  createSineCosine,
-  expandMultipleAngles,
-  FUNCTION_FAMILIES,
-  type FunctionFamily,
-  listAngles,
-} from '../forms/trigonometry';
 import { createSignStep, reduceSignPowers, restoreSign } from '../sign-symbol';
 import { createIntegral, prependStep } from '../steps';
 import type { Integral, IntegrationProblem } from '../types';

@@ -1,4 +1,14 @@
+import { restoreRatios } from '@/engine/algebra/forms/trigonometric-products';
+import { raiseToInteger, splitRationalPower } from '@/engine/algebra/patterns/terms';
+import {
+  createSineCosine,
+  FUNCTION_FAMILIES,
+  type FunctionFamily,
+  HYPERBOLIC_RATIOS,
+  readRatio,
+} from '@/engine/algebra/patterns/trigonometry';
 import { differentiateExpression } from '@/engine/calculus/derivative/differentiate';
+import { findFirstResult } from '@/engine/derivation/attempt';
 import { createStep } from '@/engine/derivation/create';
 import type { Derivation } from '@/engine/derivation/types';
 import {
@@ -11,6 +21,7 @@ import {
   ONE,
   TWO,
 } from '@/engine/expression/create';
+import { getFactors } from '@/engine/expression/inspect';
 import {
   addExpressions,
   multiplyExpressions,
@@ -22,13 +33,35 @@ import { replaceVariable } from '@/engine/expression/substitute';
 import { areIdentical } from '@/engine/expression/traverse';
 import type { Expression } from '@/engine/expression/types';
 
-import { findFirstResult } from '../attempt';
 import { continueWithSubstitution } from '../change-variable';
-import { raiseToInteger } from '../forms/terms';
-import { buildMonomial, type Monomial, readMonomial } from '../forms/trigonometric-monomial';
-import { FUNCTION_FAMILIES, HYPERBOLIC_RATIOS } from '../forms/trigonometry';
 import { continueWithReduction, continueWithRewrite, createIntegral, prependStep } from '../steps';
 import type { IntegrationProblem } from '../types';
+
+/** The product `sin(angle)^m * cos(angle)^n`, or its hyperbolic counterpart. */
+interface Monomial {
+  m: number;
+  n: number;
+  family: FunctionFamily;
+  angle: Expression;
+}
+
+/** Reads a product of integer powers of the six ratios of `angle`. */
+function readMonomial(term: Expression, angle: Expression, family: FunctionFamily): Monomial | null {
+  const monomial = { m: 0, n: 0, family, angle };
+  for (const { base, exponent } of getFactors(term).map(splitRationalPower)) {
+    const ratio = readRatio(base, family);
+    if (ratio === null || exponent.d !== 1n || !areIdentical(ratio.angle, angle)) return null;
+    monomial.m += ratio.sineExponent * exponent.valueOf();
+    monomial.n += ratio.cosineExponent * exponent.valueOf();
+  }
+  return monomial;
+}
+
+/** Writes the monomial without a fraction, as in `tan(x)^2*sec(x)`. */
+function buildMonomial({ m, n, family, angle }: Monomial): Expression {
+  const { sine, cosine } = createSineCosine(angle, family);
+  return restoreRatios(multiplyExpressions(raiseToInteger(sine, m), raiseToInteger(cosine, n)));
+}
 
 /**
  * Lists the ways to read the monomial as `u^exponent * (offset + slope*u^2)^squareCount * u'`, where the bracket is the

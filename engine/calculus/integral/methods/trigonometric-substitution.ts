@@ -1,3 +1,8 @@
+import { type Quadratic, readQuadratic } from '@/engine/algebra/patterns/polynomials';
+import { takeUnsignedRoot } from '@/engine/algebra/patterns/radicals';
+import { isAssumedNegative } from '@/engine/algebra/patterns/signs';
+import { getExponentOf, invertExpression, splitRationalPower } from '@/engine/algebra/patterns/terms';
+import { CIRCULAR_RATIOS, expandMultipleAngles, type SineCosine } from '@/engine/algebra/patterns/trigonometry';
 import type { BuiltinName } from '@/engine/builtins/functions';
 import { differentiateExpression } from '@/engine/calculus/derivative/differentiate';
 import { createStep } from '@/engine/derivation/create';
@@ -17,11 +22,6 @@ import type { Expression } from '@/engine/expression/types';
 import type { RuleId } from '@/engine/wording';
 
 import { omitConstantMultipleStep } from '../change-variable';
-import { type Quadratic, readQuadratic } from '../forms/polynomials';
-import { takeUnsignedRoot } from '../forms/radicals';
-import { isAssumedNegative } from '../forms/signs';
-import { getExponentOf, invertExpression, splitRationalPower } from '../forms/terms';
-import { CIRCULAR_RATIOS, expandMultipleAngles, type SineCosine } from '../forms/trigonometry';
 import { createScaledIntegral, formatDifferential } from '../steps';
 import type { IntegrationProblem } from '../types';
 

@@ -1,13 +1,15 @@
-import { factorOutCommonFactor } from '@/engine/algebra/common-factor';
-import { factorToProduct } from '@/engine/algebra/polynomial';
-import { createNumber, createRational } from '@/engine/expression/create';
+import { createNumber, createRational, ONE } from '@/engine/expression/create';
 import { getFactors, splitCoefficient } from '@/engine/expression/inspect';
-import { multiplyExpressions, raiseToPower } from '@/engine/expression/normal-form';
+import { multiplyExpressions, negateExpression, raiseToPower } from '@/engine/expression/normal-form';
+import { splitConstantFactor } from '@/engine/expression/split';
 import { areIdentical, listSubexpressions } from '@/engine/expression/traverse';
 import type { Expression } from '@/engine/expression/types';
 import { containsVariable, hasFreeVariables } from '@/engine/expression/variables';
 
-import { listDistinct, multiplyEachTerm, partitionFactors, splitRationalPower } from './terms';
+import { extractCommonFactor, factorOutCommonFactor } from '../common-factor';
+import { isNonNegative } from '../non-negative';
+import { factorToProduct } from '../polynomial';
+import { invertExpression, listDistinct, multiplyEachTerm, partitionFactors, splitRationalPower } from './terms';
 
 export interface Radical {
   radicand: Expression;
@@ -45,4 +47,17 @@ export function takeUnsignedRoot(radicand: Expression, index = 2): Expression {
     createRoot({ radicand: createNumber(coefficient.abs()), index }),
     createRoot({ radicand: multiplyEachTerm(irrationalPart, createNumber(coefficient.s)), index }),
   );
+}
+
+/** Takes the positive constant factor out of each radicand of `term`, so that `sqrt(1-x^2/4)` meets `sqrt(4-x^2)`. */
+export function scaleRadicands(term: Expression, variable: string): Expression {
+  const factors = getFactors(term).map((factor) => {
+    if (factor.kind !== 'power' || factor.base.kind !== 'sum' || splitRationalPower(factor).exponent.d === 1n)
+      return factor;
+    const { constant } = splitConstantFactor(extractCommonFactor(factor.base.terms).commonFactor, variable);
+    const scale = [constant, negateExpression(constant)].find(isNonNegative) ?? ONE;
+    const radicand = multiplyEachTerm(factor.base, invertExpression(scale));
+    return multiplyExpressions(raiseToPower(scale, factor.exponent), raiseToPower(radicand, factor.exponent));
+  });
+  return multiplyExpressions(...factors);
 }

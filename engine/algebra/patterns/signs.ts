@@ -1,14 +1,5 @@
-import { isNonNegative } from '@/engine/algebra/non-negative';
-import { expandExpression } from '@/engine/algebra/polynomial';
-import { createCall, createNumber, NEGATIVE_ONE, ONE, ONE_HALF, TWO } from '@/engine/expression/create';
-import {
-  containsConstant,
-  equalsNumber,
-  getFactors,
-  getTerms,
-  isCallTo,
-  splitPower,
-} from '@/engine/expression/inspect';
+import { createCall, createNumber, createProduct, NEGATIVE_ONE, ONE, ONE_HALF, TWO } from '@/engine/expression/create';
+import { containsConstant, getFactors, getInteger, getTerms, isCallTo, splitPower } from '@/engine/expression/inspect';
 import {
   addExpressions,
   divideExpressions,
@@ -23,7 +14,9 @@ import type { Expression } from '@/engine/expression/types';
 import { hasFreeVariables } from '@/engine/expression/variables';
 import { computeSign } from '@/engine/numeric/sign';
 
-import { partitionFactors, raiseToInteger, splitRationalPower } from './terms';
+import { isNonNegative } from '../non-negative';
+import { expandExpression } from '../polynomial';
+import { raiseToInteger, splitRationalPower } from './terms';
 
 /** True for `p+m+q` with `p, q >= 0` and `m^2 <= 4*p*q`, such as `x^2-x+1`. */
 function isDefiniteTrinomial(terms: readonly Expression[]): boolean {
@@ -83,24 +76,24 @@ export function listNonNegativeOperands(expression: Expression): Expression[] {
 
 /** Takes each factor of known sign out of `abs` and `sign`, given that each of `assumptions` is non-negative. */
 export function simplifySigns(expression: Expression, assumptions: readonly Expression[] = []): Expression {
-  function findFactorSign(factor: Expression): Expression | null {
-    if (isNonNegativeOnDomain(factor, assumptions)) return ONE;
-    return isNonNegativeOnDomain(negateExpression(factor), assumptions) ? NEGATIVE_ONE : null;
+  function evaluateAtFactor(name: 'abs' | 'sign', factor: Expression): Expression | null {
+    if (isNonNegativeOnDomain(factor, assumptions)) return name === 'abs' ? factor : ONE;
+    const { base, exponent } = splitPower(factor);
+    if (getInteger(exponent) === null || !isNonNegativeOnDomain(negateExpression(base), assumptions)) return null;
+    return name === 'abs' ? raiseToPower(negateExpression(base), exponent) : NEGATIVE_ONE;
   }
 
   return rewriteBottomUp(expression, (node) => {
-    if (node.kind === 'power' && isCallTo(node.base, 'sign') && node.exponent.kind === 'number') {
-      const { n: numerator, d: denominator } = node.exponent.value;
-      return denominator % 2n === 1n ? raiseToInteger(node.base, Number(numerator % 2n)) : null;
-    }
+    const { base, exponent } = splitRationalPower(node);
+    if (base !== node && isCallTo(base, 'sign'))
+      return exponent.d % 2n === 1n ? raiseToInteger(base, Number(exponent.n % 2n)) : null;
     if (!isCallTo(node, 'abs', 'sign')) return null;
-    const [argument] = node.args;
-    if (isNonNegativeOnDomain(argument, assumptions)) return node.name === 'abs' ? argument : ONE;
-    const [decided, undecided] = partitionFactors(argument, (factor) => findFactorSign(factor) !== null);
+    const factors = isNonNegativeOnDomain(node.args[0], assumptions) ? node.args : getFactors(node.args[0]);
+    const values = factors.map((factor) => evaluateAtFactor(node.name, factor));
+    const undecidedFactors = factors.filter((_, index) => values[index] === null);
     return multiplyExpressions(
-      ...getFactors(decided).flatMap((factor) => findFactorSign(factor) ?? []),
-      node.name === 'abs' ? decided : ONE,
-      equalsNumber(undecided, 1) ? ONE : createCall(node.name, undecided),
+      ...values.filter((value) => value !== null),
+      undecidedFactors.length === 0 ? ONE : createCall(node.name, createProduct(...undecidedFactors)),
     );
   });
 }

@@ -1,5 +1,3 @@
-import { evaluateExact } from '@/engine/algebra/exact-value';
-import { CIRCULAR_FAMILY, HYPERBOLIC_FAMILY, type RatioFamily } from '@/engine/algebra/trigonometric-ratios';
 import type { BuiltinName } from '@/engine/builtins/functions';
 import { createCall, NEGATIVE_ONE, ONE } from '@/engine/expression/create';
 import { getInteger } from '@/engine/expression/inspect';
@@ -15,6 +13,8 @@ import { areIdentical, listSubexpressions } from '@/engine/expression/traverse';
 import type { Expression } from '@/engine/expression/types';
 import { containsVariable } from '@/engine/expression/variables';
 
+import { evaluateExact } from '../exact-value';
+import { CIRCULAR_FAMILY, HYPERBOLIC_FAMILY, type RatioFamily } from '../trigonometric-ratios';
 import { listDistinct, multiplyEachTerm, raiseToInteger, splitConstantTerm } from './terms';
 
 export type RatioKey = keyof RatioFamily;

@@ -1,4 +1,6 @@
 /** Guesses the shape of an antiderivative from the factors of the integrand, and fits its coefficients. */
+import { listDistinct } from '@/engine/algebra/patterns/terms';
+import { FUNCTION_FAMILIES, listAngles } from '@/engine/algebra/patterns/trigonometry';
 import { differentiateExpression } from '@/engine/calculus/derivative/differentiate';
 import { isSmooth } from '@/engine/calculus/limit/smoothness';
 import { createStep } from '@/engine/derivation/create';
@@ -11,12 +13,10 @@ import { countNodes } from '@/engine/expression/traverse';
 import type { Expression } from '@/engine/expression/types';
 import { containsVariable, getFreeVariables } from '@/engine/expression/variables';
 
-import { listDistinct } from './forms/terms';
-import { FUNCTION_FAMILIES, listAngles } from './forms/trigonometry';
-import { fitLinearCombination } from './linear-fit';
-import { expandNumerator } from './methods/expanding';
-import { applyFormula, prependStep } from './steps';
-import type { Integral } from './types';
+import { fitLinearCombination } from '../linear-fit';
+import { applyFormula, prependStep } from '../steps';
+import type { Integral } from '../types';
+import { expandNumerator } from './expanding';
 
 const MAX_GUESS_COUNT = 150;
 const MAX_SHIFTED_FACTOR_COUNT = 4;
@@ -55,14 +55,13 @@ function listGuesses({ integrand, variable }: Integral): Expression[] {
 /** Finds antiderivatives such as `e^x/(x+1)`, whose derivative has terms that are not integrable one by one. */
 export function integrateByInspection(integral: Integral): Derivation | null {
   const { integrand, variable } = integral;
-  const { constant, dependent } = splitConstantFactor(integrand, variable);
-  if (getFreeVariables(dependent).length !== 1 || !isSmooth(integrand, variable)) return null;
+  if (getFreeVariables(integrand).length !== 1 || !isSmooth(integrand, variable)) return null;
   const guesses = listGuesses(integral);
   const derivatives = guesses.map((guess) => differentiateExpression(guess, variable));
-  const coefficients = fitLinearCombination(dependent, derivatives, variable);
+  const coefficients = fitLinearCombination(integrand, derivatives, variable);
   if (coefficients === null) return null;
   const result = addExpressions(
-    ...guesses.map((guess, index) => multiplyExpressions(constant, createNumber(coefficients[index]), guess)),
+    ...guesses.map((guess, index) => multiplyExpressions(createNumber(coefficients[index]), guess)),
   );
   const derivative = createCall('diff', result, createSymbol(variable));
   return prependStep(

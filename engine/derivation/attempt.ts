@@ -1,4 +1,4 @@
-import { UnsolvedError } from '@/engine/derivation/errors';
+import { UnsolvedError } from './errors';
 
 /** Returns the first non-null result of `attempt`, without calling it on the later `candidates`. */
 export function findFirstResult<Candidate, Result>(

@@ -1,5 +1,3 @@
-import { dividePolynomials, expandExpression, getPolynomialCoefficients } from '@/engine/algebra/polynomial';
-import { writeAsSingleFraction } from '@/engine/algebra/single-fraction';
 import { createNumber, ONE, TWO, ZERO } from '@/engine/expression/create';
 import { getFactors, getInteger, splitPower } from '@/engine/expression/inspect';
 import { multiplyExpressions, raiseToPower, subtractExpressions } from '@/engine/expression/normal-form';
@@ -8,6 +6,8 @@ import { getChildren } from '@/engine/expression/traverse';
 import type { Expression } from '@/engine/expression/types';
 import { containsVariable, hasFreeVariables } from '@/engine/expression/variables';
 
+import { dividePolynomials, expandExpression, getPolynomialCoefficients } from '../polynomial';
+import { writeAsSingleFraction } from '../single-fraction';
 import { invertExpression, partitionFactors } from './terms';
 
 /** Above this degree, expanding takes longer than the time budget and gives no readable result. */

@@ -1,15 +1,15 @@
 /** Structural operations on normal form that the methods share. None of them calls the CAS. */
 import type Fraction from 'fraction.js';
 
-import { factorOutCommonFactor } from '@/engine/algebra/common-factor';
-import { mapSumFactors } from '@/engine/algebra/product-form';
 import { createNumber, createProduct, createSum, NEGATIVE_ONE, ONE, ZERO } from '@/engine/expression/create';
 import { getFactors, getTerms, splitCoefficient } from '@/engine/expression/inspect';
 import { addExpressions, multiplyExpressions, raiseToPower } from '@/engine/expression/normal-form';
 import { areIdentical, getStructuralKey } from '@/engine/expression/traverse';
 import type { Expression } from '@/engine/expression/types';
 import { containsVariable } from '@/engine/expression/variables';
-import { formatText } from '@/engine/format/text';
+
+import { factorOutCommonFactor } from '../common-factor';
+import { mapSumFactors } from '../product-form';
 
 export function raiseToInteger(base: Expression, exponent: number): Expression {
   return exponent === 0 ? ONE : raiseToPower(base, createNumber(exponent));
@@ -75,12 +75,4 @@ export function findCommonUnit(multiples: readonly Expression[]): Expression | n
   if (parts.length === 0 || !parts.every(({ rest }) => areIdentical(rest, parts[0].rest))) return null;
   const content = parts.reduce((divisor, { coefficient }) => divisor.gcd(coefficient), ZERO.value);
   return multiplyEachTerm(parts[0].rest, createNumber(content));
-}
-
-/** Returns the first of `candidates` with the shortest text. */
-export function selectShortest(candidates: readonly Expression[]): Expression {
-  const distinctCandidates = listDistinct(candidates);
-  if (distinctCandidates.length === 1) return distinctCandidates[0];
-  const lengths = distinctCandidates.map((candidate) => formatText(candidate).length);
-  return distinctCandidates[lengths.indexOf(Math.min(...lengths))];
 }
