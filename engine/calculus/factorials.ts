@@ -1,7 +1,7 @@
 import { createCall, createNumber } from '@/engine/expression/create';
 import { getInteger, isCallTo } from '@/engine/expression/inspect';
 import {
-  addExpressions,
+  distributeCoefficient,
   divideExpressions,
   multiplyExpressions,
   subtractExpressions,
@@ -18,8 +18,7 @@ function createFactorial(argument: Expression): Expression {
   const integer = getInteger(argument);
   if (integer !== null && integer >= 0n && integer <= MAX_EVALUATED_ARGUMENT)
     return createNumber(multiplyIntegerRange(1n, integer));
-  // A one-operand sum distributes a rational factor, so that 2*(k+1) is comparable with 2*k.
-  return createCall('factorial', addExpressions(argument));
+  return createCall('factorial', distributeCoefficient(argument));
 }
 
 function rewriteAsFactorials(node: Expression): Expression | null {

@@ -22,9 +22,9 @@ import { createCellwiseHandler, getSymbolName } from './operands';
 import { computeStatement, isStatement } from './statements';
 import type { OperandEvaluator, OperationHandler } from './types';
 
-function computeFactors(operand: Expression, { evaluateOperand, context }: OperandEvaluator): Derivation {
+function computeFactors(operand: Expression, { evaluateOperand }: OperandEvaluator): Derivation {
   const value = hasFreeVariables(operand) ? operand : evaluateOperand(operand);
-  return value.kind === 'number' ? derivePrimeFactors(value) : deriveFactored(operand, context);
+  return value.kind === 'number' ? derivePrimeFactors(value) : deriveFactored(operand);
 }
 
 /** An operator goes first when it needs the variable as an unknown, or could capture an unknown of `value`. */
@@ -57,14 +57,14 @@ function computeSubstitution(
   const reduced = evaluator.reduceOperand(substituted);
   const derivation = isCollection(reduced)
     ? { result: evaluator.evaluateOperand(reduced), steps: [] }
-    : deriveValue(reduced, evaluator.context);
+    : deriveValue(reduced);
   const line = reduced === substituted ? replaceVariable(prepared, variable, markChanged(value)) : reduced;
   const step = createStep('substituteValue', line, { parameters: { substitution: createEquation(symbol, value) } });
   return createValueAnswer({ ...derivation, steps: [step, ...derivation.steps] });
 }
 
 export const ALGEBRA_HANDLERS: Record<keyof typeof ALGEBRA_FUNCTIONS, OperationHandler> = {
-  simplify: createCellwiseHandler((operand, _, { context }) => createValueAnswer(deriveSimplified(operand, context))),
+  simplify: createCellwiseHandler((operand) => createValueAnswer(deriveSimplified(operand))),
   expand: createCellwiseHandler((operand, _, { context }) => createValueAnswer(deriveExpanded(operand, context))),
   factor: createCellwiseHandler((operand, _, evaluator) => createValueAnswer(computeFactors(operand, evaluator))),
   apart: createCellwiseHandler((operand, [symbol]) =>

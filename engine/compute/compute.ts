@@ -93,11 +93,11 @@ function computeRoot(expression: Expression, sheet: Worksheet): Derivation<Answe
   if (!('kind' in outcome)) return outcome;
   if (isCollection(outcome))
     return createValueAnswer({
-      result: evaluateElements(outcome, (item) => deriveValue(item, sheet.context).result),
+      result: evaluateElements(outcome, (item) => deriveValue(item).result),
       steps: [],
     });
   if (sheet.steps.length > 0) sheet.steps.push(createStep('substituteParts', outcome));
-  const derivation = deriveValue(outcome, sheet.context);
+  const derivation = deriveValue(outcome);
   return {
     ...derivation,
     result: { kind: sheet.sharesIntegrationConstant ? 'antiderivative' : 'value', value: derivation.result },

@@ -26,8 +26,8 @@ function computeDiscreteCall(call: CallNode, { evaluateOperand }: OperandEvaluat
   return deriveDiscreteCall({ ...call, args: call.args.map(evaluateOperand) });
 }
 
-function computePolarForm(call: CallNode, { evaluateOperand, context }: OperandEvaluator): Derivation<Answer> {
-  return derivePolar(requireScalar(evaluateOperand(call.args[0])), context);
+function computePolarForm(call: CallNode, { evaluateOperand }: OperandEvaluator): Derivation<Answer> {
+  return derivePolar(requireScalar(evaluateOperand(call.args[0])));
 }
 
 /** Returns null for a scalar function such as `sin`, which is evaluated with the expression around it. */

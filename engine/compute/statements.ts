@@ -83,7 +83,7 @@ export function computeStatement(
 
   const conjunction = createLogic('and', conditions);
   if (conditions.length === 0 || !isCondition(conjunction)) throw new MathError('conditionExpected');
-  if (variables.length === 0) return deriveTruthValue(conjunction, context);
+  if (variables.length === 0) return deriveTruthValue(conjunction);
   const isSystem = equations.length === conditions.length && (equations.length > 1 || namedVariables.length > 1);
   if (isSystem) return deriveSystemSolutions(equations, variables, context);
   if (variables.length > 1) throw new SeveralUnknownsError(variables);

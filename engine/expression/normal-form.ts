@@ -78,6 +78,13 @@ export function addExpressions(...operands: Expression[]): Expression {
   );
 }
 
+/** Writes `2*(x+1)` as `2*x+2`, and returns any other expression as it is. */
+export function distributeCoefficient(expression: Expression): Expression {
+  return expression.kind === 'product' && splitCoefficient(expression).rest.kind === 'sum'
+    ? addExpressions(expression)
+    : expression;
+}
+
 function readRationalPower(factor: Expression): RationalPower | null {
   if (factor.kind !== 'power' || factor.base.kind !== 'number' || factor.exponent.kind !== 'number') return null;
   return factor.base.value.gt(0) ? { base: factor.base.value, exponent: factor.exponent.value } : null;
@@ -179,7 +186,9 @@ export function raiseToPower(base: Expression, exponent: Expression): Expression
   if (equalsNumber(exponent, 1) || equalsNumber(base, 1)) return base;
   if (base.kind === 'power') return raisePower(base, exponent);
   if (exponent.kind !== 'number')
-    return equalsNumber(base, 0) && isStructurallyPositive(exponent) ? ZERO : createPower(base, exponent);
+    return equalsNumber(base, 0) && isStructurallyPositive(exponent)
+      ? ZERO
+      : createPower(base, distributeCoefficient(exponent));
   if (base.kind === 'number') return raiseNumberToRational(base, exponent);
   if (base.kind === 'product') return raiseProduct(base, exponent);
   if (isConstantNamed(base, 'i') && exponent.value.d === 1n)

@@ -4,7 +4,7 @@ import { BUILTIN_FUNCTIONS, isNameIn } from '@/engine/builtins/functions';
 
 import { getFactors, hasNegativeCoefficient, isConstantNamed, splitCoefficient, splitPower } from './inspect';
 import { memoizeByNode } from './memoize';
-import { countNodes, getStructuralKey } from './traverse';
+import { countNodes, getChildren, getStructuralKey } from './traverse';
 import type { Expression } from './types';
 import { getFreeVariables, hasFreeVariables } from './variables';
 
@@ -46,10 +46,22 @@ const getDegreeKey = memoizeByNode((term): SortKey => [
   -getTotalDegree(term, getFreeVariables(term)),
 ]);
 
+/** Orders trees of one shape by a number in them, as in `(x-2)*(x+16)` and `sin(2)+sin(16)`. */
+function getShapeKey(expression: Expression): SortKey {
+  const lastChild = expression.kind === 'power' ? expression.base : (getChildren(expression).at(-1) ?? expression);
+  const kind = expression.kind === 'call' ? `call ${expression.name}` : expression.kind;
+  return [
+    kind,
+    getFreeVariables(expression).join(),
+    splitCoefficient(lastChild).coefficient.valueOf() || 0,
+    getStructuralKey(expression),
+  ];
+}
+
 const getTieBreakKey = memoizeByNode((term): SortKey => [
   Number(hasNegativeCoefficient(term)),
   Number(term.kind !== 'number'),
-  getStructuralKey(splitCoefficient(term).rest),
+  ...getShapeKey(splitCoefficient(term).rest),
 ]);
 
 function compareLexicographically(left: Expression, right: Expression): number {
@@ -97,7 +109,7 @@ function getFactorRank(factor: Expression): [rank: number, position: number | st
 
 const getFactorKey = memoizeByNode((factor): SortKey => [
   ...getFactorRank(factor),
-  getStructuralKey(splitPower(factor).base),
+  ...getShapeKey(splitPower(factor).base),
   getStructuralKey(factor),
 ]);
 

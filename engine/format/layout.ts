@@ -106,6 +106,7 @@ export function convertPowerToRoot({ base, exponent }: PowerNode): Expression | 
   if (exponent.kind !== 'number' || exponent.literal !== undefined || exponent.isChanged) return null;
   const { s: sign, n: numerator, d: index } = exponent.value;
   if (sign < 0n || numerator !== 1n || index === 1n || index > MAX_ROOT_INDEX) return null;
+  if (index > 2n && isConstantNamed(base, 'e')) return null;
   if (index > 3n) return createCall('root', base, createNumber(index));
   return createCall(index === 2n ? 'sqrt' : 'cbrt', base);
 }

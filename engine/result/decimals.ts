@@ -1,7 +1,7 @@
 import { INTEGER_FUNCTIONS, isNameIn } from '@/engine/builtins/functions';
 import { createNumber, createProduct, createSum, IMAGINARY_UNIT, ONE } from '@/engine/expression/create';
 import { containsConstant } from '@/engine/expression/inspect';
-import { addExpressions, normalizeExpression } from '@/engine/expression/normal-form';
+import { distributeCoefficient, normalizeExpression } from '@/engine/expression/normal-form';
 import { estimateLog10, parseDecimalLiteral } from '@/engine/expression/rational';
 import { exceedsDigitLimit } from '@/engine/expression/rational-powers';
 import { hasOversizedNumber } from '@/engine/expression/size';
@@ -77,7 +77,7 @@ export function hasExactDecimal(value: Expression, precision: number): boolean {
   if (value.kind === 'constant') return value.name === 'i';
   if (value.kind === 'power' || value.kind === 'call' || value.kind === 'approximation') return false;
   // Distributing makes each rational of (1+3i)/8 one that is shown.
-  const distributed = value.kind === 'product' ? addExpressions(normalizeExpression(value)) : value;
+  const distributed = value.kind === 'product' ? distributeCoefficient(normalizeExpression(value)) : value;
   return distributed.kind === 'number'
     ? hasExactDecimal(distributed, precision)
     : getChildren(distributed).every((child) => hasExactDecimal(child, precision));

@@ -32,7 +32,7 @@ function listRationalForms(rational: NumberNode, options: DisplayOptions): FormB
 
 /** Shows the decimal too, because an exact angle such as `atan(3/4)` is hard to read. */
 function formatPolarForm(value: Expression, options: DisplayOptions): MathText | null {
-  const answer = derivePolar(normalizeExpression(value), options).result;
+  const answer = derivePolar(normalizeExpression(value)).result;
   if (answer.kind !== 'polar') return null;
   const { exact, approx, best } = formatPolarValue(answer.modulus, answer.angle, options);
   const isExactReadable = exact !== null && !containsKind(answer.angle, 'call');
@@ -52,7 +52,7 @@ function listFormBuilders(value: Expression, options: DisplayOptions): FormBuild
   if (isNumericOnly(value)) return polarForm;
   if (value.kind === 'number') return listRationalForms(value, options);
 
-  function createRewriter(deriveForm: typeof deriveSimplified): () => MathText {
+  function createRewriter(deriveForm: typeof deriveExpanded): () => MathText {
     return () => formatValue(deriveForm(value, options).result, options).best;
   }
 

@@ -1,29 +1,14 @@
 import type { RealInterval } from '@/engine/derivation/types';
-import { createEquation, createLogic, createRelation, createSymbol } from '@/engine/expression/create';
-import { getInfinitySign } from '@/engine/expression/inspect';
-import { areIdentical } from '@/engine/expression/traverse';
-import type { Expression } from '@/engine/expression/types';
+import { createLogic } from '@/engine/expression/create';
 import type { EvalResult, MathText } from '@/engine/protocol';
+import { convertIntervalToCondition, isSinglePoint } from '@/engine/solve/inequality/intervals';
 
 import { hasExactDecimal } from './decimals';
 import { type DisplayOptions, formatDecimal, formatValue, listResultLines } from './values';
 
-function convertToCondition(
-  symbol: Expression,
-  { lowerBound, upperBound, includesLowerBound, includesUpperBound }: RealInterval,
-): Expression {
-  if (areIdentical(lowerBound, upperBound)) return createEquation(symbol, lowerBound);
-  if (getInfinitySign(upperBound) !== 0) return createRelation(symbol, includesLowerBound ? '>=' : '>', lowerBound);
-  const upperCondition = createRelation(symbol, includesUpperBound ? '<=' : '<', upperBound);
-  return getInfinitySign(lowerBound) === 0
-    ? createRelation(lowerBound, includesLowerBound ? '<=' : '<', upperCondition)
-    : upperCondition;
-}
-
 function formatIntervalNotation(interval: RealInterval, options: DisplayOptions): MathText {
   const [lower, upper] = [interval.lowerBound, interval.upperBound].map((bound) => formatValue(bound, options).best);
-  if (areIdentical(interval.lowerBound, interval.upperBound))
-    return { text: `{${lower.text}}`, latex: `\\left\\{${lower.latex}\\right\\}` };
+  if (isSinglePoint(interval)) return { text: `{${lower.text}}`, latex: `\\left\\{${lower.latex}\\right\\}` };
   const [opening, closing] = [interval.includesLowerBound ? '[' : '(', interval.includesUpperBound ? ']' : ')'];
   return {
     text: `${opening}${lower.text},${upper.text}${closing}`,
@@ -38,7 +23,7 @@ export function formatIntervals(
 ): Partial<EvalResult> {
   const condition = createLogic(
     'or',
-    intervals.map((interval) => convertToCondition(createSymbol(variable), interval)),
+    intervals.map((interval) => convertIntervalToCondition(variable, interval)),
   );
   const { exact } = formatValue(condition, options);
   const approx = formatDecimal(condition, options);

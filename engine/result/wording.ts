@@ -18,6 +18,7 @@ function formatInlineMath(expression: Expression): string {
   const text = formatText(expression)
     .replace(/\bpi\b/g, 'π')
     .replace(/\binf\b/g, '∞')
+    .replace(/\babs\(([^()]*)\)/g, '|$1|')
     .replace(/\bsqrt(?:\((\w+)\))?/g, '√$1')
     .replace(/(?<![\w√/^.])([\d.]+)\*(?=[a-df-zπθ√(])/gi, '$1')
     .replace(/\^(\d+)(?![\d.])/g, (_, digits: string) =>

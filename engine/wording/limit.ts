@@ -50,6 +50,10 @@ export const LIMIT_RULES = {
   lhopitalDenominator: { title: 'Differentiate the denominator' },
   limitUseDefinition: { title: 'Rewrite with the definition of the function' },
   limitCombineLogarithms: { title: 'Combine the logarithms', formula: latex`\ln u-\ln v=\ln\frac{u}{v}` },
+  limitCombineRoots: {
+    title: 'Combine the square roots',
+    formula: latex`\frac{\sqrt{u}}{\sqrt{v}}=\sqrt{\frac{u}{v}}`,
+  },
   limitExpand: { title: 'Expand and collect like terms' },
   limitCancelFactorials: { title: 'Cancel the factorials', formula: latex`(n+1)!=(n+1)\,n!` },
   stirlingFormula: { title: "Stirling's formula", formula: latex`n!\sim\sqrt{2\pi n}\,n^{n}e^{-n}` },

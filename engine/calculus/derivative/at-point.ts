@@ -1,5 +1,6 @@
 import { evaluateExact } from '@/engine/algebra/exact-value';
 import { simplifyExpression } from '@/engine/algebra/simplify';
+import { isFreeOfJumps } from '@/engine/calculus/limit/continuity';
 import { deriveLimit } from '@/engine/calculus/limit/derive';
 import { isSmooth } from '@/engine/calculus/limit/smoothness';
 import { createLimit } from '@/engine/calculus/limit/steps';
@@ -40,7 +41,9 @@ export function deriveDerivativeAtPoint(problem: DerivativeProblem, point: Expre
 
   const derivative = deriveDerivative(problem);
   const value = evaluateExact(replaceVariable(derivative.result, variable, point));
-  const isRegularPoint = value.kind !== 'undefined' && isSmooth(evaluateExact(expression), variable);
+  const normalForm = evaluateExact(expression);
+  const isRegularPoint =
+    value.kind !== 'undefined' && isSmooth(normalForm, variable) && isFreeOfJumps(normalForm, variable, point);
   if (!isRegularPoint && !hasFreeVariables(point)) return deriveFromDefinition(problem, point);
 
   const result = simplifyExpression(value);

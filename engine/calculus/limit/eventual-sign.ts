@@ -43,6 +43,10 @@ function findOneSidedSign(expression: Expression, search: LimitSearch, order: nu
   }
   const value = search.findValue(expression);
   if (value === null || !equalsNumber(value, 0)) return value && getValueSign(value);
+  const termSigns = new Set(
+    expression.kind === 'sum' ? expression.terms.map((term) => findOneSidedSign(term, search, order)) : [null],
+  );
+  if (termSigns.size === 1 && !termSigns.has(null)) return [...termSigns][0];
   if (
     order === MAX_DERIVATIVE_ORDER ||
     countNodes(expression) > MAX_DIFFERENTIATED_NODE_COUNT ||

@@ -1,6 +1,6 @@
 import type { Derivation } from '@/engine/derivation/types';
 import { getInfinitySign } from '@/engine/expression/inspect';
-import { getStructuralKey } from '@/engine/expression/traverse';
+import { countNodes, getStructuralKey } from '@/engine/expression/traverse';
 import type { Expression } from '@/engine/expression/types';
 import { containsVariable } from '@/engine/expression/variables';
 
@@ -16,6 +16,7 @@ import { applyLimitLaws } from './methods/limit-laws';
 import { combineLogarithms, expandAndCollect } from './methods/logarithms';
 import { compareSequences } from './methods/oscillation';
 import { selectPieces } from './methods/piecewise';
+import { combineSquareRoots } from './methods/radicals';
 import { substituteReciprocal } from './methods/reciprocal-substitution';
 import { evaluateRegularParts } from './methods/regular-parts';
 import { keepLeadingSeriesTerms } from './methods/series-expansion';
@@ -31,7 +32,6 @@ const DIRECT_METHODS = [
   applySqueezeTheorem,
   applyFunctionDefinitions,
   removeFactorials,
-  rewritePowerAsExponential,
 ];
 const GENERAL_METHODS = [
   multiplyByConjugate,
@@ -39,8 +39,10 @@ const GENERAL_METHODS = [
   combineLogarithms,
   evaluateRegularParts,
   compareSequences,
-  applyLhopitalRule,
+  rewritePowerAsExponential,
+  combineSquareRoots,
   keepLeadingSeriesTerms,
+  applyLhopitalRule,
   expandAndCollect,
 ];
 const METHODS_AT_FINITE_POINT: readonly LimitMethod[] = [
@@ -62,7 +64,7 @@ const METHODS_AT_INFINITY: readonly LimitMethod[] = [
 /** Iterative deepening finds the derivation with the fewest costly rewrites, such as L'Hôpital's rule. */
 const SEARCH_DEPTHS = [1, 2, 3, 4, 6, 8];
 /** These two bound the search, because rewrites with no cost can follow each other without end. */
-const MAX_ATTEMPT_COUNT = 1200;
+const MAX_VISITED_NODE_COUNT = 12_000;
 const MAX_NESTING_DEPTH = 40;
 
 interface SearchState {
@@ -70,7 +72,7 @@ interface SearchState {
   /** The greatest depth at which each limit has failed. */
   failedDepths: Map<string, number>;
   activeKeys: Set<string>;
-  attemptCount: number;
+  visitedNodeCount: number;
 }
 
 function applyFirstMethod(expression: Expression, search: LimitSearch): Derivation | null {
@@ -99,10 +101,10 @@ function createSearch(approach: Approach, remainingDepth: number, state: SearchS
     ].join(' ');
     const solvedLimit = state.solvedLimits.get(key);
     if (solvedLimit !== undefined) return solvedLimit;
-    const isExhausted = state.attemptCount >= MAX_ATTEMPT_COUNT || state.activeKeys.size >= MAX_NESTING_DEPTH;
+    const isExhausted = state.visitedNodeCount >= MAX_VISITED_NODE_COUNT || state.activeKeys.size >= MAX_NESTING_DEPTH;
     if (isExhausted || state.activeKeys.has(key) || depth <= (state.failedDepths.get(key) ?? -1)) return null;
 
-    state.attemptCount += 1;
+    state.visitedNodeCount += countNodes(expression);
     state.activeKeys.add(key);
     const derivation = applyFirstMethod(expression, createSearch(approach, depth, state));
     state.activeKeys.delete(key);
@@ -133,7 +135,7 @@ export function runLimitSearch<Result>(
     solvedLimits: new Map(),
     failedDepths: new Map(),
     activeKeys: new Set(),
-    attemptCount: 0,
+    visitedNodeCount: 0,
   };
   for (const depth of SEARCH_DEPTHS.filter((candidate) => candidate <= maxDepth)) {
     const result = query(createSearch(approach, depth, state));

@@ -3,11 +3,14 @@ import type { Derivation, DerivationStep } from '@/engine/derivation/types';
 import { createCall, createEquation, createNumber, createSymbol, markChanged } from '@/engine/expression/create';
 import { getInfinitySign } from '@/engine/expression/inspect';
 import { normalizeExpression } from '@/engine/expression/normal-form';
-import { areIdentical } from '@/engine/expression/traverse';
+import { areIdentical, countNodes } from '@/engine/expression/traverse';
 import type { Expression } from '@/engine/expression/types';
 import type { RuleId } from '@/engine/wording';
 
 import type { Approach, LimitSearch } from './types';
+
+/** A rewrite that makes the expression larger costs more, so that the search tries it later. */
+const NODE_GROWTH_PER_COST = 16;
 
 export function createLimit(expression: Expression, { variable, point, direction }: Approach): Expression {
   return createCall(
@@ -48,7 +51,8 @@ export function continueWithRewrite(
   { ruleId, rewritten, cost = 0, substeps }: Rewrite,
 ): Derivation | null {
   const normalForm = normalizeExpression(rewritten);
-  const remainder = areIdentical(normalForm, expression) ? null : search.deriveLimit(normalForm, cost);
+  const growthCost = Math.max(0, Math.floor((countNodes(normalForm) - countNodes(expression)) / NODE_GROWTH_PER_COST));
+  const remainder = areIdentical(normalForm, expression) ? null : search.deriveLimit(normalForm, cost + growthCost);
   if (remainder === null) return null;
   const line =
     remainder.steps.length === 0

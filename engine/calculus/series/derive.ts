@@ -1,3 +1,4 @@
+import { deriveFactored } from '@/engine/algebra/derive';
 import { simplifyExpression } from '@/engine/algebra/simplify';
 import { createStep, createValueAnswer } from '@/engine/derivation/create';
 import { MathError, recoverFromMathError, UndefinedValueError, UnsolvedError } from '@/engine/derivation/errors';
@@ -77,10 +78,22 @@ function deriveByFormula(problem: IteratedOperation, evaluator: TermEvaluator): 
   return createValueAnswer(derivation);
 }
 
+/** Textbooks give such a closed form in factors, as in n(n+1)(2n+1)/6. */
+function isRationalFunction(value: Expression): boolean {
+  return (
+    hasFreeVariables(value) &&
+    !containsNode(
+      value,
+      (node) => node.kind === 'call' || (node.kind === 'power' && getInteger(node.exponent) === null),
+    )
+  );
+}
+
 function simplifyAnswer(derivation: Derivation<Answer>, { computeValue }: TermEvaluator): Derivation<Answer> {
   const { result: answer, steps } = derivation;
   if (answer.kind !== 'value' || containsKind(answer.value, 'approximation')) return derivation;
-  const result = simplifyExpression(computeValue(answer.value));
+  const value = computeValue(answer.value);
+  const result = isRationalFunction(value) ? deriveFactored(value).result : simplifyExpression(value);
   const lastShown = steps.at(-1)?.line.at(-1);
   const isShown =
     typeof lastShown !== 'object' ||

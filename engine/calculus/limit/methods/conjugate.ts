@@ -5,26 +5,21 @@ import { createEquation, createPower, createProduct, markChanged, NEGATIVE_ONE, 
 import { equalsNumber, getFactors, hasNegativeCoefficient, splitPower } from '@/engine/expression/inspect';
 import { divideExpressions, raiseToPower, subtractExpressions } from '@/engine/expression/normal-form';
 import type { Expression } from '@/engine/expression/types';
-import { containsVariable } from '@/engine/expression/variables';
 
 import { continueWithRewrite } from '../steps';
 import type { LimitSearch } from '../types';
-
-function hasSquareRootFactor(term: Expression, variable: string): boolean {
-  return getFactors(term)
-    .map(splitPower)
-    .some(
-      ({ base, exponent }) => exponent.kind === 'number' && exponent.value.d === 2n && containsVariable(base, variable),
-    );
-}
+import { isHalfIntegerPower } from './radicals';
 
 /** a + b = (a^2 - b^2)/(a - b), where `a` has a square root and the two terms cancel at the limit point. */
 export function multiplyByConjugate(expression: Expression, search: LimitSearch): Derivation | null {
+  if (search.remainingDepth === 0) return null;
   const factors = getFactors(expression);
   for (const factor of factors) {
     const { base, exponent } = splitPower(factor);
     if (base.kind !== 'sum' || !(equalsNumber(exponent, 1) || equalsNumber(exponent, -1))) continue;
-    const radicalTerm = base.terms.find((term) => hasSquareRootFactor(term, search.approach.variable));
+    const radicalTerm = base.terms.find((term) =>
+      getFactors(term).some((termFactor) => isHalfIntegerPower(termFactor, search.approach.variable)),
+    );
     if (radicalTerm === undefined) continue;
     const otherTerms = subtractExpressions(base, radicalTerm);
     const ratio = search.findValue(divideExpressions(radicalTerm, otherTerms));

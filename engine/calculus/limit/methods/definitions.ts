@@ -1,11 +1,9 @@
-import { evaluateExact } from '@/engine/algebra/exact-value';
 import type { BuiltinName } from '@/engine/builtins/functions';
 import type { Derivation } from '@/engine/derivation/types';
 import {
   createCall,
   createDifference,
   createNegation,
-  createNumber,
   createPower,
   createProduct,
   createQuotient,
@@ -17,13 +15,11 @@ import {
   TWO,
 } from '@/engine/expression/create';
 import { getInfinitySign } from '@/engine/expression/inspect';
-import { addExpressions } from '@/engine/expression/normal-form';
 import { replaceOutermost } from '@/engine/expression/substitute';
 import type { CallNode, Expression } from '@/engine/expression/types';
 import { containsVariable } from '@/engine/expression/variables';
 
 import { evaluateFiniteValue } from '../continuity';
-import { findEventualSign } from '../eventual-sign';
 import { continueWithRewrite } from '../steps';
 import type { LimitSearch } from '../types';
 
@@ -52,19 +48,9 @@ const EXPONENTIAL_DEFINITIONS: DefinitionTable = {
   acosh: (u) => createCall('ln', createSum(u, createCall('sqrt', createDifference(createPower(u, TWO), ONE)))),
 };
 
-/** On each side of 0, acot(u) and atan(1/u) differ by a constant, which their values at ±1 give. */
-function rewriteArccotangent(argument: Expression, search: LimitSearch): Expression | null {
-  const sign = findEventualSign(argument, search);
-  if (!sign) return null;
-  const offset = evaluateExact(
-    createDifference(createCall('acot', createNumber(sign)), createCall('atan', createNumber(sign))),
-  );
-  return addExpressions(createCall('atan', createQuotient(ONE, argument)), offset);
-}
-
 function findDefinition({ name, args }: CallNode, search: LimitSearch): Expression | null {
   if (name === 'log') return createQuotient(createCall('ln', args[0]), createCall('ln', args[1]));
-  if (name === 'acot') return rewriteArccotangent(args[0], search);
+  if (name === 'acot') return createCall('atan', createQuotient(ONE, args[0]));
   const value = search.findValue(args[0]);
   if (value === null) return null;
   if (getInfinitySign(value) !== 0) return EXPONENTIAL_DEFINITIONS[name]?.(args[0]) ?? null;

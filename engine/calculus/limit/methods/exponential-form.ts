@@ -1,4 +1,5 @@
 import { evaluateExact } from '@/engine/algebra/exact-value';
+import { getPolynomialCoefficients } from '@/engine/algebra/polynomial';
 import { createStep } from '@/engine/derivation/create';
 import type { Derivation } from '@/engine/derivation/types';
 import { createCall, createNegation, createNumber, createPower, E, markChanged } from '@/engine/expression/create';
@@ -44,11 +45,22 @@ function deriveThroughLogarithm(expression: Expression, search: LimitSearch, cos
   };
 }
 
-/** lim u^v = e^(lim v*ln(u)), for the forms 1^∞, 0^0 and ∞^0. */
+/** True when differentiation makes `expression` more complicated, as it does for x^x, e^(1/x)/x and 2^x/3^x. */
+function resistsDifferentiation(expression: Expression, variable: string): boolean {
+  const exponentials = getFactors(expression)
+    .map(splitPower)
+    .filter(({ exponent }) => containsVariable(exponent, variable));
+  if (exponentials.some(({ base }) => containsVariable(base, variable))) return true;
+  return (
+    expression.kind === 'product' &&
+    (exponentials.length > 1 ||
+      exponentials.some(({ exponent }) => getPolynomialCoefficients(exponent, variable) === null))
+  );
+}
+
+/** lim u^v = e^(lim v*ln(u)), for the forms 1^∞, 0^0 and ∞^0 and for products of exponentials. */
 export function rewritePowerAsExponential(expression: Expression, search: LimitSearch): Derivation | null {
-  const { base, exponent } = splitPower(expression);
-  const { variable } = search.approach;
-  return containsVariable(base, variable) && containsVariable(exponent, variable)
+  return resistsDifferentiation(expression, search.approach.variable)
     ? deriveThroughLogarithm(expression, search, 0)
     : null;
 }

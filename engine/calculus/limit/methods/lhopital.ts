@@ -6,8 +6,9 @@ import { createEquation, createProduct, createQuotient, markChanged, ONE } from 
 import { equalsNumber, getInfinitySign } from '@/engine/expression/inspect';
 import { divideExpressions, multiplyExpressions } from '@/engine/expression/normal-form';
 import { splitQuotient } from '@/engine/expression/split';
-import { areIdentical, countNodes } from '@/engine/expression/traverse';
+import { countNodes } from '@/engine/expression/traverse';
 import type { Expression, ProductNode } from '@/engine/expression/types';
+import { containsVariable } from '@/engine/expression/variables';
 
 import { isSmooth } from '../smoothness';
 import { continueWithRewrite, createLimit } from '../steps';
@@ -16,45 +17,63 @@ import { listOscillators } from './oscillation';
 
 const MAX_NODE_COUNT = 120;
 
-interface Quotient {
-  numerator: Expression;
-  denominator: Expression;
+interface IndeterminateQuotient {
+  /** The numerator and the denominator. */
+  parts: readonly Expression[];
+  derivatives: readonly Expression[];
+  isZeroOverZero: boolean;
 }
 
-/** Lists the quotient as it is written, then the two ways to write 0·∞ as a quotient. */
-function listQuotients(product: ProductNode, search: LimitSearch): Quotient[] {
-  const values = product.factors.map((factor) => search.findValue(factor) ?? ONE);
-  const vanishingFactors = product.factors.filter((_, index) => equalsNumber(values[index], 0));
-  const unboundedFactors = product.factors.filter((_, index) => getInfinitySign(values[index]) !== 0);
-  const denominators = [
-    splitQuotient(product).denominator,
-    ...[unboundedFactors, vanishingFactors].map((factors) => divideExpressions(ONE, createProduct(...factors))),
-  ];
-  return denominators
-    .filter(
-      (denominator, index) =>
-        !equalsNumber(denominator, 1) && (index === 0 || !areIdentical(denominator, denominators[0])),
-    )
-    .map((denominator) => ({ numerator: multiplyExpressions(product, denominator), denominator }));
-}
-
-function differentiateQuotient(
+function readIndeterminateQuotient(
   product: ProductNode,
-  { numerator, denominator }: Quotient,
+  denominator: Expression,
   search: LimitSearch,
-): Derivation | null {
-  const values = [numerator, denominator].map((part) => search.findValue(part) ?? ONE);
+): IndeterminateQuotient | null {
+  const { variable } = search.approach;
+  if (!containsVariable(denominator, variable)) return null;
+  const parts = [multiplyExpressions(product, denominator), denominator];
+  const values = parts.map((part) => search.findValue(part) ?? ONE);
   const isZeroOverZero = values.every((value) => equalsNumber(value, 0));
   if (!isZeroOverZero && values.some((value) => getInfinitySign(value) === 0)) return null;
   // The rule requires that the derivative of the denominator has no zero near the limit point.
   if (listOscillators(denominator, search).length > 0) return null;
+  return { parts, derivatives: parts.map((part) => differentiateExpression(part, variable)), isZeroOverZero };
+}
 
+function measureDerivatives({ derivatives }: IndeterminateQuotient): number {
+  return countNodes(divideExpressions(derivatives[0], derivatives[1]));
+}
+
+/** Of the two ways to write 0·∞ as a quotient, returns the one with the simpler derivatives. */
+function rewriteAsQuotient(product: ProductNode, search: LimitSearch): IndeterminateQuotient | null {
+  const values = product.factors.map((factor) => search.findValue(factor) ?? ONE);
+  const vanishingFactors = product.factors.filter((_, index) => equalsNumber(values[index], 0));
+  const unboundedFactors = product.factors.filter((_, index) => getInfinitySign(values[index]) !== 0);
+  const quotients = [unboundedFactors, vanishingFactors]
+    .map((factors) => readIndeterminateQuotient(product, divideExpressions(ONE, createProduct(...factors)), search))
+    .filter((quotient) => quotient !== null);
+  return quotients.sort((left, right) => measureDerivatives(left) - measureDerivatives(right))[0] ?? null;
+}
+
+/** lim f/g = lim f'/g', for the forms 0/0 and ∞/∞. */
+export function applyLhopitalRule(expression: Expression, search: LimitSearch): Derivation | null {
   const { variable } = search.approach;
-  const derivatives = [numerator, denominator].map((part) => differentiateExpression(part, variable));
-  const [numeratorLine, denominatorLine] = [numerator, denominator].map((part, index) =>
+  if (
+    search.remainingDepth === 0 ||
+    expression.kind !== 'product' ||
+    countNodes(expression) > MAX_NODE_COUNT ||
+    !isSmooth(expression, variable)
+  )
+    return null;
+  const writtenQuotient = readIndeterminateQuotient(expression, splitQuotient(expression).denominator, search);
+  const quotient = writtenQuotient ?? rewriteAsQuotient(expression, search);
+  if (quotient === null) return null;
+
+  const { parts, derivatives, isZeroOverZero } = quotient;
+  const [numeratorLine, denominatorLine] = parts.map((part, index) =>
     createEquation(createDerivative(part, variable), markChanged(derivatives[index])),
   );
-  const remainder = continueWithRewrite(product, search, {
+  const remainder = continueWithRewrite(expression, search, {
     ruleId: isZeroOverZero ? 'lhopitalForZeros' : 'lhopitalForInfinities',
     rewritten: createQuotient(markChanged(derivatives[0]), markChanged(derivatives[1])),
     cost: 1,
@@ -62,25 +81,10 @@ function differentiateQuotient(
   });
   // When the quotient of the derivatives has no limit, the rule says nothing about the original quotient.
   if (remainder === null || remainder.result.kind === 'undefined') return null;
-  if (areIdentical(denominator, splitQuotient(product).denominator)) return remainder;
+  if (writtenQuotient !== null) return remainder;
   const quotientStep = createStep(
     'limitAsQuotient',
-    createLimit(markChanged(createQuotient(numerator, denominator)), search.approach),
+    createLimit(markChanged(createQuotient(parts[0], parts[1])), search.approach),
   );
   return { ...remainder, steps: [quotientStep, ...remainder.steps] };
-}
-
-/** lim f/g = lim f'/g', for the forms 0/0 and ∞/∞. */
-export function applyLhopitalRule(expression: Expression, search: LimitSearch): Derivation | null {
-  if (
-    expression.kind !== 'product' ||
-    countNodes(expression) > MAX_NODE_COUNT ||
-    !isSmooth(expression, search.approach.variable)
-  )
-    return null;
-  for (const quotient of listQuotients(expression, search)) {
-    const derivation = differentiateQuotient(expression, quotient, search);
-    if (derivation !== null) return derivation;
-  }
-  return null;
 }

@@ -18,6 +18,7 @@ import {
   negateExpression,
   subtractExpressions,
 } from '@/engine/expression/normal-form';
+import { splitQuotient } from '@/engine/expression/split';
 import { getChildren, mapChildren } from '@/engine/expression/traverse';
 import type { Expression, PowerNode } from '@/engine/expression/types';
 import type { RuleId } from '@/engine/wording';
@@ -106,8 +107,15 @@ function selectRule(expression: Expression, [firstValue]: readonly Expression[],
   return getInfinitySign(result) > 0 ? 'limitOverSmallPositive' : 'limitOverSmallNegative';
 }
 
+/** Recognizing this form early saves the search for the sign of its denominator. */
+function isZeroOverZero(expression: Expression, search: LimitSearch): boolean {
+  const { numerator, denominator } = splitQuotient(expression);
+  return [denominator, numerator].every((part) => equalsNumber(search.findValue(part) ?? ONE, 0));
+}
+
 /** The limit of a sum, product, power or composition is that operation on the limits, unless it is indeterminate. */
 export function applyLimitLaws(expression: Expression, search: LimitSearch): Derivation | null {
+  if (isZeroOverZero(expression, search)) return null;
   const parts = getChildren(expression);
   const derivations: Derivation[] = [];
   for (const part of parts) {

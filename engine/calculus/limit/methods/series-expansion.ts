@@ -1,28 +1,46 @@
 import { generateTaylorTerms } from '@/engine/calculus/derivative/taylor-terms';
 import type { Derivation } from '@/engine/derivation/types';
 import { equalsNumber, getInfinitySign } from '@/engine/expression/inspect';
+import { countNodes } from '@/engine/expression/traverse';
 import type { Expression } from '@/engine/expression/types';
 
+import { isFreeOfJumps } from '../continuity';
 import { replaceEquivalentFactors } from '../equivalent-factors';
 import { isSmooth } from '../smoothness';
 import { continueWithRewrite } from '../steps';
 import type { Approach, LimitSearch } from '../types';
 
 const MAX_DEGREE = 9;
-/** Textbooks prefer L'Hôpital's rule when up to three uses of it succeed. */
-const COST = 3;
+/** Textbooks prefer L'Hôpital's rule up to this many uses, while the derivatives stay this small. */
+const MAX_LHOPITAL_COUNT = 3;
+const MAX_LHOPITAL_NODE_COUNT = 30;
 
-function findLeadingTerm(factor: Expression, { variable, point }: Approach): Expression | null {
-  if (factor.kind === 'symbol' || !isSmooth(factor, variable)) return null;
-  for (const { term } of generateTaylorTerms({ expression: factor, variable, point, degree: MAX_DEGREE })) {
-    if (!equalsNumber(term, 0)) return term;
+function findLeadingTerm(
+  factor: Expression,
+  { variable, point }: Approach,
+): { term: Expression; suitsLhopital: boolean } | null {
+  if (factor.kind === 'symbol' || !isSmooth(factor, variable) || !isFreeOfJumps(factor, variable, point)) return null;
+  let order = 0;
+  for (const { term, derivative } of generateTaylorTerms({ expression: factor, variable, point, degree: MAX_DEGREE })) {
+    if (!equalsNumber(term, 0))
+      return { term, suitsLhopital: order <= MAX_LHOPITAL_COUNT && countNodes(derivative) <= MAX_LHOPITAL_NODE_COUNT };
+    order += 1;
   }
   return null;
 }
 
 /** Replaces each factor with the first non-zero term of its Taylor series. */
 export function keepLeadingSeriesTerms(expression: Expression, search: LimitSearch): Derivation | null {
-  if (search.remainingDepth < COST || getInfinitySign(search.approach.point) !== 0) return null;
-  const rewritten = replaceEquivalentFactors(expression, search, (factor) => findLeadingTerm(factor, search.approach));
-  return continueWithRewrite(expression, search, { ruleId: 'limitBySeries', rewritten, cost: COST });
+  if (search.remainingDepth < 2 || getInfinitySign(search.approach.point) !== 0) return null;
+  let suitsLhopital = true;
+  const rewritten = replaceEquivalentFactors(expression, search, (factor) => {
+    const leadingTerm = findLeadingTerm(factor, search.approach);
+    suitsLhopital &&= leadingTerm?.suitsLhopital ?? true;
+    return leadingTerm?.term ?? null;
+  });
+  return continueWithRewrite(expression, search, {
+    ruleId: 'limitBySeries',
+    rewritten,
+    cost: suitsLhopital ? MAX_LHOPITAL_COUNT + 1 : 1,
+  });
 }

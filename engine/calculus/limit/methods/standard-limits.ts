@@ -2,8 +2,9 @@ import { evaluateExact } from '@/engine/algebra/exact-value';
 import { createStep } from '@/engine/derivation/create';
 import type { Derivation, DerivationStep } from '@/engine/derivation/types';
 import { createCall, createQuotient, NEGATIVE_ONE, ONE, ONE_HALF, TWO } from '@/engine/expression/create';
-import { equalsNumber, isCallTo } from '@/engine/expression/inspect';
+import { equalsNumber, getFactors, hasNegativeCoefficient, isCallTo, splitPower } from '@/engine/expression/inspect';
 import {
+  addExpressions,
   divideExpressions,
   multiplyExpressions,
   negateExpression,
@@ -28,23 +29,26 @@ interface StandardForm {
 /** Matches `c*(1-cos(u))` and `c*(1-a^u)`. */
 function matchDifferenceFromOne(factor: Expression, variable: string): StandardForm | null {
   if (factor.kind !== 'sum' || factor.terms.length !== 2) return null;
-  const constant = factor.terms.find((term) => !containsVariable(term, variable));
-  if (constant === undefined) return null;
-  const subtrahend = negateExpression(divideExpressions(subtractExpressions(factor, constant), constant));
+  const scale = factor.terms.find((term) => !containsVariable(term, variable)) ?? factor.terms[1];
+  const subtrahend = negateExpression(divideExpressions(subtractExpressions(factor, scale), scale));
   if (isCallTo(subtrahend, 'cos')) {
     const [angle] = subtrahend.args;
     return {
       ruleId: 'standardLimitOfCosine',
       smallQuantity: angle,
-      equivalent: multiplyExpressions(constant, ONE_HALF, raiseToPower(angle, TWO)),
+      equivalent: multiplyExpressions(scale, ONE_HALF, raiseToPower(angle, TWO)),
     };
   }
-  if (subtrahend.kind !== 'power' || !containsVariable(subtrahend.exponent, variable)) return null;
-  const exponent = multiplyExpressions(subtrahend.exponent, evaluateExact(createCall('ln', subtrahend.base)));
+  const powers = getFactors(subtrahend).map(splitPower);
+  if (!powers.some(({ exponent }) => containsVariable(exponent, variable)) || hasNegativeCoefficient(subtrahend))
+    return null;
+  const logarithm = addExpressions(
+    ...powers.map(({ base, exponent }) => multiplyExpressions(exponent, evaluateExact(createCall('ln', base)))),
+  );
   return {
     ruleId: 'standardLimitOfExponential',
-    smallQuantity: exponent,
-    equivalent: multiplyExpressions(NEGATIVE_ONE, constant, exponent),
+    smallQuantity: logarithm,
+    equivalent: multiplyExpressions(NEGATIVE_ONE, scale, logarithm),
   };
 }
 
