@@ -12,7 +12,7 @@ import { applyRule, continueDerivation, deriveChildren, startDerivation } from '
 import { hasSymbolicDenominator } from './expression-kinds';
 import { getDenominatorDegree, shortenFraction } from './forms/rational-forms';
 import { expandExpression, factorToProduct } from './polynomial';
-import { mapSumFactors, splitIntegerQuotient } from './product-form';
+import { listSumFactors, mapSumFactors, splitIntegerQuotient } from './product-form';
 import { factorSharedDenominators, writeAsSingleFraction } from './single-fraction';
 
 function createFraction(numerator: Expression, denominator: Expression): Expression {
@@ -46,6 +46,7 @@ function addFractions(sum: SumNode): Derivation {
 
 function cancelFactors(term: Expression): Derivation {
   const { numerator, denominator } = splitIntegerQuotient(term);
+  if (equalsNumber(denominator, 1) || listSumFactors(term).length === 0) return startDerivation(term);
   const fraction = writeAsSingleFraction(term);
   const reducedDenominator = splitIntegerQuotient(fraction).denominator;
   const isCancelled =
@@ -66,13 +67,13 @@ function cancelFactors(term: Expression): Derivation {
 
 /** Writes a rational function in normal form as one fraction in lowest terms, innermost fractions first. */
 export function deriveSingleFraction(expression: Expression): Derivation {
-  if (!hasSymbolicDenominator(expression))
-    return applyRule(startDerivation(expression), 'expandAndCollect', (polynomial) =>
-      mapSumFactors(polynomial, expandExpression),
-    );
-  const withSimpleParts = deriveChildren(expression, deriveSingleFraction);
+  const withSimpleParts = hasSymbolicDenominator(expression)
+    ? deriveChildren(expression, deriveSingleFraction)
+    : applyRule(startDerivation(expression), 'expandAndCollect', (polynomial) =>
+        mapSumFactors(polynomial, expandExpression),
+      );
   const combined = continueDerivation(withSimpleParts, (result) =>
     result.kind === 'sum' && hasSymbolicDenominator(result) ? addFractions(result) : startDerivation(result),
   );
-  return combined.result.kind === 'product' ? continueDerivation(combined, cancelFactors) : combined;
+  return continueDerivation(combined, cancelFactors);
 }

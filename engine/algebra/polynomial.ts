@@ -1,11 +1,13 @@
 /** Polynomial operations on normal forms. Calls, radicals and constants act as further variables. */
 import type Fraction from 'fraction.js';
 
-import { readCoefficients } from '@/engine/cas/coefficients';
-import { replaceGenerators } from '@/engine/cas/generators';
-import { divideWithCas, expandWithCas, factorWithCas, isIrreducible } from '@/engine/cas/polynomial';
+import { buildPolynomial, readCoefficients } from '@/engine/cas/coefficients';
+import { evaluateWithCas } from '@/engine/cas/evaluate';
+import { MAX_GENERATOR_DEGREE, replaceGenerators } from '@/engine/cas/generators';
+import { expandWithCas, factorWithCas, isIrreducible } from '@/engine/cas/polynomial';
+import { evaluateAtSamplePoint } from '@/engine/cas/sample-point';
 import { UnsolvedError } from '@/engine/derivation/errors';
-import { createProduct, ZERO } from '@/engine/expression/create';
+import { createProduct, createSymbol, ZERO } from '@/engine/expression/create';
 import { getFactors, getInteger, getTerms, splitPower } from '@/engine/expression/inspect';
 import {
   addExpressions,
@@ -14,6 +16,7 @@ import {
   negateExpression,
   normalizeNode,
   raiseToPower,
+  subtractExpressions,
 } from '@/engine/expression/normal-form';
 import { containsNode } from '@/engine/expression/traverse';
 import type { Expression } from '@/engine/expression/types';
@@ -47,7 +50,8 @@ function expandLargeTerm(term: Expression): Expression {
   const otherFactors = getFactors(term).filter((factor) => !sumFactors.includes(factor));
   const { expressions, restoreGenerators } = replaceGenerators([createProduct(...sumFactors)]);
   const expansion = expandWithCas(expressions[0]);
-  if (expansion === null || !isExpanded(expansion)) throw new UnsolvedError('unsolved');
+  // The library leaves a power unexpanded when it exceeds its own limit on partial products.
+  if (expansion === null || !isExpanded(expansion)) throw new UnsolvedError('tooLarge');
   return addExpressions(
     ...getTerms(expansion).map((part) => multiplyExpressions(restoreGenerators(part), ...otherFactors)),
   );
@@ -103,6 +107,23 @@ export function getPolynomialDegree(expression: Expression, variable: string): n
   return coefficients === null ? null : coefficients.length - 1;
 }
 
+function findQuotient(dividend: Expression, divisor: Expression, variable: string): Expression {
+  if (divisor.kind !== 'sum') {
+    const quotients = getTerms(dividend).map((term) => divideExpressions(term, divisor));
+    return expandExpression(
+      addExpressions(...quotients.filter((term) => getPolynomialDegree(term, variable) !== null)),
+    );
+  }
+  const { expressions, restoreGenerators } = replaceGenerators([dividend, divisor]);
+  const quotient = evaluateWithCas('PolynomialQuotient', ...expressions, createSymbol(variable));
+  if (quotient === null) throw new UnsolvedError('unsolved');
+  return expandExpression(restoreGenerators(quotient));
+}
+
+function vanishesAtSamplePoint(coefficient: Expression): boolean {
+  return evaluateAtSamplePoint(replaceGenerators([coefficient]).expressions[0]).equals(0);
+}
+
 /** Both operands must be polynomials in `variable`. The quotient and the remainder are expanded. */
 export function dividePolynomials(
   dividend: Expression,
@@ -113,16 +134,13 @@ export function dividePolynomials(
   const [dividendDegree, divisorDegree] = operands.map((operand) => getPolynomialDegree(operand, variable));
   if (dividendDegree === null || divisorDegree === null) throw new UnsolvedError('unsolved');
   if (dividendDegree < divisorDegree) return { quotient: ZERO, remainder: operands[0] };
-  if (divisorDegree === 0)
-    return { quotient: expandExpression(divideExpressions(operands[0], operands[1])), remainder: ZERO };
-
-  const { expressions, restoreGenerators } = replaceGenerators(operands);
-  const division = divideWithCas(expressions[0], expressions[1], variable);
-  if (division === null) throw new UnsolvedError('unsolved');
-  return {
-    quotient: expandExpression(restoreGenerators(division.quotient)),
-    remainder: expandExpression(restoreGenerators(division.remainder)),
-  };
+  const quotient = findQuotient(operands[0], operands[1], variable);
+  const difference = subtractExpressions(operands[0], multiplyExpressions(quotient, operands[1]));
+  const coefficients = getPolynomialCoefficients(difference, variable);
+  // The quotient is right exactly when the difference has a lower degree than the divisor.
+  if (coefficients === null || !coefficients.slice(divisorDegree).every(vanishesAtSamplePoint))
+    throw new UnsolvedError('unsolved');
+  return { quotient, remainder: buildPolynomial(coefficients.slice(0, divisorDegree), variable) };
 }
 
 /** Factors a polynomial whose coefficients are rational and whose generators are symbols. */
@@ -172,5 +190,6 @@ export function findLinearZero(polynomial: Expression, variable: string): Expres
 }
 
 export function isProvenIrreducible(polynomial: Expression): boolean {
+  if (estimateExpansionSize(polynomial).totalDegree > MAX_GENERATOR_DEGREE) return false;
   return isIrreducible(expandExpression(replaceGenerators([polynomial]).expressions[0]));
 }

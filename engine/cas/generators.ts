@@ -10,7 +10,7 @@ import type { Expression, PowerNode } from '@/engine/expression/types';
 import { findUnusedName } from '@/engine/expression/variables';
 
 /** A power beyond these limits is a generator of its own, which bounds the degrees that the library receives. */
-const MAX_GENERATOR_DEGREE = 1000n;
+export const MAX_GENERATOR_DEGREE = 1000n;
 const MAX_ROOT_INDEX = 12n;
 
 export interface GeneratorForm {

@@ -1,7 +1,7 @@
 /** The library's operations on polynomials over Q. `replaceGenerators` brings other operands to that form. */
 import { factorRationalPolynomial, type RationalFactorization } from '@cortex-js/compute-engine/numerics';
 
-import { createNumber, createProduct, createRational, createSum, createSymbol } from '@/engine/expression/create';
+import { createNumber, createRational } from '@/engine/expression/create';
 import { multiplyExpressions, raiseToPower } from '@/engine/expression/normal-form';
 import { getNumerator } from '@/engine/expression/rational';
 import type { Expression } from '@/engine/expression/types';
@@ -62,17 +62,4 @@ export function factorWithCas(polynomial: Expression): Expression | null {
   if (coefficients.length === 2) return polynomial;
   const factorization = factorAtSamplePoint(coefficients);
   return factorization === null ? null : convertFactorization(factorization, variable);
-}
-
-export function divideWithCas(
-  dividend: Expression,
-  divisor: Expression,
-  variable: string,
-): { quotient: Expression; remainder: Expression } | null {
-  const quotient = evaluateWithCas('PolynomialQuotient', dividend, divisor, createSymbol(variable));
-  const remainder = evaluateWithCas('PolynomialRemainder', dividend, divisor, createSymbol(variable));
-  if (quotient === null || remainder === null) return null;
-  return haveEqualSampleValues(createSum(createProduct(quotient, divisor), remainder), dividend)
-    ? { quotient, remainder }
-    : null;
 }

@@ -5,13 +5,14 @@ import { memoizeByNode } from '@/engine/expression/memoize';
 import type { Expression } from '@/engine/expression/types';
 
 const COORDINATE_MODULUS = 2n ** 61n - 1n;
+const COORDINATE_SEED = 314_159_265_358_979_323n;
 /** The value of a non-constant factor is about as large as a coordinate, and a chance common divisor is far smaller. */
 const MIN_COMMON_FACTOR_VALUE = 2n ** 32n;
 
 function computeCoordinate(name: string): bigint {
   return [...name].reduce(
     (hash, character) => (hash + BigInt(character.charCodeAt(0))) ** 37n % COORDINATE_MODULUS,
-    7n,
+    COORDINATE_SEED,
   );
 }
 

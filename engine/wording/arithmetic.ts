@@ -124,6 +124,7 @@ export const ARITHMETIC_RULES = {
   useImaginaryUnit: { title: 'Square root of a negative number', formula: String.raw`\sqrt{-a}=\sqrt{a}\,i` },
   useSquareOfI: { title: 'Replace i² with −1' },
   usePowersOfI: { title: 'The powers of i repeat in fours', formula: String.raw`i^2=-1,\quad i^3=-i,\quad i^4=1` },
+  writeInRectangularForm: { title: 'Separate the real and imaginary parts' },
   writeInPolarForm: { title: 'Write in polar form', formula: String.raw`z=r(\cos\theta+i\sin\theta)` },
   findPolarModulus: { title: 'Find the distance from the origin' },
   findPolarAngle: {

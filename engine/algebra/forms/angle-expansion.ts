@@ -2,13 +2,22 @@
 import type Fraction from 'fraction.js';
 
 import type { Derivation } from '@/engine/derivation/types';
-import { createNumber, createSum, TWO } from '@/engine/expression/create';
+import {
+  createCall,
+  createDifference,
+  createNumber,
+  createProduct,
+  createQuotient,
+  createSum,
+  ONE,
+  TWO,
+} from '@/engine/expression/create';
 import { getTerms, splitCoefficient } from '@/engine/expression/inspect';
 import { divideExpressions, subtractExpressions } from '@/engine/expression/normal-form';
 import { areIdentical, countNodes, listSubexpressions } from '@/engine/expression/traverse';
 import type { Expression } from '@/engine/expression/types';
 
-import { applyAngleAddition, applyDoubleAngle, isRatioCall } from '../trigonometric-ratios';
+import { applyAngleAddition, applyDoubleAngle, isRatioCall, type RatioName } from '../trigonometric-ratios';
 import { getPiCoefficient } from '../values/special-angles';
 
 import { applyIdentity } from './identity';
@@ -33,6 +42,13 @@ export function createCommonAngleCounter(expression: Expression): MultipleCounte
   };
 }
 
+function applySumFormula(name: RatioName, first: Expression, second: Expression): Expression {
+  if (name !== 'tan')
+    return areIdentical(first, second) ? applyDoubleAngle(name, first) : applyAngleAddition(name, first, second);
+  const tangents = [first, second].map((angle) => createCall('tan', angle));
+  return createQuotient(createSum(...tangents), createDifference(ONE, createProduct(...tangents)));
+}
+
 export function expandAngles(derivation: Derivation, countMultiple: MultipleCounter): Derivation {
   function getMultiple(angle: Expression): bigint {
     if (angle.kind === 'sum' || getPiCoefficient(angle) !== null) return 1n;
@@ -44,17 +60,17 @@ export function expandAngles(derivation: Derivation, countMultiple: MultipleCoun
     if (!isRatioCall(node)) return null;
     const angle = expandIfSmall(node.args[0]);
     if (angle.kind === 'sum' && angle.terms.length <= MAX_ANGLE_TERM_COUNT)
-      return applyAngleAddition(node.name, angle.terms[0], createSum(...angle.terms.slice(1)));
+      return applySumFormula(node.name, angle.terms[0], createSum(...angle.terms.slice(1)));
     const multiple = getMultiple(angle);
     if (multiple === 1n || multiple % 2n === 0n) return null;
     const singleAngle = divideExpressions(angle, createNumber(multiple));
-    return applyAngleAddition(node.name, subtractExpressions(angle, singleAngle), singleAngle);
+    return applySumFormula(node.name, subtractExpressions(angle, singleAngle), singleAngle);
   });
-  const withoutDoubles = applyIdentity(withoutSums, 'useDoubleAngle', (node) =>
-    isRatioCall(node) && getMultiple(node.args[0]) % 2n === 0n
-      ? applyDoubleAngle(node.name, divideExpressions(node.args[0], TWO))
-      : null,
-  );
+  const withoutDoubles = applyIdentity(withoutSums, 'useDoubleAngle', (node) => {
+    if (!isRatioCall(node) || getMultiple(node.args[0]) % 2n !== 0n) return null;
+    const halfAngle = divideExpressions(node.args[0], TWO);
+    return applySumFormula(node.name, halfAngle, halfAngle);
+  });
   return withoutDoubles === derivation || countNodes(withoutDoubles.result) > MAX_NODE_COUNT
     ? withoutDoubles
     : expandAngles(withoutDoubles, countMultiple);

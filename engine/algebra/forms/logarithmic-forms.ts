@@ -32,19 +32,26 @@ function keepsSign(exponent: Expression): boolean {
   return exponent.kind !== 'number' || exponent.value.n % 2n === 1n;
 }
 
+function isEvenRoot(exponent: Expression): boolean {
+  return exponent.kind === 'number' && exponent.value.d % 2n === 0n;
+}
+
+/** Returns the raw product of the irreducible and the prime factors of `argument`. */
+function factorCompletely(argument: Expression): Expression {
+  const factors = getFactors(factorIfSmall(argument)).flatMap((factor) => {
+    const { base, exponent } = splitPower(factor);
+    if (base.kind !== 'number' || base.value.lte(0)) return factor;
+    return listPrimePowers(base.value).map((power) =>
+      createPower(power.base, multiplyExpressions(power.exponent, exponent)),
+    );
+  });
+  return createProduct(...factors);
+}
+
 /** Writes the logarithm of the positive `product` as a sum. A factor of unknown sign goes inside `abs`. */
 function expandLogarithmOfProduct(product: Expression, logarithmBase: Expression): Expression {
-  const powers = getFactors(product)
-    .map(splitPower)
-    .flatMap(({ base, exponent }) =>
-      base.kind === 'number' && base.value.gt(0)
-        ? listPrimePowers(base.value).map((power) => ({
-            base: power.base,
-            exponent: multiplyExpressions(power.exponent, exponent),
-          }))
-        : { base, exponent },
-    );
-  const signedPowers = powers.filter(({ base }) => !isNonNegative(base));
+  const powers = getFactors(product).map(splitPower);
+  const signedPowers = powers.filter(({ base, exponent }) => !isEvenRoot(exponent) && !isNonNegative(base));
   // When only one factor can be negative, the domain of the logarithm makes it positive.
   const signDecidingPowers = signedPowers.filter(({ exponent }) => keepsSign(exponent));
   return addExpressions(
@@ -153,6 +160,6 @@ export function listLogarithmicForms(derivation: Derivation): Derivation[] {
   );
   return [
     combineLogarithms(derivation, doesProductSimplify),
-    ...[...new Set([withLogarithms, withOneBase])].map((candidate) => expandLogarithms(candidate, factorIfSmall)),
+    ...[...new Set([withLogarithms, withOneBase])].map((candidate) => expandLogarithms(candidate, factorCompletely)),
   ];
 }

@@ -8,6 +8,7 @@ import {
   createQuotient,
   createRational,
   ONE,
+  TWO,
 } from '@/engine/expression/create';
 import {
   containsConstant,
@@ -17,14 +18,16 @@ import {
   isCallTo,
   splitPower,
 } from '@/engine/expression/inspect';
-import { multiplyExpressions, raiseToPower } from '@/engine/expression/normal-form';
+import { divideExpressions, multiplyExpressions, raiseToPower } from '@/engine/expression/normal-form';
 import { findRationalRoot } from '@/engine/expression/rational';
 import { areIdentical, containsNode, listSubexpressions } from '@/engine/expression/traverse';
 import type { Expression, NumberNode } from '@/engine/expression/types';
 
 import { factorOutCommonFactor } from '../common-factor';
 import { isNumericConstant } from '../expression-kinds';
-import { findConjugate, isRadical, type Radical } from '../values/conjugate';
+import type { Radical } from '../patterns/radicals';
+import { mapSumFactors } from '../product-form';
+import { findConjugate, isRadical } from '../values/conjugate';
 import { evaluateKnownValues } from '../values/known-values';
 import { isLogarithm } from '../values/logarithm';
 
@@ -127,6 +130,24 @@ function rationalizeDenominator(node: Expression): Expression | null {
   return product.kind === 'number' && !equalsNumber(product, 0) ? createQuotient(conjugate, product) : null;
 }
 
+/** Applies cos(a)+1 = 2*cos(a/2)^2 and cos(a)-1 = -2*sin(a/2)^2 under a radical. */
+function writeRadicandWithHalfAngle(node: Expression): Expression | null {
+  if (!isSymbolicRadical(node) || !containsNode(node, (part) => isCallTo(part, 'cos'))) return null;
+  const radicand = mapSumFactors(factorOutCommonFactor(node.base), (sum) => {
+    const [cosine, constant] = sum.terms;
+    if (
+      sum.terms.length > 2 ||
+      !isCallTo(cosine, 'cos') ||
+      constant.kind !== 'number' ||
+      !constant.value.abs().equals(1)
+    )
+      return sum;
+    const sinusoid = createCall(equalsNumber(constant, 1) ? 'cos' : 'sin', divideExpressions(cosine.args[0], TWO));
+    return multiplyExpressions(TWO, constant, raiseToPower(sinusoid, TWO));
+  });
+  return createPower(radicand, node.exponent);
+}
+
 export function listRadicalForms(derivation: Derivation): Derivation[] {
   if (!containsNode(derivation.result, (node) => isSymbolicRadical(node) || isCallTo(node, 'abs'))) return [];
   const extracted = simplifyRadicands(derivation);
@@ -135,6 +156,7 @@ export function listRadicalForms(derivation: Derivation): Derivation[] {
     simplifyRadicands(applyIdentity(derivation, 'multiplyRadicands', mergeRadicals)),
     applyIdentity(extracted, 'mergeAbsoluteValues', mergeAbsoluteValues),
     applyIdentity(extracted, 'mergeAbsoluteValues', normalizeAbsoluteValue),
+    applyIdentity(derivation, 'useHalfAngle', writeRadicandWithHalfAngle),
     applyIdentity(derivation, 'useDenominatorConjugate', rationalizeDenominator),
   ];
 }

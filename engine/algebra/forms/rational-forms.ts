@@ -5,7 +5,7 @@ import { getFactors, getInteger, hasNegativeCoefficient, splitCoefficient } from
 import { divideExpressions, multiplyExpressions, negateExpression } from '@/engine/expression/normal-form';
 import { getNumerator } from '@/engine/expression/rational';
 import { splitQuotient } from '@/engine/expression/split';
-import type { Expression } from '@/engine/expression/types';
+import type { Expression, SumNode } from '@/engine/expression/types';
 import type { RuleId } from '@/engine/wording';
 
 import { factorOutCommonFactor } from '../common-factor';
@@ -20,9 +20,11 @@ import { evaluateKnownValues } from '../values/known-values';
 import { measureComplexity, selectSimplest } from './complexity';
 
 /** A sum is expanded up to this size, because its terms may cancel. */
-const MAX_SUM_TERM_COUNT = 300;
+const MAX_SUM_TERM_COUNT = 150;
 /** The expansion of a single product is shorter only when it has very few terms. */
 const MAX_PRODUCT_TERM_COUNT = 12;
+/** The library is slow to factor a long polynomial in several generators. */
+const MAX_MULTIVARIATE_TERM_COUNT = 6;
 const MAX_FRACTION_GROWTH = 3;
 
 /** Expands `expression` when that can shorten it. */
@@ -38,9 +40,15 @@ export function combineIfSmall(expression: Expression): Expression {
   return isSmall ? writeAsSingleFraction(expression) : expression;
 }
 
+function factorShortSum(sum: SumNode): Expression {
+  const isShort =
+    sum.terms.length <= MAX_MULTIVARIATE_TERM_COUNT || estimateExpansionSize(sum).generatorKeys.length === 1;
+  return isShort && isExpanded(sum) ? factorToProduct(sum) : sum;
+}
+
 /** Writes `expression` as a product of irreducible factors, unless that takes a large expansion. */
 export function factorIfSmall(expression: Expression): Expression {
-  return mapSumFactors(combineIfSmall(expression), (sum) => (isExpanded(sum) ? factorToProduct(sum) : sum));
+  return mapSumFactors(combineIfSmall(expression), factorShortSum);
 }
 
 /** Merges the factors of a radicand into its radical, as in (x^2-1)/sqrt(1-x^2) = -sqrt(1-x^2). */
@@ -73,7 +81,7 @@ export function shortenFraction(fraction: Expression): Expression {
   if (listSumFactors(fraction).some((sum) => !isExpanded(sum))) return fraction;
   // A polynomial by itself is simplified when it is expanded, so only a fraction is factored.
   const [factoredNumerator, factoredDenominator] = [numerator, denominator].map((part) =>
-    denominator.kind === 'number' ? part : factorToProduct(part),
+    denominator.kind === 'number' ? part : mapSumFactors(part, factorShortSum),
   );
   const { coefficient, rest } = splitCoefficient(numerator);
   const expandedNumerator = divideExpressions(

@@ -12,9 +12,10 @@ import { splitComplexParts } from '../complex-parts';
 import { applyRule, deriveChildren, startDerivation } from '../derivation-steps';
 import { isNumericConstant, isRationalFunction, isSumOfMonomials } from '../expression-kinds';
 
+import { listAlgebraicNumberForms } from './algebraic-number-forms';
 import { selectSimplestDerivation } from './complexity';
 import { listConstantForms } from './constant-forms';
-import { gatherOverDenominator } from './constant-layout';
+import { gatherOverDenominator } from './display-layout';
 import { listExponentialForms } from './exponential-forms';
 import { listFunctionForms } from './function-forms';
 import { listLogarithmicForms } from './logarithmic-forms';
@@ -28,6 +29,7 @@ const IDENTITY_FAMILIES = [
   listLogarithmicForms,
   listTrigonometricForms,
   listFunctionForms,
+  listAlgebraicNumberForms,
   listConstantForms,
 ];
 const MAX_IDENTITY_NODE_COUNT = 400;

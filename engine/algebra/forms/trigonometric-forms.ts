@@ -8,6 +8,7 @@ import type { Expression } from '@/engine/expression/types';
 
 import { factorOutCommonFactor } from '../common-factor';
 import { applyRule } from '../derivation-steps';
+import { estimateExpansionSize } from '../expansion-size';
 import { isExpanded } from '../polynomial';
 import { listSumFactors, mapSumFactors } from '../product-form';
 import { isRatioCall, type RatioCall, writeWithSineAndCosine } from '../trigonometric-ratios';
@@ -21,6 +22,8 @@ import { eliminateSquares, linearizeProducts, readSinusoidPower } from './trigon
 import { contractDoubleAngles, restoreRatios } from './trigonometric-products';
 
 const ROLES = ['cosine', 'sine'] as const;
+
+const MAX_DEGREE = 24;
 
 function hasSquare(polynomial: Expression): boolean {
   return getTerms(polynomial)
@@ -41,7 +44,7 @@ function shortenParts(fraction: Expression, listForms: (polynomial: Expression) 
     return selectSimplest([sum, ...listForms(sum).map(factorOutCommonFactor)]);
   }
   function shortenPart(part: Expression): Expression {
-    const expansion = listSumFactors(part).length > 1 ? expandIfSmall(part) : part;
+    const expansion = expandIfSmall(part);
     const shortenedExpansion = expansion === part ? expansion : shortenSum(expansion);
     return selectSimplest([
       mapSumFactors(part, shortenSum),
@@ -88,6 +91,7 @@ export function listTrigonometricForms(derivation: Derivation): Derivation[] {
   const nodes = listSubexpressions(derivation.result);
   const calls = nodes.filter(isRatioCall);
   if (calls.length < 2 && !nodes.some((node) => node.kind === 'power' && isRatioCall(node.base))) return [];
+  if (estimateExpansionSize(derivation.result).totalDegree > MAX_DEGREE) return [];
 
   const withSinusoids = applyIdentity(derivation, 'writeWithSineAndCosine', (node) =>
     isRatioCall(node) && !isCallTo(node, 'sin', 'cos', 'sinh', 'cosh') ? writeWithSineAndCosine(node) : null,

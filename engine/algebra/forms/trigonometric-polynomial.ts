@@ -24,7 +24,7 @@ import { reflectAngle } from '../values/trigonometry';
 
 import { expandIfSmall } from './rational-forms';
 
-const MAX_EXPONENT = 12n;
+const MAX_EXPONENT = 40n;
 /** Each further factor of a product doubles the number of terms in its sum. */
 const MAX_DISTINCT_FACTOR_COUNT = 6;
 

@@ -13,6 +13,7 @@ import { isLogarithm, rewriteLogarithm } from './logarithm';
 import { rewriteAbsoluteValue, rewriteExtremum, rewriteRounding, rewriteSign } from './piecewise';
 import { rewritePower } from './powers';
 import { rewriteProduct } from './products';
+import { rewriteComplexOperand } from './rectangular-form';
 import { rewriteRatioCall } from './trigonometry';
 
 /** Returns the rule that applies to `node`, whose children are evaluated, or null when `node` is evaluated too. */
@@ -25,10 +26,10 @@ export function findValueRewrite(node: Expression): Rewrite | null {
   if (isCallTo(node, 'asin', 'acos', 'atan')) return rewriteInverseCircular(node, evaluateKnownValues);
   if (isCallTo(node, 'asec', 'acsc', 'acot')) return rewriteInverseReciprocal(node);
   if (isCallTo(node, 'asinh', 'acosh', 'atanh')) return rewriteInverseHyperbolic(node);
-  if (isCallTo(node, 're', 'im', 'conj', 'arg')) return rewriteComplexCall(node);
+  if (isCallTo(node, 're', 'im', 'conj', 'arg')) return rewriteComplexCall(node) ?? rewriteComplexOperand(node);
   if (isCallTo(node, 'floor', 'ceil', 'round')) return rewriteRounding(node);
   if (isCallTo(node, 'min', 'max')) return rewriteExtremum(node);
-  if (isCallTo(node, 'abs')) return rewriteAbsoluteValue(node);
+  if (isCallTo(node, 'abs')) return rewriteAbsoluteValue(node) ?? rewriteComplexOperand(node);
   return isCallTo(node, 'sign') ? rewriteSign(node) : null;
 }
 

@@ -129,11 +129,21 @@ export function rewriteLogarithm(call: LogarithmCall): Rewrite | null {
   return rewriteLogarithmOfPower(argument, base) ?? rewriteLogarithmOfProduct(argument, base);
 }
 
+/** Applies 1/log(a,b) = log(b,a). */
+function invertReciprocalLogarithm(factor: Expression): Expression {
+  const { base, exponent } = splitPower(factor);
+  return isLogarithm(base) && equalsNumber(exponent, -1)
+    ? createLogarithm(getLogarithmBase(base), base.args[0])
+    : factor;
+}
+
 /** Applies a^(k*log(u,b)) = u^(k*log(a,b)) where the new exponent is rational, as in e^(2*ln(u)) = u^2. */
 export function rewriteLogarithmicExponent({ base, exponent }: PowerNode, evaluate: Evaluator): Rewrite | null {
   const terms = getTerms(exponent);
   for (const term of terms) {
-    const factors = getFactors(term);
+    const factors = getFactors(term).some(isLogarithm)
+      ? getFactors(term)
+      : getFactors(term).map(invertReciprocalLogarithm);
     const logarithm = factors.find(isLogarithm);
     if (logarithm === undefined) continue;
     const otherFactors = factors.filter((factor) => factor !== logarithm);

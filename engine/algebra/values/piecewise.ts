@@ -107,12 +107,8 @@ export function rewriteRounding({
 }
 
 export function rewriteExtremum(call: CallNode): Rewrite | null {
-  const values = call.args.flatMap((argument) =>
-    argument.kind === 'list' || argument.kind === 'set' ? argument.items : argument,
-  );
-  if (values.length === 0) return null;
-  let extremum = values[0];
-  for (const value of values) {
+  let [extremum] = call.args;
+  for (const value of call.args) {
     if (areIdentical(value, extremum)) continue;
     const comparison = hasFreeVariables(call) ? null : compareValues(value, extremum);
     if (comparison === null) return null;

@@ -96,7 +96,7 @@ function extractRadicandContent(radicand: SumNode, index: bigint): Rewrite | nul
 /** `radicand` is a positive sum of radicals. */
 function rewriteNestedRadical(radicand: SumNode, exponent: Fraction, evaluate: Evaluator): Rewrite | null {
   const index = exponent.d;
-  if (index > MAX_NESTED_ROOT_INDEX || exponent.n > MAX_NESTED_ROOT_INDEX) return null;
+  if (exponent.n > MAX_NESTED_ROOT_INDEX) return null;
   if (getNumerator(exponent) !== 1n) {
     if (containsNode(radicand, isNestedRadical)) return null;
     const newRadicand = evaluate(createPower(radicand, createNumber(getNumerator(exponent))));
@@ -151,7 +151,9 @@ function rewriteConstantPower(power: PowerNode, evaluate: Evaluator): Rewrite | 
       'raiseEachFactor',
       createProduct(...base.factors.map((factor) => createPower(factor, exponent))),
     );
-  return base.kind === 'sum' && isRadicalNumber(base) ? rewriteNestedRadical(base, exponent.value, evaluate) : null;
+  if (base.kind !== 'sum' || exponent.value.d > MAX_NESTED_ROOT_INDEX) return null;
+  if (isRadicalNumber(base)) return rewriteNestedRadical(base, exponent.value, evaluate);
+  return getNumerator(exponent.value) === 1n ? extractRadicandContent(base, exponent.value.d) : null;
 }
 
 export function rewritePower(power: PowerNode, evaluate: Evaluator): Rewrite | null {

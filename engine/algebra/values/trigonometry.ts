@@ -119,11 +119,14 @@ function rewriteInfiniteAngle({ name, args: [angle] }: RatioCall): Rewrite | nul
 function rewriteComplexAngle({ name, args: [angle] }: RatioCall): Rewrite | null {
   const parts = splitComplexParts(angle);
   if (parts === null || equalsNumber(parts.imaginary, 0)) return null;
-  if (!equalsNumber(parts.real, 0))
+  if (!equalsNumber(parts.real, 0)) {
+    // The form a+bi of a quotient such as tan(1+i) is too long to be useful.
+    if (!['sin', 'cos', 'sinh', 'cosh'].includes(name)) return null;
     return createRewrite(
       'useAngleAddition',
       applyAngleAddition(name, parts.real, multiplyExpressions(parts.imaginary, IMAGINARY_UNIT)),
     );
+  }
   const { sine, cosine } = getRatioFamily(name) === CIRCULAR_FAMILY ? HYPERBOLIC_FAMILY : CIRCULAR_FAMILY;
   const opposite = createProduct(createCall(sine, parts.imaginary), IMAGINARY_UNIT);
   return createRewrite(
