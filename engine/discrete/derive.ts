@@ -17,8 +17,6 @@ import { deriveRemainder } from './remainder';
 import { deriveDifference, deriveIntersection, deriveMembership, deriveUnion } from './set-operations';
 import { deriveMean, deriveMedian, deriveStandardDeviation, deriveVariance } from './statistics';
 
-export { derivePrimeFactors } from './factorization';
-
 type DiscreteName = keyof typeof SET_FUNCTIONS | keyof typeof INTEGER_FUNCTIONS | keyof typeof STATISTICS_FUNCTIONS;
 type Handler = (call: CallNode) => Derivation<Answer>;
 

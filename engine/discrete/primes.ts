@@ -1,7 +1,9 @@
 import { isPrimeInteger } from '@/engine/cas/integers';
 import { createStep, createVerdictAnswer } from '@/engine/derivation/create';
+import { joinWithCommas } from '@/engine/derivation/worked-line';
 import type { Answer, Derivation, DerivationStep } from '@/engine/derivation/types';
 import {
+  createCall,
   createEquation,
   createNumber,
   createProduct,
@@ -16,20 +18,20 @@ import { createTooLargeError, fitsInStep, readInteger } from './operands';
 /** A primality test of a larger integer takes seconds. */
 export const MAX_TESTED_INTEGER = 10n ** 2000n;
 const TRIAL_DIVISION_LIMIT = 1000;
-const MAX_LISTED_PRIME_COUNT = 8;
+const MAX_LISTED_PRIME_COUNT = 6;
 const SMALL_PRIMES = Array.from({ length: TRIAL_DIVISION_LIMIT }, (_, index) => BigInt(index)).filter(isPrimeInteger);
 
 /** Shows the trial division that proves `prime`, when that is short enough to do by hand. */
 export function listPrimalitySteps(prime: bigint): DerivationStep[] {
   const divisors = SMALL_PRIMES.filter((divisor) => divisor * divisor <= prime);
   if (divisors.length === 0 || prime > TRIAL_DIVISION_LIMIT ** 2) return [];
-  const listedDivisors =
-    divisors.length > MAX_LISTED_PRIME_COUNT ? [...divisors.slice(0, 3), '…', ...divisors.slice(-1)] : divisors;
-  const line = {
-    text: `${listedDivisors.join(',')}∤${prime}`,
-    latex: `${listedDivisors.join(',\\,').replace('…', '\\ldots')}\\nmid ${prime}`,
-  };
-  return [createStep('noPrimeDivisor', [line], { parameters: { n: createNumber(prime) } })];
+  const n = createNumber(prime);
+  const remainders = divisors.map((divisor) =>
+    createEquation(createCall('mod', n, createNumber(divisor)), createNumber(prime % divisor)),
+  );
+  const parts =
+    remainders.length > MAX_LISTED_PRIME_COUNT ? [...remainders.slice(0, 3), '…', ...remainders.slice(-1)] : remainders;
+  return [createStep('noPrimeDivisor', joinWithCommas(parts), { parameters: { n } })];
 }
 
 export function derivePrimality({ name, args }: CallNode): Derivation<Answer> {

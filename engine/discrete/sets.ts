@@ -6,7 +6,8 @@ import { containsConstant } from '@/engine/expression/inspect';
 import { subtractExpressions } from '@/engine/expression/normal-form';
 import { areIdentical, countNodes, getStructuralKey } from '@/engine/expression/traverse';
 import type { Expression, SetNode } from '@/engine/expression/types';
-import { compareForListing } from '@/engine/numeric/order';
+import { compareValues } from '@/engine/numeric/sign';
+import { compareSolutionValues } from '@/engine/solve/ordering';
 
 function areEqualElements(left: Expression, right: Expression): boolean {
   if (areIdentical(left, right)) return true;
@@ -56,6 +57,6 @@ export function normalizeSet({ items }: SetNode): SetNode {
   return createSet(
     isSetOfLetters
       ? letters.sort((left, right) => (left.name < right.name ? -1 : 1))
-      : elements.sort(compareForListing),
+      : elements.sort((left, right) => compareValues(left, right) ?? compareSolutionValues(left, right)),
   );
 }

@@ -1,6 +1,6 @@
 /** Cofactor expansion. It never divides, so it needs no zero test and leaves no nested fraction. */
-import { ONE, ONE_HALF } from '@/engine/expression/create';
-import { equalsNumber, getFactors, getTerms, isConstantNamed } from '@/engine/expression/inspect';
+import { ONE } from '@/engine/expression/create';
+import { equalsNumber } from '@/engine/expression/inspect';
 import { negateExpression } from '@/engine/expression/normal-form';
 import type { Expression } from '@/engine/expression/types';
 
@@ -8,23 +8,6 @@ import { addProducts } from './cells';
 import { listIndexes, mapCells, type Matrix } from './matrix';
 
 type MinorFunction = (rowIndexes: readonly number[], columnIndexes: readonly number[]) => Expression;
-
-function isQuadraticIrrational(factor: Expression): boolean {
-  if (factor.kind === 'power') return factor.base.kind === 'number' && equalsNumber(factor.exponent, ONE_HALF.value);
-  return isConstantNamed(factor, 'i');
-}
-
-/**
- * True when the cells are built from rationals, `i` and square roots of rationals. Their quotients have the same form, so
- * elimination keeps them short and is faster than cofactor expansion.
- */
-export function prefersElimination(matrix: Matrix): boolean {
-  return matrix
-    .flat()
-    .flatMap(getTerms)
-    .flatMap(getFactors)
-    .every((factor) => factor.kind === 'number' || isQuadraticIrrational(factor));
-}
 
 /** Each minor is computed once, so an n × n determinant takes `n*2^(n-1)` products and not `n!`. */
 function createMinorFunction(matrix: Matrix): MinorFunction {

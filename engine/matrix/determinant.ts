@@ -8,7 +8,6 @@ import {
   createNegation,
   createNumber,
   createPower,
-  createProduct,
   createSum,
   markChanged,
   NEGATIVE_ONE,
@@ -19,10 +18,11 @@ import { negateExpression } from '@/engine/expression/normal-form';
 import type { Expression } from '@/engine/expression/types';
 import { verifyDeterminant } from '@/engine/verify/matrix';
 
-import { addProducts, multiplyCells, simplifyCell } from './cells';
+import { addProducts, createCellProduct, multiplyCells, simplifyCell } from './cells';
 import { assertNotRefuted } from './checks';
-import { applyCofactorSign, createFirstMinorFunction, prefersElimination } from './cofactors';
+import { applyCofactorSign, createFirstMinorFunction } from './cofactors';
 import { createMatrixNode, getDiagonal, isTriangular, listIndexes, type Matrix, MATRIX_SYMBOL } from './matrix';
+import { areInSmallNumberField } from './number-field';
 import { deriveEchelonForm } from './row-reduction';
 
 /** Up to this size, textbooks expand a determinant by cofactors. */
@@ -35,7 +35,7 @@ function createDeterminantLine(operand: Expression, value: Expression): Expressi
 /** `operand` stands for the matrix in the step. */
 function deriveTwoByTwoDeterminant([[a, b], [c, d]]: Matrix, operand: Expression): Derivation {
   const result = simplifyCell(addProducts([a, b], [d, negateExpression(c)]));
-  const calculation = createDifference(createProduct(a, d), createProduct(b, c));
+  const calculation = createDifference(createCellProduct(a, d), createCellProduct(b, c));
   return {
     result,
     steps: [createStep('twoByTwoDeterminant', createDeterminantLine(operand, createWorkedLine(calculation, result)))],
@@ -46,7 +46,7 @@ function deriveDiagonalProduct(triangularMatrix: Matrix, swapCount: number): Der
   const diagonal = getDiagonal(triangularMatrix);
   const result = simplifyCell(applyCofactorSign(diagonal.reduce(multiplyCells), swapCount));
   const sign = createPower(NEGATIVE_ONE, createNumber(swapCount));
-  const calculation = swapCount === 0 ? createProduct(...diagonal) : createProduct(sign, ...diagonal);
+  const calculation = swapCount === 0 ? createCellProduct(...diagonal) : createCellProduct(sign, ...diagonal);
   const line = createDeterminantLine(MATRIX_SYMBOL, createWorkedLine(calculation, result));
   return { result, steps: [createStep(swapCount === 0 ? 'multiplyDiagonal' : 'multiplyDiagonalAfterSwaps', line)] };
 }
@@ -84,7 +84,7 @@ function deriveByCofactors(matrix: Matrix): Derivation {
 
   function createExpansion(factors: readonly Expression[]): Expression {
     const terms = columnIndexes.map((columnIndex, index) => {
-      const product = createProduct(row[columnIndex], factors[index]);
+      const product = createCellProduct(row[columnIndex], factors[index]);
       return (rowIndex + columnIndex) % 2 === 0 ? product : createNegation(product);
     });
     return createDeterminantLine(MATRIX_SYMBOL, createSum(...terms));
@@ -107,7 +107,7 @@ function chooseDerivation(matrix: Matrix): Derivation {
   if (matrix.length === 1) return { result: simplifyCell(matrix[0][0]), steps: [] };
   if (matrix.length === 2) return deriveTwoByTwoDeterminant(matrix, MATRIX_SYMBOL);
   if (isTriangular(matrix)) return deriveDiagonalProduct(matrix, 0);
-  return matrix.length > MAX_COFACTOR_SIZE && prefersElimination(matrix)
+  return matrix.length > MAX_COFACTOR_SIZE && areInSmallNumberField(matrix.flat())
     ? deriveByElimination(matrix)
     : deriveByCofactors(matrix);
 }

@@ -1,8 +1,8 @@
 import { buildPolynomial, factorPolynomial, getPolynomialCoefficients } from '@/engine/algebra/polynomial';
-import { decideZero } from '@/engine/algebra/zero-test';
 import { createStep } from '@/engine/derivation/create';
 import { UnsolvedError } from '@/engine/derivation/errors';
 import type { ComputeContext, Derivation, LinePart } from '@/engine/derivation/types';
+import { joinWithCommas } from '@/engine/derivation/worked-line';
 import {
   createCall,
   createEquation,
@@ -16,10 +16,10 @@ import {
   ONE,
   ZERO,
 } from '@/engine/expression/create';
-import { addExpressions, negateExpression, raiseToPower, subtractExpressions } from '@/engine/expression/normal-form';
+import { addExpressions, negateExpression, raiseToPower } from '@/engine/expression/normal-form';
 import type { Expression, SymbolNode } from '@/engine/expression/types';
 import { containsVariable, findUnusedName } from '@/engine/expression/variables';
-import { compareForListing } from '@/engine/numeric/order';
+import { areEqualValues, compareSolutionValues } from '@/engine/solve/ordering';
 import { findPolynomialRoots } from '@/engine/solve/polynomial/roots';
 import { verifyDeterminant } from '@/engine/verify/matrix';
 
@@ -63,15 +63,15 @@ function computeCharacteristicCoefficients(matrix: Matrix): Expression[] {
 function mergeEigenvalues(eigenvalues: readonly Eigenvalue[]): Eigenvalue[] {
   const merged: Eigenvalue[] = [];
   for (const eigenvalue of eigenvalues) {
-    const index = merged.findIndex(({ value }) => decideZero(subtractExpressions(value, eigenvalue.value)));
+    const index = merged.findIndex(({ value }) => areEqualValues(value, eigenvalue.value));
     if (index === -1) merged.push(eigenvalue);
     else merged[index] = { ...merged[index], multiplicity: merged[index].multiplicity + eigenvalue.multiplicity };
   }
-  return merged.sort((left, right) => compareForListing(left.value, right.value));
+  return merged.sort((left, right) => compareSolutionValues(left.value, right.value));
 }
 
 function createRootsLine(symbol: SymbolNode, eigenvalues: readonly Eigenvalue[]): LinePart[] {
-  return eigenvalues.flatMap(({ value }) => [',', createEquation(symbol, markChanged(value))]).slice(1);
+  return joinWithCommas(eigenvalues.map(({ value }) => createEquation(symbol, markChanged(value))));
 }
 
 function deriveFromDiagonal(matrix: Matrix): Derivation<Eigenvalue[]> {

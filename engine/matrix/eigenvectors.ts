@@ -1,6 +1,7 @@
 import { createStep } from '@/engine/derivation/create';
 import { UnsolvedError } from '@/engine/derivation/errors';
 import type { ComputeContext, Derivation } from '@/engine/derivation/types';
+import { joinWithCommas } from '@/engine/derivation/worked-line';
 import {
   createEquation,
   createList,
@@ -23,9 +24,9 @@ import { verifyMatrixProduct } from '@/engine/verify/matrix';
 import { listPivotAssumptions } from './assumptions';
 import { addProducts, multiplyCells, simplifyCell } from './cells';
 import { assertNotRefuted } from './checks';
-import { prefersElimination } from './cofactors';
 import { addToDiagonal, createEigenvalueSymbol, deriveSpectrum, type Eigenvalue } from './eigenvalues';
 import { createMatrixNode, listIndexes, mapCells, type Matrix, transposeMatrix, type Vector } from './matrix';
+import { areInSmallNumberField } from './number-field';
 import { multiplyMatrices } from './product';
 import { deriveReducedEchelonForm } from './row-reduction';
 
@@ -99,7 +100,7 @@ function findNumericEigenvector(matrix: Matrix, { value, factorCoefficients }: E
 
 function deriveEigenspace(matrix: Matrix, eigenvalue: Eigenvalue): Derivation<Vector[]> {
   const { value, multiplicity, factorCoefficients } = eigenvalue;
-  const hasShortForm = factorCoefficients.length <= QUADRATIC_COEFFICIENT_COUNT || prefersElimination([[value]]);
+  const hasShortForm = factorCoefficients.length <= QUADRATIC_COEFFICIENT_COUNT || areInSmallNumberField([value]);
   if (hasFreeVariables(value) || (hasShortForm && !containsKind(value, 'approximation')))
     return deriveExactEigenspace(matrix, value);
   const eigenvector = multiplicity === 1 ? findNumericEigenvector(matrix, eigenvalue) : null;
@@ -121,7 +122,7 @@ export function deriveEigenvectors(matrix: Matrix, context: ComputeContext): Der
         mapCells(columns, (cell) => createProduct(eigenvalue.value, cell)),
       ),
     );
-    const vectorParts = vectors.flatMap((vector) => [',', markChanged(createList(vector))]).slice(1);
+    const vectorParts = joinWithCommas(vectors.map(createList).map(markChanged));
     return {
       vectors,
       notes,

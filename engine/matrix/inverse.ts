@@ -14,9 +14,9 @@ import type { Expression } from '@/engine/expression/types';
 import { verifyMatrixProduct } from '@/engine/verify/matrix';
 
 import { listPivotAssumptions } from './assumptions';
-import { invertCell, isZeroCell, multiplyCells, simplifyCell } from './cells';
+import { hasSumInDenominator, invertCell, isZeroCell, multiplyCells, simplifyCell } from './cells';
 import { assertNotRefuted } from './checks';
-import { computeCofactorMatrix, prefersElimination } from './cofactors';
+import { computeCofactorMatrix } from './cofactors';
 import { deriveDeterminant } from './determinant';
 import {
   createIdentityMatrix,
@@ -26,6 +26,7 @@ import {
   MATRIX_SYMBOL,
   transposeMatrix,
 } from './matrix';
+import { areInSmallNumberField } from './number-field';
 import { deriveReducedEchelonForm } from './row-reduction';
 import { formatAugmentedMatrix, isShownInSteps } from './row-steps';
 
@@ -39,10 +40,12 @@ function createInverseLine(value: Expression): Expression {
 function deriveByAdjugate(matrix: Matrix): Derivation<Matrix> {
   const { result: determinant, steps: substeps } = deriveDeterminant(matrix);
   if (isZeroCell(determinant)) throw new MathError('singularMatrix');
-  const cofactors = computeCofactorMatrix(matrix);
+  const cofactors = mapCells(computeCofactorMatrix(matrix), simplifyCell);
   const adjugate = transposeMatrix(cofactors);
   const reciprocal = invertCell(determinant);
-  const result = mapCells(adjugate, (cell) => simplifyCell(multiplyCells(cell, reciprocal)));
+  const quotients = mapCells(adjugate, (cell) => multiplyCells(cell, reciprocal));
+  // Simplifying each cell on its own would write a shared denominator in several ways.
+  const result = hasSumInDenominator(reciprocal) ? quotients : mapCells(quotients, simplifyCell);
 
   const formulaLine = createInverseLine(createProduct(createQuotient(ONE, determinant), createMatrixNode(adjugate)));
   const formulaSteps =
@@ -84,7 +87,7 @@ function deriveByElimination(matrix: Matrix): Derivation<Matrix> {
 /** `matrix` must be square. Throws `MathError` when it is singular. */
 export function deriveInverse(matrix: Matrix): Derivation<Matrix> {
   const derivation =
-    matrix.length > 2 && prefersElimination(matrix) ? deriveByElimination(matrix) : deriveByAdjugate(matrix);
+    matrix.length > 2 && areInSmallNumberField(matrix.flat()) ? deriveByElimination(matrix) : deriveByAdjugate(matrix);
   assertNotRefuted(verifyMatrixProduct(matrix, derivation.result, createIdentityMatrix(matrix.length)));
   return derivation;
 }

@@ -2,12 +2,12 @@ import { createStep } from '@/engine/derivation/create';
 import { createWorkedLine } from '@/engine/derivation/worked-line';
 import { MathError } from '@/engine/derivation/errors';
 import type { Derivation, DerivationStep } from '@/engine/derivation/types';
-import { createProduct, createSum } from '@/engine/expression/create';
+import { createSum } from '@/engine/expression/create';
 import { getTerms } from '@/engine/expression/inspect';
 import type { Expression } from '@/engine/expression/types';
 import { verifyMatrixProduct } from '@/engine/verify/matrix';
 
-import { addProducts, simplifyCell } from './cells';
+import { addProducts, createCellProduct, simplifyCell } from './cells';
 import { assertNotRefuted } from './checks';
 import { createMatrixNode, mapCells, type Matrix, transposeMatrix, type Vector } from './matrix';
 
@@ -18,7 +18,7 @@ const MAX_TERM_PRODUCT_COUNT = 60_000;
 
 /** Returns the raw sum of products that `addProducts` works out. */
 export function createProductSum(left: Vector, right: Vector): Expression {
-  return createSum(...left.map((cell, index) => createProduct(cell, right[index])));
+  return createSum(...left.map((cell, index) => createCellProduct(cell, right[index])));
 }
 
 function countTerms(matrix: Matrix): number {

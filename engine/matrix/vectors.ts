@@ -3,21 +3,13 @@ import { createStep } from '@/engine/derivation/create';
 import { MathError } from '@/engine/derivation/errors';
 import type { Derivation } from '@/engine/derivation/types';
 import { createWorkedLine } from '@/engine/derivation/worked-line';
-import {
-  createCall,
-  createDifference,
-  createList,
-  createPower,
-  createProduct,
-  createSum,
-  TWO,
-} from '@/engine/expression/create';
+import { createCall, createDifference, createList, createPower, createSum, TWO } from '@/engine/expression/create';
 import { containsConstant } from '@/engine/expression/inspect';
 import { negateExpression, takeSquareRoot } from '@/engine/expression/normal-form';
 import type { CallNode, Expression } from '@/engine/expression/types';
 import { isRealValue } from '@/engine/numeric/sign';
 
-import { addProducts, simplifyCell } from './cells';
+import { addProducts, createCellProduct, simplifyCell } from './cells';
 import { listIndexes } from './matrix';
 import { describeShapes, readMatrix, readVector } from './operands';
 import { createProductSum } from './product';
@@ -40,7 +32,7 @@ export function deriveCrossProduct({ name, args }: CallNode): Derivation {
     (index + 2) % CROSS_PRODUCT_LENGTH,
   ]);
   const calculations = indexPairs.map(([j, k]) =>
-    createDifference(createProduct(u[j], v[k]), createProduct(u[k], v[j])),
+    createDifference(createCellProduct(u[j], v[k]), createCellProduct(u[k], v[j])),
   );
   const result = createList(
     indexPairs.map(([j, k]) => simplifyCell(addProducts([u[j], u[k]], [v[k], negateExpression(v[j])]))),

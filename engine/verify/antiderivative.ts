@@ -12,5 +12,11 @@ export function verifyAntiderivative(
   integrand: Expression,
   variable: string,
 ): Verification {
-  return verifySlope({ curve: antiderivative, slope: integrand, variable, requiresFullDomain: true });
+  const claim = { curve: antiderivative, slope: integrand, variable };
+  const verification = verifySlope({ ...claim, requiresFullDomain: true });
+  if (verification !== 'inconclusive') return verification;
+  // The integrand may be real nowhere. A mismatch of principal values refutes nothing, since it may be real elsewhere.
+  return verifySlope({ ...claim, requiresFullDomain: false, usesPrincipalValues: true }) === 'verified'
+    ? 'verified'
+    : verification;
 }

@@ -12,6 +12,7 @@ describe('verifyAntiderivative', () => {
     ['3/4*x^(4/3)', 'cbrt(x)'],
     ['sin(10^15*x)', '10^15*cos(10^15*x)'],
     ['sin(e^(x^2))', '2x*e^(x^2)*cos(e^(x^2))'],
+    ['sqrt(-x^2-1)', '-x/sqrt(-x^2-1)'],
     ['-i*e^(i*x)', 'e^(i*x)'],
   ])('verifies %s for %s', (antiderivative, integrand) => {
     expect(verifyAntiderivative(parseRaw(antiderivative), parseRaw(integrand), 'x')).toBe('verified');

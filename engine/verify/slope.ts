@@ -32,6 +32,8 @@ interface SlopeClaim {
   readonly variable: string;
   /** True when `curve` must be defined wherever `slope` is, and real wherever `slope` is real. */
   readonly requiresFullDomain: boolean;
+  /** True to compare principal values outside the real domain too. */
+  readonly usesPrincipalValues?: boolean;
 }
 
 function createScreen(
@@ -64,17 +66,21 @@ function compareSlopes(
 
 /** Compares the slope with a central difference quotient of step `10^-digitCount`, to `digitCount` digits. */
 function compareAtPoint(
-  { curve, slope, variable, requiresFullDomain }: SlopeClaim,
+  { curve, slope, variable, requiresFullDomain, usesPrincipalValues }: SlopeClaim,
   bindings: Bindings,
   digitCount: number,
 ): Verification {
-  const options = { precision: 3 * digitCount, bindings, realDomainVariables: [...bindings.keys()] };
+  const options = {
+    precision: 3 * digitCount,
+    bindings,
+    realDomainVariables: usesPrincipalValues ? [] : [...bindings.keys()],
+  };
   const claimedSlope = evaluateBall(slope, options);
   if (typeof claimedSlope === 'string') return 'inconclusive';
 
   const inverseStep = 10n ** BigInt(digitCount);
   // A formula may assume a range of its parameters, so only its dependence on `variable` has to stay real.
-  const realDomainVariables = isProvenReal(claimedSlope) ? [variable] : [];
+  const realDomainVariables = isProvenReal(claimedSlope) && !usesPrincipalValues ? [variable] : [];
   const [upperValue, lowerValue] = [1n, -1n].map((direction) => {
     const shiftedValue = new Fraction(direction, inverseStep).add(bindings.get(variable) ?? 0);
     return evaluateBall(curve, {

@@ -21,6 +21,8 @@ export const MATRIX_RULES = {
   divideRow: { title: 'Make the pivot of row {row} equal to 1' },
   addRowMultiple: { title: 'Use row {sourceRow} to make a zero in row {row}' },
   clearColumn: { title: 'Use row {sourceRow} to make zeros in column {column}' },
+  nonZeroDeterminant: { title: 'The determinant is not 0, so all the rows are independent' },
+  fullRankRref: { title: 'Independent rows reduce to the identity matrix' },
   countPivots: { title: 'Count the rows that are not all zeros' },
 
   determinant: { title: 'Determinant' },
