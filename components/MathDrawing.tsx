@@ -2,11 +2,13 @@ import { memo } from 'react';
 import { View } from 'react-native';
 import Svg, { Path, Rect, Text } from 'react-native-svg';
 
-import { HIGHLIGHT_CLASS, PATH_UNITS_PER_EM, type TypesetMath } from '@/lib/typesetting/types';
+import { HIGHLIGHT_CLASS, PATH_UNITS_PER_EM, PLACEHOLDER_CLASS, type TypesetMath } from '@/lib/typesetting/types';
 
 /** Italic glyphs and highlight boxes extend past the typeset box, and `Svg` clips its content. */
 export const OVERHANG_EM = 0.25;
-const HIGHLIGHT_PADDING_EM = 0.16;
+/** In path units. The TeX font's hairlines are too thin for a screen. */
+const GLYPH_STROKE_WIDTH = 14;
+const HIGHLIGHT_PADDING_EM = { x: 0.07, y: 0.17 };
 const HIGHLIGHT_SHAPE = { rx: 280, strokeWidth: 55, fillOpacity: 0.11, strokeOpacity: 0.3 };
 
 export interface MathDrawingProps {
@@ -37,17 +39,25 @@ export const MathDrawing = memo(function MathDrawing({ math, size, color, classC
         {math.highlights.map((box, index) => (
           <Rect
             key={index}
-            x={convertToPathUnits(box.x)}
-            y={convertToPathUnits(box.y - HIGHLIGHT_PADDING_EM)}
-            width={convertToPathUnits(box.width)}
-            height={convertToPathUnits(box.height + 2 * HIGHLIGHT_PADDING_EM)}
+            x={convertToPathUnits(box.x - HIGHLIGHT_PADDING_EM.x)}
+            y={convertToPathUnits(box.y - HIGHLIGHT_PADDING_EM.y)}
+            width={convertToPathUnits(box.width + 2 * HIGHLIGHT_PADDING_EM.x)}
+            height={convertToPathUnits(box.height + 2 * HIGHLIGHT_PADDING_EM.y)}
             fill={getColor(HIGHLIGHT_CLASS)}
             stroke={getColor(HIGHLIGHT_CLASS)}
             {...HIGHLIGHT_SHAPE}
           />
         ))}
         {math.layers.map(({ className, path }) => (
-          <Path key={className} d={path} fill={getColor(className)} />
+          <Path
+            key={className}
+            d={path}
+            fill={getColor(className)}
+            // A stroke would show as a rim around the translucent placeholder.
+            stroke={className === PLACEHOLDER_CLASS ? 'none' : getColor(className)}
+            strokeWidth={GLYPH_STROKE_WIDTH}
+            strokeLinejoin="round"
+          />
         ))}
         {math.fallbackTexts.map(({ text, className, x, baselineY, fontSize }, index) => (
           <Text

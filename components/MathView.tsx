@@ -1,10 +1,11 @@
 import { memo, useMemo } from 'react';
-import { ScrollView, type StyleProp, StyleSheet, useWindowDimensions, View, type ViewStyle } from 'react-native';
+import { type StyleProp, StyleSheet, useWindowDimensions, View, type ViewStyle } from 'react-native';
 
 import { fitLatex } from '@/lib/typesetting/fit';
 import { HIGHLIGHT_CLASS } from '@/lib/typesetting/types';
 
-import { MathDrawing, type MathDrawingProps, OVERHANG_EM } from './MathDrawing';
+import { MathDrawing, type MathDrawingProps } from './MathDrawing';
+import { OverflowingMath } from './OverflowingMath';
 import { useLayoutSize } from './use-layout-size';
 
 const DEFAULT_MIN_SIZE = 18;
@@ -70,32 +71,17 @@ export const MathView = memo(function MathView({
     );
   }
 
-  const overhang = OVERHANG_EM * fitted.size;
   const isOverflowing = fitted.math.width * fitted.size > maxWidth + WIDTH_TOLERANCE;
-  // Absolute positioning keeps wide math from widening the parent, whose width it must fit.
-  const viewportStyle = [StyleSheet.absoluteFill, { margin: -overhang }];
   return (
     <View {...accessibilityProps} testID={testID} style={[styles.fill, style]}>
+      {/* The content is positioned absolutely, so that it cannot widen the box that it must fit. */}
       <View onLayout={handleLayout} style={[styles.fill, { height: fitted.math.height * fitted.size }]}>
-        {isOverflowing && overflow !== 'shrink' ? (
-          <ScrollView
-            horizontal
-            persistentScrollbar
-            style={viewportStyle}
-            contentContainerStyle={{ padding: overhang }}
-          >
+        {isOverflowing ? (
+          <OverflowingMath key={latex} size={fitted.size} color={color} isScrollable={overflow !== 'shrink'}>
             {drawing}
-          </ScrollView>
+          </OverflowingMath>
         ) : (
-          <View
-            style={[
-              viewportStyle,
-              styles.clip,
-              { padding: overhang, alignItems: ALIGNMENTS[isOverflowing ? 'left' : align] },
-            ]}
-          >
-            {drawing}
-          </View>
+          <View style={[StyleSheet.absoluteFill, { alignItems: ALIGNMENTS[align] }]}>{drawing}</View>
         )}
       </View>
     </View>
@@ -104,5 +90,4 @@ export const MathView = memo(function MathView({
 
 const styles = StyleSheet.create({
   fill: { alignSelf: 'stretch' },
-  clip: { overflow: 'hidden' },
 });

@@ -9,9 +9,12 @@ import type { MathText } from '@/engine/protocol';
 import { groupLatexDigits } from '@/lib/notation';
 import { describeValues } from '@/lib/result-display';
 
-const CELL_MATH_SIZE = 20;
-const MIN_CELL_MATH_SIZE = 10;
-const MAX_MATH_HEIGHT = { flat: 30, stacked: 46 };
+const MIN_MATH_SIZE = 10;
+const MAX_REGULAR_DIMENSION = 3;
+const CELL_METRICS = {
+  regular: { mathSize: 20, minWidth: 60, flatHeight: 30, stackedHeight: 46 },
+  compact: { mathSize: 16, minWidth: 30, flatHeight: 24, stackedHeight: 34 },
+};
 
 /** A matrix result on the display card. Columns are typeset from the left over several frames. */
 export function MatrixGrid({ rows }: { rows: MathText[][] }) {
@@ -22,12 +25,14 @@ export function MatrixGrid({ rows }: { rows: MathText[][] }) {
     return { cells, latex: cells.map((cell) => cell.latex).join('&') };
   });
   const visibleColumns = useIncrementalItems(columns);
-  const maxHeight = MAX_MATH_HEIGHT[columns.some(({ latex }) => latex.includes('\\frac')) ? 'stacked' : 'flat'];
+  const isCompact = Math.max(rows.length, columns.length) > MAX_REGULAR_DIMENSION;
+  const { mathSize, minWidth, flatHeight, stackedHeight } = CELL_METRICS[isCompact ? 'compact' : 'regular'];
+  const height = columns.some(({ latex }) => latex.includes('\\frac')) ? stackedHeight : flatHeight;
 
   return (
-    <View style={styles.matrix}>
+    <ScrollView horizontal indicatorStyle="white" style={styles.viewport} contentContainerStyle={styles.matrix}>
       <MatrixBracket side="left" color="displayPrimary" />
-      <ScrollView horizontal indicatorStyle="white" style={styles.viewport} contentContainerStyle={styles.columns}>
+      <View style={styles.columns}>
         {visibleColumns.map(({ cells }, columnIndex) => (
           <View key={columnIndex} style={styles.column}>
             {cells.map(({ text, latex }, rowIndex) => (
@@ -35,33 +40,32 @@ export function MatrixGrid({ rows }: { rows: MathText[][] }) {
                 key={rowIndex}
                 latex={groupLatexDigits(latex)}
                 accessibilityLabel={`Row ${rowIndex + 1}, column ${columnIndex + 1}: ${describeValues([text])}`}
-                size={CELL_MATH_SIZE}
-                minSize={MIN_CELL_MATH_SIZE}
-                maxHeight={maxHeight}
+                size={mathSize}
+                minSize={MIN_MATH_SIZE}
+                maxHeight={height}
                 color={color.displayPrimary}
-                style={[styles.cell, { height: maxHeight }]}
+                style={[styles.cell, { height, minWidth }]}
               />
             ))}
           </View>
         ))}
-      </ScrollView>
+      </View>
       <MatrixBracket side="right" color="displayPrimary" />
-    </View>
+    </ScrollView>
   );
 }
 
 function buildStyles({ color, radius, spacing }: Theme) {
   return StyleSheet.create({
-    matrix: { flexDirection: 'row', justifyContent: 'center' },
-    viewport: { flexGrow: 0 },
-    columns: { gap: spacing.extraSmall, paddingVertical: spacing.extraSmall },
+    matrix: { flexGrow: 1, justifyContent: 'center', paddingHorizontal: spacing.large },
+    viewport: { marginHorizontal: -spacing.large },
+    columns: { flexDirection: 'row', gap: spacing.extraSmall, paddingVertical: spacing.extraSmall },
     column: { gap: spacing.extraSmall },
     cell: {
       boxSizing: 'content-box',
-      minWidth: 48,
       alignItems: 'center',
       justifyContent: 'center',
-      paddingHorizontal: spacing.medium,
+      paddingHorizontal: spacing.small,
       paddingVertical: spacing.tiny,
       borderRadius: radius.tile,
       borderWidth: 1,

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
-import { Chip } from '@/components/Chip';
+import { Button } from '@/components/Button';
 import { Icon } from '@/components/Icon';
 import { Panel } from '@/components/Panel';
 import { useThemedStyles } from '@/components/theme/use-theme';
@@ -21,10 +21,10 @@ export function NoteList({ notes, onAction }: NoteListProps) {
         <View key={message} style={styles.note}>
           <Icon name="information-circle-outline" size={18} color="tintForeground" />
           <View style={styles.content}>
-            <AppText variant="bodyMedium" color="foregroundSecondary">
+            <AppText variant="bodyMedium" color="foregroundSecondary" style={styles.message}>
               {message}
             </AppText>
-            {action !== null && <Chip label={action.label} onPress={() => onAction(action)} />}
+            {action !== null && <Button variant="text" label={action.label} onPress={() => onAction(action)} />}
           </View>
         </View>
       ))}
@@ -35,12 +35,13 @@ export function NoteList({ notes, onAction }: NoteListProps) {
 function buildStyles({ color, spacing }: Theme) {
   return StyleSheet.create({
     panel: {
-      gap: spacing.small,
-      padding: spacing.medium,
+      paddingHorizontal: spacing.medium,
+      paddingVertical: 2,
       borderColor: color.tintOutline,
       backgroundColor: color.tintContainer,
     },
-    note: { flexDirection: 'row', gap: spacing.small },
-    content: { flex: 1, alignItems: 'flex-start' },
+    note: { flexDirection: 'row', alignItems: 'center', gap: spacing.small },
+    content: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', justifyContent: 'space-between' },
+    message: { flexShrink: 1, paddingVertical: spacing.small },
   });
 }

@@ -1,0 +1,55 @@
+import { type ReactNode, useState } from 'react';
+import { type NativeScrollEvent, type NativeSyntheticEvent, ScrollView, StyleSheet, View } from 'react-native';
+
+import { typesetLatex } from '@/lib/typesetting/typeset';
+
+import { MathDrawing, OVERHANG_EM } from './MathDrawing';
+
+interface OverflowingMathProps {
+  size: number;
+  color: string;
+  isScrollable: boolean;
+  /** The drawing, which is wider than the parent. */
+  children: ReactNode;
+}
+
+/** Fills its parent, and ends with dots while more follows: a number that is cut off would read as a different one. */
+export function OverflowingMath({ size, color, isScrollable, children }: OverflowingMathProps) {
+  const [isAtEnd, setAtEnd] = useState(false);
+  const overhang = OVERHANG_EM * size;
+  const viewportStyle = [styles.viewport, { margin: -overhang, marginRight: overhang / 2 }];
+
+  function handleScroll({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>): void {
+    const { contentOffset, layoutMeasurement, contentSize } = nativeEvent;
+    setAtEnd(contentOffset.x + layoutMeasurement.width >= contentSize.width - overhang);
+  }
+
+  return (
+    <View style={[StyleSheet.absoluteFill, styles.row]}>
+      {isScrollable ? (
+        <ScrollView
+          horizontal
+          showsHorizontalScrollIndicator={false}
+          onScroll={handleScroll}
+          style={viewportStyle}
+          contentContainerStyle={{ padding: overhang }}
+        >
+          {children}
+        </ScrollView>
+      ) : (
+        <View style={[viewportStyle, styles.clip, { padding: overhang }]}>{children}</View>
+      )}
+      <View testID="overflow-dots" style={[styles.dots, isAtEnd && styles.hidden]}>
+        <MathDrawing math={typesetLatex('\\cdots')} size={size} color={color} />
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row' },
+  viewport: { flex: 1 },
+  clip: { overflow: 'hidden' },
+  dots: { justifyContent: 'center' },
+  hidden: { opacity: 0 },
+});
