@@ -11,6 +11,7 @@ import { BottomModal } from './BottomModal';
 import { Button } from './Button';
 import { Icon, type IconName } from './Icon';
 import { useTheme, useThemedStyles } from './theme/use-theme';
+import { useAnnouncement } from './use-announcement';
 
 interface ConfirmationProps {
   title: string;
@@ -31,6 +32,7 @@ export function Confirmation(props: ConfirmationProps) {
   const styles = useThemedStyles(buildStyles);
   const insets = useSafeAreaInsets();
   const { haptics } = useServices();
+  useAnnouncement(`${title} ${message}`);
 
   useEffect(() => {
     haptics.playEffect('warning');

@@ -1,15 +1,37 @@
 import { LinearGradient } from 'expo-linear-gradient';
-import { StyleSheet, type ViewProps } from 'react-native';
+import { StyleSheet, View, type ViewProps } from 'react-native';
 
 import { DISPLAY_GRADIENT } from '@/constants/colors';
 import type { Theme } from '@/constants/theme';
 
 import { useThemedStyles } from './theme/use-theme';
+import { type Size, useLayoutSize } from './use-layout-size';
 
 /** The gradient card. Its bottom right corner is too light for bare text, so it holds a white pill or nothing. */
-export function DisplayCard({ style, ...viewProps }: ViewProps) {
+export function DisplayCard({ style, children, ...viewProps }: ViewProps) {
   const styles = useThemedStyles(buildStyles);
-  return <LinearGradient {...DISPLAY_GRADIENT} {...viewProps} style={[styles.card, style]} />;
+  const [size, measureCard] = useLayoutSize({ width: 4, height: 3 });
+  return (
+    <View {...viewProps} style={[styles.card, style]}>
+      <LinearGradient
+        {...DISPLAY_GRADIENT}
+        {...computeGradientLine(size)}
+        onLayout={measureCard}
+        style={StyleSheet.absoluteFill}
+      />
+      {children}
+    </View>
+  );
+}
+
+/**
+ * Returns the line of CSS's `to bottom right`: it is perpendicular to the other diagonal, so at any aspect ratio the
+ * top right and bottom left corners have the middle color, and the lightest color stays in its corner.
+ */
+function computeGradientLine({ width, height }: Size) {
+  const offsetX = height ** 2 / (width ** 2 + height ** 2);
+  const offsetY = 1 - offsetX;
+  return { start: { x: 0.5 - offsetX, y: 0.5 - offsetY }, end: { x: 0.5 + offsetX, y: 0.5 + offsetY } };
 }
 
 function buildStyles({ color, radius }: Theme) {

@@ -47,7 +47,7 @@ function buildStyles({ color, radius, spacing }: Theme) {
     circle: { aspectRatio: 1, alignItems: 'center', justifyContent: 'center', borderRadius: radius.round },
     outerCircle: { width: 86, marginBottom: spacing.small, backgroundColor: applyOpacity(color.tintSolid, 0.09) },
     innerCircle: { width: 64, borderWidth: 1, borderColor: color.tintOutline, backgroundColor: color.tintContainer },
-    text: { maxWidth: 310, textAlign: 'center' },
+    text: { maxWidth: 284, textAlign: 'center' },
     action: { alignItems: 'center', gap: spacing.small, marginTop: spacing.medium },
   });
 }

@@ -5,10 +5,8 @@ import { SafeAreaView } from 'react-native-safe-area-context';
 
 import { applyOpacity, type Theme } from '@/constants/theme';
 
-import { AppBar } from './AppBar';
-import { ControlText } from './AppText';
-import { IconButton } from './IconButton';
 import { useThemedStyles } from './theme/use-theme';
+import { TitleBar } from './TitleBar';
 
 interface ScreenFrameProps {
   title: string;
@@ -18,32 +16,15 @@ interface ScreenFrameProps {
   footer?: ReactNode;
   /** Draws the two tint circles behind the content. */
   hasBackdrop?: boolean;
-  onBack?: () => void;
   children: ReactNode;
 }
 
-/** The app bar, safe areas and keyboard avoidance of every screen but the Calculator. It does not scroll. */
-export function ScreenFrame({
-  title,
-  action,
-  footer,
-  hasBackdrop = true,
-  onBack = navigateBack,
-  children,
-}: ScreenFrameProps) {
+/** The app bar, safe areas and keyboard avoidance of a screen without the keypad. It does not scroll. */
+export function ScreenFrame({ title, action, footer, hasBackdrop = true, children }: ScreenFrameProps) {
   const styles = useThemedStyles(buildStyles);
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.screen}>
-      <AppBar>
-        <View style={styles.barStart}>
-          <IconButton icon="chevron-back" accessibilityLabel="Back" variant="tinted" onPress={onBack} />
-        </View>
-        <View style={styles.titleDot} />
-        <ControlText role="heading" variant="titleLarge" style={styles.title}>
-          {title}
-        </ControlText>
-        <View style={styles.barEnd}>{action}</View>
-      </AppBar>
+      <TitleBar title={title} action={action} onBack={navigateBack} />
       <SafeAreaView edges={['left', 'right']} style={styles.body}>
         {hasBackdrop && <View style={[styles.circle, styles.largeCircle]} />}
         {hasBackdrop && <View style={[styles.circle, styles.smallCircle]} />}
@@ -64,19 +45,9 @@ export function navigateBack(): void {
   else router.replace('/');
 }
 
-function buildStyles({ color, radius, scheme, size, spacing }: Theme) {
+function buildStyles({ color, radius, size, spacing }: Theme) {
   return StyleSheet.create({
     screen: { flex: 1, backgroundColor: color.backgroundScreen },
-    barStart: { flex: 1, minWidth: size.touchTarget },
-    barEnd: { flex: 1, minWidth: size.touchTarget, alignItems: 'flex-end' },
-    titleDot: {
-      width: 10,
-      height: 10,
-      marginRight: spacing.small,
-      borderRadius: radius.round,
-      backgroundColor: scheme === 'dark' ? color.tintForeground : color.tintSolid,
-    },
-    title: { flexShrink: 1 },
     body: { flex: 1, overflow: 'hidden' },
     circle: { position: 'absolute', aspectRatio: 1, borderRadius: radius.round, pointerEvents: 'none' },
     largeCircle: { width: 240, top: -132, right: -88, backgroundColor: applyOpacity(color.tintSolid, 0.09) },

@@ -9,6 +9,7 @@ import { AppText } from './AppText';
 import { BottomModal } from './BottomModal';
 import { IconButton } from './IconButton';
 import { useThemedStyles } from './theme/use-theme';
+import { useAnnouncement } from './use-announcement';
 
 const TALL_SNAP_POINTS = ['88%'];
 
@@ -27,6 +28,7 @@ interface SheetProps {
 export function Sheet({ title, subtitle, toolbar, isTall = false, onClose, children }: SheetProps) {
   const styles = useThemedStyles(buildStyles);
   const insets = useSafeAreaInsets();
+  useAnnouncement(title);
   return (
     <BottomModal
       enableDynamicSizing={!isTall}

@@ -15,6 +15,8 @@ import { useTheme } from './theme/use-theme';
 const MAX_TYPESET_LENGTH = 80;
 /** Math that needs a smaller fraction of its size to fit is not legible. */
 const MIN_SCALE = 0.65;
+/** The least height in which a stacked fraction is legible. */
+const STACKED_HEIGHT_EM = 1.6;
 
 interface ValueViewProps {
   text: string;
@@ -40,7 +42,7 @@ export function ValueView({
   const theme = useTheme();
   const fitted = useMemo(() => {
     if (text.length > MAX_TYPESET_LENGTH) return null;
-    const latex = groupLatexDigits(formatInputLatex(text, definitions));
+    const latex = groupLatexDigits(formatValueLatex(text, maxHeight < STACKED_HEIGHT_EM * size, definitions));
     return fitLatex(latex, { size, minSize: 0, maxWidth, maxHeight, bold: false, wrap: false });
   }, [text, definitions, size, maxWidth, maxHeight]);
 
@@ -55,6 +57,14 @@ export function ValueView({
       )}
     </View>
   );
+}
+
+/** With `isInline`, a final division by an integer is written with a slash: `π/6`. */
+function formatValueLatex(text: string, isInline: boolean, definitions?: readonly DefinitionSignature[]): string {
+  const slashIndex = isInline ? text.search(/\/\d+$/) : -1;
+  return slashIndex > 0
+    ? formatInputLatex(text.slice(0, slashIndex), definitions) + text.slice(slashIndex)
+    : formatInputLatex(text, definitions);
 }
 
 /** Returns `text` as a screen reader says it. */

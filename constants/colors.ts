@@ -82,14 +82,13 @@ const SHARED_PALETTE = {
 export const DISPLAY_GRADIENT = {
   colors: ['#0F172A', '#1D4ED8', '#1468D4', '#38BDF8'],
   locations: [0, 0.58, 0.82, 1],
-  start: { x: 0, y: 0 },
-  end: { x: 1, y: 1 },
 } as const;
 
 export const LOGO_GRADIENT = {
-  ...DISPLAY_GRADIENT,
   colors: ['#0F172A', '#1D4ED8', '#38BDF8'],
   locations: [0, 0.55, 1],
+  start: { x: 0, y: 0 },
+  end: { x: 1, y: 1 },
 } as const;
 
 /** `solid` is a fill under white text; `light` and `dark` are the text color in each scheme. */

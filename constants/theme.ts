@@ -14,6 +14,8 @@ const FONT_FAMILY = {
 
 const TYPE_SCALE = {
   resultVerbal: { fontSize: 28, fontFamily: FONT_FAMILY.bold },
+  keyOperator: { fontSize: 33, lineHeight: 38, fontFamily: FONT_FAMILY.regular },
+  keyCommit: { fontSize: 38, lineHeight: 40, fontFamily: FONT_FAMILY.bold },
   keyNumeral: { fontSize: 23, fontFamily: FONT_FAMILY.bold },
   inputText: { fontSize: 22, fontFamily: FONT_FAMILY.regular },
   brand: { fontSize: 21, fontFamily: FONT_FAMILY.bold },

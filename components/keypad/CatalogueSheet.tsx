@@ -67,7 +67,7 @@ const CatalogueSections = memo(function CatalogueSections({ tab, query, onInsert
   return sections.map(({ title, entries }) => (
     <Fragment key={title}>
       <SectionLabel label={title} />
-      <ListGroup>
+      <ListGroup hasInsetDividers={false}>
         {entries.map((entry) => (
           <CatalogueRow key={entry.signature} entry={entry} onPress={() => onInsert(entry.template)} />
         ))}

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import type { KeyFace, KeyVariant } from '@/constants/keypad/keys';
-import type { ColorName } from '@/constants/theme';
+import type { ColorName, TextVariant } from '@/constants/theme';
 
 import { ControlText } from '../AppText';
 import { Icon } from '../Icon';
@@ -18,6 +18,8 @@ const FOREGROUND_COLORS: Record<KeyVariant, ColorName> = {
   empty: 'foregroundTertiary',
 };
 
+const MAX_SHORT_TEXT_LENGTH = 4;
+
 export function KeyGlyph({ variant, icon, latex, character, text, caption }: KeyFace) {
   const color = FOREGROUND_COLORS[variant];
   const hasCaption = caption !== undefined;
@@ -28,7 +30,7 @@ export function KeyGlyph({ variant, icon, latex, character, text, caption }: Key
         {latex !== undefined && (
           <TemplateGlyph
             latex={latex}
-            size={21}
+            size={latex.includes('▢') ? 21 : 24}
             maxWidth={38}
             maxHeight={hasCaption ? 15 : 27}
             color={color}
@@ -36,12 +38,21 @@ export function KeyGlyph({ variant, icon, latex, character, text, caption }: Key
           />
         )}
         {character !== undefined && (
-          <ControlText variant={variant === 'commit' ? 'resultVerbal' : 'keyNumeral'} color={color}>
+          <ControlText
+            allowFontScaling={false}
+            variant={getCharacterVariant(character, variant)}
+            color={color}
+            style={'()'.includes(character) && styles.bracket}
+          >
             {character}
           </ControlText>
         )}
         {text !== undefined && (
-          <ControlText adjustsFontSizeToFit variant="titleSmall" color={color}>
+          <ControlText
+            adjustsFontSizeToFit
+            variant={text.length > MAX_SHORT_TEXT_LENGTH ? 'labelLarge' : 'titleSmall'}
+            color={color}
+          >
             {text}
           </ControlText>
         )}
@@ -55,7 +66,14 @@ export function KeyGlyph({ variant, icon, latex, character, text, caption }: Key
   );
 }
 
+function getCharacterVariant(character: string, variant: KeyVariant): TextVariant {
+  if (variant === 'commit') return 'keyCommit';
+  return '+−×÷='.includes(character) ? 'keyOperator' : 'keyNumeral';
+}
+
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: 6 },
+  // The font's brackets descend below the digits.
+  bracket: { top: -2 },
   captionedRow: { height: 16 },
 });

@@ -14,7 +14,11 @@ interface KeyRowProps {
 /** A row of keys. It has its natural height unless the keypad is given a height to fill. */
 export function KeyRow({ isTall = false, children }: KeyRowProps) {
   const { shortPitch, tallPitch } = useKeyMetrics();
-  return <View style={[styles.row, { height: isTall ? tallPitch : shortPitch }]}>{children}</View>;
+  return (
+    <View style={[styles.row, isTall ? { height: tallPitch, flexGrow: 2 } : { height: shortPitch, flexGrow: 1 }]}>
+      {children}
+    </View>
+  );
 }
 
 interface KeyListProps {
@@ -29,5 +33,5 @@ export function KeyList({ keys, onAction }: KeyListProps) {
 }
 
 const styles = StyleSheet.create({
-  row: { flexGrow: 1, flexShrink: 1, flexDirection: 'row' },
+  row: { flexShrink: 1, flexDirection: 'row' },
 });

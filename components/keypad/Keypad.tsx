@@ -90,5 +90,5 @@ export const Keypad = memo(function Keypad(props: KeypadProps) {
 
 const styles = StyleSheet.create({
   keypad: { flexGrow: 1, flexShrink: 1 },
-  tabRows: { flexGrow: 1, flexShrink: 1 },
+  tabRows: { flexGrow: 2, flexShrink: 1 },
 });

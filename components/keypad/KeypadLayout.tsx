@@ -1,52 +1,68 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
+import { type Edge, useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import type { Theme } from '@/constants/theme';
+
+import { useThemedStyles } from '../theme/use-theme';
 import { useWindowClass } from '../use-window-class';
 import { useKeyMetrics } from './key-metrics';
 
 interface KeypadLayoutProps {
+  /** Renders the app bar. `edges` is given when the bar does not span the window. */
+  renderBar: (edges?: readonly Edge[]) => ReactNode;
   keypad: ReactNode;
   /** True while the system keyboard covers the bottom inset and `keypad` is its accessory. */
   isKeyboardMode: boolean;
-  /** False when the parent already keeps clear of the left and right insets. */
-  hasSideInsets?: boolean;
   children: ReactNode;
 }
 
-/** Puts `keypad` under `children` in portrait and beside them in landscape. `children` take the remaining space. */
-export function KeypadLayout({ keypad, isKeyboardMode, hasSideInsets = true, children }: KeypadLayoutProps) {
+/** A screen with `keypad` under `children` in portrait and beside them in landscape. `children` take the rest. */
+export function KeypadLayout({ renderBar, keypad, isKeyboardMode, children }: KeypadLayoutProps) {
+  const styles = useThemedStyles(buildStyles);
   const insets = useSafeAreaInsets();
   const { gap, margin } = useKeyMetrics();
   const { isLandscape, isTablet } = useWindowClass();
+  // On a phone in landscape the keypad needs the whole height, so the bar spans only `children`.
+  const hasShortBar = isLandscape && !isTablet;
   const spacing = {
-    paddingTop: margin - gap / 2,
-    paddingLeft: Math.max(margin, hasSideInsets ? insets.left : 0),
-    paddingRight: Math.max(margin, hasSideInsets ? insets.right : 0),
+    paddingTop: Math.max(margin - gap / 2, hasShortBar ? insets.top : 0),
+    paddingLeft: Math.max(margin, insets.left),
+    paddingRight: Math.max(margin, insets.right),
     paddingBottom: gap / 2 + (isKeyboardMode ? 0 : Math.max(insets.bottom, gap / 2)),
     columnGap: margin,
   };
   return (
-    <View style={[styles.fill, isLandscape && styles.row, spacing]}>
-      <View style={[styles.content, { gap }, isLandscape && { paddingBottom: gap / 2 }]}>{children}</View>
-      <View
-        style={[
-          styles.keypad,
-          isLandscape && styles.sideKeypad,
-          isTablet && !isLandscape && !isKeyboardMode && styles.tabletKeypad,
-        ]}
-      >
-        {keypad}
+    <KeyboardAvoidingView behavior="padding" style={styles.screen}>
+      {!hasShortBar && renderBar()}
+      <View style={[styles.body, isLandscape && styles.landscapeBody, spacing]}>
+        <View style={[styles.content, { gap }, isLandscape && { paddingBottom: gap / 2 }]}>
+          {hasShortBar && !isKeyboardMode && <View style={styles.shortBar}>{renderBar([])}</View>}
+          {children}
+        </View>
+        <View
+          style={[
+            styles.keypad,
+            isLandscape && styles.sideKeypad,
+            isTablet && !isLandscape && !isKeyboardMode && styles.tabletKeypad,
+          ]}
+        >
+          {keypad}
+        </View>
       </View>
-    </View>
+    </KeyboardAvoidingView>
   );
 }
 
-const styles = StyleSheet.create({
-  fill: { flex: 1 },
-  row: { flexDirection: 'row' },
-  content: { flex: 1, minHeight: 150 },
-  keypad: { flexShrink: 1, justifyContent: 'flex-end' },
-  sideKeypad: { width: '48%', maxWidth: 520 },
-  tabletKeypad: { height: '46%' },
-});
+function buildStyles({ color, radius }: Theme) {
+  return StyleSheet.create({
+    screen: { flex: 1, backgroundColor: color.backgroundScreen },
+    shortBar: { overflow: 'hidden', borderRadius: radius.panel },
+    body: { flex: 1 },
+    landscapeBody: { flexDirection: 'row' },
+    content: { flex: 1, minHeight: 150 },
+    keypad: { flexShrink: 1, justifyContent: 'flex-end' },
+    sideKeypad: { width: '48%', maxWidth: 520 },
+    tabletKeypad: { height: '46%' },
+  });
+}

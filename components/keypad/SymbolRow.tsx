@@ -1,23 +1,28 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { SYMBOL_KEYS } from '@/constants/keypad/fixed-rows';
+import { EQUALS_SIGN_KEY, SYMBOL_KEYS, TIMES_KEY } from '@/constants/keypad/fixed-rows';
 
 import { KeyList, KeyRow } from './KeyRow';
 
 interface SymbolRowProps {
   onInsert: (text: string) => void;
+  /** Ends the row with × instead of =, for a field that takes no equation. */
+  omitsEquation?: boolean;
   /** A key that goes before the symbols. */
   leadingKey?: ReactNode;
 }
 
 /** The math symbols above the system keyboard. */
-export function SymbolRow({ onInsert, leadingKey }: SymbolRowProps) {
+export function SymbolRow({ onInsert, omitsEquation = false, leadingKey }: SymbolRowProps) {
   return (
     <View>
       <KeyRow>
         {leadingKey}
-        <KeyList keys={SYMBOL_KEYS} onAction={(action) => action.type === 'insert' && onInsert(action.text)} />
+        <KeyList
+          keys={[...SYMBOL_KEYS, omitsEquation ? TIMES_KEY : EQUALS_SIGN_KEY]}
+          onAction={(action) => action.type === 'insert' && onInsert(action.text)}
+        />
       </KeyRow>
     </View>
   );

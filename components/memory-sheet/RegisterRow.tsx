@@ -38,7 +38,7 @@ export function RegisterRow({ name, value, onRecall, onSet, onClear }: RegisterR
         <IconTile icon={nameLabel} />
         <View onLayout={measureValueBox} style={styles.value}>
           {value ? (
-            <ValueView text={value.text} size={19} maxWidth={valueBox.width} maxHeight={36} />
+            <ValueView text={value.text} size={19} maxWidth={valueBox.width} maxHeight={30} />
           ) : (
             <AppText variant="bodySmall" color="foregroundTertiary">
               Empty

@@ -15,7 +15,7 @@ const FUNCTION_SECTIONS: readonly CatalogueSection[] = [
   {
     title: 'Logarithms',
     entries: [
-      createFunctionEntry('exp', 'e^▢', 'e^(▢)'),
+      createFunctionEntry('exp', 'e^▢'),
       createFunctionEntry('ln'),
       createFunctionEntry('log', '\\log_▢', 'log(▢,▢)'),
       createFunctionEntry('log2', '\\log_2'),

@@ -17,6 +17,8 @@ const OPEN_BRACKET_KEY = createCharacterKey('arithmetic', '(', 'Open bracket');
 const CLOSE_BRACKET_KEY = createCharacterKey('arithmetic', ')', 'Close bracket');
 const PLUS_KEY = createCharacterKey('arithmetic', '+', 'Plus');
 const MINUS_KEY = createCharacterKey('arithmetic', '−', 'Minus', '-');
+export const TIMES_KEY = createCharacterKey('arithmetic', '×', 'Times', '*');
+export const EQUALS_SIGN_KEY = createCharacterKey('symbol', '=', 'Equation');
 
 export const EDITING_KEYS: readonly KeyDefinition[] = [
   { label: 'Move left', icon: 'arrow-back', variant: 'editing', action: { type: 'moveLeft' }, isRepeatable: true },
@@ -40,7 +42,7 @@ export const DIGIT_ROWS: readonly (readonly KeyDefinition[])[] = [
   [
     { ...createMathKey('▢^▢', 'Power', '^'), caption: 'power', variant: 'symbol' },
     ...createDigitKeys('456'),
-    createCharacterKey('arithmetic', '×', 'Times', '*'),
+    TIMES_KEY,
     createCharacterKey('arithmetic', '÷', 'Divide', '/'),
   ],
   [
@@ -76,5 +78,4 @@ export const SYMBOL_KEYS: readonly KeyDefinition[] = [
   createCharacterKey('arithmetic', '/', 'Divide'),
   PLUS_KEY,
   MINUS_KEY,
-  createCharacterKey('symbol', '=', 'Equation'),
 ];

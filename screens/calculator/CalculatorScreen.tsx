@@ -2,13 +2,14 @@ import { router } from 'expo-router';
 
 import { KeyboardAccessory } from '@/components/keypad/KeyboardAccessory';
 import { Keypad } from '@/components/keypad/Keypad';
+import { KeypadLayout } from '@/components/keypad/KeypadLayout';
 import { useInputMode } from '@/components/keypad/use-input-mode';
 import { useWindowClass } from '@/components/use-window-class';
 import { COMMIT_KEY } from '@/constants/keypad/fixed-rows';
 import { useSettingsStore } from '@/stores/hooks';
 import { useStoresContext } from '@/stores/StoresProvider';
 
-import { CalculatorLayout } from './CalculatorLayout';
+import { CalculatorBar } from './CalculatorBar';
 import { Display } from './Display';
 import { LiveSteps } from './LiveSteps';
 import { OverwriteConfirmation } from './OverwriteConfirmation';
@@ -34,22 +35,15 @@ export function CalculatorScreen() {
     />
   );
   return (
-    <>
-      <CalculatorLayout
-        isKeyboardMode={isKeyboardMode}
-        display={
-          <Display
-            isKeyboardMode={isKeyboardMode}
-            hasLiveSteps={hasLiveSteps}
-            isSaved={isSaved}
-            onSubmit={commitInput}
-          />
-        }
-        steps={hasLiveSteps && <LiveSteps />}
-        keypad={keypad}
-      />
+    <KeypadLayout
+      renderBar={(edges) => <CalculatorBar edges={edges} />}
+      isKeyboardMode={isKeyboardMode}
+      keypad={keypad}
+    >
+      <Display isKeyboardMode={isKeyboardMode} hasLiveSteps={hasLiveSteps} isSaved={isSaved} onSubmit={commitInput} />
+      {hasLiveSteps && <LiveSteps />}
       <OverwriteConfirmation onConfirm={confirmOverwrite} />
-    </>
+    </KeypadLayout>
   );
 }
 

@@ -1,10 +1,11 @@
-import { useCallback } from 'react';
+import { type ReactNode, useCallback } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { KeyboardAccessory } from '@/components/keypad/KeyboardAccessory';
 import { Keypad } from '@/components/keypad/Keypad';
 import { KeypadLayout } from '@/components/keypad/KeypadLayout';
 import { useInputMode } from '@/components/keypad/use-input-mode';
+import { TitleBar } from '@/components/TitleBar';
 import { useLayoutSize } from '@/components/use-layout-size';
 import { NEXT_CELL_KEY } from '@/constants/keypad/fixed-rows';
 
@@ -12,8 +13,14 @@ import { CellCard } from './CellCard';
 import { CellGrid } from './grid/CellGrid';
 import type { MatrixStore } from './matrix-store';
 
+interface CellEditorProps {
+  store: MatrixStore;
+  title: string;
+  action: ReactNode;
+}
+
 /** The Matrix Editor while a cell is being typed: the grid, the cell's input and the docked keypad. */
-export function CellEditor({ store }: { store: MatrixStore }) {
+export function CellEditor({ store, ...barProps }: CellEditorProps) {
   const { isKeyboardMode, showKeyboard, showKeypad } = useInputMode();
   const [gridArea, measureGridArea] = useLayoutSize({ width: 0, height: 190 });
   const finishEditing = useCallback(() => store.getState().activateCell(null), [store]);
@@ -30,7 +37,11 @@ export function CellEditor({ store }: { store: MatrixStore }) {
     />
   );
   return (
-    <KeypadLayout isKeyboardMode={isKeyboardMode} hasSideInsets={false} keypad={keypad}>
+    <KeypadLayout
+      isKeyboardMode={isKeyboardMode}
+      renderBar={(edges) => <TitleBar {...barProps} edges={edges} onBack={finishEditing} />}
+      keypad={keypad}
+    >
       <View onLayout={measureGridArea} style={styles.gridArea}>
         <CellGrid store={store} maxHeight={gridArea.height} />
       </View>

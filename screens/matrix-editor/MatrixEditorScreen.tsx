@@ -2,7 +2,7 @@ import { useMemo, useState } from 'react';
 import { useStore } from 'zustand';
 
 import { IconButton } from '@/components/IconButton';
-import { navigateBack, ScreenFrame } from '@/components/ScreenFrame';
+import { ScreenFrame } from '@/components/ScreenFrame';
 import { UnsavedChangesGuard } from '@/components/UnsavedChangesGuard';
 import { useServices } from '@/lib/services';
 import { useDefinitionsStore, useSettingsStore } from '@/stores/hooks';
@@ -27,24 +27,24 @@ export function MatrixEditorScreen() {
   const isEditingCell = useStore(store, (state) => state.activeCell !== null);
   const hasChanges = useStore(store, hasUnsavedCells);
   const [isMenuOpen, setIsMenuOpen] = useState(false);
+  const barProps = {
+    title: 'Matrix Editor',
+    action: (
+      <IconButton icon="ellipsis-horizontal" accessibilityLabel="Matrix options" onPress={() => setIsMenuOpen(true)} />
+    ),
+  };
 
   return (
-    <ScreenFrame
-      title="Matrix Editor"
-      hasBackdrop={!isEditingCell}
-      action={
-        <IconButton
-          icon="ellipsis-horizontal"
-          accessibilityLabel="Matrix options"
-          onPress={() => setIsMenuOpen(true)}
-        />
-      }
-      footer={!isEditingCell && <SaveButton store={store} savedMatrices={savedMatrices} />}
-      onBack={isEditingCell ? () => store.getState().activateCell(null) : navigateBack}
-    >
-      {isEditingCell ? <CellEditor store={store} /> : <MatrixOverview store={store} savedMatrices={savedMatrices} />}
+    <>
+      {isEditingCell ? (
+        <CellEditor {...barProps} store={store} />
+      ) : (
+        <ScreenFrame {...barProps} footer={<SaveButton store={store} savedMatrices={savedMatrices} />}>
+          <MatrixOverview store={store} savedMatrices={savedMatrices} />
+        </ScreenFrame>
+      )}
       {isMenuOpen && <MatrixMenu store={store} onClose={() => setIsMenuOpen(false)} />}
       <UnsavedChangesGuard hasChanges={hasChanges} message={UNSAVED_CELLS_MESSAGE} />
-    </ScreenFrame>
+    </>
   );
 }

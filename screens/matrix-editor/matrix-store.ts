@@ -45,7 +45,7 @@ export interface MatrixState {
 
 export type MatrixStore = StoreApi<MatrixState>;
 
-export const UNSAVED_CELLS_MESSAGE = "The cells you changed in this matrix aren't saved.";
+export const UNSAVED_CELLS_MESSAGE = "The cells you changed aren't saved.";
 
 export function hasUnsavedCells({ draft, baseline }: MatrixState): boolean {
   return JSON.stringify(draft.cells) !== JSON.stringify(baseline.cells);

@@ -4,7 +4,7 @@ import { COMMIT_BUDGET_MS } from '@/lib/engine/budgets';
 import { useCalculatorStore } from '@/stores/hooks';
 
 import { Notice } from './Notice';
-import { PillRow } from './PillRow';
+import { ScrollingLine } from './ScrollingLine';
 
 const LIVE_TIMEOUT_HINT = `Or press = to give it up to ${COMMIT_BUDGET_MS / 1000} seconds.`;
 
@@ -35,11 +35,11 @@ export function ErrorOutput({ result, isLive }: ErrorOutputProps) {
   return (
     <>
       <Notice {...noticeProps} tone="error" />
-      <PillRow>
+      <ScrollingLine>
         {followUps.map((action) => (
           <DisplayButton key={action.label} label={action.label} onPress={() => runResultAction(action)} />
         ))}
-      </PillRow>
+      </ScrollingLine>
     </>
   );
 }

@@ -9,7 +9,7 @@ import type { Size } from '@/components/use-layout-size';
 import { formatSpeech } from '@/engine/syntax/speech';
 import { useCalculatorStore, useDraftStore } from '@/stores/hooks';
 
-import { PillRow } from './PillRow';
+import { ScrollingLine } from './ScrollingLine';
 
 const SUGGESTIONS = [
   { input: '1/3+1/6', latex: '\\tfrac{1}{3}+\\tfrac{1}{6}' },
@@ -54,7 +54,11 @@ export function IdleOutput({ size }: { size: Size }) {
       <ControlText variant="overline" color="displaySecondary">
         Try this
       </ControlText>
-      {size.height >= TWO_ROW_HEIGHT ? <View style={styles.grid}>{buttons}</View> : <PillRow>{buttons}</PillRow>}
+      {size.height >= TWO_ROW_HEIGHT ? (
+        <View style={styles.grid}>{buttons}</View>
+      ) : (
+        <ScrollingLine>{buttons}</ScrollingLine>
+      )}
     </View>
   );
 }

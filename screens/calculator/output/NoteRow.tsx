@@ -7,18 +7,18 @@ import type { Theme } from '@/constants/theme';
 import type { ResultNote } from '@/engine/protocol';
 import { useCalculatorStore } from '@/stores/hooks';
 
-import { PillRow } from './PillRow';
+import { ScrollingLine } from './ScrollingLine';
 
 export const NOTE_HEIGHT = 30;
 
 /** The notes of a result. A tap on a note with an action, such as "Switch to RAD", applies it. */
 export function NoteRow({ notes }: { notes: readonly ResultNote[] }) {
   return (
-    <PillRow>
+    <ScrollingLine>
       {notes.map((note) => (
         <Note key={note.message} {...note} />
       ))}
-    </PillRow>
+    </ScrollingLine>
   );
 }
 

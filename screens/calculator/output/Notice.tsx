@@ -45,7 +45,7 @@ export function Notice({ tone, title, hint, shouldShake, onPress }: NoticeProps)
 
   return (
     <ScrollView keyboardShouldPersistTaps="always" style={styles.viewport} contentContainerStyle={styles.content}>
-      <Entrance role="alert" accessible={onPress === undefined} shouldShake={shouldShake}>
+      <Entrance testID="notice" role="alert" accessible={onPress === undefined} shouldShake={shouldShake}>
         {onPress === undefined ? (
           <View style={cardStyle}>{content}</View>
         ) : (

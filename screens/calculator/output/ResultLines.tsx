@@ -6,17 +6,17 @@ import { useTheme } from '@/components/theme/use-theme';
 import type { Size } from '@/components/use-layout-size';
 import { fitLatex } from '@/lib/typesetting/fit';
 
-import { PillRow } from './PillRow';
 import {
   computeResultLayout,
+  GLYPH_OVERHANG,
   LINE_GAP,
   PILL_CLEARANCE,
   PILL_WIDTH,
   SECONDARY_FONT_SIZE,
-  SECONDARY_HEIGHT,
   VERTICAL_PADDING,
 } from './result-layout';
 import type { ResultSummary, SummaryLine } from './result-summary';
+import { ScrollingLine } from './ScrollingLine';
 
 /** The average advance of a character in the UI font. */
 const CHARACTER_WIDTH_EM = 0.6;
@@ -29,55 +29,46 @@ interface ResultLinesProps {
 }
 
 export function ResultLines({ summary: { primary, secondary }, area, notesHeight }: ResultLinesProps) {
-  const { color } = useTheme();
-  const primarySize = measureLine(primary, true);
-  const secondaryWidth = secondary === null ? 0 : measureLine(secondary, false).width * SECONDARY_FONT_SIZE;
+  const { color, typography } = useTheme();
   const { fontSize, isSecondaryBeside, isFullWidth } = computeResultLayout({
     area,
-    primary: primarySize,
-    secondaryWidth,
     notesHeight,
+    primary: measureLine(primary, true),
+    secondaryWidth: secondary === null ? 0 : measureLine(secondary, false).width * SECONDARY_FONT_SIZE,
   });
-  const heightBelow = isFullWidth ? PILL_CLEARANCE - VERTICAL_PADDING : 0;
+  const hasLineBelow = secondary !== null && !isSecondaryBeside;
+  const bottomSpacing = { minHeight: isFullWidth ? PILL_CLEARANCE - VERTICAL_PADDING : 0, paddingBottom: notesHeight };
 
-  const secondaryLine = secondary && (
-    <PillRow>
-      {'text' in secondary ? (
-        <ControlText variant="resultDecimal" color="displaySecondary">
-          {secondary.text}
-        </ControlText>
-      ) : (
-        <MathView
-          latex={secondary.latex}
-          size={SECONDARY_FONT_SIZE}
-          color={color.displaySecondary}
-          style={styles.secondaryMath}
-        />
-      )}
-    </PillRow>
-  );
+  const primaryLine =
+    'text' in primary ? (
+      <ControlText
+        variant="resultVerbal"
+        color="displayPrimary"
+        style={{ fontSize: Math.min(fontSize, typography.resultVerbal.fontSize) }}
+      >
+        {primary.text}
+      </ControlText>
+    ) : (
+      <MathView bold latex={primary.latex} size={fontSize} color={color.displayPrimary} style={styles.math} />
+    );
+  const secondaryLine =
+    secondary &&
+    ('text' in secondary ? (
+      <ControlText variant="resultDecimal" color="displaySecondary">
+        {secondary.text}
+      </ControlText>
+    ) : (
+      <MathView latex={secondary.latex} size={SECONDARY_FONT_SIZE} color={color.displaySecondary} style={styles.math} />
+    ));
 
   return (
     <View style={[styles.lines, { minHeight: area.height }]}>
-      <View style={[styles.primaryRow, !isFullWidth && styles.besidePill]}>
-        {'text' in primary ? (
-          <ControlText adjustsFontSizeToFit variant="resultVerbal" color="displayPrimary">
-            {primary.text}
-          </ControlText>
-        ) : (
-          <MathView
-            bold
-            overflow="scroll"
-            latex={primary.latex}
-            size={fontSize}
-            color={color.displayPrimary}
-            style={[styles.primaryMath, { width: Math.ceil(primarySize.width * fontSize) }]}
-          />
-        )}
-        {isSecondaryBeside && <View style={styles.fill}>{secondaryLine}</View>}
-      </View>
-      <View style={[styles.besidePill, { minHeight: heightBelow, paddingBottom: notesHeight }]}>
-        {!isSecondaryBeside && secondaryLine}
+      <ScrollingLine style={[styles.primaryLine, !isFullWidth && styles.besidePill]}>
+        {primaryLine}
+        {isSecondaryBeside && <View style={styles.lineBeside}>{secondaryLine}</View>}
+      </ScrollingLine>
+      <View style={[styles.besidePill, hasLineBelow && styles.lineBelow, bottomSpacing]}>
+        {hasLineBelow && <ScrollingLine>{secondaryLine}</ScrollingLine>}
       </View>
     </View>
   );
@@ -90,10 +81,10 @@ function measureLine(line: SummaryLine, bold: boolean): Size {
 }
 
 const styles = StyleSheet.create({
-  lines: { justifyContent: 'center', paddingVertical: VERTICAL_PADDING },
-  primaryRow: { flexDirection: 'row', alignItems: 'center', gap: LINE_GAP, flexGrow: 1 },
-  primaryMath: { maxWidth: '100%', alignSelf: 'center' },
-  secondaryMath: { minHeight: SECONDARY_HEIGHT, justifyContent: 'center' },
+  lines: { paddingVertical: VERTICAL_PADDING },
+  primaryLine: { flexGrow: 3 },
+  lineBelow: { flexGrow: 1 },
+  lineBeside: { marginLeft: LINE_GAP / 2 },
+  math: { padding: GLYPH_OVERHANG },
   besidePill: { marginRight: PILL_WIDTH },
-  fill: { flex: 1 },
 });

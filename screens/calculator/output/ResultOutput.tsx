@@ -51,7 +51,12 @@ export function ResultOutput({ evaluation, size, displayMode, hasLiveSteps, isSa
         accessibilityHint="Opens the details"
         onPress={openDetail}
       >
-        <ResultLines summary={summary} area={size} notesHeight={notes.length === 0 ? 0 : NOTE_HEIGHT} />
+        <ResultLines
+          key={displayMode}
+          summary={summary}
+          area={size}
+          notesHeight={notes.length === 0 ? 0 : NOTE_HEIGHT}
+        />
       </Touchable>
       <View style={styles.bottomRow}>
         <View style={styles.notes}>{notes.length > 0 && <NoteRow notes={notes} />}</View>

@@ -1,14 +1,19 @@
 import type { Size } from '@/components/use-layout-size';
 
 export const SECONDARY_FONT_SIZE = 18;
-const MIN_PRIMARY_FONT_SIZE = 18;
+/** Wider math scrolls. */
+const MIN_WIDE_FONT_SIZE = 18;
+/** Taller math takes height from the input. */
+const MIN_TALL_FONT_SIZE = 14;
 /** The width of the white pill and the gap before it. */
-export const PILL_WIDTH = 92;
+export const PILL_WIDTH = 94;
 
 /** The distance from the bottom of the output area to the top of the white pill. */
 export const PILL_CLEARANCE = 48;
-export const SECONDARY_HEIGHT = 26;
-export const VERTICAL_PADDING = 8;
+export const SECONDARY_HEIGHT = 24;
+export const VERTICAL_PADDING = 7;
+/** The padding around math, into which italic glyphs extend. */
+export const GLYPH_OVERHANG = 2;
 export const LINE_GAP = 12;
 const MAX_SINGLE_LINE_HEIGHT_EM = 1.5;
 
@@ -31,15 +36,27 @@ export interface ResultLayout {
 
 /** Returns the arrangement of the result lines around the pill in which the primary line is largest. */
 export function computeResultLayout({ area, primary, secondaryWidth, notesHeight }: ResultMeasurements): ResultLayout {
-  const maxFontSize = primary.height > MAX_SINGLE_LINE_HEIGHT_EM ? 32 : 38;
+  const isStacked = primary.height > MAX_SINGLE_LINE_HEIGHT_EM;
+  const maxFontSize = isStacked ? 32 : 38;
 
-  function measureLayout(isSecondaryBeside: boolean, isFullWidth: boolean): ResultLayout {
+  function measureLayout(isSecondaryBeside: boolean, isFullWidth: boolean) {
     const heightBelow = notesHeight + (secondaryWidth > 0 && !isSecondaryBeside ? SECONDARY_HEIGHT : 0);
     const reservedHeight = Math.max(heightBelow + VERTICAL_PADDING, isFullWidth ? PILL_CLEARANCE : 0);
     const height = area.height - reservedHeight - VERTICAL_PADDING;
     const width = area.width - (isFullWidth ? 0 : PILL_WIDTH) - (isSecondaryBeside ? secondaryWidth + LINE_GAP : 0);
-    const fontSize = Math.min(maxFontSize, width / primary.width, height / primary.height);
-    return { fontSize, isSecondaryBeside, isFullWidth };
+    const sizeForWidth = (width - 2 * GLYPH_OVERHANG) / primary.width;
+    const sizeForHeight = (height - 2 * GLYPH_OVERHANG) / primary.height;
+    const minSizeForHeight = isStacked ? MIN_TALL_FONT_SIZE : MIN_WIDE_FONT_SIZE;
+    return {
+      fittingSize: Math.min(maxFontSize, sizeForWidth, sizeForHeight),
+      fontSize: Math.min(
+        maxFontSize,
+        Math.max(sizeForWidth, MIN_WIDE_FONT_SIZE),
+        Math.max(sizeForHeight, minSizeForHeight),
+      ),
+      isSecondaryBeside,
+      isFullWidth,
+    };
   }
 
   // In order of preference, which decides a tie.
@@ -49,6 +66,5 @@ export function computeResultLayout({ area, primary, secondaryWidth, notesHeight
     measureLayout(true, false),
     measureLayout(true, true),
   ];
-  const bestLayout = layouts.reduce((best, layout) => (layout.fontSize > best.fontSize ? layout : best));
-  return { ...bestLayout, fontSize: Math.max(MIN_PRIMARY_FONT_SIZE, bestLayout.fontSize) };
+  return layouts.reduce((best, layout) => (layout.fittingSize > best.fittingSize ? layout : best));
 }

@@ -4,6 +4,8 @@ import { getResultLines, type ResultLine } from '@/lib/result-display';
 
 import type { DisplayMode } from '../use-display-mode';
 
+const MAX_MATRIX_ROW_COUNT = 4;
+
 export type SummaryLine = { speech: string } & ({ latex: string } | { text: string });
 
 /** The two lines of the output area. */
@@ -15,8 +17,13 @@ export interface ResultSummary {
 export function summarizeResult(result: EvalResult, displayMode: DisplayMode, notation: Notation): ResultSummary {
   const { exact, decimal } = getResultLines(result, notation);
   const orderedLines = displayMode === 'exactFirst' ? [exact, decimal] : [decimal, exact];
-  const [firstLine, secondLine] = orderedLines.filter((line) => line !== null);
+  // Two matrices do not fit, so the toggle alone reaches a matrix's other form.
+  const [firstLine, secondLine] = orderedLines
+    .filter((line) => line !== null)
+    .slice(0, result.matrixCells === null ? 2 : 1);
   if (result.isVerbal || firstLine === undefined) return { primary: createTextLine(result.exact), secondary: null };
+  const matrixName = nameLargeMatrix(result);
+  if (matrixName !== null) return { primary: matrixName, secondary: null };
 
   const isFirstRounded = firstLine === decimal && (result.isApproxRounded || exact === null);
   const isSecondRounded = secondLine === decimal && result.isApproxRounded;
@@ -49,6 +56,12 @@ function prefixRelation({ latex, text, speech, isStatement }: ResultLine, isRoun
 function countSolutions({ solutionDetails }: EvalResult): SummaryLine | null {
   const isCountable = solutionDetails.length > 1 && solutionDetails.every(({ domain }) => domain !== null);
   return isCountable ? createTextLine(`${solutionDetails.length} solutions`) : null;
+}
+
+function nameLargeMatrix({ matrixCells }: EvalResult): SummaryLine | null {
+  if (matrixCells === null) return null;
+  const [rowCount, columnCount] = [matrixCells.length, matrixCells[0].length];
+  return rowCount > MAX_MATRIX_ROW_COUNT ? createTextLine(`${rowCount} × ${columnCount} matrix`) : null;
 }
 
 function compactLine(line: ResultLine): ResultLine {

@@ -1,0 +1,48 @@
+import { type ReactNode, useState } from 'react';
+import { ScrollView, type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
+
+import { ControlText } from '@/components/AppText';
+import { useLayoutSize } from '@/components/use-layout-size';
+
+/** Layout rounds widths to whole pixels. */
+const WIDTH_TOLERANCE = 2;
+
+interface ScrollingLineProps {
+  style?: StyleProp<ViewStyle>;
+  children: ReactNode;
+}
+
+/** A line that scrolls sideways. An ellipsis marks hidden content, so that a clipped number never looks complete. */
+export function ScrollingLine({ style, children }: ScrollingLineProps) {
+  const [{ width }, measureLine] = useLayoutSize({ width: Infinity, height: 0 });
+  const [contentWidth, setContentWidth] = useState(0);
+  const [isAtEnd, setIsAtEnd] = useState(false);
+  return (
+    <View onLayout={measureLine} style={[styles.line, style]}>
+      <ScrollView
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        keyboardShouldPersistTaps="always"
+        scrollEventThrottle={16}
+        onContentSizeChange={(newWidth) => setContentWidth(newWidth)}
+        onScroll={({ nativeEvent: { contentOffset, layoutMeasurement, contentSize } }) =>
+          setIsAtEnd(contentOffset.x + layoutMeasurement.width >= contentSize.width - WIDTH_TOLERANCE)
+        }
+        contentContainerStyle={styles.content}
+      >
+        {children}
+      </ScrollView>
+      {contentWidth > width + WIDTH_TOLERANCE && (
+        <ControlText aria-hidden variant="resultDecimal" color="displayPrimary" style={isAtEnd && styles.hidden}>
+          …
+        </ControlText>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  line: { flexDirection: 'row', alignItems: 'center', gap: 2 },
+  content: { alignItems: 'center', gap: 6 },
+  hidden: { opacity: 0 },
+});
