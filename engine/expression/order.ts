@@ -9,7 +9,7 @@ import type { Expression } from './types';
 import { getFreeVariables, hasFreeVariables } from './variables';
 
 /** Letters that are conventionally variables; the others are conventionally coefficients. */
-const MAIN_VARIABLES = ['x', 'y', 'z', 't', 'u', 'v', 'w', 'θ'];
+const MAIN_VARIABLES = ['x', 'y', 'z', 't', 'u', 'v', 'w', 'θ', 'λ'];
 const FUNCTION_ORDER = Object.keys(BUILTIN_FUNCTIONS);
 
 type SortKey = readonly (number | string)[];

@@ -4,7 +4,6 @@ import {
   createNumber,
   createPower,
   createProduct,
-  createSum,
   NEGATIVE_ONE,
   ONE_HALF,
 } from '@/engine/expression/create';
@@ -111,13 +110,14 @@ export function convertPowerToRoot({ base, exponent }: PowerNode): Expression | 
   return createCall(index === 2n ? 'sqrt' : 'cbrt', base);
 }
 
-/** Writes `-x^2+1` as `1-x^2`, as textbooks do inside a bracket, a radical or a denominator. */
+/** Writes `-x^2+1` as `1-x^2`, as textbooks do inside a bracket, a radical or a denominator. Keeps `-b+sqrt(d)`. */
 export function leadWithPositiveTerm(expression: Expression): Expression {
-  if (expression.kind !== 'sum' || expression.terms.length !== 2 || expression.isChanged) return expression;
+  if (expression.kind !== 'sum' || expression.terms.length !== 2) return expression;
   const [firstTerm, secondTerm] = expression.terms;
   const hasLeadingMinusOnly = removeLeadingMinus(firstTerm) !== null && removeLeadingMinus(secondTerm) === null;
+  if (getFactors(secondTerm).some(isSquareRoot)) return expression;
   return hasLeadingMinusOnly && containsNode(firstTerm, (node) => node.kind === 'symbol')
-    ? createSum(secondTerm, firstTerm)
+    ? { ...expression, terms: [secondTerm, firstTerm] }
     : expression;
 }
 

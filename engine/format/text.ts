@@ -29,7 +29,7 @@ const TEXT_NOTATION: Notation = {
     return `${bracketBelow(PRECEDENCE.product, numerator, this).source}/${bracketBelow(PRECEDENCE.power, denominator, this).source}`;
   },
   printProduct(factors) {
-    const sources = factors.map((factor) => factor.source);
+    const sources = factors.map((factor) => bracketBelow(PRECEDENCE.product, factor, this).source);
     const isImaginaryLiteral = sources.length === 2 && sources[1] === 'i' && /^[\d.]+$/.test(sources[0]);
     return sources.join(isImaginaryLiteral ? '' : '*');
   },

@@ -51,12 +51,14 @@ function convertDecimalText(text: string): Expression {
 }
 
 /**
- * Returns a display-only copy of `value` with each constant part rounded to `precision` digits, or null when no digit
+ * Returns a display-only copy of `value` rounded to `precision` digits, except for exact terms with unknowns, or null when no digit
  * of some part can be established.
  */
 export function roundForDisplay(value: Expression, precision: number): Expression | null {
   let isEstablished = true;
   const rounded = replaceOutermost(value, (node) => {
+    if (node.kind !== 'relation' && node.kind !== 'logic' && hasFreeVariables(node) && !isNumericOnly(node))
+      return node;
     const isScalarConstant =
       node.kind !== 'list' && node.kind !== 'set' && !hasFreeVariables(node) && !containsConstant(node, 'inf');
     if (!isScalarConstant) return null;

@@ -24,7 +24,7 @@ export const LIMIT_RULES = {
   limitExponentiate: { title: 'Raise e to that limit', formula: latex`\lim e^{u}=e^{\lim u}` },
   limitFactor: { title: 'Factor the numerator and the denominator' },
   limitCancelFactor: { title: 'Cancel the common factor' },
-  limitCombineFractions: { title: 'Write as one fraction in lowest terms' },
+  limitCombineFractions: { title: 'Combine over a common denominator' },
   limitByConjugate: { title: 'Multiply and divide by the conjugate' },
   limitConjugateProduct: { title: 'Difference of squares', formula: latex`(a-b)(a+b)=a^{2}-b^{2}` },
   standardLimit: { title: 'Standard limit' },

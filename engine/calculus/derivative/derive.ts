@@ -5,6 +5,7 @@ import { MathError, UnsolvedError } from '@/engine/derivation/errors';
 import type { Derivation, DerivationStep } from '@/engine/derivation/types';
 import { createCall, createEquation, createNumber, createSymbol, markChanged } from '@/engine/expression/create';
 import { equalsNumber, getInteger } from '@/engine/expression/inspect';
+import { getChildren, getStructuralKey, mapChildren } from '@/engine/expression/traverse';
 import type { Expression } from '@/engine/expression/types';
 import { formatText } from '@/engine/format/text';
 import { verifyDerivative } from '@/engine/verify/derivative';
@@ -24,7 +25,7 @@ export interface DerivativeProblem {
 
 function deriveFirstDerivative(expression: Expression, variable: string): Derivation {
   const tree = buildRuleTree(expression, variable);
-  const { steps, lastShown } = listDerivativeSteps(tree, variable);
+  const { steps, lastShown } = listDerivativeSteps(tree);
   const result = simplifyExpression(evaluateExact(tree.derivative));
   if (verifyDerivative(result, expression, variable) === 'refuted') throw new UnsolvedError('unsolved');
   return {
@@ -33,11 +34,21 @@ function deriveFirstDerivative(expression: Expression, variable: string): Deriva
   };
 }
 
+/** Lets the steps take the terms or factors in the order in which the user wrote them. */
+function restoreWrittenOrder(normalForm: Expression, written: Expression): Expression {
+  if (written.kind !== normalForm.kind || (written.kind !== 'sum' && written.kind !== 'product')) return normalForm;
+  const reordered = mapChildren(written, (operand) => evaluateExact(operand));
+  const [writtenKeys, normalKeys] = [reordered, normalForm].map((node) =>
+    getChildren(node).map(getStructuralKey).sort().join(),
+  );
+  return writtenKeys === normalKeys ? reordered : normalForm;
+}
+
 export function deriveDerivative({ expression, variable, order }: DerivativeProblem): Derivation {
   const finalOrder = Number(getInteger(order) ?? -1);
   if (finalOrder < 0 || finalOrder > MAX_ORDER) throw new MathError('invalidDerivativeOrder', { maximum: MAX_ORDER });
   let result = evaluateExact(expression);
-  if (finalOrder === 1) return deriveFirstDerivative(result, variable);
+  if (finalOrder === 1) return deriveFirstDerivative(restoreWrittenOrder(result, expression), variable);
 
   const steps: DerivationStep[] = [];
   for (let currentOrder = 1; currentOrder <= finalOrder; currentOrder += 1) {

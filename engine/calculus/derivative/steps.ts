@@ -34,12 +34,12 @@ function listOuterFunctionSteps({ expression, match }: RuleTree): DerivationStep
 }
 
 /** Returns the steps of `tree` as one step that is named after its outermost rule. */
-function nestSteps(tree: RuleTree, variable: string): DerivationStep {
-  const { expression, match, children, derivative } = tree;
+function nestSteps(tree: RuleTree): DerivationStep {
+  const { expression, variable, match, children, derivative } = tree;
   const result = markChanged(derivative);
   const working = match.combineDerivatives(children.map((child) => child.derivative));
   const showsWorking = children.length > 0 && formatText(working) !== formatText(derivative);
-  const substeps = [...listOuterFunctionSteps(tree), ...children.map((child) => nestSteps(child, variable))];
+  const substeps = [...listOuterFunctionSteps(tree), ...children.map(nestSteps)];
   return createStep(
     match.ruleId,
     createEquation(createDerivative(expression, variable), showsWorking ? createEquation(working, result) : result),
@@ -48,18 +48,15 @@ function nestSteps(tree: RuleTree, variable: string): DerivationStep {
 }
 
 /** Returns the steps of `tree`, and the unsimplified derivative that the last of them shows. */
-export function listDerivativeSteps(
-  tree: RuleTree,
-  variable: string,
-): { steps: DerivationStep[]; lastShown: Expression } {
-  const { match, children } = tree;
-  if (children.length === 0) return { steps: [nestSteps(tree, variable)], lastShown: tree.derivative };
+export function listDerivativeSteps(tree: RuleTree): { steps: DerivationStep[]; lastShown: Expression } {
+  const { variable, match, children } = tree;
+  if (children.length === 0) return { steps: [nestSteps(tree)], lastShown: tree.derivative };
   const pending = match.combineDerivatives(match.parts.map((part) => markChanged(createDerivative(part, variable))));
   const lastShown = match.combineDerivatives(children.map((child) => markChanged(child.derivative)));
   const steps = [
     createStep(match.ruleId, pending, { substeps: listOuterFunctionSteps(tree) }),
     createStep(PART_RULES[match.ruleId] ?? 'differentiateRemainingPart', lastShown, {
-      substeps: children.map((child) => nestSteps(child, variable)),
+      substeps: children.map(nestSteps),
     }),
   ];
   return { steps, lastShown };

@@ -1,3 +1,4 @@
+import { expandExpression } from '@/engine/algebra/polynomial';
 import { evaluateFiniteValue } from '@/engine/calculus/limit/continuity';
 import { createNumber, createSymbol } from '@/engine/expression/create';
 import {
@@ -12,7 +13,7 @@ import type { Expression } from '@/engine/expression/types';
 
 import { differentiateExpression } from './differentiate';
 
-const MAX_DERIVATIVE_NODE_COUNT = 600;
+const MAX_DERIVATIVE_NODE_COUNT = 1500;
 
 export interface TaylorProblem {
   expression: Expression;
@@ -46,7 +47,8 @@ export function* generateTaylorTerms(problem: TaylorProblem): Generator<TaylorTe
   for (let order = 0; order <= degree; order += 1) {
     if (order > 0) {
       if (countNodes(derivative) > MAX_DERIVATIVE_NODE_COUNT) return;
-      derivative = differentiateExpression(derivative, variable);
+      // Expanding collects like terms, without which each derivative is several times larger than the last.
+      derivative = expandExpression(differentiateExpression(derivative, variable));
       factorial *= BigInt(order);
     }
     const derivativeValue = evaluateFiniteValue(replaceVariable(derivative, variable, point));

@@ -44,7 +44,9 @@ function findOneSidedSign(expression: Expression, search: LimitSearch, order: nu
   const value = search.findValue(expression);
   if (value === null || !equalsNumber(value, 0)) return value && getValueSign(value);
   const termSigns = new Set(
-    expression.kind === 'sum' ? expression.terms.map((term) => findOneSidedSign(term, search, order)) : [null],
+    expression.kind === 'sum'
+      ? expression.terms.map((term) => findOneSidedSign(term, search, MAX_DERIVATIVE_ORDER))
+      : [null],
   );
   if (termSigns.size === 1 && !termSigns.has(null)) return [...termSigns][0];
   if (

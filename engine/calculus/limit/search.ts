@@ -5,7 +5,7 @@ import type { Expression } from '@/engine/expression/types';
 import { containsVariable } from '@/engine/expression/variables';
 
 import { evaluateFiniteValue } from './continuity';
-import { cancelCommonFactors } from './methods/cancellation';
+import { cancelCommonFactors, combineInnerFractions } from './methods/cancellation';
 import { multiplyByConjugate } from './methods/conjugate';
 import { applyFunctionDefinitions } from './methods/definitions';
 import { keepDominantTerms } from './methods/dominant-terms';
@@ -47,6 +47,7 @@ const GENERAL_METHODS = [
 ];
 const METHODS_AT_FINITE_POINT: readonly LimitMethod[] = [
   ...DIRECT_METHODS,
+  combineInnerFractions,
   cancelCommonFactors,
   ...GENERAL_METHODS,
   keepDominantTerms,
@@ -55,6 +56,7 @@ const METHODS_AT_FINITE_POINT: readonly LimitMethod[] = [
 const METHODS_AT_INFINITY: readonly LimitMethod[] = [
   ...DIRECT_METHODS,
   keepDominantTerms,
+  combineInnerFractions,
   cancelCommonFactors,
   ...GENERAL_METHODS,
   rewriteProductAsExponential,

@@ -16,7 +16,7 @@ import type { LimitSearch } from '../types';
 const PRODUCT_COST = 2;
 
 function deriveThroughLogarithm(expression: Expression, search: LimitSearch, cost: number): Derivation | null {
-  const sign = findEventualSign(expression, search);
+  const sign = search.remainingDepth < cost ? null : findEventualSign(expression, search);
   if (!sign) return null;
   const logarithms = getFactors(expression).map((factor) => {
     const { base, exponent } = splitPower(factor);

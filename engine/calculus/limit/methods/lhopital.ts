@@ -3,9 +3,8 @@ import { createDerivative } from '@/engine/calculus/derivative/steps';
 import { createStep } from '@/engine/derivation/create';
 import type { Derivation } from '@/engine/derivation/types';
 import { createEquation, createProduct, createQuotient, markChanged, ONE } from '@/engine/expression/create';
-import { equalsNumber, getInfinitySign } from '@/engine/expression/inspect';
+import { equalsNumber, getInfinitySign, hasNegativeCoefficient, splitPower } from '@/engine/expression/inspect';
 import { divideExpressions, multiplyExpressions } from '@/engine/expression/normal-form';
-import { splitQuotient } from '@/engine/expression/split';
 import { countNodes } from '@/engine/expression/traverse';
 import type { Expression, ProductNode } from '@/engine/expression/types';
 import { containsVariable } from '@/engine/expression/variables';
@@ -40,6 +39,14 @@ function readIndeterminateQuotient(
   return { parts, derivatives: parts.map((part) => differentiateExpression(part, variable)), isZeroOverZero };
 }
 
+/** The normal form of x/e^x is x*e^(-x), so any negative exponent marks a divisor. */
+function getWrittenDenominator({ factors }: ProductNode): Expression {
+  return divideExpressions(
+    ONE,
+    createProduct(...factors.filter((factor) => hasNegativeCoefficient(splitPower(factor).exponent))),
+  );
+}
+
 function measureDerivatives({ derivatives }: IndeterminateQuotient): number {
   return countNodes(divideExpressions(derivatives[0], derivatives[1]));
 }
@@ -65,7 +72,7 @@ export function applyLhopitalRule(expression: Expression, search: LimitSearch): 
     !isSmooth(expression, variable)
   )
     return null;
-  const writtenQuotient = readIndeterminateQuotient(expression, splitQuotient(expression).denominator, search);
+  const writtenQuotient = readIndeterminateQuotient(expression, getWrittenDenominator(expression), search);
   const quotient = writtenQuotient ?? rewriteAsQuotient(expression, search);
   if (quotient === null) return null;
 
