@@ -67,6 +67,8 @@ function findParent({ nodes }: EditorDocument, child: SyntaxNode): SyntaxNode | 
 function deleteOpeningBracket(document: EditorDocument, node: BracketedNode): EditorValue {
   const { text } = document;
   const { open, close } = node.brackets;
+  // The parser reads an emptied `|x|` as two opening bars.
+  if (close === null && text.startsWith('||', open.start)) return deleteSpan(document, { ...open, end: open.end + 1 });
   const parent = findParent(document, node);
   if (node.kind === 'group' && close !== null && !hasVisibleClosingBracket(document, node)) {
     const value = parent?.kind === 'product' ? deleteInFraction(document, parent, node) : null;

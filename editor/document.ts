@@ -12,7 +12,8 @@ import { listCursorStops, listRows } from './cursor-stops';
 export interface EditorDocument {
   readonly text: string;
   readonly definitions: readonly DefinitionSignature[];
-  /** The nodes of the syntax tree, each before its children. */
+  readonly tree: SyntaxNode;
+  /** The nodes of `tree`, each before its children. */
   readonly nodes: readonly SyntaxNode[];
   readonly layout: Row;
   readonly stops: readonly CursorStop[];
@@ -20,11 +21,18 @@ export interface EditorDocument {
 
 export type BracketedNode = Extract<SyntaxNode, { brackets: unknown }> & { readonly brackets: Brackets };
 
+/** After a key press, the input, its hint, the chips and the next command all need the same document. */
+const latestDocuments = new WeakMap<readonly DefinitionSignature[], EditorDocument>();
+
 export function createDocument(text: string, definitions: readonly DefinitionSignature[]): EditorDocument {
+  const latestDocument = latestDocuments.get(definitions);
+  if (latestDocument?.text === text) return latestDocument;
   // Input that is past the engine's length limit is still typeset, so that it can be shortened.
   const { tree } = parseInput(text, { definitions, maxLength: MAX_DEFINITION_BODY_LENGTH });
   const layout = layOutTree(tree, { text, isEditable: true });
-  return { text, definitions, nodes: listNodes(tree), layout, stops: listCursorStops(layout) };
+  const document = { text, definitions, tree, nodes: listNodes(tree), layout, stops: listCursorStops(layout) };
+  latestDocuments.set(definitions, document);
+  return document;
 }
 
 export function isBracketed(node: SyntaxNode): node is BracketedNode {

@@ -73,7 +73,7 @@ describe('delete', () => {
     ['sin(30)‸', 'sin(30‸'],
   ])('removes one symbol from %s', expectDeletion);
 
-  it.each(['sin(‸)', 'sin()‸', '√(‸)', '(‸)/()', '()/(‸)', 'e^(‸)', 'd/dx(‸)', '∫(‸,x,,)', 'Σ(,k,‸,)', '{‸}'])(
+  it.each(['sin(‸)', 'sin()‸', '√(‸)', '(‸)/()', '()/(‸)', 'e^(‸)', 'd/dx(‸)', '∫(‸,x,,)', 'Σ(,k,‸,)', '{‸}', '|‸|'])(
     'removes the empty template %s whole',
     (template) => expectDeletion(`1+${template}`, '1+‸'),
   );

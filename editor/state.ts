@@ -1,3 +1,4 @@
+import { removeInvisibleCharacters } from '@/engine/syntax/normalize-characters';
 import type { DefinitionSignature } from '@/engine/syntax/types';
 
 import { findActiveStop } from './cursor-stops';
@@ -10,11 +11,13 @@ import type { EditorCommand, EditorState, EditorValue } from './types';
 const MAX_UNDO_COUNT = 200;
 
 export function createEditorState(text = ''): EditorState {
-  return { text, cursor: text.length, undoStack: [], redoStack: [] };
+  return { ...createValue(text, text.length), undoStack: [], redoStack: [] };
 }
 
-function clampCursor(text: string, cursor: number): EditorValue {
-  return { text, cursor: Math.min(Math.max(cursor, 0), text.length) };
+/** Clamps `cursor`, and drops pasted zero-width characters, which would be cursor positions that cannot be seen. */
+function createValue(text: string, cursor: number): EditorValue {
+  const prefix = text.slice(0, Math.max(cursor, 0));
+  return { text: removeInvisibleCharacters(text), cursor: removeInvisibleCharacters(prefix).length };
 }
 
 /** Plain-text editing can leave the cursor inside a name. A key then acts where the caret is drawn. */
@@ -55,12 +58,12 @@ export function applyCommand(
       return editDocument(deleteBackward);
     case 'paste': {
       const prefix = text.slice(0, cursor) + command.text;
-      return updateValue(state, { text: prefix + text.slice(cursor), cursor: prefix.length });
+      return updateValue(state, createValue(prefix + text.slice(cursor), prefix.length));
     }
     case 'replace':
-      return updateValue(state, clampCursor(command.text, command.cursor ?? command.text.length));
+      return updateValue(state, createValue(command.text, command.cursor ?? command.text.length));
     case 'setCursor':
-      return updateValue(state, clampCursor(text, command.cursor));
+      return updateValue(state, createValue(text, command.cursor));
     case 'clear':
       return updateValue(state, { text: '', cursor: 0 });
     case 'undo': {

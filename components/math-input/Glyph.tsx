@@ -1,6 +1,7 @@
 import { memo } from 'react';
 import { Path, Text } from 'react-native-svg';
 
+import { GLYPH_STROKE_WIDTH } from '@/components/MathDrawing';
 import { PATH_UNITS_PER_EM, type TypesetMath } from '@/lib/typesetting/types';
 
 const DIMMED_OPACITY = 0.55;
@@ -20,11 +21,17 @@ export const Glyph = memo(function Glyph({ math, x, y, scale, color, isDimmed }:
   const sharedProps = {
     transform: `matrix(${scale} 0 0 ${scale} ${Math.round(x * PATH_UNITS_PER_EM)} ${Math.round(y * PATH_UNITS_PER_EM)})`,
     fill: color,
-    fillOpacity: isDimmed ? DIMMED_OPACITY : 1,
+    opacity: isDimmed ? DIMMED_OPACITY : 1,
   };
   return (
     <>
-      <Path d={math.layers.map((layer) => layer.path).join('')} {...sharedProps} />
+      <Path
+        d={math.layers.map((layer) => layer.path).join('')}
+        stroke={color}
+        strokeWidth={GLYPH_STROKE_WIDTH}
+        strokeLinejoin="round"
+        {...sharedProps}
+      />
       {math.fallbackTexts.map((fallback, index) => (
         <Text
           key={index}

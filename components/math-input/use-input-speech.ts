@@ -3,11 +3,11 @@ import { AccessibilityInfo } from 'react-native';
 
 import type { EditorDocument } from '@/editor/document';
 import { describeCursor } from '@/editor/inspect';
-import { formatSpeech } from '@/engine/syntax/speech';
+import { speakNode } from '@/engine/syntax/speech';
 
 /** Returns the input as it is spoken, and announces where the cursor is after it moves or a symbol is deleted. */
 export function useInputSpeech(document: EditorDocument, cursor: number): string {
-  const { text, definitions } = document;
+  const { text, tree } = document;
   const previousValueRef = useRef({ text, cursor });
 
   useEffect(() => {
@@ -18,5 +18,5 @@ export function useInputSpeech(document: EditorDocument, cursor: number): string
       AccessibilityInfo.announceForAccessibility(describeCursor(document, cursor));
   }, [document, text, cursor]);
 
-  return useMemo(() => formatSpeech(text, definitions), [text, definitions]);
+  return useMemo(() => speakNode(tree, text), [tree, text]);
 }

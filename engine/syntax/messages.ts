@@ -4,10 +4,17 @@ import { MAX_NESTING_DEPTH } from '@/engine/builtins/limits';
 
 import type { FunctionReference } from './types';
 
+/** What the keypad shows for the operators that are spelled differently in the text. */
+const KEY_NAMES = new Map([
+  ['*', '×'],
+  ['/', '÷'],
+  ['^', 'the power'],
+]);
+
 export const SYNTAX_MESSAGES = {
   tooLong: (maxLength: number) => `This is too long. The limit is ${maxLength.toLocaleString('en-US')} characters.`,
   tooDeep: `This is nested too deeply. The limit is ${MAX_NESTING_DEPTH} levels.`,
-  missingOperand: (symbol: string) => `Something is missing before ${symbol}`,
+  missingOperand: (symbol: string) => `Something is missing before ${KEY_NAMES.get(symbol) ?? symbol}`,
   misplacedSymbol: (symbol: string) => `${symbol} can't be used here`,
   unmatchedBracket: (bracket: string) => `This ${bracket} has no matching opening bracket`,
   unclosedBar: 'This | has no matching closing bar',
@@ -22,6 +29,7 @@ export const SYNTAX_MESSAGES = {
   misplacedComma: "A comma can't be used here. Put a list in square brackets, as in [1, 2].",
   severalLines: 'Enter one calculation at a time, or one equation on each line',
   unfinishedSystem: 'Enter another equation after the comma',
+  rootDegree: 'Write this root with its degree last, as in root(16, 4)',
   doubleFactorial: "Double factorial isn't supported. For the factorial of a factorial, write (5!)!",
   gravityCall: 'g is a constant (standard gravity), not a function. To multiply, use g×(…).',
   leibnizQuotient: 'Write a derivative as d/dx(…), with the function inside the brackets',
@@ -77,6 +85,11 @@ export function describeUnknownSymbol(symbol: string): string {
     case '->':
     case '→':
       return 'Write a limit with commas, as in lim(sin(x)/x, x, 0)';
+    case '∜':
+      return SYNTAX_MESSAGES.rootDegree;
+    case '..':
+    case '…':
+      return "Surd can't continue a pattern. Use a fraction such as 1/3, or Σ for a sum.";
     case '±':
       return "± isn't supported. Calculate with + and then with −.";
     case ';':

@@ -58,6 +58,10 @@ function normalizeCharacter(characters: readonly string[], index: number): strin
   return (SUBSCRIPTS.has(characters[index - 1]) ? ' ' : '') + (CLEAN_FORMS.get(character) ?? compatibleForm);
 }
 
+export function removeInvisibleCharacters(text: string): string {
+  return text.replace(new RegExp(`[${INVISIBLE_CHARACTERS}]`, 'g'), '');
+}
+
 /** Replaces each typographic variant in `source` with the one spelling that the tokenizer reads. */
 export function normalizeCharacters(source: string): NormalizedText {
   const characters = Array.from(source);

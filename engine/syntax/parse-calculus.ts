@@ -19,6 +19,7 @@ function parseDerivativeOperand(stream: TokenStream, grammar: Grammar): SyntaxNo
   const next = stream.peekToken();
   const isCallForm = (next.type === '(' || next.type === '[') && next.span.start === stream.consumedEnd;
   if (!isCallForm) return stream.parseNested(() => grammar.parseProduct(stream));
+  // An empty template gets the derivative's own hint.
   if (stream.peekToken(1).type === ')' && stream.peekToken(2).type === 'end')
     return parseGroup(stream, grammar, HINTS.derivativeOperand);
   return parseImplicitProduct(stream, grammar.parseFactor, () => stream.peekToken().type === '(');

@@ -1,11 +1,15 @@
 import { type BuiltinName, isNameIn, TRIGONOMETRY_FUNCTIONS } from '@/engine/builtins/functions';
 
 import { convertToOperand, createPlaceholder, type Grammar } from './grammar';
-import { getArgumentHint, HINTS, SYNTAX_MESSAGES } from './messages';
+import { getArgumentHint, SYNTAX_MESSAGES } from './messages';
 import { isAtItemEnd, parseBracketed, parseItem, parseItems, parseSuperscript } from './parse-brackets';
 import { parseImplicitProduct } from './parse-implicit-product';
 import type { TokenStream } from './token-stream';
+import { isOpeningBracket } from './tokens';
 import type { CallSyntax, FunctionReference, SyntaxNode } from './types';
+
+/** Without brackets of their own, these take the rest of the expression: `factor x^2-4`, `diff (x+1)^2`. */
+const COMMAND_NAMES = new Set(['simplify', 'expand', 'factor', 'apart', 'solve', 'diff', 'polar']);
 
 type CallArguments = Pick<CallSyntax, 'args' | 'brackets' | 'direction'>;
 
@@ -42,9 +46,17 @@ function parseBracketedArguments(stream: TokenStream, grammar: Grammar, callee: 
 /** `sin 2x` takes the numbers and names that follow, up to the next function. `√2x` takes one factor. */
 function parseBareArgument(stream: TokenStream, grammar: Grammar, callee: FunctionReference): SyntaxNode {
   if (isAtItemEnd(stream)) return createPlaceholder(stream, getArgumentHint(callee, 0));
+  if (COMMAND_NAMES.has(callee.name))
+    return (callee.name === 'solve' ? grammar.parseExpression : grammar.parseSum)(stream);
   const isRadical = callee.name === 'sqrt' || callee.name === 'cbrt';
   const isBracketed = ['[', '{', '|'].includes(stream.peekToken().type);
-  if (isBracketed) return convertToOperand(grammar.parsePrimary(stream));
+  if (isBracketed) {
+    const argument = grammar.parsePrimary(stream);
+    // `√[3]{8}` is a cube root in LaTeX, and not √3 times 8.
+    if (isRadical && argument.kind === 'list' && isOpeningBracket(stream.peekToken()))
+      stream.reportError(SYNTAX_MESSAGES.rootDegree, argument.span);
+    return convertToOperand(argument);
+  }
   if (isRadical) return grammar.parseFactor(stream);
   return parseImplicitProduct(stream, grammar.parseFactor, () => {
     const { type } = stream.peekToken();
@@ -52,8 +64,15 @@ function parseBareArgument(stream: TokenStream, grammar: Grammar, callee: Functi
   });
 }
 
+function isAtOwnBracket(stream: TokenStream, callee: FunctionReference): boolean {
+  const { type, span } = stream.peekToken();
+  if (type !== '(') return false;
+  const isSpacedCommand = COMMAND_NAMES.has(callee.name) && span.start > stream.consumedEnd;
+  return !isSpacedCommand || stream.listSiblingTokens(1).some((token) => token.type === ',');
+}
+
 function parseArguments(stream: TokenStream, grammar: Grammar, callee: FunctionReference): CallArguments {
-  if (stream.peekToken().type === '(') return parseBracketedArguments(stream, grammar, callee);
+  if (isAtOwnBracket(stream, callee)) return parseBracketedArguments(stream, grammar, callee);
   if (callee.role === 'definition') {
     const category = stream.peekToken().type === 'end' ? 'incomplete' : 'syntax';
     stream.reportError(SYNTAX_MESSAGES.missingCallBrackets(callee.name), stream.peekToken(-1).span, category);

@@ -4,16 +4,7 @@ import { getOperandHint, isAtItemEnd, parseBracketed, parseCollection, parseGrou
 import { parseDerivative, parseIntegral } from './parse-calculus';
 import { createBuiltinCall, parseCall } from './parse-calls';
 import type { TokenStream } from './token-stream';
-import type { TokenType } from './tokens';
 import type { ParseError, SyntaxNode } from './types';
-
-/** The symbols that the keypad shows for operators that are spelled differently in the text. */
-const KEY_SYMBOLS = new Map<TokenType, string>([
-  ['*', '×'],
-  ['/', '÷'],
-  ['^', 'the power'],
-  ['superscriptStart', 'the power'],
-]);
 
 function parseInvalid(stream: TokenStream, message: string, category?: ParseError['category']): SyntaxNode {
   const { span } = stream.consumeToken();
@@ -23,9 +14,12 @@ function parseInvalid(stream: TokenStream, message: string, category?: ParseErro
 
 function parseMissingOperand(stream: TokenStream): SyntaxNode {
   const next = stream.peekToken();
-  if (!isAtItemEnd(stream)) {
-    const span = next.type === 'superscriptStart' ? stream.peekToken(1).span : next.span;
-    stream.reportError(SYNTAX_MESSAGES.missingOperand(KEY_SYMBOLS.get(next.type) ?? stream.getSource(span)), span);
+  if (next.type === 'superscriptStart') {
+    const isRootDegree = stream.getSource(stream.peekToken(3).span) === '√';
+    const message = isRootDegree ? SYNTAX_MESSAGES.rootDegree : SYNTAX_MESSAGES.missingOperand('^');
+    stream.reportError(message, stream.peekToken(1).span);
+  } else if (!isAtItemEnd(stream)) {
+    stream.reportError(SYNTAX_MESSAGES.missingOperand(stream.getSource(next.span)), next.span);
   }
   return createPlaceholder(stream, next.type === '/' ? HINTS.numerator : getOperandHint(stream.peekToken(-1)));
 }

@@ -59,9 +59,12 @@ it.each([
   ['x1x_2theta_1', '(x1 * x_2 * θ_1)'],
 ])('splits the letter run in %s as %s', expectReading);
 
-it.each(['rate', 'time', 'area', 'distance', 'force', 'radius', 'price2'])('reads %s as one undefined word', (word) => {
-  expectReading(word, `?${word}`);
-});
+it.each(['rate', 'time', 'area', 'distance', 'force', 'radius', 'price2', 'tax_rate'])(
+  'reads %s as one undefined word',
+  (word) => {
+    expectReading(word, `?${word}`);
+  },
+);
 
 it.each([
   ['foo(3)', '?foo(3)'],
@@ -93,6 +96,12 @@ it.each([
   ['|a||b|', 'abs(a)*abs(b)'],
   ['5C2/10P3', 'nCr(5,2)/nPr(10,3)'],
   ['20% of 50', '20%*50'],
+  ['1/2 of 10', '1/2*10'],
+  ['diff x^2+x', 'diff(x^2+x)'],
+  ['diff (x+1)^2', 'diff((x+1)^2)'],
+  ['diff (xy,y)', 'diff(xy,y)'],
+  ['solve 2x+3=7', 'solve(2x+3=7)'],
+  ['integrate x^2+1 dx', 'integrate(x^2+1,x)'],
   ['2{3+[4-1]}', '2(3+(4-1))'],
   ['∫x^2 dx+1', 'integrate(x^2,x)+1'],
   ['∫(2t)dt', 'integrate(2t,t)'],
@@ -104,6 +113,8 @@ it.each([
 it.each([
   ['6×7·2÷4−1–1', '6*7*2/4-1-1'],
   ['2**3', '2^3'],
+  ['x != 3', 'x≠3'],
+  ['2x1+3x2=5', '2*x1+3*x2=5'],
   ['SIN(Pi)+ans', 'sin(pi)+Ans'],
   ['cosec(θ)', 'csc(theta)'],
   ['𝑥²+𝑠𝑖𝑛(𝜋)', 'x^2+sin(pi)'],

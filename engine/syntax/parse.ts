@@ -14,8 +14,7 @@ import { isOperandEnd, type Token } from './tokens';
 import type { DefinitionSignature, ParseError, ParseOptions, ParseResult, SyntaxNode } from './types';
 
 const ASSIGNMENT_HEAD = /^\s*([^\s()+\-*/^=,:]+)\s*(?:\(([^()]*)\)\s*)?:=/;
-/** Arithmetic in which the letter x stands for ×, such as `3x4`. */
-const LETTER_AS_TIMES = /^\s*[\d.]+(?:\s*x\s*[\d.]+)+[\s=]*$/i;
+const X_BETWEEN_DIGITS = /x(?<=\d *x)(?= *\d)/gi;
 
 function readAssignmentHead(text: string): DefinitionSignature | null {
   const match = /[:：≔]/.test(text) ? ASSIGNMENT_HEAD.exec(normalizeCharacters(text).text) : null;
@@ -24,6 +23,20 @@ function readAssignmentHead(text: string): DefinitionSignature | null {
   return match[2] === undefined
     ? { type: 'variable', name, params: [] }
     : { type: 'function', name, params: match[2].split(',').map((parameter) => parameter.trim()) };
+}
+
+/** Finds an x that stands for ×, as in `3x4+1` and `6.02 x 10^23`. The unknowns in `2x1+3x2=5` do not. */
+function findLetterUsedAsTimes(text: string): ParseError | null {
+  const isArithmetic = /^[\d\s.+\-*/^()]*=?\s*$/.test(text.replace(X_BETWEEN_DIGITS, '*'));
+  const match = [...text.matchAll(X_BETWEEN_DIGITS)].find(
+    ({ index }) => isArithmetic || /^( |10[\^⁻¹²³⁴-⁹])/.test(text.slice(index + 1)),
+  );
+  if (match === undefined) return null;
+  return {
+    category: 'syntax',
+    message: SYNTAX_MESSAGES.letterAsTimes,
+    span: { start: match.index, end: match.index + 1 },
+  };
 }
 
 /** Parses one expression, or a system of relations that commas separate. */
@@ -57,9 +70,20 @@ function rejectText(text: string, message: string, span: SourceSpan): ParseResul
 function parseTokens(text: string, tokens: readonly Token[], startIndex = 0): ParseResult {
   const stream = new TokenStream(text, tokens, startIndex);
   const tree = parseStatement(stream);
-  const { type, span } = stream.peekToken();
-  if (type !== 'end') return rejectText(text, SYNTAX_MESSAGES.misplacedSymbol(stream.getSource(span)), span);
-  return { tree, error: selectError(stream.errors) };
+  const strayToken = stream.peekToken();
+  if (strayToken.type === 'end') return { tree, error: selectError(stream.errors) };
+  // No rule takes the `d` of `∫x=1 dx`. As an invalid operand it lets the rest be parsed.
+  const { span } = strayToken;
+  const invalidToken: Token = {
+    type: 'invalid',
+    message: SYNTAX_MESSAGES.misplacedSymbol(stream.getSource(span)),
+    span,
+  };
+  return parseTokens(
+    text,
+    tokens.map((token) => (token === strayToken ? invalidToken : token)),
+    startIndex,
+  );
 }
 
 /** Reads `2+3=` as `2+3`. In a system or a call, a last `=` still needs its right side. */
@@ -96,12 +120,7 @@ export function parseInput(text: string, options: ParseOptions = {}): ParseResul
     const head = readAssignmentHead(text);
     if (head !== null) return parseAssignment(text, head, options);
     const result = parseWithTrailingEquals(text, tokenizeInput(text, options));
-    if (!LETTER_AS_TIMES.test(text)) return result;
-    const start = text.search(/x/i);
-    return {
-      ...result,
-      error: { category: 'syntax', message: SYNTAX_MESSAGES.letterAsTimes, span: { start, end: start + 1 } },
-    };
+    return { ...result, error: findLetterUsedAsTimes(text) ?? result.error };
   } catch (error) {
     if (!(error instanceof NestingDepthError)) throw error;
     return rejectText(text, SYNTAX_MESSAGES.tooDeep, { start: 0, end: text.length });

@@ -18,6 +18,9 @@ it.each([
 it.each([
   ['b+1', 'b'],
   ['tax*2', 'tax'],
+  ['tax2*2', 'tax2'],
+  ['tax_rate*2', 'tax_rate'],
+  ['v_max*2', 'v_max'],
   ['2rb', 'b'],
   ['pib', 'b'],
   ['h(2)', 'h'],

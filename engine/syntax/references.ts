@@ -63,11 +63,11 @@ export function findUndefinedName(
   if (reference === undefined) return null;
   const { body, params } = definition;
   const runStart = body.slice(0, reference.span.start).search(/[a-z]*$/i);
-  const letterRun = /^[a-z]+\b/i.exec(body.slice(runStart))?.[0] ?? reference.name;
+  const letterRun = /^\w+/.exec(body.slice(runStart))?.[0] ?? reference.name;
   const isOneName = tokenizeInput(letterRun, { definitions, params }).every(
     (token) =>
       token.type === 'name' &&
-      /^[a-z]$/i.test(token.reference.name) &&
+      /^[a-z](?![a-z])/i.test(token.reference.name) &&
       ['unknown', 'constant'].includes(token.reference.role),
   );
   return isOneName ? letterRun : reference.name;

@@ -11,6 +11,7 @@ const DERIVATIVE = new RegExp(`[d∂](?:${ORDER_PATTERN})?\\s*/\\s*[d∂]`, 'y')
 const LETTERS = new RegExp(`${LETTER_PATTERN}+`, 'y');
 const VARIABLE = new RegExp(`( ?)(${VARIABLE_PATTERN})(_?\\d+(?=\\s*(?:[()]|$)))?`, 'y');
 const LEIBNIZ_DENOMINATOR = new RegExp(`d${VARIABLE_PATTERN}(?!${LETTER_PATTERN})`, 'y');
+const INTEGRAL_SIGN = /∫|integra(?:te|l)(?= )/iy;
 const DIFFERENTIAL_PATTERN = `d ?${VARIABLE_PATTERN}(?=(?:d${VARIABLE_PATTERN})*(?!${LETTER_PATTERN}))`;
 const DIFFERENTIAL = new RegExp(DIFFERENTIAL_PATTERN, 'y');
 const ALL_DIFFERENTIALS = new RegExp(DIFFERENTIAL_PATTERN, 'g');
@@ -57,15 +58,17 @@ export function scanLeibnizDenominator(scanner: Scanner): Token[] | null {
     : null;
 }
 
-/** Scans the `∫` of `∫f dx`. The `∫` of the call `∫(f,x)` is an ordinary function symbol. */
+/** Scans the start of `∫f dx` and `integrate f dx`. In the call `∫(f,x)` it is an ordinary function name. */
 export function scanIntegralSign({ text, index }: Scanner): Token[] | null {
-  if (text[index] !== '∫') return null;
-  const bracketContent = readBracketContent(text, index + 1);
-  const remainingText = text.slice(index + 1);
+  const sign = matchAt(INTEGRAL_SIGN, text, index)?.[0];
+  if (sign === undefined) return null;
+  const remainingText = text.slice(index + sign.length);
+  const bracketContent = readBracketContent(remainingText, 0);
   const hasDifferential =
     (remainingText.match(ALL_DIFFERENTIALS) ?? []).length > (remainingText.match(/∫/g) ?? []).length;
-  const isCall = bracketContent !== null && (bracketContent.includes(',') || !hasDifferential);
-  return isCall ? null : [createToken({ type: 'integralSign' }, index, 1)];
+  const isCall =
+    bracketContent !== null && (bracketContent.includes(',') || (remainingText.startsWith('(') && !hasDifferential));
+  return isCall ? null : [createToken({ type: 'integralSign' }, index, sign.length)];
 }
 
 export function scanDifferential(scanner: Scanner): Token[] | null {

@@ -6,7 +6,9 @@ import { matchAt, type Scanner } from './scanner';
 import { createToken, isClosingBracket, isOperandEnd, type SymbolType, type Token, type TokenContent } from './tokens';
 import { findBuiltinName } from './vocabulary';
 
-const SYMBOL = /\*\*|[<>:=]=|<>|->|\\(?:frac|sqrt|left|cdot|times|pi|int|sum|lim|sin|cos|tan|ln|log)|[^]/uy;
+/** `x != 3` is an inequality, but `x!=6` is an equation with a factorial. */
+const SYMBOL =
+  /\*\*|\.\.|(?<= )!=|[<>:=]=|<>|->|\\(?:frac|sqrt|left|cdot|times|pi|int|sum|lim|sin|cos|tan|ln|log)|[^]/uy;
 
 // prettier-ignore
 const LITERAL_SYMBOLS = [
@@ -18,6 +20,7 @@ const SYMBOL_TYPES = new Map<string, SymbolType>([
   ['**', '^'],
   ['==', '='],
   ['<>', '≠'],
+  ['!=', '≠'],
   ['!', 'factorial'],
   ['ᵀ', 'transpose'],
   ["'", 'prime'],

@@ -15,7 +15,7 @@ function findWordOperator({ text, index, tokens, vocabulary }: Scanner, letters:
   const previous = tokens.at(-1);
   const end = index + letters.length;
   const lowerCaseLetters = letters.toLowerCase();
-  if (lowerCaseLetters === 'of' && previous?.type === '%') return '*';
+  if (lowerCaseLetters === 'of' && (previous?.type === '%' || text[end] === ' ')) return '*';
   if (/^[CP]$/.test(letters) && previous?.type === 'number' && matchAt(/\d+(?!\w)/y, text, end))
     return letters === 'C' ? 'nCr' : 'nPr';
   const infixName = INFIX_FUNCTION_NAMES.find((name) => name.toLowerCase() === lowerCaseLetters);
@@ -25,10 +25,18 @@ function findWordOperator({ text, index, tokens, vocabulary }: Scanner, letters:
   return isCall ? undefined : infixName;
 }
 
-/** `rate` is a word, and so is `distance`, in which the known name `tan` is an accident. `sinxcosy` is not. */
-function isUndefinedWord(tokens: readonly Token[]): boolean {
-  const singleLetterCount = tokens.filter(({ span }) => span.end - span.start === 1).length;
-  return singleLetterCount >= MIN_WORD_LETTER_COUNT && singleLetterCount > 2 * (tokens.length - singleLetterCount);
+function hasSubscript(token: Token): boolean {
+  return token.type === 'name' && token.reference.role === 'unknown' && token.reference.name.length > 1;
+}
+
+/** `rate`, `tax_rate` and `distance`, in which `tan` is an accident, are words. `sinxcosy` and `v_max` are not. */
+function isUndefinedWord(text: string, tokens: readonly Token[]): boolean {
+  const letterNames = tokens
+    .map(({ span }) => text.slice(span.start, span.end))
+    .filter((name, index) => name.length === 1 || hasSubscript(tokens[index]));
+  const letterCount = letterNames.join('').replace(/[\d_]/g, '').length;
+  const knownNameCount = tokens.length - letterNames.length;
+  return tokens.length > 1 && letterCount >= MIN_WORD_LETTER_COUNT && letterCount > 2 * knownNameCount;
 }
 
 function containsSum(bracketContent: string): boolean {
@@ -54,7 +62,7 @@ function splitIntoNames(scanner: Scanner, word: string): Token[] {
   const reference = { role: 'undefined', name: word } as const;
   const splitTokens = splitWord(scanner, word);
   const tokens =
-    splitTokens === null || isUndefinedWord(splitTokens)
+    splitTokens === null || isUndefinedWord(text, splitTokens)
       ? [createToken({ type: 'name', reference }, index, word.length)]
       : splitTokens;
   // `log3(9)` is not `log(3)` times 9.

@@ -83,4 +83,4 @@ export const FUNCTION_WORDS: Partial<Record<BuiltinName, string>> = {
 };
 
 /** The built-ins whose name is a verb, which takes no "of". */
-export const COMMAND_NAMES: ReadonlySet<string> = new Set(['simplify', 'expand', 'factor', 'solve']);
+export const VERB_NAMES: ReadonlySet<string> = new Set(['simplify', 'expand', 'factor', 'solve']);

@@ -5,7 +5,7 @@ import { MAX_DEFINITION_BODY_LENGTH } from '@/engine/builtins/limits';
 
 import { isMatrixSyntax } from './layout/collections';
 import { parseInput } from './parse';
-import { COMMAND_NAMES, FUNCTION_WORDS, OPERATOR_WORDS } from './speech-words';
+import { FUNCTION_WORDS, OPERATOR_WORDS, VERB_NAMES } from './speech-words';
 import type { CallSyntax, ChainSyntax, CollectionSyntax, DefinitionSignature, PowerSyntax, SyntaxNode } from './types';
 
 const MAX_INVALID_LENGTH = 200;
@@ -100,13 +100,14 @@ function speakCall({ callee, args, primeCount, direction }: CallSyntax, text: st
     case 'product/4':
       return `${callee.name} for ${speakArgument(1)} from ${speakArgument(2)} to ${speakArgument(3)} of ${speakOperand(args[0], text)}`;
   }
-  if (COMMAND_NAMES.has(callee.name)) return `${callee.name} ${speakItems(args, text)}`;
+  if (VERB_NAMES.has(callee.name)) return `${callee.name} ${speakItems(args, text)}`;
   const name = (callee.role === 'builtin' && FUNCTION_WORDS[callee.name]) || speakName(callee.name);
   const operand = args.length === 1 ? speakOperand(args[0], text) : addSpokenBrackets(speakItems(args, text));
   return name + ' prime'.repeat(primeCount) + (args.length === 0 ? '' : ` of ${operand}`);
 }
 
-function speakNode(node: SyntaxNode, text: string): string {
+/** `text` is the input that `node` was parsed from. */
+export function speakNode(node: SyntaxNode, text: string): string {
   switch (node.kind) {
     case 'number':
       return node.literal.replace('e', ' times 10 to the power ').replace('-', 'minus ');

@@ -55,11 +55,11 @@ export class TokenStream {
     return token;
   }
 
-  /** Lists the remaining tokens of the innermost open bracket, without the content of nested brackets. */
-  listSiblingTokens(): Token[] {
+  /** Lists the tokens from `offset` to the end of the bracket that they are in, without the content of nested brackets. */
+  listSiblingTokens(offset = 0): Token[] {
     const siblings: Token[] = [];
     let depth = 0;
-    for (const token of this.tokens.slice(this.index)) {
+    for (const token of this.tokens.slice(this.index + offset)) {
       if (isClosingBracket(token) && --depth < 0) break;
       if (depth === 0) siblings.push(token);
       if (isOpeningBracket(token)) depth++;

@@ -18,6 +18,8 @@ interface Factor {
 }
 type Factors = readonly Factor[];
 
+/** In `1/2/3/4/5`, further divisions are drawn with ÷, because each bar makes the first numerator smaller. */
+const MAX_STACKED_QUOTIENT_COUNT = 3;
 const OPEN_ENDED_CALL_NAMES = new Set(['diff', 'limit', 'sum', 'product']);
 const RADICAL_NAMES = new Set(['sqrt', 'cbrt', 'root']);
 
@@ -29,14 +31,16 @@ function isImplicit({ operatorSpan }: ChainLink<string>): boolean {
 export function groupFactors({ first, links }: ProductSyntax): Factors {
   const factors: Factor[] = [{ link: null, node: first }];
   let numeratorIndex = 0;
+  let quotientCount = 0;
   for (const link of links) {
-    if (link.operator === '/') {
+    if (link.operator === '/' && quotientCount++ < MAX_STACKED_QUOTIENT_COUNT) {
       const [head, ...rest] = factors.splice(numeratorIndex);
       const numerator = [{ ...head, link: null }, ...rest];
       const span = { start: head.node.span.start, end: link.operand.span.end };
       factors.push({ link: head.link, node: { kind: 'quotient', numerator, denominator: link.operand, span } });
     } else {
-      if (!isImplicit(link)) numeratorIndex = link.operator === 'mod' ? 0 : factors.length;
+      if (link.operator === 'mod') numeratorIndex = 0;
+      if (link.operator === '*' && !isImplicit(link)) [numeratorIndex, quotientCount] = [factors.length, 0];
       factors.push({ link, node: link.operand });
     }
   }
@@ -71,6 +75,7 @@ function isWord(node: Factor['node']): boolean {
 function layOutOperator(left: Factor['node'], { link, node: right }: Factor, { isEditable }: LayoutContext): Row {
   if (link === null) return [];
   const { operatorSpan } = link;
+  if (link.operator === '/') return layOutToken('\\div ', operatorSpan, 'binary');
   if (link.operator === 'mod') return layOutToken('\\mathbin{\\mathrm{mod}}', operatorSpan, 'binary');
   if (!isImplicit(link)) {
     // Beside a letter, × is easily taken for x.
