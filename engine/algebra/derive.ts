@@ -55,7 +55,9 @@ export function deriveFactored(raw: Expression): Derivation {
 }
 
 export function derivePartialFractions(raw: Expression, variable: string): Derivation {
-  const decomposition = deriveDecomposition(evaluateExact(raw), variable);
+  const value = evaluateExact(raw);
+  if (value.kind === 'undefined') return deriveValue(raw);
+  const decomposition = deriveDecomposition(value, variable);
   if (decomposition === null) throw new MathError('notRationalFunction', { variable });
   return finishDerivation(raw, { result: createSum(...decomposition.terms), steps: decomposition.steps });
 }

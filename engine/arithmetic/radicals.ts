@@ -2,9 +2,8 @@
 import type Fraction from 'fraction.js';
 
 import { isRadicalNumber } from '@/engine/algebra/expression-kinds';
-import type { Radical } from '@/engine/algebra/patterns/radicals';
 import { createRewrite, type Rewrite } from '@/engine/algebra/rewrite';
-import { findConjugate, isRadical } from '@/engine/algebra/values/conjugate';
+import { findConjugate, isRadical, type Radical } from '@/engine/algebra/values/conjugate';
 import type { Evaluator } from '@/engine/algebra/values/types';
 import {
   createNegation,

@@ -15,7 +15,9 @@ export type Identity = (node: Expression) => Expression | null;
 /** Continues `derivation` with a line that highlights each use of `identity`, and a line that tidies it. */
 export function applyIdentity(derivation: Derivation, ruleId: RuleId, identity: Identity): Derivation {
   const findReplacement = memoizeByNode(identity);
-  const result = evaluateKnownValues(replaceOutermost(derivation.result, findReplacement));
+  const rewritten = replaceOutermost(derivation.result, findReplacement);
+  if (rewritten === derivation.result) return derivation;
+  const result = evaluateKnownValues(rewritten);
   if (areIdentical(result, derivation.result)) return derivation;
   const line = replaceOutermost(derivation.result, (node) => {
     const replacement = findReplacement(node);

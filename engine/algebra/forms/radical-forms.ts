@@ -25,9 +25,8 @@ import type { Expression, NumberNode } from '@/engine/expression/types';
 
 import { factorOutCommonFactor } from '../common-factor';
 import { isNumericConstant } from '../expression-kinds';
-import type { Radical } from '../patterns/radicals';
 import { mapSumFactors } from '../product-form';
-import { findConjugate, isRadical } from '../values/conjugate';
+import { findConjugate, isRadical, type Radical } from '../values/conjugate';
 import { evaluateKnownValues } from '../values/known-values';
 import { isLogarithm } from '../values/logarithm';
 

@@ -17,6 +17,7 @@ import {
   getPolynomialDegree,
 } from '../polynomial';
 import { writeAsSingleFraction } from '../single-fraction';
+import { evaluateKnownValues } from '../values/known-values';
 
 import { findTemplateCoefficients } from './coefficients';
 import { buildTemplate, createTemplateSum } from './template';
@@ -86,7 +87,8 @@ export function deriveDecomposition(expression: Expression, variable: string): D
         createQuotient(numerator, denominator),
       ),
     );
-  const { quotient, remainder } = dividePolynomials(numerator, denominator, variable);
+  const division = dividePolynomials(numerator, denominator, variable);
+  const [quotient, remainder] = [division.quotient, division.remainder].map(evaluateKnownValues);
   if (equalsNumber(remainder, 0)) return { result: quotient, terms: getTerms(quotient), steps };
   if (!equalsNumber(quotient, 0))
     steps.push(createStep('useLongDivision', createSum(...getTerms(quotient), createQuotient(remainder, denominator))));
