@@ -27,6 +27,8 @@ export const RowMath = memo(function RowMath({ latex, size, color = 'foregroundP
   const compactLatex = `\\textstyle ${summarizeLargeMatrices(latex)}`;
   const fitted = fitLatex(compactLatex, { ...UNBOUNDED_BOX, size: scaledSize });
   const width = Math.ceil(fitted.math.width * fitted.size);
+  // Rows of fractional height leave visible gaps in a virtualized list.
+  const height = Math.ceil(fitted.math.height * fitted.size);
   return (
     <MathView
       latex={compactLatex}
@@ -35,7 +37,7 @@ export const RowMath = memo(function RowMath({ latex, size, color = 'foregroundP
       overflow={width > MIN_ROW_MATH_WIDTH ? 'shrink' : 'visible'}
       color={theme.color[color]}
       highlightColor={theme.color.tintForeground}
-      style={{ width, maxWidth: '100%', alignSelf: 'auto' }}
+      style={{ width, height, maxWidth: '100%', alignSelf: 'auto', justifyContent: 'center' }}
     />
   );
 });

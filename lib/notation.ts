@@ -14,11 +14,11 @@ const MIN_GROUPED_DIGIT_COUNT = 5;
 const NO_BREAK_SPACE = '\u00a0';
 const SUPERSCRIPT_DIGITS = '⁰¹²³⁴⁵⁶⁷⁸⁹';
 
-// In each pattern the first alternative consumes digits that are not a quantity, such as those of a name.
+// In each pattern the first alternative consumes the digits that stay as they are: those of names and exponents.
 const TEXT_DECIMAL_PATTERN = /[A-Za-z]\w*|(\d+(?:\.\d+)?)(?:e([+-]?\d+))?/g;
-const LATEX_LABEL_SOURCE = String.raw`(?:_|\\(?:text|mathrm|operatorname|unicode|cssId|class))\{[^}]*\}`;
+const LATEX_LABEL_SOURCE = String.raw`(?:[_^]|\\(?:text|mathrm|operatorname|unicode|cssId|class))\{[^}]*\}`;
 const LATEX_DECIMAL_PATTERN = new RegExp(
-  String.raw`${LATEX_LABEL_SOURCE}|\^\{[^}]*\}|\[\d+pt\]|(\d+(?:\.\d+)?)(?:\\times ?10\^\{(-?\d+)\})?`,
+  String.raw`${LATEX_LABEL_SOURCE}|\[\d+pt\]|(\d+(?:\.\d+)?)(?:\\times ?10\^\{(-?\d+)\})?`,
   'g',
 );
 const LATEX_NUMBER_PATTERN = new RegExp(String.raw`${LATEX_LABEL_SOURCE}|\.\d+|(\d+)`, 'g');

@@ -44,6 +44,16 @@ it('adds values from different angle modes, each in its own', async () => {
   expect(evaluateInput(text, { angleMode }).approx).toBe('0.8589233912');
 });
 
+it('stays cleared when MC is pressed while M+ is evaluated', async () => {
+  const { memory } = await loadTestStores({ engine });
+  vi.spyOn(engine, 'evaluate').mockImplementationOnce(async (input, options) => {
+    memory.getState().clearRegister('main');
+    return evaluateInput(input, options);
+  });
+  await memory.getState().accumulateValue('+', createValue('7'));
+  expect(memory.getState().memory.main.text).toBe('0');
+});
+
 it('keeps a slot across a restart', async () => {
   const storage = createFakeStorage();
   (await loadTestStores({ storage })).memory.getState().setRegister('3', createValue('pi/6'));

@@ -67,7 +67,10 @@ export function createMemoryStore({ record, engine, showToast }: MemoryStoreOpti
       clearRegister: (register) => saveMemory(replaceRegister(get().memory, register, null)),
       accumulateValue: (operator, value) =>
         enqueueTask(async () => {
-          const { status, storedValue, errorMessage } = await evaluateSum(get().memory.main, operator, value);
+          const total = get().memory.main;
+          const { status, storedValue, errorMessage } = await evaluateSum(total, operator, value);
+          // MC or Set was pressed during the evaluation, and would have replaced the sum.
+          if (get().memory.main !== total) return true;
           if (storedValue !== null) return get().setRegister('main', storedValue);
           if (status === 'timeout' && errorMessage !== null) return refuseValue(errorMessage);
           return refuseValue(`This result can't be ${operator === '+' ? 'added to' : 'subtracted from'} memory.`);
@@ -78,6 +81,6 @@ export function createMemoryStore({ record, engine, showToast }: MemoryStoreOpti
 
 function replaceRegister(memory: Memory, register: MemoryRegister, value: StoredValue | null): Memory {
   return register === 'main'
-    ? { ...memory, main: value ?? ZERO_VALUE }
+    ? { ...memory, main: value ?? { ...ZERO_VALUE } }
     : { ...memory, slots: { ...memory.slots, [register]: value } };
 }

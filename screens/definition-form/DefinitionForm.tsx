@@ -121,7 +121,7 @@ export function DefinitionForm({ original }: { original: DefinitionCandidate }) 
       </ScreenScrollView>
       {isEditingBody && (
         <View style={styles.symbolBar}>
-          <SymbolRow onInsert={insertIntoBody} />
+          <SymbolRow omitsEquation onInsert={insertIntoBody} />
         </View>
       )}
       <UnsavedChangesGuard

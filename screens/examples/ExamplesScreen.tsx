@@ -43,6 +43,6 @@ export function ExamplesScreen() {
 
 function buildStyles({ spacing }: Theme) {
   return StyleSheet.create({
-    topicBar: { paddingHorizontal: spacing.large, paddingTop: spacing.small },
+    topicBar: { paddingHorizontal: spacing.large, paddingTop: spacing.small, paddingBottom: spacing.tiny },
   });
 }

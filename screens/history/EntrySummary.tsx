@@ -61,7 +61,7 @@ function Caption({ text, searchTerm }: { text: string; searchTerm: string }) {
   const matchStart = text.includes(searchTerm) ? text.indexOf(searchTerm) : text.length;
   const match = text.slice(matchStart, matchStart + searchTerm.length);
   return (
-    <AppText variant="bodySmall" color="foregroundTertiary" numberOfLines={1} style={styles.caption}>
+    <AppText variant="bodySmall" color="foregroundTertiary" numberOfLines={2} style={styles.caption}>
       {text.slice(0, matchStart)}
       {match !== '' && (
         <AppText variant="labelMedium" color="tintForeground" style={styles.match}>

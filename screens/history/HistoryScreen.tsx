@@ -8,6 +8,7 @@ import { ScreenFrame } from '@/components/ScreenFrame';
 import { ScreenScrollView } from '@/components/ScreenScrollView';
 import { SearchField } from '@/components/SearchField';
 import { useThemedStyles } from '@/components/theme/use-theme';
+import { useAnnouncement } from '@/components/use-announcement';
 import type { Theme } from '@/constants/theme';
 import type { HistoryEntry } from '@/lib/storage/history-format';
 import { useCalculatorStore, useHistoryStore } from '@/stores/hooks';
@@ -15,7 +16,7 @@ import { useCalculatorStore, useHistoryStore } from '@/stores/hooks';
 import { ClearHistoryConfirmation } from './ClearHistoryConfirmation';
 import { EntryList } from './EntryList';
 import { EntrySheet } from './EntrySheet';
-import { buildListItems } from './list-items';
+import { buildListItems, formatMatchCount } from './list-items';
 import { normalizeSearchText } from './search';
 
 export function HistoryScreen() {
@@ -53,6 +54,7 @@ function SearchableEntries({ entries }: { entries: readonly HistoryEntry[] }) {
   const deferredQuery = useDeferredValue(query);
   const searchTerm = normalizeSearchText(deferredQuery);
   const items = useMemo(() => buildListItems(entries, searchTerm), [entries, searchTerm]);
+  useAnnouncement(searchTerm === '' ? null : formatMatchCount(items.filter(({ type }) => type === 'entry').length));
 
   const insertEntry = useCallback(
     (entry: HistoryEntry) => {

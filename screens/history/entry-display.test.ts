@@ -40,7 +40,10 @@ it('marks a numeric-only result as approximate', () => {
   expect(formatEntryResult(entry, DEFAULT_SETTINGS).primaryLatex).toBe('\\approx 0.7834305107');
 });
 
-it('marks an abbreviated result', () => {
-  const entry = buildEntry('10000!', { exactResult: '2846…0000', isAbbreviated: true });
-  expect(formatEntryResult(entry, DEFAULT_SETTINGS).caption).toBe('Shortened');
+it('marks an abbreviated result, and leads with its decimal', () => {
+  const entry = buildEntry('10000!', { exactResult: '2846…0000', approxResult: '2.8e35659', isAbbreviated: true });
+  expect(formatEntryResult(entry, DEFAULT_SETTINGS)).toEqual({
+    primaryLatex: '\\approx 2.8\\times 10^{35659}',
+    caption: 'Shortened: 2846…0000',
+  });
 });

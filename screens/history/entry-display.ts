@@ -15,20 +15,29 @@ interface EntryResult {
 }
 
 export function formatEntryResult(entry: HistoryEntry, { displayMode, notation }: Settings): EntryResult {
-  if (entry.isAbbreviated) return { primaryLatex: formatLatexText(getResultText(entry)), caption: 'Shortened' };
   if (entry.isVerbal) return { primaryLatex: formatLatexText(entry.exactResult) };
 
-  const { approxResult } = entry;
   const { exact, decimal } = getEntryLines(entry, notation);
   const exactLatex = prependRelation('=', exact);
   const decimalLatex = prependRelation(entry.isApproxExact ? '=' : '\\approx ', decimal);
+  const isSingleNumber = Boolean(decimal?.text) && !exact?.isStatement;
+  if (entry.isAbbreviated) {
+    return isSingleNumber
+      ? { primaryLatex: decimalLatex, caption: `Shortened: ${entry.exactResult}` }
+      : { primaryLatex: formatLatexText(getResultText(entry)), caption: 'Shortened' };
+  }
   if (exact === null) return { primaryLatex: decimalLatex };
-  if (approxResult === null || approxResult.startsWith('[[')) return { primaryLatex: exactLatex };
-  if ((displayMode === 'decimalFirst' || entry.prefersDecimal) && decimal?.text && !exact.isStatement)
+  if (isSingleNumber && (displayMode === 'decimalFirst' || entry.prefersDecimal))
     return { primaryLatex: decimalLatex, secondaryLatex: exactLatex };
+  return { primaryLatex: exactLatex, caption: formatDecimalCaption(entry, notation) };
+}
 
-  const decimalText = formatDecimalText(approxResult, notation).replace(/[{}]/g, '').replaceAll(',', ', ');
-  return { primaryLatex: exactLatex, caption: `${entry.isApproxExact ? '=' : '≈'} ${decimalText}` };
+/** The decimals of a matrix or an inequality do not read well as plain text, so they have no caption. */
+function formatDecimalCaption({ approxResult, isApproxExact }: HistoryEntry, notation: Notation): string | undefined {
+  if (approxResult === null || /\[\[|[<>]/.test(approxResult)) return undefined;
+  const relation = isApproxExact ? '=' : '≈';
+  const text = formatDecimalText(approxResult, notation).replace(/[{}]/g, '').replaceAll(',', ', ');
+  return text.includes('=') ? text.replaceAll('=', ` ${relation} `) : `${relation} ${text}`;
 }
 
 export function getResultText({ exactResult, approxResult }: HistoryEntry): string {

@@ -22,10 +22,7 @@ export type ListItem = HeaderItem | EntryItem;
 export function buildListItems(entries: readonly HistoryEntry[], searchTerm: string): ListItem[] {
   if (searchTerm !== '') {
     const matches = filterEntries(entries, searchTerm);
-    return buildSection(
-      { type: 'label', key: 'matches', label: formatCount(matches.length, 'match', 'matches') },
-      matches,
-    );
+    return buildSection({ type: 'label', key: 'matches', label: formatMatchCount(matches.length) }, matches);
   }
   const pinnedEntries = entries.filter((entry) => entry.pinned);
   const daySections = groupEntriesByDay(entries.filter((entry) => !entry.pinned)).flatMap((dayEntries) => {
@@ -33,6 +30,10 @@ export function buildListItems(entries: readonly HistoryEntry[], searchTerm: str
     return buildSection({ type: 'day', key: `day-${id}`, timestamp: createdAt }, dayEntries);
   });
   return [...buildSection({ type: 'label', key: 'pinned', label: 'Pinned' }, pinnedEntries), ...daySections];
+}
+
+export function formatMatchCount(matchCount: number): string {
+  return formatCount(matchCount, 'match', 'matches');
 }
 
 function buildSection(header: HeaderItem, entries: readonly HistoryEntry[]): ListItem[] {
