@@ -71,6 +71,7 @@ export const MathView = memo(function MathView({
     );
   }
 
+  const isMeasured = maxWidth !== Infinity;
   const isOverflowing = fitted.math.width * fitted.size > maxWidth + WIDTH_TOLERANCE;
   return (
     <View {...accessibilityProps} testID={testID} style={[styles.fill, style]}>
@@ -81,7 +82,7 @@ export const MathView = memo(function MathView({
             {drawing}
           </OverflowingMath>
         ) : (
-          <View style={[StyleSheet.absoluteFill, { alignItems: ALIGNMENTS[align] }]}>{drawing}</View>
+          <View style={[StyleSheet.absoluteFill, { alignItems: ALIGNMENTS[align] }]}>{isMeasured && drawing}</View>
         )}
       </View>
     </View>

@@ -1,5 +1,6 @@
 import { router } from 'expo-router';
 import { useCallback } from 'react';
+import { Keyboard } from 'react-native';
 
 import { useResultDetailStore } from '@/stores/hooks';
 import type { Calculation } from '@/stores/result-detail-store';
@@ -8,6 +9,7 @@ export function useOpenResultDetail(): (calculation: Calculation) => void {
   const setCalculation = useResultDetailStore((state) => state.setCalculation);
   return useCallback(
     (calculation) => {
+      Keyboard.dismiss();
       setCalculation(calculation);
       router.push('/result');
     },

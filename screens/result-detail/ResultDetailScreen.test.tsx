@@ -1,0 +1,133 @@
+import { screen } from '@testing-library/react-native';
+
+import { createFakeEngine } from '@/test/fakes/engine';
+import { advanceTime, renderApp } from '@/test/render-app';
+import { createSeededStorage, readStoredData } from '@/test/store-helpers';
+import { openResultDetail, pressControls } from '@/test/user-actions';
+
+async function showResult(input, options = {}) {
+  const app = await renderApp(options);
+  await openResultDetail(input);
+  return app;
+}
+
+describe('content', () => {
+  it('shows the decimal at the chosen precision', async () => {
+    await showResult('sqrt(2)', { storage: createSeededStorage({ settings: { precision: 5 } }) });
+    expect(screen.getByText('Decimal · 5 digits')).toBeOnTheScreen();
+    expect(screen.getByText('≈ 1.4142')).toBeOnTheScreen();
+  });
+
+  it.each([
+    { input: '7/3', label: 'Mixed number' },
+    { input: '360', label: 'Prime factors' },
+    { input: 'x^2<4', label: 'Interval notation' },
+  ])('lists another form of $input: $label', async ({ input, label }) => {
+    await showResult(input);
+    expect(screen.getByText(label)).toBeOnTheScreen();
+  });
+
+  it('marks each solution as real or complex', async () => {
+    await showResult('x^3-8=0');
+    expect(screen.getAllByText('Real')).toHaveLength(1);
+    expect(screen.getAllByText('Complex')).toHaveLength(2);
+  });
+
+  it('gives the multiplicity of a repeated root', async () => {
+    await showResult('(x-1)^2=0');
+    expect(screen.getByText('Multiplicity 2')).toBeOnTheScreen();
+  });
+
+  it('shows a matrix cell by cell', async () => {
+    await showResult('transpose([[1,2],[3,4]])');
+    expect(screen.getByLabelText('Row 1, column 2: 3')).toBeOnTheScreen();
+  });
+
+  it('says so when there are no steps', async () => {
+    await showResult('1/3+1/6', { engine: createFakeEngine() });
+    expect(screen.getByText('Steps not available for this result')).toBeOnTheScreen();
+  });
+
+  it('has no Steps section when steps are turned off', async () => {
+    await showResult('1/3+1/6', { storage: createSeededStorage({ settings: { showSteps: false } }) });
+    expect(screen.queryByRole('heading', { name: 'Steps' })).toBeNull();
+  });
+
+  it('keeps the result when its details time out', async () => {
+    const [fastEngine, slowEngine] = [createFakeEngine(), createFakeEngine({ delayMs: Infinity })];
+    const evaluate = (input, options) => (options.includeDetails ? slowEngine : fastEngine).evaluate(input, options);
+    await showResult('1/3+1/6', { engine: { ...fastEngine, evaluate } });
+    await advanceTime(10_000);
+    expect(screen.getByTestId('leading-form')).toBeOnTheScreen();
+  });
+});
+
+describe('follow-ups', () => {
+  it('opens the result of a follow-up', async () => {
+    await showResult('[[1,2],[3,4]]');
+    await pressControls('Determinant');
+    expect(screen.getByTestId('leading-form')).toHaveAccessibleName(/(minus|negative) 2/);
+  });
+
+  it('returns from a follow-up to the original result', async () => {
+    await showResult('[[1,2],[3,4]]');
+    await pressControls('Determinant', 'Back');
+    expect(screen.getByLabelText('Row 2, column 2: 4')).toBeOnTheScreen();
+  });
+
+  it('shows why a follow-up failed', async () => {
+    await showResult('[[1,2],[2,4]]');
+    await pressControls('Inverse');
+    expect(screen.getByRole('alert')).toHaveTextContent(/Matrix is singular/);
+  });
+
+  it('recalculates in the angle mode that a note offers', async () => {
+    const { clipboard } = await showResult('sin(30)');
+    await pressControls('Switch to DEG', 'Copy');
+    expect(clipboard.text).toBe('1/2');
+  });
+});
+
+describe('actions', () => {
+  it.each([
+    { action: 'Copy result', expected: '1/2' },
+    { action: 'Copy decimal', expected: '0.5' },
+    { action: 'Copy as LaTeX', expected: String.raw`\frac{1}{2}` },
+    { action: 'Copy worked solution', expected: expect.stringMatching(/^1\/3\+1\/6\n1\. .*Result\n +1\/2$/s) },
+    { action: 'Copy worked solution as LaTeX', expected: expect.stringMatching(/^\\begin\{align\*\}/) },
+  ])('writes to the clipboard: $action', async ({ action, expected }) => {
+    const { clipboard } = await showResult('1/3+1/6');
+    await pressControls('More actions', action);
+    expect(clipboard.text).toEqual(expected);
+  });
+
+  it('copies one solution', async () => {
+    const { clipboard } = await showResult('x^2-5x+6=0');
+    await pressControls('Copy solution 2');
+    expect(clipboard.text).toBe('3');
+  });
+
+  it('inserts the result into the input and returns to the Calculator', async () => {
+    const { getPathname, storage } = await showResult('1/3+1/6');
+    await pressControls('Insert');
+    expect(getPathname()).toBe('/');
+    expect(readStoredData(storage, 'draft').input).toContain('1/2');
+  });
+
+  it('stores the result in a memory slot', async () => {
+    const { storage } = await showResult('1/3+1/6');
+    await pressControls('Store', 'Store to memory', 'Set M3');
+    expect(readStoredData(storage, 'memory').slots['3'].text).toBe('1/2');
+  });
+
+  it('opens the definition form with the result as its value', async () => {
+    await showResult('1/3+1/6');
+    await pressControls('Store', 'Store as a variable');
+    expect(screen.getByDisplayValue('1/2')).toBeOnTheScreen();
+  });
+
+  it('offers nothing to store for a result in words', async () => {
+    await showResult('x+1=x');
+    expect(screen.queryByRole('button', { name: 'Store' })).toBeNull();
+  });
+});
