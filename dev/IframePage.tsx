@@ -1,4 +1,4 @@
-import { useImperativeHandle, useRef } from 'react';
+import { type SyntheticEvent, useImperativeHandle, useRef } from 'react';
 
 import type { EnginePageProps } from '@/lib/engine/types';
 
@@ -7,8 +7,8 @@ export function IframePage({ ref, uri, onLoad, onMessage }: EnginePageProps) {
   const iframeRef = useRef<HTMLIFrameElement>(null);
   useImperativeHandle(ref, () => ({ postMessage: (data) => iframeRef.current?.contentWindow?.postMessage(data) }), []);
 
-  function handleLoad(): void {
-    const pageWindow = iframeRef.current?.contentWindow;
+  function handleLoad(event: SyntheticEvent<HTMLIFrameElement>): void {
+    const pageWindow = event.currentTarget.contentWindow;
     if (pageWindow) pageWindow.ReactNativeWebView = { postMessage: onMessage };
     onLoad();
   }

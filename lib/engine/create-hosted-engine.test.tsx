@@ -7,6 +7,8 @@ import { WebViewPage } from './WebViewPage';
 const OPTIONS = { angleMode: 'RAD', precision: 10, budgetMs: 2000 };
 const mockPostMessage = jest.fn();
 
+jest.useFakeTimers();
+
 jest.mock('expo-asset', () => ({
   Asset: { fromModule: () => ({ downloadAsync: async () => ({ localUri: 'file:///engine.html' }) }) },
 }));
