@@ -92,7 +92,7 @@ function findOperation(node: Expression): IntervalOperation | null {
   if (isCallTo(node, ...UNARY_NAMES)) return arithmetic[node.name];
   if (node.kind !== 'power') return null;
   if (node.exponent.kind !== 'number')
-    return computeSign(node.base) === -1
+    return (computeSign(node.base) ?? 1) <= 0
       ? null
       : (base, exponent) => arithmetic.exp(arithmetic.mul(exponent, arithmetic.ln(base)));
   const [numerator, denominator] = [Number(getNumerator(node.exponent.value)), Number(node.exponent.value.d)];

@@ -1,6 +1,6 @@
 /** The points at which an expression can leave its domain, jump or change its formula. */
 import { evaluateExact } from '@/engine/algebra/exact-value';
-import { listDistinct } from '@/engine/calculus/integral/forms/terms';
+import { listDistinct } from '@/engine/algebra/patterns/terms';
 import { createDifference, createEquation, ZERO } from '@/engine/expression/create';
 import { getInteger, isCallTo } from '@/engine/expression/inspect';
 import { normalizeExpression } from '@/engine/expression/normal-form';

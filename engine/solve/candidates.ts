@@ -1,8 +1,8 @@
 /** Applies the strategies to an equation until each case has the form `x = value`. */
-import { findFirstResult } from '@/engine/calculus/integral/attempt';
+import { findFirstResult } from '@/engine/derivation/attempt';
 import { createStep } from '@/engine/derivation/create';
 import { recoverFromMathError } from '@/engine/derivation/errors';
-import { createEquation, createLogic, createRelation } from '@/engine/expression/create';
+import { createEquation, createLogic } from '@/engine/expression/create';
 import { areIdentical } from '@/engine/expression/traverse';
 import type { Expression, RelationNode } from '@/engine/expression/types';
 import { containsVariable } from '@/engine/expression/variables';
@@ -11,12 +11,10 @@ import { SOLVE_WORDS } from '@/engine/wording/solve';
 
 import { listAssumptionNotes } from './notes';
 import { createAssignmentLine, subtractSides } from './relations';
-import { groupSteps, listValuesAsLine } from './steps';
+import { createNonRealStep, groupSteps, listValuesAsLine } from './steps';
 import { EQUATION_STRATEGIES } from './strategies/priority';
 import type { Candidates, EquationCase, EquationProblem, Reduction, Root, SolveContext } from './types';
 
-/** Bounds the backtracking when one rewrite after another leads nowhere. */
-const MAX_REDUCTION_COUNT = 300;
 const MAX_DEPTH = 24;
 
 type CaseSolver = (equation: RelationNode, context: SolveContext) => Candidates | null;
@@ -116,30 +114,28 @@ function readSolvedEquation({ left, right }: RelationNode, { variable, domain }:
   const isRejected = domain === 'real' && isRealValue(right) === false;
   return {
     roots: isRejected ? [] : [createRoot(right)],
-    steps: isRejected ? [createStep('solveRejectNonReal', createRelation(left, '≠', right))] : [],
+    steps: isRejected ? [createNonRealStep(variable, right)] : [],
     hasIdentity: false,
     isComplete: true,
     notes: [],
   };
 }
 
-/** Returns null when no sequence of strategies solves `equation`, whose sides are in normal form. */
-export function findCandidatesByStrategies(equation: RelationNode, context: SolveContext): Candidates | null {
-  let reductionCount = 0;
-
-  function solveBelow(ancestors: readonly RelationNode[]): CaseSolver {
-    return (current, currentContext) => {
-      const solved = readSolvedEquation(current, currentContext);
-      if (solved !== null) return solved;
-      if (ancestors.length > MAX_DEPTH || ancestors.some((ancestor) => areIdentical(ancestor, current))) return null;
-      const problem = createProblem(current, currentContext);
-      return findFirstResult(EQUATION_STRATEGIES, (strategy) => {
-        const reduction = reductionCount < MAX_REDUCTION_COUNT ? recoverFromMathError(() => strategy(problem)) : null;
-        if (reduction === null) return null;
-        reductionCount += 1;
-        return solveReduction(reduction, currentContext, solveBelow([...ancestors, current]));
-      });
-    };
-  }
-  return solveBelow([])(equation, context);
+/** Returns null when the strategies do not solve `equation`, whose sides are in normal form. */
+export function findCandidatesByStrategies(
+  equation: RelationNode,
+  context: SolveContext,
+  ancestors: readonly RelationNode[] = [],
+): Candidates | null {
+  const solved = readSolvedEquation(equation, context);
+  if (solved !== null) return solved;
+  if (ancestors.length > MAX_DEPTH || ancestors.some((ancestor) => areIdentical(ancestor, equation))) return null;
+  const problem = createProblem(equation, context);
+  const reduction = recoverFromMathError(() => findFirstResult(EQUATION_STRATEGIES, (strategy) => strategy(problem)));
+  return (
+    reduction &&
+    solveReduction(reduction, context, (reduced, reducedContext) =>
+      findCandidatesByStrategies(reduced, reducedContext, [...ancestors, equation]),
+    )
+  );
 }

@@ -1,12 +1,11 @@
 /** Checks candidate solutions in the equations as they were typed. */
-import { findFirstResult } from '@/engine/calculus/integral/attempt';
-import { listDistinct } from '@/engine/calculus/integral/forms/terms';
+import { findFirstResult } from '@/engine/derivation/attempt';
 import { createStep } from '@/engine/derivation/create';
 import { recoverFromMathError, UnsolvedError } from '@/engine/derivation/errors';
 import type { Derivation, DerivationStep, Note } from '@/engine/derivation/types';
 import { createList, createLogic, createNumber } from '@/engine/expression/create';
 import { containsKind } from '@/engine/expression/inspect';
-import { areIdentical, countNodes, getChildren } from '@/engine/expression/traverse';
+import { countNodes, getChildren } from '@/engine/expression/traverse';
 import type { Expression, RelationNode } from '@/engine/expression/types';
 import { getFreeVariables } from '@/engine/expression/variables';
 import { convertToNumericOnly } from '@/engine/numeric/approximate';
@@ -16,9 +15,9 @@ import { collectDomainConditions } from '@/engine/verify/domain';
 import { bindVariables, listSamplePoints } from '@/engine/verify/sample-points';
 import { SOLVE_WORDS } from '@/engine/wording/solve';
 
-import { listAssumptionNotes } from './notes';
-import { applyAssignment, createAssignmentLine, decideRelation, mapSides } from './relations';
-import type { Assignment, Root, SolveContext } from './types';
+import { listCandidateAssumptionNotes } from './notes';
+import { applyAssignment, applyToRelation, createAssignmentCondition, decideRelation, mapSides } from './relations';
+import type { Assignment, CandidateSolution, Root, SolveContext } from './types';
 
 /** A substituted equation above this size is too long to read as a step. */
 const MAX_SHOWN_NODE_COUNT = 70;
@@ -32,21 +31,12 @@ export interface OriginalProblem {
   readonly context: SolveContext;
 }
 
-export interface CandidateSolution {
-  readonly assignment: Assignment;
-  readonly assumptions: readonly RelationNode[];
-}
-
 type Rejection =
   | { readonly reason: 'nonReal' }
   | { readonly reason: 'domain' | 'unequal' | 'undefined'; readonly relation: RelationNode };
 
 export function createOriginalProblem(equations: readonly RelationNode[], context: SolveContext): OriginalProblem {
   return { equations, conditions: collectDomainConditions(createList(equations)).reverse(), context };
-}
-
-export function applyToRelation(relation: RelationNode, assignment: Assignment): RelationNode {
-  return mapSides(relation, (side) => applyAssignment(side, assignment));
 }
 
 export function findViolatedCondition(
@@ -115,18 +105,13 @@ function listSampleRejections(
   return rejections;
 }
 
-export function createAssignmentCondition(assignment: Assignment): Expression {
-  return createLogic(
-    'and',
-    [...assignment].map(([name, value]) => createAssignmentLine(name, value)),
-  );
-}
-
 function createRejectionStep(rejection: Rejection, assignment: Assignment): DerivationStep {
   const parameters = { solution: createAssignmentCondition(assignment) };
   if (rejection.reason === 'nonReal') return createStep('solveRejectNonReal', parameters.solution);
   if (rejection.reason === 'domain')
-    return createStep('solveRejectOutsideDomain', [SOLVE_WORDS.requires, rejection.relation], { parameters });
+    return createStep('solveRejectOutsideDomain', [rejection.relation, SOLVE_WORDS.isFalseFor, parameters.solution], {
+      parameters,
+    });
   const substituted = applyToRelation(rejection.relation, assignment);
   if (rejection.reason === 'undefined')
     return createStep('solveRejectOutsideDomain', [substituted, SOLVE_WORDS.isUndefined], { parameters });
@@ -174,18 +159,6 @@ export function checkCandidates<Candidate extends CandidateSolution>(
       });
   }
   return { result, steps, notes: [...listCandidateAssumptionNotes(result), ...notes] };
-}
-
-/** States the assumptions that all `candidates` share once, and the others for their own candidate. */
-function listCandidateAssumptionNotes(candidates: readonly CandidateSolution[]): Note[] {
-  const isShared = (assumption: RelationNode) =>
-    candidates.every(({ assumptions }) => assumptions.some((other) => areIdentical(other, assumption)));
-  const ownNotes = candidates.flatMap(({ assignment, assumptions }): Note[] => {
-    const conditions = listDistinct(assumptions.filter((assumption) => !isShared(assumption)));
-    const parameters = { solution: createAssignmentCondition(assignment), condition: createLogic('and', conditions) };
-    return conditions.length === 0 ? [] : [{ code: 'solveOwnAssumption', parameters }];
-  });
-  return [...listAssumptionNotes(candidates.flatMap(({ assumptions }) => assumptions).filter(isShared)), ...ownNotes];
 }
 
 export function convertRootToCandidate(root: Root, variable: string): Root & CandidateSolution {

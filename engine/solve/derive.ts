@@ -10,7 +10,7 @@ import { hasFreeVariables } from '@/engine/expression/variables';
 import { isRealValue } from '@/engine/numeric/sign';
 
 import { chooseDomain, createRealContext } from './context';
-import { arrangeStepsForDisplay } from './display';
+import { arrangeAnswerForDisplay, arrangeStepsForDisplay } from './display';
 import { solveEquation } from './equation';
 import { convertSolutionSet } from './identity';
 import { convertIntervalsToAnswer } from './inequality/intervals';
@@ -43,7 +43,7 @@ function finishDerivation(
   context: SolveContext,
 ): Derivation<Answer> {
   return {
-    result,
+    result: arrangeAnswerForDisplay(result, context.integerName),
     steps: arrangeStepsForDisplay(steps, context.integerName),
     notes: [...notes, ...listDomainNotes(statement, context)],
   };

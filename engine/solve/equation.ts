@@ -1,4 +1,4 @@
-import { listDistinct } from '@/engine/calculus/integral/forms/terms';
+import { listDistinct } from '@/engine/algebra/patterns/terms';
 import { createStep } from '@/engine/derivation/create';
 import { UnsolvedError } from '@/engine/derivation/errors';
 import type { Answer, Derivation, DerivationStep, Solution } from '@/engine/derivation/types';
@@ -14,7 +14,6 @@ import {
   type OriginalProblem,
 } from './check';
 import { requireSolved } from './context';
-import { arrangeForDisplay } from './display';
 import { checkFamilies, isMemberOfFamily } from './families/check-families';
 import { findCandidates } from './find-candidates';
 import { convertSolutionSet, solveIdentity } from './identity';
@@ -22,9 +21,11 @@ import { solveCondition } from './inequality/solve-condition';
 import { unwrapIsolatedFunction } from './inequality/unwrap';
 import { listIntegerNotes } from './notes';
 import { sortDistinctRoots } from './ordering';
+import { addDomainAssumptions, hasImpossibleAssumption } from './parameters';
 import { normalizeSides } from './prepare';
-import { listValuesAsLine } from './steps';
+import { createNonRealStep, listValuesAsLine } from './steps';
 import type { Candidates, Root, SolveContext } from './types';
+import { findNonPositiveBaseRoots } from './variable-base';
 
 /** Ends the steps with the solutions, unless the last step already shows exactly those. */
 function listClosingSteps(
@@ -58,18 +59,26 @@ function selectSolutions(equation: RelationNode, candidates: Candidates, context
     context,
   );
   const otherRoots = sortDistinctRoots(candidates.roots.filter((root) => !isConstantFamily(root)));
+  const possibleRoots = otherRoots.filter((root) => !hasImpossibleAssumption(root, context));
   const checked = checkCandidates(
     original,
-    otherRoots.map((root) => convertRootToCandidate(root, variable)),
+    possibleRoots.map((root) => convertRootToCandidate(addDomainAssumptions(root, original), variable)),
   );
-  const roots = sortDistinctRoots([...checked.result, ...families.result.map(createRoot)]).filter(
-    ({ value }) => !families.result.some((family) => isMemberOfFamily(value, family, integerName)),
-  );
+  const baseRoots = findNonPositiveBaseRoots(equation, context);
+  const roots = sortDistinctRoots([
+    ...checked.result,
+    ...[...baseRoots.result, ...families.result].map(createRoot),
+  ]).filter(({ value }) => !families.result.some((family) => isMemberOfFamily(value, family, integerName)));
 
+  const impossibleRootSteps = otherRoots
+    .filter((root) => !possibleRoots.includes(root))
+    .map(({ value }) => createNonRealStep(variable, value));
   const steps = [
     ...candidates.steps,
+    ...impossibleRootSteps,
     ...checked.steps,
     ...families.steps,
+    ...baseRoots.steps,
     ...listClosingSteps(
       original,
       candidates,
@@ -82,7 +91,7 @@ function selectSolutions(equation: RelationNode, candidates: Candidates, context
   );
   const notes = [...(families.notes ?? []), ...integerNotes, ...(checked.notes ?? []), ...candidates.notes];
   const solutions = roots.map(({ value, multiplicity }) => ({
-    values: [arrangeForDisplay(value, integerName)],
+    values: [value],
     multiplicity: domain === 'complex' ? multiplicity : 1,
   }));
   return { result: createSolutionsAnswer([variable], solutions, candidates), steps, notes };

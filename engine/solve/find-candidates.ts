@@ -41,7 +41,9 @@ export function findCandidates(equation: RelationNode, context: SolveContext): C
   if (exactCandidates !== null) return exactCandidates;
   const factoring = splitIntoFactors(problem);
   if (factoring !== null) return solveReduction(factoring, context, findCandidates);
-  const candidates = searchRealRoots(problem);
-  if (candidates === null || context.domain === 'real') return candidates;
-  return { ...candidates, isComplete: false, notes: [...candidates.notes, { code: 'solveRealRootsOnly' }] };
+  if (context.domain === 'real') return searchRealRoots(problem);
+  const candidates = findCandidates(equation, { ...context, domain: 'real', allowsCubicFormula: false });
+  return (
+    candidates && { ...candidates, isComplete: false, notes: [...candidates.notes, { code: 'solveRealRootsOnly' }] }
+  );
 }

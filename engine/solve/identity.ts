@@ -1,7 +1,7 @@
 /** Answers for equations that hold on whole intervals. */
 import { evaluateExact } from '@/engine/algebra/exact-value';
+import { listDistinct } from '@/engine/algebra/patterns/terms';
 import { isRatioCall } from '@/engine/algebra/trigonometric-ratios';
-import { listDistinct } from '@/engine/calculus/integral/forms/terms';
 import { createVerdictAnswer } from '@/engine/derivation/create';
 import type { Answer, Derivation, DerivationStep, Note, RealInterval } from '@/engine/derivation/types';
 import { createLogic, createRelation, createSymbol } from '@/engine/expression/create';

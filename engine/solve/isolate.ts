@@ -1,14 +1,9 @@
 /** Rearranges a relation of the form `a*f(x)+b = c*f(x)+d` to `f(x) = value`. */
 import { getRationalContent } from '@/engine/algebra/common-factor';
+import { readLinear } from '@/engine/algebra/patterns/polynomials';
+import { invertExpression, listDistinct, multiplyEachTerm, splitConstantTerm } from '@/engine/algebra/patterns/terms';
 import { expandExpression } from '@/engine/algebra/polynomial';
 import { BUILTIN_FUNCTIONS } from '@/engine/builtins/functions';
-import { readLinear } from '@/engine/calculus/integral/forms/polynomials';
-import {
-  invertExpression,
-  listDistinct,
-  multiplyEachTerm,
-  splitConstantTerm,
-} from '@/engine/calculus/integral/forms/terms';
 import type { Derivation } from '@/engine/derivation/types';
 import { DEGREES_PER_RADIAN } from '@/engine/expression/angle-units';
 import { createList, createNumber, createProduct, createRelation, ONE, ZERO } from '@/engine/expression/create';
@@ -24,6 +19,7 @@ import { splitConstantFactor, splitQuotient } from '@/engine/expression/split';
 import { getChildren } from '@/engine/expression/traverse';
 import type { Expression, RelationNode } from '@/engine/expression/types';
 import { containsVariable } from '@/engine/expression/variables';
+import { computeSign } from '@/engine/numeric/sign';
 
 import { expandSides } from './prepare';
 import { mapSides, REVERSED_OPERATORS, subtractSides, swapSides } from './relations';
@@ -60,7 +56,10 @@ function clearNumericDenominators(derivation: Derivation<RelationNode>, variable
 }
 
 function divideValue(value: Expression, divisor: Expression, { integerName }: SolveContext): Expression {
-  const quotient = divideExpressions(value, divisor);
+  const quotient =
+    computeSign(divisor) === -1
+      ? divideExpressions(negateExpression(value), negateExpression(divisor))
+      : divideExpressions(value, divisor);
   return containsVariable(value, integerName) ? expandExpression(quotient) : simplifyValue(quotient);
 }
 

@@ -1,30 +1,34 @@
 /** Brings a relation as typed to normal form, with the steps that a student would write for that. */
+import { getRationalContent } from '@/engine/algebra/common-factor';
+import { isRearrangement } from '@/engine/algebra/derivation-steps';
 import { evaluateExact } from '@/engine/algebra/exact-value';
 import { expandExpression } from '@/engine/algebra/polynomial';
+import { isLogarithm } from '@/engine/algebra/values/logarithm';
 import type { Derivation, WordingParameters } from '@/engine/derivation/types';
-import { createSum } from '@/engine/expression/create';
-import { getTerms, splitCoefficient } from '@/engine/expression/inspect';
-import { addExpressions, normalizeExpression } from '@/engine/expression/normal-form';
-import { containsNode } from '@/engine/expression/traverse';
+import { createNumber, createSum } from '@/engine/expression/create';
+import { containsConstant, getTerms, splitCoefficient } from '@/engine/expression/inspect';
+import {
+  addExpressions,
+  multiplyExpressions,
+  normalizeExpression,
+  normalizeNode,
+} from '@/engine/expression/normal-form';
+import { replaceOutermost } from '@/engine/expression/substitute';
+import { containsNode, getChildren, mapChildren } from '@/engine/expression/traverse';
 import type { Expression, RelationNode } from '@/engine/expression/types';
 import { hasFreeVariables } from '@/engine/expression/variables';
-import { formatText } from '@/engine/format/text';
 import type { RuleId } from '@/engine/wording';
 
 import { mapSides } from './relations';
-import { appendRewrite, startRewriting } from './steps';
+import { appendRewrite, continueRewriting, startRewriting } from './steps';
 
-function listOperands(expression: Expression): string {
-  const operands =
-    formatText(expression)
-      .replace(/\b1\//g, '')
-      .match(/[\w.]+/g) ?? [];
-  return operands.sort().join();
-}
-
-/** Two equal expressions that have the same operands differ at most in order and brackets, which needs no step. */
-export function haveSameOperands(left: Expression, right: Expression): boolean {
-  return listOperands(left) === listOperands(right);
+/** Folds what prints the same either way: a typed `1/3`, and the factor `180/pi` of an inverse function in DEG. */
+function foldHiddenFactors(expression: Expression): Expression {
+  return replaceOutermost(expression, (node) => {
+    if (node.kind !== 'product') return null;
+    const value = normalizeExpression(node);
+    return containsConstant(node, 'pi') || (value.kind === 'number' && isRearrangement(node, value)) ? value : null;
+  });
 }
 
 function appendVisibleRewrite(
@@ -32,7 +36,7 @@ function appendVisibleRewrite(
   ruleId: RuleId,
   relation: RelationNode,
 ): Derivation<RelationNode> {
-  if (haveSameOperands(derivation.result, relation)) return { ...derivation, result: relation };
+  if (isRearrangement(foldHiddenFactors(derivation.result), relation)) return { ...derivation, result: relation };
   return appendRewrite(derivation, ruleId, relation);
 }
 
@@ -55,19 +59,45 @@ function isMultipleOfSum(term: Expression): boolean {
   return hasFreeVariables(term) && splitCoefficient(normalizeExpression(term)).rest.kind === 'sum';
 }
 
+/** A constant term such as `ln(4)` stays a logarithm, so that its argument can be compared with another. */
+function evaluateSide(side: Expression): Expression {
+  const value = evaluateExact(side);
+  const isConstantLogarithm = side.kind === 'call' && !hasFreeVariables(side) && containsNode(value, isLogarithm);
+  const logarithm = isConstantLogarithm ? normalizeNode(mapChildren(side, evaluateExact)) : value;
+  return isLogarithm(logarithm) && !containsConstant(value, 'i') ? logarithm : value;
+}
+
+/** Multiplies `(x+2)/4-(x-1)/3 = 2` by 12 while its brackets are intact. */
+function clearFractionsOfBrackets(raw: RelationNode): Derivation<RelationNode> {
+  const terms = getChildren(raw).flatMap(listFlattenedTerms).map(evaluateExact);
+  if (getRationalContent(terms.filter(isMultipleOfSum)).d === 1n) return startRewriting(raw);
+  const value = createNumber(getRationalContent(terms).d);
+  const cleared = mapSides(raw, (side) =>
+    createSum(...listFlattenedTerms(side).map((term) => multiplyExpressions(value, evaluateExact(term)))),
+  );
+  return appendRewrite(startRewriting(raw), 'solveClearFractions', cleared, { value });
+}
+
 export function normalizeSides(raw: RelationNode): Derivation<RelationNode> {
-  const isDistributed = [raw.left, raw.right].some(
+  const hasBracketToDistribute = getChildren(raw).some(
     (side) => side.kind === 'sum' && listFlattenedTerms(side).some(isMultipleOfSum),
   );
-  if (isDistributed) return expandSides(raw, (term) => addExpressions(evaluateExact(term)));
+  if (hasBracketToDistribute)
+    return continueRewriting(clearFractionsOfBrackets(raw), (cleared) =>
+      expandSides(cleared, (term) => addExpressions(evaluateExact(term))),
+    );
   const hasDecimal = containsNode(
     raw,
     (node) => node.kind === 'number' && node.literal !== undefined && node.value.d > 1n,
   );
-  return appendVisibleRewrite(
-    startRewriting(raw),
-    hasDecimal ? 'solveDecimalsToFractions' : 'solveSimplifySides',
-    mapSides(raw, evaluateExact),
+  const evaluated = mapSides(raw, (side) => normalizeExpression(evaluateSide(side)));
+  return continueRewriting(
+    appendVisibleRewrite(
+      startRewriting(raw),
+      hasDecimal ? 'solveDecimalsToFractions' : 'solveSimplifySides',
+      evaluated,
+    ),
+    clearFractionsOfBrackets,
   );
 }
 
@@ -78,7 +108,5 @@ export function rewriteAndNormalize(
   rewritten: RelationNode,
   parameters: WordingParameters = {},
 ): Derivation<RelationNode> {
-  const { steps } = appendRewrite(startRewriting(relation), ruleId, rewritten, parameters);
-  const normalized = normalizeSides(rewritten);
-  return { result: normalized.result, steps: [...steps, ...normalized.steps] };
+  return continueRewriting(appendRewrite(startRewriting(relation), ruleId, rewritten, parameters), normalizeSides);
 }

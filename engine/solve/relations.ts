@@ -1,4 +1,10 @@
-import { createDifference, createEquation, createRelation, createSymbol } from '@/engine/expression/create';
+import {
+  createDifference,
+  createEquation,
+  createLogic,
+  createRelation,
+  createSymbol,
+} from '@/engine/expression/create';
 import { subtractExpressions } from '@/engine/expression/normal-form';
 import { replaceOutermost } from '@/engine/expression/substitute';
 import type { Expression, RelationNode, RelationOperator } from '@/engine/expression/types';
@@ -58,4 +64,15 @@ export function decideRelation({ left, operator, right }: RelationNode): boolean
   }
   const sign = compareValues(left, right) ?? decideSign(createDifference(left, right));
   return sign === null ? null : SATISFYING_SIGNS[operator].includes(sign);
+}
+
+export function applyToRelation(relation: RelationNode, assignment: Assignment): RelationNode {
+  return mapSides(relation, (side) => applyAssignment(side, assignment));
+}
+
+export function createAssignmentCondition(assignment: Assignment): Expression {
+  return createLogic(
+    'and',
+    [...assignment].map(([name, value]) => createAssignmentLine(name, value)),
+  );
 }

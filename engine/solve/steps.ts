@@ -1,4 +1,4 @@
-import { listDistinct } from '@/engine/calculus/integral/forms/terms';
+import { listDistinct } from '@/engine/algebra/patterns/terms';
 import { createStep } from '@/engine/derivation/create';
 import type { Derivation, DerivationStep, LinePart, WordingParameters } from '@/engine/derivation/types';
 import {
@@ -6,6 +6,7 @@ import {
   createLogic,
   createRelation,
   createSum,
+  createSymbol,
   markChanged,
   NEGATIVE_ONE,
   ZERO,
@@ -30,6 +31,14 @@ function markNewTerms(previousSide: Expression, side: Expression): Expression {
 
 export function startRewriting(relation: RelationNode): Derivation<RelationNode> {
   return { result: relation, steps: [] };
+}
+
+export function continueRewriting(
+  derivation: Derivation<RelationNode>,
+  rewrite: (relation: RelationNode) => Derivation<RelationNode>,
+): Derivation<RelationNode> {
+  const { result, steps } = rewrite(derivation.result);
+  return { result, steps: [...derivation.steps, ...steps] };
 }
 
 /** Continues `derivation` with `relation`. A rewrite that changes nothing adds no step. */
@@ -105,10 +114,10 @@ export function prependSteps(steps: readonly DerivationStep[], reduction: Reduct
   return { ...reduction, steps: [...steps, ...reduction.steps] };
 }
 
-/** Rewrites `relation` with zero on the right. An equation also gets a positive leading term. */
+/** Rewrites an equation with zero on the right and a positive leading term on the left. */
 export function moveTermsLeft(relation: RelationNode): Derivation<RelationNode> {
   const difference = subtractSides(relation);
-  const isNegated = relation.operator === '=' && hasNegativeCoefficient(getTerms(difference)[0]);
+  const isNegated = hasNegativeCoefficient(getTerms(difference)[0]);
   const moved = createRelation(isNegated ? negateExpression(difference) : difference, relation.operator, ZERO);
   const start = startRewriting(relation);
   if (!equalsNumber(relation.right, 0)) return appendRewrite(start, 'solveMoveToOneSide', moved);
@@ -133,4 +142,8 @@ export function joinWithCommas(parts: readonly LinePart[]): LinePart[] {
 export function groupSteps(statement: Expression, steps: readonly DerivationStep[]): readonly DerivationStep[] {
   if (steps.length <= 1) return steps;
   return [createStep('solveStatement', steps[steps.length - 1].line, { parameters: { statement }, substeps: steps })];
+}
+
+export function createNonRealStep(variable: string, value: Expression): DerivationStep {
+  return createStep('solveRejectNonReal', createRelation(createSymbol(variable), '≠', value));
 }

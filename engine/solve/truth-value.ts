@@ -1,3 +1,4 @@
+import { isRearrangement } from '@/engine/algebra/derivation-steps';
 import { evaluateExact } from '@/engine/algebra/exact-value';
 import { decideZero } from '@/engine/algebra/zero-test';
 import { createStep } from '@/engine/derivation/create';
@@ -7,7 +8,6 @@ import { subtractExpressions } from '@/engine/expression/normal-form';
 import type { Expression, RelationNode, RelationOperator } from '@/engine/expression/types';
 import { compareValues } from '@/engine/numeric/sign';
 
-import { haveSameOperands } from './prepare';
 import { mapSides, SATISFYING_SIGNS } from './relations';
 
 const COMPARISON_OPERATORS = ['<', '=', '>'] as const;
@@ -38,6 +38,6 @@ export function decideCondition(condition: Expression): Derivation<boolean> {
   const result = SATISFYING_SIGNS[operator].every((sign) => SATISFYING_SIGNS[condition.operator].includes(sign));
   return {
     result,
-    steps: haveSameOperands(condition, evaluated) ? [] : [createStep('solveCompareSides', { ...evaluated, operator })],
+    steps: isRearrangement(condition, evaluated) ? [] : [createStep('solveCompareSides', { ...evaluated, operator })],
   };
 }

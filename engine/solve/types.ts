@@ -11,7 +11,7 @@ export interface SolveContext extends ComputeContext {
   readonly domain: 'real' | 'complex';
   /** The name of the integer in a periodic family. */
   readonly integerName: string;
-  /** False where a root is only an intermediate value, so that a general cubic or quartic is solved numerically. */
+  /** False where a root is only an intermediate value, so that an irreducible cubic is solved numerically. */
   readonly allowsCubicFormula: boolean;
   /** The interval to which a numeric search is restricted. Defaults to the real line. */
   readonly searchBounds?: Bounds;
@@ -65,3 +65,8 @@ export interface Candidates {
 
 /** The value of each solved unknown. */
 export type Assignment = ReadonlyMap<string, Expression>;
+
+export interface CandidateSolution {
+  readonly assignment: Assignment;
+  readonly assumptions: readonly RelationNode[];
+}

@@ -1,9 +1,9 @@
 /** Decisions about the values that occur while solving. */
 import { factorOutCommonFactor } from '@/engine/algebra/common-factor';
 import { isNonNegative } from '@/engine/algebra/non-negative';
+import { listDistinct } from '@/engine/algebra/patterns/terms';
 import { simplifyExpression } from '@/engine/algebra/simplify';
 import { decideZero } from '@/engine/algebra/zero-test';
-import { listDistinct } from '@/engine/calculus/integral/forms/terms';
 import { UnsolvedError } from '@/engine/derivation/errors';
 import { createDifference, createRelation, ZERO } from '@/engine/expression/create';
 import { containsKind, getFactors, getTerms, isStructurallyPositive, splitPower } from '@/engine/expression/inspect';

@@ -21,9 +21,10 @@ import {
   readFamily,
 } from './family';
 import { mergeFamilies } from './merge';
-import { restrictFamily } from './restrict';
+import { type FamilyExtent, restrictFamily } from './restrict';
 
 const MAX_SPLIT_COUNT = 200;
+const NON_EMPTY_EXTENTS: readonly FamilyExtent[] = ['finite', 'bothTails', 'upperTail', 'lowerTail'];
 
 /** Splits `family` into families whose period is a multiple of each of `periods` that is commensurable with its own. */
 function splitFamily({ offset, period }: Family, periods: readonly Expression[]): Family[] {
@@ -61,20 +62,21 @@ export function checkFamilies(
       ...familyValues.filter((value) => readFamily(value, integerName) === null),
     ];
   }
-  function hasSolution(value: Expression): boolean {
-    if (isPeriodic) return isSolution(getMember(value, integerName, 0));
-    const { conditions, isolatedValues } = restrictFamily(value, integerName, breakpoints, isSolution);
-    return conditions !== null || isolatedValues.length > 0;
+  function findExtent(value: Expression): FamilyExtent {
+    if (isPeriodic) return isSolution(getMember(value, integerName, 0)) ? 'bothTails' : 'empty';
+    return restrictFamily(value, integerName, breakpoints, isSolution).extent;
   }
 
   const residues = transformLinearFamilies(values, (families) =>
     families.flatMap((family) => splitFamily(family, periods)),
   );
-  const acceptedResidues = residues.filter(hasSolution);
-  const rejected = transformLinearFamilies(
-    residues.filter((residue) => !acceptedResidues.includes(residue)),
-    mergeFamilies,
-  );
+  const extents = residues.map(findExtent);
+  const mergeResidues = (extent: FamilyExtent) =>
+    transformLinearFamilies(
+      residues.filter((_, index) => extents[index] === extent),
+      mergeFamilies,
+    );
+  const rejected = mergeResidues('empty');
   const steps =
     rejected.length === 0
       ? []
@@ -86,7 +88,7 @@ export function checkFamilies(
         ];
   const result: Expression[] = [];
   const notes: Note[] = [];
-  for (const value of transformLinearFamilies(acceptedResidues, mergeFamilies)) {
+  for (const value of NON_EMPTY_EXTENTS.flatMap(mergeResidues)) {
     const { conditions, isolatedValues } = isPeriodic
       ? { conditions: [], isolatedValues: [] }
       : restrictFamily(value, integerName, breakpoints, isSolution);

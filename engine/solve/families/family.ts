@@ -1,9 +1,12 @@
 import { evaluateExact } from '@/engine/algebra/exact-value';
-import { readLinear } from '@/engine/calculus/integral/forms/polynomials';
-import { findCommonUnit, invertExpression } from '@/engine/calculus/integral/forms/terms';
+import { readLinear } from '@/engine/algebra/patterns/polynomials';
+import { findCommonUnit, invertExpression } from '@/engine/algebra/patterns/terms';
+import { UnsolvedError } from '@/engine/derivation/errors';
 import {
   createCall,
   createDifference,
+  createEquation,
+  createList,
   createNumber,
   createQuotient,
   createSymbol,
@@ -13,7 +16,7 @@ import {
 import { isCallTo } from '@/engine/expression/inspect';
 import { addExpressions, divideExpressions, multiplyExpressions } from '@/engine/expression/normal-form';
 import { replaceOutermost, replaceVariable } from '@/engine/expression/substitute';
-import type { Expression } from '@/engine/expression/types';
+import type { Expression, RelationNode } from '@/engine/expression/types';
 import { containsVariable, getFreeVariables } from '@/engine/expression/variables';
 import { compileRealFunction } from '@/engine/numeric/sample';
 import { FULL_TURN, isCircularCall, listCircularCalls } from '@/engine/solve/trigonometry/angles';
@@ -65,4 +68,10 @@ export function findPeriod(expression: Expression, variable: string): Expression
   if (frequency === null) return null;
   const hasHalfPeriod = listCircularCalls(expression, variable).every((call) => isCallTo(call, 'tan', 'cot'));
   return divideExpressions(hasHalfPeriod ? ONE_HALF : ONE, frequency);
+}
+
+/** Throws `UnsolvedError` when `integerName` is in use, because a family inside a family needs a second integer. */
+export function createFamilyEquation(target: Expression, family: Family, integerName: string): RelationNode {
+  if (containsVariable(createList([target, family.offset]), integerName)) throw new UnsolvedError('solveUnsolved');
+  return createEquation(target, buildFamilyValue(family, integerName));
 }

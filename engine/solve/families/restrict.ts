@@ -11,7 +11,11 @@ const DISTANT_INDEXES = [-40, 40];
 const BOUNDARY_MARGIN = 4;
 const MAX_LISTED_MEMBER_COUNT = 100;
 
-export interface RestrictedFamily {
+/** The directions in which infinitely many members of a family are solutions. */
+export type FamilyExtent = 'empty' | 'finite' | 'lowerTail' | 'upperTail' | 'bothTails';
+
+interface RestrictedFamily {
+  readonly extent: FamilyExtent;
   /** The condition on the integer; an empty list allows every integer, and null allows only `isolatedValues`. */
   readonly conditions: readonly RelationNode[] | null;
   readonly isolatedValues: readonly Expression[];
@@ -70,10 +74,14 @@ export function restrictFamily(
     createRelation(createSymbol(integerName), operator, createNumber(index));
   if (lowerTail.isValid && upperTail.isValid)
     return {
+      extent: 'bothTails',
       conditions: listIndexes(innerRuns, false).map((index) => createCondition('≠', index)),
       isolatedValues: [],
     };
   const isolatedValues = listIndexes(innerRuns, true).map((index) => getMember(value, integerName, index));
-  if (upperTail.isValid) return { conditions: [createCondition('>=', upperTail.first)], isolatedValues };
-  return { conditions: lowerTail.isValid ? [createCondition('<=', lowerTail.last)] : null, isolatedValues };
+  if (upperTail.isValid)
+    return { extent: 'upperTail', conditions: [createCondition('>=', upperTail.first)], isolatedValues };
+  if (lowerTail.isValid)
+    return { extent: 'lowerTail', conditions: [createCondition('<=', lowerTail.last)], isolatedValues };
+  return { extent: isolatedValues.length === 0 ? 'empty' : 'finite', conditions: null, isolatedValues };
 }

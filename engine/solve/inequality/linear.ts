@@ -1,4 +1,4 @@
-import { readLinear } from '@/engine/calculus/integral/forms/polynomials';
+import { readLinear } from '@/engine/algebra/patterns/polynomials';
 import type { Derivation, RealInterval } from '@/engine/derivation/types';
 import { INFINITY, NEGATIVE_INFINITY } from '@/engine/expression/create';
 import type { RelationNode } from '@/engine/expression/types';

@@ -7,15 +7,15 @@ import { createStep } from '@/engine/derivation/create';
 import { UnsolvedError } from '@/engine/derivation/errors';
 import type { Derivation, DerivationStep, LinePart, RealInterval } from '@/engine/derivation/types';
 import { createCall, createDifference, createEquation, createRelation, ZERO } from '@/engine/expression/create';
-import { isCallTo } from '@/engine/expression/inspect';
+import { equalsNumber, isCallTo } from '@/engine/expression/inspect';
 import { replaceVariable } from '@/engine/expression/substitute';
 import { containsNode } from '@/engine/expression/traverse';
 import type { Expression, RelationNode } from '@/engine/expression/types';
 import { containsVariable, getFreeVariables } from '@/engine/expression/variables';
 import type { Sign } from '@/engine/numeric/ball';
+import { computeSign } from '@/engine/numeric/sign';
 import { findBreakpoints } from '@/engine/solve/breakpoints';
 import {
-  applyToRelation,
   createOriginalProblem,
   findRejection,
   findViolatedCondition,
@@ -25,8 +25,8 @@ import { requireSolved } from '@/engine/solve/context';
 import { findCandidates } from '@/engine/solve/find-candidates';
 import { normalizeSides } from '@/engine/solve/prepare';
 import { listCandidatePoints } from '@/engine/solve/real-zeros';
-import { createAssignmentLine, SATISFYING_SIGNS, subtractSides } from '@/engine/solve/relations';
-import { appendRewrite, listValuesAsLine, moveTermsLeft } from '@/engine/solve/steps';
+import { applyToRelation, createAssignmentLine, SATISFYING_SIGNS, subtractSides } from '@/engine/solve/relations';
+import { appendRewrite, continueRewriting, listValuesAsLine, startRewriting } from '@/engine/solve/steps';
 import { factorLeftSide } from '@/engine/solve/strategies/factor';
 import { hasVariableInDenominator } from '@/engine/solve/strategies/rational';
 import type { SolveContext } from '@/engine/solve/types';
@@ -45,7 +45,8 @@ import {
 } from './intervals';
 
 function hasUnlistedJumps(node: Expression, variable: string): boolean {
-  if (node.kind !== 'call' || !containsVariable(node, variable)) return false;
+  if (!containsVariable(node, variable)) return false;
+  if (node.kind !== 'call') return node.kind === 'power' && computeSign(node.base) === -1;
   const isElementary = isNameIn(ELEMENTARY_FUNCTIONS, node.name) || isNameIn(TRIGONOMETRY_FUNCTIONS, node.name);
   return !isElementary || isCallTo(node, 'floor', 'ceil', 'round');
 }
@@ -127,23 +128,17 @@ function listChartSteps(
 /** Brings `raw` to the form whose sign a student reads off: one factored fraction, compared with zero. */
 function deriveChartedForm(raw: RelationNode, context: SolveContext): Derivation<RelationNode> {
   const normalized = normalizeSides(raw);
-  const moved = moveTermsLeft(normalized.result);
-  const derivation = { result: moved.result, steps: [...normalized.steps, ...moved.steps] };
-  if (raw.operator === '=')
-    return appendRewrite(normalized, 'solveMoveToOneSide', createEquation(subtractSides(normalized.result), ZERO));
-  if (!isRationalFunction(moved.result.left)) return derivation;
-  if (hasVariableInDenominator(moved.result, context.variable)) {
-    const factored = { ...moved.result, left: factorToProduct(writeAsSingleFraction(moved.result.left)) };
-    return appendRewrite(
-      derivation,
-      moved.result.left.kind === 'sum' ? 'solveSingleFraction' : 'solveFactor',
-      factored,
-    );
-  }
-  const factoring = factorLeftSide(moved.result, context);
-  return factoring === null
-    ? derivation
-    : { result: factoring.result, steps: [...derivation.steps, ...factoring.steps] };
+  const moved = createRelation(
+    equalsNumber(normalized.result.right, 0) ? normalized.result.left : subtractSides(normalized.result),
+    raw.operator,
+    ZERO,
+  );
+  const derivation = appendRewrite(normalized, 'solveMoveToOneSide', moved);
+  if (!isRationalFunction(moved.left)) return derivation;
+  if (!hasVariableInDenominator(moved, context.variable))
+    return continueRewriting(derivation, () => factorLeftSide(moved, context) ?? startRewriting(moved));
+  const factored = { ...moved, left: factorToProduct(writeAsSingleFraction(moved.left)) };
+  return appendRewrite(derivation, moved.left.kind === 'sum' ? 'solveSingleFraction' : 'solveFactor', factored);
 }
 
 /** Solves the raw `relation` within the search bounds of `context`. */

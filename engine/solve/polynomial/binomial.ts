@@ -1,13 +1,14 @@
+import { factorOutCommonFactor } from '@/engine/algebra/common-factor';
 import { createComplexNumber } from '@/engine/algebra/complex-parts';
 import { evaluateExact } from '@/engine/algebra/exact-value';
-import { isNumericConstant } from '@/engine/algebra/expression-kinds';
-import { expandExpression, factorToProduct } from '@/engine/algebra/polynomial';
+import { isNumericConstant, isRadicalNumber } from '@/engine/algebra/expression-kinds';
 import {
   multiplyEachTerm,
   partitionFactors,
   raiseToInteger,
   splitRationalPower,
-} from '@/engine/calculus/integral/forms/terms';
+} from '@/engine/algebra/patterns/terms';
+import { expandExpression, factorToProduct } from '@/engine/algebra/polynomial';
 import { createCall, createNumber, createRational, ZERO } from '@/engine/expression/create';
 import { containsKind, getFactors, splitCoefficient } from '@/engine/expression/inspect';
 import {
@@ -35,7 +36,12 @@ export function takeAnyRoot(value: Expression, degree: number): Expression {
     const root = isNumericConstant(radicand) ? takeAnyRoot(radicand, degree) : takeSymbolicRoot(radicand, degree);
     return multiplyExpressions(...extracted, root);
   }
-  return simplifyValue(raiseToPower(value, exponent));
+  return simplifyValue(
+    raiseToPower(
+      isRadicalNumber(value) || containsKind(value, 'approximation') ? value : factorOutCommonFactor(value),
+      exponent,
+    ),
+  );
 }
 
 /** Extracts only perfect powers from the rational coefficient, and keeps the rest of `radicand` under one radical. */

@@ -1,7 +1,7 @@
 /** Solves the depressed cubic `t^3 + p*t + q`, where `p` is `linear` and `q` is `constant`. */
 import { evaluateExact } from '@/engine/algebra/exact-value';
+import { multiplyEachTerm } from '@/engine/algebra/patterns/terms';
 import { expandExpression } from '@/engine/algebra/polynomial';
-import { multiplyEachTerm } from '@/engine/calculus/integral/forms/terms';
 import {
   createCall,
   createNumber,
@@ -29,7 +29,7 @@ import { isRealValue } from '@/engine/numeric/sign';
 import { prependSteps, reduceToValues } from '@/engine/solve/steps';
 import { FULL_TURN } from '@/engine/solve/trigonometry/angles';
 import type { Reduction, SolveContext } from '@/engine/solve/types';
-import { decideSign } from '@/engine/solve/values';
+import { decideSign, listAssumptions } from '@/engine/solve/values';
 import type { RuleId } from '@/engine/wording';
 
 import { listComplexRoots } from './binomial';
@@ -112,5 +112,8 @@ export function applyCubicFormula(coefficients: readonly Expression[], { variabl
     decideSign(discriminant) === -1 && decideSign(linear) === -1 && isRealValue(constant) === true;
   return hasThreeRealRoots
     ? reduceToRoots('solveTrigonometricCubic', listTrigonometricRoots(linear, constant))
-    : reduceToRoots('solveCardano', listCardanoRoots(linear, constant, discriminant));
+    : {
+        ...reduceToRoots('solveCardano', listCardanoRoots(linear, constant, discriminant)),
+        assumptions: listAssumptions(linear, '≠'),
+      };
 }

@@ -1,12 +1,13 @@
 import { getRationalContent } from '@/engine/algebra/common-factor';
+import { multiplyEachTerm } from '@/engine/algebra/patterns/terms';
 import { getPolynomialCoefficients } from '@/engine/algebra/polynomial';
-import { multiplyEachTerm } from '@/engine/calculus/integral/forms/terms';
 import { buildPolynomial } from '@/engine/cas/coefficients';
 import { createEquation, createList, createNumber, createSymbol, ZERO } from '@/engine/expression/create';
 import { containsConstant, containsKind, getTerms } from '@/engine/expression/inspect';
 import type { Expression } from '@/engine/expression/types';
 import { compareSolutionValues } from '@/engine/solve/ordering';
 import { mapSides } from '@/engine/solve/relations';
+import { recognizeRoot } from '@/engine/solve/search/resolve-region';
 import {
   appendRewrite,
   moveTermsLeft,
@@ -26,8 +27,8 @@ import { applyQuarticFormula } from './quartic';
 function applyFormulaOfDegree(coefficients: readonly Expression[], context: SolveContext): Reduction | null {
   const degree = coefficients.length - 1;
   if (degree === 2) return applyQuadraticFormula(coefficients, context);
-  if (!context.allowsCubicFormula || containsKind(createList(coefficients), 'approximation')) return null;
-  if (degree === 3) return applyCubicFormula(coefficients, context);
+  if (containsKind(createList(coefficients), 'approximation')) return null;
+  if (degree === 3 && context.allowsCubicFormula) return applyCubicFormula(coefficients, context);
   return degree === 4 ? applyQuarticFormula(coefficients, context) : null;
 }
 
@@ -35,13 +36,14 @@ function findRootsNumerically(
   coefficients: readonly Expression[],
   { variable, domain }: SolveContext,
 ): Reduction | null {
-  const roots = approximatePolynomialRoots(coefficients)?.filter(
-    (root) => domain === 'complex' || !containsConstant(root, 'i'),
-  );
+  const expression = buildPolynomial(coefficients, variable);
+  const roots = approximatePolynomialRoots(coefficients)
+    ?.filter((root) => domain === 'complex' || !containsConstant(root, 'i'))
+    .map((root) => recognizeRoot({ expression, variable }, root));
   if (roots === undefined) return null;
   return roots.length > 0
     ? reduceToValues('solveNumericPolynomial', createSymbol(variable), roots.sort(compareSolutionValues))
-    : reduceToContradiction('solveNoRealRoots', createEquation(buildPolynomial(coefficients, variable), ZERO));
+    : reduceToContradiction('solveNoRealRoots', createEquation(expression, ZERO));
 }
 
 /** Solves a polynomial equation that does not factor: in radicals up to degree 4, and numerically above. */

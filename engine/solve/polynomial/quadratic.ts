@@ -1,20 +1,16 @@
 import { getRationalContent } from '@/engine/algebra/common-factor';
-import { isNumericConstant } from '@/engine/algebra/expression-kinds';
-import { expandExpression } from '@/engine/algebra/polynomial';
-import { invertExpression, multiplyEachTerm } from '@/engine/calculus/integral/forms/terms';
+import { isNumericConstant, isRadicalNumber } from '@/engine/algebra/expression-kinds';
+import { computeDiscriminant } from '@/engine/algebra/patterns/polynomials';
+import { invertExpression, multiplyEachTerm } from '@/engine/algebra/patterns/terms';
 import { createStep } from '@/engine/derivation/create';
 import {
   createCall,
   createDifference,
   createEquation,
-  createLogic,
-  createNegation,
   createNumber,
   createPower,
   createProduct,
-  createQuotient,
   createRelation,
-  createSum,
   createSymbol,
   markChanged,
   TWO,
@@ -25,38 +21,35 @@ import {
   divideExpressions,
   multiplyExpressions,
   negateExpression,
-  raiseToPower,
   subtractExpressions,
 } from '@/engine/expression/normal-form';
 import type { Expression } from '@/engine/expression/types';
+import { formatMathText } from '@/engine/format/latex';
 import { formatText } from '@/engine/format/text';
-import { haveSameOperands } from '@/engine/solve/prepare';
-import { createAssignmentLine } from '@/engine/solve/relations';
+import type { MathText } from '@/engine/protocol';
 import { reduceToValues } from '@/engine/solve/steps';
 import type { Reduction, SolveContext } from '@/engine/solve/types';
 import { decideSign, isZeroConstant, listAssumptions, simplifyValue } from '@/engine/solve/values';
 
 import { takeAnyRoot } from './binomial';
 
-function computeDiscriminant([constant, linear, leading]: readonly Expression[]): Expression {
-  return expandExpression(
-    subtractExpressions(raiseToPower(linear, TWO), multiplyExpressions(createNumber(4), leading, constant)),
-  );
-}
-
-function createFormulaLine(
+/** No tree represents `±`. A formatted line is not converted to DEG, so the coefficients must contain no call. */
+function formatSubstitutedFormula(
   variable: string,
   [, linear, leading]: readonly Expression[],
   discriminant: Expression,
-): Expression {
-  const root = createCall('sqrt', discriminant);
-  const values = [createNegation(root), root].map((term) =>
-    createQuotient(createSum(negateExpression(linear), term), multiplyExpressions(TWO, leading)),
-  );
-  return createLogic(
-    'or',
-    values.map((value) => createAssignmentLine(variable, value)),
-  );
+): MathText {
+  const [name, center, root, denominator] = [
+    createSymbol(variable),
+    negateExpression(linear),
+    createCall('sqrt', discriminant),
+    multiplyExpressions(TWO, leading),
+  ].map(formatMathText);
+  const divisorText = /^\d+$/.test(denominator.text) ? denominator.text : `(${denominator.text})`;
+  return {
+    text: `${name.text}=(${center.text}±${root.text})/${divisorText}`,
+    latex: `${name.latex}=\\frac{${center.latex}\\pm${root.latex}}{${denominator.latex}}`,
+  };
 }
 
 function listRoots([, linear, leading]: readonly Expression[], discriminant: Expression): Expression[] {
@@ -79,7 +72,7 @@ export function applyQuadraticFormula(
   { variable, domain }: SolveContext,
 ): Reduction {
   const [constant, linear, leading] = coefficients;
-  const discriminant = computeDiscriminant(coefficients);
+  const discriminant = computeDiscriminant({ a: leading, b: linear, c: constant });
   const rawDiscriminant = createDifference(createPower(linear, TWO), createProduct(createNumber(4), leading, constant));
   const isEvaluated = formatText(rawDiscriminant).length !== formatText(discriminant).length;
   const steps = [
@@ -97,21 +90,18 @@ export function applyQuadraticFormula(
       cases: [],
     };
 
-  const formulaLine = createFormulaLine(variable, coefficients, discriminant);
+  const isFormulaShown = coefficients.every(isRadicalNumber);
+  const formulaSteps = isFormulaShown
+    ? [createStep('solveQuadraticFormula', [formatSubstitutedFormula(variable, coefficients, discriminant)])]
+    : [];
   const reduction = reduceToValues(
-    'simplify',
+    isFormulaShown ? 'solveSeparateRoots' : 'solveQuadraticFormula',
     createSymbol(variable),
     listRoots(coefficients, isZeroConstant(discriminant) ? ZERO : discriminant),
   );
-  const isSimplified = !haveSameOperands(
-    formulaLine,
-    createLogic(
-      'or',
-      reduction.cases.map(({ equation }) => equation),
-    ),
-  );
+
   return {
-    steps: [...steps, createStep('solveQuadraticFormula', formulaLine), ...(isSimplified ? reduction.steps : [])],
+    steps: [...steps, ...formulaSteps, ...reduction.steps],
     cases: reduction.cases,
     assumptions: domain === 'real' ? listAssumptions(discriminant, '>=') : [],
   };

@@ -1,8 +1,8 @@
 /** Ferrari's method for the depressed quartic `t^4 + p*t^2 + q*t + r`. */
 import { isNumericConstant } from '@/engine/algebra/expression-kinds';
 import { factorPolynomial, getPolynomialCoefficients } from '@/engine/algebra/polynomial';
-import { findFirstResult } from '@/engine/calculus/integral/attempt';
 import { buildPolynomial } from '@/engine/cas/coefficients';
+import { findFirstResult } from '@/engine/derivation/attempt';
 import { createStep } from '@/engine/derivation/create';
 import {
   createEquation,
@@ -54,6 +54,7 @@ function findPositiveResolventRoot(resolvent: Expression, context: SolveContext)
   return findFirstResult(
     factors.sort((left, right) => left.length - right.length),
     (coefficients) => {
+      if (coefficients.length > 2 && !context.allowsCubicFormula) return null;
       const applyFormula = coefficients.length === 3 ? applyQuadraticFormula : applyCubicFormula;
       const roots =
         coefficients.length === 2

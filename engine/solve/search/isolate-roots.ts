@@ -5,6 +5,7 @@ import { isProvenRootFree, type SignProver } from './sign-prover';
 
 const MAX_INTERVAL_COUNT = 3000;
 const MIN_RELATIVE_WIDTH = 1e-11;
+const MONOTONIC_RELATIVE_WIDTH = 0.02;
 const MIN_WIDTH = 1e-300;
 /** Rounding hides the sign only close to a multiple root. A wider undecided region is an underflow or an identity. */
 const MAX_UNDECIDED_RELATIVE_WIDTH = 0.05;
@@ -31,6 +32,8 @@ function classifyInterval(
   if (prover.enclose(interval)?.isContinuous) {
     const [lowerSign, upperSign] = [prover.proveSignAt(lo), prover.proveSignAt(hi)];
     if (lowerSign * upperSign < 0 && prover.proveSignOn(interval, 1) !== 0) return 'isolating';
+    // A monotonic part holds at most one root, so splitting it along the edge of the rounding noise gains nothing.
+    if (hi - lo < MONOTONIC_RELATIVE_WIDTH * Math.abs(lo) && prover.proveSignOn(interval, 1) !== 0) return 'undecided';
     if (lowerSign === 0 && upperSign === 0 && prover.proveSignAt(lo + (hi - lo) * Math.SQRT1_2) === 0)
       return 'undecided';
   }

@@ -1,8 +1,8 @@
 import type Fraction from 'fraction.js';
 
 import { differentiateExpression } from '@/engine/calculus/derivative/differentiate';
-import { findFirstResult } from '@/engine/calculus/integral/attempt';
 import { convertDecimalToFraction } from '@/engine/cas/big-decimal';
+import { findFirstResult } from '@/engine/derivation/attempt';
 import { createApproximation } from '@/engine/expression/create';
 import type { ApproximationNode, Expression } from '@/engine/expression/types';
 import {

@@ -20,13 +20,15 @@ import { replaceVariable } from '@/engine/expression/substitute';
 import type { Expression } from '@/engine/expression/types';
 import { approximateExpression } from '@/engine/numeric/approximate';
 import { compileRealFunction, convertFractionToDouble } from '@/engine/numeric/sample';
+import { areEqualValues } from '@/engine/solve/ordering';
 import { isZeroConstant } from '@/engine/solve/values';
 
 import type { RootRegion } from './isolate-roots';
 import { computeSignAt, differentiateFunction, type RealFunction, refineRoot } from './refine-root';
 import type { SignProver } from './sign-prover';
 
-const GUESS_DENOMINATOR = 3600;
+/** The coarse denominator finds a multiple root, whose region is wide. */
+const GUESS_DENOMINATORS = [12, 3600];
 /** The distance from an exact root beyond which its region is searched for a second root. */
 const EXACT_ROOT_MARGIN = createRational(1, 10n ** 20n).value;
 
@@ -39,10 +41,12 @@ function listClosedFormGuesses(estimate: number): Expression[] {
     [Math.log(estimate), (rational) => createPower(E, rational)],
     [Math.exp(estimate), (rational) => createCall('ln', rational)],
   ];
-  return forms.flatMap(([operand, build]) => {
-    const numerator = Math.round(operand * GUESS_DENOMINATOR);
-    return Number.isSafeInteger(numerator) ? build(createRational(numerator, GUESS_DENOMINATOR)) : [];
-  });
+  return GUESS_DENOMINATORS.flatMap((denominator) =>
+    forms.flatMap(([operand, build]) => {
+      const numerator = Math.round(operand * denominator);
+      return Number.isSafeInteger(numerator) ? build(createRational(numerator, denominator)) : [];
+    }),
+  );
 }
 
 /** Returns a closed form within `region` that exact evaluation proves to be a root. */
@@ -59,6 +63,14 @@ function findExactRoot({ expression, variable }: RealFunction, { lo, hi }: Doubl
   return root === undefined ? null : evaluateExact(root);
 }
 
+/** Returns the closed form of the approximate `root` where it has a simple one. */
+export function recognizeRoot(realFunction: RealFunction, root: Expression): Expression {
+  if (root.kind !== 'approximation') return root;
+  const estimate = convertFractionToDouble(root.midpoint);
+  const exactRoot = findExactRoot(realFunction, { lo: estimate, hi: estimate });
+  return exactRoot !== null && areEqualValues(exactRoot, root) ? exactRoot : root;
+}
+
 function convertDoubleToFraction(value: number): Fraction {
   return convertDecimalToFraction(createDecimal(value));
 }
@@ -66,9 +78,7 @@ function convertDoubleToFraction(value: number): Fraction {
 function refineSignChange(realFunction: RealFunction, start: Fraction, end: Fraction): Expression[] | null {
   if ((computeSignAt(realFunction, start) ?? 0) * (computeSignAt(realFunction, end) ?? 0) >= 0) return [];
   const root = refineRoot(realFunction, start, end);
-  if (root === null) return null;
-  const estimate = convertFractionToDouble(root.midpoint);
-  return [findExactRoot(realFunction, { lo: estimate, hi: estimate }) ?? root];
+  return root && [recognizeRoot(realFunction, root)];
 }
 
 function joinRootLists(lists: readonly (Expression[] | null)[]): Expression[] | null {

@@ -1,9 +1,11 @@
 /** The numeric search for real roots, for equations that no strategy solves. */
-import { convertToSineCosine } from '@/engine/calculus/integral/forms/trigonometry';
+import { convertToSineCosine } from '@/engine/algebra/patterns/trigonometry';
 import type { DoubleInterval } from '@/engine/cas/interval';
 import { createStep } from '@/engine/derivation/create';
-import { createEquation, createRelation, ZERO } from '@/engine/expression/create';
-import { getInfinitySign, getTerms } from '@/engine/expression/inspect';
+import type { DerivationStep } from '@/engine/derivation/types';
+import { createDifference, createEquation, createNumber, createRelation, ZERO } from '@/engine/expression/create';
+import { equalsNumber, getFactors, getInfinitySign, getTerms, splitPower } from '@/engine/expression/inspect';
+import { replaceVariable } from '@/engine/expression/substitute';
 import type { Expression } from '@/engine/expression/types';
 import { containsVariable } from '@/engine/expression/variables';
 import { compileRealFunction } from '@/engine/numeric/sample';
@@ -11,7 +13,7 @@ import { createRoot } from '@/engine/solve/candidates';
 import { buildFamilyValue, findPeriod } from '@/engine/solve/families/family';
 import { mergeFamilies } from '@/engine/solve/families/merge';
 import { REAL_LINE } from '@/engine/solve/inequality/intervals';
-import { listValuesAsLine } from '@/engine/solve/steps';
+import { joinWithCommas, listValuesAsLine } from '@/engine/solve/steps';
 import { divideByTerm } from '@/engine/solve/strategies/exponential';
 import { hasVariableInDenominator, multiplyByCommonDenominator } from '@/engine/solve/strategies/rational';
 import type { Bounds, Candidates, EquationProblem } from '@/engine/solve/types';
@@ -24,6 +26,7 @@ import { createSignProver, isProvenRootFree, type SignProver } from './sign-prov
 
 const SEARCH_RADII = [1, 10, 100, 1e3, 1e6, 1e12, 1e30, 1e100, 1e300];
 const MAX_ROOT_COUNT = 100;
+const MAX_BRACKETED_MAGNITUDE = 1_000_000;
 /** A list that is not complete ends at the widest search radius that has at most this many roots. */
 const MAX_PARTIAL_ROOT_COUNT = 12;
 
@@ -37,11 +40,10 @@ interface SearchOutcome {
 function isTailRootFree({ expression, variable }: RealFunction, prover: SignProver, tail: DoubleInterval): boolean {
   if (isProvenRootFree(prover, tail)) return true;
   const hasSignOnTail = (operand: Expression) => (createSignProver(operand, variable)?.proveSignOn(tail) ?? 0) !== 0;
+  const hasNoZero = (term: Expression) => getFactors(term).every((factor) => hasSignOnTail(splitPower(factor).base));
   return getTerms(expression).some(
     (term) =>
-      containsVariable(term, variable) &&
-      hasSignOnTail(term) &&
-      hasSignOnTail(divideByTerm(expression, term, variable)),
+      containsVariable(term, variable) && hasNoZero(term) && hasSignOnTail(divideByTerm(expression, term, variable)),
   );
 }
 
@@ -89,7 +91,25 @@ function removePoles(expression: Expression, variable: string): Expression {
   return hasVariableInDenominator(equation, variable) ? multiplyByCommonDenominator(equation).result.left : expression;
 }
 
+/** Shows the signs at the two tenths next to `root`, where they differ. */
+function listSignChangeSteps({ expression, variable }: RealFunction, root: Expression): DerivationStep[] {
+  if (root.kind !== 'approximation' || root.midpoint.abs().gt(MAX_BRACKETED_MAGNITUDE)) return [];
+  const ends = [root.midpoint.floor(1), root.midpoint.ceil(1)];
+  const values = ends.map((end) => compileRealFunction(expression, [variable])(end.valueOf()));
+  if (!(values[0] * values[1] < 0)) return [];
+  const bounds = ends.map((end) => ({ ...createNumber(end), literal: end.toString() }));
+  const relations = bounds.map((bound, index) =>
+    createRelation(replaceVariable(expression, variable, bound), values[index] < 0 ? '<' : '>', ZERO),
+  );
+  return [
+    createStep('solveSignChange', joinWithCommas(relations), {
+      parameters: { lowerBound: bounds[0], upperBound: bounds[1] },
+    }),
+  ];
+}
+
 export function searchRealRoots({
+  equation,
   difference,
   variable,
   integerName,
@@ -112,15 +132,19 @@ export function searchRealRoots({
         );
   const isComplete = outcome.isComplete && !rootLists.includes(null);
   const radius = outcome.radius.toPrecision(4).replace(/\.0+|\+/g, '');
+  const shownDifference = equalsNumber(equation.right, 0)
+    ? equation.left
+    : createDifference(equation.left, equation.right);
+  const substeps = roots.flatMap((root) => listSignChangeSteps({ expression: shownDifference, variable }, root));
   const searchStep =
     values.length === 0 && isComplete
-      ? createStep('solveBoundedAwayFromZero', createRelation(difference, '≠', ZERO))
-      : createStep('solveNumericSearch', listValuesAsLine(variable, values));
+      ? createStep('solveBoundedAwayFromZero', createRelation(shownDifference, '≠', ZERO))
+      : createStep('solveNumericSearch', listValuesAsLine(variable, values), { substeps });
   return {
     roots: values.map(createRoot),
     hasIdentity: false,
     isComplete,
-    steps: [createStep('solveWriteAsFunction', createEquation(difference, ZERO)), searchStep],
+    steps: [createStep('solveWriteAsFunction', createEquation(shownDifference, ZERO)), searchStep],
     notes: isComplete ? [] : [{ code: 'solveSearchedInterval', parameters: { radius } }],
   };
 }

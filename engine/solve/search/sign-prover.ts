@@ -3,14 +3,23 @@ import { compileEnclosure, type DoubleInterval, type Enclosure, type EnclosureFu
 import { countNodes } from '@/engine/expression/traverse';
 import type { Expression } from '@/engine/expression/types';
 
-const MAX_DERIVATIVE_ORDER = 6;
-const MAX_DERIVATIVE_NODE_COUNT = 150;
+const MAX_DERIVATIVE_ORDERS = { wide: 1, narrow: 5, unbounded: 24 };
+/** Bounds the order of a derivative times its node count, so that only those that stay small reach a high order. */
+const MAX_DERIVATIVE_COST = 250;
 
 /** Proves signs of a function and its derivatives. `order` 0 is the function, and 0 stands for "not proven". */
 export interface SignProver {
   readonly enclose: EnclosureFunction;
   proveSignAt(point: number, order?: number): number;
   proveSignOn(interval: DoubleInterval, order?: number): number;
+}
+
+/** Splitting a wide interval is cheaper than differentiating, but a tail of `e^x-x^10` needs ten derivatives. */
+function chooseMaxOrder({ lo, hi }: DoubleInterval): number {
+  if (hi - lo === Infinity) return MAX_DERIVATIVE_ORDERS.unbounded;
+  return hi - lo > Math.max(1, 3 * Math.min(Math.abs(lo), Math.abs(hi)))
+    ? MAX_DERIVATIVE_ORDERS.wide
+    : MAX_DERIVATIVE_ORDERS.narrow;
 }
 
 function getEnclosureSign(enclosure: Enclosure | null): number {
@@ -24,9 +33,9 @@ export function createSignProver(expression: Expression, variable: string): Sign
   let highestDerivative = expression;
 
   function encloseDerivative(interval: DoubleInterval, order: number): Enclosure | null {
-    if (order === derivativeEnclosures.length && order <= MAX_DERIVATIVE_ORDER) {
+    if (order === derivativeEnclosures.length) {
       highestDerivative = differentiateExpression(highestDerivative, variable);
-      const isSmall = order === 1 || countNodes(highestDerivative) <= MAX_DERIVATIVE_NODE_COUNT;
+      const isSmall = order <= 2 || order * countNodes(highestDerivative) <= MAX_DERIVATIVE_COST;
       derivativeEnclosures.push(isSmall ? compileEnclosure(highestDerivative, variable) : null);
     }
     return derivativeEnclosures.at(order)?.(interval) ?? null;
@@ -40,7 +49,8 @@ export function createSignProver(expression: Expression, variable: string): Sign
   function proveSignOn(interval: DoubleInterval, order = 0): number {
     const enclosure = encloseDerivative(interval, order);
     if (!enclosure?.isContinuous || getEnclosureSign(enclosure) !== 0) return getEnclosureSign(enclosure);
-    const slopeSign = proveSignOn(interval, order + 1);
+
+    const slopeSign = order < chooseMaxOrder(interval) ? proveSignOn(interval, order + 1) : 0;
     if (slopeSign === 0 || proveSignAt(interval.lo, order) === slopeSign) return slopeSign;
     return proveSignAt(interval.hi, order) === -slopeSign ? -slopeSign : 0;
   }

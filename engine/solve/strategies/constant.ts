@@ -1,4 +1,4 @@
-import { splitConstantTerm } from '@/engine/calculus/integral/forms/terms';
+import { splitConstantTerm } from '@/engine/algebra/patterns/terms';
 import { createStep } from '@/engine/derivation/create';
 import { addExpressions } from '@/engine/expression/normal-form';
 import { containsVariable } from '@/engine/expression/variables';
@@ -7,6 +7,7 @@ import { mapSides } from '@/engine/solve/relations';
 import { appendRewrite, prependSteps, reduceToContradiction, startRewriting } from '@/engine/solve/steps';
 import type { EquationProblem, Reduction } from '@/engine/solve/types';
 import { isIdenticallyZero, listAssumptions } from '@/engine/solve/values';
+import { SOLVE_WORDS } from '@/engine/wording/solve';
 
 /** Decides an equation in which the variable cancels. */
 export function decideConstantEquation({ equation, difference, variable }: EquationProblem): Reduction | null {
@@ -16,7 +17,11 @@ export function decideConstantEquation({ equation, difference, variable }: Equat
     ? appendRewrite(expandSides(equation, addExpressions), 'solveCancelVariable', remainder, { variable })
     : startRewriting(equation);
   if (isIdenticallyZero(difference))
-    return { steps: [...steps, createStep('solveAlwaysTrue', remainder)], cases: [], isIdentity: true };
+    return {
+      steps: [...steps, createStep('solveAlwaysTrue', [remainder, SOLVE_WORDS.isAlwaysTrue])],
+      cases: [],
+      isIdentity: true,
+    };
   return {
     ...prependSteps(steps, reduceToContradiction('solveNeverTrue', remainder)),
     assumptions: listAssumptions(difference, '≠'),

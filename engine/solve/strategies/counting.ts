@@ -1,4 +1,4 @@
-import { findFirstResult } from '@/engine/calculus/integral/attempt';
+import { findFirstResult } from '@/engine/derivation/attempt';
 import { createCall, createEquation, createNumber } from '@/engine/expression/create';
 import { getInteger, isCallTo } from '@/engine/expression/inspect';
 import { divideExpressions, multiplyExpressions, subtractExpressions } from '@/engine/expression/normal-form';

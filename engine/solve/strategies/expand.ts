@@ -1,10 +1,24 @@
+import { splitRationalPower } from '@/engine/algebra/patterns/terms';
 import { expandExpression } from '@/engine/algebra/polynomial';
-import { containsVariable } from '@/engine/expression/variables';
+import { containsNode } from '@/engine/expression/traverse';
+import type { Expression } from '@/engine/expression/types';
+import { containsVariable, hasFreeVariables } from '@/engine/expression/variables';
 import { expandSides } from '@/engine/solve/prepare';
 import { convertToReduction } from '@/engine/solve/steps';
 import type { EquationProblem, Reduction } from '@/engine/solve/types';
 
-export function expandBrackets({ equation, variable }: EquationProblem): Reduction | null {
+const MAX_DEGREE = 128;
+
+/** True when expanding or factoring `expression` would take long and give no polynomial that can be solved. */
+export function hasExcessiveDegree(expression: Expression): boolean {
+  return containsNode(
+    expression,
+    (node) => hasFreeVariables(node) && splitRationalPower(node).exponent.abs().gt(MAX_DEGREE),
+  );
+}
+
+export function expandBrackets({ equation, difference, variable }: EquationProblem): Reduction | null {
+  if (hasExcessiveDegree(difference)) return null;
   const expansion = expandSides(equation, (term) => (containsVariable(term, variable) ? expandExpression(term) : term));
   return expansion.steps.length === 0 ? null : convertToReduction(expansion);
 }

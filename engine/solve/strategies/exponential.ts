@@ -1,19 +1,23 @@
 import { evaluateExact } from '@/engine/algebra/exact-value';
+import { readLinear } from '@/engine/algebra/patterns/polynomials';
+import { invertExpression, listDistinct, multiplyEachTerm, splitConstantTerm } from '@/engine/algebra/patterns/terms';
 import { readAsPerfectPower } from '@/engine/algebra/perfect-power';
 import { createLogarithm, getLogarithmBase, isLogarithm } from '@/engine/algebra/values/logarithm';
-import { readLinear } from '@/engine/calculus/integral/forms/polynomials';
+import { createStep } from '@/engine/derivation/create';
 import {
-  invertExpression,
-  listDistinct,
-  multiplyEachTerm,
-  splitConstantTerm,
-} from '@/engine/calculus/integral/forms/terms';
-import { createEquation, createNumber, createPower, createSymbol, E, ONE } from '@/engine/expression/create';
+  createEquation,
+  createNumber,
+  createPower,
+  createSymbol,
+  E,
+  markChanged,
+  ONE,
+} from '@/engine/expression/create';
 import { equalsNumber, getFactors, getTerms, splitPower } from '@/engine/expression/inspect';
 import { addExpressions, multiplyExpressions, negateExpression, raiseToPower } from '@/engine/expression/normal-form';
 import { splitConstantFactor } from '@/engine/expression/split';
 import { rewriteBottomUp } from '@/engine/expression/substitute';
-import { areIdentical, getChildren, listSubexpressions } from '@/engine/expression/traverse';
+import { areIdentical, getChildren, listSubexpressions, mapChildren } from '@/engine/expression/traverse';
 import type { Expression, PowerNode, RelationNode } from '@/engine/expression/types';
 import { containsVariable, hasFreeVariables } from '@/engine/expression/variables';
 import { mapSides } from '@/engine/solve/relations';
@@ -21,6 +25,7 @@ import {
   appendRewrite,
   convertToReduction,
   prependSteps,
+  reduceToCases,
   reduceToContradiction,
   reduceToEquation,
   startRewriting,
@@ -61,12 +66,15 @@ export function equateExponents(equation: RelationNode): Reduction | null {
   if (bases.length !== 1 || hasFreeVariables(bases[0])) return null;
   const [left, right] = sides.map((powers) => addExpressions(...powers.map(({ exponent }) => exponent)));
   const exponents = createEquation(left, right);
-  const derivation = appendRewrite(
-    startRewriting(equation),
-    'solveCommonBase',
-    mapSides(exponents, (exponent) => createPower(bases[0], exponent)),
+  // A highlighted exponent also keeps `5^-1` from printing as a fraction.
+  const powers = mapChildren(equation, (side, index) => {
+    const exponent = getChildren(exponents)[index];
+    return areIdentical(side, createPower(bases[0], exponent)) ? side : createPower(bases[0], markChanged(exponent));
+  });
+  return prependSteps(
+    powers === equation ? [] : [createStep('solveCommonBase', powers)],
+    reduceToCases('solveEquateExponents', [exponents]),
   );
-  return convertToReduction(appendRewrite(derivation, 'solveEquateExponents', exponents));
 }
 
 function takeLogarithmOfProduct(product: Expression, logarithmBase: Expression): Expression {

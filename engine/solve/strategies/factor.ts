@@ -1,3 +1,4 @@
+import { factorOutCommonFactor } from '@/engine/algebra/common-factor';
 import { embedSteps } from '@/engine/algebra/derivation-steps';
 import { deriveFactorization } from '@/engine/algebra/factoring/factorization';
 import { factorToProduct } from '@/engine/algebra/polynomial';
@@ -10,9 +11,11 @@ import type { Expression, RelationNode } from '@/engine/expression/types';
 import { convertToReduction, moveTermsLeft, prependSteps } from '@/engine/solve/steps';
 import type { EquationProblem, Reduction, SolveContext } from '@/engine/solve/types';
 
+import { hasExcessiveDegree } from './expand';
+
 /** Shows the factoring patterns that lead to `factored`, each as a line of `relation`. */
 function listFactoringSteps(relation: RelationNode, factored: Expression): readonly DerivationStep[] {
-  const patternSteps = deriveFactorization(relation.left).steps;
+  const patternSteps = hasExcessiveDegree(relation) ? [] : deriveFactorization(relation.left).steps;
   return embedSteps(
     patternSteps.length > 0 ? patternSteps : [createStep('solveFactor', markChanged(factored))],
     (left) => ({ ...relation, left }),
@@ -22,7 +25,7 @@ function listFactoringSteps(relation: RelationNode, factored: Expression): reado
 /** Factors the left side of `relation`. Returns null when that separates no factors that contain the variable. */
 export function factorLeftSide(relation: RelationNode, context: SolveContext): Derivation<RelationNode> | null {
   if (relation.left.kind !== 'sum' || containsKind(relation, 'approximation')) return null;
-  const factored = factorToProduct(relation.left);
+  const factored = (hasExcessiveDegree(relation) ? factorOutCommonFactor : factorToProduct)(relation.left);
   if (splitConstantFactor(factored, context.variable).dependent.kind === 'sum') return null;
   return { result: { ...relation, left: factored }, steps: listFactoringSteps(relation, factored) };
 }

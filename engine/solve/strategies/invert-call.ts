@@ -1,32 +1,27 @@
+import { listDistinct } from '@/engine/algebra/patterns/terms';
 import { getLogarithmBase, isLogarithm, type LogarithmCall } from '@/engine/algebra/values/logarithm';
 import type { BuiltinName } from '@/engine/builtins/functions';
-import { listDistinct } from '@/engine/calculus/integral/forms/terms';
 import {
   createCall,
   createEquation,
   createPower,
   createRelation,
-  createSymbol,
   NEGATIVE_ONE,
   ONE,
   PI,
   TWO,
   ZERO,
 } from '@/engine/expression/create';
-import {
-  addExpressions,
-  divideExpressions,
-  multiplyExpressions,
-  negateExpression,
-  raiseToPower,
-} from '@/engine/expression/normal-form';
+import { divideExpressions, negateExpression, raiseToPower } from '@/engine/expression/normal-form';
 import { areIdentical } from '@/engine/expression/traverse';
 import type { CallNode, Expression, RelationOperator } from '@/engine/expression/types';
 import { containsVariable, hasFreeVariables } from '@/engine/expression/variables';
+import { createFamilyEquation } from '@/engine/solve/families/family';
 import { decideRelation } from '@/engine/solve/relations';
 import {
   appendRewrite,
   convertToReduction,
+  reduceToCases,
   reduceToContradiction,
   reduceToValues,
   startRewriting,
@@ -146,8 +141,8 @@ function invertRemainder(call: CallNode, value: Expression, { integerName }: Sol
   if (modulus.kind !== 'number' || value.kind !== 'number') return null;
   if (!value.value.div(modulus.value).floor().equals(0))
     return reduceToContradiction('solveOutsideRange', createEquation(call, value), { name: call.name });
-  return reduceToValues('solveRemainder', dividend, [
-    addExpressions(value, multiplyExpressions(modulus, createSymbol(integerName))),
+  return reduceToCases('solveRemainder', [
+    createFamilyEquation(dividend, { offset: value, period: modulus }, integerName),
   ]);
 }
 

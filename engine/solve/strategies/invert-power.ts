@@ -1,8 +1,9 @@
 import type Fraction from 'fraction.js';
 
+import { evaluateExact } from '@/engine/algebra/exact-value';
+import { invertExpression, listDistinct } from '@/engine/algebra/patterns/terms';
 import { createLogarithm } from '@/engine/algebra/values/logarithm';
-import { invertExpression, listDistinct } from '@/engine/calculus/integral/forms/terms';
-import { createEquation, createNumber, E, ONE, ONE_HALF, ZERO } from '@/engine/expression/create';
+import { createCall, createEquation, createNumber, E, ONE, ONE_HALF, ZERO } from '@/engine/expression/create';
 import { equalsNumber } from '@/engine/expression/inspect';
 import {
   divideExpressions,
@@ -14,8 +15,10 @@ import { findRationalRoot } from '@/engine/expression/rational';
 import { areIdentical } from '@/engine/expression/traverse';
 import type { Expression, NumberNode, PowerNode } from '@/engine/expression/types';
 import { containsVariable, hasFreeVariables } from '@/engine/expression/variables';
+import { computeSign } from '@/engine/numeric/sign';
 import { listComplexRoots } from '@/engine/solve/polynomial/binomial';
 import { convertToReduction, reduceToContradiction, reduceToValues, startRewriting } from '@/engine/solve/steps';
+import { findRationalRatio } from '@/engine/solve/trigonometry/angles';
 import type { Reduction, SolveContext } from '@/engine/solve/types';
 import { decideSign, listAssumptions, simplifyValue } from '@/engine/solve/values';
 import type { RuleId } from '@/engine/wording';
@@ -74,24 +77,32 @@ function invertRealPower(power: PowerNode, value: Expression): Reduction {
 
 function invertExponential(power: PowerNode, value: Expression): Reduction | null {
   const { base, exponent } = power;
+  if (computeSign(base) === -1 && !equalsNumber(base, -1))
+    return reduceToValues('solveCompareMagnitudes', raiseToPower(negateExpression(base), exponent), [
+      evaluateExact(createCall('abs', value)),
+    ]);
   if (!hasFreeVariables(base) && decideSign(base) !== 1) return null;
   const equation = createEquation(power, value);
   if ((decideSign(value) ?? 1) <= 0) return reduceToContradiction('solveExponentialPositive', equation);
+  const byCommonBase = equateExponents(equation);
+  if (byCommonBase !== null) return byCommonBase;
   const takeLogarithm = (operand: Expression) =>
     simplifyValue(createLogarithm(operand, equalsNumber(base, 10) ? base : E));
-  return (
-    equateExponents(equation) ?? {
-      ...reduceToValues('solveTakeLogarithm', exponent, [divideExpressions(takeLogarithm(value), takeLogarithm(base))]),
-      assumptions: [...listAssumptions(value, '>'), ...listAssumptions(subtractExpressions(base, ONE), '≠')],
-    }
-  );
+  const [valueLogarithm, baseLogarithm] = [value, base].map(takeLogarithm);
+  const ratio = findRationalRatio(valueLogarithm, baseLogarithm);
+  return {
+    ...reduceToValues('solveTakeLogarithm', exponent, [
+      ratio === null ? divideExpressions(valueLogarithm, baseLogarithm) : createNumber(ratio),
+    ]),
+    assumptions: [...listAssumptions(value, '>'), ...listAssumptions(subtractExpressions(base, ONE), '≠')],
+  };
 }
 
 /** Solves `power = value` for the base or the exponent, whichever contains the variable. */
 export function invertPower(power: PowerNode, value: Expression, { variable, domain }: SolveContext): Reduction | null {
   const { base, exponent } = power;
   if (containsVariable(exponent, variable))
-    return containsVariable(base, variable) ? null : invertExponential(power, value);
+    return containsVariable(base, variable) && !equalsNumber(value, 0) ? null : invertExponential(power, value);
   if (exponent.kind !== 'number') return invertRealPower(power, value);
   if (exponent.value.lt(0)) return null;
   if (domain === 'real') return invertRationalPower(power, exponent.value, value);

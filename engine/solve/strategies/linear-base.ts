@@ -1,10 +1,10 @@
 /** Substitutions `u = (a*x+b)^(1/q)`, which also express `x` in `u`. */
 import type Fraction from 'fraction.js';
 
-import { findFirstResult } from '@/engine/calculus/integral/attempt';
-import { readLinear } from '@/engine/calculus/integral/forms/polynomials';
-import { replaceSubexpression } from '@/engine/calculus/integral/forms/replace';
-import { listDistinct, splitRationalPower } from '@/engine/calculus/integral/forms/terms';
+import { readLinear } from '@/engine/algebra/patterns/polynomials';
+import { replaceSubexpression } from '@/engine/algebra/patterns/replace';
+import { listDistinct, splitRationalPower } from '@/engine/algebra/patterns/terms';
+import { findFirstResult } from '@/engine/derivation/attempt';
 import { createNumber, createRational, createSymbol } from '@/engine/expression/create';
 import { divideExpressions, raiseToPower, subtractExpressions } from '@/engine/expression/normal-form';
 import { substituteVariable } from '@/engine/expression/substitute';

@@ -1,6 +1,5 @@
 import { evaluateExact } from '@/engine/algebra/exact-value';
 import { isNumericConstant } from '@/engine/algebra/expression-kinds';
-import { createLogarithm, getLogarithmBase, isLogarithm, type LogarithmCall } from '@/engine/algebra/values/logarithm';
 import {
   findCommonUnit,
   invertExpression,
@@ -8,7 +7,8 @@ import {
   multiplyEachTerm,
   splitConstantTerm,
   splitRationalPower,
-} from '@/engine/calculus/integral/forms/terms';
+} from '@/engine/algebra/patterns/terms';
+import { createLogarithm, getLogarithmBase, isLogarithm, type LogarithmCall } from '@/engine/algebra/values/logarithm';
 import { collectByDependentPart } from '@/engine/calculus/like-terms';
 import { createEquation, createSum, E } from '@/engine/expression/create';
 import { equalsNumber, getFactors, getTerms, hasNegativeCoefficient, splitPower } from '@/engine/expression/inspect';

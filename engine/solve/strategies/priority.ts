@@ -13,6 +13,7 @@ import type { EquationStrategy } from '@/engine/solve/types';
 
 import { decideConstantEquation } from './constant';
 import { expandCountingFunctions } from './counting';
+import { cubeThreeTerms } from './cube-roots';
 import { expandBrackets } from './expand';
 import { equateExponentials, unifyExponentials } from './exponential';
 import { factorEquation } from './factor';
@@ -45,6 +46,7 @@ export const EQUATION_STRATEGIES: readonly EquationStrategy[] = [
   applyPythagoreanIdentity,
   factorEquation,
   solvePolynomialByFormula,
+  cubeThreeTerms,
   substituteLinearRadical,
   eliminateRadical,
   unifyExponentials,

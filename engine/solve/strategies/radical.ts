@@ -1,5 +1,5 @@
+import { getExponentOf, multiplyEachTerm, splitRationalPower } from '@/engine/algebra/patterns/terms';
 import { expandExpression } from '@/engine/algebra/polynomial';
-import { getExponentOf, multiplyEachTerm, splitRationalPower } from '@/engine/calculus/integral/forms/terms';
 import { createEquation, createNumber, createSum, NEGATIVE_ONE, ONE, ZERO } from '@/engine/expression/create';
 import { equalsNumber, getFactors, getTerms, hasNegativeCoefficient } from '@/engine/expression/inspect';
 import { raiseToPower, subtractExpressions } from '@/engine/expression/normal-form';
@@ -34,6 +34,8 @@ export function eliminateRadical({ equation, difference, variable }: EquationPro
   const [{ base, exponent }] = radicals.sort((left, right) => countNodes(right.base) - countNodes(left.base));
   if (exponent.d > MAX_RADICAL_INDEX) return null;
   const radicalTerms = terms.filter((term) => getExponentOf(term, base).d > 1n);
+  // A power eliminates the radical only when all its exponents differ by integers.
+  if (radicalTerms.some((term) => getExponentOf(term, base).sub(exponent).d > 1n)) return null;
   const radicalSide = createSum(...radicalTerms);
   const sign = hasNegativeCoefficient(radicalTerms[0]) ? NEGATIVE_ONE : ONE;
   const isolated = mapSides(createEquation(radicalSide, subtractExpressions(radicalSide, difference)), (side) =>

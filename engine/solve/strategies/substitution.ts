@@ -1,11 +1,6 @@
-import { readLinear } from '@/engine/calculus/integral/forms/polynomials';
-import { replaceSubexpression } from '@/engine/calculus/integral/forms/replace';
-import {
-  findCommonUnit,
-  listDistinct,
-  splitConstantTerm,
-  splitRationalPower,
-} from '@/engine/calculus/integral/forms/terms';
+import { readLinear } from '@/engine/algebra/patterns/polynomials';
+import { replaceSubexpression } from '@/engine/algebra/patterns/replace';
+import { findCommonUnit, listDistinct, splitConstantTerm, splitRationalPower } from '@/engine/algebra/patterns/terms';
 import { createStep } from '@/engine/derivation/create';
 import { createSymbol, ONE } from '@/engine/expression/create';
 import { getTerms } from '@/engine/expression/inspect';
@@ -50,7 +45,8 @@ function listTargets(expression: Expression, variable: string): Expression[] {
     return units.filter((unit) => unit !== null).map((unit) => raiseToPower(base, unit));
   });
   return listDistinct([...commonPowers, ...parts.slice(1)]).filter(
-    (target) => target.kind !== 'product' && readLinear(target, variable) === null,
+    (target) =>
+      target.kind !== 'product' && splitRationalPower(target).exponent.gt(0) && readLinear(target, variable) === null,
   );
 }
 

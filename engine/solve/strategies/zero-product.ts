@@ -1,4 +1,4 @@
-import { splitRationalPower } from '@/engine/calculus/integral/forms/terms';
+import { splitRationalPower } from '@/engine/algebra/patterns/terms';
 import { createStep } from '@/engine/derivation/create';
 import { createEquation, createLogic, ZERO } from '@/engine/expression/create';
 import { equalsNumber, getFactors } from '@/engine/expression/inspect';

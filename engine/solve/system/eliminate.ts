@@ -1,8 +1,8 @@
 import Fraction from 'fraction.js';
 
+import { multiplyEachTerm } from '@/engine/algebra/patterns/terms';
 import { expandExpression } from '@/engine/algebra/polynomial';
-import { findFirstResult } from '@/engine/calculus/integral/attempt';
-import { multiplyEachTerm } from '@/engine/calculus/integral/forms/terms';
+import { findFirstResult } from '@/engine/derivation/attempt';
 import { createStep } from '@/engine/derivation/create';
 import type { Derivation } from '@/engine/derivation/types';
 import { createEquation, createNumber } from '@/engine/expression/create';

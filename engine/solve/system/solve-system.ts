@@ -1,6 +1,6 @@
 import { getRationalContent } from '@/engine/algebra/common-factor';
 import { evaluateExact } from '@/engine/algebra/exact-value';
-import { multiplyEachTerm } from '@/engine/calculus/integral/forms/terms';
+import { multiplyEachTerm } from '@/engine/algebra/patterns/terms';
 import type { Answer, Derivation, Note } from '@/engine/derivation/types';
 import { createNumber, createSymbol } from '@/engine/expression/create';
 import { equalsNumber, getTerms } from '@/engine/expression/inspect';
@@ -8,15 +8,14 @@ import { getChildren } from '@/engine/expression/traverse';
 import type { Expression, RelationNode } from '@/engine/expression/types';
 import { hasFreeVariables } from '@/engine/expression/variables';
 import { isRealValue } from '@/engine/numeric/sign';
-import { applyToRelation, checkCandidates, createOriginalProblem } from '@/engine/solve/check';
-import { arrangeForDisplay } from '@/engine/solve/display';
+import { checkCandidates, createOriginalProblem } from '@/engine/solve/check';
 import { createSolutionsAnswer } from '@/engine/solve/equation';
-import { listAssumptionNotes } from '@/engine/solve/notes';
+import { listAssumptionNotes, listIntegerNotes } from '@/engine/solve/notes';
 import { areEqualValues, compareSolutionValues } from '@/engine/solve/ordering';
 import { normalizeSides } from '@/engine/solve/prepare';
-import { mapSides } from '@/engine/solve/relations';
+import { applyAssignment, applyToRelation, mapSides } from '@/engine/solve/relations';
 import { appendRewrite, startRewriting } from '@/engine/solve/steps';
-import type { SolveContext } from '@/engine/solve/types';
+import type { CandidateSolution, SolveContext } from '@/engine/solve/types';
 
 import { solveByRowReduction } from './linear-system';
 import { findSystemCandidates } from './system-candidates';
@@ -28,6 +27,23 @@ function comparePoints(left: readonly Expression[], right: readonly Expression[]
   return (
     Number(isComplex(left)) - Number(isComplex(right)) || (comparisons.find((comparison) => comparison !== 0) ?? 0)
   );
+}
+
+/** Omits each solution that repeats another, or that a solution with more free unknowns includes. */
+function listDistinctPoints(solutions: readonly CandidateSolution[], unknowns: readonly string[]): Expression[][] {
+  const points: Expression[][] = [];
+  for (const { assignment } of [...solutions].sort((left, right) => left.assignment.size - right.assignment.size)) {
+    const point = unknowns.map((name) => assignment.get(name) ?? createSymbol(name));
+    const includesPoint = (other: Expression[]) =>
+      other.every((value, index) =>
+        areEqualValues(
+          hasFreeVariables(value) ? evaluateExact(applyAssignment(value, assignment)) : value,
+          point[index],
+        ),
+      );
+    if (!points.some(includesPoint)) points.push(point);
+  }
+  return points;
 }
 
 /** Simplifies each equation and gives it integer coefficients. */
@@ -57,19 +73,8 @@ export function solveSystem(
   const original = createOriginalProblem(raw, context);
   const checked = checkCandidates(original, candidates.result);
 
-  const points = checked.result
-    .map(({ assignment }) => unknowns.map((name) => assignment.get(name) ?? createSymbol(name)))
-    .filter(
-      (point, index, all) =>
-        !all
-          .slice(0, index)
-          .some((other) => other.every((value, valueIndex) => areEqualValues(value, point[valueIndex]))),
-    )
-    .sort(comparePoints);
-  const solutions = points.map((point) => ({
-    values: point.map((value) => arrangeForDisplay(value, context.integerName)),
-    multiplicity: 1,
-  }));
+  const points = listDistinctPoints(checked.result, unknowns).sort(comparePoints);
+  const solutions = points.map((values) => ({ values, multiplicity: 1 }));
 
   const dependentSolutions = checked.result.filter(({ assignment }) => assignment.size < unknowns.length);
   const freeUnknowns = unknowns.filter((name) => dependentSolutions.some(({ assignment }) => !assignment.has(name)));
@@ -82,6 +87,7 @@ export function solveSystem(
     result: createSolutionsAnswer(unknowns, solutions, candidates),
     steps: [...normalized.steps, ...candidates.steps, ...checked.steps],
     notes: [
+      ...listIntegerNotes(points.flat(), context.integerName),
       ...freeNotes,
       ...listAssumptionNotes(conditions.filter(hasFreeVariables)),
       ...(checked.notes ?? []),

@@ -1,6 +1,6 @@
+import { splitRationalPower } from '@/engine/algebra/patterns/terms';
 import { factorToProduct } from '@/engine/algebra/polynomial';
-import { findFirstResult } from '@/engine/calculus/integral/attempt';
-import { splitRationalPower } from '@/engine/calculus/integral/forms/terms';
+import { findFirstResult } from '@/engine/derivation/attempt';
 import { createStep } from '@/engine/derivation/create';
 import { createEquation, createLogic, ZERO } from '@/engine/expression/create';
 import { getFactors } from '@/engine/expression/inspect';

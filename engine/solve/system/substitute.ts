@@ -1,17 +1,16 @@
 /** The substitution method: solve one equation for one unknown, and put each root into the other equations. */
-import { findFirstResult } from '@/engine/calculus/integral/attempt';
-import { readLinear } from '@/engine/calculus/integral/forms/polynomials';
+import { readLinear } from '@/engine/algebra/patterns/polynomials';
+import { findFirstResult } from '@/engine/derivation/attempt';
 import { createStep } from '@/engine/derivation/create';
 import { createEquation, createSymbol, markChanged, ZERO } from '@/engine/expression/create';
 import { areIdentical, countNodes } from '@/engine/expression/traverse';
 import type { Expression, RelationNode } from '@/engine/expression/types';
 import { containsVariable } from '@/engine/expression/variables';
 import { findCandidatesByStrategies } from '@/engine/solve/candidates';
-import { applyToRelation } from '@/engine/solve/check';
 import { findCandidates } from '@/engine/solve/find-candidates';
 import { sortDistinctRoots } from '@/engine/solve/ordering';
 import { normalizeSides } from '@/engine/solve/prepare';
-import { createAssignmentLine, subtractSides } from '@/engine/solve/relations';
+import { applyToRelation, createAssignmentLine, subtractSides } from '@/engine/solve/relations';
 import { listValuesAsLine } from '@/engine/solve/steps';
 import type { Root } from '@/engine/solve/types';
 import { isIdenticallyZero } from '@/engine/solve/values';
@@ -27,6 +26,10 @@ interface Pivot {
   readonly isUnivariate: boolean;
 }
 
+function isSolvedForm({ equation, variable }: Pivot): boolean {
+  return areIdentical(equation.left, createSymbol(variable)) && !containsVariable(equation.right, variable);
+}
+
 /** Lists each unknown of each equation, the cheapest to substitute first. */
 function listPivots({ equations, unknowns }: SystemProblem): Pivot[] {
   const pivots = equations.flatMap((equation) => {
@@ -39,9 +42,7 @@ function listPivots({ equations, unknowns }: SystemProblem): Pivot[] {
       isUnivariate: variables.length === 1,
     }));
   });
-  const getCost = ({ equation, variable }: Pivot) =>
-    areIdentical(equation.left, createSymbol(variable)) ? 0 : countNodes(equation);
-  return pivots.sort((left, right) => getCost(left) - getCost(right));
+  return pivots.sort((left, right) => countNodes(left.equation) - countNodes(right.equation));
 }
 
 function createBranch(equations: readonly RelationNode[], variable: string, root: Root): SystemBranch {
@@ -70,12 +71,9 @@ function substitutePivot(
   { equation, variable, linear, isUnivariate }: Pivot,
 ): SystemReduction | null {
   const candidates = (isUnivariate ? findCandidates : findCandidatesByStrategies)(equation, { ...context, variable });
-  // Several families would each need an integer of their own.
-  if (
-    candidates === null ||
-    candidates.hasIdentity ||
-    candidates.roots.some(({ value }) => containsVariable(value, context.integerName))
-  )
+  if (candidates === null || candidates.hasIdentity) return null;
+  // Another equation would restrict the integer of a family, or need a second integer.
+  if (equations.length > 1 && candidates.roots.some(({ value }) => containsVariable(value, context.integerName)))
     return null;
   const hasUnknown = (expression: Expression) => listContainedUnknowns(expression, unknowns).length > 0;
   const otherEquations = equations.filter((other) => other !== equation);
@@ -104,7 +102,7 @@ function substitutePivot(
               variable,
               candidates.roots.map(({ value }) => value),
             ),
-            { parameters: { equation, variable }, substeps: candidates.steps },
+            { parameters: { equation, variable }, substeps: candidates.steps.length > 1 ? candidates.steps : [] },
           ),
         ];
   return { steps, branches, searchNotes: candidates.isComplete ? undefined : candidates.notes };
@@ -116,6 +114,10 @@ function substituteFirstPivot(problem: SystemProblem, isSuitable: (pivot: Pivot)
 
 export function substituteKnownValue(problem: SystemProblem): SystemReduction | null {
   return substituteFirstPivot(problem, ({ linear, isUnivariate }) => isUnivariate && linear !== null);
+}
+
+export function substituteSolvedEquation(problem: SystemProblem): SystemReduction | null {
+  return substituteFirstPivot(problem, isSolvedForm);
 }
 
 /** An unknown with the coefficient 1 or -1 is isolated without fractions. */

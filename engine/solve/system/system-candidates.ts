@@ -1,18 +1,25 @@
+import { isRearrangement } from '@/engine/algebra/derivation-steps';
 import { evaluateExact } from '@/engine/algebra/exact-value';
 import { expandExpression } from '@/engine/algebra/polynomial';
-import { findFirstResult } from '@/engine/calculus/integral/attempt';
+import { findFirstResult } from '@/engine/derivation/attempt';
 import { createStep } from '@/engine/derivation/create';
 import type { Derivation, DerivationStep } from '@/engine/derivation/types';
 import { createEquation, markChanged } from '@/engine/expression/create';
 import { containsKind } from '@/engine/expression/inspect';
 import type { RelationNode } from '@/engine/expression/types';
 import { hasFreeVariables } from '@/engine/expression/variables';
-import { applyToRelation, type CandidateSolution, createAssignmentCondition } from '@/engine/solve/check';
 import { requireSolved } from '@/engine/solve/context';
 import { listAssumptionNotes } from '@/engine/solve/notes';
-import { haveSameOperands } from '@/engine/solve/prepare';
-import { applyAssignment, createAssignmentLine, mapSides, subtractSides } from '@/engine/solve/relations';
+import {
+  applyAssignment,
+  applyToRelation,
+  createAssignmentCondition,
+  createAssignmentLine,
+  mapSides,
+  subtractSides,
+} from '@/engine/solve/relations';
 import { reduceToContradiction } from '@/engine/solve/steps';
+import type { CandidateSolution } from '@/engine/solve/types';
 import { isIdenticallyZero, listAssumptions, simplifyValue } from '@/engine/solve/values';
 
 import { eliminateByAddition } from './eliminate';
@@ -22,6 +29,7 @@ import {
   substituteConstantCoefficient,
   substituteKnownValue,
   substituteQuotient,
+  substituteSolvedEquation,
   substituteUnitCoefficient,
   substituteUnivariateRoots,
 } from './substitute';
@@ -32,8 +40,9 @@ import type { SystemBranch, SystemCandidates, SystemProblem, SystemStrategy } fr
 /** In the order in which a student would try them. */
 const SYSTEM_STRATEGIES: readonly SystemStrategy[] = [
   substituteKnownValue,
-  substituteUnitCoefficient,
+  substituteSolvedEquation,
   eliminateByAddition,
+  substituteUnitCoefficient,
   substituteConstantCoefficient,
   substituteUnivariateRoots,
   clearSystemDenominators,
@@ -68,7 +77,7 @@ function substituteBack(
     });
     const line = createAssignmentLine(
       variable,
-      haveSameOperands(substituted, simplified) ? simplified : createEquation(substituted, markChanged(simplified)),
+      isRearrangement(substituted, simplified) ? simplified : createEquation(substituted, markChanged(simplified)),
     );
     if (substituted !== value)
       substeps.push(

@@ -2,9 +2,9 @@ import { createStep } from '@/engine/derivation/create';
 import type { DerivationStep, LinePart, WordingParameters } from '@/engine/derivation/types';
 import type { Expression } from '@/engine/expression/types';
 import { containsVariable } from '@/engine/expression/variables';
-import type { CandidateSolution } from '@/engine/solve/check';
 import { createAssignmentLine } from '@/engine/solve/relations';
 import { joinWithCommas } from '@/engine/solve/steps';
+import type { CandidateSolution } from '@/engine/solve/types';
 import type { RuleId } from '@/engine/wording';
 import { SOLVE_WORDS } from '@/engine/wording/solve';
 

@@ -1,7 +1,6 @@
 import type { Derivation, DerivationStep, Note } from '@/engine/derivation/types';
 import type { RelationNode } from '@/engine/expression/types';
-import type { CandidateSolution } from '@/engine/solve/check';
-import type { Root, SolveContext } from '@/engine/solve/types';
+import type { CandidateSolution, Root, SolveContext } from '@/engine/solve/types';
 
 export interface SystemProblem {
   /** Both sides of each equation are in normal form. */

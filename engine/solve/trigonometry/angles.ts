@@ -1,9 +1,9 @@
 import type Fraction from 'fraction.js';
 
+import { invertExpression, listDistinct, multiplyEachTerm } from '@/engine/algebra/patterns/terms';
 import { expandExpression } from '@/engine/algebra/polynomial';
-import { invertExpression, listDistinct, multiplyEachTerm } from '@/engine/calculus/integral/forms/terms';
 import { DEGREES_PER_RADIAN } from '@/engine/expression/angle-units';
-import { createDifference, createEquation, createRational, PI, TWO } from '@/engine/expression/create';
+import { createDifference, createRational, PI, TWO } from '@/engine/expression/create';
 import { getTerms, isCallTo } from '@/engine/expression/inspect';
 import { divideExpressions, multiplyExpressions } from '@/engine/expression/normal-form';
 import { splitConstantFactor } from '@/engine/expression/split';
@@ -11,7 +11,7 @@ import { listSubexpressions } from '@/engine/expression/traverse';
 import type { CallNode, Expression, RelationNode } from '@/engine/expression/types';
 import { containsVariable, hasFreeVariables } from '@/engine/expression/variables';
 import { compileRealFunction } from '@/engine/numeric/sample';
-import { buildFamilyValue, type Family } from '@/engine/solve/families/family';
+import { createFamilyEquation, type Family } from '@/engine/solve/families/family';
 import { mapSides } from '@/engine/solve/relations';
 import type { SolveContext } from '@/engine/solve/types';
 import { isZeroConstant } from '@/engine/solve/values';
@@ -42,7 +42,7 @@ export function convertToAngleUnit(angle: Expression, { angleMode }: SolveContex
 
 /** Returns `angle = offset + period*n` in the user's angle unit. */
 export function createAngleEquation(angle: Expression, family: Family, context: SolveContext): RelationNode {
-  return mapSides(createEquation(angle, buildFamilyValue(family, context.integerName)), (side) =>
+  return mapSides(createFamilyEquation(angle, family, context.integerName), (side) =>
     convertToAngleUnit(side, context),
   );
 }

@@ -1,5 +1,5 @@
 import { evaluateExact } from '@/engine/algebra/exact-value';
-import { splitConstantTerm } from '@/engine/calculus/integral/forms/terms';
+import { splitConstantTerm } from '@/engine/algebra/patterns/terms';
 import { createCall, createEquation, TWO } from '@/engine/expression/create';
 import {
   addExpressions,

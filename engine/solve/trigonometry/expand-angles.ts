@@ -1,11 +1,11 @@
-import { expandExpression } from '@/engine/algebra/polynomial';
-import { findCommonUnit, splitConstantTerm } from '@/engine/calculus/integral/forms/terms';
+import { findCommonUnit, splitConstantTerm } from '@/engine/algebra/patterns/terms';
 import {
   CIRCULAR_RATIOS,
   createSineCosine,
   expandMultipleAngles,
   listAngles,
-} from '@/engine/calculus/integral/forms/trigonometry';
+} from '@/engine/algebra/patterns/trigonometry';
+import { expandExpression } from '@/engine/algebra/polynomial';
 import { getInteger } from '@/engine/expression/inspect';
 import { divideExpressions } from '@/engine/expression/normal-form';
 import { rewriteBottomUp } from '@/engine/expression/substitute';

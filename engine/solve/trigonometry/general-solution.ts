@@ -1,13 +1,12 @@
 import { evaluateExact } from '@/engine/algebra/exact-value';
+import { invertExpression } from '@/engine/algebra/patterns/terms';
 import { isNameIn } from '@/engine/builtins/functions';
-import { invertExpression } from '@/engine/calculus/integral/forms/terms';
 import { createStep } from '@/engine/derivation/create';
 import { createCall, createEquation, ONE, PI, ZERO } from '@/engine/expression/create';
 import { containsKind, equalsNumber } from '@/engine/expression/inspect';
 import { subtractExpressions } from '@/engine/expression/normal-form';
 import { areIdentical } from '@/engine/expression/traverse';
 import type { Expression } from '@/engine/expression/types';
-import { containsVariable } from '@/engine/expression/variables';
 import { compareValues } from '@/engine/numeric/sign';
 import type { Family } from '@/engine/solve/families/family';
 import { mergeFamilies } from '@/engine/solve/families/merge';
@@ -33,8 +32,6 @@ function listFamilies(name: keyof typeof PRIMARY_FUNCTIONS, value: Expression, p
 
 /** Solves `call = value` for the angle, as periodic families. */
 export function invertCircularFunction(call: CircularCall, value: Expression, context: SolveContext): Reduction | null {
-  // A family inside a family would need a second integer.
-  if (containsVariable(value, context.integerName)) return null;
   const {
     name,
     args: [angle],

@@ -1,6 +1,6 @@
 import { evaluateExact } from '@/engine/algebra/exact-value';
-import { multiplyEachTerm } from '@/engine/calculus/integral/forms/terms';
-import { CIRCULAR_RATIOS, replaceRatios, type SineCosine } from '@/engine/calculus/integral/forms/trigonometry';
+import { multiplyEachTerm } from '@/engine/algebra/patterns/terms';
+import { CIRCULAR_RATIOS, replaceRatios, type SineCosine } from '@/engine/algebra/patterns/trigonometry';
 import { createCall, createSymbol, NEGATIVE_ONE, ONE, ONE_HALF, PI, TWO, ZERO } from '@/engine/expression/create';
 import {
   addExpressions,

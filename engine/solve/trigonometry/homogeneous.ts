@@ -1,5 +1,5 @@
-import { replaceSubexpression } from '@/engine/calculus/integral/forms/replace';
-import { getExponentOf, invertExpression, multiplyEachTerm } from '@/engine/calculus/integral/forms/terms';
+import { replaceSubexpression } from '@/engine/algebra/patterns/replace';
+import { getExponentOf, invertExpression, multiplyEachTerm } from '@/engine/algebra/patterns/terms';
 import { collectByDependentPart } from '@/engine/calculus/like-terms';
 import { createCall, createNumber } from '@/engine/expression/create';
 import { getTerms } from '@/engine/expression/inspect';

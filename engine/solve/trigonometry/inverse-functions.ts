@@ -1,8 +1,8 @@
 import { evaluateExact } from '@/engine/algebra/exact-value';
+import { invertExpression, multiplyEachTerm, splitConstantTerm } from '@/engine/algebra/patterns/terms';
 import { writeAsSingleFraction } from '@/engine/algebra/single-fraction';
 import { applyAngleAddition } from '@/engine/algebra/trigonometric-ratios';
-import { findFirstResult } from '@/engine/calculus/integral/attempt';
-import { invertExpression, multiplyEachTerm, splitConstantTerm } from '@/engine/calculus/integral/forms/terms';
+import { findFirstResult } from '@/engine/derivation/attempt';
 import { createCall, createEquation, createNumber, createSum } from '@/engine/expression/create';
 import { getTerms, isCallTo, splitCoefficient } from '@/engine/expression/inspect';
 import { divideExpressions, multiplyExpressions, subtractExpressions } from '@/engine/expression/normal-form';

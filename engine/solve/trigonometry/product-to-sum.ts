@@ -1,5 +1,5 @@
 import { linearizeProducts } from '@/engine/algebra/forms/trigonometric-polynomial';
-import { listDistinct, splitConstantTerm } from '@/engine/calculus/integral/forms/terms';
+import { listDistinct, splitConstantTerm } from '@/engine/algebra/patterns/terms';
 import { TWO } from '@/engine/expression/create';
 import { equalsNumber } from '@/engine/expression/inspect';
 import { raiseToPower } from '@/engine/expression/normal-form';

@@ -1,5 +1,5 @@
-import { findFirstResult } from '@/engine/calculus/integral/attempt';
-import { splitRationalPower } from '@/engine/calculus/integral/forms/terms';
+import { splitRationalPower } from '@/engine/algebra/patterns/terms';
+import { findFirstResult } from '@/engine/derivation/attempt';
 import { createCall, createNumber, createPower, createSum, NEGATIVE_ONE, ONE, TWO } from '@/engine/expression/create';
 import { isCallTo } from '@/engine/expression/inspect';
 import { multiplyExpressions, raiseToPower } from '@/engine/expression/normal-form';

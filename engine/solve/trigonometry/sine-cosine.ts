@@ -1,4 +1,4 @@
-import { convertToSineCosine } from '@/engine/calculus/integral/forms/trigonometry';
+import { convertToSineCosine } from '@/engine/algebra/patterns/trigonometry';
 import { mapSides } from '@/engine/solve/relations';
 import { reduceToEquation } from '@/engine/solve/steps';
 import type { EquationProblem, Reduction } from '@/engine/solve/types';

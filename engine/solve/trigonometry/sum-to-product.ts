@@ -1,7 +1,7 @@
 import { extractCommonFactor } from '@/engine/algebra/common-factor';
 import { evaluateExact } from '@/engine/algebra/exact-value';
-import { findFirstResult } from '@/engine/calculus/integral/attempt';
-import { multiplyEachTerm } from '@/engine/calculus/integral/forms/terms';
+import { multiplyEachTerm } from '@/engine/algebra/patterns/terms';
+import { findFirstResult } from '@/engine/derivation/attempt';
 import {
   createCall,
   createEquation,
