@@ -14,7 +14,7 @@ import {
   raiseToPower,
   subtractExpressions,
 } from '@/engine/expression/normal-form';
-import { substituteVariable } from '@/engine/expression/substitute';
+import { replaceVariable } from '@/engine/expression/substitute';
 import type { Expression } from '@/engine/expression/types';
 
 import {
@@ -41,6 +41,7 @@ const INITIAL_STEP = 0.5;
 /** Here `r` is about 1e-275. */
 const MAX_ABSCISSA = 6;
 const MAX_PRECISION_ATTEMPT_COUNT = 4;
+const UNDERFLOW_MAGNITUDE = -MAX_EXACT_DIGIT_COUNT;
 /** The least fall of log10 of the terms per `INITIAL_STEP` at which ten times the last term bounds the tail. */
 const MIN_TAIL_DECAY = 0.15;
 
@@ -79,7 +80,7 @@ function listHalfIntegrands(
   { lowerBound, upperBound }: PanelBounds,
 ): Expression[] {
   function changeVariable(origin: Expression, offset: Expression, jacobian: Expression): Expression {
-    return createProduct(jacobian, substituteVariable(integrand, variable, addExpressions(origin, offset)));
+    return createProduct(jacobian, replaceVariable(integrand, variable, addExpressions(origin, offset)));
   }
   const direction = getInfinitySign(lowerBound) + getInfinitySign(upperBound);
   if (direction === 0) {
@@ -140,12 +141,13 @@ export function createTanhSinhRule(
     let term: Ball | null = null;
     for (let attempt = 0; attempt < MAX_PRECISION_ATTEMPT_COUNT; attempt += 1) {
       evaluationCount += 1;
-      const workingPrecision = precision + attempt ** 2 * Math.ceil(digitCount - logDistance);
+      // The node needs `-logDistance` further digits to differ from its end.
+      const workingPrecision = Math.ceil(precision - logDistance) * 2 ** attempt;
       const value = evaluateBall(halfIntegrand, { precision: workingPrecision, bindings });
       if (value === 'imprecise') continue;
       if (typeof value === 'string' || isProvenNonReal(value)) return null;
       term = multiplyBalls(value.real, weight, precision);
-      const isUnderflow = getUpperMagnitude(term) < -MAX_EXACT_DIGIT_COUNT;
+      const isUnderflow = getUpperMagnitude(term) < UNDERFLOW_MAGNITUDE;
       if (isUnderflow || term.logRadius <= getLowerMagnitude(term) - digitCount) break;
     }
     // Both halves sample the midpoint.
@@ -155,16 +157,19 @@ export function createTanhSinhRule(
   /** Samples from the midpoint towards the end, until the terms are negligible. */
   function listInitialTerms(halfIntegrand: Expression): Ball[] | null {
     const terms: Ball[] = [];
+    let negligibleCount = 0;
+    const trimTerms = () => terms.slice(0, terms.length - Math.max(negligibleCount - 1, 0));
     for (let abscissa = 0; abscissa <= MAX_ABSCISSA; abscissa += INITIAL_STEP) {
       const term = evaluateTerm(halfIntegrand, abscissa);
-      if (term === null) return null;
+      // Beyond a negligible term, a denominator such as `e^x-1` can overflow.
+      if (term === null) return negligibleCount > 0 ? trimTerms() : null;
       const [magnitude, magnitudes] = [getUpperMagnitude(term), terms.map(getUpperMagnitude)];
       terms.push(term);
-      const isDecaying = magnitude <= Math.max(...magnitudes.slice(-1), -MAX_EXACT_DIGIT_COUNT) - MIN_TAIL_DECAY;
-      const isNegligible =
-        magnitude <= Math.max(...magnitudes, -MAX_EXACT_DIGIT_COUNT) - digitCount &&
-        getNode(abscissa).logDistance <= maxLogDistance;
-      if (isDecaying && (isNegligible || abscissa === MAX_ABSCISSA)) return terms;
+      const isDecaying = magnitude <= Math.max(...magnitudes.slice(-1), UNDERFLOW_MAGNITUDE) - MIN_TAIL_DECAY;
+      const isNegligible = isDecaying && magnitude <= Math.max(...magnitudes, UNDERFLOW_MAGNITUDE) - digitCount;
+      negligibleCount = isNegligible ? negligibleCount + 1 : 0;
+      const isNearEnd = getNode(abscissa).logDistance <= maxLogDistance;
+      if ((isNegligible && isNearEnd) || (isDecaying && abscissa === MAX_ABSCISSA)) return trimTerms();
     }
     return null;
   }

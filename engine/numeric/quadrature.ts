@@ -15,6 +15,7 @@ const MIN_STEP = 1 / 64;
 /** The digits that cancellation between panels may cost before the result has fewer than were asked for. */
 const CANCELLATION_DIGIT_COUNT = 5;
 const GUARD_DIGIT_COUNT = 8;
+const MIN_EVALUATIONS_PER_PANEL = 50;
 
 export interface QuadratureOptions {
   /** Ascending, from bound to bound, with each singularity and narrow peak. No two neighbours are both infinite. */
@@ -53,6 +54,7 @@ export function computeQuadrature(
   variable: string,
   { points, digitCount, maxEvaluationCount }: QuadratureOptions,
 ): Ball | null {
+  if (points.length * MIN_EVALUATIONS_PER_PANEL > maxEvaluationCount) return null;
   const termDigitCount = digitCount + CANCELLATION_DIGIT_COUNT;
   const precision = termDigitCount + GUARD_DIGIT_COUNT;
   const rule = createTanhSinhRule(integrand, variable, { digitCount: termDigitCount, precision });

@@ -42,9 +42,8 @@ const FORMULA_RULES = {
 const METHOD_RULES = {
   integralSumRule: { title: 'Sum and difference rule', formula: latex`\int(f\pm g)\,dx=\int f\,dx\pm\int g\,dx` },
   integralConstantMultiple: { title: 'Constant multiple rule', formula: latex`\int kf\,dx=k\int f\,dx` },
-  integralRestoreConstant: { title: 'Multiply by the constant' },
   integrateEachTerm: { title: 'Integrate each term' },
-  integrateTerm: { title: 'Integrate term {position}' },
+  integrateTerm: { title: 'Work out the integral' },
   integrateRemainingPart: { title: 'Work out the remaining integral' },
   integralSubstitution: { title: 'Substitution', formula: latex`\int f(g(x))\,g'(x)\,dx=\int f(u)\,du` },
   integralRationalizingSubstitution: { title: 'Rationalising substitution' },
@@ -92,6 +91,14 @@ const METHOD_RULES = {
   integralRadicalReduction: {
     title: 'Undetermined coefficients',
     formula: latex`\int\frac{P(x)}{\sqrt{Q}}\,dx=S(x)\sqrt{Q}+k\int\frac{dx}{\sqrt{Q}}`,
+  },
+  integralRootSum: {
+    title: 'Partial fractions at each root of the denominator',
+    formula: latex`\int\frac{P}{Q}\,dx=\sum_{Q(r)=0}\frac{P(r)}{Q'(r)}\ln(x-r)`,
+  },
+  integralLinearArgument: {
+    title: 'Standard integral with a linear argument',
+    formula: latex`\int f(ax+b)\,dx=\frac{1}{a}F(ax+b)`,
   },
   integralConstantSign: {
     title: 'Treat the sign as a constant on each interval',
@@ -171,6 +178,10 @@ const DEFINITE_RULES = {
   gaussianIntegral: {
     title: 'Gaussian integral',
     formula: latex`\int_{0}^{\infty}e^{-ax^{2}}\,dx=\frac{1}{2}\sqrt{\frac{\pi}{a}}`,
+  },
+  gaussianCosineIntegral: {
+    title: 'Gaussian integral with a cosine',
+    formula: latex`\int_{0}^{\infty}e^{-ax^{2}}\cos kx\,dx=\frac{1}{2}\sqrt{\frac{\pi}{a}}\,e^{-k^{2}/(4a)}`,
   },
   gammaIntegral: {
     title: 'Gamma function',

@@ -1,21 +1,29 @@
+import { evaluateExact } from '@/engine/algebra/exact-value';
 import { estimateDegree } from '@/engine/algebra/patterns/polynomials';
 import { listDistinct } from '@/engine/algebra/patterns/terms';
 import { findLinearZero } from '@/engine/algebra/polynomial';
 import { differentiateExpression } from '@/engine/calculus/derivative/differentiate';
 import { listVanishingFactors } from '@/engine/calculus/integral/conditions';
 import { isSmooth } from '@/engine/calculus/limit/smoothness';
-import { containsConstant, containsKind, isCallTo } from '@/engine/expression/inspect';
-import { subtractExpressions } from '@/engine/expression/normal-form';
+import { findFirstResult } from '@/engine/derivation/attempt';
+import { createNumber, INFINITY } from '@/engine/expression/create';
+import { containsConstant, containsKind, getInfinitySign, isCallTo } from '@/engine/expression/inspect';
+import { addExpressions, subtractExpressions } from '@/engine/expression/normal-form';
+import { replaceVariable } from '@/engine/expression/substitute';
 import { listSubexpressions } from '@/engine/expression/traverse';
 import type { Expression } from '@/engine/expression/types';
-import { containsVariable, getFreeVariables } from '@/engine/expression/variables';
+import { containsVariable, getFreeVariables, hasFreeVariables } from '@/engine/expression/variables';
 import { compileRealFunction } from '@/engine/numeric/sample';
 import { findRealZeros } from '@/engine/solve/real-zeros';
 import { collectDomainConditions } from '@/engine/verify/domain';
 
-import { mapIntegral, sortInteriorPoints } from './interval';
+import { isPositiveAtSample, mapIntegral, sortInteriorPoints } from './interval';
 import { createScanGrid, findSignChanges } from './scan';
 import type { Bounds, DefiniteIntegral, DefiniteProblem } from './types';
+
+const MIN_CLEARANCE = 1e-7;
+/** How far beyond the sample of a symbolic bound the nearest of infinitely many zeros is searched for. */
+const SEARCH_MARGINS = [INFINITY, createNumber(10), createNumber(1000)];
 
 /** Lists the expressions at whose zeros `expression` can be undefined, jump or have a corner. */
 export function listCriticalExpressions(expression: Expression): Expression[] {
@@ -30,8 +38,6 @@ function findZeros(expression: Expression, variable: string, bounds: Bounds): Ex
   return isSmooth(expression, variable) && staysClearOfZero(expression, variable, bounds) ? [] : null;
 }
 
-const MIN_CLEARANCE = 1e-7;
-
 /** True when a scan finds neither a sign change nor an extremum near zero. */
 function staysClearOfZero(expression: Expression, variable: string, bounds: Bounds): boolean {
   const grid = createScanGrid(bounds);
@@ -41,26 +47,54 @@ function staysClearOfZero(expression: Expression, variable: string, bounds: Boun
   return extrema.every((point) => Math.abs(computeValue(point)) > MIN_CLEARANCE);
 }
 
+/** Records that no bound may pass the nearest of the ascending `zeros` on either side of it. */
+function assumeBoundsKeepOrder(zeros: readonly Expression[], problem: DefiniteProblem): void {
+  for (const bound of [problem.lowerBound, problem.upperBound].filter(
+    (candidate) => getInfinitySign(candidate) === 0,
+  )) {
+    const distances = zeros.map((zero) => subtractExpressions(bound, zero)).filter(hasFreeVariables);
+    const passedCount = distances.filter((distance) => isPositiveAtSample(distance, problem)).length;
+    distances.slice(Math.max(passedCount - 1, 0), passedCount + 1).forEach(problem.assumeSign);
+  }
+}
+
+/** Returns the zeros that matter: those inside the interval, and those that a symbolic bound can reach. */
+function findRelevantZeros(expression: Expression, problem: DefiniteProblem): Expression[] | null {
+  const { variable, lowerBound, upperBound, bindParameters } = problem;
+  if (containsConstant(expression, 'i')) return null;
+  const linearZero = estimateDegree(expression, variable) === 1 ? findLinearZero(expression, variable) : null;
+  if (linearZero !== null) return [linearZero];
+  const bounds = mapIntegral(problem, bindParameters);
+  if (getFreeVariables(expression).length > 1) {
+    const finiteBounds = [lowerBound, upperBound].filter((bound) => getInfinitySign(bound) === 0);
+    for (const bound of finiteBounds) problem.assumeSign(evaluateExact(replaceVariable(expression, variable, bound)));
+    return findZeros(bindParameters(expression), variable, bounds)?.length === 0 ? [] : null;
+  }
+  if (![lowerBound, upperBound].some(hasFreeVariables)) return findZeros(expression, variable, bounds);
+  return findFirstResult(SEARCH_MARGINS, (margin) => {
+    const zeros = findZeros(expression, variable, {
+      lowerBound: subtractExpressions(bounds.lowerBound, margin),
+      upperBound: addExpressions(bounds.upperBound, margin),
+    });
+    return margin === INFINITY || (zeros?.length ?? 0) > 1 ? zeros : null;
+  });
+}
+
 /**
  * Returns the zeros of all `expressions` strictly inside the interval, ascending. Returns null when they are not all
  * known exactly, or when one moves with a parameter and is not the zero of a linear expression.
  */
 export function findInteriorZeros(expressions: readonly Expression[], problem: DefiniteProblem): Expression[] | null {
   const { variable, bindParameters } = problem;
-  const bounds = mapIntegral(problem, bindParameters);
   const zerosBySample = new Map<Expression, Expression>();
   for (const expression of expressions.filter((candidate) => containsVariable(candidate, variable))) {
-    const linearZero = estimateDegree(expression, variable) === 1 ? findLinearZero(expression, variable) : null;
-    if (linearZero !== null) {
-      zerosBySample.set(bindParameters(linearZero), linearZero);
-      continue;
-    }
-    const zeros = findZeros(bindParameters(expression), variable, bounds);
+    const zeros = findRelevantZeros(expression, problem);
     if (zeros === null || zeros.some((zero) => containsKind(zero, 'approximation'))) return null;
-    if (zeros.length > 0 && getFreeVariables(expression).length > 1) return null;
-    for (const zero of zeros) zerosBySample.set(zero, zero);
+    assumeBoundsKeepOrder(zeros, problem);
+    for (const zero of zeros) zerosBySample.set(bindParameters(zero), zero);
   }
-  return sortInteriorPoints([...zerosBySample.keys()], bounds).flatMap((sample) => zerosBySample.get(sample) ?? []);
+  const samples = sortInteriorPoints([...zerosBySample.keys()], mapIntegral(problem, bindParameters));
+  return samples.flatMap((sample) => zerosBySample.get(sample) ?? []);
 }
 
 /** Lists the critical points of an integrand without parameters that are known exactly. There may be others. */

@@ -53,7 +53,7 @@ export function deriveDefiniteIntegral(raw: DefiniteIntegral, context: ComputeCo
     if (derivation === null) throw new UnsolvedError('definiteIntegralNeedsNumbers');
     return createValueAnswer(derivation);
   }
-  const derivation = searchDefiniteIntegral(integral, (expression) => expression);
+  const derivation = searchDefiniteIntegral(integral);
   if (derivation !== null && isDivergent(derivation)) return createVerdictAnswer('diverges', derivation.steps);
   const isExact = derivation !== null && verifyDefiniteIntegral(integral, derivation.result) !== 'refuted';
   return createValueAnswer(isExact ? derivation : deriveNumericValue(integral, context));

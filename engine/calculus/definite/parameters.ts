@@ -4,37 +4,39 @@
  */
 import { factorOutCommonFactor } from '@/engine/algebra/common-factor';
 import { evaluateExact } from '@/engine/algebra/exact-value';
+import { isNonNegative } from '@/engine/algebra/non-negative';
 import { isExponential, takeLogarithm } from '@/engine/algebra/patterns/compositions';
-import { isNonNegativeOnDomain } from '@/engine/algebra/patterns/signs';
+import { estimateDegree } from '@/engine/algebra/patterns/polynomials';
+import { simplifySigns } from '@/engine/algebra/patterns/signs';
 import { listDistinct } from '@/engine/algebra/patterns/terms';
 import { getPolynomialCoefficients } from '@/engine/algebra/polynomial';
 import { createAssumptionNotes, createCondition, listVanishingFactors } from '@/engine/calculus/integral/conditions';
+import { appendResult } from '@/engine/calculus/integral/steps';
 import { findFirstResult } from '@/engine/derivation/attempt';
 import { MathError } from '@/engine/derivation/errors';
-import type { Derivation, Note } from '@/engine/derivation/types';
-import { createRational, createSymbol } from '@/engine/expression/create';
-import { getInfinitySign } from '@/engine/expression/inspect';
+import type { Derivation } from '@/engine/derivation/types';
+import { createList, createRational, createSymbol, ONE, UNDEFINED } from '@/engine/expression/create';
+import { isCallTo } from '@/engine/expression/inspect';
 import { multiplyExpressions } from '@/engine/expression/normal-form';
-import { replaceVariable, substituteVariable } from '@/engine/expression/substitute';
+import { substituteVariable } from '@/engine/expression/substitute';
 import { listSubexpressions } from '@/engine/expression/traverse';
 import type { Expression } from '@/engine/expression/types';
-import { containsVariable, getFreeVariables } from '@/engine/expression/variables';
+import { getFreeVariables } from '@/engine/expression/variables';
 import { computeSign } from '@/engine/numeric/sign';
-import { collectDomainConditions } from '@/engine/verify/domain';
-import type { Verification } from '@/engine/verify/types';
+import { verifyEquivalence } from '@/engine/verify/equivalence';
 
 import { listCriticalExpressions } from './critical-points';
 import { mapIntegral } from './interval';
 import { verifyDefiniteIntegral } from './numeric-value';
 import { searchDefiniteIntegral } from './search';
-import { createDefiniteIntegral, isDivergent } from './steps';
-import type { DefiniteIntegral, DefiniteProblem } from './types';
+import { createDefiniteIntegral, isDivergent, simplifyValue } from './steps';
+import type { DefiniteIntegral, ParameterSample } from './types';
 
-type ParameterBinder = DefiniteProblem['bindParameters'];
+type ParameterBinder = ParameterSample['bindParameters'];
 
 /** In hundredths. They lie on both sides of 1 and of 2π, and none is an integer. */
 const SAMPLE_MAGNITUDES = [237, 143, 61, 727, 29, 419];
-const DERIVATION_ATTEMPT_COUNT = 4;
+const DERIVATION_ATTEMPT_COUNT = 5;
 
 /** Lists samples with all parameters positive first, then with each one negative, then with all negative. */
 function listBinders(parameters: readonly string[]): ParameterBinder[] {
@@ -54,89 +56,106 @@ function listBinders(parameters: readonly string[]): ParameterBinder[] {
   );
 }
 
-/** Lists the expressions in the parameters at whose zeros the formula `value` may stop being valid. */
-function listBoundaries(integral: DefiniteIntegral, value: Expression, parameters: readonly string[]): Expression[] {
-  const { integrand, variable, lowerBound, upperBound } = integral;
-  const finiteBounds = [lowerBound, upperBound].filter((bound) => getInfinitySign(bound) === 0);
-  const valuesAtBounds = listCriticalExpressions(integrand).flatMap((expression) =>
-    finiteBounds.map((bound) => evaluateExact(replaceVariable(expression, variable, bound))),
+function listBoundaryFactors(expressions: readonly Expression[]): Expression[] {
+  return listDistinct(expressions.map(factorOutCommonFactor).flatMap(listVanishingFactors)).filter(
+    (factor) => !isNonNegative(factor),
   );
+}
+
+/** Lists the expressions in the parameters whose signs can decide whether the integral converges to `value`. */
+function listConvergenceBoundaries({ integrand, variable }: DefiniteIntegral, value: Expression): Expression[] {
   const growthRates = listSubexpressions(integrand)
     .filter((node) => isExponential(node, variable))
-    .flatMap(({ base, exponent }) =>
-      (getPolynomialCoefficients(exponent, variable) ?? [])
-        .slice(-1)
-        .map((rate) => multiplyExpressions(rate, takeLogarithm(base))),
+    .map(({ base, exponent }) =>
+      multiplyExpressions(getPolynomialCoefficients(exponent, variable)?.at(-1) ?? ONE, takeLogarithm(base)),
     );
-  const boundaries = [
-    ...parameters.map(createSymbol),
-    ...growthRates,
-    ...valuesAtBounds,
-    ...listCriticalExpressions(value),
-  ];
-  return listDistinct(boundaries.map(factorOutCommonFactor).flatMap(listVanishingFactors));
+  return listBoundaryFactors([...growthRates, ...listCriticalExpressions(value)]);
 }
 
-/** Returns the notes that say where `value` holds, or null when sign conditions do not exclude a refuting sample. */
-function findValidityNotes(
-  integral: DefiniteIntegral,
-  value: Expression,
-  [binder, ...otherBinders]: readonly ParameterBinder[],
-): Note[] | null {
-  function verifySample(bindParameters: ParameterBinder): Verification {
-    return verifyDefiniteIntegral(mapIntegral(integral, bindParameters), bindParameters(value));
-  }
-  if (verifySample(binder) === 'refuted') return null;
-  const boundaries = listBoundaries(integral, value, getFreeVariables(createDefiniteIntegral(integral)));
-  const failures = otherBinders
-    .map((other) => ({
-      verification: verifySample(other),
-      crossedBoundaries: boundaries.filter(
-        (boundary) => computeSign(other(boundary)) !== computeSign(binder(boundary)),
-      ),
-    }))
-    .filter(({ verification }) => verification !== 'verified')
-    .sort((left, right) => left.crossedBoundaries.length - right.crossedBoundaries.length);
-
-  const neededBoundaries: Expression[] = [];
-  for (const { verification, crossedBoundaries } of failures) {
-    if (crossedBoundaries.length === 0 && verification === 'refuted') return null;
-    if (!crossedBoundaries.some((boundary) => neededBoundaries.includes(boundary)))
-      neededBoundaries.push(...crossedBoundaries);
-  }
-  const conditions = neededBoundaries.map((boundary) =>
-    createCondition(boundary, computeSign(binder(boundary)) === -1 ? '<' : '>'),
-  );
-  const maySkipPole = collectDomainConditions(integral.integrand).some(
-    ({ left, operator }) =>
-      operator === '≠' && containsVariable(left, integral.variable) && !isNonNegativeOnDomain(left),
-  );
-  return [
-    ...createAssumptionNotes(conditions),
-    ...(maySkipPole ? [{ code: 'integralAssumesContinuity' } as const] : []),
-  ];
-}
-
-/** A sample at which the integrand is not real says nothing about the other values of the parameters. */
-function searchAtSample(integral: DefiniteIntegral, binder: ParameterBinder): Derivation | null {
+/** Counts an integrand that is not real as divergent: either way the sample is outside the range of any formula. */
+function searchAtSample(integral: DefiniteIntegral, sample?: ParameterSample): Derivation | null {
   try {
-    return searchDefiniteIntegral(integral, binder);
+    return searchDefiniteIntegral(integral, sample);
   } catch (error) {
-    if (error instanceof MathError && error.code === 'integrandNotReal') return null;
+    if (error instanceof MathError && error.code === 'integrandNotReal') return { result: UNDEFINED, steps: [] };
     throw error;
   }
+}
+
+function holdsAtSample(integral: DefiniteIntegral, value: Expression, binder: ParameterBinder): boolean {
+  const derivation = searchAtSample(mapIntegral(integral, (part) => evaluateExact(binder(part))));
+  return (
+    derivation !== null &&
+    !isDivergent(derivation) &&
+    verifyEquivalence(derivation.result, binder(value)) === 'verified'
+  );
+}
+
+interface Formula {
+  value: Expression;
+  /** The sample at which `value` was derived. */
+  binder: ParameterBinder;
+  assumedBoundaries: readonly Expression[];
+}
+
+/** Adds boundaries until they exclude each sample at which the formula fails. Returns null when none does. */
+function completeBoundaries(
+  integral: DefiniteIntegral,
+  { value, binder, assumedBoundaries }: Formula,
+): Expression[] | null {
+  const parameters = getFreeVariables(createDefiniteIntegral(integral));
+  const candidateGroups = [listConvergenceBoundaries(integral, value), parameters.map(createSymbol)];
+  const boundaries = [...assumedBoundaries];
+  for (const other of listBinders(parameters)) {
+    const isCrossed = (boundary: Expression) => computeSign(other(boundary)) !== computeSign(binder(boundary));
+    if (boundaries.some(isCrossed) || holdsAtSample(integral, value, other)) continue;
+    const crossedGroup = candidateGroups.find((group) => group.some(isCrossed));
+    if (crossedGroup === undefined) return null;
+    boundaries.push(...crossedGroup.filter(isCrossed));
+  }
+  return boundaries;
+}
+
+/** True when a singularity can enter the interval without passing a bound, which no sign condition describes. */
+function hasMovingSingularity({ integrand, variable }: DefiniteIntegral): boolean {
+  return listCriticalExpressions(integrand).some(
+    (expression) =>
+      getFreeVariables(expression).length > 1 && estimateDegree(expression, variable) > 1 && !isNonNegative(expression),
+  );
+}
+
+function deriveAtSample(integral: DefiniteIntegral, binder: ParameterBinder): Derivation | null {
+  const assumed: Expression[] = [];
+  const derivation = searchAtSample(integral, {
+    bindParameters: binder,
+    assumeSign: (expression) => assumed.push(expression),
+  });
+  if (derivation === null || isDivergent(derivation)) return null;
+  const isPositive = (boundary: Expression) => computeSign(binder(boundary)) === 1;
+  // A textbook states `r>0` rather than write `abs(r)` in the formula.
+  const absoluteValues = listSubexpressions(createList([derivation.result, ...assumed])).filter((node) =>
+    isCallTo(node, 'abs'),
+  );
+  const positiveOperands = listBoundaryFactors(absoluteValues).filter(isPositive);
+  const assumedBoundaries = listBoundaryFactors([
+    ...positiveOperands,
+    ...assumed.map((boundary) => simplifySigns(boundary, positiveOperands)),
+  ]);
+  const value = simplifyValue(simplifySigns(derivation.result, positiveOperands));
+  if (verifyDefiniteIntegral(mapIntegral(integral, binder), binder(value)) === 'refuted') return null;
+  const boundaries = completeBoundaries(integral, { value, binder, assumedBoundaries });
+  if (boundaries === null) return null;
+  const notes = createAssumptionNotes(
+    boundaries.map((boundary) => createCondition(boundary, isPositive(boundary) ? '>' : '<')),
+  );
+  return {
+    ...appendResult(derivation, 'simplify', value),
+    notes: hasMovingSingularity(integral) ? [...notes, { code: 'integralAssumesContinuity' }] : notes,
+  };
 }
 
 /** The variable of integration must not occur in the bounds. */
 export function integrateWithParameters(integral: DefiniteIntegral): Derivation | null {
   const binders = listBinders(getFreeVariables(createDefiniteIntegral(integral)));
-  return findFirstResult(binders.slice(0, DERIVATION_ATTEMPT_COUNT + 1), (binder) => {
-    const derivation = searchAtSample(integral, binder);
-    if (derivation === null || isDivergent(derivation)) return null;
-    const notes = findValidityNotes(integral, derivation.result, [
-      binder,
-      ...binders.filter((other) => other !== binder),
-    ]);
-    return notes && { ...derivation, notes };
-  });
+  return findFirstResult(binders.slice(0, DERIVATION_ATTEMPT_COUNT), (binder) => deriveAtSample(integral, binder));
 }

@@ -21,7 +21,7 @@ import { applyStandardIntegral } from './methods/standard-integrals';
 import { applyDefiniteSubstitution } from './methods/substitution';
 import { applySymmetry } from './methods/symmetry';
 import { applyDefiniteFormula, continueWithIntegral, splitInterval } from './steps';
-import type { DefiniteIntegral, DefiniteMethod, DefiniteProblem } from './types';
+import type { DefiniteIntegral, DefiniteMethod, DefiniteProblem, ParameterSample } from './types';
 
 /** For an integrand that is real and continuous strictly inside its interval. */
 const METHODS: readonly DefiniteMethod[] = [
@@ -36,6 +36,7 @@ const METHODS: readonly DefiniteMethod[] = [
 ];
 
 const MAX_DEPTH = 12;
+const EMPTY_SAMPLE: ParameterSample = { bindParameters: (expression) => expression, assumeSign: () => undefined };
 
 function applyMethods(problem: DefiniteProblem): Derivation | null {
   const { integrand, variable, lowerBound, upperBound, bindParameters } = problem;
@@ -60,7 +61,7 @@ function applyMethods(problem: DefiniteProblem): Derivation | null {
 /** Returns the exact value, or `UNDEFINED` for a divergent integral. The value is not yet checked by quadrature. */
 export function searchDefiniteIntegral(
   integral: DefiniteIntegral,
-  bindParameters: DefiniteProblem['bindParameters'],
+  sample: ParameterSample = EMPTY_SAMPLE,
 ): Derivation | null {
   const antiderivativesByKey = new Map<string, Derivation | null>();
 
@@ -68,7 +69,7 @@ export function searchDefiniteIntegral(
     if (depth > MAX_DEPTH) return null;
     return applyMethods({
       ...current,
-      bindParameters,
+      ...sample,
       getAntiderivative() {
         const key = getStructuralKey(createIntegral(current.integrand, current.variable));
         if (!antiderivativesByKey.has(key)) antiderivativesByKey.set(key, findAntiderivative(current));

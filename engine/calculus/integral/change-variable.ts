@@ -1,5 +1,5 @@
 import { simplifyCompositions } from '@/engine/algebra/patterns/compositions';
-import { hasNestedFraction } from '@/engine/algebra/patterns/polynomials';
+import { estimateDegree, hasNestedFraction } from '@/engine/algebra/patterns/polynomials';
 import { scaleRadicands } from '@/engine/algebra/patterns/radicals';
 import { type Replacement, replaceSubexpression } from '@/engine/algebra/patterns/replace';
 import { isNonNegativeOnDomain, simplifySigns } from '@/engine/algebra/patterns/signs';
@@ -10,7 +10,7 @@ import { differentiateExpression } from '@/engine/calculus/derivative/differenti
 import { createStep } from '@/engine/derivation/create';
 import type { Derivation, DerivationStep } from '@/engine/derivation/types';
 import { createEquation, markChanged } from '@/engine/expression/create';
-import { isCallTo } from '@/engine/expression/inspect';
+import { containsKind, isCallTo } from '@/engine/expression/inspect';
 import { divideExpressions } from '@/engine/expression/normal-form';
 import { rewriteBottomUp, substituteVariable } from '@/engine/expression/substitute';
 import { containsNode } from '@/engine/expression/traverse';
@@ -18,8 +18,11 @@ import type { Expression, SymbolNode } from '@/engine/expression/types';
 import { containsVariable } from '@/engine/expression/variables';
 import type { RuleId } from '@/engine/wording';
 
-import { createScaledIntegral, formatDifferential } from './steps';
+import { applyFormula, createScaledIntegral, formatDifferential } from './steps';
 import type { IntegrationProblem } from './types';
+
+/** From this depth on, a linear substitution is a side calculation and takes one step. */
+const MIN_ROUTINE_DEPTH = 2;
 
 export interface Substitution {
   /** The new variable. */
@@ -83,13 +86,18 @@ export function continueWithSubstitution(
   const result = simplifySigns(
     simplifyCompositions(hasArctangent ? substituted : rewriteBottomUp(substituted, cancelArctangent), variable),
   );
+  const innerSteps = omitConstantMultipleStep(derivation.steps);
+  const isStandardIntegral =
+    innerSteps.length === 1 && innerSteps[0].substeps.length === 0 && !containsKind(integrand, 'sum');
+  if (isStandardIntegral && problem.depth >= MIN_ROUTINE_DEPTH && estimateDegree(definition, variable) === 1)
+    return applyFormula(problem, 'integralLinearArgument', result);
   const differential = formatDifferential(symbol.name, differentiateToFraction(definition, variable), variable);
   const newIntegral = markChanged(createScaledIntegral(integrand, symbol.name));
   return {
     result,
     steps: [
       createStep(ruleId, [createEquation(symbol, definition), 'and', differential, 'give', newIntegral]),
-      ...omitConstantMultipleStep(derivation.steps),
+      ...innerSteps,
       createStep('integralSubstituteBack', [createEquation(symbol, definition), 'gives', markChanged(result)]),
     ],
   };

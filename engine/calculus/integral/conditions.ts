@@ -1,13 +1,15 @@
 import { factorOutCommonFactor } from '@/engine/algebra/common-factor';
 import { isNonNegative } from '@/engine/algebra/non-negative';
+import { readLinear } from '@/engine/algebra/patterns/polynomials';
 import { listDistinct } from '@/engine/algebra/patterns/terms';
 import type { Note } from '@/engine/derivation/types';
-import { createLogic, createRelation, ZERO } from '@/engine/expression/create';
-import { equalsNumber, getTerms, hasNegativeCoefficient, isCallTo } from '@/engine/expression/inspect';
-import { negateExpression, subtractExpressions } from '@/engine/expression/normal-form';
+import { createLogic, createRelation, createSymbol, ZERO } from '@/engine/expression/create';
+import { equalsNumber, isCallTo } from '@/engine/expression/inspect';
+import { divideExpressions, negateExpression } from '@/engine/expression/normal-form';
 import { areIdentical } from '@/engine/expression/traverse';
-import type { Expression, RelationOperator } from '@/engine/expression/types';
-import { containsVariable, hasFreeVariables } from '@/engine/expression/variables';
+import type { Expression, RelationNode } from '@/engine/expression/types';
+import { containsVariable, getFreeVariables, hasFreeVariables } from '@/engine/expression/variables';
+import { compareValues, computeSign } from '@/engine/numeric/sign';
 import { collectDomainConditions } from '@/engine/verify/domain';
 
 import type { Integral } from './types';
@@ -20,17 +22,16 @@ export function listVanishingFactors(expression: Expression): Expression[] {
   return isCallTo(expression, 'abs') ? listVanishingFactors(expression.args[0]) : [expression];
 }
 
-/** Compares `expression` with 0, with its numeric term on the right: `n≠-1`. */
-export function createCondition(expression: Expression, operator: RelationOperator): Expression {
-  const offset = getTerms(expression).find((term) => term.kind === 'number') ?? ZERO;
-  const isReadable = !hasNegativeCoefficient(getTerms(expression)[0]);
-  return isReadable
-    ? createRelation(subtractExpressions(expression, offset), operator, negateExpression(offset))
-    : createRelation(expression, operator, ZERO);
+/** Compares `expression` with 0, solved for its unknown when it has only one and is linear in it: `n≠-1`. */
+export function createCondition(expression: Expression, operator: '<' | '>' | '≠'): RelationNode {
+  const [name, ...otherNames] = getFreeVariables(expression);
+  const line = otherNames.length === 0 ? readLinear(expression, name) : null;
+  if (line === null || computeSign(line.slope) !== 1) return createRelation(expression, operator, ZERO);
+  return createRelation(createSymbol(name), operator, divideExpressions(negateExpression(line.offset), line.slope));
 }
 
 /** Lists the conditions on the parameters that `antiderivative` needs and the integrand does not. */
-export function listParameterConditions(antiderivative: Expression, { integrand, variable }: Integral): Expression[] {
+export function listParameterConditions(antiderivative: Expression, { integrand, variable }: Integral): RelationNode[] {
   const givenConditions = collectDomainConditions(integrand);
   const conditions = collectDomainConditions(antiderivative)
     .filter((condition) => !containsVariable(condition, variable) && equalsNumber(condition.right, 0))
@@ -44,13 +45,21 @@ export function listParameterConditions(antiderivative: Expression, { integrand,
     )
     .flatMap(({ left }) => listVanishingFactors(factorOutCommonFactor(left)))
     .filter((operand) => !(operand.kind === 'sum' && isNonNegative(operand) && !operand.terms.every(hasFreeVariables)));
-  return listDistinct([
+  return [
     ...positiveOperands.map((operand) => createCondition(operand, '>')),
     ...nonZeroOperands.map((operand) => createCondition(operand, '≠')),
-  ]);
+  ];
 }
 
-export function createAssumptionNotes(conditions: readonly Expression[]): Note[] {
-  if (conditions.length === 0) return [];
-  return [{ code: 'integralAssumes', parameters: { conditions: createLogic('and', conditions) } }];
+/** True when `condition` follows from `other`, as `a>0` does from `a>1`. */
+function isWeaker(condition: RelationNode, other: RelationNode): boolean {
+  if (condition.operator === '≠' || condition.operator !== other.operator || !areIdentical(condition.left, other.left))
+    return false;
+  return compareValues(condition.right, other.right) === (condition.operator === '>' ? -1 : 1);
+}
+
+export function createAssumptionNotes(conditions: readonly RelationNode[]): Note[] {
+  const strongest = conditions.filter((condition) => !conditions.some((other) => isWeaker(condition, other)));
+  if (strongest.length === 0) return [];
+  return [{ code: 'integralAssumes', parameters: { conditions: createLogic('and', listDistinct(strongest)) } }];
 }

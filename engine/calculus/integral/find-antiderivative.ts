@@ -3,29 +3,22 @@ import { listDistinct } from '@/engine/algebra/patterns/terms';
 import { isRadical } from '@/engine/algebra/values/conjugate';
 import { integrateWithCas } from '@/engine/cas/integral';
 import { attemptWithinLimits, findFirstResult } from '@/engine/derivation/attempt';
-import { createStep } from '@/engine/derivation/create';
 import type { Derivation } from '@/engine/derivation/types';
 import { createCall, ONE_HALF, TWO } from '@/engine/expression/create';
 import { containsConstant, isCallTo } from '@/engine/expression/inspect';
 import { multiplyExpressions, raiseToPower } from '@/engine/expression/normal-form';
 import { rewriteBottomUp } from '@/engine/expression/substitute';
-import { areIdentical, containsNode } from '@/engine/expression/traverse';
+import { containsNode } from '@/engine/expression/traverse';
 import type { Expression } from '@/engine/expression/types';
 import { verifyAntiderivative } from '@/engine/verify/antiderivative';
-import type { RuleId } from '@/engine/wording';
 
 import { INSPECTION_METHODS, TEXTBOOK_METHODS } from './method-order';
 import { removeJumps } from './remove-jumps';
 import { searchAntiderivative } from './search';
 import { restoreAbsoluteValue } from './sign-symbol';
+import { appendResult } from './steps';
 import { tidyAntiderivative } from './tidy';
 import type { Integral } from './types';
-
-/** Continues with `result`, as a step when it differs from the last one. A result without steps gets none. */
-function appendResult(derivation: Derivation, ruleId: RuleId, result: Expression): Derivation {
-  const needsStep = derivation.steps.length > 0 && !areIdentical(result, derivation.result);
-  return { result, steps: needsStep ? [...derivation.steps, createStep(ruleId, result)] : derivation.steps };
-}
 
 function finishAntiderivative(derivation: Derivation, { integrand, variable }: Integral): Derivation {
   const assumptions = listNonNegativeOperands(integrand);

@@ -20,11 +20,12 @@ import { integrateByRealFactors } from './methods/real-factors';
 import { integrateByReciprocalSum } from './methods/reciprocal-sum';
 import { integrateByRootRatio } from './methods/root-ratio';
 import { integrateByRootSubstitution } from './methods/root-substitution';
+import { integrateByRootSum } from './methods/root-sum';
 import { integrateBySimplifying } from './methods/simplifying';
 import { integrateBySimplifyingRadicals } from './methods/simplifying-radicals';
 import { integrateSineCosineQuotient } from './methods/sine-cosine-quotient';
 import { integrateStandardQuadratic } from './methods/standard-quadratic';
-import { integrateBySubstitution } from './methods/substitution';
+import { integrateByLinearSubstitution, integrateBySubstitution } from './methods/substitution';
 import { integrateByTable } from './methods/table';
 import { integrateTrigonometricFunction } from './methods/trigonometric-function';
 import { integrateTrigonometricPowers } from './methods/trigonometric-powers';
@@ -46,6 +47,7 @@ export const TEXTBOOK_METHODS: readonly IntegrationMethod[] = [
   integrateByHermiteReduction,
   integrateRationalFunction,
   integrateByRealFactors,
+  integrateByRootSum,
   integrateByProductToSum,
   integrateSineCosineQuotient,
   integrateByCyclicParts,
@@ -54,6 +56,7 @@ export const TEXTBOOK_METHODS: readonly IntegrationMethod[] = [
   integrateBySimplifyingRadicals,
   integrateByTrigonometricSubstitution,
   integrateQuadraticRadical,
+  integrateByLinearSubstitution,
   integrateByExponentialSubstitution,
   integrateByHalfAngleSquare,
   integrateTrigonometricFunction,
@@ -66,4 +69,4 @@ export const TEXTBOOK_METHODS: readonly IntegrationMethod[] = [
 ];
 
 /** For a second search, because fitting a guess takes too long to try on each subproblem of the first. */
-export const INSPECTION_METHODS: readonly IntegrationMethod[] = [integrateByInspection, integrateBySubstitution];
+export const INSPECTION_METHODS: readonly IntegrationMethod[] = [integrateByInspection, integrateByLinearSubstitution];

@@ -1,3 +1,4 @@
+import { isRearrangement } from '@/engine/algebra/derivation-steps';
 import { createStep } from '@/engine/derivation/create';
 import type { Derivation, DerivationStep } from '@/engine/derivation/types';
 import {
@@ -37,16 +38,21 @@ export function createScaledIntegral(integrand: Expression, variable: string): E
   return equalsNumber(constant, 1) ? integral : createProduct(constant, integral);
 }
 
+function formatDifferentialFactor(derivative: Expression): MathText {
+  if (equalsNumber(derivative, 1)) return { text: '', latex: '' };
+  if (equalsNumber(derivative, -1)) return { text: '-', latex: '-' };
+  const { text, latex } = formatMathText(derivative);
+  return derivative.kind === 'sum'
+    ? { text: `(${text}) `, latex: `\\left(${latex}\\right)` }
+    : { text: `${text} `, latex: `${latex}\\,` };
+}
+
 /** Writes `du = derivative dx`, where `u` is `name` and `x` is `variable`. */
 export function formatDifferential(name: string, derivative: Expression, variable: string): MathText {
-  const { text, latex } = formatMathText(derivative);
-  const factor = derivative.kind === 'sum' ? { text: `(${text})`, latex: `\\left(${latex}\\right)` } : { text, latex };
-  const prefix = equalsNumber(derivative, 1)
-    ? { text: '', latex: '' }
-    : { text: `${factor.text} `, latex: `${factor.latex}\\,` };
+  const factor = formatDifferentialFactor(derivative);
   return {
-    text: `d${name}=${prefix.text}d${variable}`,
-    latex: `d${formatLatexName(name)}=${prefix.latex}d${formatLatexName(variable)}`,
+    text: `d${name}=${factor.text}d${variable}`,
+    latex: `d${formatLatexName(name)}=${factor.latex}d${formatLatexName(variable)}`,
   };
 }
 
@@ -96,4 +102,10 @@ export function continueWithReduction(
       }),
     ],
   };
+}
+
+/** Continues with `result`, as a step when it differs from the last one. A result without steps gets none. */
+export function appendResult(derivation: Derivation, ruleId: RuleId, result: Expression): Derivation {
+  const needsStep = derivation.steps.length > 0 && !isRearrangement(result, derivation.result);
+  return { result, steps: needsStep ? [...derivation.steps, createStep(ruleId, result)] : derivation.steps };
 }

@@ -8,6 +8,8 @@ export interface Integral {
 
 /** One node of the search. `integrand` is in normal form. */
 export interface IntegrationProblem extends Integral {
+  /** The number of enclosing problems. */
+  readonly depth: number;
   /** Searches for the antiderivative of a subproblem. Returns null on failure, on a cycle and past the limits. */
   integrate(integrand: Expression, variable?: string): Derivation | null;
   /** Returns a symbol that neither this problem nor an enclosing one uses. */

@@ -1,3 +1,4 @@
+import { isRearrangement } from '@/engine/algebra/derivation-steps';
 import { evaluateExact } from '@/engine/algebra/exact-value';
 import { createIntegral } from '@/engine/calculus/integral/steps';
 import { findLimit } from '@/engine/calculus/limit/find-limit';
@@ -20,7 +21,6 @@ import { containsNode } from '@/engine/expression/traverse';
 import type { Expression } from '@/engine/expression/types';
 import { hasFreeVariables } from '@/engine/expression/variables';
 import { formatMathText } from '@/engine/format/latex';
-import { formatText } from '@/engine/format/text';
 import { isZeroValue } from '@/engine/numeric/sign';
 import type { MathText } from '@/engine/protocol';
 
@@ -150,14 +150,22 @@ export function applyFundamentalTheorem(problem: DefiniteProblem): Derivation | 
 
   const [upperValue, lowerValue] = ends.map(({ value }) => value);
   const result = simplifyValue(subtractExpressions(upperValue, lowerValue));
-  const difference = createDifference(markChanged(upperValue), markChanged(lowerValue));
+  const [upperTerm, lowerTerm] = ends.map(({ value, limit }, index) =>
+    markChanged(
+      limit === null ? replaceVariable(antiderivative, problem.variable, listEnds(problem)[index].point) : value,
+    ),
+  );
+  const difference = createDifference(upperValue, lowerValue);
   const steps = [
     antiderivativeStep,
     ...ends.flatMap(createLimitSteps),
-    createStep('fundamentalTheorem', [formatEvaluationBracket(antiderivative, problem, difference)]),
+    createStep('fundamentalTheorem', [
+      formatEvaluationBracket(antiderivative, problem, createDifference(upperTerm, lowerTerm)),
+    ]),
+    createStep(
+      'simplify',
+      isRearrangement(difference, result) ? markChanged(result) : createEquation(difference, markChanged(result)),
+    ),
   ];
-  return {
-    result,
-    steps: formatText(difference) === formatText(result) ? steps : [...steps, createStep('simplify', result)],
-  };
+  return { result, steps };
 }

@@ -1,7 +1,7 @@
 /** Families of definite integrals with a known value and no elementary antiderivative. */
-import { isExponential } from '@/engine/algebra/patterns/compositions';
+import { isExponential, takeLogarithm } from '@/engine/algebra/patterns/compositions';
 import { readQuadratic } from '@/engine/algebra/patterns/polynomials';
-import { factorEachSum, invertExpression, splitConstantTerm } from '@/engine/algebra/patterns/terms';
+import { factorEachSum, invertExpression, partitionFactors, splitConstantTerm } from '@/engine/algebra/patterns/terms';
 import { CIRCULAR_RATIOS, readRatio } from '@/engine/algebra/patterns/trigonometry';
 import { findFirstResult } from '@/engine/derivation/attempt';
 import type { Derivation } from '@/engine/derivation/types';
@@ -86,6 +86,28 @@ function findLaplaceValue(integrand: Expression, problem: DefiniteProblem): Expr
   );
 }
 
+/** `e^(-a*x^2)*cos(k*x)`. */
+function findGaussianCosineValue(integrand: Expression, problem: DefiniteProblem): Expression | null {
+  const { variable } = problem;
+  const [wave, exponential] = partitionFactors(integrand, (factor) => factor.kind === 'call');
+  if (!isCallTo(wave, 'cos') || !isExponential(exponential, variable)) return null;
+  const decay = readPowerTerm(
+    multiplyExpressions(NEGATIVE_ONE, exponential.exponent, takeLogarithm(exponential.base)),
+    variable,
+  );
+  const frequency = readRate(wave.args[0], variable);
+  if (frequency === null || !decay?.exponent.equals(2) || !isPositiveAtSample(decay.coefficient, problem)) return null;
+  const exponent = divideExpressions(
+    raiseToPower(frequency, TWO),
+    multiplyExpressions(createNumber(-4), decay.coefficient),
+  );
+  return multiplyExpressions(
+    ONE_HALF,
+    takeSquareRoot(divideExpressions(PI, decay.coefficient)),
+    raiseToPower(E, exponent),
+  );
+}
+
 /** `x^n/(e^(a*x)-1)` and `x^n/(e^(a*x)+1)` for an odd `n`. */
 function findZetaValue(integrand: Expression, problem: DefiniteProblem): Expression | null {
   const { variable } = problem;
@@ -131,6 +153,7 @@ function findLogSineValue(integrand: Expression, { upperBound }: DefiniteProblem
 const STANDARD_INTEGRALS: readonly StandardIntegral[] = [
   { ruleId: 'fresnelIntegral', upperBound: INFINITY, findValue: findFresnelValue },
   { ruleId: 'laplaceIntegral', upperBound: INFINITY, findValue: findLaplaceValue },
+  { ruleId: 'gaussianCosineIntegral', upperBound: INFINITY, findValue: findGaussianCosineValue },
   { ruleId: 'zetaIntegral', upperBound: INFINITY, findValue: findZetaValue },
   { ruleId: 'dilogarithmIntegral', upperBound: ONE, findValue: findDilogarithmValue },
   { ruleId: 'logSineIntegral', upperBound: HALF_PI, findValue: findLogSineValue },

@@ -2,8 +2,17 @@ import { evaluateExact } from '@/engine/algebra/exact-value';
 import { partitionFactors } from '@/engine/algebra/patterns/terms';
 import { HYPERBOLIC_RATIOS, readRatio } from '@/engine/algebra/patterns/trigonometry';
 import type { Derivation } from '@/engine/derivation/types';
-import { createEquation, createSum, createSymbol, ONE_HALF, TWO, ZERO } from '@/engine/expression/create';
-import { equalsNumber } from '@/engine/expression/inspect';
+import {
+  createEquation,
+  createSum,
+  createSymbol,
+  INFINITY,
+  NEGATIVE_INFINITY,
+  ONE_HALF,
+  TWO,
+  ZERO,
+} from '@/engine/expression/create';
+import { equalsNumber, getInfinitySign } from '@/engine/expression/inspect';
 import {
   addExpressions,
   divideExpressions,
@@ -17,7 +26,7 @@ import { containsVariable, hasFreeVariables } from '@/engine/expression/variable
 import { measureLongestLiteral } from '@/engine/numeric/refine';
 import { verifyEquivalence } from '@/engine/verify/equivalence';
 
-import { isBoundedInterval, mapIntegral } from '../interval';
+import { hasBounds, mapIntegral } from '../interval';
 import { verifyDefiniteIntegral } from '../numeric-value';
 import { applyDefiniteFormula, continueWithIntegral, isDivergent } from '../steps';
 import type { DefiniteProblem } from '../types';
@@ -41,8 +50,8 @@ function areEquivalent(left: Expression, right: Expression): boolean {
  */
 export function applySymmetry(problem: DefiniteProblem): Derivation | null {
   const { integrand, variable, lowerBound, upperBound, bindParameters } = problem;
-  if (!isBoundedInterval(problem)) return null;
-  const boundSum = addExpressions(lowerBound, upperBound);
+  const boundSum = hasBounds(problem, NEGATIVE_INFINITY, INFINITY) ? ZERO : addExpressions(lowerBound, upperBound);
+  if (getInfinitySign(boundSum) !== 0) return null;
   function reflectExpression(expression: Expression): Expression {
     return evaluateExact(replaceVariable(expression, variable, subtractExpressions(boundSum, createSymbol(variable))));
   }

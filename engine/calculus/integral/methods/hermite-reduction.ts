@@ -1,32 +1,18 @@
 import { factorOutCommonFactor } from '@/engine/algebra/common-factor';
-import { estimateDegree, isPolynomialIn, reduceFractionModulo } from '@/engine/algebra/patterns/polynomials';
-import { partitionFactors, raiseToInteger, splitRationalPower } from '@/engine/algebra/patterns/terms';
+import { estimateDegree, reduceFractionModulo } from '@/engine/algebra/patterns/polynomials';
+import { raiseToInteger } from '@/engine/algebra/patterns/terms';
 import { writeAsSingleFraction } from '@/engine/algebra/single-fraction';
 import { differentiateExpression } from '@/engine/calculus/derivative/differentiate';
 import type { Derivation } from '@/engine/derivation/types';
 import { createNumber } from '@/engine/expression/create';
 import { multiplyExpressions, subtractExpressions } from '@/engine/expression/normal-form';
-import type { Expression } from '@/engine/expression/types';
 
+import { readPartialFraction } from '../partial-fraction';
 import { continueWithReduction } from '../steps';
 import type { IntegrationProblem } from '../types';
 
 /** Up to this degree of the denominator, a textbook uses partial fractions instead. */
 const MAX_PARTIAL_FRACTION_DEGREE = 4;
-
-/** The fraction `numerator/factor^multiplicity` of two polynomials. */
-export interface PartialFraction {
-  numerator: Expression;
-  factor: Expression;
-  multiplicity: number;
-}
-
-export function readPartialFraction(term: Expression, variable: string): PartialFraction | null {
-  const [numerator, power] = partitionFactors(term, (factor) => isPolynomialIn(factor, variable));
-  const { base, exponent } = splitRationalPower(power);
-  const isFraction = exponent.d === 1n && exponent.lt(0) && isPolynomialIn(base, variable);
-  return isFraction ? { numerator, factor: base, multiplicity: Number(exponent.n) } : null;
-}
 
 /** Lowers the power of a square-free denominator `q`: `∫P/q^k = B/q^(k-1) + ∫R/q^(k-1)`. */
 export function integrateByHermiteReduction(problem: IntegrationProblem): Derivation | null {

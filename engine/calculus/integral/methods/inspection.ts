@@ -1,13 +1,19 @@
 /** Guesses the shape of an antiderivative from the factors of the integrand, and fits its coefficients. */
 import { listDistinct } from '@/engine/algebra/patterns/terms';
 import { FUNCTION_FAMILIES, listAngles } from '@/engine/algebra/patterns/trigonometry';
+import { decideZero } from '@/engine/algebra/zero-test';
 import { differentiateExpression } from '@/engine/calculus/derivative/differentiate';
 import { isSmooth } from '@/engine/calculus/limit/smoothness';
 import { createStep } from '@/engine/derivation/create';
 import type { Derivation } from '@/engine/derivation/types';
 import { createCall, createEquation, createNumber, createSymbol, markChanged, ONE } from '@/engine/expression/create';
 import { getFactors, getTerms, splitPower } from '@/engine/expression/inspect';
-import { addExpressions, divideExpressions, multiplyExpressions } from '@/engine/expression/normal-form';
+import {
+  addExpressions,
+  divideExpressions,
+  multiplyExpressions,
+  subtractExpressions,
+} from '@/engine/expression/normal-form';
 import { splitConstantFactor } from '@/engine/expression/split';
 import { countNodes } from '@/engine/expression/traverse';
 import type { Expression } from '@/engine/expression/types';
@@ -63,6 +69,8 @@ export function integrateByInspection(integral: Integral): Derivation | null {
   const result = addExpressions(
     ...guesses.map((guess, index) => multiplyExpressions(createNumber(coefficients[index]), guess)),
   );
+  // Sampling cannot see a term that is negligible at every sample, so the fit must also hold symbolically.
+  if (decideZero(subtractExpressions(differentiateExpression(result, variable), integrand)) !== true) return null;
   const derivative = createCall('diff', result, createSymbol(variable));
   return prependStep(
     createStep('integralRecognizeDerivative', createEquation(integrand, markChanged(derivative))),

@@ -7,25 +7,25 @@ import { addExpressions } from '@/engine/expression/normal-form';
 import { splitConstantFactor } from '@/engine/expression/split';
 import type { Expression } from '@/engine/expression/types';
 import { containsVariable } from '@/engine/expression/variables';
+import { leadWithPositiveTerm } from '@/engine/format/layout';
 
 import { omitConstantMultipleStep } from '../change-variable';
 import { createScaledIntegral } from '../steps';
 import type { Integral, IntegrationProblem } from '../types';
 
 function integrateSum({ integrand, variable, integrate }: IntegrationProblem): Derivation | null {
-  const terms = getTerms(integrand);
+  const terms = getTerms(leadWithPositiveTerm(integrand));
   const results: Expression[] = [];
   const substeps: DerivationStep[] = [];
-  for (const [index, term] of terms.entries()) {
+  for (const term of terms) {
     const derivation = integrate(term);
     if (derivation === null) return null;
-    const line = createEquation(createScaledIntegral(term, variable), markChanged(derivation.result));
-    const steps = omitConstantMultipleStep(derivation.steps);
-    results.push(derivation.result);
+    results.push(...getTerms(derivation.result));
     substeps.push(
-      steps.length === 1
-        ? { ...steps[0], line: [line] }
-        : createStep('integrateTerm', line, { parameters: { position: index + 1 }, substeps: steps }),
+      summarizeSteps(
+        { integrand: term, variable },
+        { ...derivation, steps: omitConstantMultipleStep(derivation.steps) },
+      ),
     );
   }
   return {
@@ -40,18 +40,25 @@ function integrateSum({ integrand, variable, integrate }: IntegrationProblem): D
   };
 }
 
-function integrateConstantMultiple({ integrand, variable, integrate }: IntegrationProblem): Derivation | null {
+function integrateConstantMultiple(problem: IntegrationProblem): Derivation | null {
+  const { integrand, variable } = problem;
   const { constant, dependent } = splitConstantFactor(integrand, variable);
-  const derivation = integrate(dependent);
+  const derivation = problem.integrate(dependent);
   if (derivation === null) return null;
   const result = multiplyEachTerm(derivation.result, constant);
-  const scaledIntegral = createScaledIntegral(integrand, variable);
-  const line = createEquation(scaledIntegral, markChanged(result));
-  const steps =
-    derivation.steps.length === 1
-      ? [{ ...derivation.steps[0], line: [line] }]
-      : [...derivation.steps, createStep('integralRestoreConstant', line)];
-  return { result, steps: [createStep('integralConstantMultiple', markChanged(scaledIntegral)), ...steps] };
+  return {
+    result,
+    steps: [
+      createStep('integralConstantMultiple', markChanged(createScaledIntegral(integrand, variable))),
+      summarizeSteps(problem, { result, steps: derivation.steps }),
+    ],
+  };
+}
+
+/** Returns one step that states the integral and its result: the only one of `steps`, or a parent of them all. */
+function summarizeSteps({ integrand, variable }: Integral, { result, steps }: Derivation): DerivationStep {
+  const line = createEquation(createScaledIntegral(integrand, variable), markChanged(result));
+  return steps.length === 1 ? { ...steps[0], line: [line] } : createStep('integrateTerm', line, { substeps: steps });
 }
 
 export function hasConstantFactor({ integrand, variable }: Integral): boolean {

@@ -25,9 +25,9 @@ import {
 } from '@/engine/expression/normal-form';
 import type { Expression } from '@/engine/expression/types';
 
+import { type PartialFraction, readPartialFraction } from '../partial-fraction';
 import { continueWithReduction, continueWithRewrite } from '../steps';
 import type { IntegrationProblem } from '../types';
-import { type PartialFraction, readPartialFraction } from './hermite-reduction';
 import { integrateSimplePoleOverRoot } from './simple-pole-over-root';
 
 /** Returns the `R` for which `(coefficient*sqrt(radicand))' = R/sqrt(radicand)`. */

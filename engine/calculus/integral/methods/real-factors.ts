@@ -1,6 +1,6 @@
 import { factorOutCommonFactor } from '@/engine/algebra/common-factor';
 import { evaluateExact } from '@/engine/algebra/exact-value';
-import { computeDiscriminant, reduceFractionModulo } from '@/engine/algebra/patterns/polynomials';
+import { computeDiscriminant } from '@/engine/algebra/patterns/polynomials';
 import { takeUnsignedRoot } from '@/engine/algebra/patterns/radicals';
 import { isAssumedNegative } from '@/engine/algebra/patterns/signs';
 import { multiplyEachTerm } from '@/engine/algebra/patterns/terms';
@@ -22,9 +22,9 @@ import {
 import { areIdentical } from '@/engine/expression/traverse';
 import type { Expression } from '@/engine/expression/types';
 
+import { computeResiduePolynomial, readPartialFraction } from '../partial-fraction';
 import { continueWithRewrite } from '../steps';
 import type { IntegrationProblem } from '../types';
-import { readPartialFraction } from './hermite-reduction';
 
 const MAX_BINOMIAL_DEGREE = 12;
 
@@ -58,11 +58,13 @@ export function solveSumAndProduct(sum: Expression, product: Expression): Expres
 
 /** Factors a biquadratic or a palindromic quartic into two quadratics. */
 function factorQuartic([constant, linear, quadratic, cubic]: readonly Expression[]): Factorization | null {
-  if (!areIdentical(linear, cubic)) return null;
-  if (!equalsNumber(linear, 0)) {
-    const slopes = equalsNumber(constant, 1) ? solveSumAndProduct(cubic, subtractExpressions(quadratic, TWO)) : null;
-    return slopes && slopes.map((slope) => [ONE, slope, ONE]);
+  if (!equalsNumber(cubic, 0)) {
+    const ratio = divideExpressions(linear, cubic);
+    if (!areIdentical(raiseToPower(ratio, TWO), constant)) return null;
+    const slopes = solveSumAndProduct(cubic, subtractExpressions(quadratic, multiplyExpressions(TWO, ratio)));
+    return slopes && slopes.map((slope) => [ratio, slope, ONE]);
   }
+  if (!equalsNumber(linear, 0)) return null;
   const offsets = solveSumAndProduct(quadratic, constant);
   if (offsets !== null) return offsets.map((offset) => [offset, ZERO, ONE]);
   const offset = takeSquareRoot(constant);
@@ -87,11 +89,7 @@ export function integrateByRealFactors(problem: IntegrationProblem): Derivation 
   const factors = coefficients !== null && coefficients.length > 3 ? factorOverReals(coefficients) : null;
   if (factors === null) return null;
   // The residue of P/Q at a root is P/Q', so the numerator over a factor q is (P/Q')*q' modulo q.
-  const residue = reduceFractionModulo(
-    { numerator: fraction.numerator, denominator: differentiateExpression(fraction.factor, variable) },
-    fraction.factor,
-    variable,
-  );
+  const residue = computeResiduePolynomial(fraction, variable);
   const fractions = factors.map((factorCoefficients) => {
     const factor = buildPolynomial(factorCoefficients, variable);
     const product = multiplyExpressions(residue, differentiateExpression(factor, variable));

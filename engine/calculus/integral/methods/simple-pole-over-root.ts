@@ -20,9 +20,9 @@ import { substituteVariable } from '@/engine/expression/substitute';
 import type { Expression } from '@/engine/expression/types';
 
 import { continueWithSubstitution } from '../change-variable';
+import type { PartialFraction } from '../partial-fraction';
 import { continueWithRewrite } from '../steps';
 import type { IntegrationProblem } from '../types';
-import type { PartialFraction } from './hermite-reduction';
 import { solveSumAndProduct } from './real-factors';
 
 /** A way to write the radicand as `Q = multiple*q + scale*line^2`, where `q` is the quadratic denominator. */

@@ -1,11 +1,14 @@
+import { countPartialProducts } from '@/engine/algebra/distribute';
+import { estimateDegree, isPolynomialIn } from '@/engine/algebra/patterns/polynomials';
 import { isolateFromConstant } from '@/engine/algebra/patterns/replace';
 import { factorEachSum, findCommonUnit, listDistinct, splitRationalPower } from '@/engine/algebra/patterns/terms';
 import { findFirstResult } from '@/engine/derivation/attempt';
 import type { Derivation } from '@/engine/derivation/types';
-import { createSymbol } from '@/engine/expression/create';
-import { isCallTo, splitPower } from '@/engine/expression/inspect';
+import { createSymbol, ONE } from '@/engine/expression/create';
+import { containsKind, isCallTo, splitPower } from '@/engine/expression/inspect';
 import { multiplyExpressions, raiseToPower } from '@/engine/expression/normal-form';
 import { splitConstantFactor } from '@/engine/expression/split';
+import { replaceOutermost } from '@/engine/expression/substitute';
 import { areIdentical, getChildren, listSubexpressions } from '@/engine/expression/traverse';
 import type { Expression } from '@/engine/expression/types';
 import { containsVariable } from '@/engine/expression/variables';
@@ -14,6 +17,7 @@ import { continueWithSubstitution, findSubstitution } from '../change-variable';
 import type { Integral, IntegrationProblem } from '../types';
 
 const MAX_ATTEMPT_COUNT = 2;
+const MAX_SHORT_TERM_COUNT = 6;
 /** Larger than any rounding error of `measureDifficulty`. */
 const MIN_DIFFICULTY_GAIN = 1e-9;
 
@@ -48,20 +52,50 @@ function measureDifficulty(expression: Expression, variable: string): number {
   return getChildren(expression).reduce((cost, child) => cost + measureDifficulty(child, variable), ownCost);
 }
 
-/** Applies `∫f(g(x))*g'(x) dx = ∫f(u) du` with the `g` that leaves the simplest integrand. */
-export function integrateBySubstitution(problem: IntegrationProblem): Derivation | null {
-  const currentDifficulty = measureDifficulty(problem.integrand, problem.variable);
-  const attempts = listCandidates(problem)
+/** Continues with the `candidates` that leave the simplest integrands, if those are simpler than the present one. */
+function substituteBestCandidate(problem: IntegrationProblem, candidates: readonly Expression[]): Derivation | null {
+  const { integrand, variable } = problem;
+  // A short polynomial is multiplied out, unless the substitution leaves a single power.
+  const isShortPolynomial =
+    isPolynomialIn(integrand, variable) && countPartialProducts(integrand) <= MAX_SHORT_TERM_COUNT;
+  const currentDifficulty = measureDifficulty(integrand, variable);
+  const attempts = candidates
     .flatMap((candidate) => findSubstitution(problem, candidate, isolateFromConstant) ?? [])
-    .map((substitution) => {
+    .flatMap((substitution) => {
       const { name } = substitution.symbol;
-      return {
-        substitution,
-        difficulty: measureDifficulty(splitConstantFactor(substitution.integrand, name).dependent, name),
-      };
+      const { dependent } = splitConstantFactor(substitution.integrand, name);
+      const difficulty = measureDifficulty(dependent, name);
+      const isSimpler = isShortPolynomial
+        ? !containsKind(dependent, 'sum')
+        : difficulty < currentDifficulty - MIN_DIFFICULTY_GAIN;
+      return isSimpler ? { substitution, difficulty } : [];
     })
-    .filter(({ difficulty }) => difficulty < currentDifficulty - MIN_DIFFICULTY_GAIN)
     .sort((left, right) => left.difficulty - right.difficulty)
     .slice(0, MAX_ATTEMPT_COUNT);
   return findFirstResult(attempts, ({ substitution }) => continueWithSubstitution(problem, substitution));
+}
+
+/** True for a linear `candidate` that does not hold every occurrence of the variable, as `2*x` in `x*e^(2*x)`. */
+function isRescaling(candidate: Expression, { integrand, variable }: Integral): boolean {
+  if (estimateDegree(candidate, variable) !== 1) return false;
+  return containsVariable(
+    replaceOutermost(integrand, (node) => (areIdentical(node, candidate) ? ONE : null)),
+    variable,
+  );
+}
+
+/** Applies `∫f(g(x))*g'(x) dx = ∫f(u) du`. */
+export function integrateBySubstitution(problem: IntegrationProblem): Derivation | null {
+  return substituteBestCandidate(
+    problem,
+    listCandidates(problem).filter((candidate) => !isRescaling(candidate, problem)),
+  );
+}
+
+/** Shifts or scales the variable, which a textbook does only when no direct method applies. */
+export function integrateByLinearSubstitution(problem: IntegrationProblem): Derivation | null {
+  return substituteBestCandidate(
+    problem,
+    listCandidates(problem).filter((candidate) => isRescaling(candidate, problem)),
+  );
 }

@@ -1,9 +1,19 @@
 import { takeLogarithm } from '@/engine/algebra/patterns/compositions';
 import { invertExpression } from '@/engine/algebra/patterns/terms';
 import type { BuiltinName } from '@/engine/builtins/functions';
+import { createStep } from '@/engine/derivation/create';
 import type { Derivation } from '@/engine/derivation/types';
-import { createCall, createSymbol, E, ONE, TWO } from '@/engine/expression/create';
-import { splitPower } from '@/engine/expression/inspect';
+import {
+  createCall,
+  createEquation,
+  createPower,
+  createSymbol,
+  E,
+  markChanged,
+  ONE,
+  TWO,
+} from '@/engine/expression/create';
+import { equalsNumber, splitPower } from '@/engine/expression/inspect';
 import {
   addExpressions,
   divideExpressions,
@@ -15,10 +25,11 @@ import { replaceVariable } from '@/engine/expression/substitute';
 import { areIdentical } from '@/engine/expression/traverse';
 import type { Expression } from '@/engine/expression/types';
 import { containsVariable } from '@/engine/expression/variables';
+import { formatText } from '@/engine/format/text';
 import type { RuleId } from '@/engine/wording';
 
-import { applyFormula } from '../steps';
-import type { IntegrationProblem } from '../types';
+import { applyFormula, createIntegral } from '../steps';
+import type { Integral, IntegrationProblem } from '../types';
 
 type TableEntry = [ruleId: RuleId, integrand: Expression, antiderivative: Expression];
 
@@ -62,6 +73,22 @@ const TABLE: readonly TableEntry[] = [
   ['integralOfHyperbolic', multiplyCalls('csch', 'coth'), negateExpression(multiplyCalls('csch'))],
 ];
 
+function applyPowerRule({ integrand, variable }: Integral, exponent: Expression): Derivation {
+  const symbol = createSymbol(variable);
+  const nextExponent = addExpressions(exponent, ONE);
+  const result = divideExpressions(raiseToPower(symbol, nextExponent), nextExponent);
+  // A marked exponent keeps a root or a reciprocal in the form of a power.
+  const power = createPower(symbol, markChanged(exponent));
+  const value =
+    formatText(power) === formatText(integrand) || equalsNumber(exponent, 1)
+      ? markChanged(result)
+      : createEquation(createIntegral(power, variable), markChanged(result));
+  return {
+    result,
+    steps: [createStep('integralPowerRule', createEquation(createIntegral(integrand, variable), value))],
+  };
+}
+
 /** Integrates a constant, `x^n`, `a^x` and the entries of a textbook's table. */
 export function integrateByTable(problem: IntegrationProblem): Derivation | null {
   const { integrand, variable } = problem;
@@ -76,14 +103,7 @@ export function integrateByTable(problem: IntegrationProblem): Derivation | null
   }
 
   const { base, exponent } = splitPower(integrand);
-  if (areIdentical(base, symbol) && !containsVariable(exponent, variable)) {
-    const nextExponent = addExpressions(exponent, ONE);
-    return applyFormula(
-      problem,
-      'integralPowerRule',
-      divideExpressions(raiseToPower(base, nextExponent), nextExponent),
-    );
-  }
+  if (areIdentical(base, symbol) && !containsVariable(exponent, variable)) return applyPowerRule(problem, exponent);
   if (areIdentical(exponent, symbol) && !containsVariable(base, variable))
     return applyFormula(problem, 'integralOfExponential', divideExpressions(integrand, takeLogarithm(base)));
   return null;
