@@ -1,8 +1,14 @@
 import type Fraction from 'fraction.js';
 
-import { createNumber, createPower, ONE, ZERO } from '@/engine/expression/create';
-import { equalsNumber, getFactors, splitCoefficient, splitPower } from '@/engine/expression/inspect';
-import { addExpressions, divideExpressions, multiplyExpressions, raiseToPower } from '@/engine/expression/normal-form';
+import { createNumber, createPower, NEGATIVE_ONE, ONE, ZERO } from '@/engine/expression/create';
+import { equalsNumber, getFactors, getTerms, splitCoefficient, splitPower } from '@/engine/expression/inspect';
+import {
+  addExpressions,
+  divideExpressions,
+  multiplyExpressions,
+  negateExpression,
+  raiseToPower,
+} from '@/engine/expression/normal-form';
 import { compareTerms } from '@/engine/expression/order';
 import { getStructuralKey } from '@/engine/expression/traverse';
 import type { Expression, PowerNode } from '@/engine/expression/types';
@@ -47,12 +53,14 @@ function listLowestPowers(terms: readonly Expression[]): Expression[] {
 export function extractCommonFactor(terms: readonly Expression[]): { commonFactor: Expression; cofactor: Expression } {
   const content = getRationalContent(terms);
   if (content.equals(0)) return { commonFactor: ZERO, cofactor: ONE };
-  const commonFactor = multiplyExpressions(
-    createNumber(hasNegativeLeadingTerm(terms) ? content.neg() : content),
-    ...listLowestPowers(terms),
-  );
+  const commonFactor = multiplyExpressions(createNumber(content), ...listLowestPowers(terms));
   const quotients = equalsNumber(commonFactor, 1) ? terms : terms.map((term) => divideExpressions(term, commonFactor));
-  return { commonFactor, cofactor: addExpressions(...quotients) };
+  return hasNegativeLeadingTerm(quotients)
+    ? {
+        commonFactor: multiplyExpressions(NEGATIVE_ONE, commonFactor),
+        cofactor: addExpressions(...quotients.map(negateExpression)),
+      }
+    : { commonFactor, cofactor: addExpressions(...quotients) };
 }
 
 /** Returns `expression` as the product of its common factor and its cofactor. */
@@ -60,4 +68,10 @@ export function factorOutCommonFactor(expression: Expression): Expression {
   if (expression.kind !== 'sum') return expression;
   const { commonFactor, cofactor } = extractCommonFactor(expression.terms);
   return multiplyExpressions(commonFactor, cofactor);
+}
+
+/** Writes x/4+1/6 as (3*x+2)/12. */
+export function writeOverIntegerDenominator(sum: Expression): Expression {
+  const denominator = createNumber(getRationalContent(getTerms(sum)).d);
+  return divideExpressions(addExpressions(multiplyExpressions(denominator, sum)), denominator);
 }

@@ -8,7 +8,8 @@ import { replaceOutermost } from '@/engine/expression/substitute';
 import { countNodes } from '@/engine/expression/traverse';
 import type { Expression } from '@/engine/expression/types';
 
-import { continueDerivation } from './derivation-steps';
+import { factorOutCommonFactor, writeOverIntegerDenominator } from './common-factor';
+import { applyRule, continueDerivation } from './derivation-steps';
 import { evaluateExact } from './exact-value';
 import { deriveExpansion } from './expanded-form';
 import { estimateExpansionSize } from './expansion-size';
@@ -20,7 +21,7 @@ import { combineIfSmall, expandIfSmall, isComparablyShort } from './forms/ration
 import { deriveSimplestForm } from './forms/simplest-form';
 import { deriveSingleFraction } from './fraction-steps';
 import { isExpanded } from './polynomial';
-import { listSumFactors } from './product-form';
+import { listSumFactors, mapSumFactors } from './product-form';
 import { simplifyExpression } from './simplify';
 
 /** A bare polynomial is expanded up to this many terms. */
@@ -40,7 +41,19 @@ function isNonConstantPolynomial(raw: Expression): boolean {
 
 /** True for a form such as (x+1)/2, which a textbook leaves as one fraction. */
 function isFractionalMultiple(value: Expression): boolean {
-  return value.kind === 'product' && splitCoefficient(value).coefficient.d !== 1n;
+  return (
+    value.kind === 'product' &&
+    [value, mapSumFactors(value, factorOutCommonFactor)].every((form) => splitCoefficient(form).coefficient.d !== 1n)
+  );
+}
+
+/** A sum of fractions such as (x+2)/3-(x-4)/4 ends as one fraction. */
+function derivePolynomialForm(raw: Expression): Derivation {
+  const expansion = deriveExpansion(raw);
+  const hasFraction = getTerms(raw)
+    .map(evaluateExact)
+    .some((term) => isFractionalMultiple(term) && !isExpanded(term));
+  return hasFraction ? applyRule(expansion, 'writeAsSingleFraction', writeOverIntegerDenominator) : expansion;
 }
 
 /** A sum with one simple fraction, such as x+1/x, stays a sum. */
@@ -65,7 +78,7 @@ export function deriveDefaultForm(raw: Expression): Derivation {
     isNonConstantPolynomial(raw) &&
     !isFractionalMultiple(value) &&
     estimateExpansionSize(value).termCount <= MAX_DEFAULT_TERM_COUNT;
-  return isExpansionShown ? deriveExpansion(raw) : deriveShortestForm(raw);
+  return isExpansionShown ? derivePolynomialForm(raw) : deriveShortestForm(raw);
 }
 
 function isExpansionSimplest(polynomial: Expression): boolean {
@@ -76,7 +89,7 @@ function isExpansionSimplest(polynomial: Expression): boolean {
 
 /** Unlike the default form, this keeps a long power of a sum as it is, and combines all logarithms. */
 export function deriveSimplifiedForm(raw: Expression): Derivation {
-  if (isNonConstantPolynomial(raw) && isExpansionSimplest(evaluateExact(raw))) return deriveExpansion(raw);
+  if (isNonConstantPolynomial(raw) && isExpansionSimplest(evaluateExact(raw))) return derivePolynomialForm(raw);
   const shortest = deriveShortestForm(raw);
   return selectSimplestDerivation([shortest, combineLogarithms(shortest, () => true)]);
 }

@@ -2,6 +2,7 @@
 import { createStep } from '@/engine/derivation/create';
 import type { Derivation, DerivationStep } from '@/engine/derivation/types';
 import { markChanged } from '@/engine/expression/create';
+import { hasNegativeCoefficient } from '@/engine/expression/inspect';
 import { memoizeByNode } from '@/engine/expression/memoize';
 import { areIdentical, containsNode, getChildren, mapChildren } from '@/engine/expression/traverse';
 import type { Expression } from '@/engine/expression/types';
@@ -35,6 +36,13 @@ function getLineExpression({ line }: DerivationStep): Expression | null {
   return line.length === 1 && typeof part === 'object' && 'kind' in part ? part : null;
 }
 
+/** The printer keeps a highlighted power out of the fraction around it, so a divisor has its base highlighted. */
+function markPart(part: Expression): Expression {
+  return part.kind === 'power' && hasNegativeCoefficient(part.exponent)
+    ? { ...part, base: markChanged(part.base) }
+    : markChanged(part);
+}
+
 /** Shows each of `steps`, whose lines are forms of one part, within the whole that `embedLine` builds around it. */
 export function embedSteps(
   steps: readonly DerivationStep[],
@@ -44,7 +52,7 @@ export function embedSteps(
     const line = getLineExpression(step);
     if (line === null) return step;
     const hasHighlight = containsNode(line, (node) => node.isChanged === true);
-    return { ...step, line: [embedLine(hasHighlight ? line : markChanged(line))] };
+    return { ...step, line: [embedLine(hasHighlight ? line : markPart(line))] };
   });
 }
 

@@ -11,7 +11,7 @@ import { deriveDefaultForm, deriveSimplifiedForm } from './default-form';
 import { applyRule, continueDerivation, startDerivation } from './derivation-steps';
 import { evaluateExact } from './exact-value';
 import { deriveExpandedForm } from './expanded-form';
-import { isRationalFunction } from './expression-kinds';
+import { hasSymbolicDenominator, isRationalFunction } from './expression-kinds';
 import { deriveFactorization } from './factoring/factorization';
 import { finishDerivation } from './finish';
 import { arrangeForDisplay } from './forms/display-layout';
@@ -45,7 +45,10 @@ export function deriveExpanded(raw: Expression, context: ComputeContext): Deriva
 export function deriveFactored(raw: Expression): Derivation {
   const value = evaluateExact(raw);
   const collected = applyRule(startDerivation(raw), 'simplify', () => value);
-  const fraction = isRationalFunction(value) ? continueDerivation(collected, deriveSingleFraction) : collected;
+  const fraction =
+    isRationalFunction(value) && hasSymbolicDenominator(value)
+      ? continueDerivation(collected, deriveSingleFraction)
+      : collected;
   const factored = continueDerivation(fraction, deriveFactorization);
   if (!listSumFactors(factored.result).every(isProvenIrreducible)) throw new UnsolvedError('factoringIncomplete');
   return finishDerivation(raw, {

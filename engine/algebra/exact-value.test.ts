@@ -13,6 +13,7 @@ it.each([
   ['sqrt(7-4sqrt(3))', '2-sqrt(3)'],
   ['sqrt(2+sqrt(3))', '(sqrt(2)+sqrt(6))/2'],
   ['cbrt(7+5sqrt(2))', '1+sqrt(2)'],
+  ['root(41+29sqrt(2),5)', '1+sqrt(2)'],
   ['(2+11i)^(1/3)', '2+i'],
   ['sqrt(6+2sqrt(2)+2sqrt(3)+2sqrt(6))', '1+sqrt(2)+sqrt(3)'],
 ])('denests a radical: %s is %s', (input, expected) => {

@@ -1,23 +1,19 @@
 /** The steps of adding, multiplying and cancelling algebraic fractions. */
 import { createStep } from '@/engine/derivation/create';
 import type { Derivation } from '@/engine/derivation/types';
-import { createQuotient, createSum, markChanged } from '@/engine/expression/create';
+import { createSum, markChanged } from '@/engine/expression/create';
 import { equalsNumber, splitCoefficient } from '@/engine/expression/inspect';
 import { addExpressions, divideExpressions, multiplyExpressions } from '@/engine/expression/normal-form';
 import { splitQuotient } from '@/engine/expression/split';
 import type { Expression, SumNode } from '@/engine/expression/types';
 
-import { extractCommonFactor } from './common-factor';
+import { extractCommonFactor, writeOverIntegerDenominator } from './common-factor';
 import { applyRule, continueDerivation, deriveChildren, startDerivation } from './derivation-steps';
 import { hasSymbolicDenominator } from './expression-kinds';
 import { getDenominatorDegree, shortenFraction } from './forms/rational-forms';
 import { expandExpression, factorToProduct } from './polynomial';
-import { listSumFactors, mapSumFactors, splitIntegerQuotient } from './product-form';
+import { createFraction, listSumFactors, mapSumFactors, splitIntegerQuotient } from './product-form';
 import { factorSharedDenominators, writeAsSingleFraction } from './single-fraction';
-
-function createFraction(numerator: Expression, denominator: Expression): Expression {
-  return equalsNumber(denominator, 1) ? numerator : createQuotient(numerator, denominator);
-}
 
 function addFractions(sum: SumNode): Derivation {
   const terms = factorSharedDenominators(
@@ -42,6 +38,11 @@ function addFractions(sum: SumNode): Derivation {
     createStep(equalsNumber(result, 0) ? 'simplify' : 'cancelSharedFactors', result),
   ];
   return { result, steps };
+}
+
+/** Removes the fractional coefficients from the brackets of a fraction such as (x/4-1/8)/y. */
+function clearCoefficientFractions(term: Expression): Expression {
+  return hasSymbolicDenominator(term) ? mapSumFactors(term, writeOverIntegerDenominator) : term;
 }
 
 function cancelFactors(term: Expression): Derivation {
@@ -75,5 +76,5 @@ export function deriveSingleFraction(expression: Expression): Derivation {
   const combined = continueDerivation(withSimpleParts, (result) =>
     result.kind === 'sum' && hasSymbolicDenominator(result) ? addFractions(result) : startDerivation(result),
   );
-  return continueDerivation(combined, cancelFactors);
+  return continueDerivation(applyRule(combined, 'clearInnerFractions', clearCoefficientFractions), cancelFactors);
 }

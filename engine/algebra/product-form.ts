@@ -1,6 +1,6 @@
 /** Helpers for a product of powers in normal form. */
-import { createNumber } from '@/engine/expression/create';
-import { getFactors, getInteger, splitCoefficient, splitPower } from '@/engine/expression/inspect';
+import { createNumber, createQuotient } from '@/engine/expression/create';
+import { equalsNumber, getFactors, getInteger, splitCoefficient, splitPower } from '@/engine/expression/inspect';
 import { multiplyExpressions, raiseToPower } from '@/engine/expression/normal-form';
 import { splitQuotient } from '@/engine/expression/split';
 import type { Expression, SumNode } from '@/engine/expression/types';
@@ -34,4 +34,9 @@ export function splitIntegerQuotient(term: Expression): { numerator: Expression;
   const { numerator, denominator } = splitQuotient(term);
   const scale = createNumber(splitCoefficient(numerator).coefficient.d);
   return { numerator: multiplyExpressions(scale, numerator), denominator: multiplyExpressions(scale, denominator) };
+}
+
+/** Returns the raw quotient, or `numerator` alone over the denominator 1. */
+export function createFraction(numerator: Expression, denominator: Expression): Expression {
+  return equalsNumber(denominator, 1) ? numerator : createQuotient(numerator, denominator);
 }

@@ -56,6 +56,11 @@ it.each([
   ['(1-cos(2x))/sin(2x)', 'tan(x)'],
   ['3sin(x)-4sin(x)^3', 'sin(3*x)'],
   ['(sin(3x)+sin(x))/(cos(3x)+cos(x))', 'tan(2*x)'],
+  ['(sin(13x)+sin(11x))/(cos(13x)+cos(11x))', 'tan(12*x)'],
+  ['(cos(3x)-cos(x))/(sin(3x)-sin(x))', '-tan(2*x)'],
+  ['cos(x-5pi/6)', '-cos(x+pi/6)'],
+  ['(1-cos(x))(1+cos(x))', 'sin(x)^2'],
+  ['1/(1-sin(x))+1/(1+sin(x))', '2*sec(x)^2'],
   ['1-tanh(x)^2', 'sech(x)^2'],
 ])('applies trigonometric identities: %s is %s', (input, expected) => {
   expect(simplifyText(input)).toBe(expected);

@@ -1,6 +1,9 @@
 /** Keeps the working in decimals for as long as the user's decimals give terminating ones. */
 import { createRewrite, type Rewrite } from '@/engine/algebra/rewrite';
+import { findValueRewrite } from '@/engine/algebra/values/known-values';
 import { createNumber, createQuotient } from '@/engine/expression/create';
+import { isCallTo } from '@/engine/expression/inspect';
+import { normalizeExpression } from '@/engine/expression/normal-form';
 import { parseDecimalLiteral } from '@/engine/expression/rational';
 import { replaceOutermost } from '@/engine/expression/substitute';
 import { containsNode } from '@/engine/expression/traverse';
@@ -32,7 +35,9 @@ function getOperationRule(node: Expression): RuleId | null {
     case 'power':
       return 'evaluatePower';
     default:
-      return null;
+      return isCallTo(node, 'sqrt', 'cbrt', 'root')
+        ? 'takeExactRoot'
+        : (findValueRewrite(normalizeExpression(node))?.ruleId ?? null);
   }
 }
 

@@ -55,7 +55,12 @@ function explainQuotient(dividend: Expression, divisor: Expression, evaluate: Ev
     ];
   }
   const value = evaluate(createQuotient(dividend, divisor));
-  if (hasEqualBases([dividend, divisor])) return [createRewrite('subtractExponents', value)];
+  if (hasEqualBases([dividend, divisor])) {
+    const hasExponent = [dividend, divisor]
+      .flatMap(getFactors)
+      .some((factor) => factor.kind === 'power' && !isRadicalNumber(factor));
+    return [createRewrite(hasExponent ? 'subtractExponents' : 'cancelSharedFactors', value)];
+  }
   if (isNumber(divisor))
     return [createRewrite(dividend.kind === 'sum' ? 'divideEachTerm' : 'divideCoefficients', value)];
   return explainRationalization(dividend, divisor, evaluate);

@@ -3,6 +3,7 @@ import { getRationalContent } from '@/engine/algebra/common-factor';
 import { createRewrite, type Rewrite } from '@/engine/algebra/rewrite';
 import { createNumber, createPower, createProduct, createQuotient, createSum, ONE } from '@/engine/expression/create';
 import { equalsNumber, hasNegativeCoefficient } from '@/engine/expression/inspect';
+import { addExpressions } from '@/engine/expression/normal-form';
 import { getNumerator } from '@/engine/expression/rational';
 import type { Expression, NumberNode } from '@/engine/expression/types';
 import type { RuleId } from '@/engine/wording';
@@ -29,7 +30,7 @@ export function explainNumberSum(terms: readonly NumberNode[], sum: Expression):
   const fractions = createSum(...numerators.map((numerator) => createQuotient(numerator, denominator)));
   return [
     createRewrite('useLowestCommonDenominator', fractions, { denominator }),
-    createRewrite('combineNumerators', createQuotient(createSum(...numerators), denominator)),
+    createRewrite('combineNumerators', createQuotient(addExpressions(...numerators), denominator)),
   ];
 }
 

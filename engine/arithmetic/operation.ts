@@ -1,9 +1,11 @@
 /** Chooses the next operation of a raw tree by the order of operations. */
 import { isRearrangement } from '@/engine/algebra/derivation-steps';
+import { isNumericConstant } from '@/engine/algebra/expression-kinds';
+import { gatherOverDenominator } from '@/engine/algebra/forms/display-layout';
 import type { Evaluator } from '@/engine/algebra/values/types';
 import { RADIANS_PER_DEGREE } from '@/engine/expression/angle-units';
 import { createProduct } from '@/engine/expression/create';
-import { equalsNumber, getFactors } from '@/engine/expression/inspect';
+import { containsConstant, equalsNumber, getFactors } from '@/engine/expression/inspect';
 import { negateExpression } from '@/engine/expression/normal-form';
 import { areIdentical, containsNode, countNodes, mapChildren } from '@/engine/expression/traverse';
 import type { Expression, PowerNode } from '@/engine/expression/types';
@@ -44,9 +46,10 @@ function isAngleInDegrees(node: Expression): boolean {
 
 /** True when a reader sees `node` as its `value` already, as for `1/3`, `sqrt(2)+1` and an angle in degrees. */
 function readsAsValue(node: Expression, value: Expression): boolean {
-  return (
-    areIdentical(node, value) || isAngleInDegrees(node) || (!isTooLongToShow(value) && isRearrangement(node, value))
-  );
+  if (areIdentical(node, value) || isAngleInDegrees(node)) return true;
+  if (isTooLongToShow(value)) return false;
+  const isRealConstant = isNumericConstant(value) && !containsConstant(value, 'i');
+  return isRearrangement(node, value) || (isRealConstant && isRearrangement(node, gatherOverDenominator(value)));
 }
 
 function isBracketed(child: Expression, parent: Expression): boolean {

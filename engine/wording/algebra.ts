@@ -4,6 +4,7 @@ export const ALGEBRA_RULES = {
   expandAndCollect: { title: 'Multiply out and collect like terms' },
   takeOutCommonFactor: { title: 'Take out the common factor', formula: 'ab+ac=a(b+c)' },
   writeAsSingleFraction: { title: 'Write as a single fraction' },
+  clearInnerFractions: { title: 'Clear the fractions within the fraction' },
   factorDenominators: { title: 'Factor the denominators' },
   factorTopAndBottom: { title: 'Factor the numerator and the denominator' },
   cancelSharedFactors: { title: 'Cancel the common factors' },
@@ -28,7 +29,12 @@ export const ALGEBRA_RULES = {
 
   writeWithSineAndCosine: { title: 'Write in terms of sine and cosine' },
   usePythagoreanIdentity: { title: 'Pythagorean identity', formula: String.raw`\sin^2a+\cos^2a=1` },
+  useTangentIdentity: { title: 'Pythagorean identity', formula: String.raw`1+\tan^2a=\sec^2a,\quad 1+\cot^2a=\csc^2a` },
   contractCompoundAngles: { title: 'Recognise a sum, difference or double-angle formula' },
+  writeSumAsProduct: {
+    title: 'Sum-to-product formula',
+    formula: String.raw`\sin a+\sin b=2\sin\frac{a+b}{2}\cos\frac{a-b}{2}`,
+  },
   useQuotientIdentities: {
     title: 'Quotient and reciprocal identities',
     formula: String.raw`\tan a=\frac{\sin a}{\cos a},\quad\sec a=\frac{1}{\cos a},\quad\csc a=\frac{1}{\sin a}`,

@@ -9,6 +9,7 @@ import type { Expression } from '@/engine/expression/types';
 const FUNCTION_NAME_COST = 3;
 /** With this surcharge `sec(x)` ties with `1/cos(x)`, so that neither replaces the other. */
 const RECIPROCAL_COST = 1;
+const SYMBOLIC_EXPONENT_COST = 1;
 const BRACKET_COST = 1.5;
 const MINUS_SIGN_COST = 0.25;
 const DIGITS_PER_UNIT_COST = 3;
@@ -44,7 +45,8 @@ export const measureComplexity = memoizeByNode((expression): number => {
       );
     case 'power': {
       const { base, exponent } = expression;
-      if (exponent.kind !== 'number') return measureOperand(base) + measureComplexity(exponent);
+      if (exponent.kind !== 'number')
+        return measureOperand(base) + measureComplexity(exponent) + SYMBOLIC_EXPONENT_COST;
       const exponentCost = equalsNumber(exponent, -1) ? 0 : measureComplexity(createNumber(exponent.value.abs()));
       return measureOperand(base) + exponentCost + (hasNegativeCoefficient(exponent) ? RECIPROCAL_COST : 0);
     }

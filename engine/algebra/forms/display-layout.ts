@@ -7,12 +7,12 @@ import {
   isCallTo,
   splitCoefficient,
 } from '@/engine/expression/inspect';
-import { addExpressions, divideExpressions, multiplyExpressions, raiseToPower } from '@/engine/expression/normal-form';
+import { multiplyExpressions, raiseToPower } from '@/engine/expression/normal-form';
 import { containsNode } from '@/engine/expression/traverse';
 import type { Expression } from '@/engine/expression/types';
 import { leadWithPositiveTerm } from '@/engine/format/layout';
 
-import { getRationalContent } from '../common-factor';
+import { getRationalContent, writeOverIntegerDenominator } from '../common-factor';
 import { isNumericConstant, isRadicalNumber, isSumOfMonomials } from '../expression-kinds';
 import { isRadical } from '../values/conjugate';
 
@@ -24,9 +24,7 @@ export function gatherOverDenominator(constant: Expression): Expression {
   const isShared = isRadicalNumber(constant)
     ? denominators.includes(commonDenominator)
     : denominators.every((denominator) => denominator === commonDenominator);
-  if (!isShared || denominators.includes(1n)) return constant;
-  const divisor = createNumber(commonDenominator);
-  return divideExpressions(addExpressions(multiplyExpressions(divisor, constant)), divisor);
+  return isShared && !denominators.includes(1n) ? writeOverIntegerDenominator(constant) : constant;
 }
 
 /** Writes sqrt(2)*x^(5/2) as x^2*sqrt(2*x). The result is not in normal form. */

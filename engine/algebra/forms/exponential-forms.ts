@@ -4,7 +4,7 @@ import type { Derivation } from '@/engine/derivation/types';
 import { createNumber, createPower, createProduct } from '@/engine/expression/create';
 import { containsConstant, getFactors, getTerms, splitCoefficient } from '@/engine/expression/inspect';
 import { addExpressions, divideExpressions, multiplyExpressions, raiseToPower } from '@/engine/expression/normal-form';
-import { areIdentical, listSubexpressions } from '@/engine/expression/traverse';
+import { areIdentical, countNodes, listSubexpressions } from '@/engine/expression/traverse';
 import type { Expression, NumberNode, PowerNode } from '@/engine/expression/types';
 
 import { getRationalContent } from '../common-factor';
@@ -18,6 +18,8 @@ import { writeWithExponentials } from '../values/trigonometry';
 
 import { applyIdentity } from './identity';
 import { combineIfSmall } from './rational-forms';
+
+const MAX_HYPERBOLIC_NODE_COUNT = 40;
 
 function isExponential(node: Expression): node is PowerNode {
   return node.kind === 'power' && node.exponent.kind !== 'number';
@@ -109,7 +111,12 @@ export function listExponentialForms(derivation: Derivation): Derivation[] {
   const nodes = listSubexpressions(derivation.result);
   const exponentials = nodes.filter(isExponential);
   const candidates: Derivation[] = [];
-  if (nodes.some(isHyperbolicCall) && nodes.filter(isHyperbolicCall).length + exponentials.length > 1)
+  const hyperbolicCount = nodes.filter(isHyperbolicCall).length;
+  if (
+    hyperbolicCount > 0 &&
+    hyperbolicCount + exponentials.length > 1 &&
+    countNodes(derivation.result) <= MAX_HYPERBOLIC_NODE_COUNT
+  )
     candidates.push(
       applyIdentity(derivation, 'useHyperbolicDefinition', (node) =>
         isHyperbolicCall(node) ? writeWithExponentials(node) : null,

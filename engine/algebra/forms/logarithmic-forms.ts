@@ -126,7 +126,7 @@ export function combineLogarithms(derivation: Derivation, shouldCombine: Combina
       const logarithm = multiplyExpressions(
         createNumber(content),
         cofactor,
-        createLogarithm(createProduct(...powers), base),
+        createLogarithm(product.kind === 'number' ? product : createProduct(...powers), base),
       );
       terms = [logarithm, ...terms.filter((term) => !memberTerms.includes(term))];
     }

@@ -19,30 +19,44 @@ import { evaluateKnownValues } from '../values/known-values';
 
 import { measureComplexity, selectSimplest } from './complexity';
 
-/** A sum is expanded up to this size, because its terms may cancel. */
+/** A sum is expanded up to this size, because its terms may cancel. That is less likely with many generators. */
 const MAX_SUM_TERM_COUNT = 150;
+const MAX_SPARSE_SUM_TERM_COUNT = 40;
+const MAX_DENSE_GENERATOR_COUNT = 2;
 /** The expansion of a single product is shorter only when it has very few terms. */
 const MAX_PRODUCT_TERM_COUNT = 12;
 /** The library is slow to factor a long polynomial in several generators. */
 const MAX_MULTIVARIATE_TERM_COUNT = 6;
+const MAX_TRANSCENDENTAL_TERM_COUNT = 3;
 const MAX_FRACTION_GROWTH = 3;
+
+function hasFewGenerators(expression: Expression): boolean {
+  return (
+    estimateExpansionSize(expression).generatorKeys.length <= MAX_DENSE_GENERATOR_COUNT ||
+    isRationalFunction(expression)
+  );
+}
+
+function hasSmallExpansion(expression: Expression): boolean {
+  const { termCount } = estimateExpansionSize(expression);
+  if (expression.kind !== 'sum') return termCount <= MAX_PRODUCT_TERM_COUNT;
+  return termCount <= (hasFewGenerators(expression) ? MAX_SUM_TERM_COUNT : MAX_SPARSE_SUM_TERM_COUNT);
+}
 
 /** Expands `expression` when that can shorten it. */
 export function expandIfSmall(expression: Expression): Expression {
-  const maxTermCount = expression.kind === 'sum' ? MAX_SUM_TERM_COUNT : MAX_PRODUCT_TERM_COUNT;
-  return estimateExpansionSize(expression).termCount <= maxTermCount ? expandExpression(expression) : expression;
+  return hasSmallExpansion(expression) ? expandExpression(expression) : expression;
 }
 
-/** Writes `expression` as one fraction, unless that takes a large expansion. */
+/** Writes `expression` as one fraction, and in lowest terms unless that takes a large expansion. */
 export function combineIfSmall(expression: Expression): Expression {
-  const sums = listSumFactors(mapSumFactors(expression, factorOutCommonFactor));
-  const isSmall = sums.every((sum) => estimateExpansionSize(sum).termCount <= MAX_SUM_TERM_COUNT);
-  return isSmall ? writeAsSingleFraction(expression) : expression;
+  const product = mapSumFactors(expression, factorOutCommonFactor);
+  return listSumFactors(product).every(hasSmallExpansion) ? writeAsSingleFraction(expression) : product;
 }
 
 function factorShortSum(sum: SumNode): Expression {
-  const isShort =
-    sum.terms.length <= MAX_MULTIVARIATE_TERM_COUNT || estimateExpansionSize(sum).generatorKeys.length === 1;
+  const maxTermCount = isRationalFunction(sum) ? MAX_MULTIVARIATE_TERM_COUNT : MAX_TRANSCENDENTAL_TERM_COUNT;
+  const isShort = sum.terms.length <= maxTermCount || estimateExpansionSize(sum).generatorKeys.length === 1;
   return isShort && isExpanded(sum) ? factorToProduct(sum) : sum;
 }
 
@@ -90,7 +104,11 @@ export function shortenFraction(fraction: Expression): Expression {
   );
   const quotient = divideExpressions(
     selectSimplest([numerator, factoredNumerator, expandedNumerator]),
-    selectSimplest([denominator, factoredDenominator, expandIfSmall(denominator)]),
+    selectSimplest([
+      denominator,
+      factoredDenominator,
+      ...(listSumFactors(denominator).length > 1 ? [expandIfSmall(denominator)] : []),
+    ]),
   );
   const factoredQuotient = mergeIntoRadicals(divideExpressions(factoredNumerator, factoredDenominator));
   return selectSimplest([quotient, factoredQuotient].map(absorbMinusSign));

@@ -2,7 +2,7 @@
 import { recoverFromMathError } from '@/engine/derivation/errors';
 import type { Derivation } from '@/engine/derivation/types';
 import { IMAGINARY_UNIT } from '@/engine/expression/create';
-import { containsConstant, equalsNumber } from '@/engine/expression/inspect';
+import { containsConstant, equalsNumber, getInteger } from '@/engine/expression/inspect';
 import { memoizeByNode } from '@/engine/expression/memoize';
 import { addExpressions, multiplyExpressions } from '@/engine/expression/normal-form';
 import { areIdentical, countNodes, getChildren, getStructuralKey } from '@/engine/expression/traverse';
@@ -25,16 +25,17 @@ import { listTrigonometricForms } from './trigonometric-forms';
 
 const IDENTITY_FAMILIES = [
   listRadicalForms,
+  listTrigonometricForms,
   listExponentialForms,
   listLogarithmicForms,
-  listTrigonometricForms,
   listFunctionForms,
   listAlgebraicNumberForms,
   listConstantForms,
 ];
-const MAX_IDENTITY_NODE_COUNT = 400;
+const MAX_IDENTITY_NODE_COUNT = 250;
+const MAX_REPEATED_NODE_COUNT = 50;
 
-/** Repeats while the complexity decreases, so it terminates. */
+/** Repeats only while the complexity decreases, so it terminates. */
 function searchForms(derivation: Derivation): Derivation {
   if (isSumOfMonomials(derivation.result)) return derivation;
   const rationalForm = selectSimplestDerivation(listRationalForms(derivation));
@@ -46,12 +47,21 @@ function searchForms(derivation: Derivation): Derivation {
     if (!candidates.has(key) && !areIdentical(candidate.result, derivation.result)) candidates.set(key, candidate);
   }
   const simplest = selectSimplestDerivation([rationalForm, ...[...candidates.values()].flatMap(listRationalForms)]);
-  return simplest === derivation ? derivation : searchForms(simplest);
+  return simplest === derivation || countNodes(simplest.result) > MAX_REPEATED_NODE_COUNT
+    ? simplest
+    : searchForms(simplest);
+}
+
+/** A denominator is searched together with its numerator, since the two may cancel. */
+function simplifyFactor(factor: Expression): Derivation {
+  return factor.kind === 'power' && getInteger(factor.exponent) !== null
+    ? deriveChildren(factor, simplifyTree)
+    : simplifyTree(factor);
 }
 
 const simplifyTree = memoizeByNode((expression): Derivation => {
   if (getChildren(expression).length === 0 || isSumOfMonomials(expression)) return startDerivation(expression);
-  const withSimpleChildren = deriveChildren(expression, simplifyTree);
+  const withSimpleChildren = deriveChildren(expression, expression.kind === 'product' ? simplifyFactor : simplifyTree);
   // A candidate that is too large to expand is not the simplest form.
   return recoverFromMathError(() => searchForms(withSimpleChildren)) ?? withSimpleChildren;
 });

@@ -1,6 +1,6 @@
 /** Identities on polynomials in the circular or hyperbolic sines and cosines. */
 import { createCall, createNumber, NEGATIVE_ONE, ONE, ONE_HALF, TWO } from '@/engine/expression/create';
-import { getFactors, getInteger, getTerms, isCallTo, splitPower } from '@/engine/expression/inspect';
+import { getFactors, getInteger, getTerms, isCallTo, splitCoefficient, splitPower } from '@/engine/expression/inspect';
 import {
   addExpressions,
   divideExpressions,
@@ -16,6 +16,7 @@ import {
   CIRCULAR_FAMILY,
   getRatioFamily,
   HYPERBOLIC_FAMILY,
+  isRatioCall,
   type RatioFamily,
   type RatioName,
 } from '../trigonometric-ratios';
@@ -44,23 +45,36 @@ const PYTHAGOREAN_SQUARES = {
   cos: { constant: ONE, coefficient: NEGATIVE_ONE, otherName: 'sin' },
   sinh: { constant: NEGATIVE_ONE, coefficient: ONE, otherName: 'cosh' },
   cosh: { constant: ONE, coefficient: ONE, otherName: 'sinh' },
+  tan: { constant: NEGATIVE_ONE, coefficient: ONE, otherName: 'sec' },
+  sec: { constant: ONE, coefficient: ONE, otherName: 'tan' },
+  cot: { constant: NEGATIVE_ONE, coefficient: ONE, otherName: 'csc' },
+  csc: { constant: ONE, coefficient: ONE, otherName: 'cot' },
+  tanh: { constant: ONE, coefficient: NEGATIVE_ONE, otherName: 'sech' },
+  sech: { constant: ONE, coefficient: NEGATIVE_ONE, otherName: 'tanh' },
+  coth: { constant: ONE, coefficient: ONE, otherName: 'csch' },
+  csch: { constant: NEGATIVE_ONE, coefficient: ONE, otherName: 'coth' },
 } as const;
 
-function eliminateSquare(factor: Expression, role: 'sine' | 'cosine'): Expression {
-  const power = readSinusoidPower(factor);
-  if (power === null || power.exponent < 2n) return factor;
-  const { sinusoid, exponent } = power;
-  if (getRatioFamily(sinusoid.name)[role] !== sinusoid.name) return factor;
-  const { constant, coefficient, otherName } = PYTHAGOREAN_SQUARES[sinusoid.name];
+function eliminateSquare(factor: Expression, role: keyof RatioFamily): Expression {
+  const { base: ratio, exponent: exponentNode } = splitPower(factor);
+  const exponent = getInteger(exponentNode) ?? 0n;
+  if (
+    !isRatioCall(ratio) ||
+    getRatioFamily(ratio.name)[role] !== ratio.name ||
+    exponent < 2n ||
+    exponent > MAX_EXPONENT
+  )
+    return factor;
+  const { constant, coefficient, otherName } = PYTHAGOREAN_SQUARES[ratio.name];
   const square = addExpressions(
     constant,
-    multiplyExpressions(coefficient, raiseToPower({ ...sinusoid, name: otherName }, TWO)),
+    multiplyExpressions(coefficient, raiseToPower({ ...ratio, name: otherName }, TWO)),
   );
-  return multiplyExpressions(raiseToPower(square, createNumber(exponent / 2n)), exponent % 2n === 0n ? ONE : sinusoid);
+  return multiplyExpressions(raiseToPower(square, createNumber(exponent / 2n)), exponent % 2n === 0n ? ONE : ratio);
 }
 
-/** Removes the squares of the sines, or of the cosines, from the expanded `polynomial`. */
-export function eliminateSquares(polynomial: Expression, role: 'sine' | 'cosine'): Expression {
+/** Removes the squares of one ratio, such as the sine, from the expanded `polynomial`. */
+export function eliminateSquares(polynomial: Expression, role: keyof RatioFamily): Expression {
   const terms = getTerms(polynomial).map((term) =>
     multiplyExpressions(...getFactors(term).map((factor) => eliminateSquare(factor, role))),
   );
@@ -114,5 +128,22 @@ export function linearizeProducts(polynomial: Expression): Expression {
   return [CIRCULAR_FAMILY, HYPERBOLIC_FAMILY].reduce(
     (sum, family) => addExpressions(...getTerms(sum).map((term) => linearizeTerm(term, family))),
     polynomial,
+  );
+}
+
+/** Writes the sum or difference of two sines, or of two cosines, as a product. Returns null for any other node. */
+export function applySumToProduct(node: Expression): Expression | null {
+  if (node.kind !== 'sum' || node.terms.length !== 2) return null;
+  const [{ coefficient, rest: first }, { coefficient: secondCoefficient, rest: second }] =
+    node.terms.map(splitCoefficient);
+  if (!isCallTo(first, 'sin', 'cos') || !isCallTo(second, first.name)) return null;
+  const isSum = coefficient.equals(secondCoefficient);
+  if (!isSum && !coefficient.equals(secondCoefficient.neg())) return null;
+  const halfSum = divideExpressions(addExpressions(first.args[0], second.args[0]), TWO);
+  const halfDifference = divideExpressions(subtractExpressions(first.args[0], second.args[0]), TWO);
+  return multiplyExpressions(
+    createNumber(coefficient.mul(first.name === 'cos' && !isSum ? -2 : 2)),
+    createSinusoid(isSum ? first.name : PYTHAGOREAN_SQUARES[first.name].otherName, halfSum),
+    createSinusoid(isSum ? 'cos' : 'sin', halfDifference),
   );
 }

@@ -1,5 +1,4 @@
 /** Roots of sums that are sums of simpler roots, such as sqrt(3+2*sqrt(2)) = 1+sqrt(2). */
-import { buildPolynomial } from '@/engine/cas/coefficients';
 import {
   createDifference,
   createNumber,
@@ -7,6 +6,7 @@ import {
   createQuotient,
   createRational,
   createSum,
+  createSymbol,
   ONE,
   TWO,
   ZERO,
@@ -25,7 +25,7 @@ import { containsNode } from '@/engine/expression/traverse';
 import type { Expression, SumNode } from '@/engine/expression/types';
 import { computeSign } from '@/engine/numeric/sign';
 
-import { findRationalZeros } from '../polynomial';
+import { expandExpression, findRationalZeros } from '../polynomial';
 
 import { findConjugate, isRadical } from './conjugate';
 import type { Evaluator } from './types';
@@ -63,29 +63,40 @@ export function denestSquareRoot(radicand: SumNode, evaluate: Evaluator): Expres
   return sign === null ? null : addExpressions(largerRoot, multiplyExpressions(createNumber(sign), smallerRoot));
 }
 
-/**
- * Finds the principal cube root of a+v, for a rational `a` and `v^2`, in the form s/2+v/(s^2-n). Here n^3 = a^2-v^2,
- * and `s` is a rational root of s^3-3*n*s-2*a.
- */
-export function denestCubeRoot(radicand: SumNode): Expression | null {
-  const rationalPart = radicand.terms.find((term) => term.kind === 'number');
-  if (radicand.terms.length !== 2 || rationalPart === undefined) return null;
-  const radicalPart = subtractExpressions(radicand, rationalPart);
-  const norm = subtractExpressions(raiseToPower(rationalPart, TWO), raiseToPower(radicalPart, TWO));
-  const rootNorm = raiseToPower(norm, createRational(1, 3));
-  if (rootNorm.kind !== 'number') return null;
+/** Returns term `index` of the sequence t(k+1) = trace*t(k)-norm*t(k-1) that starts with `initialTerms`. */
+function computeLucasTerm(
+  initialTerms: readonly Expression[],
+  { trace, norm }: Record<'trace' | 'norm', Expression>,
+  index: bigint,
+): Expression {
+  let [term, nextTerm] = initialTerms;
+  for (let count = 0n; count < index; count += 1n) {
+    const difference = subtractExpressions(multiplyExpressions(trace, nextTerm), multiplyExpressions(norm, term));
+    [term, nextTerm] = [nextTerm, expandExpression(difference)];
+  }
+  return term;
+}
 
-  const cubic = buildPolynomial(
-    [createNumber(rationalPart.value.mul(-2)), createNumber(rootNorm.value.mul(-3)), ZERO, ONE],
-    's',
-  );
-  // Of the three complex cube roots, only the principal one has an angle below 60°, where s exceeds sqrt(n).
-  const trace = findRationalZeros(cubic, 's').find(
-    (zero) => !containsConstant(radicand, 'i') || (zero.gt(0) && zero.mul(zero).gt(rootNorm.value)),
-  );
-  if (trace === undefined) return null;
-  return addExpressions(
-    createNumber(trace.div(2)),
-    divideExpressions(radicalPart, createNumber(trace.mul(trace).sub(rootNorm.value))),
-  );
+/**
+ * Finds the odd root of a+v, for rational `a` and `v^2`, as s/2+v/U. The root and its conjugate have the product
+ * root(a^2-v^2) and the sum `s`, and their Lucas sequences reach V = 2*a and U at `index`.
+ */
+export function denestOddRoot(radicand: SumNode, index: bigint): Expression | null {
+  const rationalPart = radicand.terms.find((term) => term.kind === 'number');
+  const isComplex = containsConstant(radicand, 'i');
+  if (radicand.terms.length !== 2 || rationalPart === undefined || (isComplex && index !== 3n)) return null;
+  const radicalPart = subtractExpressions(radicand, rationalPart);
+  const radicandNorm = subtractExpressions(raiseToPower(rationalPart, TWO), raiseToPower(radicalPart, TWO));
+  const norm = raiseToPower(radicandNorm, createRational(1, index));
+  if (norm.kind !== 'number') return null;
+
+  const unknown = createSymbol('s');
+  const powerSum = computeLucasTerm([TWO, unknown], { trace: unknown, norm }, index);
+  const zeros = findRationalZeros(subtractExpressions(powerSum, multiplyExpressions(TWO, rationalPart)), unknown.name);
+  // Of the three complex cube roots, only the principal one has an angle below 60°, where s exceeds sqrt(norm).
+  const zero = zeros.find((candidate) => !isComplex || (candidate.gt(0) && candidate.mul(candidate).gt(norm.value)));
+  if (zero === undefined) return null;
+  const trace = createNumber(zero);
+  const divisor = computeLucasTerm([ZERO, ONE], { trace, norm }, index);
+  return addExpressions(divideExpressions(trace, TWO), divideExpressions(radicalPart, divisor));
 }

@@ -43,7 +43,7 @@ import { createRewrite, type Rewrite } from '../rewrite';
 
 import { rewriteComplexPower } from './complex';
 import { findRationalizingFactor, isRadical } from './conjugate';
-import { denestCubeRoot, denestSquareRoot, isNestedRadical } from './denest';
+import { denestOddRoot, denestSquareRoot, isNestedRadical } from './denest';
 import { rewriteLogarithmicExponent } from './logarithm';
 import type { Evaluator } from './types';
 
@@ -106,8 +106,8 @@ function rewriteNestedRadical(radicand: SumNode, exponent: Fraction, evaluate: E
   }
   const squareRoot = index % 2n === 0n ? denestSquareRoot(radicand, evaluate) : null;
   if (squareRoot !== null) return createRewrite('denestRadical', raiseToPower(squareRoot, createRational(2, index)));
-  const cubeRoot = index === 3n ? denestCubeRoot(radicand) : null;
-  return cubeRoot === null ? extractRadicandContent(radicand, index) : createRewrite('denestRadical', cubeRoot);
+  const oddRoot = index % 2n === 1n ? denestOddRoot(radicand, index) : null;
+  return oddRoot === null ? extractRadicandContent(radicand, index) : createRewrite('denestRadical', oddRoot);
 }
 
 function rewritePowerOfZero(exponent: Expression): Rewrite | null {
@@ -128,7 +128,7 @@ function rewriteConstantPower(power: PowerNode, evaluate: Evaluator): Rewrite | 
   if (integerExponent !== null)
     return base.kind === 'sum' ? rewriteIntegerPower(base, integerExponent, evaluate) : null;
   if (containsConstant(base, 'i')) {
-    const cubeRoot = base.kind === 'sum' && equalsNumber(exponent, ONE_THIRD.value) ? denestCubeRoot(base) : null;
+    const cubeRoot = base.kind === 'sum' && equalsNumber(exponent, ONE_THIRD.value) ? denestOddRoot(base, 3n) : null;
     return cubeRoot === null ? rewriteComplexPower(power, evaluate) : createRewrite('denestRadical', cubeRoot);
   }
   const baseSign = isStructurallyPositive(base) ? 1 : computeSign(base);

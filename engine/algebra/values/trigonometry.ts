@@ -26,7 +26,12 @@ import {
   isCallTo,
   splitCoefficient,
 } from '@/engine/expression/inspect';
-import { addExpressions, multiplyExpressions, negateExpression } from '@/engine/expression/normal-form';
+import {
+  addExpressions,
+  multiplyExpressions,
+  negateExpression,
+  normalizeExpression,
+} from '@/engine/expression/normal-form';
 import { getNumerator } from '@/engine/expression/rational';
 import type { Expression } from '@/engine/expression/types';
 
@@ -75,12 +80,13 @@ function applyQuadrantSign(name: RatioName, quadrant: number, magnitude: Express
 
 function rewritePiMultiple(name: RatioName, piCoefficient: Fraction): Rewrite | null {
   const referenceCoefficient = piCoefficient.sub(piCoefficient.add(ONE_HALF.value).floor()).abs();
-  if (!referenceCoefficient.equals(piCoefficient)) {
-    const magnitude = createCall(name, createPiMultiple(referenceCoefficient));
-    return createRewrite('useReferenceAngle', applyQuadrantSign(name, getQuadrant(piCoefficient), magnitude));
-  }
-  const value = findSpecialValue(name, piCoefficient);
-  return value === null ? null : createRewrite('useSpecialAngle', value);
+  const applySign = (magnitude: Expression) => applyQuadrantSign(name, getQuadrant(piCoefficient), magnitude);
+  const isOnAxis = piCoefficient.d <= 2n;
+  if (!isOnAxis && !referenceCoefficient.equals(piCoefficient))
+    return createRewrite('useReferenceAngle', applySign(createCall(name, createPiMultiple(referenceCoefficient))));
+  const value = findSpecialValue(name, referenceCoefficient);
+  if (value === null) return null;
+  return createRewrite('useSpecialAngle', isOnAxis ? normalizeExpression(applySign(value)) : value);
 }
 
 /** Removes a multiple of π/2 from the angle, as in sin(x+π/2) = cos(x). */
