@@ -63,6 +63,15 @@ function insertFraction(document: EditorDocument, cursor: number): EditorValue {
   return insertTemplate(text, cursor, takesOneFactor ? `(${FRACTION_KEY})` : FRACTION_KEY);
 }
 
+/** The power of ten is a part of its number, so it stays in a denominator: 6×10⁸ ÷ 3×10⁴ is 2×10⁴. */
+function insertPowerOfTen(document: EditorDocument, cursor: number): EditorValue {
+  const { text } = document;
+  if (!isAfterOperand(document, cursor)) return insertText(text, cursor, '10^(', ')');
+  const denominator = /\/(-?[\d.]+)$/.exec(text.slice(0, cursor))?.[1];
+  if (denominator === undefined) return insertTemplate(text, cursor, POWER_OF_TEN_KEY);
+  return spliceText(text, { start: cursor - denominator.length, end: cursor }, `(${denominator}*10^(`, '))');
+}
+
 function insertTemplate(text: string, cursor: number, template: string): EditorValue {
   const [beforeCursor, ...afterCursor] = template.split(BOX_MARK);
   return insertText(text, cursor, beforeCursor, afterCursor.join(''));
@@ -74,8 +83,7 @@ export function insertKey(document: EditorDocument, cursor: number, keyText: str
   if (CLOSING_BRACKETS.has(keyText)) return insertOpeningBracket(document, cursor, keyText);
   if ([...CLOSING_BRACKETS.values()].includes(keyText)) return insertClosingBracket(document, cursor, keyText);
   if (keyText === FRACTION_KEY) return insertFraction(document, cursor);
-  if (keyText === POWER_OF_TEN_KEY && !isAfterOperand(document, cursor))
-    return insertTemplate(text, cursor, keyText.slice(1));
+  if (keyText === POWER_OF_TEN_KEY) return insertPowerOfTen(document, cursor);
   if (isPostfixKey(keyText)) return insertPostfix(document, cursor, keyText);
   // `2e` followed by `-3` would be scientific notation.
   const isEulerAfterDigit = /^e\b/.test(keyText) && /[\d.]/.test(text.charAt(cursor - 1));

@@ -38,7 +38,7 @@ const CLEAN_FORMS = new Map([
   ...Array.from('٠١٢٣٤٥٦٧٨٩۰۱۲۳۴۵۶۷۸۹', (digit, index) => [digit, String(index % 10)] as const),
 ]);
 
-export interface NormalizedText {
+interface NormalizedText {
   text: string;
   /** The source index for each index of `text`, including its length. */
   sourceIndexes: number[];

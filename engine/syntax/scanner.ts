@@ -2,7 +2,7 @@ import type { Token, TokenType } from './tokens';
 import type { Vocabulary } from './vocabulary';
 
 /** The whole input, or the inside of a bracket. */
-export interface BracketScope {
+interface BracketScope {
   readonly parent: BracketScope | null;
   readonly closingType: TokenType;
   readonly isLimitCall: boolean;

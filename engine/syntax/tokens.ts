@@ -3,7 +3,7 @@ import type { SourceSpan } from '@/engine/protocol';
 import type { ChainOperator, FunctionReference, ParseError, PostfixOperator, ValueReference } from './types';
 
 export const CLOSING_BRACKETS = { '(': ')', '[': ']', '{': '}', superscriptStart: 'superscriptEnd' } as const;
-export type OpeningBracket = keyof typeof CLOSING_BRACKETS;
+type OpeningBracket = keyof typeof CLOSING_BRACKETS;
 
 export type SymbolType =
   | ChainOperator

@@ -21,7 +21,7 @@ export interface NumberSyntax extends Node<'number'> {
 }
 
 /** A fraction character with its whole part: `½` is 1/2 and `2½` is 5/2. */
-export interface VulgarFractionSyntax extends Node<'vulgarFraction'> {
+interface VulgarFractionSyntax extends Node<'vulgarFraction'> {
   readonly numerator: bigint;
   readonly denominator: bigint;
 }
@@ -62,7 +62,7 @@ export interface CollectionSyntax extends Node<'list' | 'set'> {
 }
 
 /** Binds tighter than a product and looser than a power: `-2x` is `(-2)*x`, and `-2^2` is `-(2^2)`. */
-export interface SignSyntax extends Node<'sign'> {
+interface SignSyntax extends Node<'sign'> {
   readonly operator: '+' | '-';
   readonly operand: SyntaxNode;
 }
@@ -83,7 +83,7 @@ export interface PowerSyntax extends Node<'power'> {
   readonly notation: 'caret' | 'superscript' | 'function';
 }
 
-export interface PolarSyntax extends Node<'polar'> {
+interface PolarSyntax extends Node<'polar'> {
   readonly modulus: SyntaxNode;
   readonly operatorSpan: SourceSpan;
   readonly angle: SyntaxNode;
@@ -104,11 +104,11 @@ export interface Chain<Kind extends string, Operator extends string> extends Nod
 
 export type SumSyntax = Chain<'sum', '+' | '-'>;
 export type ProductSyntax = Chain<'product', '*' | '/' | 'mod'>;
-export type SetOperationSyntax = Chain<'setOperation', 'union' | 'intersection' | 'difference' | 'member'>;
+type SetOperationSyntax = Chain<'setOperation', 'union' | 'intersection' | 'difference' | 'member'>;
 /** With several links, such as `1<x<=2`, each operator relates its two neighbours. */
-export type RelationSyntax = Chain<'relation', RelationOperator>;
+type RelationSyntax = Chain<'relation', RelationOperator>;
 /** All links of one node have the same operator. */
-export type LogicSyntax = Chain<'logic', 'and' | 'or'>;
+type LogicSyntax = Chain<'logic', 'and' | 'or'>;
 export type ChainSyntax = SumSyntax | ProductSyntax | SetOperationSyntax | RelationSyntax | LogicSyntax;
 export type ChainOperator = ChainSyntax['links'][number]['operator'];
 

@@ -31,7 +31,7 @@ export interface StopShape extends MathBox {
   readonly stop: CursorStop;
 }
 
-export type Shape = GlyphShape | RuleShape | StopShape;
+type Shape = GlyphShape | RuleShape | StopShape;
 
 export interface Box {
   readonly width: number;
