@@ -1,7 +1,10 @@
 /** Decisions about the values that occur while solving. */
 import { factorOutCommonFactor } from '@/engine/algebra/common-factor';
+import { evaluateExact } from '@/engine/algebra/exact-value';
+import { isRadicalNumber } from '@/engine/algebra/expression-kinds';
 import { isNonNegative } from '@/engine/algebra/non-negative';
 import { listDistinct } from '@/engine/algebra/patterns/terms';
+import { expandExpression } from '@/engine/algebra/polynomial';
 import { simplifyExpression } from '@/engine/algebra/simplify';
 import { decideZero } from '@/engine/algebra/zero-test';
 import { UnsolvedError } from '@/engine/derivation/errors';
@@ -14,7 +17,7 @@ import {
   subtractExpressions,
 } from '@/engine/expression/normal-form';
 import { splitQuotient } from '@/engine/expression/split';
-import { areIdentical, countNodes } from '@/engine/expression/traverse';
+import { areIdentical, containsNode, countNodes } from '@/engine/expression/traverse';
 import type { Expression, RelationNode, RelationOperator } from '@/engine/expression/types';
 import { hasFreeVariables } from '@/engine/expression/variables';
 import { convertToNumericOnly } from '@/engine/numeric/approximate';
@@ -66,7 +69,11 @@ export function sortDistinctReals(values: readonly Expression[]): Expression[] {
 export function simplifyValue(value: Expression): Expression {
   if (value.kind === 'number') return value;
   if (containsKind(value, 'approximation')) return convertToNumericOnly(value) ?? normalizeExpression(value);
-  return simplifyExpression(value);
+  const evaluated = evaluateExact(value);
+  const isSumOfSimpleRadicals =
+    isRadicalNumber(evaluated) &&
+    !containsNode(evaluated, (node) => node.kind === 'power' && node.base.kind !== 'number');
+  return isSumOfSimpleRadicals ? expandExpression(evaluated) : simplifyExpression(evaluated);
 }
 
 /** Returns `value operator bound` as an assumption, unless `value` has no parameter. */

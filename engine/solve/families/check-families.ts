@@ -11,16 +11,9 @@ import { joinWithCommas } from '@/engine/solve/steps';
 import { findRationalRatio } from '@/engine/solve/trigonometry/angles';
 import type { SolveContext } from '@/engine/solve/types';
 
-import {
-  buildFamilyValue,
-  type Family,
-  findPeriod,
-  getMember,
-  listCallPeriods,
-  listIntegers,
-  readFamily,
-} from './family';
+import { buildFamilyValue, type Family, getMember, listIntegers, readFamily } from './family';
 import { mergeFamilies } from './merge';
+import { findPeriod, listCallPeriods } from './period';
 import { type FamilyExtent, restrictFamily } from './restrict';
 
 const MAX_SPLIT_COUNT = 200;

@@ -1,6 +1,5 @@
 import { evaluateExact } from '@/engine/algebra/exact-value';
 import { readLinear } from '@/engine/algebra/patterns/polynomials';
-import { findCommonUnit, invertExpression } from '@/engine/algebra/patterns/terms';
 import { UnsolvedError } from '@/engine/derivation/errors';
 import {
   createCall,
@@ -10,16 +9,12 @@ import {
   createNumber,
   createQuotient,
   createSymbol,
-  ONE,
-  ONE_HALF,
 } from '@/engine/expression/create';
-import { isCallTo } from '@/engine/expression/inspect';
-import { addExpressions, divideExpressions, multiplyExpressions } from '@/engine/expression/normal-form';
-import { replaceOutermost, replaceVariable } from '@/engine/expression/substitute';
+import { addExpressions, multiplyExpressions } from '@/engine/expression/normal-form';
+import { replaceVariable } from '@/engine/expression/substitute';
 import type { Expression, RelationNode } from '@/engine/expression/types';
 import { containsVariable, getFreeVariables } from '@/engine/expression/variables';
 import { compileRealFunction } from '@/engine/numeric/sample';
-import { FULL_TURN, isCircularCall, listCircularCalls } from '@/engine/solve/trigonometry/angles';
 
 /** The values `offset + period*n` for every integer `n`. */
 export interface Family {
@@ -48,26 +43,6 @@ export function findNearestIndex({ offset, period }: Family, point: Expression):
 
 export function listIntegers(first: number, last: number): number[] {
   return Array.from({ length: last - first + 1 }, (_, index) => first + index);
-}
-
-/** Lists the period of each circular function of a linear expression in `variable`. */
-export function listCallPeriods(expression: Expression, variable: string): Expression[] {
-  return listCircularCalls(expression, variable).flatMap((call) => {
-    const linear = readLinear(evaluateExact(call.args[0]), variable);
-    return linear === null ? [] : evaluateExact(createQuotient(FULL_TURN, createCall('abs', linear.slope)));
-  });
-}
-
-/** Returns a period of `expression` in `variable`, not always the smallest, or null when it has none that is evident. */
-export function findPeriod(expression: Expression, variable: string): Expression | null {
-  const periods = listCallPeriods(expression, variable);
-  const remainder = replaceOutermost(expression, (node) =>
-    isCircularCall(node) && readLinear(evaluateExact(node.args[0]), variable) !== null ? ONE : null,
-  );
-  const frequency = containsVariable(remainder, variable) ? null : findCommonUnit(periods.map(invertExpression));
-  if (frequency === null) return null;
-  const hasHalfPeriod = listCircularCalls(expression, variable).every((call) => isCallTo(call, 'tan', 'cot'));
-  return divideExpressions(hasHalfPeriod ? ONE_HALF : ONE, frequency);
 }
 
 /** Throws `UnsolvedError` when `integerName` is in use, because a family inside a family needs a second integer. */

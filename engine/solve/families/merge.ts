@@ -1,13 +1,13 @@
 import type Fraction from 'fraction.js';
 
-import { createNumber, ONE, ZERO } from '@/engine/expression/create';
+import { createCall, createNumber, ONE, ZERO } from '@/engine/expression/create';
 import { containsKind } from '@/engine/expression/inspect';
 import { addExpressions, multiplyExpressions, subtractExpressions } from '@/engine/expression/normal-form';
 import type { Expression } from '@/engine/expression/types';
 import { hasFreeVariables } from '@/engine/expression/variables';
+import { convertToNumericOnly } from '@/engine/numeric/approximate';
 import { compileRealFunction } from '@/engine/numeric/sample';
 import { findRationalRatio } from '@/engine/solve/trigonometry/angles';
-import { simplifyValue } from '@/engine/solve/values';
 
 import { type Family, listIntegers } from './family';
 
@@ -79,6 +79,10 @@ function mergeMembers(members: CommensurableGroup['members']): CommensurableGrou
   }));
 }
 
+function reduceNumericOffset({ offset, period }: Family): Family {
+  return { offset: convertToNumericOnly(createCall('mod', offset, period)) ?? offset, period };
+}
+
 function estimateFirstNonNegativeMember({ offset, period }: Family): number {
   const [offsetValue, periodValue] = [offset, period].map((value) =>
     hasFreeVariables(value) ? NaN : compileRealFunction(value, [])(),
@@ -91,10 +95,8 @@ export function mergeFamilies(families: readonly Family[]): Family[] {
   const merged = groupCommensurableFamilies(families).flatMap(({ anchor, unit, members }) =>
     mergeMembers(members).map((member) => {
       const offset = addExpressions(anchor, multiplyExpressions(createNumber(member.offset), unit));
-      return {
-        offset: containsKind(offset, 'approximation') ? simplifyValue(offset) : offset,
-        period: multiplyExpressions(createNumber(member.period), unit),
-      };
+      const family = { offset, period: multiplyExpressions(createNumber(member.period), unit) };
+      return containsKind(offset, 'approximation') ? reduceNumericOffset(family) : family;
     }),
   );
   return merged.sort(

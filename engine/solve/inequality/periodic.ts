@@ -4,7 +4,8 @@ import { ZERO } from '@/engine/expression/create';
 import { subtractExpressions } from '@/engine/expression/normal-form';
 import type { Expression, RelationNode } from '@/engine/expression/types';
 import { arrangeForDisplay } from '@/engine/solve/display';
-import { buildFamilyValue, findPeriod } from '@/engine/solve/families/family';
+import { buildFamilyValue } from '@/engine/solve/families/family';
+import { findPeriod } from '@/engine/solve/families/period';
 import type { SolveContext } from '@/engine/solve/types';
 
 import { containsPoint, convertIntervalsToLine, convertIntervalToCondition, REAL_LINE } from './intervals';

@@ -5,13 +5,15 @@ import { createStep } from '@/engine/derivation/create';
 import type { DerivationStep } from '@/engine/derivation/types';
 import { createDifference, createEquation, createNumber, createRelation, ZERO } from '@/engine/expression/create';
 import { equalsNumber, getFactors, getInfinitySign, getTerms, splitPower } from '@/engine/expression/inspect';
+import { memoizeByNode } from '@/engine/expression/memoize';
 import { replaceVariable } from '@/engine/expression/substitute';
 import type { Expression } from '@/engine/expression/types';
 import { containsVariable } from '@/engine/expression/variables';
 import { compileRealFunction } from '@/engine/numeric/sample';
 import { createRoot } from '@/engine/solve/candidates';
-import { buildFamilyValue, findPeriod } from '@/engine/solve/families/family';
+import { buildFamilyValue } from '@/engine/solve/families/family';
 import { mergeFamilies } from '@/engine/solve/families/merge';
+import { findPeriod } from '@/engine/solve/families/period';
 import { REAL_LINE } from '@/engine/solve/inequality/intervals';
 import { joinWithCommas, listValuesAsLine } from '@/engine/solve/steps';
 import { divideByTerm } from '@/engine/solve/strategies/exponential';
@@ -37,18 +39,20 @@ interface SearchOutcome {
 }
 
 /** A sum has the zeros of its quotient by a term that has none, and that quotient is often easier to bound. */
-function isTailRootFree({ expression, variable }: RealFunction, prover: SignProver, tail: DoubleInterval): boolean {
-  if (isProvenRootFree(prover, tail)) return true;
-  const hasSignOnTail = (operand: Expression) => (createSignProver(operand, variable)?.proveSignOn(tail) ?? 0) !== 0;
-  const hasNoZero = (term: Expression) => getFactors(term).every((factor) => hasSignOnTail(splitPower(factor).base));
-  return getTerms(expression).some(
-    (term) =>
-      containsVariable(term, variable) && hasNoZero(term) && hasSignOnTail(divideByTerm(expression, term, variable)),
-  );
+function createTailTest({ expression, variable }: RealFunction, prover: SignProver): (tail: DoubleInterval) => boolean {
+  const getProver = memoizeByNode((operand) => createSignProver(operand, variable));
+  const getQuotient = memoizeByNode((term) => divideByTerm(expression, term, variable));
+  const terms = getTerms(expression).filter((term) => containsVariable(term, variable));
+  return (tail) => {
+    const hasSign = (operand: Expression) => (getProver(operand)?.proveSignOn(tail) ?? 0) !== 0;
+    const hasNoZero = (term: Expression) => getFactors(term).every((factor) => hasSign(splitPower(factor).base));
+    return isProvenRootFree(prover, tail) || terms.some((term) => hasNoZero(term) && hasSign(getQuotient(term)));
+  };
 }
 
 /** Searches outward from zero until both tails are proven to hold no root, or the roots cannot be separated. */
 function searchOutward(realFunction: RealFunction, prover: SignProver, bounds: DoubleInterval): SearchOutcome | null {
+  const isTailRootFree = createTailTest(realFunction, prover);
   const outcomes: SearchOutcome[] = [];
   let tails = [
     { lo: bounds.lo, hi: Math.min(0, bounds.hi) },
@@ -64,7 +68,7 @@ function searchOutward(realFunction: RealFunction, prover: SignProver, bounds: D
     if (regionLists.includes(null) || regions.length > MAX_ROOT_COUNT) break;
     tails = tails
       .map(({ lo, hi }) => (hi <= 0 ? { lo, hi: Math.min(hi, -radius) } : { lo: Math.max(lo, radius), hi }))
-      .filter((tail) => tail.lo < tail.hi && !isTailRootFree(realFunction, prover, tail));
+      .filter((tail) => tail.lo < tail.hi && !isTailRootFree(tail));
     if (tails.length === 0) return { regions, radius, isComplete: true };
     outcomes.push({ regions, radius, isComplete: false });
   }

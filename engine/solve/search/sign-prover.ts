@@ -34,8 +34,8 @@ export function createSignProver(expression: Expression, variable: string): Sign
 
   function encloseDerivative(interval: DoubleInterval, order: number): Enclosure | null {
     if (order === derivativeEnclosures.length) {
-      highestDerivative = differentiateExpression(highestDerivative, variable);
-      const isSmall = order <= 2 || order * countNodes(highestDerivative) <= MAX_DERIVATIVE_COST;
+      const isSmall = order === 1 || order * countNodes(highestDerivative) <= MAX_DERIVATIVE_COST;
+      if (isSmall) highestDerivative = differentiateExpression(highestDerivative, variable);
       derivativeEnclosures.push(isSmall ? compileEnclosure(highestDerivative, variable) : null);
     }
     return derivativeEnclosures.at(order)?.(interval) ?? null;

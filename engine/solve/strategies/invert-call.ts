@@ -9,10 +9,9 @@ import {
   NEGATIVE_ONE,
   ONE,
   PI,
-  TWO,
   ZERO,
 } from '@/engine/expression/create';
-import { divideExpressions, negateExpression, raiseToPower } from '@/engine/expression/normal-form';
+import { negateExpression, raiseToPower } from '@/engine/expression/normal-form';
 import { areIdentical } from '@/engine/expression/traverse';
 import type { CallNode, Expression, RelationOperator } from '@/engine/expression/types';
 import { containsVariable, hasFreeVariables } from '@/engine/expression/variables';
@@ -26,7 +25,7 @@ import {
   reduceToValues,
   startRewriting,
 } from '@/engine/solve/steps';
-import { isCircularCall } from '@/engine/solve/trigonometry/angles';
+import { isCircularCall, QUARTER_TURN } from '@/engine/solve/trigonometry/angles';
 import { invertCircularFunction } from '@/engine/solve/trigonometry/general-solution';
 import type { Reduction, SolveContext } from '@/engine/solve/types';
 import { decideSign, listAssumptions, simplifyValue } from '@/engine/solve/values';
@@ -35,16 +34,15 @@ import { invertFactorial } from './counting';
 
 type RangeCondition = readonly [operator: RelationOperator, bound: Expression];
 
-const HALF_PI = divideExpressions(PI, TWO);
-const NEGATIVE_HALF_PI = negateExpression(HALF_PI);
+const NEGATIVE_QUARTER_TURN = negateExpression(QUARTER_TURN);
 
 /** The inverse of each function, and the conditions that its values satisfy. */
 const INVERSES: Partial<Record<BuiltinName, { name: BuiltinName; range: readonly RangeCondition[]; isEven?: true }>> = {
   asin: {
     name: 'sin',
     range: [
-      ['>=', NEGATIVE_HALF_PI],
-      ['<=', HALF_PI],
+      ['>=', NEGATIVE_QUARTER_TURN],
+      ['<=', QUARTER_TURN],
     ],
   },
   acos: {
@@ -57,15 +55,15 @@ const INVERSES: Partial<Record<BuiltinName, { name: BuiltinName; range: readonly
   atan: {
     name: 'tan',
     range: [
-      ['>', NEGATIVE_HALF_PI],
-      ['<', HALF_PI],
+      ['>', NEGATIVE_QUARTER_TURN],
+      ['<', QUARTER_TURN],
     ],
   },
   acsc: {
     name: 'csc',
     range: [
-      ['>=', NEGATIVE_HALF_PI],
-      ['<=', HALF_PI],
+      ['>=', NEGATIVE_QUARTER_TURN],
+      ['<=', QUARTER_TURN],
       ['≠', ZERO],
     ],
   },
@@ -74,14 +72,14 @@ const INVERSES: Partial<Record<BuiltinName, { name: BuiltinName; range: readonly
     range: [
       ['>=', ZERO],
       ['<=', PI],
-      ['≠', HALF_PI],
+      ['≠', QUARTER_TURN],
     ],
   },
   acot: {
     name: 'cot',
     range: [
-      ['>', NEGATIVE_HALF_PI],
-      ['<=', HALF_PI],
+      ['>', NEGATIVE_QUARTER_TURN],
+      ['<=', QUARTER_TURN],
       ['≠', ZERO],
     ],
   },

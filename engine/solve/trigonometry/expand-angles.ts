@@ -9,7 +9,7 @@ import { expandExpression } from '@/engine/algebra/polynomial';
 import { getInteger } from '@/engine/expression/inspect';
 import { divideExpressions } from '@/engine/expression/normal-form';
 import { rewriteBottomUp } from '@/engine/expression/substitute';
-import { mapChildren } from '@/engine/expression/traverse';
+import { countNodes, mapChildren } from '@/engine/expression/traverse';
 import type { Expression } from '@/engine/expression/types';
 import { mapSides } from '@/engine/solve/relations';
 import { reduceToEquation } from '@/engine/solve/steps';
@@ -17,6 +17,8 @@ import type { EquationProblem, Reduction } from '@/engine/solve/types';
 import type { RuleId } from '@/engine/wording';
 
 import { isCircularCall } from './angles';
+
+const MAX_NODE_COUNT = 140;
 
 function chooseExpansionRule(angles: readonly Expression[], unit: Expression): RuleId {
   const multiples = angles.map((angle) => getInteger(divideExpressions(angle, unit)));
@@ -35,7 +37,7 @@ export function unifyAngles(problem: EquationProblem): Reduction | null {
   if (unit === null) return null;
   const base = { angle: unit, family: CIRCULAR_RATIOS, ...createSineCosine(unit, CIRCULAR_RATIOS) };
   const expanded = mapSides(equation, (side) => expandMultipleAngles(side, base, variable));
-  return listAngles(expanded, variable, CIRCULAR_RATIOS).length > 1
+  return countNodes(expanded) > MAX_NODE_COUNT || listAngles(expanded, variable, CIRCULAR_RATIOS).length > 1
     ? null
     : reduceToEquation(problem, chooseExpansionRule(angles, unit), expanded);
 }

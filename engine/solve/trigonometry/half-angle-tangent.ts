@@ -1,7 +1,8 @@
 import { evaluateExact } from '@/engine/algebra/exact-value';
-import { multiplyEachTerm } from '@/engine/algebra/patterns/terms';
+import { multiplyEachTerm, splitRationalPower } from '@/engine/algebra/patterns/terms';
 import { CIRCULAR_RATIOS, replaceRatios, type SineCosine } from '@/engine/algebra/patterns/trigonometry';
 import { createCall, createSymbol, NEGATIVE_ONE, ONE, ONE_HALF, PI, TWO, ZERO } from '@/engine/expression/create';
+import { getFactors, getTerms } from '@/engine/expression/inspect';
 import {
   addExpressions,
   divideExpressions,
@@ -11,7 +12,7 @@ import {
 } from '@/engine/expression/normal-form';
 import { areIdentical } from '@/engine/expression/traverse';
 import type { Expression } from '@/engine/expression/types';
-import { containsVariable } from '@/engine/expression/variables';
+import { containsVariable, hasFreeVariables } from '@/engine/expression/variables';
 import { mapSides } from '@/engine/solve/relations';
 import { reduceToCases } from '@/engine/solve/steps';
 import { chooseSubstitutionName, reduceBySubstitution } from '@/engine/solve/strategies/substitution';
@@ -20,11 +21,21 @@ import { isZeroConstant } from '@/engine/solve/values';
 
 import { createAngleEquation, findSharedAngle, FULL_TURN } from './angles';
 
+/** The substitution doubles the degree. Above this limit a numeric search of one period is faster. */
+const MAX_DEGREE = 6;
+
+function exceedsDegreeLimit(term: Expression): boolean {
+  const exponents = getFactors(term)
+    .filter(hasFreeVariables)
+    .map((factor) => splitRationalPower(factor).exponent);
+  return exponents.reduce((sum, exponent) => sum.add(exponent), ZERO.value).gt(MAX_DEGREE);
+}
+
 /** Substitutes `u = tan(x/2)`, which makes an equation in `sin(x)` and `cos(x)` rational. */
 export function substituteHalfAngleTangent(problem: EquationProblem): Reduction | null {
   const { equation, difference, variable } = problem;
   const angle = findSharedAngle(equation, variable);
-  if (angle === null) return null;
+  if (angle === null || getTerms(difference).some(exceedsDegreeLimit)) return null;
   const replaceAngle = (expression: Expression, values: SineCosine) =>
     replaceRatios(expression, CIRCULAR_RATIOS, (other) => (areIdentical(other, angle) ? values : null));
 

@@ -1,0 +1,47 @@
+import { evaluateInput } from '@/test/engine-helpers';
+
+it.each([
+  ['sin(x)=1/2', ['pi/6+2*pi*n', '5*pi/6+2*pi*n']],
+  ['4cos(x)^2=1', ['pi/3+pi*n', '2*pi/3+pi*n']],
+  ['cos(2x)=cos(x)', ['2*pi*n/3']],
+  ['sin(x)+cos(x)=1', ['2*pi*n', 'pi/2+2*pi*n']],
+  ['sin(x)cos(x)=1/4', ['pi/12+pi*n', '5*pi/12+pi*n']],
+  ['sin(x)+sin(2x)+sin(3x)=0', ['pi*n/2', '2*pi*n/3']],
+  ['sec(x)^2-2tan(x)=4', ['atan(3)+pi*n', '3*pi/4+pi*n']],
+  ['sin(x)^3+cos(x)^3=-1', ['pi+2*pi*n', '3*pi/2+2*pi*n']],
+  ['x*sin(x)=0', ['pi*n']],
+])('merges the families of %s', (input, expected) => {
+  expect(evaluateInput(input).solutions).toEqual(expected);
+});
+
+it.each([
+  ['tan(3x)=tan(x)', ['pi*n']],
+  ['sec(x)+tan(x)=1', ['2*pi*n']],
+  ['|sin(x)|=cos(x)', ['pi/4+2*pi*n', '7*pi/4+2*pi*n']],
+  ['sqrt(4-x^2)sin(pi*x)=0', ['-2', '-1', '0', '1', '2']],
+])('drops the extraneous members of the families of %s', (input, expected) => {
+  expect(evaluateInput(input).solutions).toEqual(expected);
+});
+
+it.each([
+  ['sin(x)/x=0', 'n ≠ 0'],
+  ['cos(e^x)=0', 'n ≥ 0'],
+])('restricts the integer of %s to %s', (input, expected) => {
+  expect(evaluateInput(input).notes[0].message).toContain(expected);
+});
+
+it.each([
+  ['sin(2x+30)=1/2', ['180*n', '60+180*n']],
+  ['tan(x)=2', ['atan(2)+180*n']],
+  ['asin(x)=30', ['1/2']],
+])('solves %s in DEG', (input, expected) => {
+  expect(evaluateInput(input, { angleMode: 'DEG' }).solutions).toEqual(expected);
+});
+
+it('does not use one integer for two nested families', () => {
+  expect(evaluateInput('sin(cos(x))=1/2').solutions).toEqual(['1.019726744+2*pi*n', '5.263458563+2*pi*n']);
+});
+
+it('lists the solutions within a given interval', () => {
+  expect(evaluateInput('sin(x)=1/2,0<=x<2pi').solutions).toEqual(['pi/6', '5*pi/6']);
+});
