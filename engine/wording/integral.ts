@@ -187,6 +187,14 @@ const DEFINITE_RULES = {
     title: 'Gamma function',
     formula: latex`\int_{0}^{\infty}x^{kp-1}e^{-ax^{k}}\,dx=\frac{\Gamma(p)}{|k|\,a^{p}},\quad\Gamma\left(\frac{1}{2}\right)=\sqrt{\pi}`,
   },
+  wallisIntegral: {
+    title: "Wallis's formula for even powers",
+    formula: latex`\int_{0}^{\pi/2}\sin^{m}x\cos^{n}x\,dx=\frac{(m-1)!!\,(n-1)!!}{(m+n)!!}\cdot\frac{\pi}{2}`,
+  },
+  eulerIntegral: {
+    title: "Euler's integral",
+    formula: latex`\int_{0}^{\infty}\frac{x^{p-1}}{x^{k}+1}\,dx=\frac{\pi}{k\sin(p\pi/k)}`,
+  },
   dirichletIntegral: {
     title: 'Dirichlet integral',
     formula: latex`\int_{0}^{\infty}\frac{\sin bx}{x}\,dx=\frac{\pi}{2},\quad\int_{0}^{\infty}\frac{e^{-ax}\sin bx}{x}\,dx=\operatorname{atan}\frac{b}{a}`,

@@ -42,7 +42,7 @@ const RATIOS = [
   { name: 'cosecant', sineExponent: -1, cosineExponent: 0 },
 ] as const;
 
-const MAX_ANGLE_MULTIPLE = 12;
+const MAX_ANGLE_MULTIPLE = 24;
 
 /** Reads a call to a function of `family` as `sin(angle)^sineExponent * cos(angle)^cosineExponent`. */
 export function readRatio(node: Expression, family: FunctionFamily) {

@@ -1,4 +1,6 @@
 import { findAntiderivative } from '@/engine/calculus/integral/find-antiderivative';
+import { TEXTBOOK_METHODS } from '@/engine/calculus/integral/method-order';
+import { integrateByRootSum } from '@/engine/calculus/integral/methods/root-sum';
 import { createIntegral } from '@/engine/calculus/integral/steps';
 import { isSmooth } from '@/engine/calculus/limit/smoothness';
 import { attemptWithinLimits, findFirstResult } from '@/engine/derivation/attempt';
@@ -11,6 +13,7 @@ import { compareValues, isRealValue } from '@/engine/numeric/sign';
 
 import { findInteriorZeros, listCriticalExpressions } from './critical-points';
 import { reverseIntegral, sampleInside } from './interval';
+import { applyBetaIntegral } from './methods/beta-integral';
 import { applyComparisonTest } from './methods/comparison-test';
 import { applyDirichletIntegral } from './methods/dirichlet-integral';
 import { applyFundamentalTheorem } from './methods/fundamental-theorem';
@@ -26,6 +29,7 @@ import type { DefiniteIntegral, DefiniteMethod, DefiniteProblem, ParameterSample
 /** For an integrand that is real and continuous strictly inside its interval. */
 const METHODS: readonly DefiniteMethod[] = [
   applyGammaIntegral,
+  applyBetaIntegral,
   applyDirichletIntegral,
   applyStandardIntegral,
   applyFundamentalTheorem,
@@ -35,6 +39,8 @@ const METHODS: readonly DefiniteMethod[] = [
   applyDefiniteLinearity,
 ];
 
+/** A value in the radicals of Cardano's formula is less useful than its decimal. */
+const ANTIDERIVATIVE_METHODS = TEXTBOOK_METHODS.filter((method) => method !== integrateByRootSum);
 const MAX_DEPTH = 12;
 const EMPTY_SAMPLE: ParameterSample = { bindParameters: (expression) => expression, assumeSign: () => undefined };
 
@@ -72,7 +78,8 @@ export function searchDefiniteIntegral(
       ...sample,
       getAntiderivative() {
         const key = getStructuralKey(createIntegral(current.integrand, current.variable));
-        if (!antiderivativesByKey.has(key)) antiderivativesByKey.set(key, findAntiderivative(current));
+        if (!antiderivativesByKey.has(key))
+          antiderivativesByKey.set(key, findAntiderivative(current, ANTIDERIVATIVE_METHODS));
         return antiderivativesByKey.get(key) ?? null;
       },
       solve: (changes) => solveIntegral({ ...current, ...changes }, depth + 1),

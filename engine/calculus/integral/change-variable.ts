@@ -1,24 +1,28 @@
+import { factorOutCommonFactor } from '@/engine/algebra/common-factor';
+import { selectSimplest } from '@/engine/algebra/forms/complexity';
 import { simplifyCompositions } from '@/engine/algebra/patterns/compositions';
-import { estimateDegree, hasNestedFraction } from '@/engine/algebra/patterns/polynomials';
+import { estimateDegree, hasNestedFraction, isPolynomialIn, isRationalIn } from '@/engine/algebra/patterns/polynomials';
 import { scaleRadicands } from '@/engine/algebra/patterns/radicals';
 import { type Replacement, replaceSubexpression } from '@/engine/algebra/patterns/replace';
 import { isNonNegativeOnDomain, simplifySigns } from '@/engine/algebra/patterns/signs';
 import { factorEachSum } from '@/engine/algebra/patterns/terms';
 import { convertToSineCosine } from '@/engine/algebra/patterns/trigonometry';
+import { expandExpression } from '@/engine/algebra/polynomial';
+import { combineFractions } from '@/engine/algebra/rational-function';
 import { writeAsSingleFraction } from '@/engine/algebra/single-fraction';
 import { differentiateExpression } from '@/engine/calculus/derivative/differentiate';
 import { createStep } from '@/engine/derivation/create';
 import type { Derivation, DerivationStep } from '@/engine/derivation/types';
 import { createEquation, markChanged } from '@/engine/expression/create';
-import { containsKind, isCallTo } from '@/engine/expression/inspect';
-import { divideExpressions } from '@/engine/expression/normal-form';
+import { containsConstant, containsKind, getTerms, isCallTo } from '@/engine/expression/inspect';
+import { addExpressions, divideExpressions } from '@/engine/expression/normal-form';
 import { rewriteBottomUp, substituteVariable } from '@/engine/expression/substitute';
 import { containsNode } from '@/engine/expression/traverse';
 import type { Expression, SymbolNode } from '@/engine/expression/types';
 import { containsVariable } from '@/engine/expression/variables';
 import type { RuleId } from '@/engine/wording';
 
-import { applyFormula, createScaledIntegral, formatDifferential } from './steps';
+import { appendResult, applyFormula, createScaledIntegral, formatDifferential } from './steps';
 import type { IntegrationProblem } from './types';
 
 /** From this depth on, a linear substitution is a side calculation and takes one step. */
@@ -73,15 +77,44 @@ function cancelArctangent(node: Expression): Expression | null {
   return isCallTo(node, 'atan') && isCallTo(node.args[0], 'tan') ? node.args[0].args[0] : null;
 }
 
+/** The integral of `1/u` is `ln(u)` when `u` is complex. */
+function removeAbsoluteValue(node: Expression): Expression | null {
+  return isCallTo(node, 'abs') ? node.args[0] : null;
+}
+
+/** Adds partial fractions again, because their common denominator often simplifies in the old variable. */
+function recombineFractions(derivation: Derivation, variable: string): Derivation {
+  const terms = getTerms(derivation.result);
+  const fractions = terms.filter(
+    (term) => isRationalIn(term, variable) && !isPolynomialIn(term, variable) && containsKind(term, 'sum'),
+  );
+  if (fractions.length < 2) return derivation;
+  const sum = addExpressions(...fractions);
+  const { numerator, denominator } = combineFractions(sum);
+  const otherTerms = terms.filter((term) => !fractions.includes(term));
+  return appendResult(
+    derivation,
+    'simplify',
+    addExpressions(
+      selectSimplest([sum, divideExpressions(factorOutCommonFactor(numerator), expandExpression(denominator))]),
+      ...otherTerms,
+    ),
+  );
+}
+
 /** Integrates in the new variable and substitutes back. */
 export function continueWithSubstitution(
   problem: IntegrationProblem,
   { symbol, definition, integrand, ruleId = 'integralSubstitution', restoreNode = () => null }: Substitution,
 ): Derivation | null {
   const { variable } = problem;
-  const derivation = problem.integrate(integrand, symbol.name);
-  if (derivation === null) return null;
-  const substituted = rewriteBottomUp(substituteVariable(derivation.result, symbol.name, definition), restoreNode);
+  const innerDerivation = problem.integrate(integrand, symbol.name);
+  if (innerDerivation === null) return null;
+  const derivation = recombineFractions(innerDerivation, symbol.name);
+  const antiderivative = containsConstant(definition, 'i')
+    ? rewriteBottomUp(derivation.result, removeAbsoluteValue)
+    : derivation.result;
+  const substituted = rewriteBottomUp(substituteVariable(antiderivative, symbol.name, definition), restoreNode);
   const hasArctangent = containsNode(integrand, (node) => isCallTo(node, 'atan'));
   const result = simplifySigns(
     simplifyCompositions(hasArctangent ? substituted : rewriteBottomUp(substituted, cancelArctangent), variable),

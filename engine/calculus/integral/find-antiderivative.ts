@@ -5,7 +5,7 @@ import { integrateWithCas } from '@/engine/cas/integral';
 import { attemptWithinLimits, findFirstResult } from '@/engine/derivation/attempt';
 import type { Derivation } from '@/engine/derivation/types';
 import { createCall, ONE_HALF, TWO } from '@/engine/expression/create';
-import { containsConstant, isCallTo } from '@/engine/expression/inspect';
+import { isCallTo } from '@/engine/expression/inspect';
 import { multiplyExpressions, raiseToPower } from '@/engine/expression/normal-form';
 import { rewriteBottomUp } from '@/engine/expression/substitute';
 import { containsNode } from '@/engine/expression/traverse';
@@ -33,11 +33,11 @@ function finishAntiderivative(derivation: Derivation, { integrand, variable }: I
   );
 }
 
-/** `ln(abs(u))` has the derivative `u'/u` only for a real `u`. A root of a parameter, or `i`, can make `u` complex. */
+/** `ln(abs(u))` has the derivative `u'/u` only for a real `u`. A root of a parameter can make `u` complex. */
 function makeLogarithmAnalytic(node: Expression): Expression | null {
   if (!isCallTo(node, 'ln') || !isCallTo(node.args[0], 'abs')) return null;
   const [operand] = node.args[0].args;
-  if (containsConstant(operand, 'i')) return createCall('ln', operand);
+
   return containsNode(operand, isRadical)
     ? multiplyExpressions(ONE_HALF, createCall('ln', raiseToPower(operand, TWO)))
     : null;
@@ -55,8 +55,8 @@ function acceptCandidate(candidate: Derivation | null, integral: Integral): Deri
 }
 
 /** Returns a verified antiderivative with its steps, or null. The integrand must be in normal form. */
-export function findAntiderivative(integral: Integral): Derivation | null {
-  return findFirstResult([TEXTBOOK_METHODS, INSPECTION_METHODS], (methods) =>
+export function findAntiderivative(integral: Integral, firstMethods = TEXTBOOK_METHODS): Derivation | null {
+  return findFirstResult([firstMethods, INSPECTION_METHODS], (methods) =>
     acceptCandidate(searchAntiderivative(integral, methods), integral),
   );
 }

@@ -1,5 +1,6 @@
 import { extractCommonFactor, factorOutCommonFactor } from '@/engine/algebra/common-factor';
 import { evaluateExact } from '@/engine/algebra/exact-value';
+import { isSumOfMonomials } from '@/engine/algebra/expression-kinds';
 import { selectSimplest } from '@/engine/algebra/forms/complexity';
 import { restoreRatios } from '@/engine/algebra/forms/trigonometric-products';
 import { isExponential } from '@/engine/algebra/patterns/compositions';
@@ -15,6 +16,7 @@ import {
 } from '@/engine/algebra/patterns/terms';
 import { convertToSineCosine } from '@/engine/algebra/patterns/trigonometry';
 import { expandExpression } from '@/engine/algebra/polynomial';
+import { simplifyExpression } from '@/engine/algebra/simplify';
 import { writeAsSingleFraction } from '@/engine/algebra/single-fraction';
 import { createCall, createNumber, createSum } from '@/engine/expression/create';
 import { containsKind, equalsNumber, getFactors, getTerms, isCallTo, splitPower } from '@/engine/expression/inspect';
@@ -29,6 +31,7 @@ import { splitConstantFactor } from '@/engine/expression/split';
 import { rewriteBottomUp } from '@/engine/expression/substitute';
 import { areIdentical, countNodes, listSubexpressions } from '@/engine/expression/traverse';
 import type { Expression } from '@/engine/expression/types';
+import { containsVariable, hasFreeVariables } from '@/engine/expression/variables';
 
 import { mergeOppositeLogarithms, shortenLogarithm } from './tidy-logarithms';
 
@@ -48,10 +51,11 @@ function listFlatTerms(expression: Expression, variable: string): Expression[] {
   });
 }
 
-/** Multiplies out a radicand or a denominator that substituting back has left unexpanded. */
-function shortenBase(node: Expression): Expression | null {
+/** Shortens a radicand or a denominator that a formula or substituting back has left unsimplified. */
+function shortenBase(node: Expression, variable: string): Expression | null {
   if (node.kind !== 'power' || node.base.kind !== 'sum' || estimateLargestExponent(node.base) > MAX_COMBINED_EXPONENT)
     return null;
+  if (hasFreeVariables(node) && !containsVariable(node, variable)) return simplifyExpression(node);
   return raiseToPower(selectSimplest([expandExpression(node.base), node.base]), node.exponent);
 }
 
@@ -59,7 +63,11 @@ function shortenArgument(node: Expression): Expression | null {
   if (!isCallTo(node, 'atan', 'asin', 'abs', 'ln')) return null;
   const [argument] = node.args;
   if (!containsKind(argument, 'sum') || estimateLargestExponent(argument) > MAX_COMBINED_EXPONENT) return null;
-  const forms = [writeAsSingleFraction(argument), argument, expandExpression(argument)];
+  const otherForms =
+    isCallTo(node, 'atan', 'asin') && isSumOfMonomials(expandExpression(argument))
+      ? []
+      : [argument, expandExpression(argument)];
+  const forms = [writeAsSingleFraction(argument), ...otherForms];
   return selectSimplest(forms.map((form) => evaluateExact(createCall(node.name, form))));
 }
 
@@ -120,7 +128,7 @@ function shortenRatios(term: Expression, variable: string): Expression {
 export function tidyAntiderivative(antiderivative: Expression, variable: string): Expression {
   if (countNodes(antiderivative) > MAX_TIDIED_NODE_COUNT) return antiderivative;
   const shortened = rewriteBottomUp(
-    rewriteBottomUp(antiderivative, shortenBase),
+    rewriteBottomUp(antiderivative, (node) => shortenBase(node, variable)),
     (node) => applySecantIdentity(node) ?? shortenArgument(node),
   );
   const flatSum = addExpressions(

@@ -1,6 +1,7 @@
 import { evaluateExact } from '@/engine/algebra/exact-value';
-import { partitionFactors } from '@/engine/algebra/patterns/terms';
+import { listDistinct, partitionFactors } from '@/engine/algebra/patterns/terms';
 import { HYPERBOLIC_RATIOS, readRatio } from '@/engine/algebra/patterns/trigonometry';
+import { findFirstResult } from '@/engine/derivation/attempt';
 import type { Derivation } from '@/engine/derivation/types';
 import {
   createEquation,
@@ -44,41 +45,44 @@ function areEquivalent(left: Expression, right: Expression): boolean {
   return areIdentical(left, right) || (!containsNode(left, isSteep) && verifyEquivalence(left, right) === 'verified');
 }
 
-/**
- * Uses the reflection `x → a+b-x`. When it leaves a factor `g` unchanged, and the other factor `w` and its reflection
- * add up to a constant, `w` can be replaced by its value at the midpoint. An odd integrand is the case where that is 0.
- */
+function reflectExpression(expression: Expression, variable: string, boundSum: Expression): Expression {
+  return evaluateExact(replaceVariable(expression, variable, subtractExpressions(boundSum, createSymbol(variable))));
+}
+
+/** Replaces the factor `weight` by its value at the midpoint, if it and its reflection add up to a constant. */
+function averageWeight(problem: DefiniteProblem, weight: Expression, boundSum: Expression): Derivation | null {
+  const { integrand, variable } = problem;
+  if (!containsVariable(weight, variable)) return null;
+  const terms = [weight, reflectExpression(weight, variable, boundSum)];
+  const weightSum = addExpressions(...terms);
+  const constant = evaluateExact(replaceVariable(weightSum, variable, divideExpressions(boundSum, TWO)));
+  if (constant.kind === 'undefined' || !areEquivalent(weightSum, constant)) return null;
+  if (equalsNumber(constant, 0))
+    return applyDefiniteFormula(
+      problem,
+      equalsNumber(boundSum, 0) ? 'definiteOddFunction' : 'definiteOddAboutMidpoint',
+      ZERO,
+    );
+  return continueWithIntegral(
+    problem,
+    { integrand: multiplyExpressions(ONE_HALF, constant, divideExpressions(integrand, weight)) },
+    { ruleId: 'definiteReflection', explanation: [createEquation(createSum(...terms), constant), 'gives'] },
+  );
+}
+
+/** Uses the reflection `x → a+b-x` on the whole integrand, or on the factors that the reflection changes. */
 export function applySymmetry(problem: DefiniteProblem): Derivation | null {
   const { integrand, variable, lowerBound, upperBound, bindParameters } = problem;
   const boundSum = hasBounds(problem, NEGATIVE_INFINITY, INFINITY) ? ZERO : addExpressions(lowerBound, upperBound);
   if (getInfinitySign(boundSum) !== 0) return null;
-  function reflectExpression(expression: Expression): Expression {
-    return evaluateExact(replaceVariable(expression, variable, subtractExpressions(boundSum, createSymbol(variable))));
-  }
-
-  const [symmetricPart, weight] = partitionFactors(integrand, (factor) =>
-    areEquivalent(factor, reflectExpression(factor)),
+  const [, changedPart] = partitionFactors(integrand, (factor) =>
+    areEquivalent(factor, reflectExpression(factor, variable, boundSum)),
   );
-  if (!containsVariable(weight, variable)) return null;
-  const weightSum = addExpressions(weight, reflectExpression(weight));
-  const constant = evaluateExact(replaceVariable(weightSum, variable, divideExpressions(boundSum, TWO)));
-  if (constant.kind === 'undefined' || !areEquivalent(weightSum, constant)) return null;
-
-  const identity = createEquation(createSum(weight, reflectExpression(weight)), constant);
-  const derivation = equalsNumber(constant, 0)
-    ? applyDefiniteFormula(
-        problem,
-        equalsNumber(boundSum, 0) ? 'definiteOddFunction' : 'definiteOddAboutMidpoint',
-        ZERO,
-      )
-    : continueWithIntegral(
-        problem,
-        { integrand: multiplyExpressions(ONE_HALF, constant, symmetricPart) },
-        { ruleId: 'definiteReflection', explanation: [identity, 'gives'] },
-      );
+  const derivation = findFirstResult(listDistinct([changedPart, integrand]), (weight) =>
+    averageWeight(problem, weight, boundSum),
+  );
   if (derivation === null || isDivergent(derivation)) return null;
   // The argument needs the integral to converge, which only a converged quadrature shows here.
-  return verifyDefiniteIntegral(mapIntegral(problem, bindParameters), bindParameters(derivation.result)) === 'verified'
-    ? derivation
-    : null;
+  const verification = verifyDefiniteIntegral(mapIntegral(problem, bindParameters), bindParameters(derivation.result));
+  return verification === 'verified' ? derivation : null;
 }

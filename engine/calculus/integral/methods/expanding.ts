@@ -1,8 +1,10 @@
+import { isRationalIn } from '@/engine/algebra/patterns/polynomials';
 import { multiplyEachTerm, splitRationalPower } from '@/engine/algebra/patterns/terms';
 import type { Derivation } from '@/engine/derivation/types';
 import { createProduct } from '@/engine/expression/create';
-import { getFactors, getTerms } from '@/engine/expression/inspect';
+import { containsKind, getFactors, getTerms } from '@/engine/expression/inspect';
 import { addExpressions } from '@/engine/expression/normal-form';
+import { splitQuotient } from '@/engine/expression/split';
 import type { Expression } from '@/engine/expression/types';
 import { containsVariable } from '@/engine/expression/variables';
 
@@ -30,5 +32,8 @@ export function expandNumerator(term: Expression, variable: string): Expression 
 }
 
 export function integrateByExpanding(problem: IntegrationProblem): Derivation | null {
-  return continueWithRewrite(problem, 'expandIntegrand', expandNumerator(problem.integrand, problem.variable));
+  const { integrand, variable } = problem;
+  // The terms of a rational function that partial fractions cannot split are no easier than the whole.
+  if (isRationalIn(integrand, variable) && containsKind(splitQuotient(integrand).denominator, 'sum')) return null;
+  return continueWithRewrite(problem, 'expandIntegrand', expandNumerator(integrand, variable));
 }

@@ -1,12 +1,11 @@
 import { isExponential, takeLogarithm } from '@/engine/algebra/patterns/compositions';
 import { multiplyEachTerm } from '@/engine/algebra/patterns/terms';
-import { decideZero } from '@/engine/algebra/zero-test';
 import { differentiateExpression } from '@/engine/calculus/derivative/differentiate';
 import { createStep } from '@/engine/derivation/create';
 import type { Derivation } from '@/engine/derivation/types';
-import { createPower, E, markChanged, ZERO } from '@/engine/expression/create';
+import { createPower, createSymbol, E, markChanged, ONE, ZERO } from '@/engine/expression/create';
 import { getFactors } from '@/engine/expression/inspect';
-import { addExpressions, divideExpressions } from '@/engine/expression/normal-form';
+import { addExpressions, divideExpressions, multiplyExpressions, raiseToPower } from '@/engine/expression/normal-form';
 import { substituteVariable } from '@/engine/expression/substitute';
 import { containsVariable } from '@/engine/expression/variables';
 
@@ -23,8 +22,14 @@ export function integrateExponentialProduct(problem: IntegrationProblem): Deriva
   );
   const rate = differentiateExpression(logarithm, variable);
   if (containsVariable(rate, variable)) return null;
-  if (decideZero(rate) !== false)
-    return continueWithRewrite(problem, 'simplifyIntegrand', substituteVariable(integrand, variable, ZERO));
+  const [valueAtZero, valueAtOne] = [ZERO, ONE].map((point) => substituteVariable(integrand, variable, point));
+  const base = divideExpressions(valueAtOne, valueAtZero);
+  if (base.kind === 'number')
+    return continueWithRewrite(
+      problem,
+      'simplifyIntegrand',
+      multiplyExpressions(valueAtZero, raiseToPower(base, createSymbol(variable))),
+    );
   return prependStep(
     createStep('integralCommonBase', createIntegral(markChanged(createPower(E, logarithm)), variable)),
     applyFormula(problem, 'integralOfScaledExp', divideExpressions(integrand, rate)),

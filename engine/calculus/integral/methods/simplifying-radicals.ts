@@ -1,8 +1,12 @@
+import { selectSimplest } from '@/engine/algebra/forms/complexity';
 import { estimateDegree, isPolynomialIn, isRationalIn } from '@/engine/algebra/patterns/polynomials';
 import { listNonNegativeOperands, simplifySigns } from '@/engine/algebra/patterns/signs';
 import { partitionFactors, splitRationalPower } from '@/engine/algebra/patterns/terms';
 import { expandExpression, factorToProduct } from '@/engine/algebra/polynomial';
 import { combineFractions } from '@/engine/algebra/rational-function';
+import { simplifyExpression } from '@/engine/algebra/simplify';
+import { isRatioCall } from '@/engine/algebra/trigonometric-ratios';
+import { isRadical } from '@/engine/algebra/values/conjugate';
 import type { Derivation } from '@/engine/derivation/types';
 import { createCall, createNumber } from '@/engine/expression/create';
 import { getFactors } from '@/engine/expression/inspect';
@@ -10,6 +14,7 @@ import { divideExpressions, multiplyExpressions, raiseToPower, takeSquareRoot } 
 import { getNumerator } from '@/engine/expression/rational';
 import { splitConstantFactor } from '@/engine/expression/split';
 import { rewriteBottomUp } from '@/engine/expression/substitute';
+import { containsNode } from '@/engine/expression/traverse';
 import type { Expression } from '@/engine/expression/types';
 
 import { continueWithRewrite } from '../steps';
@@ -42,6 +47,13 @@ function simplifyRadical(node: Expression, variable: string): Expression | null 
   );
 }
 
+/** Applies the identities that shorten a radicand, as in an arc length: `sqrt(1+sinh(x)^2)` is `cosh(x)`. */
+function simplifyTrigonometricRadicand(node: Expression): Expression | null {
+  if (!isRadical(node) || node.base.kind !== 'sum' || !containsNode(node.base, isRatioCall)) return null;
+  const radicand = simplifyExpression(node.base);
+  return raiseToPower(selectSimplest([node.base, expandExpression(radicand)]), node.exponent);
+}
+
 /** Applies `sqrt(p)*sqrt(q) = sqrt(p*q)`, which holds wherever the left side is real. */
 function mergeSquareRoots(term: Expression, variable: string): Expression {
   const radicands = getFactors(term)
@@ -55,7 +67,10 @@ function mergeSquareRoots(term: Expression, variable: string): Expression {
 
 export function integrateBySimplifyingRadicals(problem: IntegrationProblem): Derivation | null {
   const { integrand, variable } = problem;
-  const simplified = rewriteBottomUp(integrand, (node) => simplifyRadical(node, variable));
+  const simplified = rewriteBottomUp(
+    integrand,
+    (node) => simplifyTrigonometricRadicand(node) ?? simplifyRadical(node, variable),
+  );
   return (
     continueWithRewrite(
       problem,

@@ -1,5 +1,5 @@
 import { countPartialProducts } from '@/engine/algebra/distribute';
-import { estimateDegree, isPolynomialIn } from '@/engine/algebra/patterns/polynomials';
+import { estimateDegree, isPolynomialIn, isRationalIn } from '@/engine/algebra/patterns/polynomials';
 import { isolateFromConstant } from '@/engine/algebra/patterns/replace';
 import { factorEachSum, findCommonUnit, listDistinct, splitRationalPower } from '@/engine/algebra/patterns/terms';
 import { findFirstResult } from '@/engine/derivation/attempt';
@@ -58,7 +58,10 @@ function substituteBestCandidate(problem: IntegrationProblem, candidates: readon
   // A short polynomial is multiplied out, unless the substitution leaves a single power.
   const isShortPolynomial =
     isPolynomialIn(integrand, variable) && countPartialProducts(integrand) <= MAX_SHORT_TERM_COUNT;
-  const currentDifficulty = measureDifficulty(integrand, variable);
+  const currentDifficulty = measureDifficulty(
+    isRationalIn(integrand, variable) ? factorEachSum(integrand) : integrand,
+    variable,
+  );
   const attempts = candidates
     .flatMap((candidate) => findSubstitution(problem, candidate, isolateFromConstant) ?? [])
     .flatMap((substitution) => {

@@ -1,12 +1,5 @@
-import { restoreRatios } from '@/engine/algebra/forms/trigonometric-products';
-import { raiseToInteger, splitRationalPower } from '@/engine/algebra/patterns/terms';
-import {
-  createSineCosine,
-  FUNCTION_FAMILIES,
-  type FunctionFamily,
-  HYPERBOLIC_RATIOS,
-  readRatio,
-} from '@/engine/algebra/patterns/trigonometry';
+import { raiseToInteger } from '@/engine/algebra/patterns/terms';
+import { FUNCTION_FAMILIES, HYPERBOLIC_RATIOS } from '@/engine/algebra/patterns/trigonometry';
 import { differentiateExpression } from '@/engine/calculus/derivative/differentiate';
 import { findFirstResult } from '@/engine/derivation/attempt';
 import { createStep } from '@/engine/derivation/create';
@@ -21,7 +14,6 @@ import {
   ONE,
   TWO,
 } from '@/engine/expression/create';
-import { getFactors } from '@/engine/expression/inspect';
 import {
   addExpressions,
   multiplyExpressions,
@@ -35,33 +27,8 @@ import type { Expression } from '@/engine/expression/types';
 
 import { continueWithSubstitution } from '../change-variable';
 import { continueWithReduction, continueWithRewrite, createIntegral, prependStep } from '../steps';
+import { buildMonomial, type Monomial, readMonomial } from '../trigonometric-monomial';
 import type { IntegrationProblem } from '../types';
-
-/** The product `sin(angle)^m * cos(angle)^n`, or its hyperbolic counterpart. */
-interface Monomial {
-  m: number;
-  n: number;
-  family: FunctionFamily;
-  angle: Expression;
-}
-
-/** Reads a product of integer powers of the six ratios of `angle`. */
-function readMonomial(term: Expression, angle: Expression, family: FunctionFamily): Monomial | null {
-  const monomial = { m: 0, n: 0, family, angle };
-  for (const { base, exponent } of getFactors(term).map(splitRationalPower)) {
-    const ratio = readRatio(base, family);
-    if (ratio === null || exponent.d !== 1n || !areIdentical(ratio.angle, angle)) return null;
-    monomial.m += ratio.sineExponent * exponent.valueOf();
-    monomial.n += ratio.cosineExponent * exponent.valueOf();
-  }
-  return monomial;
-}
-
-/** Writes the monomial without a fraction, as in `tan(x)^2*sec(x)`. */
-function buildMonomial({ m, n, family, angle }: Monomial): Expression {
-  const { sine, cosine } = createSineCosine(angle, family);
-  return restoreRatios(multiplyExpressions(raiseToInteger(sine, m), raiseToInteger(cosine, n)));
-}
 
 /**
  * Lists the ways to read the monomial as `u^exponent * (offset + slope*u^2)^squareCount * u'`, where the bracket is the
