@@ -27,9 +27,8 @@ import { flattenCollections } from './operands';
 
 /** A set is refused, because it has already lost its repeated values. */
 function readValues(call: CallNode): Expression[] {
-  const values = flattenCollections(call.args);
-  if (values.length === 0 || containsKind(call, 'set')) throw new MathError('valueListExpected', { name: call.name });
-  return values;
+  if (containsKind(call, 'set')) throw new MathError('valueListExpected', { name: call.name });
+  return flattenCollections(call.args);
 }
 
 function readRealValues(call: CallNode): Expression[] {

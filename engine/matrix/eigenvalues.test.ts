@@ -7,6 +7,8 @@ describe('eigenvalues', () => {
     ['[[3,1,1],[1,3,1],[1,1,3]]', '[2,2,5]'],
     ['[[0,2],[1,0]]', '[-sqrt(2),sqrt(2)]'],
     ['[[0,-1,0],[1,0,0],[0,0,7]]', '[7,i,-i]'],
+    ['[[sqrt(3),1,0],[1,sqrt(3),0],[0,0,sqrt(2)]]', '[sqrt(3)-1,sqrt(2),1+sqrt(3)]'],
+    ['[[i,1,0],[1,i,0],[0,0,2+i]]', '[-1+i,1+i,2+i]'],
     ['[[2,i],[-i,2]]', '[1,3]'],
   ])('lists those of %s with repeats, real ones first and ascending', (matrix, expected) => {
     expect(evaluateInput(`eigenvalues(${matrix})`).exact).toBe(expected);
@@ -33,6 +35,8 @@ describe('eigenvectors', () => {
     ['[[2,1],[1,2]]', '[[-1,1],[1,1]]'],
     ['[[1,2],[3,2]]', '[[-1,1],[2,3]]'],
     ['[[3,1,1],[1,3,1],[1,1,3]]', '[[-1,1,0],[-1,0,1],[1,1,1]]'],
+    ['[[cos(t),-sin(t)],[sin(t),cos(t)]]', '[[-i,1],[i,1]]'],
+    ['[[a,1],[0,b]]', '[[1,0],[-1,a-b]]'],
     ['[[0,-1],[1,0]]', '[[i,1],[-i,1]]'],
   ])('lists those of %s in the order of the eigenvalues', (matrix, expected) => {
     expect(evaluateInput(`eigenvectors(${matrix})`).exact).toBe(expected);

@@ -1,4 +1,9 @@
-import { buildPolynomial, factorPolynomial, getPolynomialCoefficients } from '@/engine/algebra/polynomial';
+import {
+  buildPolynomial,
+  factorPolynomial,
+  getPolynomialCoefficients,
+  getPolynomialDegree,
+} from '@/engine/algebra/polynomial';
 import { createStep } from '@/engine/derivation/create';
 import { UnsolvedError } from '@/engine/derivation/errors';
 import type { ComputeContext, Derivation, LinePart } from '@/engine/derivation/types';
@@ -16,7 +21,10 @@ import {
   ONE,
   ZERO,
 } from '@/engine/expression/create';
+import { containsKind, isCallTo } from '@/engine/expression/inspect';
 import { addExpressions, negateExpression, raiseToPower } from '@/engine/expression/normal-form';
+import { rewriteBottomUp } from '@/engine/expression/substitute';
+import { containsNode } from '@/engine/expression/traverse';
 import type { Expression, SymbolNode } from '@/engine/expression/types';
 import { containsVariable, findUnusedName } from '@/engine/expression/variables';
 import { areEqualValues, compareSolutionValues } from '@/engine/solve/ordering';
@@ -25,6 +33,7 @@ import { verifyDeterminant } from '@/engine/verify/matrix';
 
 import { multiplyCells, simplifyCell } from './cells';
 import { assertNotRefuted } from './checks';
+import { splitOverNumberField } from './field-factors';
 import { createIdentityMatrix, createMatrixNode, getDiagonal, isTriangular, mapCells, type Matrix } from './matrix';
 import { multiplyMatrices } from './product';
 
@@ -86,21 +95,44 @@ function deriveFromDiagonal(matrix: Matrix): Derivation<Eigenvalue[]> {
   };
 }
 
+function containsAbsoluteValue(expression: Expression): boolean {
+  return containsNode(expression, (node) => isCallTo(node, 'abs'));
+}
+
+/** Simplifies one of a pair of roots `p±sqrt(q)`. The pair `p±abs(u)` is the pair `p±u`. */
+function simplifyPairedRoot(root: Expression): Expression {
+  return rewriteBottomUp(simplifyCell(root), (node) => (isCallTo(node, 'abs') ? node.args[0] : null));
+}
+
+function findFactorRoots(factor: Expression, variable: string, context: ComputeContext): Eigenvalue[] {
+  const factorCoefficients = getPolynomialCoefficients(factor, variable);
+  const roots = factorCoefficients && findPolynomialRoots(factorCoefficients, context);
+  if (factorCoefficients === null || roots === null) throw new UnsolvedError('eigenvaluesUnsolved');
+  // An identity between functions can make the discriminant a square, as it does for a rotation matrix.
+  const isPairOfFunctions =
+    getPolynomialDegree(factor, variable) === 2 && containsKind(factor, 'call') && !containsAbsoluteValue(factor);
+  return roots.map(({ value, multiplicity }) => ({
+    value: isPairOfFunctions ? simplifyPairedRoot(value) : value,
+    multiplicity,
+    factorCoefficients,
+  }));
+}
+
 function deriveFromPolynomial(matrix: Matrix, context: ComputeContext): Derivation<Eigenvalue[]> {
   const symbol = createEigenvalueSymbol(matrix);
   const polynomial = buildPolynomial(computeCharacteristicCoefficients(matrix), symbol.name);
-  const factors = factorPolynomial(polynomial).factors.filter(({ factor }) => containsVariable(factor, symbol.name));
+  const factors = factorPolynomial(polynomial)
+    .factors.filter(({ factor }) => containsVariable(factor, symbol.name))
+    .flatMap(({ factor, multiplicity }) =>
+      splitOverNumberField(factor, symbol.name).map((part) => ({ factor: part, multiplicity })),
+    );
   const result = mergeEigenvalues(
-    factors.flatMap(({ factor, multiplicity }) => {
-      const factorCoefficients = getPolynomialCoefficients(factor, symbol.name);
-      const roots = factorCoefficients && findPolynomialRoots(factorCoefficients, context);
-      if (factorCoefficients === null || roots === null) throw new UnsolvedError('eigenvaluesUnsolved');
-      return roots.map((root) => ({
-        value: root.value,
+    factors.flatMap(({ factor, multiplicity }) =>
+      findFactorRoots(factor, symbol.name, context).map((root) => ({
+        ...root,
         multiplicity: multiplicity * root.multiplicity,
-        factorCoefficients,
-      }));
-    }),
+      })),
+    ),
   );
   const determinant = createCall('det', createMatrixNode(addToDiagonal(mapCells(matrix, negateExpression), symbol)));
   const factoredForm = createProduct(

@@ -1,3 +1,4 @@
+import { combineFractions } from '@/engine/algebra/rational-function';
 import { createStep } from '@/engine/derivation/create';
 import { UnsolvedError } from '@/engine/derivation/errors';
 import type { ComputeContext, Derivation } from '@/engine/derivation/types';
@@ -13,7 +14,7 @@ import {
   ONE,
   ZERO,
 } from '@/engine/expression/create';
-import { containsKind, getTerms, splitCoefficient } from '@/engine/expression/inspect';
+import { containsKind } from '@/engine/expression/inspect';
 import { negateExpression } from '@/engine/expression/normal-form';
 import type { Expression } from '@/engine/expression/types';
 import { hasFreeVariables } from '@/engine/expression/variables';
@@ -25,7 +26,15 @@ import { listPivotAssumptions } from './assumptions';
 import { addProducts, multiplyCells, simplifyCell } from './cells';
 import { assertNotRefuted } from './checks';
 import { addToDiagonal, createEigenvalueSymbol, deriveSpectrum, type Eigenvalue } from './eigenvalues';
-import { createMatrixNode, listIndexes, mapCells, type Matrix, transposeMatrix, type Vector } from './matrix';
+import {
+  createIdentityMatrix,
+  createMatrixNode,
+  listIndexes,
+  mapCells,
+  type Matrix,
+  transposeMatrix,
+  type Vector,
+} from './matrix';
 import { areInSmallNumberField } from './number-field';
 import { multiplyMatrices } from './product';
 import { deriveReducedEchelonForm } from './row-reduction';
@@ -50,10 +59,12 @@ function deriveNullSpace(matrix: Matrix): Derivation<Vector[]> {
 }
 
 function clearDenominators(vector: Vector): Vector {
-  const commonDenominator = vector
-    .flatMap(getTerms)
-    .reduce((multiple, term) => multiple.lcm(splitCoefficient(term).coefficient.d), ONE.value);
-  return vector.map((cell) => simplifyCell(multiplyCells(cell, createNumber(commonDenominator))));
+  let multiple = vector;
+  for (const index of vector.keys()) {
+    const { denominator } = combineFractions(multiple[index]);
+    multiple = multiple.map((cell) => multiplyCells(cell, denominator));
+  }
+  return multiple.map(simplifyCell);
 }
 
 function deriveExactEigenspace(matrix: Matrix, eigenvalue: Expression): Derivation<Vector[]> {
@@ -86,7 +97,10 @@ function findNumericEigenvector(matrix: Matrix, { value, factorCoefficients }: E
     partialSums.push(hornerSum);
     hornerSum = addToDiagonal(multiplyMatrices(hornerSum, matrix), coefficient);
   }
-  for (const nullVector of deriveNullSpace(hornerSum).result) {
+  // By the Cayley-Hamilton theorem, the whole characteristic polynomial gives the zero matrix.
+  const nullVectors =
+    factorCoefficients.length > matrix.length ? createIdentityMatrix(matrix.length) : deriveNullSpace(hornerSum).result;
+  for (const nullVector of nullVectors) {
     const cells = listIndexes(matrix.length).map((rowIndex) =>
       partialSums
         .map((partialSum) => addProducts(partialSum[rowIndex], nullVector))

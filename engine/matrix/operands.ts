@@ -2,7 +2,7 @@
 import { MAX_MATRIX_DIMENSION } from '@/engine/builtins/limits';
 import { MathError } from '@/engine/derivation/errors';
 import type { WordingParameters } from '@/engine/derivation/types';
-import { getMatrixRows } from '@/engine/expression/inspect';
+import { containsConstant, getMatrixRows } from '@/engine/expression/inspect';
 import type { Expression } from '@/engine/expression/types';
 import { MATRIX_PHRASES } from '@/engine/wording/matrix';
 
@@ -34,8 +34,8 @@ export function readMatrix(operand: Expression, name = ''): Matrix {
   const unequalIndex = rows.findIndex((row) => row.length !== firstLength);
   if (unequalIndex !== -1)
     throw new MathError('unequalRowLengths', { firstLength, row: unequalIndex + 1, length: rows[unequalIndex].length });
-  if (firstLength === 0) throw new MathError('emptyMatrix');
-  if (rows.flat().some((cell) => NON_SCALAR_KINDS.includes(cell.kind))) throw new MathError('invalidMatrixCell');
+  if (rows.flat().some((cell) => NON_SCALAR_KINDS.includes(cell.kind) || containsConstant(cell, 'inf')))
+    throw new MathError('invalidMatrixCell');
   if (!isVectorNode(operand) && Math.max(rows.length, firstLength) > MAX_MATRIX_DIMENSION)
     throw new MathError('matrixTooLarge', { limit: MAX_MATRIX_DIMENSION });
   return rows;
