@@ -4,8 +4,7 @@ import { createApproximation, IMAGINARY_UNIT, ZERO } from '@/engine/expression/c
 import { addExpressions, multiplyExpressions } from '@/engine/expression/normal-form';
 import type { ApproximationNode, Expression } from '@/engine/expression/types';
 
-import { type Ball, getLowerMagnitude } from './ball';
-import { convertMagnitudeToDecimal } from './magnitude';
+import { type Ball, getDecimalRadius, getLowerMagnitude } from './ball';
 import { refineValue } from './refine';
 
 const GUARD_DIGIT_COUNT = 10;
@@ -14,8 +13,9 @@ const CANCELLATION_DIGIT_COUNT = 100;
 const NUMERIC_ONLY_DIGIT_COUNT = 60;
 
 /** Returns null when a fraction for `ball` would have more than `MAX_EXACT_DIGIT_COUNT` digits. */
-export function convertBallToApproximation({ midpoint, logRadius }: Ball): ApproximationNode | null {
-  const radius = convertMagnitudeToDecimal(logRadius);
+export function convertBallToApproximation(ball: Ball): ApproximationNode | null {
+  const { midpoint } = ball;
+  const radius = getDecimalRadius(ball);
   if (Math.max(Math.abs(midpoint.exponent), Math.abs(radius.exponent)) > MAX_EXACT_DIGIT_COUNT) return null;
   return createApproximation(convertDecimalToFraction(midpoint), convertDecimalToFraction(radius));
 }

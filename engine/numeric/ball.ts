@@ -5,7 +5,7 @@ import { type BigDecimal, createDecimal } from '@/engine/cas/big-decimal';
 import { getNumerator } from '@/engine/expression/rational';
 
 import { EvaluationFailure } from './failure';
-import { addMagnitudes, getLogMagnitude, subtractMagnitudes } from './magnitude';
+import { addMagnitudes, convertMagnitudeToDecimal, getLogMagnitude, subtractMagnitudes } from './magnitude';
 
 /** The real numbers within `10^logRadius` of `midpoint`. */
 export interface Ball {
@@ -17,6 +17,8 @@ export type Sign = -1 | 0 | 1;
 
 /** Keeps the sum of two decimal exponents a safe integer. */
 export const MAX_DECIMAL_EXPONENT = 1e14;
+/** The most digits by which a decimal radius lies below the last digit of its midpoint. */
+const MAX_RADIUS_GAP = 200;
 
 export function createExactBall(value: bigint | number): Ball {
   return { midpoint: createDecimal(value), logRadius: -Infinity };
@@ -37,8 +39,10 @@ export function boundRoundingError(midpoint: BigDecimal, precision: number): num
 
 /** Rounds `value` to `precision` significant digits and adds the rounding error, if any, to the radius. */
 export function roundToBall(value: BigDecimal, logRadius: number, precision: number): Ball {
-  if (!value.isFinite() || Math.abs(value.exponent) > MAX_DECIMAL_EXPONENT) throw new EvaluationFailure('unsupported');
+  if (!value.isFinite() || value.exponent > MAX_DECIMAL_EXPONENT) throw new EvaluationFailure('unsupported');
   if (logRadius > MAX_DECIMAL_EXPONENT) throw new EvaluationFailure('imprecise');
+  if (value.exponent < -MAX_DECIMAL_EXPONENT)
+    return createZeroCenteredBall(addMagnitudes(logRadius, getLogMagnitude(value)));
   const midpoint = value.toPrecision(precision);
   const isRounded = midpoint.significand !== value.significand;
   return {
@@ -58,6 +62,13 @@ export function convertFractionToBall(value: Fraction, precision: number): Ball 
 
 export function isExact(ball: Ball): boolean {
   return ball.logRadius === -Infinity;
+}
+
+/** Returns the radius of `ball`, widened where it is so far below the midpoint that bounds would be very long decimals. */
+export function getDecimalRadius(ball: Ball): BigDecimal {
+  return convertMagnitudeToDecimal(
+    isExact(ball) ? -Infinity : Math.max(ball.logRadius, ball.midpoint.exponent - MAX_RADIUS_GAP),
+  );
 }
 
 export function isExactZero(ball: Ball): boolean {

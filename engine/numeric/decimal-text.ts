@@ -3,8 +3,16 @@ import type { Expression } from '@/engine/expression/types';
 import { formatEstablishedDigits, formatRationalAsDecimal } from '@/engine/format/decimal';
 
 import { convertBallToApproximation } from './approximate';
-import { type Ball, containsZero, getLowerMagnitude, getUpperMagnitude, isExact, isExactZero } from './ball';
-import { convertMagnitudeToDecimal, getLogMagnitude } from './magnitude';
+import {
+  type Ball,
+  containsZero,
+  getDecimalRadius,
+  getLowerMagnitude,
+  getUpperMagnitude,
+  isExact,
+  isExactZero,
+} from './ball';
+import { getLogMagnitude } from './magnitude';
 import { refineValue } from './refine';
 
 const GUARD_DIGIT_COUNT = 10;
@@ -12,23 +20,15 @@ const CANCELLATION_DIGIT_COUNT = 1000;
 /** A value with this exponent is printed with an exponent at any precision. */
 const SCALED_EXPONENT = 100;
 
-/** Widens a radius far below the last digit of the midpoint, whose bounds would be needlessly long decimals. */
-function limitRadius(ball: Ball, precision: number): Ball {
-  return isExact(ball)
-    ? ball
-    : { ...ball, logRadius: Math.max(ball.logRadius, ball.midpoint.exponent - 2 * precision) };
-}
-
 function establishesAllDigits(ball: Ball, precision: number): boolean {
   if (isExact(ball) || containsZero(ball)) return isExact(ball);
   // The doubled radius keeps a bound that is a tie from depending on the rounding mode.
-  const radius = convertMagnitudeToDecimal(limitRadius(ball, precision).logRadius).mul(2);
+  const radius = getDecimalRadius(ball).mul(2);
   return ball.midpoint.sub(radius).toPrecision(precision).eq(ball.midpoint.add(radius).toPrecision(precision));
 }
 
 /** Formats a ball that excludes zero. An extreme exponent is set aside while the digits are found. */
-function formatNonZeroBall(ball: Ball, precision: number): string | null {
-  const { midpoint, logRadius } = limitRadius(ball, precision);
+function formatNonZeroBall({ midpoint, logRadius }: Ball, precision: number): string | null {
   const exponent = Math.round(getLogMagnitude(midpoint));
   const shift = Math.abs(exponent) > SCALED_EXPONENT ? exponent - SCALED_EXPONENT : 0;
   const scaled = convertBallToApproximation({

@@ -20,8 +20,6 @@ import { addMagnitudes, getLogMagnitude } from './magnitude';
 const GUARD_DIGIT_COUNT = 4;
 /** Reducing a larger angle needs more digits of π than the time budget allows. */
 const MAX_ANGLE_MAGNITUDE = 20_000;
-/** Below `-10^15`, `exp` is less than `10^-MAX_DECIMAL_EXPONENT`. */
-const UNDERFLOW_MAGNITUDE = 15;
 const UNIT_BALL = createZeroCenteredBall(0);
 
 type LibraryFunctionName = 'sqrt' | 'exp' | 'ln' | 'sin' | 'cos' | 'atan' | 'sinh' | 'cosh' | 'tanh' | 'atanh';
@@ -65,8 +63,8 @@ export function computeRealSqrt(radicand: Ball, precision: number): Ball {
 }
 
 export function computeRealExp(argument: Ball, precision: number): Ball {
-  if (argument.midpoint.isNegative() && getLowerMagnitude(argument) > UNDERFLOW_MAGNITUDE)
-    return createZeroCenteredBall(-MAX_DECIMAL_EXPONENT);
+  if (argument.midpoint.isNegative() && getLowerMagnitude(argument) > Math.log10(MAX_DECIMAL_EXPONENT))
+    return createZeroCenteredBall(-MAX_DECIMAL_EXPONENT * Math.LOG10E);
   return (
     approximateByOne(argument, precision) ??
     applyLibraryFunction('exp', argument, boundExponential(argument.midpoint, argument.logRadius), precision)
