@@ -77,7 +77,11 @@ const LATEX_NOTATION: Notation = {
     const content = collection.items.map(formatLatex).join(',\\,\\allowbreak ');
     return collection.kind === 'set' ? `\\left\\{${content}\\right\\}` : `\\left[${content}\\right]`;
   },
-  printOperator: (operator) => OPERATORS[operator],
+  joinOperands(sources, operator) {
+    // Grouping each condition makes a line break between the conditions before it breaks inside one.
+    const operands = operator === 'and' || operator === 'or' ? sources.map((source) => `{${source}}`) : sources;
+    return operands.join(OPERATORS[operator]);
+  },
   // `\left` adds a space after a function name, so it is used only for content that is taller than a bracket.
   addBrackets: (source) =>
     /\\(frac|sqrt|int|sum|prod|lim|begin)/.test(source) ? `\\left(${source}\\right)` : `(${source})`,

@@ -44,7 +44,7 @@ export interface Notation {
   printPower(node: PowerNode): string;
   printCall(node: CallNode): Printed;
   printCollection(node: ListNode | SetNode): string;
-  printOperator(operator: RelationOperator | LogicNode['operator']): string;
+  joinOperands(sources: readonly string[], operator: RelationOperator | LogicNode['operator']): string;
   addBrackets(source: string): string;
   addHighlight(source: string): string;
 }
@@ -147,5 +147,5 @@ function printInfix(
   notation: Notation,
 ): Printed {
   const sources = operands.map((operand) => printExpression(operand, notation).source);
-  return { source: sources.join(notation.printOperator(operator)), precedence: PRECEDENCE.relation };
+  return { source: notation.joinOperands(sources, operator), precedence: PRECEDENCE.relation };
 }

@@ -48,7 +48,8 @@ const TEXT_NOTATION: Notation = {
     const content = items.map(formatText).join(',');
     return kind === 'set' ? `{${content}}` : `[${content}]`;
   },
-  printOperator: (operator) => (operator === 'and' || operator === 'or' ? ` ${operator} ` : operator),
+  joinOperands: (sources, operator) =>
+    sources.join(operator === 'and' || operator === 'or' ? ` ${operator} ` : operator),
   addBrackets: (source) => `(${source})`,
   addHighlight: (source) => source,
 };

@@ -79,7 +79,7 @@ describe('presentation', () => {
   });
 
   it('joins two opposite roots with ±', () => {
-    expect(evaluateInput('x^2=4').exactLatex).toBe('x=\\pm 2');
+    expect(evaluateInput('x^2=4').exactLatex).toBe('{x=\\pm 2}');
   });
 
   it('stores an antiderivative without its constant', () => {

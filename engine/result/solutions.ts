@@ -84,9 +84,10 @@ function mergePairs(sources: readonly string[]): string[] {
 
 function joinLines(lines: readonly MathText[], variableCount: number): MathText {
   const sources = lines.map((line) => line.latex);
+  const groups = (variableCount > 1 ? sources : mergePairs(sources)).map((source) => `{${source}}`);
   return {
     text: lines.length === 1 ? lines[0].text : `{${lines.map((line) => line.text).join(',')}}`,
-    latex: variableCount > 1 ? sources.join(SYSTEM_SEPARATOR) : mergePairs(sources).join(SOLUTION_SEPARATOR),
+    latex: groups.join(variableCount > 1 ? SYSTEM_SEPARATOR : SOLUTION_SEPARATOR),
   };
 }
 

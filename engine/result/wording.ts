@@ -11,6 +11,7 @@ import type { RuleWording } from '@/engine/wording/types';
 export type AngleConverter = (expression: Expression) => Expression;
 
 const MAX_PARAMETER_LENGTH = 60;
+const WORD_SPACE = '\\;\\ ';
 const SUPERSCRIPT_DIGITS = '⁰¹²³⁴⁵⁶⁷⁸⁹';
 
 /** Writes math inside a sentence as on paper, as far as plain text allows: `3*x^2-pi` is `3x² − π`. */
@@ -40,10 +41,14 @@ export function fillTemplate(template: string, parameters: WordingParameters, co
   });
 }
 
-function formatLinePart(part: LinePart, convertAngles: AngleConverter): MathText {
+function formatLinePart(part: LinePart, index: number, convertAngles: AngleConverter): MathText {
   if (part === ',') return { text: ',', latex: ',\\ \\ \\allowbreak ' };
-  if (typeof part === 'string') return { text: part, latex: `\\;${formatLatexText(` ${part} `)}\\;\\allowbreak ` };
-  return 'kind' in part ? formatMathText(convertAngles(part)) : part;
+  if (typeof part === 'string')
+    return { text: part, latex: `${index === 0 ? '' : WORD_SPACE}${formatLatexText(part)}${WORD_SPACE}\\allowbreak ` };
+  if (!('kind' in part)) return part;
+  const { text, latex } = formatMathText(convertAngles(part));
+  // In a group, a leading minus sign stays unary, and a line breaks between parts before it breaks inside one.
+  return { text, latex: index === 0 ? latex : `{${latex}}` };
 }
 
 export function formatStep(
@@ -51,7 +56,7 @@ export function formatStep(
   convertAngles: AngleConverter,
 ): Step {
   const { title, formula }: RuleWording = RULES[ruleId];
-  const parts = line.map((part) => formatLinePart(part, convertAngles));
+  const parts = line.map((part, index) => formatLinePart(part, index, convertAngles));
   return {
     rule: fillTemplate(title, parameters, convertAngles),
     expression: parts

@@ -1,13 +1,15 @@
 import { createStep } from '@/engine/derivation/create';
 import type { Derivation } from '@/engine/derivation/types';
-import { createProduct, createSum } from '@/engine/expression/create';
+import { createProduct, createSum, INFINITY, markChanged } from '@/engine/expression/create';
 import { equalsNumber, getInfinitySign } from '@/engine/expression/inspect';
-import { getChildren } from '@/engine/expression/traverse';
+import { divideExpressions, multiplyExpressions, normalizeExpression } from '@/engine/expression/normal-form';
+import { getChildren, mapChildren } from '@/engine/expression/traverse';
 import type { Expression } from '@/engine/expression/types';
 
 import { createBounds, findRange } from '../range';
-import { createLimitEquation, summarizeLimit } from '../steps';
+import { continueWithRewrite, createLimitEquation, summarizeLimit } from '../steps';
 import type { LimitSearch } from '../types';
+import { listOscillators } from './oscillation';
 
 /** bounded · 0 is 0, bounded + ∞ is ∞, and so is (bounded and above a positive constant) · ∞. */
 export function applySqueezeTheorem(expression: Expression, search: LimitSearch): Derivation | null {
@@ -37,4 +39,19 @@ export function applySqueezeTheorem(expression: Expression, search: LimitSearch)
       createStep('squeezeTheorem', createLimitEquation(expression, search.approach, result)),
     ],
   };
+}
+
+/** Multiplies out an oscillating sum, so that each term can be squeezed on its own. */
+export function distributeOverOscillatingSum(expression: Expression, search: LimitSearch): Derivation | null {
+  const sum =
+    expression.kind === 'product'
+      ? expression.factors.find((factor) => factor.kind === 'sum' && listOscillators(factor, search).length > 0)
+      : undefined;
+  if (sum === undefined) return null;
+  const cofactor = divideExpressions(expression, sum);
+  const rewritten = mapChildren(sum, (term) => markChanged(multiplyExpressions(term, cofactor)));
+  const hasTermLimits = getChildren(rewritten).every(
+    (term) => getInfinitySign(search.findValue(normalizeExpression(term)) ?? INFINITY) === 0,
+  );
+  return hasTermLimits ? continueWithRewrite(expression, search, { ruleId: 'limitExpand', rewritten }) : null;
 }
