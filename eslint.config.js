@@ -1,6 +1,9 @@
+const { readdirSync } = require('node:fs');
+
 const { defineConfig } = require('eslint/config');
 const expoConfig = require('eslint-config-expo/flat');
 
+const TYPESCRIPT_FILES = ['**/*.{ts,tsx,mts}'];
 const ENTRY_FILES = ['index.tsx', 'AppRoot.tsx', 'AppProviders.tsx'];
 
 /** From the top down: a layer may import only itself and the layers after it. */
@@ -22,17 +25,19 @@ function buildLayerZones(layers) {
   return layers.slice(1).map((layer, index) => ({ target: layer, from: layers.slice(0, index + 1).flat() }));
 }
 
-const screenZones = require('node:fs')
-  .readdirSync(`${__dirname}/screens`)
-  .map((name) => ({ target: `screens/${name}`, from: 'screens', except: [name] }));
+const screenZones = readdirSync(`${__dirname}/screens`).map((name) => ({
+  target: `screens/${name}`,
+  from: 'screens',
+  except: [name],
+}));
 
 module.exports = defineConfig([
   { ignores: ['android/', 'ios/', '**/dist/', '**/.expo/', 'generated/', 'screenshots/'] },
-  expoConfig,
+  expoConfig.map((config) => (config.files?.includes('**/*.ts') ? { ...config, files: TYPESCRIPT_FILES } : config)),
   { linterOptions: { noInlineConfig: true } },
   { files: ['**/*.js'], languageOptions: { globals: { __dirname: 'readonly' } } },
   {
-    files: ['**/*.{ts,tsx}'],
+    files: TYPESCRIPT_FILES,
     rules: {
       '@typescript-eslint/no-explicit-any': 'error',
       '@typescript-eslint/no-non-null-assertion': 'error',
@@ -45,7 +50,7 @@ module.exports = defineConfig([
     },
   },
   {
-    files: ['**/*.{ts,tsx}'],
+    files: TYPESCRIPT_FILES,
     ignores: ['**/*.test.{ts,tsx}', 'dev/**', 'scripts/**', 'test/**'],
     rules: {
       'import/no-restricted-paths': [

@@ -47,12 +47,17 @@ export function StepList({ result }: { result: EvalResult }) {
           <EmptyView
             icon="footsteps-outline"
             title="Steps not available for this result"
-            hint={result.exact === '' ? 'The result above was found numerically.' : 'The result above is still exact.'}
+            hint={getNoStepsHint(result)}
           />
         </Panel>
       )}
     </View>
   );
+}
+
+function getNoStepsHint({ exact, isVerbal }: EvalResult): string {
+  if (isVerbal) return 'The result above still holds.';
+  return exact === '' ? 'The result above was found numerically.' : 'The result above is still exact.';
 }
 
 function buildStyles({ spacing }: Theme) {

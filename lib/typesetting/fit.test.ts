@@ -17,7 +17,10 @@ it('shrinks to the height', () => {
   expect(math.height * size).toBeCloseTo(50);
 });
 
-it('breaks lines when the minimum size is too wide', () => {
-  const { math, size } = fitLatex(TWENTY_DIGITS, { ...OPTIONS, wrap: true, maxWidth: 100 });
-  expect(math.width * size).toBeLessThanOrEqual(100);
+it.each([
+  { name: 'plain', latex: TWENTY_DIGITS },
+  { name: 'grouped', latex: `1${String.raw`\,234`.repeat(20)}` },
+])('breaks a $name integer that is too wide at the minimum size', ({ latex }) => {
+  const { math, size } = fitLatex(latex, { ...OPTIONS, wrap: true, maxWidth: 178 });
+  expect(Math.round(math.width * size)).toBeLessThanOrEqual(178);
 });

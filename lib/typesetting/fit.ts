@@ -3,6 +3,8 @@ import { typesetLatex } from './typeset';
 import type { TypesetMath } from './types';
 
 const MAX_GLYPH_COUNT = { singleLine: 400, wrapped: 800 };
+/** MathJax does not count the space at a line break, so a line can be slightly too wide. Shrinking avoids scrolling. */
+const MIN_WRAPPED_SCALE = 0.9;
 
 interface FitOptions {
   size: number;
@@ -27,5 +29,7 @@ export function fitLatex(latex: string, { size, minSize, bold, wrap, maxWidth, m
   // MathJax would break lines inside the cells of a matrix.
   const canWrap = wrap && !source.includes('\\begin');
   if (!canWrap || fittedSize <= maxWidth / math.width) return { math, size: fittedSize };
-  return { math: typesetLatex(source, { bold, maxWidthEm: maxWidth / fittedSize }), size: fittedSize };
+  const wrappedMath = typesetLatex(source, { bold, maxWidthEm: maxWidth / fittedSize });
+  const wrappedSize = Math.min(fittedSize, maxWidth / wrappedMath.width);
+  return { math: wrappedMath, size: Math.max(wrappedSize, fittedSize * MIN_WRAPPED_SCALE) };
 }

@@ -1,4 +1,4 @@
-import { createRectangleOutline, getGlyphOutline, printOutline } from './outline';
+import { createRectangleOutline, getGlyphOutline, type Outline, printOutline } from './outline';
 import { applyTransformAttribute, parseNumbers, type Transform, translateTransform } from './svg-transform';
 import {
   type FallbackText,
@@ -13,6 +13,7 @@ import {
 } from './types';
 
 const PLACEHOLDER_CORNER_RADIUS = 140;
+const LINE_THICKNESS = 40;
 
 /** What an element inherits from its ancestors. Lengths are in path units. */
 interface Scope {
@@ -52,7 +53,7 @@ function visitElement(element: SvgElement, parentScope: Scope, output: Output): 
   const { tagName, attributes } = element;
   const scope = enterElement(element, parentScope);
   if (tagName === 'rect' && attributes.fill === MEASUREMENT_FILL) addMeasurement(readBox(element), scope, output);
-  else if (tagName === 'rect' || tagName === 'path') addShape(element, scope, output);
+  else if (['path', 'rect', 'line'].includes(tagName)) addShape(element, scope, output);
   else if (element.text !== '') addFallbackText(element, scope, output);
   for (const child of element.children) visitElement(child, scope, output);
 }
@@ -78,12 +79,15 @@ function enterElement(element: SvgElement, parent: Scope): Scope {
 }
 
 function addShape(element: SvgElement, { transform, viewport, className }: Scope, output: Output): void {
-  const outline =
-    element.tagName === 'path'
-      ? getGlyphOutline(element.attributes.d ?? '')
-      : createRectangleOutline(readBox(element), className === PLACEHOLDER_CLASS ? PLACEHOLDER_CORNER_RADIUS : 0);
+  const outline = getOutline(element, className);
   const previousPath = output.pathsByClassName.get(className) ?? '';
   output.pathsByClassName.set(className, previousPath + printOutline(outline, transform, viewport));
+}
+
+function getOutline(element: SvgElement, className: string | null): Outline {
+  if (element.tagName === 'path') return getGlyphOutline(element.attributes.d ?? '');
+  if (element.tagName === 'line') return createRectangleOutline(readLineBox(element), 0);
+  return createRectangleOutline(readBox(element), className === PLACEHOLDER_CLASS ? PLACEHOLDER_CORNER_RADIUS : 0);
 }
 
 function addMeasurement(localBox: MathBox, { transform, nodeAttributes }: Scope, output: Output): void {
@@ -113,6 +117,17 @@ function addFallbackText({ text, attributes }: SvgElement, { transform, classNam
 
 function readBox({ attributes: { x = '0', y = '0', width, height } }: SvgElement): MathBox {
   return { x: Number(x), y: Number(y), width: Number(width), height: Number(height) };
+}
+
+/** A `<line>` is a horizontal or vertical rule in an array, such as the bar of an augmented matrix. */
+function readLineBox({ attributes }: SvgElement): MathBox {
+  const [x1, y1, x2, y2] = [attributes.x1, attributes.y1, attributes.x2, attributes.y2].map(Number);
+  return {
+    x: Math.min(x1, x2) - LINE_THICKNESS / 2,
+    y: Math.min(y1, y2) - LINE_THICKNESS / 2,
+    width: Math.abs(x2 - x1) + LINE_THICKNESS,
+    height: Math.abs(y2 - y1) + LINE_THICKNESS,
+  };
 }
 
 function transformBox({ x, y, width, height }: MathBox, transform: Transform): MathBox {

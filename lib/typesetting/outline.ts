@@ -4,7 +4,7 @@ import type { Transform } from './svg-transform';
 import type { MathBox } from './types';
 
 /** Path segments with absolute coordinates, in x, y pairs. */
-type Outline = { command: string; coordinates: number[] }[];
+export type Outline = { command: string; coordinates: number[] }[];
 
 /** Bounded by the number of glyphs in the font. */
 const glyphOutlines = new Map<string, Outline>();

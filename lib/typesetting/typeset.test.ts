@@ -23,6 +23,14 @@ it('keeps the extenders of a tall bracket inside the box', () => {
   expect(Math.max(...yCoordinates)).toBeCloseTo(height, 1);
 });
 
+it('draws the bar of an augmented matrix', () => {
+  const [plainContourCount, augmentedContourCount] = ['cc', 'c|c'].map(
+    (columns) =>
+      typesetLatex(`\\begin{array}{${columns}}1&2\\end{array}`).layers.flatMap(({ path }) => path.match(/M/g)).length,
+  );
+  expect(augmentedContourCount).toBe(plainContourCount + 1);
+});
+
 it('falls back to text for characters that the font lacks', () => {
   expect(typesetLatex(String.raw`\text{日本}`).fallbackTexts).toMatchObject([{ text: '日本' }]);
 });
@@ -53,7 +61,6 @@ describe('line breaking', () => {
   it.each([
     { name: 'a polynomial', latex: POLYNOMIAL },
     { name: 'an integer', latex: '1234567890'.repeat(6) },
-    { name: 'a grouped integer', latex: `1${String.raw`\,234`.repeat(20)}` },
   ])('fits $name to the width', ({ latex }) => {
     expect(typesetLatex(latex, { maxWidthEm: 10 }).width).toBeLessThanOrEqual(10);
   });

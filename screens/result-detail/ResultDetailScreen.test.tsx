@@ -101,6 +101,12 @@ describe('actions', () => {
     expect(clipboard.text).toEqual(expected);
   });
 
+  it('copies the decimal from the action bar when the decimal leads', async () => {
+    const { clipboard } = await showResult('19.99*3');
+    await pressControls('Copy');
+    expect(clipboard.text).toBe('59.97');
+  });
+
   it('copies one solution', async () => {
     const { clipboard } = await showResult('x^2-5x+6=0');
     await pressControls('Copy solution 2');

@@ -49,7 +49,7 @@ function CalculationDetail({ initialCalculation }: { initialCalculation: Calcula
         <ResultCard calculation={calculation} />
         {result?.errorMessage ? (
           <>
-            <ErrorBanner title={result.errorMessage} />
+            <ErrorBanner title={result.errorMessage} message="Go back to try something else." />
             {result.errorCategory !== 'math' && (
               <Button
                 variant="tinted"

@@ -13,7 +13,6 @@ import { useCalculatorStore, useSettingsStore } from '@/stores/hooks';
 import type { Calculation } from '@/stores/result-detail-store';
 
 import { ActionsSheet } from './ActionsSheet';
-import { getResultMath } from './export-result';
 import { FollowUpChips } from './FollowUpChips';
 import { FormList } from './FormList';
 import { NoteList } from './NoteList';
@@ -49,7 +48,7 @@ export function ResultView({ calculation, result, hasDetails, onAction }: Result
         variant="tinted"
         icon="copy-outline"
         label="Copy"
-        onPress={() => copyText(getResultMath(result).text)}
+        onPress={() => copyText(leadingForm.copyText)}
       />
       {storedValue !== null && (
         <>

@@ -19,18 +19,28 @@ import { useSettingsStore } from '@/stores/hooks';
 const MATH_SIZE = { size: 21, minSize: 16 };
 const DOMAIN_LABELS = { real: 'Real', complex: 'Complex' };
 
-export function SolutionList({ result: { solutions, solutionDetails } }: { result: EvalResult }) {
+export function SolutionList({ result: { solutions, solutionDetails, isApproxRounded } }: { result: EvalResult }) {
   return (
     <ListGroup>
       {useIncrementalItems(solutionDetails).map((detail, index) => (
-        <SolutionRow key={index} text={solutions[index]} detail={detail} solutionNumber={index + 1} />
+        <SolutionRow
+          key={index}
+          text={solutions[index]}
+          detail={detail}
+          solutionNumber={index + 1}
+          decimalSign={isApproxRounded ? '≈' : '='}
+        />
       ))}
     </ListGroup>
   );
 }
 
-function formatCaption({ approx, isApproximate, multiplicity }: SolutionDetail, notation: Notation): string {
-  const decimal = approx && `≈ ${formatDecimalText(approx.text, notation).replaceAll(',', ', ')}`;
+function formatCaption(
+  { approx, isApproximate, multiplicity }: SolutionDetail,
+  notation: Notation,
+  decimalSign: string,
+): string {
+  const decimal = approx && `${decimalSign} ${formatDecimalText(approx.text, notation).replaceAll(',', ', ')}`;
   return [isApproximate ? 'approx' : decimal, multiplicity > 1 && `Multiplicity ${multiplicity}`]
     .filter(Boolean)
     .join(' · ');
@@ -40,16 +50,17 @@ interface SolutionRowProps {
   text: string;
   detail: SolutionDetail;
   solutionNumber: number;
+  decimalSign: '≈' | '=';
 }
 
-function SolutionRow({ text, detail, solutionNumber }: SolutionRowProps) {
+function SolutionRow({ text, detail, solutionNumber, decimalSign }: SolutionRowProps) {
   const { color } = useTheme();
   const styles = useThemedStyles(buildStyles);
   const notation = useSettingsStore((state) => state.settings.notation);
   const copyText = useCopyText();
   const { variableLatex, latex, isApproximate, domain } = detail;
   const nameLatex = variableLatex === null ? String(solutionNumber) : `{${variableLatex}}_{${solutionNumber}}`;
-  const caption = formatCaption(detail, notation);
+  const caption = formatCaption(detail, notation, decimalSign);
 
   return (
     <View style={styles.row}>

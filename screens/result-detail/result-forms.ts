@@ -33,7 +33,7 @@ export function listResultForms(result: EvalResult, settings: Settings, hasDetai
   const isDecimalFirst =
     result.matrixCells === null && (result.prefersDecimal || settings.displayMode === 'decimalFirst');
   const mainForms = isDecimalFirst ? [decimalForm, exactForm] : [exactForm, decimalForm];
-  return [...mainForms.filter((form) => form !== null), ...result.forms.map(convertForm)];
+  return [...mainForms.filter((form) => form !== null), ...result.forms.map((form) => convertForm(form, result))];
 }
 
 /** Returns the label of the leading form with the size of the result, such as `Exact · 3 solutions`. */
@@ -64,13 +64,14 @@ function addApproximationSign(line: ResultLine, { isApproxRounded }: EvalResult)
   return { ...line, speech, latex: `\\approx ${line.latex}`, text: line.text && `≈ ${line.text}` };
 }
 
-function convertForm({ type, text, latex }: ResultForm): LabelledForm {
+function convertForm({ type, text, latex }: ResultForm, { exact }: EvalResult): LabelledForm {
   return {
     label: FORM_LABELS[type],
     copyText: text,
     latex: groupLatexDigits(latex),
     text: null,
-    speech: describeValues([text]),
+    // Interval notation is not valid input, so the equivalent inequality is spoken.
+    speech: describeValues([type === 'intervalNotation' ? exact : text]),
     isStatement: false,
   };
 }
