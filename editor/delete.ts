@@ -68,7 +68,9 @@ function deleteOpeningBracket(document: EditorDocument, node: BracketedNode): Ed
   const { text } = document;
   const { open, close } = node.brackets;
   // The parser reads an emptied `|x|` as two opening bars.
-  if (close === null && text.startsWith('||', open.start)) return deleteSpan(document, { ...open, end: open.end + 1 });
+  const emptyBars = /^\|\s*\|/.exec(text.slice(open.start))?.[0];
+  if (emptyBars !== undefined && close === null)
+    return deleteSpan(document, { ...open, end: open.start + emptyBars.length });
   const parent = findParent(document, node);
   if (node.kind === 'group' && close !== null && !hasVisibleClosingBracket(document, node)) {
     const value = parent?.kind === 'product' ? deleteInFraction(document, parent, node) : null;

@@ -7,6 +7,7 @@ const CARET_MARGIN_SHARE = 0.12;
 interface CaretScrollViewProps {
   axis: 'x' | 'y';
   viewportLength: number;
+  contentLength: number;
   caretStart: number;
   caretEnd: number;
   /** Receives the scroll offset, rounded to whole viewports. */
@@ -18,6 +19,7 @@ interface CaretScrollViewProps {
 export function CaretScrollView({
   axis,
   viewportLength,
+  contentLength,
   caretStart,
   caretEnd,
   onPageChange,
@@ -28,9 +30,10 @@ export function CaretScrollView({
 
   const revealCaret = useCallback(() => {
     const margin = viewportLength * CARET_MARGIN_SHARE;
-    const offset = Math.max(Math.min(offsetRef.current, caretStart - margin), caretEnd + margin - viewportLength, 0);
-    if (offset !== offsetRef.current) scrollViewRef.current?.scrollTo({ [axis]: offset, animated: false });
-  }, [axis, viewportLength, caretStart, caretEnd]);
+    const minOffset = Math.min(caretEnd + margin, contentLength) - viewportLength;
+    const offset = Math.max(Math.min(offsetRef.current, caretStart - margin), minOffset, 0);
+    if (Math.abs(offset - offsetRef.current) >= 1) scrollViewRef.current?.scrollTo({ [axis]: offset, animated: false });
+  }, [axis, viewportLength, contentLength, caretStart, caretEnd]);
 
   useEffect(revealCaret, [revealCaret]);
 

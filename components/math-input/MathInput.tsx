@@ -63,6 +63,8 @@ export function MathInput({
     [bounds, viewport, size, pageX, pageY],
   );
   const isEmpty = text.trim() === '';
+  const contentWidth = isEmpty ? viewport.width : bounds.width * size;
+  const contentHeight = bounds.height * size;
   const caretShape = findCaretShape(geometry, cursor);
   const isInEmptyBox = caretShape.stop.kind === 'box' && !isEmpty;
   const caret = {
@@ -72,7 +74,7 @@ export function MathInput({
   };
 
   function trackTouch({ nativeEvent: { locationX, locationY } }: GestureResponderEvent): boolean {
-    const top = Math.max(viewport.height - bounds.height * size, 0) / 2;
+    const top = Math.max(viewport.height - contentHeight, 0) / 2;
     touchedCursorRef.current = findNearestCursor(
       geometry,
       bounds.x + locationX / size,
@@ -92,6 +94,7 @@ export function MathInput({
       <CaretScrollView
         axis="y"
         viewportLength={viewport.height}
+        contentLength={contentHeight}
         caretStart={caret.y}
         caretEnd={caret.y + caret.height}
         onPageChange={setPageY}
@@ -99,6 +102,7 @@ export function MathInput({
         <CaretScrollView
           axis="x"
           viewportLength={viewport.width}
+          contentLength={contentWidth}
           caretStart={caret.x}
           caretEnd={caret.x + caretShape.width * size}
           onPageChange={setPageX}
@@ -111,13 +115,7 @@ export function MathInput({
             {...longPressProps}
             style={styles.touchArea}
           >
-            <View
-              aria-hidden
-              style={[
-                styles.content,
-                { width: isEmpty ? viewport.width : bounds.width * size, height: bounds.height * size },
-              ]}
-            >
+            <View aria-hidden style={[styles.content, { width: contentWidth, height: contentHeight }]}>
               {isEmpty ? (
                 <ControlText variant="inputText" color="displaySecondary" style={styles.placeholder}>
                   {placeholder}

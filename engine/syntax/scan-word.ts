@@ -25,17 +25,19 @@ function findWordOperator({ text, index, tokens, vocabulary }: Scanner, letters:
   return isCall ? undefined : infixName;
 }
 
-function hasSubscript(token: Token): boolean {
-  return token.type === 'name' && token.reference.role === 'unknown' && token.reference.name.length > 1;
+/** Counts the letters of `token` that no known multi-letter name accounts for. */
+function countUnmatchedLetters(token: Token): number {
+  if (token.span.end - token.span.start === 1) return 1;
+  const isSubscriptedUnknown =
+    token.type === 'name' && token.reference.role === 'unknown' && token.reference.name.length > 1;
+  return isSubscriptedUnknown ? token.reference.name.replace(/[\d_]/g, '').length : 0;
 }
 
 /** `rate`, `tax_rate` and `distance`, in which `tan` is an accident, are words. `sinxcosy` and `v_max` are not. */
-function isUndefinedWord(text: string, tokens: readonly Token[]): boolean {
-  const letterNames = tokens
-    .map(({ span }) => text.slice(span.start, span.end))
-    .filter((name, index) => name.length === 1 || hasSubscript(tokens[index]));
-  const letterCount = letterNames.join('').replace(/[\d_]/g, '').length;
-  const knownNameCount = tokens.length - letterNames.length;
+function isUndefinedWord(tokens: readonly Token[]): boolean {
+  const letterCounts = tokens.map(countUnmatchedLetters);
+  const letterCount = letterCounts.reduce((sum, count) => sum + count);
+  const knownNameCount = letterCounts.filter((count) => count === 0).length;
   return tokens.length > 1 && letterCount >= MIN_WORD_LETTER_COUNT && letterCount > 2 * knownNameCount;
 }
 
@@ -62,7 +64,7 @@ function splitIntoNames(scanner: Scanner, word: string): Token[] {
   const reference = { role: 'undefined', name: word } as const;
   const splitTokens = splitWord(scanner, word);
   const tokens =
-    splitTokens === null || isUndefinedWord(text, splitTokens)
+    splitTokens === null || isUndefinedWord(splitTokens)
       ? [createToken({ type: 'name', reference }, index, word.length)]
       : splitTokens;
   // `log3(9)` is not `log(3)` times 9.

@@ -12,5 +12,6 @@ it.each([
   ['∫(x^2,x,0,)', 'integral from 0 to empty box of x squared d x'],
   ['lim(x_1,x,0+)', 'limit as x approaches 0 from the right of x sub 1'],
   ['[[1,2],[3,4]]', 'matrix, row 1: 1, 2; row 2: 3, 4, end matrix'],
+  ['x^2 from 0 to 3 is (1+8)', 'x squared from 0 to 3 is open bracket 1 plus 8 close bracket'],
   ['{}∪{1}', 'empty set union set 1, end set'],
 ])('speaks %s as "%s"', (input, expected) => expect(formatSpeech(input)).toBe(expected));

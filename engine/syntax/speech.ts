@@ -9,6 +9,8 @@ import { FUNCTION_WORDS, OPERATOR_WORDS, VERB_NAMES } from './speech-words';
 import type { CallSyntax, ChainSyntax, CollectionSyntax, DefinitionSignature, PowerSyntax, SyntaxNode } from './types';
 
 const MAX_INVALID_LENGTH = 200;
+/** The words that join the math in a step, such as `[x^2] from 0 to 3`. */
+const PROSE_WORD = /(?:^| )(as|at|by|for|from|gives?|has|if|in|is|not|on|so|to|where|with)(?= )/;
 const GREEK_NAMES = new Map<string, string>(Object.entries(GREEK_LETTERS).map(([name, letter]) => [letter, name]));
 const EXPONENT_WORDS = new Map([
   ['2', 'squared'],
@@ -145,12 +147,16 @@ export function speakNode(node: SyntaxNode, text: string): string {
   }
 }
 
-/** Reads any input or exact result aloud, for screen readers: `x^2-5x+6` is "x squared minus 5 x plus 6". */
+/** Reads any input, result or step aloud, for screen readers: `x^2-5x+6` is "x squared minus 5 x plus 6". */
 export function formatSpeech(
   text: string,
   definitions: readonly DefinitionSignature[] = [],
   params: readonly string[] = [],
 ): string {
-  if (text.trim() === '') return '';
-  return speakNode(parseInput(text, { definitions, params, maxLength: MAX_DEFINITION_BODY_LENGTH }).tree, text);
+  const options = { definitions, params, maxLength: MAX_DEFINITION_BODY_LENGTH };
+  const phrases = text.split(PROSE_WORD).map((segment, index) => {
+    const isMath = index % 2 === 0 && segment.trim() !== '';
+    return isMath ? speakNode(parseInput(segment, options).tree, segment) : segment.trim();
+  });
+  return phrases.filter((phrase) => phrase !== '').join(' ');
 }
