@@ -5,11 +5,12 @@ import {
   type BottomSheetModalProps,
 } from '@gorhom/bottom-sheet';
 import { type PropsWithChildren, type ReactNode, useContext, useEffect, useRef } from 'react';
-import { BackHandler, Keyboard, Platform, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Keyboard, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { AccentContext } from './theme/contexts';
 import { useTheme } from './theme/use-theme';
+import { useAndroidBack } from './use-android-back';
 
 interface BottomModalProps extends Omit<BottomSheetModalProps, 'children' | 'onDismiss' | 'style'> {
   /** The least space between the modal and each side of the window. */
@@ -25,20 +26,12 @@ export function BottomModal({ sideMargin = 0, onClose, children, ...modalProps }
   const insets = useSafeAreaInsets();
   const { width } = useWindowDimensions();
   const modalRef = useRef<BottomSheetModal>(null);
+  useAndroidBack(onClose);
 
   useEffect(() => {
     Keyboard.dismiss();
     modalRef.current?.present();
   }, []);
-
-  useEffect(() => {
-    if (Platform.OS !== 'android') return;
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      onClose();
-      return true;
-    });
-    return () => subscription.remove();
-  }, [onClose]);
 
   function reportDismissal() {
     // The library also reports the exit animation after an unmount, when the owner may have opened another modal.
@@ -60,8 +53,11 @@ export function BottomModal({ sideMargin = 0, onClose, children, ...modalProps }
       style={{ marginHorizontal: Math.max(sideMargin, (width - size.maxModalWidth) / 2) }}
       {...modalProps}
     >
-      {/* The modal renders in a portal, outside the screen's contexts. */}
-      <AccentContext value={accentName}>{children}</AccentContext>
+      {/* While it slides out, the content is still there, and a second tap would repeat its action. */}
+      <View onStartShouldSetResponderCapture={() => modalRef.current === null} style={styles.content}>
+        {/* The modal renders in a portal, outside the screen's contexts. */}
+        <AccentContext value={accentName}>{children}</AccentContext>
+      </View>
     </BottomSheetModal>
   );
 }
@@ -91,4 +87,5 @@ function ModalContainer({ children }: PropsWithChildren) {
 
 const styles = StyleSheet.create({
   container: { pointerEvents: 'box-none' },
+  content: { flex: 1 },
 });

@@ -16,7 +16,7 @@ interface ReplaceDefinitionConfirmationProps {
 export function ReplaceDefinitionConfirmation({ definition, ...handlers }: ReplaceDefinitionConfirmationProps) {
   const definitions = useDefinitionsStore((state) => state.definitions);
   const dependants = collectDependants(definition, definitions);
-  const dependantsWarning = dependants.length === 0 ? '' : `${describeDependants(dependants)} it and will change. `;
+  const dependantsWarning = dependants.length === 0 ? '' : `${describeDependants(dependants)} it and will change.\n`;
   return (
     <Confirmation
       {...handlers}

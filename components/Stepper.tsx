@@ -49,7 +49,7 @@ interface StepButtonProps extends Pick<StepperProps, 'accessibilityLabel' | 'onC
 function StepButton({ icon, accessibilityLabel, targetValue, onChange }: StepButtonProps) {
   const styles = useThemedStyles(buildStyles);
   const { haptics } = useServices();
-  const repeatProps = usePressRepeat(selectTargetValue);
+  const repeatProps = usePressRepeat(selectTargetValue, targetValue !== undefined);
 
   function selectTargetValue() {
     if (targetValue === undefined) return;

@@ -52,7 +52,7 @@ export function ValueView({
         <MathDrawing {...fitted} color={theme.color[color]} />
       ) : (
         <ControlText variant="labelMedium" color={color} style={{ fontSize: 0.85 * size }}>
-          {text}
+          {text.slice(0, MAX_TYPESET_LENGTH)}
         </ControlText>
       )}
     </View>

@@ -10,9 +10,11 @@ interface PressRepeatProps {
 }
 
 /** Returns the `Pressable` props that call `onRepeat` at a fixed interval while the control is held. */
-export function usePressRepeat(onRepeat: () => void): PressRepeatProps {
+export function usePressRepeat(onRepeat: () => void, isEnabled = true): PressRepeatProps {
   const [isHeld, setIsHeld] = useState(false);
   const repeatPress = useEffectEvent(onRepeat);
+  // A control that becomes disabled while it is held may not report its release.
+  if (isHeld && !isEnabled) setIsHeld(false);
 
   useEffect(() => {
     if (!isHeld) return;

@@ -49,7 +49,7 @@ export function DefinitionChips({ target }: { target: KeypadTarget }) {
             onPress={() => target.getState().runCommand(createDefinitionCommand(item))}
           />
         ))}
-        {definitions.length === 0 && (
+        {items.length === 0 && (
           <Chip isDashed icon="add" label="Define your own" onPress={() => router.navigate('/definitions')} />
         )}
       </ScrollView>

@@ -7,7 +7,7 @@ import type { ScreenshotState } from './types';
 
 const ALL_DEVICES: DeviceName[] = ['phone', 'small', 'landscape', 'tablet'];
 const SETS_TAB = 'Sets, combinatorics and number theory';
-const SLOW_INPUT = 'factor(2^512+1)';
+const SLOW_INPUT = 'Σ(gcd(k,360),k,1,10^9)';
 const entries = createSampleEntries();
 
 async function enterInput(page: Page, input: string): Promise<void> {
@@ -45,6 +45,9 @@ export const STATES: ScreenshotState[] = [
   createInputState('long-result', '50!', SETS_TAB),
   createInputState('words', 'x+1=x'),
   createInputState('matrix', 'inverse([[1,2],[3,4]])', 'Matrix'),
+  createInputState('large-matrix', 'inverse([[2,1,0,0],[1,2,1,0],[0,1,2,1],[0,0,1,2]])'),
+  createInputState('periodic', 'sin(x)=1/2'),
+  createInputState('inequality', '(x-1)/(x+2)>=0'),
   createInputState('syntax-error', 'sin(30)+*3', 'Functions'),
   createInputState('several-unknowns', '2x+3y=6'),
   createInputState('memory', '14*√(8)', 'Memory'),

@@ -63,6 +63,15 @@ describe('commit', () => {
     expect(readStoredData(storage, 'definitions')).toMatchObject([{ name: 'r', body: expected }]);
   });
 
+  it.each([
+    { answer: '7', input: 'r:=Ans+1', labels: ['Insert r'], expected: '8' },
+    { answer: '2*x', input: 'f(x):=Ans', labels: ['Insert f', '3'], expected: '6' },
+  ])('saves $input with the value of Ans', async ({ answer, input, labels, expected }) => {
+    await renderCalculator(input, { data: { draft: { input, answer: { text: answer, angleMode: 'RAD' } } } });
+    await pressControls('Calculate', '9', 'Calculate', ...labels, 'Calculate');
+    expect(screen.getByLabelText(`Result: ${expected}`)).toBeOnTheScreen();
+  });
+
   it('says why a := definition was refused', async () => {
     await renderCalculator('b:=a*2', { data: { definitions: [buildDefinition('a=b+1')] } });
     await pressControls('Calculate');

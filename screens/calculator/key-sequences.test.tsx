@@ -6,7 +6,7 @@ import { pressControls } from '@/test/user-actions';
 
 it.each([
   { input: '1/3+1/6', labels: ['1', 'Divide', '3', 'Plus', '1', 'Divide', '6'], expected: '1 over 2' },
-  { input: 'x^2+1=0', labels: ['x', 'Power', '2', 'Plus', '1', 'Equation', '0'], expected: 'minus i, i' },
+  { input: 'x^2+1=0', labels: ['x', 'Power', '2', 'Plus', '1', 'Equation', '0'], expected: 'i, minus i' },
   {
     input: '∫(x^2,x,0,3)',
     labels: ['Calculus', 'Definite integral', 'x', 'Power', '2', 'Move right', '0', 'Move right', '3'],

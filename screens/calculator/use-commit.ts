@@ -2,7 +2,7 @@ import { useCallback } from 'react';
 
 import { useTransientFlag } from '@/components/use-transient-flag';
 import { useServices } from '@/lib/services';
-import type { CommitOutcome } from '@/stores/calculator/calculator-store';
+import type { CommitOutcome } from '@/stores/calculator/calculator-state';
 import { useStoresContext } from '@/stores/StoresProvider';
 
 /** Returns the two actions that commit the input, with their feedback. `isSaved` is true for a moment after each. */

@@ -12,8 +12,8 @@ export type DisplayMode = Settings['displayMode'];
 export function useDisplayMode(): [DisplayMode, (displayMode: DisplayMode) => void] {
   const savedMode = useSettingsStore((state) => state.settings.displayMode);
   const patchSettings = useSettingsStore((state) => state.patchSettings);
-  const decimalInput = useCalculatorStore(({ evaluation }) =>
-    evaluation.result.prefersDecimal ? evaluation.input : null,
+  const decimalInput = useCalculatorStore(({ evaluation, prefersDecimal }) =>
+    prefersDecimal ? evaluation.input : null,
   );
   const [swappedInput, setSwappedInput] = useState<string | null>(null);
 

@@ -1,3 +1,4 @@
+import { useIsFocused } from 'expo-router';
 import { type ReactNode, useCallback } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -6,6 +7,7 @@ import { Keypad } from '@/components/keypad/Keypad';
 import { KeypadLayout } from '@/components/keypad/KeypadLayout';
 import { useInputMode } from '@/components/keypad/use-input-mode';
 import { TitleBar } from '@/components/TitleBar';
+import { useAndroidBack } from '@/components/use-android-back';
 import { useLayoutSize } from '@/components/use-layout-size';
 import { NEXT_CELL_KEY } from '@/constants/keypad/fixed-rows';
 
@@ -24,6 +26,7 @@ export function CellEditor({ store, ...barProps }: CellEditorProps) {
   const { isKeyboardMode, showKeyboard, showKeypad } = useInputMode();
   const [gridArea, measureGridArea] = useLayoutSize({ width: 0, height: 190 });
   const finishEditing = useCallback(() => store.getState().activateCell(null), [store]);
+  useAndroidBack(useIsFocused() ? finishEditing : null);
 
   const keypad = isKeyboardMode ? (
     <KeyboardAccessory target={store} onShowKeypad={showKeypad} />

@@ -6,7 +6,8 @@ import { COMMIT_BUDGET_MS } from '@/lib/engine/budgets';
 import type { Engine } from '@/lib/engine/types';
 import type { Calculation } from '@/lib/history/entry';
 import { createValueCommand } from '@/lib/insertion/commands';
-import { ANSWER_NAME, type ContextStores, readEvaluationContext } from '@/stores/calculator/evaluation-context';
+import { ANSWER_NAME } from '@/stores/calculator/answer';
+import { type ContextStores, readEvaluationContext } from '@/stores/calculator/evaluation-context';
 
 import { type CellPosition, createCells, getNextCell, isSameCell, type MatrixDraft } from './matrix-draft';
 

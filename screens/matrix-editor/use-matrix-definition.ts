@@ -1,7 +1,8 @@
 import { useMemo } from 'react';
 import { useStore } from 'zustand';
 
-import { type DefinitionCandidate, validateDefinition } from '@/lib/definitions/validate';
+import { createOverwritingCandidate } from '@/lib/definitions/overwrite';
+import { validateDefinition } from '@/lib/definitions/validate';
 import { useServices } from '@/lib/services';
 import { useDefinitionsStore } from '@/stores/hooks';
 
@@ -21,14 +22,7 @@ export function useMatrixDefinition(store: MatrixStore, savedMatrices: readonly 
     () => savedMatrix && formatMatrixLiteral(savedMatrix, definitions),
     [savedMatrix, definitions],
   );
-  const candidate: DefinitionCandidate = {
-    type: 'variable',
-    name: draft.name,
-    params: [],
-    body,
-    id: savedDefinition?.id,
-    description: savedDefinition?.description,
-  };
+  const candidate = createOverwritingCandidate({ type: 'variable', name: draft.name, params: [], body }, definitions);
 
   function reportError(error: MatrixError) {
     haptics.playEffect('error');

@@ -1,50 +1,18 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { applyCommand, createEditorState } from '@/editor/state';
-import type { EditorCommand, EditorState } from '@/editor/types';
-import { type EngineDefinition, IDLE_RESULT, type ResultAction, type StoredValue } from '@/engine/protocol';
-import { collectUsedDefinitions } from '@/lib/definitions/dependencies';
-import { type DefinitionCandidate, type DefinitionError, validateDefinition } from '@/lib/definitions/validate';
+import type { EditorCommand } from '@/editor/types';
+import { IDLE_RESULT, type StoredValue } from '@/engine/protocol';
+import { createOverwritingCandidate, findOverwrittenDefinition } from '@/lib/definitions/overwrite';
 import type { Engine } from '@/lib/engine/types';
 import { createDefinitionCommand, createValueCommand } from '@/lib/insertion/commands';
-import type { Definition } from '@/lib/storage/definitions-format';
 
 import type { HistoryState } from '../history-store';
+import { getDefinitionToSave, usesAnswer } from './answer';
+import type { CalculatorState, CommitOutcome } from './calculator-state';
 import { resolveContinuation } from './continuation';
-import { ANSWER_NAME, type ContextStores, readEvaluationContext } from './evaluation-context';
+import { type ContextStores, readEvaluationContext } from './evaluation-context';
 import { createLiveEvaluator, type Evaluation } from './live-evaluator';
-
-/** `pending` is a commit that was superseded, had no input, or waits for a confirmation. */
-export type CommitOutcome = 'saved' | 'refused' | 'pending';
-
-export interface CalculatorState {
-  editor: EditorState;
-  /** Always belongs to the current input, settings and definitions. */
-  evaluation: Evaluation;
-  /** True from a commit, M+ or M− until the next command, which may start a new input. */
-  isFinished: boolean;
-  /** The reason why the `:=` definition of `evaluation` was not saved. */
-  definitionError: DefinitionError | null;
-  /** The definition that a commit would overwrite, while the user is asked about it. */
-  conflictingDefinition: Definition | null;
-
-  runCommand(command: EditorCommand): void;
-  /** Replaces the input, and evaluates it even when it is unchanged. Undo restores the previous input. */
-  loadInput(text: string): void;
-  /** Inserts an earlier input as one operand or, when no input is in progress, as the whole input. */
-  insertText(text: string): void;
-  insertValue(value: StoredValue): void;
-  insertDefinition(definition: Pick<EngineDefinition, 'name' | 'params'>): void;
-  runResultAction(action: ResultAction): void;
-  /** Resolves to the result of the input, or to null when the input changes first. */
-  evaluateInput(): Promise<Evaluation | null>;
-  /** Like `evaluateInput`; a successful result also becomes `Ans`, and the next value key starts a new input. */
-  finishInput(): Promise<Evaluation | null>;
-  /** Finishes the input, saves its `:=` definition, and adds it to history. */
-  commitInput(): Promise<CommitOutcome>;
-  confirmOverwrite(): CommitOutcome;
-  cancelOverwrite(): void;
-}
 
 interface CalculatorStoreOptions extends ContextStores {
   engine: Engine;
@@ -56,10 +24,13 @@ export function createCalculatorStore(options: CalculatorStoreOptions) {
   /** `Ans` as the input reads it. A commit changes `Ans`, which must not change the result on display. */
   let inputAnswer = draft.getState().draft.answer;
   let committedEvaluation: Evaluation | null = null;
+  /** The answers that were shown as decimals. An answer is stored exact, which alone does not tell. */
+  const decimalAnswers = new WeakSet<StoredValue>();
 
   const store: StoreApi<CalculatorState> = createStore<CalculatorState>()((set, get) => ({
     editor: createEditorState(draft.getState().draft.input),
     evaluation: { ...readEvaluationContext(options), input: '', result: IDLE_RESULT, isLive: true },
+    prefersDecimal: false,
     isFinished: false,
     definitionError: null,
     conflictingDefinition: null,
@@ -94,9 +65,26 @@ export function createCalculatorStore(options: CalculatorStoreOptions) {
   const evaluator = createLiveEvaluator({
     engine,
     getRequest: () => ({ ...readEvaluationContext(options, inputAnswer), input: store.getState().editor.text }),
-    onChange: (evaluation) =>
-      store.setState({ evaluation, isFinished: false, definitionError: null, conflictingDefinition: null }),
+    onChange: publishEvaluation,
   });
+
+  function decideDecimalPreference(evaluation: Evaluation): boolean {
+    const { status, exact, approx, prefersDecimal } = evaluation.result;
+    // Between two results the toggle stays where it is, instead of sliding back and forth on each keystroke.
+    if (status !== 'ok' && status !== 'idle') return store.getState().prefersDecimal;
+    if (exact === '' || approx === null) return false;
+    return prefersDecimal || (inputAnswer !== null && decimalAnswers.has(inputAnswer) && usesAnswer(evaluation));
+  }
+
+  function publishEvaluation(evaluation: Evaluation) {
+    store.setState({
+      evaluation,
+      prefersDecimal: decideDecimalPreference(evaluation),
+      isFinished: false,
+      definitionError: null,
+      conflictingDefinition: null,
+    });
+  }
 
   function runCommand(command: EditorCommand) {
     const { editor, evaluation, isFinished } = store.getState();
@@ -131,7 +119,9 @@ export function createCalculatorStore(options: CalculatorStoreOptions) {
   function markFinished(evaluation: Evaluation) {
     store.setState({ isFinished: true });
     const answer = evaluation.result.storedValue;
-    if (answer !== null) draft.getState().patchDraft({ answer });
+    if (answer === null) return;
+    if (store.getState().prefersDecimal) decimalAnswers.add(answer);
+    draft.getState().patchDraft({ answer });
   }
 
   async function commitInput(): Promise<CommitOutcome> {
@@ -144,34 +134,23 @@ export function createCalculatorStore(options: CalculatorStoreOptions) {
       markFinished(evaluation);
       return 'saved';
     }
-    const conflictingDefinition = findConflict(evaluation.result.definition);
+    const definition = getDefinitionToSave(evaluation);
+    const conflictingDefinition =
+      definition && findOverwrittenDefinition(definition, definitions.getState().definitions);
     store.setState({ conflictingDefinition });
     return conflictingDefinition === null ? saveEvaluation(evaluation) : 'pending';
   }
 
-  function findSavedDefinition(name: string) {
-    return definitions.getState().definitions.find((definition) => definition.name === name);
-  }
-
-  function createCandidate(definition: EngineDefinition): DefinitionCandidate {
-    const savedDefinition = findSavedDefinition(definition.name);
-    return { ...definition, id: savedDefinition?.id, description: savedDefinition?.description };
-  }
-
-  /** An invalid definition overwrites nothing, so it has no conflict. */
-  function findConflict(definition: EngineDefinition | null): Definition | null {
-    if (definition === null) return null;
-    const errors = validateDefinition(createCandidate(definition), definitions.getState().definitions);
-    return errors.length === 0 ? (findSavedDefinition(definition.name) ?? null) : null;
-  }
-
   function saveEvaluation(evaluation: Evaluation): CommitOutcome {
-    const { definition } = evaluation.result;
+    const definition = getDefinitionToSave(evaluation);
     if (definition !== null) {
-      const definitionError = definitions.getState().saveDefinition(createCandidate(definition));
+      const definitionError = definitions
+        .getState()
+        .saveDefinition(createOverwritingCandidate(definition, definitions.getState().definitions));
       // Saving schedules a new evaluation, which would only repeat this one.
       evaluator.cancelEvaluation();
-      store.setState({ evaluation, definitionError });
+      publishEvaluation(evaluation);
+      store.setState({ definitionError });
       if (definitionError !== null) return 'refused';
     }
     markFinished(evaluation);
@@ -187,8 +166,4 @@ export function createCalculatorStore(options: CalculatorStoreOptions) {
   });
   evaluator.scheduleEvaluation();
   return store;
-}
-
-function usesAnswer({ input, definitions }: Evaluation): boolean {
-  return collectUsedDefinitions(input, definitions).some(({ name }) => name === ANSWER_NAME);
 }

@@ -3,7 +3,7 @@ import { applyCommand, createEditorState } from '@/editor/state';
 import type { EditorCommand, EditorValue } from '@/editor/types';
 import type { EngineDefinition } from '@/engine/protocol';
 
-import { ANSWER_NAME } from './evaluation-context';
+import { ANSWER_NAME } from './answer';
 
 interface FinishedInput {
   editor: EditorValue;

@@ -6,8 +6,7 @@ import { createStoredVariable } from '@/lib/definitions/stored-variable';
 import type { DefinitionsState } from '../definitions-store';
 import type { DraftState } from '../draft-store';
 import type { SettingsState } from '../settings-store';
-
-export const ANSWER_NAME = 'Ans';
+import { ANSWER_NAME } from './answer';
 
 export interface ContextStores {
   settings: StoreApi<SettingsState>;

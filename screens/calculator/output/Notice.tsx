@@ -1,3 +1,4 @@
+import { useIsFocused } from 'expo-router';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
@@ -25,7 +26,7 @@ interface NoticeProps {
 export function Notice({ tone, title, hint, shouldShake, onPress }: NoticeProps) {
   const styles = useThemedStyles(buildStyles);
   const { isCompact } = useWindowClass();
-  useAnnouncement(title);
+  useAnnouncement(useIsFocused() ? title : null);
   const cardStyle = [styles.card, isCompact && styles.compactCard];
   const content = (
     <>

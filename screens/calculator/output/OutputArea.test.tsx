@@ -64,6 +64,12 @@ describe('the Exact/Decimal toggle', () => {
     expect(readStoredData(storage, 'settings').displayMode).toBe('decimalFirst');
   });
 
+  it('stays on Decimal when an operator continues from a decimal result', async () => {
+    await renderCalculator('19.99*3');
+    await pressControls('Calculate', 'Plus', '5', 'Calculate');
+    expect(screen.getByLabelText('Result: 64.97')).toBeOnTheScreen();
+  });
+
   it('starts on Decimal for an input with a decimal point, and swaps in one tap', async () => {
     await renderCalculator('19.99*3');
     expect(screen.getByLabelText('Result: 59.97')).toBeOnTheScreen();
@@ -91,7 +97,7 @@ describe('an error', () => {
     await renderCalculator('y-2x=0');
     await pressControls('Solve for y');
     await advanceTime(300);
-    expect(screen.getByLabelText('Result: 2 x')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Result: 2 times x')).toBeOnTheScreen();
   });
 });
 

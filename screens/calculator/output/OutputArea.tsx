@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import { getActiveHint } from '@/editor/inspect';
+import type { Evaluation } from '@/stores/calculator/live-evaluator';
 import { useCalculatorStore } from '@/stores/hooks';
 
 import { ErrorOutput } from './ErrorOutput';
@@ -16,11 +17,12 @@ type OutputAreaProps = Omit<ResultOutputProps, 'evaluation'>;
 /** The part of the display under the input. Only a long error message makes it taller than `size`. */
 export function OutputArea(props: OutputAreaProps) {
   const isFinished = useCalculatorStore((state) => state.isFinished);
+  const hasNotice = useCalculatorStore((state) => state.definitionError !== null || hasVisibleError(state.evaluation));
   const isSaved = props.isSaved && isFinished;
   return (
     <View style={[styles.area, { minHeight: props.size.height }]}>
       <OutputContent {...props} isSaved={isSaved} />
-      <OutputStatus isSaved={isSaved} />
+      {!hasNotice && <OutputStatus isSaved={isSaved} />}
     </View>
   );
 }
@@ -36,12 +38,15 @@ function OutputContent(props: OutputAreaProps) {
   }
   if (result.status === 'idle') return <IdleOutput size={props.size} />;
   if (result.status === 'ok') return <ResultOutput {...props} evaluation={evaluation} />;
-
-  const isUnfinished = isLive && result.errorCategory === 'incomplete';
-  if (result.status !== 'evaluating' && !isUnfinished) return <ErrorOutput result={result} isLive={isLive} />;
+  if (hasVisibleError(evaluation)) return <ErrorOutput result={result} isLive={isLive} />;
   const hint = getActiveHint(editor, definitions);
   if (hint !== null) return <TemplateHint hint={hint} />;
-  return isUnfinished ? null : <WorkingIndicator key={input} isLive={isLive} />;
+  return result.status === 'evaluating' && <WorkingIndicator key={input} isLive={isLive} />;
+}
+
+/** Unfinished input is an error only once the user asks for its result. */
+function hasVisibleError({ result, isLive }: Evaluation): boolean {
+  return result.errorMessage !== null && !(isLive && result.errorCategory === 'incomplete');
 }
 
 const styles = StyleSheet.create({

@@ -13,6 +13,7 @@ import {
   PILL_CLEARANCE,
   PILL_WIDTH,
   SECONDARY_FONT_SIZE,
+  SECONDARY_HEIGHT,
   VERTICAL_PADDING,
 } from './result-layout';
 import type { ResultSummary, SummaryLine } from './result-summary';
@@ -30,7 +31,7 @@ interface ResultLinesProps {
 
 export function ResultLines({ summary: { primary, secondary }, area, notesHeight }: ResultLinesProps) {
   const { color, typography } = useTheme();
-  const { fontSize, isSecondaryBeside, isFullWidth } = computeResultLayout({
+  const { fontSize, secondaryFontSize, isSecondaryBeside, isFullWidth } = computeResultLayout({
     area,
     notesHeight,
     primary: measureLine(primary, true),
@@ -54,11 +55,11 @@ export function ResultLines({ summary: { primary, secondary }, area, notesHeight
   const secondaryLine =
     secondary &&
     ('text' in secondary ? (
-      <ControlText variant="resultDecimal" color="displaySecondary">
+      <ControlText variant="resultDecimal" color="displaySecondary" style={{ fontSize: secondaryFontSize }}>
         {secondary.text}
       </ControlText>
     ) : (
-      <MathView latex={secondary.latex} size={SECONDARY_FONT_SIZE} color={color.displaySecondary} style={styles.math} />
+      <MathView latex={secondary.latex} size={secondaryFontSize} color={color.displaySecondary} style={styles.math} />
     ));
 
   return (
@@ -68,7 +69,7 @@ export function ResultLines({ summary: { primary, secondary }, area, notesHeight
         {isSecondaryBeside && <View style={styles.lineBeside}>{secondaryLine}</View>}
       </ScrollingLine>
       <View style={[styles.besidePill, hasLineBelow && styles.lineBelow, bottomSpacing]}>
-        {hasLineBelow && <ScrollingLine>{secondaryLine}</ScrollingLine>}
+        {hasLineBelow && <ScrollingLine style={styles.secondaryLine}>{secondaryLine}</ScrollingLine>}
       </View>
     </View>
   );
@@ -83,6 +84,7 @@ function measureLine(line: SummaryLine, bold: boolean): Size {
 const styles = StyleSheet.create({
   lines: { paddingVertical: VERTICAL_PADDING },
   primaryLine: { flexGrow: 3 },
+  secondaryLine: { minHeight: SECONDARY_HEIGHT },
   lineBelow: { flexGrow: 1 },
   lineBeside: { marginLeft: LINE_GAP / 2 },
   math: { padding: GLYPH_OVERHANG },

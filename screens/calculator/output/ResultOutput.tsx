@@ -1,3 +1,4 @@
+import { useIsFocused } from 'expo-router';
 import { useMemo } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 
@@ -8,6 +9,7 @@ import { Touchable } from '@/components/Touchable';
 import { useAnnouncement } from '@/components/use-announcement';
 import type { Size } from '@/components/use-layout-size';
 import { useOpenResultDetail } from '@/components/use-open-result-detail';
+import { useWindowClass } from '@/components/use-window-class';
 import type { Evaluation } from '@/stores/calculator/live-evaluator';
 import { useCalculatorStore, useSettingsStore } from '@/stores/hooks';
 
@@ -31,11 +33,17 @@ export function ResultOutput({ evaluation, size, displayMode, hasLiveSteps, isSa
   const { notation, showSteps } = useSettingsStore((state) => state.settings);
   const isFinished = useCalculatorStore((state) => state.isFinished);
   const openResultDetail = useOpenResultDetail();
-  const summary = useMemo(() => summarizeResult(result, displayMode, notation), [result, displayMode, notation]);
+  const isFocused = useIsFocused();
+  const maxMatrixRowCount = useWindowClass().isCompact ? 3 : 4;
+  const summary = useMemo(
+    () => summarizeResult(result, { displayMode, notation, maxMatrixRowCount }),
+    [result, displayMode, notation, maxMatrixRowCount],
+  );
   const notes = listDisplayNotes(result, isFinished);
   const label = `Result: ${summary.primary.speech}`;
   const hasStepsToOpen = showSteps && !hasLiveSteps && result.steps.length > 0;
-  useAnnouncement(isFinished && !isSaved ? null : `${isSaved ? 'Saved. ' : ''}${label}`);
+  const shouldAnnounce = isFocused && (isSaved || !isFinished);
+  useAnnouncement(shouldAnnounce ? `${isSaved ? 'Saved. ' : ''}${label}` : null);
 
   function openDetail() {
     Keyboard.dismiss();

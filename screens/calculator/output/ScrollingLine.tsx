@@ -28,6 +28,7 @@ export function ScrollingLine({ style, children }: ScrollingLineProps) {
         onScroll={({ nativeEvent: { contentOffset, layoutMeasurement, contentSize } }) =>
           setIsAtEnd(contentOffset.x + layoutMeasurement.width >= contentSize.width - WIDTH_TOLERANCE)
         }
+        style={styles.viewport}
         contentContainerStyle={styles.content}
       >
         {children}
@@ -43,6 +44,7 @@ export function ScrollingLine({ style, children }: ScrollingLineProps) {
 
 const styles = StyleSheet.create({
   line: { flexDirection: 'row', alignItems: 'center', gap: 2 },
+  viewport: { flex: 1 },
   content: { alignItems: 'center', gap: 6 },
   hidden: { opacity: 0 },
 });

@@ -5,6 +5,7 @@ export const SECONDARY_FONT_SIZE = 18;
 const MIN_WIDE_FONT_SIZE = 18;
 /** Taller math takes height from the input. */
 const MIN_TALL_FONT_SIZE = 14;
+const MIN_SECONDARY_FONT_SIZE = 13;
 /** The width of the white pill and the gap before it. */
 export const PILL_WIDTH = 94;
 
@@ -27,8 +28,9 @@ interface ResultMeasurements {
   notesHeight: number;
 }
 
-export interface ResultLayout {
+interface ResultLayout {
   fontSize: number;
+  secondaryFontSize: number;
   isSecondaryBeside: boolean;
   /** True when the primary line is above the pill and may use the area's whole width. */
   isFullWidth: boolean;
@@ -38,6 +40,7 @@ export interface ResultLayout {
 export function computeResultLayout({ area, primary, secondaryWidth, notesHeight }: ResultMeasurements): ResultLayout {
   const isStacked = primary.height > MAX_SINGLE_LINE_HEIGHT_EM;
   const maxFontSize = isStacked ? 32 : 38;
+  const scaleBelow = Math.min(1, (area.width - PILL_WIDTH - 2 * GLYPH_OVERHANG) / secondaryWidth);
 
   function measureLayout(isSecondaryBeside: boolean, isFullWidth: boolean) {
     const heightBelow = notesHeight + (secondaryWidth > 0 && !isSecondaryBeside ? SECONDARY_HEIGHT : 0);
@@ -54,6 +57,9 @@ export function computeResultLayout({ area, primary, secondaryWidth, notesHeight
         Math.max(sizeForWidth, MIN_WIDE_FONT_SIZE),
         Math.max(sizeForHeight, minSizeForHeight),
       ),
+      secondaryFontSize: isSecondaryBeside
+        ? SECONDARY_FONT_SIZE
+        : Math.max(MIN_SECONDARY_FONT_SIZE, scaleBelow * SECONDARY_FONT_SIZE),
       isSecondaryBeside,
       isFullWidth,
     };

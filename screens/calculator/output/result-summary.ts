@@ -4,7 +4,7 @@ import { getResultLines, type ResultLine } from '@/lib/result-display';
 
 import type { DisplayMode } from '../use-display-mode';
 
-const MAX_MATRIX_ROW_COUNT = 4;
+const PLAIN_FRACTION_PATTERN = /^(-?)\\frac\{([\d\\,]+)\}\{([\d\\,]+)\}$/;
 
 export type SummaryLine = { speech: string } & ({ latex: string } | { text: string });
 
@@ -14,7 +14,17 @@ export interface ResultSummary {
   secondary: SummaryLine | null;
 }
 
-export function summarizeResult(result: EvalResult, displayMode: DisplayMode, notation: Notation): ResultSummary {
+interface SummaryOptions {
+  displayMode: DisplayMode;
+  notation: Notation;
+  /** A matrix with more rows is named by its size. */
+  maxMatrixRowCount: number;
+}
+
+export function summarizeResult(
+  result: EvalResult,
+  { displayMode, notation, maxMatrixRowCount }: SummaryOptions,
+): ResultSummary {
   const { exact, decimal } = getResultLines(result, notation);
   const orderedLines = displayMode === 'exactFirst' ? [exact, decimal] : [decimal, exact];
   // Two matrices do not fit, so the toggle alone reaches a matrix's other form.
@@ -22,8 +32,9 @@ export function summarizeResult(result: EvalResult, displayMode: DisplayMode, no
     .filter((line) => line !== null)
     .slice(0, result.matrixCells === null ? 2 : 1);
   if (result.isVerbal || firstLine === undefined) return { primary: createTextLine(result.exact), secondary: null };
-  const matrixName = nameLargeMatrix(result);
-  if (matrixName !== null) return { primary: matrixName, secondary: null };
+  const matrixRows = result.matrixCells ?? [];
+  if (matrixRows.length > maxMatrixRowCount)
+    return { primary: createTextLine(`${matrixRows.length} × ${matrixRows[0].length} matrix`), secondary: null };
 
   const isFirstRounded = firstLine === decimal && (result.isApproxRounded || exact === null);
   const isSecondRounded = secondLine === decimal && result.isApproxRounded;
@@ -58,14 +69,9 @@ function countSolutions({ solutionDetails }: EvalResult): SummaryLine | null {
   return isCountable ? createTextLine(`${solutionDetails.length} solutions`) : null;
 }
 
-function nameLargeMatrix({ matrixCells }: EvalResult): SummaryLine | null {
-  if (matrixCells === null) return null;
-  const [rowCount, columnCount] = [matrixCells.length, matrixCells[0].length];
-  return rowCount > MAX_MATRIX_ROW_COUNT ? createTextLine(`${rowCount} × ${columnCount} matrix`) : null;
-}
-
+/** Keeps `line` one line high: a plain fraction gets a slash, and any other one the small text style. */
 function compactLine(line: ResultLine): ResultLine {
-  return { ...line, latex: `\\textstyle ${line.latex}` };
+  return { ...line, latex: `\\textstyle ${line.latex.replace(PLAIN_FRACTION_PATTERN, '$1$2/$3')}` };
 }
 
 function createTextLine(text: string): SummaryLine {

@@ -1,0 +1,14 @@
+import { pressControls } from '../browser/actions';
+import type { ScreenshotState } from './types';
+
+export const STATES: ScreenshotState[] = [
+  {
+    name: 'render-error',
+    async prepare(page) {
+      // The steppers in Settings call this method while they render.
+      await page.evaluate('delete Array.prototype.findLast');
+      await pressControls(page, 'Settings');
+      await page.getByText('Something went wrong').waitFor();
+    },
+  },
+];
