@@ -52,7 +52,7 @@ function listDivisionSteps(integer: bigint, [power, ...laterPowers]: readonly Pr
     power.multiplicity === 1n ? 'divideByPrime' : 'divideByPrimePower',
     createEquation(createNumber(integer), createProduct(...factors)),
     {
-      parameters: { prime: createNumber(power.prime), count: Number(power.multiplicity) },
+      parameters: { prime: createNumber(power.prime) },
     },
   );
   return [step, ...listDivisionSteps(cofactor, laterPowers)];

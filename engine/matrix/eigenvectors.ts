@@ -6,7 +6,6 @@ import { joinWithCommas } from '@/engine/derivation/worked-line';
 import {
   createEquation,
   createList,
-  createNumber,
   createProduct,
   createQuotient,
   createSum,

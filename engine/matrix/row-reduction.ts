@@ -15,7 +15,7 @@ interface Position {
   readonly columnIndex: number;
 }
 
-export interface EchelonForm extends AugmentedMatrix {
+interface EchelonForm extends AugmentedMatrix {
   /** The pivot of each non-zero row, with its value before scaling. A value with an unknown is assumed non-zero. */
   readonly pivots: readonly { readonly columnIndex: number; readonly value: Expression }[];
   readonly swapCount: number;

@@ -20,7 +20,7 @@ export interface AugmentedMatrix {
 }
 
 /** The row at `rowIndex` gains `multiplier` times the pivot row. */
-export interface RowAddition {
+interface RowAddition {
   readonly rowIndex: number;
   readonly multiplier: Expression;
 }
@@ -69,7 +69,7 @@ export function createSwapStep(state: AugmentedMatrix, firstIndex: number, secon
 }
 
 export function createScalingStep(state: AugmentedMatrix, rowIndex: number, factor: Expression): DerivationStep {
-  const operation = formatRowReplacement(rowIndex, createProduct(factor, createRowSymbol(rowIndex)));
+  const operation = formatRowReplacement(rowIndex, createProduct(markChanged(factor), createRowSymbol(rowIndex)));
   return createStep('divideRow', createLine(operation, state, [rowIndex]), { parameters: { row: rowIndex + 1 } });
 }
 
@@ -83,7 +83,7 @@ export function createEliminationStep(
   const sourceSymbol = createRowSymbol(pivot.rowIndex);
   const rowIndexes = additions.map(({ rowIndex }) => rowIndex);
   const operations = additions.map(({ rowIndex, multiplier }) => {
-    const addend = equalsNumber(multiplier, 1) ? sourceSymbol : createProduct(multiplier, sourceSymbol);
+    const addend = equalsNumber(multiplier, 1) ? sourceSymbol : createProduct(markChanged(multiplier), sourceSymbol);
     return formatRowReplacement(rowIndex, createSum(createRowSymbol(rowIndex), addend));
   });
   if (additions.length === 1)

@@ -10,7 +10,7 @@ import type { CallNode, Expression } from '@/engine/expression/types';
 import { isRealValue } from '@/engine/numeric/sign';
 
 import { addProducts, createCellProduct, simplifyCell } from './cells';
-import { listIndexes } from './matrix';
+import { createMatrixNode, listIndexes, transposeMatrix } from './matrix';
 import { describeShapes, readMatrix, readVector } from './operands';
 import { createProductSum } from './product';
 
@@ -39,7 +39,10 @@ export function deriveCrossProduct({ name, args }: CallNode): Derivation {
   );
   return {
     result,
-    steps: [createStep('crossProduct', createList(calculations)), createStep('simplifyEntries', result)],
+    steps: [
+      createStep('crossProduct', createMatrixNode(transposeMatrix([calculations]))),
+      createStep('simplifyEntries', result),
+    ],
   };
 }
 

@@ -33,7 +33,7 @@ export const DISCRETE_RULES = {
   },
 
   divideByPrime: { title: 'Divide by the prime {prime}' },
-  divideByPrimePower: { title: 'Divide by the prime {prime}, {count} times' },
+  divideByPrimePower: { title: 'Divide by the prime {prime} as often as possible' },
   collectPrimeFactors: { title: 'Write the primes as a product' },
   noPrimeDivisor: { title: 'No prime up to the square root divides {n}, so it is prime' },
   hasProperDivisor: { title: '{n} is divisible by {divisor}, so it is not prime' },
