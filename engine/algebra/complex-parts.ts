@@ -1,12 +1,14 @@
 import { createCall, createProduct, createSum, IMAGINARY_UNIT, ZERO } from '@/engine/expression/create';
 import { containsConstant, getFactors, getTerms, isCallTo, isConstantNamed } from '@/engine/expression/inspect';
 import { addExpressions, divideExpressions, multiplyExpressions } from '@/engine/expression/normal-form';
+import { countNodes } from '@/engine/expression/traverse';
 import type { Expression } from '@/engine/expression/types';
 
 import { estimateExpansionSize } from './expansion-size';
 import { expandExpression } from './polynomial';
 
 const MAX_TERM_COUNT = 200;
+const MAX_OPERAND_NODE_COUNT = 40;
 
 export interface ComplexParts {
   readonly real: Expression;
@@ -50,4 +52,9 @@ export function readPolarScale(value: Expression): Expression | null {
     if (sign.kind === 'number' && sign.value.abs().equals(1)) return scale;
   }
   return null;
+}
+
+/** The form a+bi of a function repeats its non-real `operand`, so without a limit nested calls would grow exponentially. */
+export function isTooLongToSplit(operand: Expression): boolean {
+  return countNodes(operand) > MAX_OPERAND_NODE_COUNT && containsConstant(operand, 'i');
 }

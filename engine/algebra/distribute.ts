@@ -7,7 +7,7 @@ import type { Expression, SumNode } from '@/engine/expression/types';
 export const MAX_PARTIAL_PRODUCT_COUNT = 36;
 
 /** The factors of one term of an expansion, before they are multiplied. */
-export type PartialProduct = readonly Expression[];
+type PartialProduct = readonly Expression[];
 
 /** Reads `factor` as a sum raised to a positive integer, or returns null. */
 export function readPowerOfSum(factor: Expression): { sum: SumNode; exponent: number } | null {

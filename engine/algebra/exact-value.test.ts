@@ -121,3 +121,15 @@ it.each([
 ])('rejects the argument of %s', (input, expectedMessage) => {
   expect(evaluateInput(input).errorMessage).toBe(expectedMessage);
 });
+
+it('does not take a root of an unknown for real', () => {
+  expect(evaluateInput('im(sqrt(x))').exact).not.toBe('0');
+});
+
+it('does not take a logarithm of a physical constant for real', () => {
+  expect(evaluateInput('im(ln(1-g))').approx).toBe('3.141592654');
+});
+
+it.each(['exp(i*', 'ln(', 'sin('])('keeps 20 nested calls of %s short', (call) => {
+  expect(evaluateInput(`${call.repeat(20)}1+i`).exact.length).toBeLessThan(2000);
+});

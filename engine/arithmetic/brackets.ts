@@ -97,7 +97,9 @@ export function explainBrackets({ node, value }: Operation, evaluate: Evaluator)
     return explainSingleProduct([factors[firstIndex], factors[secondIndex]], evaluate).map((rewrite) => ({
       ...rewrite,
       expression: createProduct(
-        ...factors.with(firstIndex, rewrite.expression).filter((_, index) => index !== secondIndex),
+        ...factors
+          .map((factor, index) => (index === firstIndex ? rewrite.expression : factor))
+          .filter((_, index) => index !== secondIndex),
       ),
     }));
   }

@@ -13,7 +13,7 @@ import { findUnusedName } from '@/engine/expression/variables';
 export const MAX_GENERATOR_DEGREE = 1000n;
 const MAX_ROOT_INDEX = 12n;
 
-export interface GeneratorForm {
+interface GeneratorForm {
   /** The given expressions, with a symbol for each constant, call, radical, exponential and approximation. */
   readonly expressions: readonly Expression[];
   restoreGenerators(expression: Expression): Expression;

@@ -36,7 +36,7 @@ const MAX_ANGLE_TERM_COUNT = 4;
 const MAX_NODE_COUNT = 600;
 
 /** Returns how many single angles the term of an angle holds. */
-export type MultipleCounter = (angleTerm: Expression) => Fraction;
+type MultipleCounter = (angleTerm: Expression) => Fraction;
 
 function listAngleTerms(call: RatioCall): { coefficient: Fraction; rest: Expression }[] {
   return getTerms(expandIfSmall(call.args[0])).map(splitCoefficient);

@@ -10,7 +10,7 @@ import type { RuleId } from '@/engine/wording';
 import { evaluateKnownValues } from '../values/known-values';
 
 /** Returns the raw replacement of `node`, or null when the identity does not apply to it. */
-export type Identity = (node: Expression) => Expression | null;
+type Identity = (node: Expression) => Expression | null;
 
 /** Continues `derivation` with a line that highlights each use of `identity`, and a line that tidies it. */
 export function applyIdentity(derivation: Derivation, ruleId: RuleId, identity: Identity): Derivation {

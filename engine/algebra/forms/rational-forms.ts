@@ -5,6 +5,7 @@ import { getFactors, getInteger, hasNegativeCoefficient, splitCoefficient } from
 import { divideExpressions, multiplyExpressions, negateExpression } from '@/engine/expression/normal-form';
 import { getNumerator } from '@/engine/expression/rational';
 import { splitQuotient } from '@/engine/expression/split';
+import { countNodes } from '@/engine/expression/traverse';
 import type { Expression, SumNode } from '@/engine/expression/types';
 import type { RuleId } from '@/engine/wording';
 
@@ -25,6 +26,7 @@ const MAX_SPARSE_SUM_TERM_COUNT = 40;
 const MAX_DENSE_GENERATOR_COUNT = 2;
 /** The expansion of a single product is shorter only when it has very few terms. */
 const MAX_PRODUCT_TERM_COUNT = 12;
+const MAX_EXPANDED_NODE_COUNT = 400;
 /** The library is slow to factor a long polynomial in several generators. */
 const MAX_MULTIVARIATE_TERM_COUNT = 6;
 const MAX_TRANSCENDENTAL_TERM_COUNT = 3;
@@ -38,6 +40,7 @@ function hasFewGenerators(expression: Expression): boolean {
 }
 
 function hasSmallExpansion(expression: Expression): boolean {
+  if (countNodes(expression) > MAX_EXPANDED_NODE_COUNT) return false;
   const { termCount } = estimateExpansionSize(expression);
   if (expression.kind !== 'sum') return termCount <= MAX_PRODUCT_TERM_COUNT;
   return termCount <= (hasFewGenerators(expression) ? MAX_SUM_TERM_COUNT : MAX_SPARSE_SUM_TERM_COUNT);

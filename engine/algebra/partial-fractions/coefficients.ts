@@ -15,7 +15,7 @@ import { evaluateKnownValues } from '../values/known-values';
 
 import type { TemplateTerm } from './template';
 
-export interface CoefficientProblem {
+interface CoefficientProblem {
   readonly numerator: Expression;
   /** Factored, and of higher degree than `numerator`. */
   readonly denominator: Expression;

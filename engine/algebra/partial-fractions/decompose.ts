@@ -24,7 +24,7 @@ import { buildTemplate, createTemplateSum } from './template';
 
 const MAX_DENOMINATOR_DEGREE = 40;
 
-export interface Decomposition extends Derivation {
+interface Decomposition extends Derivation {
   /** The terms of `result` in a textbook's order: the polynomial part, then the ascending powers of each factor. */
   readonly terms: readonly Expression[];
 }

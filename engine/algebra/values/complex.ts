@@ -18,19 +18,16 @@ import {
 } from '@/engine/expression/create';
 import { equalsNumber, isCallTo, isConstantNamed, splitCoefficient } from '@/engine/expression/inspect';
 import { divideExpressions, multiplyExpressions, subtractExpressions } from '@/engine/expression/normal-form';
-import { countNodes } from '@/engine/expression/traverse';
 import type { CallNode, Expression, PowerNode } from '@/engine/expression/types';
 import { hasFreeVariables } from '@/engine/expression/variables';
-import { computeSign } from '@/engine/numeric/sign';
+import { computeSign, isRealValue } from '@/engine/numeric/sign';
+import { collectDomainConditions } from '@/engine/verify/domain';
 
-import { type ComplexParts, createComplexNumber, splitComplexParts } from '../complex-parts';
+import { type ComplexParts, createComplexNumber, isTooLongToSplit, splitComplexParts } from '../complex-parts';
 import { restoreRatios } from '../forms/trigonometric-products';
 import { createRewrite, type Rewrite } from '../rewrite';
 
 import type { Evaluator } from './types';
-
-/** The form a+bi repeats the base four times, so a larger power is more readable as it is. */
-const MAX_POWER_NODE_COUNT = 40;
 
 function rewriteArgument({ real, imaginary }: ComplexParts): Rewrite | null {
   const [realSign, imaginarySign] = [computeSign(real), computeSign(imaginary)];
@@ -53,9 +50,15 @@ function rewriteArgument({ real, imaginary }: ComplexParts): Rewrite | null {
   );
 }
 
+/** A part without `i` can still be non-real, as ln(1-g) is, and as sqrt(x) is for a negative `x`. */
+function isAlwaysReal(part: Expression): boolean {
+  if (!hasFreeVariables(part)) return isRealValue(part) === true;
+  return collectDomainConditions(part).every(({ operator }) => operator === '≠');
+}
+
 export function rewriteComplexCall({ name, args: [argument] }: CallNode): Rewrite | null {
   const parts = splitComplexParts(argument);
-  if (parts === null) return null;
+  if (parts === null || ![parts.real, parts.imaginary].every(isAlwaysReal)) return null;
   switch (name) {
     case 're':
       return createRewrite('takeRealPart', parts.real);
@@ -93,10 +96,9 @@ export function rewriteComplexPower(power: PowerNode, evaluate: Evaluator): Rewr
   const { base, exponent } = power;
   const [baseParts, exponentParts] = [splitComplexParts(base), splitComplexParts(exponent)];
   if (baseParts === null || exponentParts === null) return null;
-  if (!equalsNumber(baseParts.imaginary, 0)) {
-    if (countNodes(power) > MAX_POWER_NODE_COUNT) return null;
-    if (equalsNumber(exponent, ONE_HALF.value)) return rewriteComplexSquareRoot(base, baseParts);
-  }
+  if (isTooLongToSplit(power)) return null;
+  if (!equalsNumber(baseParts.imaginary, 0) && equalsNumber(exponent, ONE_HALF.value))
+    return rewriteComplexSquareRoot(base, baseParts);
   const { real, imaginary } = exponentParts;
   const [baseModulus, baseAngle] = [createCall('abs', base), createCall('arg', base)].map(evaluate);
   const modulus = createProduct(

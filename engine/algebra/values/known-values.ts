@@ -1,7 +1,8 @@
+import { isNameIn, TRIGONOMETRY_FUNCTIONS } from '@/engine/builtins/functions';
 import { isCallTo } from '@/engine/expression/inspect';
 import { memoizeByNode } from '@/engine/expression/memoize';
 import { normalizeNode } from '@/engine/expression/normal-form';
-import { areIdentical, mapChildren } from '@/engine/expression/traverse';
+import { areIdentical, countNodes, mapChildren } from '@/engine/expression/traverse';
 import type { Expression } from '@/engine/expression/types';
 
 import type { Rewrite } from '../rewrite';
@@ -16,11 +17,15 @@ import { rewriteProduct } from './products';
 import { rewriteComplexOperand } from './rectangular-form';
 import { rewriteRatioCall } from './trigonometry';
 
+/** Several trigonometric rules repeat the argument, so without a limit nested calls would grow exponentially. */
+const MAX_TRIGONOMETRIC_NODE_COUNT = 80;
+
 /** Returns the rule that applies to `node`, whose children are evaluated, or null when `node` is evaluated too. */
 export function findValueRewrite(node: Expression): Rewrite | null {
   if (node.kind === 'product') return rewriteProduct(node);
   if (node.kind === 'power') return rewritePower(node, evaluateKnownValues);
   if (node.kind !== 'call') return null;
+  if (isNameIn(TRIGONOMETRY_FUNCTIONS, node.name) && countNodes(node) > MAX_TRIGONOMETRIC_NODE_COUNT) return null;
   if (isRatioCall(node)) return rewriteRatioCall(node);
   if (isLogarithm(node)) return rewriteLogarithm(node);
   if (isCallTo(node, 'asin', 'acos', 'atan')) return rewriteInverseCircular(node, evaluateKnownValues);

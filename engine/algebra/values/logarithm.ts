@@ -29,7 +29,7 @@ import { areIdentical } from '@/engine/expression/traverse';
 import type { CallNode, Expression, PowerNode } from '@/engine/expression/types';
 import { computeSign } from '@/engine/numeric/sign';
 
-import { createComplexNumber, splitComplexParts } from '../complex-parts';
+import { createComplexNumber, isTooLongToSplit, splitComplexParts } from '../complex-parts';
 import { isNumericConstant } from '../expression-kinds';
 import { readAsPerfectPower } from '../perfect-power';
 import { createRewrite, type Rewrite } from '../rewrite';
@@ -117,6 +117,7 @@ export function rewriteLogarithm(call: LogarithmCall): Rewrite | null {
     if (call.name === 'log')
       return createRewrite('changeLogarithmBase', createQuotient(createCall('ln', argument), createCall('ln', base)));
     if (isInfinite) return createRewrite('useKnownValue', INFINITY);
+    if (isTooLongToSplit(argument)) return null;
     return createRewrite(
       'useComplexLogarithm',
       createComplexNumber(createCall('ln', createCall('abs', argument)), createCall('arg', argument)),

@@ -32,7 +32,7 @@ import type { CallNode, Expression } from '@/engine/expression/types';
 import { hasFreeVariables } from '@/engine/expression/variables';
 import { compareValues, computeFloor, computeSign } from '@/engine/numeric/sign';
 
-import { readPolarScale, splitComplexParts } from '../complex-parts';
+import { isTooLongToSplit, readPolarScale, splitComplexParts } from '../complex-parts';
 import { isNonNegative } from '../non-negative';
 import { createRewrite, type Rewrite } from '../rewrite';
 
@@ -72,7 +72,7 @@ export function rewriteSign({ args: [argument] }: CallNode): Rewrite | null {
   if (hasFreeVariables(argument)) return null;
   const sign = computeSign(argument);
   if (sign !== null) return createRewrite('takeSign', createNumber(sign));
-  return containsConstant(argument, 'i')
+  return containsConstant(argument, 'i') && !isTooLongToSplit(argument)
     ? createRewrite('takeSign', createQuotient(argument, createCall('abs', argument)))
     : null;
 }

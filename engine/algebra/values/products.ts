@@ -7,12 +7,15 @@ import type { Expression, ProductNode } from '@/engine/expression/types';
 import { computeSign } from '@/engine/numeric/sign';
 
 import { readPowerOfSum } from '../distribute';
+import { estimateExpansionSize } from '../expansion-size';
 import { isNumericConstant, isRadicalNumber } from '../expression-kinds';
 import { expandExpression } from '../polynomial';
 import { createRewrite, type Rewrite } from '../rewrite';
 
 import { isRadical } from './conjugate';
 import { isNestedRadical } from './denest';
+
+const MAX_TERM_COUNT = 400;
 
 function replaceFactors(product: ProductNode, factors: readonly Expression[], replacement: Expression): Expression {
   return createProduct(replacement, ...product.factors.filter((factor) => !factors.includes(factor)));
@@ -40,6 +43,7 @@ function rewriteProductOfSums(product: ProductNode): Rewrite | null {
   const sumCount = factors.filter((factor) => factor.kind === 'sum').length;
   // A single bracket stays beside other factors, as in (1+sqrt(5))*x/2.
   if (sumCount < (factors.length === product.factors.length ? 1 : 2)) return null;
+  if (estimateExpansionSize(createProduct(...factors)).termCount > MAX_TERM_COUNT) return null;
   return createRewrite('multiplyOutBrackets', replaceFactors(product, factors, multiplyOut(factors)));
 }
 

@@ -4,7 +4,7 @@ import { negateExpression, raiseToPower } from '@/engine/expression/normal-form'
 import { replaceOutermost } from '@/engine/expression/substitute';
 import type { CallNode, Expression } from '@/engine/expression/types';
 
-import { createComplexNumber, splitComplexParts } from '../complex-parts';
+import { createComplexNumber, isTooLongToSplit, splitComplexParts } from '../complex-parts';
 import { isNumericConstant } from '../expression-kinds';
 import { createRewrite, type Rewrite } from '../rewrite';
 
@@ -12,7 +12,8 @@ import { createPolarProduct } from './complex';
 
 /** Moves `i` out of an exponent or a denominator that has unknowns. `evaluateExact` does this for constants only. */
 export function writeInRectangularForm(node: Expression): Expression | null {
-  if (node.kind !== 'power' || isNumericConstant(node) || !containsConstant(node, 'i')) return null;
+  if (node.kind !== 'power' || isNumericConstant(node) || !containsConstant(node, 'i') || isTooLongToSplit(node))
+    return null;
   const [baseParts, exponentParts] = [splitComplexParts(node.base), splitComplexParts(node.exponent)];
   if (baseParts === null || exponentParts === null) return null;
   if (isConstantNamed(node.base, 'e'))
