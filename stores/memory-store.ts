@@ -16,7 +16,7 @@ import type { ToastState } from './toast-store';
 export type MemoryRegister = 'main' | MemorySlot;
 
 /** An action that refuses a value shows a toast, changes nothing and returns false. */
-export interface MemoryState {
+interface MemoryState {
   memory: Memory;
   setRegister(register: MemoryRegister, value: StoredValue): boolean;
   clearRegister(register: MemoryRegister): void;

@@ -71,6 +71,10 @@ it.each(['f(x)=x^2', 'f(x):=x^2'])('asks for only the right side when the body o
   expect(validateSource(`f(x)=${body}`)[0].message).toBe('Enter only the part after the equals sign.');
 });
 
+it.each(['a=Ans+1', 'f(x)=2ans*x'])('rejects %s, whose value would change with every result', (source) => {
+  expect(validateSource(source)).toMatchObject([{ title: "Ans can't be saved" }]);
+});
+
 it('does not take a parameter for the definition of the same name', () => {
   expect(validateSource('a=f(2)', ['f(a)=a^2'])).toEqual([]);
 });

@@ -2,6 +2,7 @@ import { MAX_DEFINITION_BODY_LENGTH } from '@/engine/builtins/limits';
 import type { EngineDefinition } from '@/engine/protocol';
 import { validateDefinitionName, validateParameterNames } from '@/engine/syntax/name-rules';
 import { parseInput } from '@/engine/syntax/parse';
+import { collectReferencedNames } from '@/engine/syntax/references';
 import type { Definition } from '@/lib/storage/definitions-format';
 
 import { findCycle } from './dependencies';
@@ -84,6 +85,12 @@ function validateDependencies(
   candidate: EngineDefinition,
   otherDefinitions: readonly Definition[],
 ): DefinitionError | null {
+  if (collectReferencedNames(candidate, otherDefinitions).includes('Ans'))
+    return {
+      field: 'body',
+      title: "Ans can't be saved",
+      message: 'It changes with every result. Use its value instead.',
+    };
   // An invalid or duplicate name would make the parser read other names as references to `candidate`.
   if (validateName(candidate, otherDefinitions) !== null) return null;
   const cycle = findCycle(candidate, otherDefinitions);

@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 import type { StoredValue } from '@/engine/protocol';
 
-export const FORMAT_VERSION = 1;
+const FORMAT_VERSION = 1;
 
 /** Describes the data that is stored under one storage key. */
 export interface RecordFormat<Data> {

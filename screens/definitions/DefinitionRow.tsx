@@ -5,7 +5,7 @@ import { AppText } from '@/components/AppText';
 import { Badge } from '@/components/Badge';
 import { openDefinitionForm } from '@/components/definition-form/route';
 import { IconButton } from '@/components/IconButton';
-import { RowMath } from '@/components/RowMath';
+import { MIN_ROW_MATH_WIDTH, RowMath } from '@/components/RowMath';
 import { useThemedStyles } from '@/components/theme/use-theme';
 import { Touchable } from '@/components/Touchable';
 import type { Theme } from '@/constants/theme';
@@ -86,7 +86,14 @@ function buildStyles({ spacing }: Theme) {
       paddingLeft: spacing.large,
       paddingVertical: spacing.medium,
     },
-    line: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between', gap: spacing.medium },
-    stretched: { flex: 1 },
+    line: {
+      flexDirection: 'row',
+      flexWrap: 'wrap',
+      alignItems: 'center',
+      alignContent: 'center',
+      justifyContent: 'space-between',
+      gap: spacing.small,
+    },
+    stretched: { flex: 1, minWidth: MIN_ROW_MATH_WIDTH },
   });
 }

@@ -53,7 +53,7 @@ describe('deleting', () => {
     expect(screen.getAllByTestId('definition')).toHaveLength(1);
   });
 
-  it.each(['b', 'tax', 'rate'])('leaves a dependant showing Undefined: %s', async (name) => {
+  it.each(['b', 'tax', 'interest_rate'])('leaves a dependant showing Undefined: %s', async (name) => {
     await renderDefinitions(`${name}=2`, `total=100*${name}`);
     await pressControls(`Actions for ${name}`, 'Delete', 'Delete');
     expect(screen.getByTestId('definition')).toHaveTextContent(`Undefined: ${name}`, { exact: false });

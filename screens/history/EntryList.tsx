@@ -1,5 +1,5 @@
 import { FlashList, type FlashListRef, type ListRenderItemInfo } from '@shopify/flash-list';
-import { memo, useEffect, useRef } from 'react';
+import { memo, useDeferredValue, useEffect, useRef } from 'react';
 
 import { useScreenContentPadding } from '@/components/ScreenScrollView';
 import { SectionLabel } from '@/components/SectionLabel';
@@ -12,6 +12,9 @@ import type { ListItem } from './list-items';
 /** Each rendered row is typeset again when its highlight changes, so few are kept outside the viewport. */
 const DRAW_DISTANCE = 150;
 
+/** Enough to fill a tall window. FlashList lays out all of its items in each of several passes before it first paints. */
+const INITIAL_ITEM_COUNT = 30;
+
 interface EntryListProps {
   items: readonly ListItem[];
   searchTerm: string;
@@ -21,6 +24,7 @@ interface EntryListProps {
 
 export const EntryList = memo(function EntryList({ items, ...rowProps }: EntryListProps) {
   const padding = useScreenContentPadding();
+  const listedItems = useDeferredValue(items, items.slice(0, INITIAL_ITEM_COUNT));
   const listRef = useRef<FlashListRef<ListItem>>(null);
 
   useEffect(() => {
@@ -37,7 +41,7 @@ export const EntryList = memo(function EntryList({ items, ...rowProps }: EntryLi
   return (
     <FlashList
       ref={listRef}
-      data={items}
+      data={listedItems}
       drawDistance={DRAW_DISTANCE}
       renderItem={renderItem}
       keyExtractor={(item) => item.key}
