@@ -1,8 +1,7 @@
 import { createList, createSymbol } from '@/engine/expression/create';
 import type { Expression } from '@/engine/expression/types';
 
-import { convertFromMathJson } from './from-math-json';
-import { runWithCas } from './library';
+import { evaluateMathJson } from './evaluate';
 import { convertToMathJson } from './to-math-json';
 
 /**
@@ -17,10 +16,6 @@ export function computeGroebnerBasis(
     convertToMathJson(createList(items)),
   );
   if (generators === null || symbols === null) return null;
-  const basis = convertFromMathJson(
-    runWithCas(
-      (engine) => engine.expr(['GroebnerBasis', generators, symbols, { dict: { order: 'lex' } }]).evaluate().json,
-    ),
-  );
+  const basis = evaluateMathJson(['GroebnerBasis', generators, symbols, { dict: { order: 'lex' } }]);
   return basis?.kind === 'list' ? basis.items : null;
 }

@@ -2,9 +2,9 @@ import { UnsolvedError } from '@/engine/derivation/errors';
 import type { ComputeContext } from '@/engine/derivation/types';
 import { getInteger } from '@/engine/expression/inspect';
 import { normalizeExpression } from '@/engine/expression/normal-form';
-import { containsNode } from '@/engine/expression/traverse';
-import type { Expression } from '@/engine/expression/types';
-import { containsVariable, findUnusedName } from '@/engine/expression/variables';
+import { containsNode, getChildren, listSubexpressions } from '@/engine/expression/traverse';
+import type { Expression, PowerNode } from '@/engine/expression/types';
+import { containsVariable, findUnusedName, hasFreeVariables } from '@/engine/expression/variables';
 
 import type { SolveContext } from './types';
 
@@ -29,4 +29,11 @@ export function createRealContext(statement: Expression, variable: string, conte
 export function requireSolved<Result>(result: Result | null): Result {
   if (result === null) throw new UnsolvedError('solveUnsolved');
   return result;
+}
+
+/** Lists the powers that have an unknown in both base and exponent. */
+export function listVariablePowers(statement: Expression): PowerNode[] {
+  return listSubexpressions(statement)
+    .filter((node) => node.kind === 'power')
+    .filter((power) => getChildren(power).every(hasFreeVariables));
 }

@@ -3,7 +3,7 @@ import { isRadicalNumber } from '@/engine/algebra/expression-kinds';
 import { gatherOverDenominator } from '@/engine/algebra/forms/display-layout';
 import { splitRationalPower } from '@/engine/algebra/patterns/terms';
 import type { Answer, DerivationStep } from '@/engine/derivation/types';
-import { createPower, createProduct, createRational, NEGATIVE_ONE } from '@/engine/expression/create';
+import { createPower, createProduct, createRational, markChanged, NEGATIVE_ONE } from '@/engine/expression/create';
 import {
   containsConstant,
   getFactors,
@@ -44,6 +44,7 @@ function sortTerms(sum: SumNode, getRank: (term: Expression) => number): Express
 
 /** Gives `pi-asin(a)+2*pi*n`, `(-1+sqrt(5))/2` and `-b+sqrt(b^2-4*a*c)`. */
 export function arrangeForDisplay(value: Expression, integerName: string): Expression {
+  if (value.isChanged) return markChanged(arrangeForDisplay({ ...value, isChanged: undefined }, integerName));
   const isGathered =
     isRadicalNumber(value) && !containsConstant(value, 'i') && !containsNode(value, (node) => node.isChanged === true);
   const node = mapChildren(isGathered ? gatherOverDenominator(value) : value, (child) =>
@@ -60,7 +61,8 @@ export function arrangeForDisplay(value: Expression, integerName: string): Expre
 function arrangeLine(line: Expression, integerName: string): Expression {
   return replaceOutermost(line, (node) => {
     const isSolvedForm =
-      node.kind === 'relation' && (node.left.kind === 'symbol' || containsVariable(node.right, integerName));
+      node.kind === 'relation' &&
+      (node.left.kind === 'symbol' || isRadicalNumber(node.right) || containsVariable(node.right, integerName));
     return isSolvedForm ? { ...node, right: arrangeForDisplay(node.right, integerName) } : null;
   });
 }

@@ -63,12 +63,18 @@ describe('exact solutions', () => {
 });
 
 describe('equations without isolated roots', () => {
-  it.each(['x+1=x+2', 'x+1/x=1/x', 'sqrt(x)=-1', 'ln(x-3)=ln(2x-1)', 'asin(x)=2', 'e^x=ln(x)', 'x*ln(x)=-1'])(
-    'proves that %s has no solution',
-    (input) => {
-      expect(evaluateInput(input).exact).toBe('No solution');
-    },
-  );
+  it.each([
+    'x+1=x+2',
+    'x+1/x=1/x',
+    'sqrt(x)=-1',
+    'ln(x-3)=ln(2x-1)',
+    'asin(x)=2',
+    'sin(x)=1+e^(-1000)',
+    'e^x=ln(x)',
+    'x*ln(x)=-1',
+  ])('proves that %s has no solution', (input) => {
+    expect(evaluateInput(input).exact).toBe('No solution');
+  });
 
   it.each([
     ['|x|=x', 'x>=0'],

@@ -27,7 +27,7 @@ import { appendRewrite } from './steps';
 import type { SolveContext } from './types';
 import { compareReals, isIdenticallyZero, listAssumptions, simplifyValue } from './values';
 
-export interface Isolation extends Derivation<RelationNode> {
+interface Isolation extends Derivation<RelationNode> {
   /** The isolated part `f(x)`. */
   readonly target: Expression;
   readonly value: Expression;

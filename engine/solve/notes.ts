@@ -14,10 +14,10 @@ import { areIdentical } from '@/engine/expression/traverse';
 import type { Expression, RelationNode } from '@/engine/expression/types';
 import { containsVariable, getFreeVariables } from '@/engine/expression/variables';
 
+import { listVariablePowers } from './context';
 import { createAssignmentCondition, REVERSED_OPERATORS } from './relations';
 import type { CandidateSolution, SolveContext } from './types';
 import { listAssumptions } from './values';
-import { listVariablePowers } from './variable-base';
 
 /** Writes `y-2 ≠ 0` as `y ≠ 2`, and `T/(2*pi) >= 0` as `T >= 0`. */
 function simplifyAssumption(assumption: RelationNode): RelationNode {
@@ -31,7 +31,7 @@ function simplifyAssumption(assumption: RelationNode): RelationNode {
 }
 
 /** Joins `assumptions`, without those that a strict inequality between the same sides implies. */
-export function joinAssumptions(assumptions: readonly RelationNode[]): Expression {
+function joinAssumptions(assumptions: readonly RelationNode[]): Expression {
   const simplified = assumptions.map(simplifyAssumption);
   const isImplied = (assumption: RelationNode) =>
     (assumption.operator === '≠' || assumption.operator === '>=') &&

@@ -44,9 +44,15 @@ function isAlwaysPositive(value: Expression): boolean {
   return terms.some(isStructurallyPositive) && terms.every(isNonNegative);
 }
 
+/** Exact cancellation can expose a term that is too small for the working precision, as in `abs(1+e^-1000)-1`. */
+function decideSignOfCancellingValue(value: Expression): Sign | null {
+  const sign = containsKind(value, 'approximation') ? null : computeSign(evaluateExact(value));
+  return sign ?? (isZeroConstant(value) ? 0 : null);
+}
+
 /** Returns null for a non-real value and for one whose sign depends on an unknown. */
 export function decideSign(value: Expression): Sign | null {
-  if (!hasFreeVariables(value)) return computeSign(value) ?? (isZeroConstant(value) ? 0 : null);
+  if (!hasFreeVariables(value)) return computeSign(value) ?? decideSignOfCancellingValue(value);
   if (isAlwaysPositive(value)) return 1;
   return isAlwaysPositive(negateExpression(value)) ? -1 : null;
 }

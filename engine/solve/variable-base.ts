@@ -9,12 +9,13 @@ import { UnsolvedError } from '@/engine/derivation/errors';
 import type { Derivation } from '@/engine/derivation/types';
 import { createEquation, createNegation, createPower, createSum, ZERO } from '@/engine/expression/create';
 import { replaceOutermost, replaceVariable } from '@/engine/expression/substitute';
-import { areIdentical, getChildren, listSubexpressions } from '@/engine/expression/traverse';
+import { areIdentical } from '@/engine/expression/traverse';
 import type { Expression, PowerNode, RelationNode } from '@/engine/expression/types';
 import { getFreeVariables, hasFreeVariables } from '@/engine/expression/variables';
 import { isRealValue } from '@/engine/numeric/sign';
 
 import { createOriginalProblem, findViolatedCondition } from './check';
+import { listVariablePowers } from './context';
 import { findCandidates } from './find-candidates';
 import { decideRelation, mapSides } from './relations';
 import { listValuesAsLine } from './steps';
@@ -22,12 +23,6 @@ import type { SolveContext } from './types';
 import { decideSign, sortDistinctReals } from './values';
 
 const MAX_POWER_COUNT = 2;
-
-export function listVariablePowers(statement: Expression): PowerNode[] {
-  return listSubexpressions(statement)
-    .filter((node) => node.kind === 'power')
-    .filter((power) => getChildren(power).every(hasFreeVariables));
-}
 
 function replacePower(equation: RelationNode, power: PowerNode, replacement: Expression): RelationNode {
   return mapSides(equation, (side) =>

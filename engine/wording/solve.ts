@@ -65,6 +65,7 @@ const FUNCTION_RULES = {
   solveCubeSides: { title: 'Cube both sides' },
   solveSumOfCubes: { title: 'Cube the three terms', formula: String.raw`a+b+c=0\implies a^3+b^3+c^3=3abc` },
   solveRaiseSides: { title: 'Raise both sides to the power {exponent}' },
+  solveRaiseWithBothSigns: { title: 'Raise both sides to the power {exponent}, and take both signs' },
   solveTakeRoot: { title: 'Take the root of both sides' },
   solveEqualUpToSign: { title: 'The sides are equal up to their sign, which can change at zero' },
   solveEvenPowerNonNegative: { title: 'An even power is never negative' },

@@ -12,7 +12,7 @@ import { findUnusedName } from '@/engine/expression/variables';
 import { createAssignmentLine } from '@/engine/solve/relations';
 import { simplifyValue } from '@/engine/solve/values';
 
-export interface DepressedPolynomial {
+interface DepressedPolynomial {
   /** The coefficients of the monic polynomial in `name`, ascending. The second highest is zero. */
   readonly coefficients: readonly Expression[];
   readonly name: string;

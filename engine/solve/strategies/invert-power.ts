@@ -43,6 +43,7 @@ function invertComplexPower(base: Expression, degree: bigint, value: Expression)
 
 function chooseInversionRule(inverseExponent: NumberNode): RuleId {
   if (areIdentical(inverseExponent, ONE_HALF)) return 'solveSquareRoots';
+  if (inverseExponent.value.d % 2n === 0n) return 'solveRaiseWithBothSigns';
   return inverseExponent.value.n === 1n ? 'solveTakeRoot' : chooseRaisingRule(inverseExponent);
 }
 

@@ -24,8 +24,9 @@ import { rewriteBottomUp } from '@/engine/expression/substitute';
 import { areIdentical, getChildren, listSubexpressions } from '@/engine/expression/traverse';
 import type { Expression } from '@/engine/expression/types';
 import { containsVariable } from '@/engine/expression/variables';
+import { rewriteAndNormalize } from '@/engine/solve/prepare';
 import { mapSides } from '@/engine/solve/relations';
-import { appendRewrite, convertToReduction, reduceToEquation, startRewriting } from '@/engine/solve/steps';
+import { appendRewrite, convertToReduction, startRewriting } from '@/engine/solve/steps';
 import type { EquationProblem, Reduction } from '@/engine/solve/types';
 import { decideSign, simplifyValue, sortDistinctReals } from '@/engine/solve/values';
 
@@ -106,8 +107,7 @@ function findPositivePart(operand: Expression, variable: string): Expression {
 }
 
 /** Changes all logarithms to one base and expands them, so that `log(x^2,4)` and `log(2,x)` are both in `log(x,2)`. */
-export function unifyLogarithms(problem: EquationProblem): Reduction | null {
-  const { equation, variable } = problem;
+export function unifyLogarithms({ equation, variable }: EquationProblem): Reduction | null {
   const logarithms = listLogarithms(equation, variable);
   if (logarithms.length === 0) return null;
   const bases = listDistinct(logarithms.map(getLogarithmBase));
@@ -124,9 +124,10 @@ export function unifyLogarithms(problem: EquationProblem): Reduction | null {
     );
   }
   const ruleId = bases.every((other) => areIdentical(other, base)) ? 'solveExpandLogarithms' : 'solveChangeOfBase';
-  return reduceToEquation(
-    problem,
-    ruleId,
-    mapSides(equation, (side) => rewriteBottomUp(side, changeBase)),
+  const rewritten = mapSides(equation, (side) =>
+    createSum(...getTerms(side).flatMap((term) => getTerms(rewriteBottomUp(term, changeBase)))),
   );
+  return areIdentical(rewritten, equation)
+    ? null
+    : convertToReduction(rewriteAndNormalize(equation, ruleId, rewritten));
 }

@@ -63,7 +63,9 @@ export function substituteRepeatedPart(problem: EquationProblem): Reduction | nu
 
   const rewritten = mapSides(problem.equation, (side) => writeWithSmallestBases(side, variable));
   const name = chooseSubstitutionName(problem);
+  const isolatedPart = splitConstantFactor(splitConstantTerm(difference, variable).dependent, variable).dependent;
   const substitutions = listTargets(subtractSides(rewritten), variable)
+    .filter((target) => !areIdentical(target, isolatedPart))
     .map((target) => ({
       target,
       equation: mapSides(rewritten, (side) =>

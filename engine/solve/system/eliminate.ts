@@ -53,6 +53,7 @@ function combineEquations(
 /** The elimination method: adds multiples of two equations so that an unknown, or every non-linear term, cancels. */
 export function eliminateByAddition({ equations, unknowns }: SystemProblem): SystemReduction | null {
   const isLinear = (equation: RelationNode) => readAugmentedRow(equation, unknowns) !== null;
+  const measureComplexity = (equation: RelationNode) => (isLinear(equation) ? 0 : countNodes(equation));
   const pairs = equations.flatMap((first, index) => equations.slice(index + 1).map((second) => [first, second]));
   return findFirstResult(pairs, ([first, second]) => {
     const differences = [first, second].map((equation) => expandExpression(subtractSides(equation)));
@@ -63,8 +64,8 @@ export function eliminateByAddition({ equations, unknowns }: SystemProblem): Sys
       const { result, steps } = combineEquations(first, second, multipliers);
       const isSimpler =
         listContainedUnknowns(subtractSides(result), unknowns).length < unknownCount ||
-        (isLinear(result) && !isLinear(first));
-      const replacedEquation = countNodes(first) > countNodes(second) ? first : second;
+        (isLinear(result) && !isLinear(first) && !isLinear(second));
+      const replacedEquation = measureComplexity(first) > measureComplexity(second) ? first : second;
       return isSimpler
         ? {
             steps,

@@ -7,13 +7,12 @@ import { containsKind, equalsNumber } from '@/engine/expression/inspect';
 import { subtractExpressions } from '@/engine/expression/normal-form';
 import { areIdentical } from '@/engine/expression/traverse';
 import type { Expression } from '@/engine/expression/types';
-import { compareValues } from '@/engine/numeric/sign';
 import type { Family } from '@/engine/solve/families/family';
 import { mergeFamilies } from '@/engine/solve/families/merge';
 import { mapSides } from '@/engine/solve/relations';
 import { prependSteps, reduceToCases, reduceToContradiction, reduceToValues } from '@/engine/solve/steps';
 import type { Reduction, SolveContext } from '@/engine/solve/types';
-import { listAssumptions, simplifyValue } from '@/engine/solve/values';
+import { decideSign, listAssumptions, simplifyValue } from '@/engine/solve/values';
 
 import { type CircularCall, convertToAngleUnit, createAngleEquation, FULL_TURN } from './angles';
 
@@ -45,7 +44,7 @@ export function invertCircularFunction(call: CircularCall, value: Expression, co
     return name === 'cot' ? reduceToValues('solveZeroCotangent', createCall('cos', angle), [ZERO]) : contradiction;
   }
   const magnitude = createCall('abs', value);
-  if (name !== 'tan' && compareValues(magnitude, ONE) === 1) return contradiction;
+  if (name !== 'tan' && decideSign(subtractExpressions(magnitude, ONE)) === 1) return contradiction;
 
   const { inverseName, ruleId } = PRIMARY_FUNCTIONS[name];
   const inverseCall = createCall(inverseName, value);
