@@ -41,15 +41,21 @@ export function createComplexNumber(real: Expression, imaginary: Expression): Ex
   return createSum(real, createProduct(imaginary, IMAGINARY_UNIT));
 }
 
-/** Returns `r` when `value` is r*cos(a) ± r*sin(a)*i, and otherwise null. `r` may be negative. */
-export function readPolarScale(value: Expression): Expression | null {
+export interface PolarForm {
+  /** May be negative. */
+  readonly scale: Expression;
+  readonly angle: Expression;
+}
+
+/** Reads `value` as scale*cos(angle)+scale*sin(angle)*i, or returns null when it is not written so. */
+export function readPolarForm(value: Expression): PolarForm | null {
   const parts = splitComplexParts(value);
   if (parts === null) return null;
   for (const cosine of getFactors(parts.real).filter((factor) => isCallTo(factor, 'cos'))) {
     const [angle] = cosine.args;
     const scale = divideExpressions(parts.real, cosine);
     const sign = divideExpressions(parts.imaginary, multiplyExpressions(scale, createCall('sin', angle)));
-    if (sign.kind === 'number' && sign.value.abs().equals(1)) return scale;
+    if (sign.kind === 'number' && sign.value.abs().equals(1)) return { scale, angle: multiplyExpressions(sign, angle) };
   }
   return null;
 }

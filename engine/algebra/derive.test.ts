@@ -111,3 +111,13 @@ it('rejects partial fractions of a function that is not rational', () => {
     'Partial fractions need one polynomial in x divided by another.',
   );
 });
+
+it.each([
+  ['(2∠10)(3∠20)(4∠40)', '24∠70'],
+  ['(2∠30)(3∠100)', '6∠130'],
+  ['(12∠50)/(4∠170)', '3∠(-120)'],
+  ['(10∠45)/(5∠20)', '2∠25'],
+  ['(2∠25)^4', '16∠100'],
+])('combines the angles of %s', (input, expected) => {
+  expect(evaluateInput(`polar(${input})`, { angleMode: 'DEG' }).exact).toBe(expected);
+});

@@ -1,10 +1,12 @@
 /** Chooses the lines that a teacher writes for one operation. The work continues from the last of them. */
-import { isRadicalNumber } from '@/engine/algebra/expression-kinds';
+import { readPolarForm } from '@/engine/algebra/complex-parts';
+import { isNumericConstant, isRadicalNumber } from '@/engine/algebra/expression-kinds';
 import { splitIntegerQuotient } from '@/engine/algebra/product-form';
 import { createRewrite, type Rewrite } from '@/engine/algebra/rewrite';
 import { createPolarProduct } from '@/engine/algebra/values/complex';
 import { isRadical } from '@/engine/algebra/values/conjugate';
 import { findValueRewrite } from '@/engine/algebra/values/known-values';
+import { rewritePolarProduct } from '@/engine/algebra/values/products';
 import { getPiCoefficient } from '@/engine/algebra/values/special-angles';
 import type { Evaluator } from '@/engine/algebra/values/types';
 import {
@@ -79,6 +81,8 @@ function explainProduct(node: ProductNode, operation: Operation, evaluate: Evalu
   const { value } = operation;
   if (factors.length === 2 && isDivisor(factors[1])) return explainQuotient(factors[0], factors[1].base, evaluate);
   if (factors.every(isNumber)) return explainNumberProduct(factors, value);
+  const polarProduct = rewritePolarProduct(node, evaluate);
+  if (polarProduct !== null) return [polarProduct];
   const brackets = explainBrackets(operation, evaluate);
   if (brackets !== null) return brackets;
   const withSquareOfI = multiplyKeepingSquareOfI(factors, evaluate);
@@ -121,6 +125,7 @@ function explainPower(node: PowerNode, operation: Operation, evaluate: Evaluator
   if (isNumber(base))
     return isIntegerPower ? explainNumberPower(base, exponent, value) : explainFractionalPower(base, exponent, value);
   if (isConstantNamed(base, 'i') && isIntegerPower) return [createRewrite('usePowersOfI', value)];
+  if (readPolarForm(base) !== null && isNumericConstant(base)) return null;
   if (base.kind === 'sum')
     return explainComplexPower(node, evaluate) ?? explainBrackets({ ...operation, node }, evaluate);
   const power = raiseToPower(base, exponent);

@@ -1,4 +1,6 @@
 /** Works out a raw scalar one operation at a time. */
+import { applyRule } from '@/engine/algebra/derivation-steps';
+import { selectSimplest } from '@/engine/algebra/forms/complexity';
 import { createRewrite, type Rewrite } from '@/engine/algebra/rewrite';
 import type { Evaluator } from '@/engine/algebra/values/types';
 import { createStep } from '@/engine/derivation/create';
@@ -74,7 +76,8 @@ export function deriveWorking(raw: Expression, evaluate: Evaluator): Derivation 
   for (let round = 0; round < MAX_ROUND_COUNT && !isTooLongToShow(expression); round += 1) {
     if (containsKind(expression, 'undefined')) return { result: value, steps: value.kind === 'undefined' ? steps : [] };
     const { tree, operations } = findOperations(expression, evaluate);
-    if (operations.length === 0 && !isDecimal(tree)) return { result: evaluate(tree), steps };
+    if (operations.length === 0 && !isDecimal(tree))
+      return applyRule({ result: evaluate(tree), steps }, 'simplify', (result) => selectSimplest([result, value]));
     const rewritesByNode = isDecimal(tree)
       ? new Map([[tree, [createRewrite('writeDecimalsAsFractions', writeOverPowerOfTen(tree))]]])
       : explainNextOperations(operations, evaluate);

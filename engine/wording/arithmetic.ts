@@ -126,6 +126,7 @@ export const ARITHMETIC_RULES = {
   usePowersOfI: { title: 'The powers of i repeat in fours', formula: String.raw`i^2=-1,\quad i^3=-i,\quad i^4=1` },
   writeInRectangularForm: { title: 'Separate the real and imaginary parts' },
   writeInPolarForm: { title: 'Write in polar form', formula: String.raw`z=r(\cos\theta+i\sin\theta)` },
+  multiplyPolarForms: { title: 'Multiply the moduli and add the angles' },
   findPolarModulus: { title: 'Find the distance from the origin' },
   findPolarAngle: {
     title: 'Find the angle, in the quadrant of the number',

@@ -12,7 +12,7 @@ import type { RuleId } from '@/engine/wording';
 import { factorOutCommonFactor } from '../common-factor';
 import { applyRule } from '../derivation-steps';
 import { estimateExpansionSize } from '../expansion-size';
-import { hasSymbolicDenominator, isRationalFunction } from '../expression-kinds';
+import { hasSymbolicDenominator, isNumericConstant, isRationalFunction } from '../expression-kinds';
 import { expandExpression, factorToProduct, isExpanded } from '../polynomial';
 import { listSumFactors, mapSumFactors } from '../product-form';
 import { writeAsSingleFraction } from '../single-fraction';
@@ -59,7 +59,9 @@ export function combineIfSmall(expression: Expression): Expression {
 
 function factorShortSum(sum: SumNode): Expression {
   const maxTermCount = isRationalFunction(sum) ? MAX_MULTIVARIATE_TERM_COUNT : MAX_TRANSCENDENTAL_TERM_COUNT;
-  const isShort = sum.terms.length <= maxTermCount || estimateExpansionSize(sum).generatorKeys.length === 1;
+  const isShort =
+    (sum.terms.length <= maxTermCount && !isNumericConstant(sum)) ||
+    estimateExpansionSize(sum).generatorKeys.length === 1;
   return isShort && isExpanded(sum) ? factorToProduct(sum) : sum;
 }
 

@@ -13,7 +13,7 @@ import { applyRule, deriveChildren, startDerivation } from '../derivation-steps'
 import { isNumericConstant, isRationalFunction, isSumOfMonomials } from '../expression-kinds';
 
 import { listAlgebraicNumberForms } from './algebraic-number-forms';
-import { selectSimplestDerivation } from './complexity';
+import { measureComplexity, selectSimplestDerivation } from './complexity';
 import { listConstantForms } from './constant-forms';
 import { gatherOverDenominator } from './display-layout';
 import { listExponentialForms } from './exponential-forms';
@@ -33,11 +33,17 @@ const IDENTITY_FAMILIES = [
   listConstantForms,
 ];
 const MAX_IDENTITY_NODE_COUNT = 250;
+const MAX_CONSTANT_COMPLEXITY = 100;
 const MAX_REPEATED_NODE_COUNT = 50;
+
+/** The decimal is the useful form of such a constant. */
+function isLongConstant(expression: Expression): boolean {
+  return isNumericConstant(expression) && measureComplexity(expression) > MAX_CONSTANT_COMPLEXITY;
+}
 
 /** Repeats only while the complexity decreases, so it terminates. */
 function searchForms(derivation: Derivation): Derivation {
-  if (isSumOfMonomials(derivation.result)) return derivation;
+  if (isSumOfMonomials(derivation.result) || isLongConstant(derivation.result)) return derivation;
   const rationalForm = selectSimplestDerivation(listRationalForms(derivation));
   if (isRationalFunction(rationalForm.result) || countNodes(derivation.result) > MAX_IDENTITY_NODE_COUNT)
     return rationalForm;

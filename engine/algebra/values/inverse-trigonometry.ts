@@ -90,6 +90,11 @@ function isImaginary(value: Expression): boolean {
   return parts !== null && equalsNumber(parts.real, 0) && !equalsNumber(parts.imaginary, 0);
 }
 
+function hasRationalParts(value: Expression): boolean {
+  const parts = splitComplexParts(value);
+  return parts?.real.kind === 'number' && parts.imaginary.kind === 'number';
+}
+
 function hasMagnitudeAboveOne(value: Expression): boolean {
   return (
     !containsConstant(value, 'i') && computeSign(subtractExpressions(multiplyExpressions(value, value), ONE)) === 1
@@ -99,7 +104,8 @@ function hasMagnitudeAboveOne(value: Expression): boolean {
 /** Applies asin(z) = -i*asinh(i*z) and atan(z) = -i*atanh(i*z) where the result has a short form a+bi. */
 function rewriteNonRealAngle({ name, args: [argument] }: InverseCall): Rewrite | null {
   const hasShortForm =
-    name === 'atan' ? containsConstant(argument, 'i') : isImaginary(argument) || hasMagnitudeAboveOne(argument);
+    isImaginary(argument) ||
+    (name === 'atan' ? containsConstant(argument, 'i') && hasRationalParts(argument) : hasMagnitudeAboveOne(argument));
   if (!hasShortForm) return null;
   const hyperbolicCall = createCall(name === 'atan' ? 'atanh' : 'asinh', multiplyExpressions(argument, IMAGINARY_UNIT));
   const product = createProduct(IMAGINARY_UNIT, hyperbolicCall);
@@ -172,7 +178,8 @@ export function rewriteInverseHyperbolic(call: InverseHyperbolicCall): Rewrite |
       'cancelInverseFunctions',
       name === 'acosh' ? createCall('abs', argument.args[0]) : argument.args[0],
     );
-  const hasShortForm = isReal || name === 'atanh' || (name === 'asinh' && isImaginary(argument));
+  const hasShortForm =
+    isReal || (name === 'atanh' && hasRationalParts(argument)) || (name !== 'acosh' && isImaginary(argument));
   return isNumericConstant(argument) && hasShortForm
     ? createRewrite('useLogarithmicForm', writeWithLogarithm(call))
     : null;

@@ -22,7 +22,7 @@ const MAX_TRIGONOMETRIC_NODE_COUNT = 80;
 
 /** Returns the rule that applies to `node`, whose children are evaluated, or null when `node` is evaluated too. */
 export function findValueRewrite(node: Expression): Rewrite | null {
-  if (node.kind === 'product') return rewriteProduct(node);
+  if (node.kind === 'product') return rewriteProduct(node, evaluateKnownValues);
   if (node.kind === 'power') return rewritePower(node, evaluateKnownValues);
   if (node.kind !== 'call') return null;
   if (isNameIn(TRIGONOMETRY_FUNCTIONS, node.name) && countNodes(node) > MAX_TRIGONOMETRIC_NODE_COUNT) return null;

@@ -32,7 +32,7 @@ import type { CallNode, Expression } from '@/engine/expression/types';
 import { hasFreeVariables } from '@/engine/expression/variables';
 import { compareValues, computeFloor, computeSign } from '@/engine/numeric/sign';
 
-import { isTooLongToSplit, readPolarScale, splitComplexParts } from '../complex-parts';
+import { isTooLongToSplit, readPolarForm, splitComplexParts } from '../complex-parts';
 import { isNonNegative } from '../non-negative';
 import { createRewrite, type Rewrite } from '../rewrite';
 
@@ -54,8 +54,8 @@ function rewriteSymbolicAbsoluteValue(argument: Expression): Rewrite | null {
 export function rewriteAbsoluteValue({ args: [argument] }: CallNode): Rewrite | null {
   const parts = splitComplexParts(argument);
   if (parts === null) return null;
-  const polarScale = readPolarScale(argument);
-  if (polarScale !== null) return createRewrite('takeModulus', createCall('abs', polarScale));
+  const polarForm = readPolarForm(argument);
+  if (polarForm !== null) return createRewrite('takeModulus', createCall('abs', polarForm.scale));
   if (!equalsNumber(parts.imaginary, 0))
     return createRewrite(
       'takeModulus',

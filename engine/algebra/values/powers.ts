@@ -35,7 +35,7 @@ import type { Expression, PowerNode, SumNode } from '@/engine/expression/types';
 import { compareValues, computeSign } from '@/engine/numeric/sign';
 
 import { getRationalContent } from '../common-factor';
-import { readPolarScale, splitComplexParts } from '../complex-parts';
+import { readPolarForm, splitComplexParts } from '../complex-parts';
 import { estimateExpansionSize } from '../expansion-size';
 import { isNumericConstant, isRadicalNumber } from '../expression-kinds';
 import { expandExpression } from '../polynomial';
@@ -72,7 +72,7 @@ function hasWritableExpansion(sum: SumNode, exponent: bigint): boolean {
 
 function rewriteIntegerPower(sum: SumNode, exponent: bigint, evaluate: Evaluator): Rewrite | null {
   if (!isRadicalNumber(sum) && !containsConstant(sum, 'i')) return null;
-  if (readPolarScale(sum) !== null) return rewriteComplexPower(createPower(sum, createNumber(exponent)), evaluate);
+  if (readPolarForm(sum) !== null) return rewriteComplexPower(createPower(sum, createNumber(exponent)), evaluate);
   if (!hasWritableExpansion(sum, exponent < 0n ? -exponent : exponent)) return null;
   if (exponent > 0n) return createRewrite('multiplyOutPower', raiseByRepeatedSquaring(sum, exponent));
   const rationalization = findRationalizingFactor(sum, evaluate);
@@ -128,6 +128,7 @@ function rewriteConstantPower(power: PowerNode, evaluate: Evaluator): Rewrite | 
   if (integerExponent !== null)
     return base.kind === 'sum' ? rewriteIntegerPower(base, integerExponent, evaluate) : null;
   if (containsConstant(base, 'i')) {
+    if (base.kind === 'sum' && !isRadicalNumber(base) && readPolarForm(base) === null) return null;
     const cubeRoot = base.kind === 'sum' && equalsNumber(exponent, ONE_THIRD.value) ? denestOddRoot(base, 3n) : null;
     return cubeRoot === null ? rewriteComplexPower(power, evaluate) : createRewrite('denestRadical', cubeRoot);
   }

@@ -1,19 +1,23 @@
 /** Known values of products that the normal form leaves as they are. */
-import { createNumber, createPower, createProduct, INFINITY } from '@/engine/expression/create';
+import { createCall, createNumber, createPower, createProduct, INFINITY } from '@/engine/expression/create';
 import { containsConstant, getInfinitySign, isConstantNamed } from '@/engine/expression/inspect';
-import { multiplyExpressions } from '@/engine/expression/normal-form';
+import { addExpressions, multiplyExpressions } from '@/engine/expression/normal-form';
 import { areIdentical } from '@/engine/expression/traverse';
 import type { Expression, ProductNode } from '@/engine/expression/types';
 import { computeSign } from '@/engine/numeric/sign';
 
+import { type PolarForm, readPolarForm } from '../complex-parts';
 import { readPowerOfSum } from '../distribute';
 import { estimateExpansionSize } from '../expansion-size';
 import { isNumericConstant, isRadicalNumber } from '../expression-kinds';
 import { expandExpression } from '../polynomial';
 import { createRewrite, type Rewrite } from '../rewrite';
 
+import { createPolarProduct } from './complex';
 import { isRadical } from './conjugate';
 import { isNestedRadical } from './denest';
+import { getPiCoefficient } from './special-angles';
+import type { Evaluator } from './types';
 
 const MAX_TERM_COUNT = 400;
 
@@ -60,6 +64,30 @@ function rewriteProductOfRadicals(product: ProductNode): Rewrite | null {
   return createRewrite('multiplyRadicands', replaceFactors(product, likeRadicals, radical));
 }
 
-export function rewriteProduct(product: ProductNode): Rewrite | null {
-  return rewriteInfiniteProduct(product) ?? rewriteProductOfSums(product) ?? rewriteProductOfRadicals(product);
+function findPolarForm(factor: Expression, evaluate: Evaluator): PolarForm | null {
+  if (!isRadicalNumber(factor)) return readPolarForm(factor);
+  const angle = evaluate(createCall('arg', factor));
+  return getPiCoefficient(angle) === null ? null : { scale: evaluate(createCall('abs', factor)), angle };
+}
+
+/** Multiplies the moduli and adds the angles of complex constants, of which one has no form in radicals. */
+export function rewritePolarProduct(product: ProductNode, evaluate: Evaluator): Rewrite | null {
+  const factors = product.factors.filter(
+    (factor) => factor.kind === 'sum' && isNumericConstant(factor) && containsConstant(factor, 'i'),
+  );
+  if (factors.length < 2 || factors.every(isRadicalNumber)) return null;
+  const forms = factors.map((factor) => findPolarForm(factor, evaluate)).filter((form) => form !== null);
+  if (forms.length < factors.length) return null;
+  const scale = evaluate(createProduct(...forms.map((form) => form.scale)));
+  const angle = addExpressions(...forms.map((form) => form.angle));
+  return createRewrite('multiplyPolarForms', replaceFactors(product, factors, createPolarProduct(scale, angle)));
+}
+
+export function rewriteProduct(product: ProductNode, evaluate: Evaluator): Rewrite | null {
+  return (
+    rewriteInfiniteProduct(product) ??
+    rewritePolarProduct(product, evaluate) ??
+    rewriteProductOfSums(product) ??
+    rewriteProductOfRadicals(product)
+  );
 }
