@@ -35,8 +35,9 @@ export function createRoot({ radicand, index }: Radical): Expression {
 /** Returns a root of either sign, such as `a` for `a^2`, for formulas that hold with both. */
 export function takeUnsignedRoot(radicand: Expression, index = 2): Expression {
   const factored = hasFreeVariables(radicand) ? factorToProduct(radicand) : factorOutCommonFactor(radicand);
-  const [perfectPowers, rest] = partitionFactors(factored, (factor) =>
-    splitRationalPower(factor).exponent.divisible(index),
+  const [perfectPowers, rest] = partitionFactors(
+    factored,
+    (factor) => splitRationalPower(factor).exponent.n % BigInt(index) === 0n,
   );
   const roots = getFactors(perfectPowers)
     .map(splitRationalPower)

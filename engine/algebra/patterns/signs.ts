@@ -1,5 +1,13 @@
 import { createCall, createNumber, createProduct, NEGATIVE_ONE, ONE, ONE_HALF, TWO } from '@/engine/expression/create';
-import { containsConstant, getFactors, getInteger, getTerms, isCallTo, splitPower } from '@/engine/expression/inspect';
+import {
+  containsConstant,
+  equalsNumber,
+  getFactors,
+  getInteger,
+  getTerms,
+  isCallTo,
+  splitPower,
+} from '@/engine/expression/inspect';
 import {
   addExpressions,
   divideExpressions,
@@ -16,7 +24,7 @@ import { computeSign } from '@/engine/numeric/sign';
 
 import { isNonNegative } from '../non-negative';
 import { expandExpression } from '../polynomial';
-import { raiseToInteger, splitRationalPower } from './terms';
+import { invertExpression, raiseToInteger, splitRationalPower } from './terms';
 
 /** True for `p+m+q` with `p, q >= 0` and `m^2 <= 4*p*q`, such as `x^2-x+1`. */
 function isDefiniteTrinomial(terms: readonly Expression[]): boolean {
@@ -90,10 +98,14 @@ export function simplifySigns(expression: Expression, assumptions: readonly Expr
     if (!isCallTo(node, 'abs', 'sign')) return null;
     const factors = isNonNegativeOnDomain(node.args[0], assumptions) ? node.args : getFactors(node.args[0]);
     const values = factors.map((factor) => evaluateAtFactor(node.name, factor));
-    const undecidedFactors = factors.filter((_, index) => values[index] === null);
+    const undecided = createProduct(...factors.filter((_, index) => values[index] === null));
+    const isReciprocal = undecided.kind === 'power' && equalsNumber(undecided.exponent, -1);
+    const undecidedValue = isReciprocal
+      ? invertExpression(createCall(node.name, undecided.base))
+      : createCall(node.name, undecided);
     return multiplyExpressions(
       ...values.filter((value) => value !== null),
-      undecidedFactors.length === 0 ? ONE : createCall(node.name, createProduct(...undecidedFactors)),
+      equalsNumber(undecided, 1) ? ONE : undecidedValue,
     );
   });
 }

@@ -76,7 +76,7 @@ describe('integrals without a value', () => {
   });
 
   it('names the interval on which the integrand is not real', () => {
-    expect(evaluateInput('∫(sqrt(x),x,-1,1)').errorMessage).toContain('no real value between -1 and 0');
+    expect(evaluateInput('∫(sqrt(x),x,-1,1)').errorMessage).toContain('no real value between −1 and 0');
   });
 
   it('rejects a bound that is not real', () => {

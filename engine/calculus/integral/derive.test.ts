@@ -94,7 +94,7 @@ describe('steps', () => {
 
 describe('conditions and failures', () => {
   it('states the value of a parameter that the formula excludes', () => {
-    expect(integrateText('x^n').notes.map((note) => note.message)).toContain('Assumes n≠-1.');
+    expect(integrateText('x^n').notes.map((note) => note.message)).toContain('Assumes n ≠ −1.');
   });
 
   it.each(['e^(x^3)', 'cos(x)/x', '1+e^(-1000*(x-50)^2)'])(

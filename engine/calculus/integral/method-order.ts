@@ -28,6 +28,7 @@ import { integrateStandardQuadratic } from './methods/standard-quadratic';
 import { integrateByLinearSubstitution, integrateBySubstitution } from './methods/substitution';
 import { integrateByTable } from './methods/table';
 import { integrateTrigonometricFunction } from './methods/trigonometric-function';
+import { integrateTrigonometricPolynomial } from './methods/trigonometric-polynomial';
 import { integrateTrigonometricPowers } from './methods/trigonometric-powers';
 import { integrateByTrigonometricSubstitution } from './methods/trigonometric-substitution';
 import type { IntegrationMethod } from './types';
@@ -48,6 +49,7 @@ export const TEXTBOOK_METHODS: readonly IntegrationMethod[] = [
   integrateRationalFunction,
   integrateByRealFactors,
   integrateByRootSum,
+  integrateTrigonometricPolynomial,
   integrateByProductToSum,
   integrateSineCosineQuotient,
   integrateByCyclicParts,

@@ -46,9 +46,10 @@ export function shortenLogarithm(term: Expression, variable: string): Expression
     return multiplyExpressions(coefficient, exponent, isConstantNamed(base, 'e') ? ONE : createRealLogarithm(base));
   });
   const isAbsolute = logarithm.isAbsolute || !isNonNegativeOnDomain(constant);
+  const unscaledTerm = buildLogarithmicTerm({ coefficient, operand, isAbsolute });
   return selectSimplest([
-    buildLogarithmicTerm({ coefficient, operand, isAbsolute }),
-    term,
+    unscaledTerm,
+    hasNegativeCoefficient(logarithm.operand) ? unscaledTerm : term,
     addExpressions(...splitLogarithms),
   ]);
 }

@@ -8,12 +8,28 @@ import { createEquation, createSymbol, markChanged, ZERO } from '@/engine/expres
 import { getInfinitySign } from '@/engine/expression/inspect';
 import { multiplyExpressions, subtractExpressions } from '@/engine/expression/normal-form';
 import { replaceVariable } from '@/engine/expression/substitute';
+import type { Expression } from '@/engine/expression/types';
 import { hasFreeVariables } from '@/engine/expression/variables';
+import { compileRealFunction } from '@/engine/numeric/sample';
 import { computeSign } from '@/engine/numeric/sign';
 
+import { createEndLimit, type IntervalEnd, listEnds } from '../end-value';
+import { convertToDouble } from '../scan';
 import { concludeDivergence, createDefiniteIntegral } from '../steps';
 import type { DefiniteProblem } from '../types';
-import { createEndLimit, listEnds } from './fundamental-theorem';
+
+const SCREENING_DISTANCES = [1e-2, 1e-12];
+const MIN_SCREENING_DECAY = 100;
+
+/** A floating-point screen that spares most convergent integrals the search for a limit. */
+function appearsToVanish(expression: Expression, variable: string, { point, direction }: IntervalEnd): boolean {
+  const computeValue = compileRealFunction(expression, [variable]);
+  const position = convertToDouble(point);
+  const [farValue, nearValue] = SCREENING_DISTANCES.map((distance) =>
+    Math.abs(computeValue(Number.isFinite(position) ? position + direction * distance : -direction / distance)),
+  );
+  return nearValue * MIN_SCREENING_DECAY <= farValue && Number.isFinite(nearValue);
+}
 
 /** Proves divergence where the integrand is at least as large as `1/x` at infinity, or as `1/(x-a)` at a bound `a`. */
 export function applyComparisonTest(problem: DefiniteProblem): Derivation | null {
@@ -24,7 +40,7 @@ export function applyComparisonTest(problem: DefiniteProblem): Derivation | null
     if (!isInfinite && evaluateExact(replaceVariable(integrand, variable, end.point)).kind !== 'undefined') return null;
     const distance = subtractExpressions(createSymbol(variable), isInfinite ? ZERO : end.point);
     const ratio = multiplyExpressions(integrand, distance);
-    const limit = findLimit(ratio, variable, end.point, end.direction);
+    const limit = appearsToVanish(ratio, variable, end) ? null : findLimit(ratio, variable, end.point, end.direction);
     if (limit === null || (computeSign(limit) ?? 0) === 0) return null;
     const line = createEquation(createEndLimit(ratio, variable, end), markChanged(limit));
     const parameters = { comparison: invertExpression(distance) };

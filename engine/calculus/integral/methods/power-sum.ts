@@ -13,7 +13,7 @@ import type { Integral, IntegrationProblem } from '../types';
 import { integrateByExpanding } from './expanding';
 
 /** True when multiplying out `expression` leaves only constant multiples of powers of `variable`. */
-function isPowerSum(expression: Expression, variable: string): boolean {
+export function isPowerSum(expression: Expression, variable: string): boolean {
   if (!containsVariable(expression, variable)) return true;
   if (expression.kind !== 'power')
     return expression.kind !== 'call' && getChildren(expression).every((child) => isPowerSum(child, variable));

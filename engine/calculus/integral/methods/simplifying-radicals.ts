@@ -1,8 +1,10 @@
 import { selectSimplest } from '@/engine/algebra/forms/complexity';
 import { estimateDegree, isPolynomialIn, isRationalIn } from '@/engine/algebra/patterns/polynomials';
+import { listRadicals } from '@/engine/algebra/patterns/radicals';
 import { listNonNegativeOperands, simplifySigns } from '@/engine/algebra/patterns/signs';
 import { partitionFactors, splitRationalPower } from '@/engine/algebra/patterns/terms';
 import { expandExpression, factorToProduct } from '@/engine/algebra/polynomial';
+import { listSumFactors } from '@/engine/algebra/product-form';
 import { combineFractions } from '@/engine/algebra/rational-function';
 import { simplifyExpression } from '@/engine/algebra/simplify';
 import { isRatioCall } from '@/engine/algebra/trigonometric-ratios';
@@ -62,6 +64,7 @@ function mergeSquareRoots(term: Expression, variable: string): Expression {
     .map(({ base }) => base);
   if (radicands.length < 2) return term;
   const cofactor = divideExpressions(term, multiplyExpressions(...radicands.map(takeSquareRoot)));
+  if (listSumFactors(cofactor).some((sum) => listRadicals(sum, variable).length > 0)) return term;
   return multiplyExpressions(cofactor, takeSquareRoot(expandExpression(multiplyExpressions(...radicands))));
 }
 

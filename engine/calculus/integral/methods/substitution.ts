@@ -1,5 +1,5 @@
 import { countPartialProducts } from '@/engine/algebra/distribute';
-import { estimateDegree, isPolynomialIn, isRationalIn } from '@/engine/algebra/patterns/polynomials';
+import { estimateDegree, isRationalIn } from '@/engine/algebra/patterns/polynomials';
 import { isolateFromConstant } from '@/engine/algebra/patterns/replace';
 import { factorEachSum, findCommonUnit, listDistinct, splitRationalPower } from '@/engine/algebra/patterns/terms';
 import { findFirstResult } from '@/engine/derivation/attempt';
@@ -15,6 +15,7 @@ import { containsVariable } from '@/engine/expression/variables';
 
 import { continueWithSubstitution, findSubstitution } from '../change-variable';
 import type { Integral, IntegrationProblem } from '../types';
+import { isPowerSum } from './power-sum';
 
 const MAX_ATTEMPT_COUNT = 2;
 const MAX_SHORT_TERM_COUNT = 6;
@@ -55,9 +56,8 @@ function measureDifficulty(expression: Expression, variable: string): number {
 /** Continues with the `candidates` that leave the simplest integrands, if those are simpler than the present one. */
 function substituteBestCandidate(problem: IntegrationProblem, candidates: readonly Expression[]): Derivation | null {
   const { integrand, variable } = problem;
-  // A short polynomial is multiplied out, unless the substitution leaves a single power.
-  const isShortPolynomial =
-    isPolynomialIn(integrand, variable) && countPartialProducts(integrand) <= MAX_SHORT_TERM_COUNT;
+  // A short sum of powers is multiplied out, unless the substitution leaves a single power.
+  const isShortPowerSum = isPowerSum(integrand, variable) && countPartialProducts(integrand) <= MAX_SHORT_TERM_COUNT;
   const currentDifficulty = measureDifficulty(
     isRationalIn(integrand, variable) ? factorEachSum(integrand) : integrand,
     variable,
@@ -68,7 +68,7 @@ function substituteBestCandidate(problem: IntegrationProblem, candidates: readon
       const { name } = substitution.symbol;
       const { dependent } = splitConstantFactor(substitution.integrand, name);
       const difficulty = measureDifficulty(dependent, name);
-      const isSimpler = isShortPolynomial
+      const isSimpler = isShortPowerSum
         ? !containsKind(dependent, 'sum')
         : difficulty < currentDifficulty - MIN_DIFFICULTY_GAIN;
       return isSimpler ? { substitution, difficulty } : [];
