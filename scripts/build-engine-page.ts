@@ -23,8 +23,8 @@ export async function buildEnginePage(): Promise<void> {
     `<meta http-equiv="Content-Security-Policy" content="${CONTENT_SECURITY_POLICY}">`,
     '<title>Surd engine</title>',
     embedSource('worker', workerSource),
-    embedSource('cas', casSource),
     `<script>${pageSource}</script>`,
+    embedSource('cas', casSource),
   ];
   await writeFile('generated/engine.html', lines.join('\n'));
   await writeFile('generated/engine-sources.json', JSON.stringify({ workerSource, casSource }));

@@ -19,7 +19,12 @@ export async function bundleScript(entryPoint: string, options: BuildOptions = {
 }
 
 /** The CAS is a separate script, so that plain arithmetic does not wait for it to be parsed. */
-export async function bundleEngine(): Promise<{ workerSource: string; casSource: string }> {
+export interface EngineSources {
+  workerSource: string;
+  casSource: string;
+}
+
+export async function bundleEngine(): Promise<EngineSources> {
   const [workerSource, casSource] = await Promise.all([
     bundleScript('engine/worker/worker-entry.ts'),
     bundleScript('engine/cas/script.ts', { globalName: CAS_SCRIPT_VARIABLE }),

@@ -1,4 +1,5 @@
 /** The script of the engine page: it relays JSON messages between the app and the worker's supervisor. */
+import type { MessageToWorker } from './messages';
 import { WorkerSupervisor } from './supervisor';
 
 declare global {
@@ -13,13 +14,19 @@ function readEmbeddedSource(name: string): string {
 }
 
 const workerUrl = URL.createObjectURL(new Blob([readEmbeddedSource('worker')], { type: 'text/javascript' }));
+// The CAS follows this script in the page, so that the first worker starts while it is parsed.
+const casSourcePromise = new Promise<string>((resolve) => {
+  document.addEventListener('DOMContentLoaded', () => resolve(readEmbeddedSource('cas')));
+});
 
 const supervisor = new WorkerSupervisor({
-  casSource: readEmbeddedSource('cas'),
   createWorker({ onMessage, onError }) {
     const worker = new Worker(workerUrl);
     worker.addEventListener('message', (event) => onMessage(event.data));
     worker.addEventListener('error', onError);
+    void casSourcePromise.then((casSource) =>
+      worker.postMessage({ type: 'start', casSource } satisfies MessageToWorker),
+    );
     return worker;
   },
   onMessage: (message) => window.ReactNativeWebView?.postMessage(JSON.stringify(message)),

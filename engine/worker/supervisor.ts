@@ -24,7 +24,7 @@ export interface WorkerListeners {
 }
 
 interface SupervisorOptions {
-  casSource: string;
+  /** Creates a worker and sends it the `start` message. */
   createWorker(listeners: WorkerListeners): WorkerHandle;
   onMessage(message: MessageFromPage): void;
 }
@@ -69,7 +69,6 @@ export class WorkerSupervisor {
       },
     });
     this.worker = worker;
-    worker.postMessage({ type: 'start', casSource: this.options.casSource });
   }
 
   private stopWorker(): void {
