@@ -7,7 +7,7 @@ import { HIGHLIGHT_CLASS, PATH_UNITS_PER_EM, PLACEHOLDER_CLASS, type TypesetMath
 /** Italic glyphs and highlight boxes extend past the typeset box, and `Svg` clips its content. */
 export const OVERHANG_EM = 0.25;
 /** In path units. The TeX font's hairlines are too thin for a screen. */
-const GLYPH_STROKE_WIDTH = 14;
+export const GLYPH_STROKE_WIDTH = 14;
 const HIGHLIGHT_PADDING_EM = { x: 0.07, y: 0.17 };
 const HIGHLIGHT_SHAPE = { rx: 280, strokeWidth: 55, fillOpacity: 0.11, strokeOpacity: 0.3 };
 
