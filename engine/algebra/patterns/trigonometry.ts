@@ -17,7 +17,7 @@ import { evaluateExact } from '../exact-value';
 import { CIRCULAR_FAMILY, HYPERBOLIC_FAMILY, type RatioFamily } from '../trigonometric-ratios';
 import { listDistinct, multiplyEachTerm, raiseToInteger, splitConstantTerm } from './terms';
 
-export type RatioKey = keyof RatioFamily;
+type RatioKey = keyof RatioFamily;
 
 /** The circular or the hyperbolic functions, which satisfy `cos^2 + sign*sin^2 = 1`. */
 export interface FunctionFamily extends Record<RatioKey, BuiltinName> {

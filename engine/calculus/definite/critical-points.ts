@@ -35,11 +35,11 @@ export function listCriticalExpressions(expression: Expression): Expression[] {
 function findZeros(expression: Expression, variable: string, bounds: Bounds): Expression[] | null {
   const zeros = findRealZeros(expression, variable, bounds.lowerBound, bounds.upperBound);
   if (zeros !== null) return sortInteriorPoints(zeros, bounds);
-  return isSmooth(expression, variable) && staysClearOfZero(expression, variable, bounds) ? [] : null;
+  return isSmooth(expression, variable) && isFreeOfZeros(expression, variable, bounds) ? [] : null;
 }
 
 /** True when a scan finds neither a sign change nor an extremum near zero. */
-function staysClearOfZero(expression: Expression, variable: string, bounds: Bounds): boolean {
+function isFreeOfZeros(expression: Expression, variable: string, bounds: Bounds): boolean {
   const grid = createScanGrid(bounds);
   if (containsConstant(expression, 'i') || findSignChanges(expression, variable, grid).length > 0) return false;
   const computeValue = compileRealFunction(expression, [variable]);

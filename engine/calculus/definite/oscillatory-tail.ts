@@ -27,11 +27,11 @@ const SKIPPED_HALF_PERIOD_COUNT = 12n;
 
 /** Returns the half-period of `amplitude*sin(k*x+c)` or its cosine form, when the amplitude tends to 0 monotonically. */
 export function findHalfPeriod({ integrand, variable }: Integral): Expression | null {
-  const [wave, amplitude] = partitionFactors(
+  const [sinusoid, amplitude] = partitionFactors(
     integrand,
     (factor) => listAngles(factor, variable, CIRCULAR_RATIOS).length > 0,
   );
-  const phase = isCallTo(wave, 'sin', 'cos') ? readLinear(wave.args[0], variable) : null;
+  const phase = isCallTo(sinusoid, 'sin', 'cos') ? readLinear(sinusoid.args[0], variable) : null;
   // A smooth elementary function without a trigonometric part is monotonic from some point on.
   if (phase === null || !isSmooth(amplitude, variable)) return null;
   const limit = findLimit(amplitude, variable, INFINITY, -1);

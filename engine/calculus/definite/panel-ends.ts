@@ -36,7 +36,7 @@ function computeLogarithmicDerivative(term: Expression, variable: string): Expre
 }
 
 /** True for a function that can turn a slowly varying operand into a narrow peak. A small power cannot. */
-function canSharpen(node: Expression): boolean {
+function canCreatePeak(node: Expression): boolean {
   if (node.kind !== 'power') return node.kind === 'call';
   const exponent = getInteger(node.exponent) ?? 0n;
   return exponent <= 0n || exponent > MAX_SMALL_EXPONENT;
@@ -51,7 +51,7 @@ function locateFeatures(integral: DefiniteIntegral): number[] {
   const integrand = convertToAbsAndFloor(integral.integrand, variable);
   const grid = createScanGrid(integral);
   const nodes = listSubexpressions(integrand).filter((node) => !isPolynomialIn(node, variable));
-  const innerFunctions = listDistinct(nodes.filter(canSharpen).flatMap(getChildren));
+  const innerFunctions = listDistinct(nodes.filter(canCreatePeak).flatMap(getChildren));
   const switches = listInnermostPiecewiseCalls(integrand, variable).flatMap(
     (call) => listSwitchExpressions(call, integral) ?? [],
   );

@@ -82,7 +82,7 @@ function searchAtSample(integral: DefiniteIntegral, sample?: ParameterSample): D
   }
 }
 
-function holdsAtSample(integral: DefiniteIntegral, value: Expression, binder: ParameterBinder): boolean {
+function isValidAtSample(integral: DefiniteIntegral, value: Expression, binder: ParameterBinder): boolean {
   const derivation = searchAtSample(mapIntegral(integral, (part) => evaluateExact(binder(part))));
   return (
     derivation !== null &&
@@ -108,7 +108,7 @@ function completeBoundaries(
   const boundaries = [...assumedBoundaries];
   for (const other of listBinders(parameters)) {
     const isCrossed = (boundary: Expression) => computeSign(other(boundary)) !== computeSign(binder(boundary));
-    if (boundaries.some(isCrossed) || holdsAtSample(integral, value, other)) continue;
+    if (boundaries.some(isCrossed) || isValidAtSample(integral, value, other)) continue;
     const crossedGroup = candidateGroups.find((group) => group.some(isCrossed));
     if (crossedGroup === undefined) return null;
     boundaries.push(...crossedGroup.filter(isCrossed));

@@ -16,20 +16,20 @@ import { INSPECTION_METHODS, TEXTBOOK_METHODS } from './method-order';
 import { removeJumps } from './remove-jumps';
 import { searchAntiderivative } from './search';
 import { restoreAbsoluteValue } from './sign-symbol';
+import { simplifyAntiderivative } from './simplify-antiderivative';
 import { appendResult } from './steps';
-import { tidyAntiderivative } from './tidy';
 import type { Integral } from './types';
 
 function finishAntiderivative(derivation: Derivation, { integrand, variable }: Integral): Derivation {
   const assumptions = listNonNegativeOperands(integrand);
   const continuous = appendResult(derivation, 'integralRemoveJumps', removeJumps(derivation.result, variable));
-  const tidied =
-    attemptWithinLimits(() => tidyAntiderivative(simplifySigns(continuous.result, assumptions), variable)) ??
+  const simplified =
+    attemptWithinLimits(() => simplifyAntiderivative(simplifySigns(continuous.result, assumptions), variable)) ??
     continuous.result;
   return appendResult(
     continuous,
     'simplify',
-    simplifySigns(rewriteBottomUp(tidied, restoreAbsoluteValue), assumptions),
+    simplifySigns(rewriteBottomUp(simplified, restoreAbsoluteValue), assumptions),
   );
 }
 

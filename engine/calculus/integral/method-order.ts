@@ -70,5 +70,5 @@ export const TEXTBOOK_METHODS: readonly IntegrationMethod[] = [
   integrateByInverseSubstitution,
 ];
 
-/** For a second search, because fitting a guess takes too long to try on each subproblem of the first. */
+/** For a second search, because fitting trial terms takes too long to try on each subproblem of the first. */
 export const INSPECTION_METHODS: readonly IntegrationMethod[] = [integrateByInspection, integrateByLinearSubstitution];

@@ -22,7 +22,7 @@ const SCREENING_DISTANCES = [1e-2, 1e-12];
 const MIN_SCREENING_DECAY = 100;
 
 /** A floating-point screen that spares most convergent integrals the search for a limit. */
-function appearsToVanish(expression: Expression, variable: string, { point, direction }: IntervalEnd): boolean {
+function isNumericallyVanishing(expression: Expression, variable: string, { point, direction }: IntervalEnd): boolean {
   const computeValue = compileRealFunction(expression, [variable]);
   const position = convertToDouble(point);
   const [farValue, nearValue] = SCREENING_DISTANCES.map((distance) =>
@@ -40,7 +40,9 @@ export function applyComparisonTest(problem: DefiniteProblem): Derivation | null
     if (!isInfinite && evaluateExact(replaceVariable(integrand, variable, end.point)).kind !== 'undefined') return null;
     const distance = subtractExpressions(createSymbol(variable), isInfinite ? ZERO : end.point);
     const ratio = multiplyExpressions(integrand, distance);
-    const limit = appearsToVanish(ratio, variable, end) ? null : findLimit(ratio, variable, end.point, end.direction);
+    const limit = isNumericallyVanishing(ratio, variable, end)
+      ? null
+      : findLimit(ratio, variable, end.point, end.direction);
     if (limit === null || (computeSign(limit) ?? 0) === 0) return null;
     const line = createEquation(createEndLimit(ratio, variable, end), markChanged(limit));
     const parameters = { comparison: invertExpression(distance) };

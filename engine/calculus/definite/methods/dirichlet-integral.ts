@@ -42,20 +42,23 @@ import type { DefiniteProblem } from '../types';
 const MAX_POLE_ORDER = 12;
 
 /**
- * Returns the share of `term = c*e^(-a*x)*wave(b*x)` in the integral of a sum of such terms over `x`. The cosine terms
- * diverge one by one at 0, so their shares are valid only when the sum vanishes there.
+ * Returns the contribution of `term = c*e^(-a*x)*sinusoid(b*x)` in the integral of a sum of such terms over `x`. The cosine terms
+ * diverge one by one at 0, so their contributions are valid only when the sum vanishes there.
  */
 function integrateTermOverVariable(term: Expression, problem: DefiniteProblem): Expression | null {
   const { variable } = problem;
   const { constant, dependent } = splitConstantFactor(term, variable);
-  const [exponential, wave] = partitionFactors(dependent, (factor) => isConstantNamed(splitPower(factor).base, 'e'));
+  const [exponential, sinusoid] = partitionFactors(dependent, (factor) =>
+    isConstantNamed(splitPower(factor).base, 'e'),
+  );
   const isDamped = exponential.kind === 'power';
   const damping = isDamped ? readRate(negateExpression(exponential.exponent), variable) : ZERO;
   if (damping === null || (isDamped && !isPositiveAtSample(damping, problem))) return null;
-  if (isDamped && equalsNumber(wave, 1)) return multiplyExpressions(NEGATIVE_ONE, constant, createCall('ln', damping));
-  const frequency = isCallTo(wave, 'sin', 'cos') ? readRate(wave.args[0], variable) : null;
+  if (isDamped && equalsNumber(sinusoid, 1))
+    return multiplyExpressions(NEGATIVE_ONE, constant, createCall('ln', damping));
+  const frequency = isCallTo(sinusoid, 'sin', 'cos') ? readRate(sinusoid.args[0], variable) : null;
   if (frequency === null) return null;
-  if (isCallTo(wave, 'cos')) {
+  if (isCallTo(sinusoid, 'cos')) {
     const squaredModulus = addExpressions(raiseToPower(damping, TWO), raiseToPower(frequency, TWO));
     return multiplyExpressions(createRational(-1, 2), constant, createCall('ln', squaredModulus));
   }
@@ -64,15 +67,15 @@ function integrateTermOverVariable(term: Expression, problem: DefiniteProblem): 
     : multiplyExpressions(constant, ONE_HALF, PI, createCall('sign', frequency));
 }
 
-/** Integrates `T(x)/x^n` on `[0, inf)` for waves and exponentials `T`, by parts down to Dirichlet's and Frullani's. */
+/** Integrates `T(x)/x^n` on `[0, inf)` for sinusoids and exponentials `T`, by parts down to Dirichlet's and Frullani's. */
 export function applyDirichletIntegral(problem: DefiniteProblem): Derivation | null {
   const { integrand, variable } = problem;
   const { exponent, cofactor } = splitVariablePower(integrand, variable);
   const poleOrder = -exponent.valueOf();
   if (!hasBounds(problem, ZERO, INFINITY) || exponent.d !== 1n || poleOrder < 1 || poleOrder > MAX_POLE_ORDER)
     return null;
-  const waveSum = linearizeProducts(expandExpression(cofactor));
-  let numerator = waveSum;
+  const sinusoidSum = linearizeProducts(expandExpression(cofactor));
+  let numerator = sinusoidSum;
   for (let order = 1; order <= poleOrder; order += 1) {
     if (!equalsNumber(evaluateExact(replaceVariable(numerator, variable, ZERO)), 0)) return null;
     if (order < poleOrder)
@@ -80,14 +83,15 @@ export function applyDirichletIntegral(problem: DefiniteProblem): Derivation | n
         divideExpressions(differentiateExpression(numerator, variable), createNumber(order)),
       );
   }
-  const shares = getTerms(numerator).map((term) => integrateTermOverVariable(term, problem));
-  const hasGrowingTerm = getTerms(waveSum).some(
+  const contributions = getTerms(numerator).map((term) => integrateTermOverVariable(term, problem));
+  // A polynomial term of degree `poleOrder-1` or more leaves a boundary term at infinity.
+  const hasGrowingTerm = getTerms(sinusoidSum).some(
     (term) =>
       containsVariable(term, variable) &&
       integrateTermOverVariable(term, problem) === null &&
       estimateDegree(term, variable) > poleOrder - 2,
   );
-  if (hasGrowingTerm || !shares.every((share) => share !== null)) return null;
+  if (hasGrowingTerm || !contributions.every((contribution) => contribution !== null)) return null;
 
   const symbol = createSymbol(variable);
   const reduced = { ...problem, integrand: divideExpressions(numerator, symbol) };
@@ -95,13 +99,16 @@ export function applyDirichletIntegral(problem: DefiniteProblem): Derivation | n
   const { result, steps } = applyDefiniteFormula(
     reduced,
     hasSine ? 'dirichletIntegral' : 'frullaniIntegral',
-    addExpressions(...shares),
+    addExpressions(...contributions),
   );
-  const rewritten = { ...problem, integrand: createQuotient(markChanged(waveSum), raiseToInteger(symbol, poleOrder)) };
+  const rewritten = {
+    ...problem,
+    integrand: createQuotient(markChanged(sinusoidSum), raiseToInteger(symbol, poleOrder)),
+  };
   return {
     result,
     steps: [
-      ...(areIdentical(waveSum, cofactor)
+      ...(areIdentical(sinusoidSum, cofactor)
         ? []
         : [createStep('definiteNumeratorAsSum', createDefiniteIntegral(rewritten))]),
       ...(poleOrder === 1 ? [] : [createStep('definitePartsLowerPole', markChanged(createDefiniteIntegral(reduced)))]),

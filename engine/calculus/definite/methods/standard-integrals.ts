@@ -74,28 +74,28 @@ function findFresnelValue(integrand: Expression, problem: DefiniteProblem): Expr
 function findLaplaceValue(integrand: Expression, problem: DefiniteProblem): Expression | null {
   const { variable } = problem;
   const { numerator, denominator } = splitQuotient(integrand);
-  const { exponent, cofactor: wave } = splitVariablePower(numerator, variable);
+  const { exponent, cofactor: sinusoid } = splitVariablePower(numerator, variable);
   const quadratic = readQuadratic(denominator, variable);
-  if (quadratic === null || !equalsNumber(quadratic.b, 0) || !isCallTo(wave, 'sin', 'cos')) return null;
-  const frequency = exponent.equals(wave.name === 'sin' ? 1 : 0) ? readRate(wave.args[0], variable) : null;
+  if (quadratic === null || !equalsNumber(quadratic.b, 0) || !isCallTo(sinusoid, 'sin', 'cos')) return null;
+  const frequency = exponent.equals(sinusoid.name === 'sin' ? 1 : 0) ? readRate(sinusoid.args[0], variable) : null;
   const width = takeSquareRoot(divideExpressions(quadratic.c, quadratic.a));
   if (frequency === null || ![frequency, width].every((constant) => isPositiveAtSample(constant, problem))) return null;
   return divideExpressions(
     multiplyExpressions(HALF_PI, raiseToPower(E, multiplyExpressions(NEGATIVE_ONE, frequency, width))),
-    multiplyExpressions(quadratic.a, wave.name === 'cos' ? width : ONE),
+    multiplyExpressions(quadratic.a, sinusoid.name === 'cos' ? width : ONE),
   );
 }
 
 /** `e^(-a*x^2)*cos(k*x)`. */
 function findGaussianCosineValue(integrand: Expression, problem: DefiniteProblem): Expression | null {
   const { variable } = problem;
-  const [wave, exponential] = partitionFactors(integrand, (factor) => factor.kind === 'call');
-  if (!isCallTo(wave, 'cos') || !isExponential(exponential, variable)) return null;
+  const [sinusoid, exponential] = partitionFactors(integrand, (factor) => factor.kind === 'call');
+  if (!isCallTo(sinusoid, 'cos') || !isExponential(exponential, variable)) return null;
   const decay = readPowerTerm(
     multiplyExpressions(NEGATIVE_ONE, exponential.exponent, takeLogarithm(exponential.base)),
     variable,
   );
-  const frequency = readRate(wave.args[0], variable);
+  const frequency = readRate(sinusoid.args[0], variable);
   if (frequency === null || !decay?.exponent.equals(2) || !isPositiveAtSample(decay.coefficient, problem)) return null;
   const exponent = divideExpressions(
     raiseToPower(frequency, TWO),

@@ -27,19 +27,19 @@ import { expandNumerator } from './expanding';
 /** Writes a multiple of `1±cos(θ)`, `1±sin(θ)` or `cosh(θ)±1` as a square, or returns null. */
 function convertToSquare(sum: Expression, variable: string): Expression | null {
   const { constant, dependent } = splitConstantTerm(sum, variable);
-  const { constant: amplitude, dependent: wave } = splitConstantFactor(dependent, variable);
+  const { constant: amplitude, dependent: sinusoid } = splitConstantFactor(dependent, variable);
   const isSum = areIdentical(amplitude, constant);
-  if (!isCallTo(wave, 'sin', 'cos', 'cosh') || !(isSum || areIdentical(amplitude, negateExpression(constant))))
+  if (!isCallTo(sinusoid, 'sin', 'cos', 'cosh') || !(isSum || areIdentical(amplitude, negateExpression(constant))))
     return null;
-  const family = wave.name === 'cosh' ? HYPERBOLIC_RATIOS : CIRCULAR_RATIOS;
+  const family = sinusoid.name === 'cosh' ? HYPERBOLIC_RATIOS : CIRCULAR_RATIOS;
   const cosineAngle =
-    wave.name === 'sin' ? subtractExpressions(wave.args[0], divideExpressions(PI, TWO)) : wave.args[0];
-  const halfWave = createCall(isSum ? family.cosine : family.sine, multiplyEachTerm(cosineAngle, ONE_HALF));
-  return multiplyExpressions(TWO, constant, isSum ? ONE : family.sign, raiseToPower(halfWave, TWO));
+    sinusoid.name === 'sin' ? subtractExpressions(sinusoid.args[0], divideExpressions(PI, TWO)) : sinusoid.args[0];
+  const halfSinusoid = createCall(isSum ? family.cosine : family.sine, multiplyEachTerm(cosineAngle, ONE_HALF));
+  return multiplyExpressions(TWO, constant, isSum ? ONE : family.sign, raiseToPower(halfSinusoid, TWO));
 }
 
 /** Applies a half-angle identity to each radicand or denominator that it turns into a square. */
-export function applyHalfAngleSquares(expression: Expression, variable: string): Expression {
+function applyHalfAngleSquares(expression: Expression, variable: string): Expression {
   return rewriteBottomUp(expression, (node) => {
     if (node.kind !== 'power' || node.base.kind !== 'sum') return null;
     const square = convertToSquare(node.base, variable);

@@ -24,7 +24,7 @@ import { applyFormula, prependStep } from '../steps';
 import type { Integral } from '../types';
 import { expandNumerator } from './expanding';
 
-const MAX_GUESS_COUNT = 150;
+const MAX_TRIAL_TERM_COUNT = 150;
 const MAX_SHIFTED_FACTOR_COUNT = 4;
 
 /** Lists `term` with the exponent of each subset of its factors raised by 1, since differentiation lowers exponents. */
@@ -37,37 +37,42 @@ function listRaisedTerms(term: Expression, variable: string): Expression[] {
     .reduce((terms, base) => [...terms, ...terms.map((raised) => multiplyExpressions(raised, base))], [term]);
 }
 
-function listGuesses({ integrand, variable }: Integral): Expression[] {
-  const waves = FUNCTION_FAMILIES.flatMap((family) =>
+function listTrialTerms({ integrand, variable }: Integral): Expression[] {
+  const sinusoids = FUNCTION_FAMILIES.flatMap((family) =>
     listAngles(integrand, variable, family).flatMap((angle) => [
       createCall(family.sine, angle),
       createCall(family.cosine, angle),
     ]),
   );
-  const multipliers = [ONE, ...waves].flatMap((wave) => [wave, multiplyExpressions(createSymbol(variable), wave)]);
-  const guesses = getTerms(integrand)
+  const multipliers = [ONE, ...sinusoids].flatMap((sinusoid) => [
+    sinusoid,
+    multiplyExpressions(createSymbol(variable), sinusoid),
+  ]);
+  const trialTerms = getTerms(integrand)
     .flatMap((term) => getTerms(expandNumerator(term, variable)))
     .map((term) => splitConstantFactor(term, variable).dependent)
     .flatMap((term) => [term, ...getFactors(term).map((factor) => divideExpressions(term, factor))])
     .flatMap((term) => listRaisedTerms(term, variable));
   return listDistinct(
-    listDistinct(guesses).flatMap((guess) => multipliers.map((multiplier) => multiplyExpressions(guess, multiplier))),
+    listDistinct(trialTerms).flatMap((trialTerm) =>
+      multipliers.map((multiplier) => multiplyExpressions(trialTerm, multiplier)),
+    ),
   )
-    .filter((guess) => containsVariable(guess, variable))
+    .filter((trialTerm) => containsVariable(trialTerm, variable))
     .sort((left, right) => countNodes(left) - countNodes(right))
-    .slice(0, MAX_GUESS_COUNT);
+    .slice(0, MAX_TRIAL_TERM_COUNT);
 }
 
 /** Finds antiderivatives such as `e^x/(x+1)`, whose derivative has terms that are not integrable one by one. */
 export function integrateByInspection(integral: Integral): Derivation | null {
   const { integrand, variable } = integral;
   if (getFreeVariables(integrand).length !== 1 || !isSmooth(integrand, variable)) return null;
-  const guesses = listGuesses(integral);
-  const derivatives = guesses.map((guess) => differentiateExpression(guess, variable));
+  const trialTerms = listTrialTerms(integral);
+  const derivatives = trialTerms.map((trialTerm) => differentiateExpression(trialTerm, variable));
   const coefficients = fitLinearCombination(integrand, derivatives, variable);
   if (coefficients === null) return null;
   const result = addExpressions(
-    ...guesses.map((guess, index) => multiplyExpressions(createNumber(coefficients[index]), guess)),
+    ...trialTerms.map((trialTerm, index) => multiplyExpressions(createNumber(coefficients[index]), trialTerm)),
   );
   // Sampling cannot see a term that is negligible at every sample, so the fit must also hold symbolically.
   if (decideZero(subtractExpressions(differentiateExpression(result, variable), integrand)) !== true) return null;

@@ -19,15 +19,15 @@ import type { Expression } from '@/engine/expression/types';
 import { containsVariable } from '@/engine/expression/variables';
 
 import { differentiateToFraction } from '../change-variable';
+import { simplifyAntiderivative } from '../simplify-antiderivative';
 import { continueWithReduction, formatDifferential, prependStep } from '../steps';
-import { tidyAntiderivative } from '../tidy';
 import type { IntegrationProblem } from '../types';
 import { expandNumerator } from './expanding';
 
 /** From this degree on, a textbook lists the repeated integrations in a table. */
 const MIN_TABULAR_DEGREE = 3;
 
-export interface PartsChoice {
+interface PartsChoice {
   /** The product `u*v`. */
   integratedPart: Expression;
   uDerivative: Expression;
@@ -40,7 +40,7 @@ export function chooseParts(problem: IntegrationProblem, u: Expression, vDerivat
   const { integrand, variable } = problem;
   const derivation = problem.integrate(vDerivative);
   if (derivation === null) return null;
-  const v = simplifySigns(tidyAntiderivative(derivation.result, variable), listNonNegativeOperands(integrand));
+  const v = simplifySigns(simplifyAntiderivative(derivation.result, variable), listNonNegativeOperands(integrand));
   const uDerivative = differentiateToFraction(u, variable);
   const [uSymbol, vSymbol] = [problem.createUnusedSymbol(['u', 'U']), problem.createUnusedSymbol(['v', 'V'])];
   const line = [

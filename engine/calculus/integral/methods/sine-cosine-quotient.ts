@@ -20,11 +20,13 @@ import type { IntegrationProblem } from '../types';
 
 /** Returns `[a, b]` for `a*sin(x)+b*cos(x)`, or null for any other expression. */
 function readAmplitudes(expression: Expression, variable: string): Expression[] | null {
-  const waves = Object.values(createSineCosine(createSymbol(variable), CIRCULAR_RATIOS));
+  const sinusoids = Object.values(createSineCosine(createSymbol(variable), CIRCULAR_RATIOS));
   const terms = getTerms(expression).map((term) => splitConstantFactor(term, variable));
-  if (!terms.every(({ dependent }) => waves.some((wave) => areIdentical(wave, dependent)))) return null;
-  return waves.map((wave) =>
-    addExpressions(...terms.filter(({ dependent }) => areIdentical(wave, dependent)).map(({ constant }) => constant)),
+  if (!terms.every(({ dependent }) => sinusoids.some((sinusoid) => areIdentical(sinusoid, dependent)))) return null;
+  return sinusoids.map((sinusoid) =>
+    addExpressions(
+      ...terms.filter(({ dependent }) => areIdentical(sinusoid, dependent)).map(({ constant }) => constant),
+    ),
   );
 }
 

@@ -56,11 +56,11 @@ interface TrigonometricIntegral {
   family: FunctionFamily;
 }
 
-/** A substitution whose integrand still contains `leftover`, the square of which is known in the new variable. */
+/** A substitution whose integrand still contains `cofunction`, the square of which is known in the new variable. */
 interface PartialSubstitution extends Substitution {
-  leftover: SymbolNode;
-  leftoverSquare: Expression;
-  leftoverCall: Expression;
+  cofunction: SymbolNode;
+  cofunctionSquare: Expression;
+  cofunctionCall: Expression;
 }
 
 function readTrigonometricIntegral(
@@ -87,9 +87,9 @@ function listPartialSubstitutions(
       symbol,
       definition: sine,
       integrand: divideExpressions(substituteVariable(integrand, SINE.name, symbol), COSINE),
-      leftover: COSINE,
-      leftoverSquare: subtractExpressions(ONE, signedSquare),
-      leftoverCall: cosine,
+      cofunction: COSINE,
+      cofunctionSquare: subtractExpressions(ONE, signedSquare),
+      cofunctionCall: cosine,
     },
     {
       symbol,
@@ -98,9 +98,9 @@ function listPartialSubstitutions(
         substituteVariable(integrand, COSINE.name, symbol),
         multiplyExpressions(NEGATIVE_ONE, family.sign, SINE),
       ),
-      leftover: SINE,
-      leftoverSquare: subtractExpressions(family.sign, signedSquare),
-      leftoverCall: sine,
+      cofunction: SINE,
+      cofunctionSquare: subtractExpressions(family.sign, signedSquare),
+      cofunctionCall: sine,
     },
     {
       symbol,
@@ -110,44 +110,44 @@ function listPartialSubstitutions(
         COSINE,
         COSINE,
       ),
-      leftover: COSINE,
-      leftoverSquare: invertExpression(addExpressions(ONE, signedSquare)),
-      leftoverCall: cosine,
+      cofunction: COSINE,
+      cofunctionSquare: invertExpression(addExpressions(ONE, signedSquare)),
+      cofunctionCall: cosine,
     },
   ];
 }
 
-/** Removes the even powers of `leftover`, and writes its absolute value with `signSymbol`. */
-function removeLeftover(
-  { integrand, leftover, leftoverSquare }: PartialSubstitution,
+/** Removes the even powers of `cofunction`, and writes its absolute value with `signSymbol`. */
+function removeCofunction(
+  { integrand, cofunction, cofunctionSquare }: PartialSubstitution,
   signSymbol: SymbolNode,
 ): Expression {
   const factored = rewriteBottomUp(integrand, (node) => {
-    if (node.kind !== 'sum' || !containsVariable(node, leftover.name)) return null;
+    if (node.kind !== 'sum' || !containsVariable(node, cofunction.name)) return null;
     const lowestPower = raiseToPower(
-      leftover,
-      createNumber(getExponentOf(extractCommonFactor(node.terms).commonFactor, leftover)),
+      cofunction,
+      createNumber(getExponentOf(extractCommonFactor(node.terms).commonFactor, cofunction)),
     );
     return multiplyExpressions(lowestPower, multiplyEachTerm(node, invertExpression(lowestPower)));
   });
-  const absoluteValue = { target: createCall('abs', leftover), value: multiplyExpressions(signSymbol, leftover) };
-  const signed = reduceSignPowers(replaceSubexpression(factored, absoluteValue, leftover.name), signSymbol);
-  const square = { target: raiseToPower(leftover, TWO), value: leftoverSquare };
-  const candidates = [integrand, signed].map((candidate) => replaceSubexpression(candidate, square, leftover.name));
-  return candidates.find((candidate) => !containsVariable(candidate, leftover.name)) ?? integrand;
+  const absoluteValue = { target: createCall('abs', cofunction), value: multiplyExpressions(signSymbol, cofunction) };
+  const signed = reduceSignPowers(replaceSubexpression(factored, absoluteValue, cofunction.name), signSymbol);
+  const square = { target: raiseToPower(cofunction, TWO), value: cofunctionSquare };
+  const candidates = [integrand, signed].map((candidate) => replaceSubexpression(candidate, square, cofunction.name));
+  return candidates.find((candidate) => !containsVariable(candidate, cofunction.name)) ?? integrand;
 }
 
 function applyBiocheRules(problem: IntegrationProblem, integral: TrigonometricIntegral): Derivation | null {
   const [symbol, signSymbol] = [problem.createUnusedSymbol(), problem.createUnusedSymbol(['s'])];
   const substitutions = listPartialSubstitutions(integral, symbol)
-    .map((substitution) => ({ ...substitution, integrand: removeLeftover(substitution, signSymbol) }))
-    .filter(({ integrand, leftover }) => !containsVariable(integrand, leftover.name))
+    .map((substitution) => ({ ...substitution, integrand: removeCofunction(substitution, signSymbol) }))
+    .filter(({ integrand, cofunction }) => !containsVariable(integrand, cofunction.name))
     .sort((left, right) => countNodes(left.integrand) - countNodes(right.integrand));
   return findFirstResult(substitutions, (substitution) => {
     const integrand = flattenRationalFunction(substitution.integrand, symbol.name);
     const derivation = continueWithSubstitution(problem, { ...substitution, integrand });
     if (derivation === null) return null;
-    const { definition, leftoverCall } = substitution;
+    const { definition, cofunctionCall } = substitution;
     const rewritten = multiplyExpressions(
       substituteVariable(integrand, symbol.name, definition),
       differentiateExpression(definition, problem.variable),
@@ -155,9 +155,9 @@ function applyBiocheRules(problem: IntegrationProblem, integral: TrigonometricIn
     const line = createIntegral(markChanged(rewritten), problem.variable);
     if (containsVariable(integrand, signSymbol.name))
       return restoreSign(
-        prependStep(createSignStep(signSymbol, leftoverCall, line), derivation),
+        prependStep(createSignStep(signSymbol, cofunctionCall, line), derivation),
         signSymbol,
-        leftoverCall,
+        cofunctionCall,
       );
     const step = createStep('integralWriteInOneRatio', line, { parameters: { ratio: definition } });
     return areIdentical(rewritten, problem.integrand) ? derivation : prependStep(step, derivation);

@@ -33,10 +33,10 @@ import { areIdentical, countNodes, listSubexpressions } from '@/engine/expressio
 import type { Expression } from '@/engine/expression/types';
 import { containsVariable, hasFreeVariables } from '@/engine/expression/variables';
 
-import { mergeOppositeLogarithms, shortenLogarithm } from './tidy-logarithms';
+import { mergeOppositeLogarithms, shortenLogarithm } from './simplify-logarithms';
 
 /** Above this size, multiplying out costs more time than a shorter form is worth. */
-const MAX_TIDIED_NODE_COUNT = 1500;
+const MAX_SIMPLIFIED_NODE_COUNT = 1500;
 const MAX_COMBINED_EXPONENT = 12;
 
 /** Multiplies out each bracket with a term that is not rational, so that like terms of different brackets meet. */
@@ -125,8 +125,8 @@ function shortenRatios(term: Expression, variable: string): Expression {
 }
 
 /** Returns a short form that differs from `antiderivative` by a constant on each interval of its domain. */
-export function tidyAntiderivative(antiderivative: Expression, variable: string): Expression {
-  if (countNodes(antiderivative) > MAX_TIDIED_NODE_COUNT) return antiderivative;
+export function simplifyAntiderivative(antiderivative: Expression, variable: string): Expression {
+  if (countNodes(antiderivative) > MAX_SIMPLIFIED_NODE_COUNT) return antiderivative;
   const shortened = rewriteBottomUp(
     rewriteBottomUp(antiderivative, (node) => shortenBase(node, variable)),
     (node) => applySecantIdentity(node) ?? shortenArgument(node),
