@@ -8,11 +8,14 @@ import { type PropsWithChildren, type ReactNode, useContext, useEffect, useRef }
 import { Keyboard, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import type { ColorName } from '@/constants/theme';
+
 import { AccentContext } from './theme/contexts';
 import { useTheme } from './theme/use-theme';
 import { useAndroidBack } from './use-android-back';
 
 interface BottomModalProps extends Omit<BottomSheetModalProps, 'children' | 'onDismiss' | 'style'> {
+  backgroundColor: ColorName;
   /** The least space between the modal and each side of the window. */
   sideMargin?: number;
   onClose: () => void;
@@ -20,8 +23,8 @@ interface BottomModalProps extends Omit<BottomSheetModalProps, 'children' | 'onD
 }
 
 /** The base of `Sheet` and `Confirmation`. It is open while mounted, and slides out after it unmounts. */
-export function BottomModal({ sideMargin = 0, onClose, children, ...modalProps }: BottomModalProps) {
-  const { motion, size, spacing } = useTheme();
+export function BottomModal({ backgroundColor, sideMargin = 0, onClose, children, ...modalProps }: BottomModalProps) {
+  const { color, motion, radius, size, spacing } = useTheme();
   const accentName = useContext(AccentContext);
   const insets = useSafeAreaInsets();
   const { width } = useWindowDimensions();
@@ -47,6 +50,12 @@ export function BottomModal({ sideMargin = 0, onClose, children, ...modalProps }
       stackBehavior="push"
       topInset={insets.top + spacing.medium}
       animationConfigs={{ duration: motion.sheetMs, dampingRatio: 1 }}
+      backgroundStyle={{
+        borderRadius: radius.modal,
+        borderWidth: 1,
+        borderColor: color.outlineDefault,
+        backgroundColor: color[backgroundColor],
+      }}
       backdropComponent={ModalBackdrop}
       containerComponent={ModalContainer}
       onDismiss={reportDismissal}

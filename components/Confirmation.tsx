@@ -44,7 +44,7 @@ export function Confirmation(props: ConfirmationProps) {
       sideMargin={spacing.large}
       bottomInset={insets.bottom + spacing.medium}
       handleComponent={null}
-      backgroundStyle={styles.background}
+      backgroundColor="backgroundContainer"
       onClose={onCancel}
     >
       <BottomSheetScrollView>
@@ -71,12 +71,6 @@ export function Confirmation(props: ConfirmationProps) {
 
 function buildStyles({ color, radius, spacing }: Theme) {
   return StyleSheet.create({
-    background: {
-      borderRadius: radius.modal,
-      borderWidth: 1,
-      borderColor: color.outlineEmphasis,
-      backgroundColor: color.backgroundContainer,
-    },
     content: { alignItems: 'center', gap: spacing.small, padding: spacing.large },
     iconCircle: {
       width: 52,

@@ -1,5 +1,5 @@
-import { type ComponentType, useState } from 'react';
-import { StyleSheet, TextInput, type TextInputProps, View } from 'react-native';
+import { useState } from 'react';
+import { StyleSheet, TextInput, View } from 'react-native';
 
 import type { Theme } from '@/constants/theme';
 
@@ -12,18 +12,16 @@ interface SearchFieldProps {
   /** Also the spoken label. */
   placeholder: string;
   onChangeText: (text: string) => void;
-  /** A field inside a sheet passes `BottomSheetTextInput`, so that the sheet follows the keyboard. */
-  InputComponent?: ComponentType<TextInputProps>;
 }
 
-export function SearchField({ value, placeholder, onChangeText, InputComponent = TextInput }: SearchFieldProps) {
+export function SearchField({ value, placeholder, onChangeText }: SearchFieldProps) {
   const { color, scheme } = useTheme();
   const styles = useThemedStyles(buildStyles);
   const [isFocused, setIsFocused] = useState(false);
   return (
     <View style={[styles.field, isFocused && styles.focusedField]}>
       <Icon name="search-outline" color="foregroundTertiary" />
-      <InputComponent
+      <TextInput
         accessibilityLabel={placeholder}
         value={value}
         placeholder={placeholder}

@@ -9,7 +9,7 @@ import { ControlText } from './AppText';
 import { useTheme } from './theme/use-theme';
 import { Touchable } from './Touchable';
 
-export interface SelectionOption<Value extends string> {
+interface SelectionOption<Value extends string> {
   value: Value;
   label: string;
   accessibilityLabel?: string;

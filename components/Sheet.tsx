@@ -33,13 +33,16 @@ export function Sheet({ title, subtitle, toolbar, isTall = false, onClose, child
     <BottomModal
       enableDynamicSizing={!isTall}
       snapPoints={isTall ? TALL_SNAP_POINTS : undefined}
-      keyboardBehavior="extend"
-      backgroundStyle={styles.background}
+      backgroundColor="backgroundSheet"
       handleStyle={styles.handle}
       handleIndicatorStyle={styles.handleIndicator}
       onClose={onClose}
     >
-      <BottomSheetScrollView stickyHeaderIndices={[0]} keyboardShouldPersistTaps="handled">
+      <BottomSheetScrollView
+        stickyHeaderIndices={[0]}
+        keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="on-drag"
+      >
         <View style={styles.header}>
           <View style={styles.titleRow}>
             <View style={styles.titleColumn}>
@@ -66,14 +69,8 @@ export function Sheet({ title, subtitle, toolbar, isTall = false, onClose, child
   );
 }
 
-function buildStyles({ color, radius, spacing }: Theme) {
+function buildStyles({ color, spacing }: Theme) {
   return StyleSheet.create({
-    background: {
-      borderRadius: radius.modal,
-      borderWidth: 1,
-      borderColor: color.outlineDefault,
-      backgroundColor: color.backgroundSheet,
-    },
     handle: { paddingTop: spacing.small, paddingBottom: spacing.extraSmall },
     handleIndicator: { width: 40, backgroundColor: color.outlineInput },
     header: {

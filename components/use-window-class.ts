@@ -3,7 +3,7 @@ import { useWindowDimensions } from 'react-native';
 const MIN_REGULAR_HEIGHT = 700;
 const MIN_TABLET_SIDE = 600;
 
-export interface WindowClass {
+interface WindowClass {
   /** True when the window is too short for the regular key and bar sizes. */
   isCompact: boolean;
   isLandscape: boolean;

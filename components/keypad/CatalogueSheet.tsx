@@ -1,4 +1,3 @@
-import { BottomSheetTextInput } from '@gorhom/bottom-sheet';
 import { Fragment, memo, useDeferredValue, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -31,7 +30,7 @@ export function CatalogueSheet({ tab, onInsert, onClose }: CatalogueSheetProps) 
     <SearchField
       value={query}
       placeholder="Search all functions"
-      InputComponent={BottomSheetTextInput}
+
       onChangeText={setQuery}
     />
   );

@@ -12,5 +12,5 @@ interface KeypadTargetState {
   finishInput(): Promise<Calculation | null>;
 }
 
-/** The store of the input that a keypad edits. Taking the store, and not its state, spares the keypad a render per key. */
+/** The store of the input that a keypad edits. Passing the store, not its state, avoids a render per key press. */
 export type KeypadTarget = Pick<StoreApi<KeypadTargetState>, 'getState' | 'getInitialState' | 'subscribe'>;

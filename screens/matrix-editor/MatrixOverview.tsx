@@ -4,6 +4,7 @@ import { useStore } from 'zustand';
 
 import { ErrorBanner } from '@/components/ErrorBanner';
 import { ScreenScrollView } from '@/components/ScreenScrollView';
+import { useTheme } from '@/components/theme/use-theme';
 
 import { CellGrid } from './grid/CellGrid';
 import type { MatrixDraft } from './matrix-draft';
@@ -22,6 +23,7 @@ interface MatrixOverviewProps {
 
 /** The Matrix Editor while no cell is being typed. */
 export function MatrixOverview({ store, savedMatrices }: MatrixOverviewProps) {
+  const { spacing } = useTheme();
   const error = useStore(store, (state) => state.error);
   const maxGridHeight = GRID_HEIGHT_RATIO * useWindowDimensions().height;
   const scrollViewRef = useRef<ScrollView>(null);
@@ -31,7 +33,10 @@ export function MatrixOverview({ store, savedMatrices }: MatrixOverviewProps) {
   }
 
   return (
-    <ScreenScrollView ref={scrollViewRef} contentContainerStyle={{ paddingTop: 8, paddingBottom: 16 }}>
+    <ScreenScrollView
+      ref={scrollViewRef}
+      contentContainerStyle={{ paddingTop: spacing.small, paddingBottom: spacing.large }}
+    >
       <View>
         <MatrixChips store={store} savedMatrices={savedMatrices} />
         <ShapeFields store={store} />

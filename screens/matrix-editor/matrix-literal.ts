@@ -15,7 +15,7 @@ const NON_SCALAR_KINDS: readonly SyntaxNode['kind'][] = [
 ];
 const CLOSING_BRACKETS: Partial<Record<string, string>> = { '[': ']', '{': '}', '|': '|' };
 
-export interface CellError {
+interface CellError {
   position: CellPosition;
   message: string;
 }

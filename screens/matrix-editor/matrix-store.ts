@@ -19,7 +19,7 @@ export interface MatrixError {
   operationLabel?: string;
 }
 
-export interface MatrixState {
+interface MatrixState {
   draft: MatrixDraft;
   /** The draft as it was opened or last saved. */
   baseline: MatrixDraft;

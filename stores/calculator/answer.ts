@@ -9,7 +9,7 @@ export function usesAnswer({ input, definitions }: Calculation): boolean {
   return collectUsedDefinitions(input, definitions).some(({ name }) => name === ANSWER_NAME);
 }
 
-/** Returns the `:=` definition of `calculation`. A body with `Ans` would change at each commit, so its value is saved. */
+/** Returns the `:=` definition. A body that names `Ans` would change at each commit, so its value replaces it. */
 export function getDefinitionToSave(calculation: Calculation): EngineDefinition | null {
   const { definition, storedValue } = calculation.result;
   if (definition === null || storedValue === null || !usesAnswer(calculation)) return definition;

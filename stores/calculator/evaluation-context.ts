@@ -14,7 +14,7 @@ export interface ContextStores {
   draft: StoreApi<DraftState>;
 }
 
-/** Returns what a result depends on besides its input: the angle mode, the precision, and every name, `Ans` included. */
+/** Returns what a result depends on besides its input. `definitions` includes `answer` as `Ans`. */
 export function readEvaluationContext(
   stores: ContextStores,
   answer: StoredValue | null = stores.draft.getState().draft.answer,
