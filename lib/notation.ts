@@ -16,7 +16,7 @@ const SUPERSCRIPT_DIGITS = '⁰¹²³⁴⁵⁶⁷⁸⁹';
 
 // In each pattern the first alternative consumes the digits that stay as they are: those of names and exponents.
 const TEXT_DECIMAL_PATTERN = /[A-Za-z]\w*|(\d+(?:\.\d+)?)(?:e([+-]?\d+))?/g;
-const LATEX_LABEL_SOURCE = String.raw`(?:[_^]|\\(?:text|mathrm|operatorname|unicode|cssId|class))\{[^}]*\}`;
+const LATEX_LABEL_SOURCE = String.raw`(?:[_^]|\\(?:text|mathrm|operatorname|unicode|class))\{[^}]*\}`;
 const LATEX_DECIMAL_PATTERN = new RegExp(
   String.raw`${LATEX_LABEL_SOURCE}|\[\d+pt\]|(\d+(?:\.\d+)?)(?:\\times ?10\^\{(-?\d+)\})?`,
   'g',

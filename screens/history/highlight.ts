@@ -11,7 +11,7 @@ const TOKEN_RULES: readonly [pattern: RegExp, text: string][] = [
   [/\^\{(-?\w+)\}/, '^$1'],
   [/\\(pi|lim|sum|inf)(?:ty)?(?![A-Za-z])/, '$1'],
   [/\\(?:cdot|times)(?![A-Za-z])|\\,| /, ''],
-  [/\\(?:begin|end|class|cssId|unicode)\{[^{}]*\}|\\\\(?:\[\w+\])?/, BOUNDARY],
+  [/\\(?:begin|end|class|unicode)\{[^{}]*\}|\\\\(?:\[\w+\])?/, BOUNDARY],
   [/(?:\\left|\\right|[_^])(?:\\[A-Za-z]+|\\?.)/, BOUNDARY],
   [/\\[A-Za-z]+|\\.|[{}&'[\]]/, BOUNDARY],
   [/./, '$&'],
