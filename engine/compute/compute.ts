@@ -4,7 +4,7 @@ import { createStep, createValueAnswer } from '@/engine/derivation/create';
 import { MathError, UndefinedValueError } from '@/engine/derivation/errors';
 import type { Answer, ComputeContext, Derivation, DerivationStep, Note } from '@/engine/derivation/types';
 import { createEquation, createSet, createSum, markChanged, UNDEFINED } from '@/engine/expression/create';
-import { containsKind } from '@/engine/expression/inspect';
+import { containsKind, isCallTo } from '@/engine/expression/inspect';
 import { getChildren, mapChildren } from '@/engine/expression/traverse';
 import type { Expression } from '@/engine/expression/types';
 import { deriveMatrixArithmetic } from '@/engine/matrix/derive';
@@ -68,6 +68,10 @@ function reduceNode(expression: Expression, sheet: Worksheet): Derivation<Answer
   const reduced = mapChildren(expression, (operand) => reduceOperand(operand, sheet));
   const operands = getChildren(reduced);
   if (isCollection(reduced) || !operands.some(isCollection)) return reduced;
+  if (isCallTo(reduced, 'min', 'max')) {
+    const elements = operands.flatMap((operand) => (isCollection(operand) ? operand.items : [operand]));
+    if (elements.length > 0) return { ...reduced, args: elements.map(requireScalar) };
+  }
   if (reduced.kind === 'call') throw new MathError('scalarArgumentExpected', { name: reduced.name });
   if (operands.some((operand) => operand.kind === 'set')) throw new MathError('arithmeticOnSet');
   const evaluated = mapChildren(reduced, (operand) => evaluateElements(operand, evaluateExact));

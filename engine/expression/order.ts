@@ -46,9 +46,18 @@ const getDegreeKey = memoizeByNode((term): SortKey => [
   -getTotalDegree(term, getFreeVariables(term)),
 ]);
 
+/** Returns the degree in functions and exponentials, which is 2 for both `tan(x)^2` and `e^(2*x)`. */
+function getOuterDegree(term: Expression): number {
+  const exponents = getFactors(term)
+    .filter(hasFreeVariables)
+    .map((factor) => splitPower(factor).exponent);
+  return exponents.reduce((degree, exponent) => degree + (splitCoefficient(exponent).coefficient.valueOf() || 0), 0);
+}
+
 /** Orders trees of one shape by a number in them, as in `(x-2)*(x+16)` and `sin(2)+sin(16)`. */
 function getShapeKey(expression: Expression): SortKey {
-  const lastChild = expression.kind === 'power' ? expression.base : (getChildren(expression).at(-1) ?? expression);
+  const { base } = splitPower(expression);
+  const lastChild = getChildren(base).at(-1) ?? base;
   const kind = expression.kind === 'call' ? `call ${expression.name}` : expression.kind;
   return [
     kind,
@@ -59,6 +68,7 @@ function getShapeKey(expression: Expression): SortKey {
 }
 
 const getTieBreakKey = memoizeByNode((term): SortKey => [
+  -getOuterDegree(term),
   Number(hasNegativeCoefficient(term)),
   Number(term.kind !== 'number'),
   ...getShapeKey(splitCoefficient(term).rest),
