@@ -12,9 +12,9 @@ const DEFAULT_MIN_SIZE = 18;
 const MAX_FONT_SCALE = 1.6;
 /** Layout rounds the measured width to whole pixels. */
 const WIDTH_TOLERANCE = 1;
-const ALIGNMENTS = { left: 'flex-start', center: 'center', right: 'flex-end' } as const;
+const ALIGNMENTS = { left: 'flex-start', center: 'center' } as const;
 
-interface MathViewProps extends Omit<MathDrawingProps, 'math'> {
+interface MathViewProps extends Pick<MathDrawingProps, 'size' | 'color'> {
   latex: string;
   bold?: boolean;
   /** The math as spoken. Without it the view is hidden from screen readers. */
@@ -46,7 +46,6 @@ export const MathView = memo(function MathView({
   maxHeight = Infinity,
   align = 'left',
   highlightColor,
-  classColors,
   style,
   testID,
 }: MathViewProps) {
@@ -58,9 +57,7 @@ export const MathView = memo(function MathView({
     () => fitLatex(latex, { size: size * scale, minSize: minSize * scale, bold, wrap, maxWidth, maxHeight }),
     [latex, size, minSize, scale, bold, wrap, maxWidth, maxHeight],
   );
-  const drawing = (
-    <MathDrawing {...fitted} color={color} classColors={{ [HIGHLIGHT_CLASS]: highlightColor, ...classColors }} />
-  );
+  const drawing = <MathDrawing {...fitted} color={color} classColors={{ [HIGHLIGHT_CLASS]: highlightColor }} />;
   const accessibilityProps = accessibilityLabel === undefined ? {} : { accessible: true, accessibilityLabel };
 
   if (overflow === 'visible') {

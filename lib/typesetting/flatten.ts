@@ -2,10 +2,8 @@ import { createRectangleOutline, getGlyphOutline, type Outline, printOutline } f
 import { applyTransformAttribute, parseNumbers, type Transform, translateTransform } from './svg-transform';
 import {
   type FallbackText,
-  HIGHLIGHT_CLASS,
+  HIGHLIGHT_FILL,
   type MathBox,
-  type MathMarker,
-  MEASUREMENT_FILL,
   PATH_UNITS_PER_EM,
   PLACEHOLDER_CLASS,
   type SvgElement,
@@ -20,24 +18,20 @@ interface Scope {
   transform: Transform;
   viewport: MathBox | null;
   className: string | null;
-  /** The attributes of the innermost MathML node. */
-  nodeAttributes: SvgElement['attributes'];
 }
 
 interface Output {
   pathsByClassName: Map<string | null, string>;
   fallbackTexts: FallbackText[];
   highlights: MathBox[];
-  markers: Map<string, MathMarker>;
 }
 
 /** Merges MathJax's element tree into one path for each class. */
 export function flattenSvg(root: SvgElement): TypesetMath {
   const [left, top, width, height] = parseNumbers(root.attributes.viewBox);
-  const output: Output = { pathsByClassName: new Map(), fallbackTexts: [], highlights: [], markers: new Map() };
+  const output: Output = { pathsByClassName: new Map(), fallbackTexts: [], highlights: [] };
   const transform = { scaleX: 1, scaleY: 1, x: -left, y: -top };
-  for (const child of root.children)
-    visitElement(child, { transform, viewport: null, className: null, nodeAttributes: {} }, output);
+  for (const child of root.children) visitElement(child, { transform, viewport: null, className: null }, output);
 
   const { pathsByClassName, ...annotations } = output;
   return {
@@ -52,7 +46,7 @@ export function flattenSvg(root: SvgElement): TypesetMath {
 function visitElement(element: SvgElement, parentScope: Scope, output: Output): void {
   const { tagName, attributes } = element;
   const scope = enterElement(element, parentScope);
-  if (tagName === 'rect' && attributes.fill === MEASUREMENT_FILL) addMeasurement(readBox(element), scope, output);
+  if (tagName === 'rect' && attributes.fill === HIGHLIGHT_FILL) addHighlight(element, scope, output);
   else if (['path', 'rect', 'line'].includes(tagName)) addShape(element, scope, output);
   else if (element.text !== '') addFallbackText(element, scope, output);
   for (const child of element.children) visitElement(child, scope, output);
@@ -74,7 +68,6 @@ function enterElement(element: SvgElement, parent: Scope): Scope {
     transform,
     viewport: parent.viewport,
     className: attributes.class?.split(' ')[0] ?? parent.className,
-    nodeAttributes: 'data-mml-node' in attributes ? attributes : parent.nodeAttributes,
   };
 }
 
@@ -90,19 +83,14 @@ function getOutline(element: SvgElement, className: string | null): Outline {
   return createRectangleOutline(readBox(element), className === PLACEHOLDER_CLASS ? PLACEHOLDER_CORNER_RADIUS : 0);
 }
 
-function addMeasurement(localBox: MathBox, { transform, nodeAttributes }: Scope, output: Output): void {
-  const { x, y, width, height } = transformBox(localBox, transform);
-  const box = {
+function addHighlight(element: SvgElement, { transform }: Scope, output: Output): void {
+  const { x, y, width, height } = transformBox(readBox(element), transform);
+  output.highlights.push({
     x: x / PATH_UNITS_PER_EM,
     y: y / PATH_UNITS_PER_EM,
     width: width / PATH_UNITS_PER_EM,
     height: height / PATH_UNITS_PER_EM,
-  };
-  if (nodeAttributes.class?.split(' ').includes(HIGHLIGHT_CLASS)) output.highlights.push(box);
-  if (nodeAttributes.id !== undefined) {
-    const marker = { ...box, baselineY: transform.y / PATH_UNITS_PER_EM, scale: transform.scaleX };
-    output.markers.set(nodeAttributes.id, marker);
-  }
+  });
 }
 
 function addFallbackText({ text, attributes }: SvgElement, { transform, className }: Scope, output: Output): void {

@@ -15,7 +15,7 @@ import type TexError from '@mathjax/src/js/input/tex/TexError.js';
 import { mathjax } from '@mathjax/src/js/mathjax.js';
 import { SVG } from '@mathjax/src/js/output/svg.js';
 
-import { HIGHLIGHT_CLASS, MEASUREMENT_FILL, PLACEHOLDER_CLASS, type SvgElement } from './types';
+import { HIGHLIGHT_CLASS, HIGHLIGHT_FILL, PLACEHOLDER_CLASS, type SvgElement } from './types';
 
 const EM_PX = 16;
 const X_HEIGHT_EM = 0.442;
@@ -24,11 +24,10 @@ const adaptor = liteAdaptor();
 RegisterHTMLHandler(adaptor);
 
 /** The SVG output has no box sizes, except for the rectangle that MathJax draws as a node's background. */
-function requestMeasurements({ data }: { data: ParseOptions }): void {
+function addHighlightBackgrounds({ data }: { data: ParseOptions }): void {
   data.root.walkTree((node) => {
     const classNames = String(node.attributes?.getExplicit('class')).split(' ');
-    if (node.attributes?.hasExplicit('id') || classNames.includes(HIGHLIGHT_CLASS))
-      node.attributes.set('mathbackground', MEASUREMENT_FILL);
+    if (classNames.includes(HIGHLIGHT_CLASS)) node.attributes.set('mathbackground', HIGHLIGHT_FILL);
   });
 }
 
@@ -40,7 +39,7 @@ const mathDocument = mathjax.document('', {
       placeholder: `{\\kern.05em\\class{${PLACEHOLDER_CLASS}}{\\rule{.56em}{.6em}}\\kern.05em}`,
     },
     maxBuffer: Infinity,
-    postFilters: [requestMeasurements],
+    postFilters: [addHighlightBackgrounds],
     formatError(_: unknown, error: TexError) {
       throw new SyntaxError(error.message);
     },

@@ -7,13 +7,6 @@ export interface MathBox {
   height: number;
 }
 
-/** The box of `\cssId{id}{content}`. Empty content gives a box of no size that lies on the baseline. */
-export interface MathMarker extends MathBox {
-  baselineY: number;
-  /** The font scale at the marker: 1 on the main line, about 0.7 in an exponent. */
-  scale: number;
-}
-
 /** The outlines of all glyphs and rules inside `\class{className}{…}`, or of those outside any class. */
 export interface MathLayer {
   className: string | null;
@@ -39,7 +32,6 @@ export interface TypesetMath {
   fallbackTexts: FallbackText[];
   /** The boxes of `\changed{…}`, one for each line that it spans. */
   highlights: MathBox[];
-  markers: ReadonlyMap<string, MathMarker>;
 }
 
 export interface TypesetOptions {
@@ -53,8 +45,8 @@ export const PATH_UNITS_PER_EM = 1000;
 export const HIGHLIGHT_CLASS = 'changed';
 /** The class of the macro `\placeholder`, the filled square in a key label. */
 export const PLACEHOLDER_CLASS = 'placeholder';
-/** The fill of a `<rect>` that gives its parent's box and is not drawn. */
-export const MEASUREMENT_FILL = 'transparent';
+/** The fill of a `<rect>` that gives the box of a highlight and is not part of any path. */
+export const HIGHLIGHT_FILL = 'transparent';
 
 export interface SvgElement {
   tagName: string;

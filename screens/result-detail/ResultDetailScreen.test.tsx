@@ -53,10 +53,17 @@ describe('content', () => {
     expect(screen.queryByRole('heading', { name: 'Steps' })).toBeNull();
   });
 
-  it('keeps the result when its details time out', async () => {
-    const [fastEngine, slowEngine] = [createFakeEngine(), createFakeEngine({ delayMs: Infinity })];
-    const evaluate = (input, options) => (options.includeDetails ? slowEngine : fastEngine).evaluate(input, options);
-    await showResult('1/3+1/6', { engine: { ...fastEngine, evaluate } });
+  it.each([
+    { failure: 'time out', engineOptions: { delayMs: Infinity } },
+    { failure: 'crash the engine', engineOptions: { shouldThrow: true } },
+  ])('keeps the result when its details $failure', async ({ engineOptions }) => {
+    const [engine, failingEngine] = [createFakeEngine(), createFakeEngine(engineOptions)];
+    await showResult('1/3+1/6', {
+      engine: {
+        ...engine,
+        evaluate: (input, options) => (options.includeDetails ? failingEngine : engine).evaluate(input, options),
+      },
+    });
     await advanceTime(10_000);
     expect(screen.getByTestId('leading-form')).toBeOnTheScreen();
   });
