@@ -26,9 +26,9 @@ export function KeypadTabs(selectionProps: Pick<SelectionProps<KeypadTab>, 'valu
   );
 }
 
-function buildStyles({ color, radius, spacing }: Theme) {
+function buildStyles({ color, radius }: Theme) {
   return StyleSheet.create({
-    tab: { flexGrow: 1, paddingHorizontal: spacing.tiny },
+    tab: { flexGrow: 1, paddingHorizontal: 1.5 },
     indicator: {
       top: 7,
       bottom: 7,
