@@ -24,3 +24,10 @@ it.each([
   const { math, size } = fitLatex(latex, { ...OPTIONS, wrap: true, maxWidth: 178 });
   expect(Math.round(math.width * size)).toBeLessThanOrEqual(178);
 });
+
+it('moves a matrix to its own line, without breaking its cells', () => {
+  const matrixLatex = String.raw`\begin{bmatrix}{a+b+c}&{d+e+f}\end{bmatrix}`;
+  const latex = String.raw`\text{gives}\allowbreak ${matrixLatex}`;
+  const { math } = fitLatex(latex, { ...OPTIONS, wrap: true, maxWidth: 100 });
+  expect(math.width).toBeCloseTo(fitLatex(matrixLatex, OPTIONS).math.width, 0);
+});

@@ -5,6 +5,7 @@ import type { TypesetMath } from './types';
 const MAX_GLYPH_COUNT = { singleLine: 400, wrapped: 800 };
 /** MathJax does not count the space at a line break, so a line can be slightly too wide. Shrinking avoids scrolling. */
 const MIN_WRAPPED_SCALE = 0.9;
+const BREAK_BEFORE_MATRIX_PATTERN = /\\allowbreak(?=(?:[\s{]|\\changed|\\left\[)*\\begin)/g;
 
 interface FitOptions {
   size: number;
@@ -26,10 +27,11 @@ export function fitLatex(latex: string, { size, minSize, bold, wrap, maxWidth, m
   const source = abbreviateLatex(latex, wrap ? MAX_GLYPH_COUNT.wrapped : MAX_GLYPH_COUNT.singleLine);
   const math = typesetLatex(source, { bold });
   const fittedSize = Math.min(size, Math.max(minSize, Math.min(maxWidth / math.width, maxHeight / math.height)));
-  // MathJax would break lines inside the cells of a matrix.
-  const canWrap = wrap && !source.includes('\\begin');
-  if (!canWrap || fittedSize <= maxWidth / math.width) return { math, size: fittedSize };
-  const wrappedMath = typesetLatex(source, { bold, maxWidthEm: maxWidth / fittedSize });
+  if (!wrap || fittedSize <= maxWidth / math.width) return { math, size: fittedSize };
+  // Automatic breaks would also fall inside the cells of a matrix, so a matrix starts a line of its own instead.
+  const wrappedMath = source.includes('\\begin')
+    ? typesetLatex(source.replace(BREAK_BEFORE_MATRIX_PATTERN, '\\break'), { bold })
+    : typesetLatex(source, { bold, maxWidthEm: maxWidth / fittedSize });
   const wrappedSize = Math.min(fittedSize, maxWidth / wrappedMath.width);
   return { math: wrappedMath, size: Math.max(wrappedSize, fittedSize * MIN_WRAPPED_SCALE) };
 }

@@ -33,6 +33,11 @@ describe('content', () => {
     expect(screen.getAllByText('Complex')).toHaveLength(2);
   });
 
+  it("gives the decimal of each unknown in a system's solution", async () => {
+    await showResult('[x+y=1,x=3y]');
+    expect(screen.getByText('x = 0.75, y = 0.25')).toBeOnTheScreen();
+  });
+
   it('gives the multiplicity of a repeated root', async () => {
     await showResult('(x-1)^2=0');
     expect(screen.getByText('Multiplicity 2')).toBeOnTheScreen();

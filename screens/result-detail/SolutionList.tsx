@@ -35,12 +35,19 @@ export function SolutionList({ result: { solutions, solutionDetails, isApproxRou
   );
 }
 
+/** `text` is a decimal, or a system's solution such as `[x=0.5,y=2]`. */
+function formatDecimalCaption(text: string, notation: Notation, decimalSign: string): string {
+  const decimal = formatDecimalText(text, notation);
+  if (!decimal.includes('=')) return `${decimalSign} ${decimal}`;
+  return decimal.slice(1, -1).replaceAll('=', ` ${decimalSign} `).replaceAll(',', ', ');
+}
+
 function formatCaption(
   { approx, isApproximate, multiplicity }: SolutionDetail,
   notation: Notation,
   decimalSign: string,
 ): string {
-  const decimal = approx && `${decimalSign} ${formatDecimalText(approx.text, notation).replaceAll(',', ', ')}`;
+  const decimal = approx && formatDecimalCaption(approx.text, notation, decimalSign);
   return [isApproximate ? 'approx' : decimal, multiplicity > 1 && `Multiplicity ${multiplicity}`]
     .filter(Boolean)
     .join(' · ');
