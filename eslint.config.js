@@ -21,6 +21,8 @@ const ENGINE_LAYERS = [
 /** The rest of the engine runs only in the worker. */
 const APP_THREAD_ENGINE_MODULES = ['protocol.ts', 'worker/messages.ts', 'syntax', 'format', 'expression', 'builtins'];
 
+const UNSUPPORTED_METHODS = ['with', 'toSorted', 'toReversed', 'toSpliced', 'groupBy', 'withResolvers'];
+
 function buildLayerZones(layers) {
   return layers.slice(1).map((layer, index) => ({ target: layer, from: layers.slice(0, index + 1).flat() }));
 }
@@ -53,6 +55,10 @@ module.exports = defineConfig([
     files: TYPESCRIPT_FILES,
     ignores: ['**/*.test.{ts,tsx}', 'dev/**', 'scripts/**', 'test/**'],
     rules: {
+      'no-restricted-properties': [
+        'error',
+        ...UNSUPPORTED_METHODS.map((property) => ({ property, message: 'Chrome 100 or Hermes lacks this method.' })),
+      ],
       'import/no-restricted-paths': [
         'error',
         {
