@@ -28,7 +28,7 @@ import { type CircularTerm, readCircularTerms } from './angles';
 const MAX_TERM_COUNT = 4;
 
 /** Returns `first + second` as a product, or null unless they are sines or cosines with equal or opposite coefficients. */
-function convertPairToProduct(first: CircularTerm, second: CircularTerm): Expression | null {
+export function convertPairToProduct(first: CircularTerm, second: CircularTerm): Expression | null {
   if (first.name !== second.name || (first.name !== 'sin' && first.name !== 'cos')) return null;
   const ratio = divideExpressions(second.coefficient, first.coefficient);
   const isSum = equalsNumber(ratio, 1);
