@@ -2,6 +2,7 @@ import { pressControls, typeInput } from '@/dev/browser/actions';
 
 import { NON_TERMINATING_INPUT } from '../engine-page-suite';
 import { openApp } from './open-app';
+import { readResultLabel } from './page-queries';
 
 async function startNonTerminatingEvaluation() {
   const page = await openApp();
@@ -14,7 +15,7 @@ it('evaluates the next input after a timeout', async () => {
   const page = await startNonTerminatingEvaluation();
   await page.getByText('Taking too long — try simplifying.').waitFor();
   await pressControls(page, 'Clear', '1', 'Plus', '1');
-  expect(await page.getByTestId('result').getAttribute('aria-label')).toBe('Result: 2');
+  expect(await readResultLabel(page)).toBe('Result: 2');
 });
 
 it('keeps the keypad responsive while the engine is busy', async () => {

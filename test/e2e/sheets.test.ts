@@ -2,13 +2,14 @@
 import { pressControls } from '@/dev/browser/actions';
 
 import { openApp } from './open-app';
+import { readResultLabel } from './page-queries';
 
 it('returns the keypad to the user after a catalogue entry is inserted', async () => {
   const page = await openApp();
   await pressControls(page, 'More');
   await page.getByLabel('Search all functions').fill('lcm');
   await pressControls(page, 'lcm(a, b)', '4', 'Comma', '6');
-  expect(await page.getByTestId('result').getAttribute('aria-label')).toBe('Result: 12');
+  expect(await readResultLabel(page)).toBe('Result: 12');
 });
 
 it('opens a sheet again after a tap on its backdrop closed it', async () => {

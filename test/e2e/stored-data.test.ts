@@ -2,14 +2,7 @@ import { longPressControl, pressControls, typeInput } from '@/dev/browser/action
 import { createSampleEntries } from '@/dev/sample-data';
 
 import { openApp } from './open-app';
-
-function readResultLabel(page) {
-  return page.getByTestId('result').getAttribute('aria-label');
-}
-
-function readStoredData(page, key) {
-  return page.evaluate((storageKey) => JSON.parse(localStorage.getItem(storageKey))?.data, key);
-}
+import { readResultLabel, readStoredData } from './page-queries';
 
 it('stores a result as a variable with its text and angle mode', async () => {
   const page = await openApp();
