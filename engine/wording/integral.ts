@@ -131,6 +131,7 @@ const REWRITE_RULES = {
     formula: latex`\sin^{2}x=\frac{1-\cos 2x}{2},\quad\cos^{2}x=\frac{1+\cos 2x}{2},\quad\sin x\cos x=\frac{\sin 2x}{2}`,
   },
   integralProductToSum: { title: 'Product-to-sum identities' },
+  integralSumToProduct: { title: 'Sum-to-product identities' },
   integralHalfAngleSquare: {
     title: 'Half-angle identity',
     formula: latex`1+\cos x=2\cos^{2}\frac{x}{2},\quad 1-\cos x=2\sin^{2}\frac{x}{2}`,
@@ -234,6 +235,8 @@ export const INTEGRAL_MESSAGES = {
     "Surd couldn't find a reliable value for this integral. It may diverge or oscillate too much.",
   definiteIntegralNeedsNumbers:
     "Surd couldn't find a formula for this integral. Give the other letters values and try again.",
+  innerIntegralHasCases:
+    "The inner integral has different formulas for different values, and Surd couldn't combine them.",
   integrandUndefined: 'The expression to integrate is undefined.',
   integrandNotReal:
     'The expression to integrate has no real value between {lowerBound} and {upperBound}. Check the bounds.',

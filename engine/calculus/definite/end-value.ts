@@ -1,7 +1,16 @@
+import { extractCommonFactor } from '@/engine/algebra/common-factor';
 import { evaluateExact } from '@/engine/algebra/exact-value';
+import { factorToProduct } from '@/engine/algebra/polynomial';
 import { findLimit } from '@/engine/calculus/limit/find-limit';
-import { createCall, createNumber, createSymbol, UNDEFINED } from '@/engine/expression/create';
-import { containsConstant, equalsNumber, getInfinitySign, getTerms, isCallTo } from '@/engine/expression/inspect';
+import { createCall, createNumber, createSum, createSymbol } from '@/engine/expression/create';
+import {
+  containsConstant,
+  equalsNumber,
+  getFactors,
+  getInfinitySign,
+  getTerms,
+  isCallTo,
+} from '@/engine/expression/inspect';
 import { addExpressions, multiplyExpressions } from '@/engine/expression/normal-form';
 import { splitConstantFactor } from '@/engine/expression/split';
 import { replaceVariable } from '@/engine/expression/substitute';
@@ -67,18 +76,38 @@ export function isFiniteValue(value: Expression): boolean {
   return value.kind !== 'undefined' && !containsConstant(value, 'inf');
 }
 
+/** Returns the value at `point`, or null when `expression` is not continuous there. */
+function evaluateDirectly(
+  expression: Expression,
+  point: Expression,
+  { variable, bindParameters }: DefiniteProblem,
+): Expression | null {
+  const substituted = replaceVariable(expression, variable, point);
+  const isAtJump = containsNode(substituted, (node) => isCallTo(node, 'acot') && isZeroValue(node.args[0]) === true);
+  if (isAtJump || containsConstant(substituted, 'inf')) return null;
+  const value = evaluateExact(substituted);
+  return isFiniteValue(evaluateExact(bindParameters(value))) && !hasPowerOfZero(value) ? value : null;
+}
+
+/** Turns `p*ln(u)+q*ln(u)`, a difference of infinities, into one product with a factored coefficient. */
+function factorOutLogarithm(sum: Expression): Expression {
+  const { commonFactor } = extractCommonFactor(getTerms(sum));
+  return getFactors(commonFactor).some((factor) => isCallTo(factor, 'ln')) ? factorToProduct(sum) : sum;
+}
+
+/** Substitutes into the terms that are continuous at the end, and takes the limit of the others. */
 export function evaluateAtEnd(antiderivative: Expression, end: IntervalEnd, problem: DefiniteProblem): EndValue | null {
   const { variable } = problem;
-  const substituted = replaceVariable(antiderivative, variable, end.point);
-  const isAtJump = containsNode(substituted, (node) => isCallTo(node, 'acot') && isZeroValue(node.args[0]) === true);
-  const directValue = containsConstant(substituted, 'inf') || isAtJump ? UNDEFINED : evaluateExact(substituted);
-  if (isFiniteValue(evaluateExact(problem.bindParameters(directValue))) && !hasPowerOfZero(directValue))
-    return { value: directValue, limit: null };
+  const terms = getTerms(antiderivative);
+  const values = terms.map((term) => evaluateDirectly(term, end.point, problem));
+  const regularValue = addExpressions(...values.filter((value) => value !== null));
+  if (!values.includes(null)) return { value: regularValue, limit: null };
+  const singularPart = createSum(...terms.filter((_, index) => values[index] === null));
   const limit = createEndLimit(antiderivative, variable, end);
-  const value =
-    findLimit(antiderivative, variable, end.point, end.direction) ??
-    (hasFreeVariables(limit) ? findLimitAtSample(antiderivative, end, problem) : null);
-  return value && { value, limit };
+  const singularValue =
+    findLimit(factorOutLogarithm(singularPart), variable, end.point, end.direction) ??
+    (hasFreeVariables(limit) ? findLimitAtSample(singularPart, end, problem) : null);
+  return singularValue && { value: addExpressions(regularValue, singularValue), limit };
 }
 
 /** True for `0^n`, whose value depends on the sign of a parameter. */

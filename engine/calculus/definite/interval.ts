@@ -25,7 +25,7 @@ export function isBoundedInterval({ lowerBound, upperBound }: Bounds): boolean {
   return getInfinitySign(lowerBound) === 0 && getInfinitySign(upperBound) === 0;
 }
 
-function findInteriorPoint({ lowerBound, upperBound }: Bounds): Expression {
+export function findInteriorPoint({ lowerBound, upperBound }: Bounds): Expression {
   if (getInfinitySign(lowerBound) !== 0)
     return getInfinitySign(upperBound) !== 0 ? INTERIOR_RATIO : subtractExpressions(upperBound, INTERIOR_RATIO);
   const length = getInfinitySign(upperBound) !== 0 ? ONE : subtractExpressions(upperBound, lowerBound);

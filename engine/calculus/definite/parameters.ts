@@ -22,7 +22,7 @@ import { substituteVariable } from '@/engine/expression/substitute';
 import { listSubexpressions } from '@/engine/expression/traverse';
 import type { Expression } from '@/engine/expression/types';
 import { getFreeVariables } from '@/engine/expression/variables';
-import { computeSign } from '@/engine/numeric/sign';
+import { computeSign, isRealValue } from '@/engine/numeric/sign';
 import { verifyEquivalence } from '@/engine/verify/equivalence';
 
 import { listCriticalExpressions } from './critical-points';
@@ -83,7 +83,10 @@ function searchAtSample(integral: DefiniteIntegral, sample?: ParameterSample): D
 }
 
 function isValidAtSample(integral: DefiniteIntegral, value: Expression, binder: ParameterBinder): boolean {
-  const derivation = searchAtSample(mapIntegral(integral, (part) => evaluateExact(binder(part))));
+  const sampled = mapIntegral(integral, (part) => evaluateExact(binder(part)));
+  // The input itself excludes such a sample, so it needs no condition.
+  if ([sampled.lowerBound, sampled.upperBound].some((bound) => isRealValue(bound) === false)) return true;
+  const derivation = searchAtSample(sampled);
   return (
     derivation !== null &&
     !isDivergent(derivation) &&

@@ -57,6 +57,7 @@ describe('choice of method', () => {
     { integrand: 'sin(x)^5*cos(x)^4', rule: 'Save a factor for the substitution and use a Pythagorean identity' },
     { integrand: 'cos(5x)^2', rule: 'Power-reducing identities' },
     { integrand: 'sin(7x)*cos(2x)', rule: 'Product-to-sum identities' },
+    { integrand: '(sin(9x)+sin(5x))/(cos(9x)+cos(5x))', rule: 'Sum-to-product identities' },
     { integrand: 'tanh(x)^2', rule: 'Pythagorean identity' },
     { integrand: 'sec(x)^7', rule: 'Reduction formula' },
     { integrand: 'cos(x)/(2sin(x)+3cos(x))', rule: 'Split the numerator to match a derivative' },

@@ -26,6 +26,7 @@ import { integrateBySimplifyingRadicals } from './methods/simplifying-radicals';
 import { integrateSineCosineQuotient } from './methods/sine-cosine-quotient';
 import { integrateStandardQuadratic } from './methods/standard-quadratic';
 import { integrateByLinearSubstitution, integrateBySubstitution } from './methods/substitution';
+import { integrateBySumToProduct } from './methods/sum-to-product';
 import { integrateByTable } from './methods/table';
 import { integrateTrigonometricFunction } from './methods/trigonometric-function';
 import { integrateTrigonometricPolynomial } from './methods/trigonometric-polynomial';
@@ -51,6 +52,7 @@ export const TEXTBOOK_METHODS: readonly IntegrationMethod[] = [
   integrateByRootSum,
   integrateTrigonometricPolynomial,
   integrateByProductToSum,
+  integrateBySumToProduct,
   integrateSineCosineQuotient,
   integrateByCyclicParts,
   integrateByParts,

@@ -3,7 +3,7 @@ import { listSumFactors } from '@/engine/algebra/product-form';
 import { isRatioCall } from '@/engine/algebra/trigonometric-ratios';
 import { isRadical } from '@/engine/algebra/values/conjugate';
 import type { Derivation } from '@/engine/derivation/types';
-import { ONE } from '@/engine/expression/create';
+import { createSymbol } from '@/engine/expression/create';
 import { splitPower } from '@/engine/expression/inspect';
 import { replaceOutermost } from '@/engine/expression/substitute';
 import { containsNode } from '@/engine/expression/traverse';
@@ -16,7 +16,7 @@ export function integrateTrigonometricPolynomial(problem: IntegrationProblem): D
   const { integrand, variable } = problem;
   if (!listSumFactors(integrand).some((sum) => containsNode(sum, isRatioCall))) return null;
   const withoutRatios = replaceOutermost(integrand, (node) =>
-    isRatioCall(splitPower(node).base) && !isRadical(node) ? ONE : null,
+    isRatioCall(splitPower(node).base) && !isRadical(node) ? createSymbol(variable) : null,
   );
   return isPolynomialIn(withoutRatios, variable) ? integrateByExpanding(problem) : null;
 }

@@ -1,0 +1,20 @@
+import { CIRCULAR_RATIOS, listAngles } from '@/engine/algebra/patterns/trigonometry';
+import { mapSumFactors } from '@/engine/algebra/product-form';
+import type { Derivation } from '@/engine/derivation/types';
+import { readCircularTerms } from '@/engine/solve/trigonometry/angles';
+import { convertPairToProduct } from '@/engine/solve/trigonometry/sum-to-product';
+
+import { continueWithRewrite } from '../steps';
+import type { IntegrationProblem } from '../types';
+
+/** Writes sums of two sines or of two cosines as products, where that cancels all angles but one. */
+export function integrateBySumToProduct(problem: IntegrationProblem): Derivation | null {
+  const { integrand, variable } = problem;
+  const rewritten = mapSumFactors(integrand, (sum) => {
+    const terms = readCircularTerms(sum, variable);
+    return (terms?.length === 2 ? convertPairToProduct(terms[0], terms[1]) : null) ?? sum;
+  });
+  return listAngles(rewritten, variable, CIRCULAR_RATIOS).length === 1
+    ? continueWithRewrite(problem, 'integralSumToProduct', rewritten)
+    : null;
+}
