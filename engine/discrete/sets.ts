@@ -42,7 +42,7 @@ export function createMembershipTest(elements: readonly Expression[]): (candidat
 function removeDuplicates(elements: readonly Expression[]): Expression[] {
   const candidates = [...new Map(elements.map((element) => [getStructuralKey(element), element])).values()];
   const distinctElements = new Set<Expression>(candidates.filter((candidate) => candidate.kind === 'number'));
-  for (const candidate of candidates.toSorted((left, right) => countNodes(left) - countNodes(right))) {
+  for (const candidate of [...candidates].sort((left, right) => countNodes(left) - countNodes(right))) {
     if (candidate.kind !== 'number' && ![...distinctElements].some((element) => areEqualElements(element, candidate)))
       distinctElements.add(candidate);
   }

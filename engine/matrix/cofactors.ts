@@ -1,4 +1,5 @@
 /** Cofactor expansion. It never divides, so it needs no zero test and leaves no nested fraction. */
+import { removeItem } from '@/engine/expression/arrays';
 import { ONE } from '@/engine/expression/create';
 import { equalsNumber } from '@/engine/expression/inspect';
 import { negateExpression } from '@/engine/expression/normal-form';
@@ -21,7 +22,7 @@ function createMinorFunction(matrix: Matrix): MinorFunction {
     const positions = listIndexes(row.length).filter((position) => !equalsNumber(row[position], 0));
     const minor = addProducts(
       positions.map((position) => applyCofactorSign(row[position], position)),
-      positions.map((position) => computeMinor(rowIndexes.slice(1), columnIndexes.toSpliced(position, 1))),
+      positions.map((position) => computeMinor(rowIndexes.slice(1), removeItem(columnIndexes, position))),
     );
     minorsByKey.set(key, minor);
     return minor;
@@ -37,7 +38,7 @@ export function applyCofactorSign(value: Expression, indexSum: number): Expressi
 export function createFirstMinorFunction(matrix: Matrix): (rowIndex: number, columnIndex: number) => Expression {
   const computeMinor = createMinorFunction(matrix);
   const indexes = listIndexes(matrix.length);
-  return (rowIndex, columnIndex) => computeMinor(indexes.toSpliced(rowIndex, 1), indexes.toSpliced(columnIndex, 1));
+  return (rowIndex, columnIndex) => computeMinor(removeItem(indexes, rowIndex), removeItem(indexes, columnIndex));
 }
 
 export function computeCofactorMatrix(matrix: Matrix): Matrix {

@@ -1,6 +1,7 @@
 import { createStep } from '@/engine/derivation/create';
 import type { Derivation } from '@/engine/derivation/types';
 import { createWorkedLine } from '@/engine/derivation/worked-line';
+import { removeItem } from '@/engine/expression/arrays';
 import {
   createCall,
   createDifference,
@@ -70,7 +71,7 @@ function deriveByCofactors(matrix: Matrix): Derivation {
     };
 
   const submatrices = columnIndexes.map((columnIndex) =>
-    matrix.toSpliced(rowIndex, 1).map((cells) => cells.toSpliced(columnIndex, 1)),
+    removeItem(matrix, rowIndex).map((cells) => removeItem(cells, columnIndex)),
   );
   const computeFirstMinor = createFirstMinorFunction(matrix);
   const minors = submatrices.map((submatrix, index): Derivation =>

@@ -8,6 +8,7 @@ import { createStep } from '@/engine/derivation/create';
 import { UnsolvedError } from '@/engine/derivation/errors';
 import type { ComputeContext, Derivation, LinePart } from '@/engine/derivation/types';
 import { joinWithCommas } from '@/engine/derivation/worked-line';
+import { replaceItem } from '@/engine/expression/arrays';
 import {
   createCall,
   createEquation,
@@ -48,7 +49,7 @@ export interface Eigenvalue {
 const CHECK_SHIFT = createRational(137, 311);
 
 export function addToDiagonal(matrix: Matrix, addend: Expression): Matrix {
-  return matrix.map((row, index) => row.with(index, addExpressions(row[index], addend)));
+  return matrix.map((row, index) => replaceItem(row, index, addExpressions(row[index], addend)));
 }
 
 export function createEigenvalueSymbol(matrix: Matrix): SymbolNode {

@@ -3,6 +3,7 @@ import { createStep } from '@/engine/derivation/create';
 import { UnsolvedError } from '@/engine/derivation/errors';
 import type { ComputeContext, Derivation } from '@/engine/derivation/types';
 import { joinWithCommas } from '@/engine/derivation/worked-line';
+import { replaceItem } from '@/engine/expression/arrays';
 import {
   createEquation,
   createList,
@@ -50,9 +51,11 @@ function deriveNullSpace(matrix: Matrix): Derivation<Vector[]> {
   );
   const freeIndexes = listIndexes(matrix.length).filter((index) => pivotRowIndexes[index] === -1);
   const result = freeIndexes.map((freeIndex) =>
-    pivotRowIndexes
-      .map((rowIndex) => (rowIndex === -1 ? ZERO : negateExpression(form.matrix[rowIndex][freeIndex])))
-      .with(freeIndex, ONE),
+    replaceItem(
+      pivotRowIndexes.map((rowIndex) => (rowIndex === -1 ? ZERO : negateExpression(form.matrix[rowIndex][freeIndex]))),
+      freeIndex,
+      ONE,
+    ),
   );
   return { result, steps, notes: listPivotAssumptions(form.pivots.map(({ value }) => value)) };
 }
@@ -92,7 +95,7 @@ function scaleNumerically(vector: Vector): Vector | null {
 function findNumericEigenvector(matrix: Matrix, { value, factorCoefficients }: Eigenvalue): Vector | null {
   let hornerSum = mapCells(matrix, () => ZERO);
   const partialSums: Matrix[] = [];
-  for (const coefficient of factorCoefficients.toReversed()) {
+  for (const coefficient of [...factorCoefficients].reverse()) {
     partialSums.push(hornerSum);
     hornerSum = addToDiagonal(multiplyMatrices(hornerSum, matrix), coefficient);
   }

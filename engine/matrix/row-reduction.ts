@@ -1,4 +1,5 @@
 import type { Derivation } from '@/engine/derivation/types';
+import { replaceItem } from '@/engine/expression/arrays';
 import { ONE, ZERO } from '@/engine/expression/create';
 import { equalsNumber } from '@/engine/expression/inspect';
 import { negateExpression } from '@/engine/expression/normal-form';
@@ -40,7 +41,11 @@ function placePivot({ result, steps }: Reduction, { rowIndex, columnIndex }: Pos
   if (sourceIndex === undefined) return null;
   const pivots = [...result.pivots, { columnIndex, value: column[sourceIndex] }];
   if (sourceIndex === rowIndex) return { result: { ...result, pivots }, steps };
-  const matrix = result.matrix.with(rowIndex, result.matrix[sourceIndex]).with(sourceIndex, result.matrix[rowIndex]);
+  const matrix = replaceItem(
+    replaceItem(result.matrix, rowIndex, result.matrix[sourceIndex]),
+    sourceIndex,
+    result.matrix[rowIndex],
+  );
   const form = { ...result, matrix, pivots, swapCount: result.swapCount + 1 };
   return { result: form, steps: [...steps, createSwapStep(form, rowIndex, sourceIndex)] };
 }
@@ -58,7 +63,7 @@ function scalePivotRow({ result, steps }: Reduction, { rowIndex, columnIndex }: 
   if (equalsNumber(row[columnIndex], 1)) return { result, steps };
   const factor = invertCell(row[columnIndex]);
   const scaledRow = row.map((cell, index) => (index === columnIndex ? ONE : multiplyCells(cell, factor)));
-  const form = { ...result, matrix: result.matrix.with(rowIndex, scaledRow) };
+  const form = { ...result, matrix: replaceItem(result.matrix, rowIndex, scaledRow) };
   return { result: form, steps: [...steps, createScalingStep(form, rowIndex, factor)] };
 }
 

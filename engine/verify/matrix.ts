@@ -1,3 +1,4 @@
+import { removeItem } from '@/engine/expression/arrays';
 import { createList, createNumber, createProduct, createSum } from '@/engine/expression/create';
 import type { Expression } from '@/engine/expression/types';
 import { getFreeVariables } from '@/engine/expression/variables';
@@ -43,7 +44,7 @@ function computeBallDeterminant(rows: readonly (readonly ComplexBall[])[]): Comp
   const pivotIndex = magnitudes.indexOf(Math.max(...magnitudes));
   const [pivot, ...pivotRow] = rows[pivotIndex];
   const reciprocal = invertComplex(pivot, PRECISION);
-  const remainingRows = rows.toSpliced(pivotIndex, 1).map(([firstCell, ...cells]) => {
+  const remainingRows = removeItem(rows, pivotIndex).map(([firstCell, ...cells]) => {
     const multiplier = multiplyComplex(firstCell, reciprocal, PRECISION);
     return cells.map((cell, index) =>
       subtractComplex(cell, multiplyComplex(multiplier, pivotRow[index], PRECISION), PRECISION),

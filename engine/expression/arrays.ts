@@ -1,0 +1,7 @@
+export function removeItem<Item>(items: readonly Item[], removedIndex: number): Item[] {
+  return items.filter((_, index) => index !== removedIndex);
+}
+
+export function replaceItem<Item>(items: readonly Item[], replacedIndex: number, replacement: Item): Item[] {
+  return items.map((item, index) => (index === replacedIndex ? replacement : item));
+}
