@@ -2,13 +2,14 @@
 import { createStep } from '@/engine/derivation/create';
 import type { Derivation, DerivationStep } from '@/engine/derivation/types';
 import { markChanged } from '@/engine/expression/create';
-import { hasNegativeCoefficient } from '@/engine/expression/inspect';
+import { equalsNumber, getFactors, hasNegativeCoefficient, splitPower } from '@/engine/expression/inspect';
 import { memoizeByNode } from '@/engine/expression/memoize';
 import { areIdentical, containsNode, getChildren, mapChildren } from '@/engine/expression/traverse';
 import type { Expression } from '@/engine/expression/types';
 import { formatText } from '@/engine/format/text';
 import type { RuleId } from '@/engine/wording';
 
+import { listRawFactors } from './product-form';
 import { evaluateKnownValues } from './values/known-values';
 
 export function startDerivation(expression: Expression): Derivation {
@@ -87,7 +88,44 @@ export function removeRepeatedLines(start: Expression, steps: readonly Derivatio
   return steps.filter(({ ruleId }, index) => {
     // The printer writes 2^-3 as 1/2^3, but the user sees the input as it was typed.
     if (index === 0 && ruleId === 'useNegativeExponent') return true;
+    // -(x^2-5*x+6) has the same symbols as -x^2+5*x-6.
+    if (ruleId === 'takeOutMinusSign') return true;
     const [previousLine, line] = lines.slice(index, index + 2);
     return previousLine === null || line === null || !isRearrangement(previousLine, line);
+  });
+}
+
+function dividesByFraction(node: Expression): boolean {
+  return (
+    node.kind === 'power' &&
+    equalsNumber(node.exponent, -1) &&
+    getFactors(node.base).some((factor) => hasNegativeCoefficient(splitPower(factor).exponent))
+  );
+}
+
+function hasCancellingFactors(node: Expression): boolean {
+  const { above, below } = listRawFactors(node);
+  return above.some(
+    (upper) =>
+      upper.kind !== 'number' && below.some((lower) => areIdentical(splitPower(upper).base, splitPower(lower).base)),
+  );
+}
+
+/** The rule that removes each pattern. */
+const PATTERN_RULES: readonly { ruleId: RuleId; isPattern: (node: Expression) => boolean }[] = [
+  { ruleId: 'multiplyByReciprocal', isPattern: dividesByFraction },
+  { ruleId: 'cancelSharedFactors', isPattern: hasCancellingFactors },
+];
+
+/** Names each `simplify` step after the pattern that it removes from the line before it. The first line follows `start`. */
+export function nameSimplifySteps(start: Expression, steps: readonly DerivationStep[]): DerivationStep[] {
+  const lines = [start, ...steps.map(getLineExpression)];
+  return steps.map((step, index) => {
+    const [previousLine, line] = lines.slice(index, index + 2);
+    if (step.ruleId !== 'simplify' || previousLine === null || line === null) return step;
+    const rule = PATTERN_RULES.find(
+      ({ isPattern }) => containsNode(previousLine, isPattern) && !containsNode(line, isPattern),
+    );
+    return { ...step, ruleId: rule?.ruleId ?? step.ruleId };
   });
 }

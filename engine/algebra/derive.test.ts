@@ -121,3 +121,36 @@ it.each([
 ])('combines the angles of %s', (input, expected) => {
   expect(evaluateInput(`polar(${input})`, { angleMode: 'DEG' }).exact).toBe(expected);
 });
+
+it.each([
+  ['expand(e^x)', 'nothing to expand'],
+  ['simplify(x+1)', 'no simpler form'],
+  ['factor((x+1)(x+2))', 'factor any further'],
+  ['apart(1/(x^2+1))', 'split any further'],
+])('says that %s changes nothing', (input, expected) => {
+  expect(evaluateInput(input).notes[0].message).toContain(expected);
+});
+
+it.each([
+  ['expand((x^2+x+1)^200)', 'x^400+200*x^399+20100*x^398+'],
+  ['expand(sin(100x))', '-161700*sin(x)^3*cos(x)^97'],
+])('completes the large expansion %s', (input, expected) => {
+  expect(evaluateInput(input).exact).toContain(expected);
+});
+
+it('does not return an angle that is too large to expand as it is', () => {
+  expect(evaluateInput('expand(sin(1000x))').errorMessage).toContain('too large');
+});
+
+it('writes the tangent of a complex number as a+bi', () => {
+  expect(evaluateInput('tan(1+i)').exact).toBe('sin(2)/(cos(2)+cosh(2))+sinh(2)*i/(cos(2)+cosh(2))');
+});
+
+it.each([
+  ['factor(x^4+64)', 'Add and subtract a term to complete the square'],
+  ['factor(-x^2+5x-6)', 'Take out the minus sign'],
+  ['simplify((1+1/x)/(1-1/x))', 'To divide, multiply by the reciprocal'],
+  ['simplify(tan(x)cos(x))', 'Cancel the common factors'],
+])('%s has the step "%s"', (input, expected) => {
+  expect(evaluateInput(input).steps.map((step) => step.rule)).toContain(expected);
+});

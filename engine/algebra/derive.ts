@@ -6,9 +6,10 @@ import { createCall, createEquation, createSum, markChanged, ZERO } from '@/engi
 import { equalsNumber } from '@/engine/expression/inspect';
 import type { Expression } from '@/engine/expression/types';
 import { hasFreeVariables } from '@/engine/expression/variables';
+import type { MessageCode } from '@/engine/wording';
 
 import { deriveDefaultForm, deriveSimplifiedForm } from './default-form';
-import { applyRule, continueDerivation, startDerivation } from './derivation-steps';
+import { applyRule, continueDerivation, isRearrangement, startDerivation } from './derivation-steps';
 import { evaluateExact } from './exact-value';
 import { deriveExpandedForm } from './expanded-form';
 import { hasSymbolicDenominator, isRationalFunction } from './expression-kinds';
@@ -29,17 +30,24 @@ function finishInDisplayForm(raw: Expression, derivation: Derivation): Derivatio
   );
 }
 
+/** Adds the note `code` when the result of a command is only its operand `raw` again. */
+function noteUnchangedResult(raw: Expression, derivation: Derivation, code: MessageCode): Derivation {
+  if (derivation.steps.length > 0 || !hasFreeVariables(raw) || !isRearrangement(raw, derivation.result))
+    return derivation;
+  return { ...derivation, notes: [...(derivation.notes ?? []), { code }] };
+}
+
 /** What a bare scalar shows: a small polynomial is expanded, and anything else is simplified. */
 export function deriveValue(raw: Expression): Derivation {
   return finishInDisplayForm(raw, deriveDefaultForm(raw));
 }
 
 export function deriveSimplified(raw: Expression): Derivation {
-  return finishInDisplayForm(raw, deriveSimplifiedForm(raw));
+  return noteUnchangedResult(raw, finishInDisplayForm(raw, deriveSimplifiedForm(raw)), 'noSimplerForm');
 }
 
 export function deriveExpanded(raw: Expression, context: ComputeContext): Derivation {
-  return finishDerivation(raw, deriveExpandedForm(raw, context));
+  return noteUnchangedResult(raw, finishDerivation(raw, deriveExpandedForm(raw, context)), 'nothingToExpand');
 }
 
 export function deriveFactored(raw: Expression): Derivation {
@@ -51,10 +59,9 @@ export function deriveFactored(raw: Expression): Derivation {
       : collected;
   const factored = continueDerivation(fraction, deriveFactorization);
   if (!listSumFactors(factored.result).every(isProvenIrreducible)) throw new UnsolvedError('factoringIncomplete');
-  return finishDerivation(raw, {
-    ...factored,
-    notes: factored.result.kind === 'sum' ? [{ code: 'irreduciblePolynomial' }] : [],
-  });
+  return factored.result.kind === 'sum'
+    ? finishDerivation(raw, { ...factored, notes: [{ code: 'irreduciblePolynomial' }] })
+    : noteUnchangedResult(raw, finishDerivation(raw, factored), 'noFurtherFactors');
 }
 
 export function derivePartialFractions(raw: Expression, variable: string): Derivation {
@@ -62,7 +69,8 @@ export function derivePartialFractions(raw: Expression, variable: string): Deriv
   if (value.kind === 'undefined') return deriveValue(raw);
   const decomposition = deriveDecomposition(value, variable);
   if (decomposition === null) throw new MathError('notRationalFunction', { variable });
-  return finishDerivation(raw, { result: createSum(...decomposition.terms), steps: decomposition.steps });
+  const derivation = finishDerivation(raw, { result: createSum(...decomposition.terms), steps: decomposition.steps });
+  return noteUnchangedResult(raw, derivation, 'noFurtherPartialFractions');
 }
 
 /** The angle of the answer is in radians, in (-π, π]. */

@@ -22,7 +22,7 @@ import { collectDomainConditions } from '@/engine/verify/domain';
 import { verifyEquivalence } from '@/engine/verify/equivalence';
 import type { RuleId } from '@/engine/wording';
 
-import { removeRepeatedLines } from './derivation-steps';
+import { nameSimplifySteps, removeRepeatedLines } from './derivation-steps';
 import { evaluateExact } from './exact-value';
 import { hasSymbolicDenominator, isNumericConstant, isRationalFunction } from './expression-kinds';
 import { combineIfSmall } from './forms/rational-forms';
@@ -91,7 +91,7 @@ function listExclusionNotes(raw: Expression, result: Expression): Note[] {
 
 /** Verifies the result of `derivation` against the input `raw`, and removes the steps that teach nothing. */
 export function finishDerivation(raw: Expression, { result, steps, notes = [] }: Derivation): Derivation {
-  const distinctSteps = removeRepeatedLines(raw, steps);
+  const distinctSteps = nameSimplifySteps(raw, removeRepeatedLines(raw, steps));
   const shownSteps =
     distinctSteps.length === 1 && RESTATING_RULES.includes(distinctSteps[0].ruleId) ? [] : distinctSteps;
   if (result.kind === 'undefined') return { result, steps: shownSteps };

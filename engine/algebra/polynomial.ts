@@ -23,6 +23,7 @@ import type { Expression } from '@/engine/expression/types';
 import { containsVariable, hasFreeVariables } from '@/engine/expression/variables';
 
 import { factorOutCommonFactor } from './common-factor';
+import { expandByConvolution } from './convolution';
 import { countPartialProducts, listPartialProducts, MAX_PARTIAL_PRODUCT_COUNT, readPowerOfSum } from './distribute';
 import { estimateExpansionSize } from './expansion-size';
 import { mapSumFactors } from './product-form';
@@ -49,7 +50,7 @@ function expandLargeTerm(term: Expression): Expression {
   const sumFactors = getFactors(term).filter((factor) => readPowerOfSum(factor) !== null);
   const otherFactors = getFactors(term).filter((factor) => !sumFactors.includes(factor));
   const { expressions, restoreGenerators } = replaceGenerators([createProduct(...sumFactors)]);
-  const expansion = expandWithCas(expressions[0]);
+  const expansion = expandByConvolution(expressions[0]) ?? expandWithCas(expressions[0]);
   // The library leaves a power unexpanded when it exceeds its own limit on partial products.
   if (expansion === null || !isExpanded(expansion)) throw new UnsolvedError('tooLarge');
   return addExpressions(

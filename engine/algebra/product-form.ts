@@ -40,3 +40,14 @@ export function splitIntegerQuotient(term: Expression): { numerator: Expression;
 export function createFraction(numerator: Expression, denominator: Expression): Expression {
   return equalsNumber(denominator, 1) ? numerator : createQuotient(numerator, denominator);
 }
+
+/** Lists the factors above and below the fraction bar of a raw product, without multiplying any. */
+export function listRawFactors(node: Expression): { above: Expression[]; below: Expression[] } {
+  if (node.kind === 'power' && equalsNumber(node.exponent, -1)) {
+    const { above, below } = listRawFactors(node.base);
+    return { above: below, below: above };
+  }
+  if (node.kind !== 'product') return { above: [node], below: [] };
+  const parts = node.factors.map(listRawFactors);
+  return { above: parts.flatMap(({ above }) => above), below: parts.flatMap(({ below }) => below) };
+}

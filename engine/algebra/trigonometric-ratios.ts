@@ -3,6 +3,8 @@ import { isNameIn } from '@/engine/builtins/functions';
 import {
   createCall,
   createDifference,
+  createNegation,
+  createNumber,
   createPower,
   createProduct,
   createQuotient,
@@ -12,6 +14,8 @@ import {
 } from '@/engine/expression/create';
 import { equalsNumber } from '@/engine/expression/inspect';
 import type { CallNode, Expression } from '@/engine/expression/types';
+
+import { listPartialProducts } from './distribute';
 
 export const CIRCULAR_FAMILY = {
   sine: 'sin',
@@ -103,6 +107,22 @@ export function applyDoubleAngle(name: RatioName, angle: Expression): Expression
   return createSideRatio(name, {
     opposite: createProduct(TWO, sine, cosine),
     adjacent: createCosineOfSum(family, createPower(cosine, TWO), createPower(sine, TWO)),
+    hypotenuse: ONE,
+  });
+}
+
+/** Returns the raw form of `name(multiple*angle)` from the odd and the even terms of (cos+i*sin)^multiple. */
+export function applyMultipleAngle(name: RatioName, angle: Expression, multiple: bigint): Expression {
+  const family = getRatioFamily(name);
+  const binomial = createSum(createCall(family.cosine, angle), createCall(family.sine, angle));
+  const terms = listPartialProducts([createPower(binomial, createNumber(multiple))]).map((factors, index) =>
+    family === CIRCULAR_FAMILY && index % 4 >= 2
+      ? createNegation(createProduct(...factors))
+      : createProduct(...factors),
+  );
+  return createSideRatio(name, {
+    opposite: createSum(...terms.filter((_, index) => index % 2 === 1)),
+    adjacent: createSum(...terms.filter((_, index) => index % 2 === 0)),
     hypotenuse: ONE,
   });
 }

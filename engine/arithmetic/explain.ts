@@ -31,12 +31,13 @@ import { divideExpressions, multiplyExpressions, normalizeNode, raiseToPower } f
 import { areIdentical, containsNode, getStructuralKey } from '@/engine/expression/traverse';
 import type { Expression, NumberNode, PowerNode, ProductNode } from '@/engine/expression/types';
 
+import { explainDerivedAngle } from './angles';
 import { explainBrackets, explainLikeTerms, multiplyKeepingSquareOfI } from './brackets';
 import { explainDecimalOperation, isDecimal } from './decimals';
 import { explainNumberPower, explainNumberProduct, explainNumberQuotient, explainNumberSum } from './fractions';
 import { explainLogarithm } from './logarithms';
 import { isDivisor, type Operation } from './operation';
-import { explainFractionalPower, explainRadicalProduct, explainRationalization } from './radicals';
+import { explainDenesting, explainFractionalPower, explainRadicalProduct, explainRationalization } from './radicals';
 
 const MAX_BINOMIAL_COMPLEX_EXPONENT = 3n;
 
@@ -146,7 +147,7 @@ function explainArithmetic(node: Expression, operation: Operation, evaluate: Eva
     case 'power':
       return explainPower(node, operation, evaluate);
     default:
-      return explainLogarithm(node, operation.value);
+      return explainLogarithm(node, operation.value) ?? explainDerivedAngle(node, operation.value, evaluate);
   }
 }
 
@@ -158,7 +159,8 @@ function convertRootToPower(node: Expression): Expression {
 }
 
 export function explainOperation(operation: Operation, evaluate: Evaluator): Rewrite[] {
-  const { value } = operation;
+  const { value, lawRewrites } = operation;
+  if (lawRewrites !== undefined) return lawRewrites;
   const node = convertRootToPower(operation.node);
   if (value.kind === 'undefined')
     return [createRewrite(getFactors(node).some(isDivisor) ? 'divideByZero' : 'findNoValue', value)];
@@ -167,5 +169,6 @@ export function explainOperation(operation: Operation, evaluate: Evaluator): Rew
   if (lines !== null) return lines;
   const normalNode = normalizeNode(node);
   const rewrite = node.kind === 'call' || areIdentical(normalNode, node) ? findValueRewrite(normalNode) : null;
+  if (rewrite?.ruleId === 'denestRadical' && node.kind === 'power') return explainDenesting(node, rewrite.expression);
   return [rewrite ?? createRewrite('simplify', value)];
 }

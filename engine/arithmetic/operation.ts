@@ -2,6 +2,7 @@
 import { isRearrangement } from '@/engine/algebra/derivation-steps';
 import { isNumericConstant } from '@/engine/algebra/expression-kinds';
 import { gatherOverDenominator } from '@/engine/algebra/forms/display-layout';
+import type { Rewrite } from '@/engine/algebra/rewrite';
 import type { Evaluator } from '@/engine/algebra/values/types';
 import { RADIANS_PER_DEGREE } from '@/engine/expression/angle-units';
 import { createProduct } from '@/engine/expression/create';
@@ -11,6 +12,7 @@ import { areIdentical, containsNode, countNodes, mapChildren } from '@/engine/ex
 import type { Expression, PowerNode } from '@/engine/expression/types';
 import { hasFreeVariables } from '@/engine/expression/variables';
 
+import { findLawRewrites } from './laws';
 import { isLogarithmOfPower } from './logarithms';
 
 /** Of the operations at one bracket depth, those of higher rank go first. */
@@ -19,11 +21,13 @@ const RANK_COUNT = 4;
 const MAX_SHOWN_NODE_COUNT = 400;
 const MAX_SHOWN_INTEGER = 10n ** 60n;
 
-/** A node whose operands are all worked out. */
+/** A node whose operands are all worked out, unless it has `lawRewrites`. */
 export interface Operation {
   readonly node: Expression;
   readonly value: Expression;
   readonly priority: number;
+  /** The lines of a law that applies before the operands are worked out. */
+  readonly lawRewrites?: Rewrite[];
 }
 
 export function isTooLongToShow(expression: Expression): boolean {
@@ -85,12 +89,18 @@ export function findOperations(
   function visitNode(original: Expression, depth: number): Expression {
     const rank = OPERATION_RANKS[original.kind];
     if (rank === undefined) return original;
+    const priority = depth * RANK_COUNT + rank;
+    const lawRewrites = findLawRewrites(original, evaluate);
+    if (lawRewrites !== null) {
+      operations.push({ node: original, value: evaluate(original), priority, lawRewrites });
+      return original;
+    }
     const previousCount = operations.length;
     const node = isLogarithmOfPower(original) ? original : visitChildren(moveSignIntoMultiplier(original), depth);
     if (operations.length > previousCount) return node;
     const value = evaluate(node);
     if (readsAsValue(node, value)) return areIdentical(node, value) ? node : value;
-    operations.push({ node, value, priority: depth * RANK_COUNT + rank });
+    operations.push({ node, value, priority });
     return node;
   }
 

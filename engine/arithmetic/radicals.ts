@@ -2,6 +2,7 @@
 import type Fraction from 'fraction.js';
 
 import { isRadicalNumber } from '@/engine/algebra/expression-kinds';
+import { invertExpression } from '@/engine/algebra/patterns/terms';
 import { createRewrite, type Rewrite } from '@/engine/algebra/rewrite';
 import { findConjugate, isRadical, type Radical } from '@/engine/algebra/values/conjugate';
 import type { Evaluator } from '@/engine/algebra/values/types';
@@ -19,7 +20,7 @@ import { equalsNumber, getFactors, isConstantNamed, splitCoefficient } from '@/e
 import { multiplyExpressions, raiseToPower, subtractExpressions } from '@/engine/expression/normal-form';
 import { getNumerator } from '@/engine/expression/rational';
 import { areIdentical, countNodes } from '@/engine/expression/traverse';
-import type { Expression, NumberNode } from '@/engine/expression/types';
+import type { Expression, NumberNode, PowerNode } from '@/engine/expression/types';
 import { isZeroValue } from '@/engine/numeric/sign';
 
 import { findDifferenceOfSquares } from './brackets';
@@ -108,5 +109,13 @@ export function explainRationalization(
     createRewrite(ruleId, createQuotient(numerator, denominator), { multiplier }),
     createRewrite('multiplySumAndDifference', createQuotient(numerator, differenceOfSquares ?? denominator)),
     createRewrite('workOutDenominator', createQuotient(numerator, evaluate(denominator))),
+  ];
+}
+
+/** Shows the radicand of a nested radical as a power of its `root`. */
+export function explainDenesting({ exponent }: PowerNode, root: Expression): Rewrite[] {
+  return [
+    createRewrite('denestRadical', createPower(createPower(root, invertExpression(exponent)), exponent)),
+    createRewrite('takeExactRoot', root),
   ];
 }

@@ -51,3 +51,27 @@ it('distributes a negative multiplier with its sign', () => {
 it.each(['2+3', '6*7', 'sqrt(49)'])('has no step that only restates the value of %s', (input) => {
   expect(listLines(input)).toEqual([]);
 });
+
+it.each([
+  ['2/8+3/8', '5/8'],
+  ['2^10*2^5/2^12', '2^(10+5-12)'],
+  ['sqrt(2)*sqrt(8)', 'sqrt(2*8)'],
+  ['2log(5)+log(4)', 'log(5^2*4)'],
+  ['abs((2+i)^3/(1-i))', 'abs(2+i)^3/abs(1-i)'],
+  ['sin(75)cos(15)-cos(75)sin(15)', 'sin(75-15)'],
+])('applies a law to %s before it works out the operands', (input, expected) => {
+  expect(listLines(input, { angleMode: 'DEG' })[0]).toBe(expected);
+});
+
+it.each([
+  ['cos(15)', 'cos(45)*cos(30)+sin(45)*sin(30)'],
+  ['sin(75)', 'sin(45)*cos(30)+cos(45)*sin(30)'],
+  ['tan(15)', '(tan(45)-tan(30))/(1+tan(45)*tan(30))'],
+  ['sin(22.5)', 'sqrt((1-cos(45))/2)'],
+])('derives %s from the tabulated angles', (input, expected) => {
+  expect(listLines(input, { angleMode: 'DEG' })).toContain(expected);
+});
+
+it('shows the square under a nested root', () => {
+  expect(listLines('sqrt(11-6sqrt(2))')).toEqual(['sqrt((3-sqrt(2))^2)', '3-sqrt(2)']);
+});

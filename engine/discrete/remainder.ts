@@ -1,16 +1,20 @@
+import { evaluateExact } from '@/engine/algebra/exact-value';
 import { simplifyExpression } from '@/engine/algebra/simplify';
 import { computeModularPower } from '@/engine/cas/integers';
 import { createStep } from '@/engine/derivation/create';
 import { MathError, UnsolvedError } from '@/engine/derivation/errors';
-import type { Derivation } from '@/engine/derivation/types';
+import type { Derivation, DerivationStep } from '@/engine/derivation/types';
 import {
   createCall,
   createDifference,
   createEquation,
   createNumber,
+  createPower,
   createProduct,
   createQuotient,
+  createSum,
   markChanged,
+  TWO,
   UNDEFINED,
 } from '@/engine/expression/create';
 import { containsConstant, getInteger, isCallTo, isStructurallyPositive } from '@/engine/expression/inspect';
@@ -23,6 +27,7 @@ import { listPrimePowers } from './factorization';
 import { fitsInStep, isIntegerExpression, readNaturalNumber, takeIntegerMagnitude } from './operands';
 
 const MAX_FACTORIAL_LOOP_COUNT = 5_000_000n;
+const MAX_SHOWN_EXPONENT = 2n ** 20n;
 
 /** Returns the remainder that has the sign of `modulus`. */
 function computeFlooredRemainder(dividend: bigint, modulus: bigint): bigint {
@@ -72,20 +77,53 @@ function reduceModulo(node: Expression, modulus: bigint): bigint {
   }
 }
 
-/** Derives `mod(a,m)` for real constants. The result has the sign of `m`. */
+/** Shows a power of integers modulo the positive `modulus` by repeated squaring. Has no steps for any other `dividend`. */
+function listSquaringSteps(dividend: Expression, modulus: bigint): DerivationStep[] {
+  if (dividend.kind !== 'power' || dividend.base.kind !== 'number') return [];
+  const exponent = getInteger(dividend.exponent);
+  if (exponent === null || exponent > MAX_SHOWN_EXPONENT || !fitsInStep(dividend.base.value.n, modulus)) return [];
+  const createRemainder = (operand: Expression) => createCall('mod', operand, createNumber(modulus));
+  const getResidue = (power: Expression) => createNumber(reduceModulo(power, modulus));
+  const createLine = (power: Expression, reduced: Expression) =>
+    createEquation(createRemainder(power), createEquation(createRemainder(reduced), markChanged(getResidue(power))));
+  const bits = [...exponent.toString(2)].reverse();
+  const squares = bits.map((_, index) => createPower(dividend.base, createNumber(2 ** index)));
+  const steps = [
+    createStep('reduceBase', createEquation(createRemainder(dividend.base), markChanged(getResidue(dividend.base)))),
+    ...squares
+      .slice(1)
+      .map((square, index) =>
+        createStep('squareRemainder', createLine(square, createPower(getResidue(squares[index]), TWO))),
+      ),
+  ];
+  const factors = squares.filter((_, index) => bits[index] === '1').reverse();
+  if (factors.length === 1) return steps;
+  const parameters = {
+    exponents: createEquation(dividend.exponent, createSum(...factors.map((factor) => factor.exponent))),
+  };
+  return [
+    ...steps,
+    createStep('multiplyRemainders', createLine(dividend, createProduct(...factors.map(getResidue))), { parameters }),
+  ];
+}
+
+/** Derives `mod(a,m)` for real constants, where `a` may be an unevaluated power. The result has the sign of `m`. */
 export function deriveRemainder(call: CallNode): Derivation {
-  const [dividend, modulus] = call.args;
+  const [operand, modulus] = call.args;
+  const dividend = operand.kind === 'power' && !isIntegerExpression(operand) ? evaluateExact(operand) : operand;
   if (
     call.args.some((argument) => argument.kind === 'list' || argument.kind === 'set' || isRealValue(argument) === false)
   )
     throw new MathError('realNumberExpected', { name: call.name });
-  if (containsConstant(call, 'inf') || isZeroValue(modulus)) return { result: UNDEFINED, steps: [] };
+  if (dividend.kind === 'undefined' || containsConstant(call, 'inf') || isZeroValue(modulus))
+    return { result: UNDEFINED, steps: [] };
   const integerModulus = getInteger(modulus);
   if (dividend.kind !== 'number' && integerModulus !== null && isIntegerExpression(dividend)) {
     const residue = reduceModulo(dividend, takeIntegerMagnitude(integerModulus));
-    return { result: createNumber(computeFlooredRemainder(residue, integerModulus)), steps: [] };
+    const steps = integerModulus > 0n ? listSquaringSteps(dividend, integerModulus) : [];
+    return { result: createNumber(computeFlooredRemainder(residue, integerModulus)), steps };
   }
-  const ratio = divideExpressions(dividend, modulus);
+  const ratio = divideExpressions(normalizeExpression(dividend), modulus);
   const floor = computeFloor(ratio) ?? computeFloor(simplifyExpression(ratio));
   if (floor === null) throw new UnsolvedError('unsolved');
   const quotient = createNumber(floor);

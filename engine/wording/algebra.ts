@@ -3,6 +3,7 @@ import type { MessageTable, RuleTable } from './types';
 export const ALGEBRA_RULES = {
   expandAndCollect: { title: 'Multiply out and collect like terms' },
   takeOutCommonFactor: { title: 'Take out the common factor', formula: 'ab+ac=a(b+c)' },
+  takeOutMinusSign: { title: 'Take out the minus sign', formula: '-a+b=-(a-b)' },
   writeAsSingleFraction: { title: 'Write as a single fraction' },
   clearInnerFractions: { title: 'Clear the fractions within the fraction' },
   factorDenominators: { title: 'Factor the denominators' },
@@ -30,6 +31,7 @@ export const ALGEBRA_RULES = {
   writeWithSineAndCosine: { title: 'Write in terms of sine and cosine' },
   usePythagoreanIdentity: { title: 'Pythagorean identity', formula: String.raw`\sin^2a+\cos^2a=1` },
   useTangentIdentity: { title: 'Pythagorean identity', formula: String.raw`1+\tan^2a=\sec^2a,\quad 1+\cot^2a=\csc^2a` },
+  useMultipleAngle: { title: 'Multiple-angle formula', formula: String.raw`\cos na+i\sin na=(\cos a+i\sin a)^n` },
   contractCompoundAngles: { title: 'Recognise a sum, difference or double-angle formula' },
   writeSumAsProduct: {
     title: 'Sum-to-product formula',
@@ -54,6 +56,7 @@ export const ALGEBRA_RULES = {
   factorPerfectCube: { title: 'Perfect cube', formula: 'a^3+3a^2b+3ab^2+b^3=(a+b)^3' },
   factorTrinomial: { title: 'Factor the trinomial: {first} and {second} multiply to {product} and add to {sum}' },
   splitMiddleTerm: { title: 'Split the middle term: {first} and {second} multiply to {product} and add to {sum}' },
+  addAndSubtractMiddleTerm: { title: 'Add and subtract a term to complete the square' },
   factorEachGroup: { title: 'Factor by grouping' },
   takeOutCommonBracket: { title: 'Take out the common bracket' },
   useFactorTheorem: { title: 'Factor theorem: {zero} is a root, so divide by {factor}' },
@@ -72,6 +75,10 @@ export const ALGEBRA_RULES = {
 export const ALGEBRA_MESSAGES = {
   cancelledPoles: 'For {conditions}. Otherwise the original divides by zero.',
   irreduciblePolynomial: "This doesn't factor with rational coefficients.",
+  noFurtherFactors: "This doesn't factor any further with rational coefficients.",
+  noFurtherPartialFractions: "This doesn't split any further with rational coefficients.",
+  noSimplerForm: 'Surd found no simpler form.',
+  nothingToExpand: 'Surd found nothing to expand.',
   factoringIncomplete: "Surd couldn't factor this completely.",
   notRationalFunction: 'Partial fractions need one polynomial in {variable} divided by another.',
 } satisfies MessageTable;

@@ -63,6 +63,7 @@ export const ARITHMETIC_RULES = {
   takeMaximum: { title: 'Pick the largest value' },
 
   takeExactRoot: { title: 'Take the root' },
+  simplifyRoot: { title: 'Simplify the root' },
   cancelRootAndPower: { title: 'The power undoes the root', formula: String.raw`\left(\sqrt[n]{a}\right)^n=a` },
   workOutDenominator: { title: 'Work out the denominator' },
   factorRadicand: { title: 'Find the largest perfect power under the root' },
@@ -100,6 +101,12 @@ export const ARITHMETIC_RULES = {
     title: 'Sum and difference formulas',
     formula: String.raw`\sin(a\pm b)=\sin a\cos b\pm\cos a\sin b,\quad\cos(a\pm b)=\cos a\cos b\mp\sin a\sin b`,
   },
+  useTangentAddition: {
+    title: 'Sum and difference formulas',
+    formula: String.raw`\tan(a\pm b)=\frac{\tan a\pm\tan b}{1\mp\tan a\tan b}`,
+  },
+  splitIntoSpecialAngles: { title: 'Write the angle with two special angles' },
+  workOutAngle: { title: 'Work out the angle' },
   useDoubleAngle: {
     title: 'Double-angle formula',
     formula: String.raw`\sin 2a=2\sin a\cos a,\quad\cos 2a=\cos^2a-\sin^2a`,
@@ -136,6 +143,7 @@ export const ARITHMETIC_RULES = {
   takeImaginaryPart: { title: 'Take the imaginary part', formula: String.raw`\operatorname{Im}(a+bi)=b` },
   takeConjugate: { title: 'Change the sign of the imaginary part', formula: String.raw`\overline{a+bi}=a-bi` },
   takeModulus: { title: 'Find the modulus', formula: String.raw`|a+bi|=\sqrt{a^2+b^2}` },
+  takeModulusOfEachFactor: { title: 'Take the modulus of each factor', formula: String.raw`|zw|=|z|\,|w|` },
   takeArgument: { title: 'Find the argument', formula: String.raw`\tan\theta=\frac{b}{a}` },
   takeArgumentInLeftHalf: {
     title: 'Find the argument, with a half turn because the real part is negative',

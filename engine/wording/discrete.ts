@@ -26,6 +26,9 @@ export const DISCRETE_RULES = {
     formula: '\\gcd(a,b)=\\gcd(b,\\ a\\bmod b)',
   },
   lcmFromGcd: { title: 'Divide the product by the gcd', formula: '\\operatorname{lcm}(a,b)=\\frac{|ab|}{\\gcd(a,b)}' },
+  reduceBase: { title: 'Find the remainder of the base' },
+  squareRemainder: { title: 'Square the remainder to double the exponent' },
+  multiplyRemainders: { title: 'Multiply the remainders for {exponents}' },
   floorQuotient: { title: 'Divide and round down' },
   subtractMultiple: {
     title: 'Subtract that multiple',

@@ -34,7 +34,12 @@ function explainLibraryFactors(sum: SumNode, product: Expression): Rewrite[] {
 function explainNextFactoring(sum: SumNode): Rewrite[] | null {
   const { commonFactor, cofactor } = extractCommonFactor(sum.terms);
   if (!equalsNumber(commonFactor, 1))
-    return [createRewrite('takeOutCommonFactor', createProduct(commonFactor, cofactor))];
+    return [
+      createRewrite(
+        equalsNumber(commonFactor, -1) ? 'takeOutMinusSign' : 'takeOutCommonFactor',
+        createProduct(commonFactor, cofactor),
+      ),
+    ];
   for (const applyPattern of FACTORING_PATTERNS) {
     const lines = applyPattern(sum);
     if (lines !== null) return lines;

@@ -1,4 +1,5 @@
 /** The standard factoring patterns. Each takes a sum with no common factor, and returns its lines or null. */
+import { findFirstResult } from '@/engine/derivation/attempt';
 import {
   createDifference,
   createNumber,
@@ -11,6 +12,7 @@ import {
 import {
   equalsNumber,
   getFactors,
+  getTerms,
   hasNegativeCoefficient,
   splitCoefficient,
   splitPower,
@@ -29,7 +31,7 @@ import { areIdentical } from '@/engine/expression/traverse';
 import type { Expression, SumNode } from '@/engine/expression/types';
 
 import { extractCommonFactor } from '../common-factor';
-import { expandExpression } from '../polynomial';
+import { expandExpression, isExpanded } from '../polynomial';
 import { createRewrite, type Rewrite } from '../rewrite';
 
 const THREE = createNumber(3);
@@ -52,12 +54,21 @@ function factorDifferenceOfSquares({ terms }: SumNode): Rewrite[] | null {
   const [minuend, negativeTerm] = hasNegativeCoefficient(terms[0]) ? [terms[1], terms[0]] : terms;
   const [first, second] = [findTermRoot(minuend, 2n), findTermRoot(negateExpression(negativeTerm), 2n)];
   if (first === null || second === null) return null;
+  const squares = createRewrite(
+    'writeTermsAsSquares',
+    createDifference(createPower(first, TWO), createPower(second, TWO)),
+  );
+  const sum = addExpressions(first, second);
+  const product = createProduct(subtractExpressions(first, second), sum);
+  const hasLikeTerms = getTerms(sum).length < [first, second].flatMap((root) => getTerms(addExpressions(root))).length;
+  if (!hasLikeTerms) return [squares, createRewrite('factorDifferenceOfSquares', product)];
   return [
-    createRewrite('writeTermsAsSquares', createDifference(createPower(first, TWO), createPower(second, TWO))),
+    squares,
     createRewrite(
       'factorDifferenceOfSquares',
-      createProduct(subtractExpressions(first, second), addExpressions(first, second)),
+      createProduct(createDifference(first, second), createSum(first, second)),
     ),
+    createRewrite('addLikeTerms', product),
   ];
 }
 
@@ -163,6 +174,19 @@ function factorGroupedSquare({ terms }: SumNode): Rewrite[] | null {
   return null;
 }
 
+/** Factors a^4+k*a^2*b^2+b^4, where `k` may be 0, as (a^2±b^2)^2 minus a square. */
+function factorByCompletingSquare(sum: SumNode): Rewrite[] | null {
+  if (sum.terms.length > 3 || !isExpanded(sum)) return null;
+  const [first, last] = [sum.terms[0], sum.terms[sum.terms.length - 1]].map((term) => findTermRoot(term, 2n));
+  if (first === null || last === null) return null;
+  return findFirstResult([addExpressions(first, last), subtractExpressions(first, last)], (binomial) => {
+    const square = raiseToPower(binomial, TWO);
+    const remainder = subtractExpressions(sum, expandExpression(square));
+    const lines = factorDifferenceOfSquares({ kind: 'sum', terms: [square, remainder] });
+    return lines && [createRewrite('addAndSubtractMiddleTerm', createSum(square, remainder)), ...lines];
+  });
+}
+
 export const FACTORING_PATTERNS = [
   factorDifferenceOfSquares,
   factorCubes,
@@ -170,4 +194,5 @@ export const FACTORING_PATTERNS = [
   factorTrinomial,
   factorByGrouping,
   factorGroupedSquare,
+  factorByCompletingSquare,
 ];

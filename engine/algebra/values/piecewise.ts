@@ -6,6 +6,7 @@ import {
   createProduct,
   createQuotient,
   createSum,
+  ONE,
   ONE_HALF,
   TWO,
   ZERO,
@@ -42,6 +43,8 @@ function rewriteSymbolicAbsoluteValue(argument: Expression): Rewrite | null {
   if (isNonNegative(negation)) return createRewrite('takeAbsoluteValue', negation);
   if (getTerms(argument).every(hasNegativeCoefficient))
     return createRewrite('useEvenFunction', createCall('abs', negation));
+  if (argument.kind === 'power' && equalsNumber(argument.exponent, -1))
+    return createRewrite('takeAbsoluteValue', createQuotient(ONE, createCall('abs', argument.base)));
   const knownFactors = getFactors(argument).filter(isNonNegative);
   if (knownFactors.length === 0) return null;
   const otherFactors = getFactors(argument).filter((factor) => !knownFactors.includes(factor));

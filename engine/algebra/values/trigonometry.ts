@@ -7,6 +7,7 @@ import {
   createNegation,
   createPower,
   createProduct,
+  createQuotient,
   createSum,
   E,
   IMAGINARY_UNIT,
@@ -34,8 +35,9 @@ import {
 } from '@/engine/expression/normal-form';
 import { getNumerator } from '@/engine/expression/rational';
 import type { Expression } from '@/engine/expression/types';
+import { hasFreeVariables } from '@/engine/expression/variables';
 
-import { splitComplexParts } from '../complex-parts';
+import { type ComplexParts, isTooLongToSplit, splitComplexParts } from '../complex-parts';
 import { MAX_PARTIAL_PRODUCT_COUNT } from '../distribute';
 import { estimateExpansionSize } from '../expansion-size';
 import { expandExpression } from '../polynomial';
@@ -48,6 +50,7 @@ import {
   HYPERBOLIC_FAMILY,
   isOddRatio,
   type RatioCall,
+  type RatioFamily,
   type RatioName,
 } from '../trigonometric-ratios';
 
@@ -121,19 +124,39 @@ function rewriteInfiniteAngle({ name, args: [angle] }: RatioCall): Rewrite | nul
   return createRewrite('useKnownValue', name === 'sinh' || name === 'cosh' ? INFINITY : ZERO);
 }
 
+function getOtherFamily(name: RatioName): RatioFamily {
+  return getRatioFamily(name) === CIRCULAR_FAMILY ? HYPERBOLIC_FAMILY : CIRCULAR_FAMILY;
+}
+
+/** Applies tan(a+b*i) = (sin(2*a)+sinh(2*b)*i)/(cosh(2*b)+cos(2*a)), or its analogue for cot, tanh and coth. */
+function rewriteComplexTangent(name: RatioName, { real, imaginary }: ComplexParts): Rewrite {
+  const family = getRatioFamily(name);
+  const angles = [real, imaginary].map((part) => multiplyExpressions(TWO, part));
+  const [circularAngle, hyperbolicAngle] = family === CIRCULAR_FAMILY ? angles : [angles[1], angles[0]];
+  const combine = name === family.tangent ? createSum : createDifference;
+  const numerator = combine(
+    createCall(family.sine, angles[0]),
+    createProduct(createCall(getOtherFamily(name).sine, angles[1]), IMAGINARY_UNIT),
+  );
+  const denominator = combine(createCall('cosh', hyperbolicAngle), createCall('cos', circularAngle));
+  return createRewrite('writeInRectangularForm', createQuotient(numerator, denominator));
+}
+
 /** Applies sin(b*i) = i*sinh(b) and cos(b*i) = cosh(b), which also hold with the two families exchanged. */
 function rewriteComplexAngle({ name, args: [angle] }: RatioCall): Rewrite | null {
   const parts = splitComplexParts(angle);
   if (parts === null || equalsNumber(parts.imaginary, 0)) return null;
   if (!equalsNumber(parts.real, 0)) {
-    // The form a+bi of a quotient such as tan(1+i) is too long to be useful.
-    if (!['sin', 'cos', 'sinh', 'cosh'].includes(name)) return null;
+    const family = getRatioFamily(name);
+    const isQuotient = name !== family.sine && name !== family.cosine;
+    if (isQuotient && (hasFreeVariables(angle) || isTooLongToSplit(angle))) return null;
+    if (name === family.tangent || name === family.cotangent) return rewriteComplexTangent(name, parts);
     return createRewrite(
       'useAngleAddition',
       applyAngleAddition(name, parts.real, multiplyExpressions(parts.imaginary, IMAGINARY_UNIT)),
     );
   }
-  const { sine, cosine } = getRatioFamily(name) === CIRCULAR_FAMILY ? HYPERBOLIC_FAMILY : CIRCULAR_FAMILY;
+  const { sine, cosine } = getOtherFamily(name);
   const opposite = createProduct(createCall(sine, parts.imaginary), IMAGINARY_UNIT);
   return createRewrite(
     'useImaginaryAngle',
