@@ -1,7 +1,7 @@
 /** Applies the strategies to an equation until each case has the form `x = value`. */
 import { findFirstResult } from '@/engine/derivation/attempt';
 import { createStep } from '@/engine/derivation/create';
-import { recoverFromMathError } from '@/engine/derivation/errors';
+import { MathError } from '@/engine/derivation/errors';
 import { createEquation, createLogic } from '@/engine/expression/create';
 import { areIdentical } from '@/engine/expression/traverse';
 import type { Expression, RelationNode } from '@/engine/expression/types';
@@ -121,6 +121,16 @@ function readSolvedEquation({ left, right }: RelationNode, { variable, domain }:
   };
 }
 
+/** An undecided zero test is rethrown, because a numeric search could not decide it either. */
+function findReduction(problem: EquationProblem): Reduction | null {
+  try {
+    return findFirstResult(EQUATION_STRATEGIES, (strategy) => strategy(problem));
+  } catch (error) {
+    if (error instanceof MathError && error.code !== 'undecidable') return null;
+    throw error;
+  }
+}
+
 /** Returns null when the strategies do not solve `equation`, whose sides are in normal form. */
 export function findCandidatesByStrategies(
   equation: RelationNode,
@@ -131,7 +141,7 @@ export function findCandidatesByStrategies(
   if (solved !== null) return solved;
   if (ancestors.length > MAX_DEPTH || ancestors.some((ancestor) => areIdentical(ancestor, equation))) return null;
   const problem = createProblem(equation, context);
-  const reduction = recoverFromMathError(() => findFirstResult(EQUATION_STRATEGIES, (strategy) => strategy(problem)));
+  const reduction = findReduction(problem);
   return (
     reduction &&
     solveReduction(reduction, context, (reduced, reducedContext) =>

@@ -120,3 +120,12 @@ describe('notes', () => {
     ).toContain(expected);
   });
 });
+
+it.each([
+  ['x^sin(x)=1', true],
+  ['x^x=4', false],
+])('says whether %s may have more roots with a negative base: %s', (input, expected) => {
+  expect(evaluateInput(input).notes.some(({ message }) => message.includes('base of a power is negative'))).toBe(
+    expected,
+  );
+});

@@ -89,12 +89,20 @@ function selectSolutions(equation: RelationNode, candidates: Candidates, context
     checked.result.map(({ value }) => value),
     integerName,
   );
-  const notes = [...(families.notes ?? []), ...integerNotes, ...(checked.notes ?? []), ...candidates.notes];
+  const baseNotes = baseRoots.notes ?? [];
+  const notes = [
+    ...(families.notes ?? []),
+    ...integerNotes,
+    ...(checked.notes ?? []),
+    ...candidates.notes,
+    ...baseNotes,
+  ];
+  const isComplete = candidates.isComplete && baseNotes.length === 0;
   const solutions = roots.map(({ value, multiplicity }) => ({
     values: [value],
     multiplicity: domain === 'complex' ? multiplicity : 1,
   }));
-  return { result: createSolutionsAnswer([variable], solutions, candidates), steps, notes };
+  return { result: createSolutionsAnswer([variable], solutions, { isComplete }), steps, notes };
 }
 
 /** An empty list is "No solution" only when the candidates were complete. */
@@ -108,11 +116,16 @@ export function createSolutionsAnswer(
   return { kind: 'verdict', verdict: 'noSolution' };
 }
 
+/** Keeps the last of several consecutive steps that multiply out brackets. */
+function mergeExpansionSteps(steps: readonly DerivationStep[]): DerivationStep[] {
+  return steps.filter(({ ruleId }, index) => ruleId !== 'solveExpand' || steps.at(index + 1)?.ruleId !== ruleId);
+}
+
 export function solveEquation(raw: RelationNode, context: SolveContext): Derivation<Answer> {
   if (unwrapIsolatedFunction(raw, context) !== null) return convertSolutionSet(solveCondition(raw, context), context);
   const normalized = normalizeSides(raw);
   const candidates = requireSolved(findCandidates(normalized.result, context));
-  const steps = [...normalized.steps, ...candidates.steps];
+  const steps = mergeExpansionSteps([...normalized.steps, ...candidates.steps]);
   return candidates.hasIdentity
     ? solveIdentity(raw, steps, context)
     : selectSolutions(raw, { ...candidates, steps }, context);

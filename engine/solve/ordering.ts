@@ -5,6 +5,7 @@ import type { Expression } from '@/engine/expression/types';
 import { type Ball, getBallSign, subtractBalls, takeAbsoluteValue } from '@/engine/numeric/ball';
 import { isProvenNonReal } from '@/engine/numeric/complex-ball';
 import { evaluateBall } from '@/engine/numeric/evaluate';
+import { compareValues } from '@/engine/numeric/sign';
 import { countLiteralDigits } from '@/engine/verify/sampling';
 
 import type { Root } from './types';
@@ -29,7 +30,8 @@ export function compareSolutionValues(leftValue: Expression, rightValue: Express
     Number(isProvenNonReal(left)) - Number(isProvenNonReal(right)) ||
     compareParts(left.real, right.real) ||
     compareParts(takeAbsoluteValue(left.imaginary), takeAbsoluteValue(right.imaginary)) ||
-    compareParts(right.imaginary, left.imaginary)
+    compareParts(right.imaginary, left.imaginary) ||
+    (areIdentical(leftValue, rightValue) ? 0 : (compareValues(leftValue, rightValue) ?? 0))
   );
 }
 

@@ -10,10 +10,9 @@ import { replaceOutermost } from '@/engine/expression/substitute';
 import type { Expression, RelationNode, RelationOperator } from '@/engine/expression/types';
 import type { Sign } from '@/engine/numeric/ball';
 import { compareValues } from '@/engine/numeric/sign';
-import { verifyEquivalence } from '@/engine/verify/equivalence';
 
 import type { Assignment } from './types';
-import { decideSign } from './values';
+import { checkEquality, decideSign } from './values';
 
 export const REVERSED_OPERATORS: Record<RelationOperator, RelationOperator> = {
   '=': '=',
@@ -59,8 +58,8 @@ export function applyAssignment(expression: Expression, assignment: Assignment):
 /** Decides a relation between constants. Returns null when a side is undefined, or non-real in an inequality. */
 export function decideRelation({ left, operator, right }: RelationNode): boolean | null {
   if (operator === '=' || operator === '≠') {
-    const verification = verifyEquivalence(left, right);
-    return verification === 'inconclusive' ? null : (verification === 'verified') === (operator === '=');
+    const areEqual = checkEquality(left, right);
+    return areEqual === null ? null : areEqual === (operator === '=');
   }
   const sign = compareValues(left, right) ?? decideSign(createDifference(left, right));
   return sign === null ? null : SATISFYING_SIGNS[operator].includes(sign);

@@ -33,3 +33,19 @@ it.each([
 ])('%s has the step "%s"', (input, expected) => {
   expect(evaluateInput(input).steps.map((step) => step.rule)).toContain(expected);
 });
+
+it('simplifies the root of the discriminant on its own line', () => {
+  expect(listLines('x^2+4x-1=0')).toContain('x=(-4±2*sqrt(5))/2');
+});
+
+it('takes logarithms before it divides by one', () => {
+  expect(listLines('2^x=5')).toEqual(['x*ln(2)=ln(5)', 'x=ln(5)/ln(2)']);
+});
+
+it('ends a system with the value of every unknown', () => {
+  expect(listLines('x+y=10,x-y=2').at(-1)).toBe('x=6, y=4');
+});
+
+it('shows two parallel lines to be inconsistent by elimination', () => {
+  expect(listLines('2x-6y=5,-x+3y=1')).toEqual(['-2*x+6*y=2', '0=7', '0≠7']);
+});

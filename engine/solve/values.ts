@@ -22,12 +22,24 @@ import type { Expression, RelationNode, RelationOperator } from '@/engine/expres
 import { hasFreeVariables } from '@/engine/expression/variables';
 import { convertToNumericOnly } from '@/engine/numeric/approximate';
 import type { Sign } from '@/engine/numeric/ball';
+import { MAX_RESOLVED_SCALE, measureExponentialScale } from '@/engine/numeric/refine';
 import { compareValues, computeSign, isZeroValue } from '@/engine/numeric/sign';
 import { verifyEquivalence } from '@/engine/verify/equivalence';
 
-/** Also true for a transcendental identity, such as `ln(4)-2*ln(2)`, whose value no precision separates from zero. */
+/** Up to this exponential scale, a difference that a power causes is within the precision of `verifyEquivalence`. */
+const MAX_VERIFIED_SCALE = 8;
+
+/** Numeric agreement proves nothing for an exact value, but it is all that a numeric-only value can show. */
+function confirmZero(value: Expression): boolean {
+  const isZero = containsKind(value, 'approximation') || decideZero(evaluateExact(value));
+  if (isZero === null) throw new UnsolvedError('undecidable');
+  return isZero;
+}
+
+/** True when `value` is a constant that is proven zero. Throws `UnsolvedError` when it only agrees with zero. */
 export function isZeroConstant(value: Expression): boolean {
-  return !hasFreeVariables(value) && (isZeroValue(value) ?? verifyEquivalence(value, ZERO) === 'verified');
+  if (hasFreeVariables(value)) return false;
+  return isZeroValue(value) ?? (verifyEquivalence(value, ZERO) === 'verified' && confirmZero(value));
 }
 
 /** True when `value` is zero for all values of its unknowns. Throws `UnsolvedError` when that is undecided. */
@@ -36,7 +48,22 @@ export function isIdenticallyZero(value: Expression): boolean {
   if (isZero !== null) return isZero;
   const verification = verifyEquivalence(value, ZERO);
   if (verification === 'inconclusive') throw new UnsolvedError('undecidable');
-  return verification === 'verified';
+  const isSamplingReliable = hasFreeVariables(value) && measureExponentialScale(value) <= MAX_VERIFIED_SCALE;
+  return verification === 'verified' && (isSamplingReliable || confirmZero(value));
+}
+
+/**
+ * Checks numerically that two constants are equal, at a precision that covers the scale of their powers. Returns null
+ * when one has no value.
+ */
+export function checkEquality(left: Expression, right: Expression): boolean | null {
+  const verification = verifyEquivalence(left, right);
+  if (verification === 'refuted') return false;
+  const difference = createDifference(left, right);
+  const scale = measureExponentialScale(difference);
+  if (scale <= MAX_VERIFIED_SCALE) return verification === 'verified' ? true : null;
+  if (verification === 'inconclusive') return decideZero(evaluateExact(difference));
+  return isZeroValue(difference) ?? (scale <= MAX_RESOLVED_SCALE || confirmZero(difference));
 }
 
 function isAlwaysPositive(value: Expression): boolean {

@@ -19,7 +19,7 @@ import { listVariablePowers } from './context';
 import { findCandidates } from './find-candidates';
 import { decideRelation, mapSides } from './relations';
 import { listValuesAsLine } from './steps';
-import type { SolveContext } from './types';
+import type { Candidates, SolveContext } from './types';
 import { decideSign, sortDistinctReals } from './values';
 
 const MAX_POWER_COUNT = 2;
@@ -45,7 +45,15 @@ function listNegativeBaseEquations(equation: RelationNode, powers: readonly Powe
   return variants.slice(1);
 }
 
-/** Finds the solutions of the raw `equation` at which the base of a power with an unknown exponent is not positive. */
+function hasOnlyListedRoots(candidates: Candidates | null): boolean {
+  if (candidates === null || !candidates.isComplete || candidates.hasIdentity) return false;
+  return !candidates.roots.some(({ value }) => hasFreeVariables(value));
+}
+
+/**
+ * Finds the solutions of the raw `equation` at which the base of a power with an unknown exponent is not positive. The
+ * result has a note exactly when there may be more of them.
+ */
 export function findNonPositiveBaseRoots(equation: RelationNode, context: SolveContext): Derivation<Expression[]> {
   const { variable } = context;
   const powers = getFreeVariables(equation).length === 1 ? listVariablePowers(equation) : [];
@@ -72,14 +80,14 @@ export function findNonPositiveBaseRoots(equation: RelationNode, context: SolveC
     ...powers.map(({ base }) => createEquation(base, ZERO)),
     ...listNegativeBaseEquations(equation, powers),
   ];
-  const roots = cases.flatMap(
-    (caseEquation) => findCandidates(mapSides(caseEquation, evaluateExact), context)?.roots ?? [],
-  );
+  const caseCandidates = cases.map((caseEquation) => findCandidates(mapSides(caseEquation, evaluateExact), context));
+  const roots = caseCandidates.flatMap((candidates) => candidates?.roots ?? []);
   const result = sortDistinctReals(
     roots.map(({ value }) => value).filter((value) => !hasFreeVariables(value) && isSolution(value)),
   );
   return {
     result,
     steps: result.length === 0 ? [] : [createStep('solveNonPositiveBase', listValuesAsLine(variable, result))],
+    notes: caseCandidates.every(hasOnlyListedRoots) ? [] : [{ code: 'solveNegativeBaseIncomplete' }],
   };
 }

@@ -1,8 +1,11 @@
 import { getRationalContent } from '@/engine/algebra/common-factor';
+import { isRearrangement } from '@/engine/algebra/derivation-steps';
+import { evaluateExact } from '@/engine/algebra/exact-value';
 import { isNumericConstant, isRadicalNumber } from '@/engine/algebra/expression-kinds';
 import { computeDiscriminant } from '@/engine/algebra/patterns/polynomials';
 import { invertExpression, multiplyEachTerm } from '@/engine/algebra/patterns/terms';
 import { createStep } from '@/engine/derivation/create';
+import type { DerivationStep } from '@/engine/derivation/types';
 import {
   createCall,
   createDifference,
@@ -37,12 +40,12 @@ import { takeAnyRoot } from './binomial';
 function formatSubstitutedFormula(
   variable: string,
   [, linear, leading]: readonly Expression[],
-  discriminant: Expression,
+  discriminantRoot: Expression,
 ): MathText {
   const [name, center, root, denominator] = [
     createSymbol(variable),
     negateExpression(linear),
-    createCall('sqrt', discriminant),
+    discriminantRoot,
     multiplyExpressions(TWO, leading),
   ].map(formatMathText);
   const divisorText = /^\d+$/.test(denominator.text) ? denominator.text : `(${denominator.text})`;
@@ -50,6 +53,18 @@ function formatSubstitutedFormula(
     text: `${name.text}=(${center.text}±${root.text})/${divisorText}`,
     latex: `${name.latex}=\\frac{${center.latex}\\pm${root.latex}}{${denominator.latex}}`,
   };
+}
+
+function listFormulaSteps(
+  variable: string,
+  coefficients: readonly Expression[],
+  discriminant: Expression,
+): DerivationStep[] {
+  const root = createCall('sqrt', discriminant);
+  const simplifiedRoot = evaluateExact(root);
+  const formulaStep = createStep('solveQuadraticFormula', [formatSubstitutedFormula(variable, coefficients, root)]);
+  if (discriminant.kind !== 'number' || isRearrangement(root, simplifiedRoot)) return [formulaStep];
+  return [formulaStep, createStep('simplifyRoot', [formatSubstitutedFormula(variable, coefficients, simplifiedRoot)])];
 }
 
 function listRoots([, linear, leading]: readonly Expression[], discriminant: Expression): Expression[] {
@@ -91,9 +106,7 @@ export function applyQuadraticFormula(
     };
 
   const isFormulaShown = coefficients.every(isRadicalNumber);
-  const formulaSteps = isFormulaShown
-    ? [createStep('solveQuadraticFormula', [formatSubstitutedFormula(variable, coefficients, discriminant)])]
-    : [];
+  const formulaSteps = isFormulaShown ? listFormulaSteps(variable, coefficients, discriminant) : [];
   const reduction = reduceToValues(
     isFormulaShown ? 'solveSeparateRoots' : 'solveQuadraticFormula',
     createSymbol(variable),

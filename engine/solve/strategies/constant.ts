@@ -1,6 +1,10 @@
 import { splitConstantTerm } from '@/engine/algebra/patterns/terms';
 import { createStep } from '@/engine/derivation/create';
+import { createEquation, ZERO } from '@/engine/expression/create';
+import { getTerms } from '@/engine/expression/inspect';
 import { addExpressions } from '@/engine/expression/normal-form';
+import { splitConstantFactor } from '@/engine/expression/split';
+import { areIdentical } from '@/engine/expression/traverse';
 import { containsVariable } from '@/engine/expression/variables';
 import { expandSides } from '@/engine/solve/prepare';
 import { mapSides } from '@/engine/solve/relations';
@@ -8,6 +12,9 @@ import { appendRewrite, prependSteps, reduceToContradiction, startRewriting } fr
 import type { EquationProblem, Reduction } from '@/engine/solve/types';
 import { isIdenticallyZero, listAssumptions } from '@/engine/solve/values';
 import { SOLVE_WORDS } from '@/engine/wording/solve';
+
+import { reduceToEquation } from '../steps';
+import { isZeroConstant } from '../values';
 
 /** Decides an equation in which the variable cancels. */
 export function decideConstantEquation({ equation, difference, variable }: EquationProblem): Reduction | null {
@@ -26,4 +33,19 @@ export function decideConstantEquation({ equation, difference, variable }: Equat
     ...prependSteps(steps, reduceToContradiction('solveNeverTrue', remainder)),
     assumptions: listAssumptions(difference, '≠'),
   };
+}
+
+/** Removes the terms whose constant coefficients add up to zero, such as `x*ln(6)-x*ln(2)-x*ln(3)`. */
+export function dropVanishingTerms(problem: EquationProblem): Reduction | null {
+  const { difference, variable } = problem;
+  const terms = getTerms(difference).map((term) => ({ term, ...splitConstantFactor(term, variable) }));
+  if (terms.every(({ constant }) => constant.kind === 'number')) return null;
+  const remainingTerms = terms.filter(({ term, dependent }) => {
+    if (!containsVariable(term, variable)) return true;
+    const likeTerms = terms.filter((other) => areIdentical(other.dependent, dependent));
+    return !isZeroConstant(addExpressions(...likeTerms.map((other) => other.constant)));
+  });
+  if (remainingTerms.length === terms.length) return null;
+  const remainder = addExpressions(...remainingTerms.map(({ term }) => term));
+  return reduceToEquation(problem, 'solveDropVanishingTerms', createEquation(remainder, ZERO));
 }

@@ -3,7 +3,17 @@ import type Fraction from 'fraction.js';
 import { evaluateExact } from '@/engine/algebra/exact-value';
 import { invertExpression, listDistinct } from '@/engine/algebra/patterns/terms';
 import { createLogarithm } from '@/engine/algebra/values/logarithm';
-import { createCall, createEquation, createNumber, E, ONE, ONE_HALF, ZERO } from '@/engine/expression/create';
+import { createStep } from '@/engine/derivation/create';
+import {
+  createCall,
+  createEquation,
+  createNumber,
+  createProduct,
+  E,
+  ONE,
+  ONE_HALF,
+  ZERO,
+} from '@/engine/expression/create';
 import { equalsNumber } from '@/engine/expression/inspect';
 import {
   divideExpressions,
@@ -22,6 +32,8 @@ import { findRationalRatio } from '@/engine/solve/trigonometry/angles';
 import type { Reduction, SolveContext } from '@/engine/solve/types';
 import { decideSign, listAssumptions, simplifyValue } from '@/engine/solve/values';
 import type { RuleId } from '@/engine/wording';
+
+import { prependSteps } from '../steps';
 
 import { equateExponents } from './exponential';
 import { chooseRaisingRule } from './radical';
@@ -91,10 +103,15 @@ function invertExponential(power: PowerNode, value: Expression): Reduction | nul
     simplifyValue(createLogarithm(operand, equalsNumber(base, 10) ? base : E));
   const [valueLogarithm, baseLogarithm] = [value, base].map(takeLogarithm);
   const ratio = findRationalRatio(valueLogarithm, baseLogarithm);
+  const quotient = ratio === null ? divideExpressions(valueLogarithm, baseLogarithm) : createNumber(ratio);
+  const reduction = equalsNumber(baseLogarithm, 1)
+    ? reduceToValues('solveTakeLogarithm', exponent, [quotient])
+    : prependSteps(
+        [createStep('solveTakeLogarithms', createEquation(createProduct(exponent, baseLogarithm), valueLogarithm))],
+        reduceToValues('solveDivide', exponent, [quotient], { value: baseLogarithm }),
+      );
   return {
-    ...reduceToValues('solveTakeLogarithm', exponent, [
-      ratio === null ? divideExpressions(valueLogarithm, baseLogarithm) : createNumber(ratio),
-    ]),
+    ...reduction,
     assumptions: [...listAssumptions(value, '>'), ...listAssumptions(subtractExpressions(base, ONE), '≠')],
   };
 }

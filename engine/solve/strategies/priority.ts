@@ -11,7 +11,7 @@ import { writeInSineAndCosine } from '@/engine/solve/trigonometry/sine-cosine';
 import { applySumToProduct } from '@/engine/solve/trigonometry/sum-to-product';
 import type { EquationStrategy } from '@/engine/solve/types';
 
-import { decideConstantEquation } from './constant';
+import { decideConstantEquation, dropVanishingTerms } from './constant';
 import { expandCountingFunctions } from './counting';
 import { cubeThreeTerms } from './cube-roots';
 import { expandBrackets } from './expand';
@@ -31,6 +31,7 @@ import { applyZeroProductRule } from './zero-product';
 /** In the order in which a student would try them. */
 export const EQUATION_STRATEGIES: readonly EquationStrategy[] = [
   decideConstantEquation,
+  dropVanishingTerms,
   applyZeroProductRule,
   invertIsolatedFunction,
   substituteLinearBaseOfHighPower,

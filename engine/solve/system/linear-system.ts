@@ -35,7 +35,11 @@ export function readAugmentedRow(equation: RelationNode, unknowns: readonly stri
 /** A textbook solves two independent numeric equations by substitution or elimination, without a matrix. */
 function isSolvedWithoutMatrix(rows: readonly Expression[][]): boolean {
   if (rows.length !== 2 || rows[0].length !== 3 || !rows.flat().every((cell) => cell.kind === 'number')) return false;
-  return !areIdentical(multiplyExpressions(rows[0][0], rows[1][1]), multiplyExpressions(rows[0][1], rows[1][0]));
+  const [first, second] = rows;
+  return [1, 2].some(
+    (index) =>
+      !areIdentical(multiplyExpressions(first[0], second[index]), multiplyExpressions(first[index], second[0])),
+  );
 }
 
 /** Solves a linear system by Gauss-Jordan elimination. The unknowns without a pivot, which are the last, stay free. */

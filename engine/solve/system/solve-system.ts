@@ -1,6 +1,7 @@
 import { getRationalContent } from '@/engine/algebra/common-factor';
 import { evaluateExact } from '@/engine/algebra/exact-value';
 import { multiplyEachTerm } from '@/engine/algebra/patterns/terms';
+import { createStep } from '@/engine/derivation/create';
 import type { Answer, Derivation, Note } from '@/engine/derivation/types';
 import { createNumber, createSymbol } from '@/engine/expression/create';
 import { equalsNumber, getTerms } from '@/engine/expression/inspect';
@@ -16,9 +17,14 @@ import { normalizeSides } from '@/engine/solve/prepare';
 import { applyAssignment, applyToRelation, mapSides } from '@/engine/solve/relations';
 import { appendRewrite, startRewriting } from '@/engine/solve/steps';
 import type { CandidateSolution, SolveContext } from '@/engine/solve/types';
+import type { RuleId } from '@/engine/wording';
 
 import { solveByRowReduction } from './linear-system';
 import { findSystemCandidates } from './system-candidates';
+import { listSolutionsAsLine } from './system-steps';
+
+/** The line of a step with one of these rules has the value of every unknown. */
+const CLOSING_RULES: readonly RuleId[] = ['solveReadSolution', 'solveReadDependentSolution', 'solveSubstituteInto'];
 
 /** Orders real solutions first, and then by the value of each unknown in turn. */
 function comparePoints(left: readonly Expression[], right: readonly Expression[]): number {
@@ -51,7 +57,8 @@ function normalizeSystem(raw: readonly RelationNode[]): Derivation<RelationNode[
   const derivations = raw.map((equation) => {
     const normalized = mapSides(equation, evaluateExact);
     const value = createNumber(getRationalContent(getChildren(normalized).flatMap(getTerms)).d);
-    if (equalsNumber(value, 1) || normalized.left.kind === 'symbol') return normalizeSides(equation);
+    if (equalsNumber(value, 1) || normalized.left.kind === 'symbol' || normalized.left.kind === 'call')
+      return normalizeSides(equation);
     return appendRewrite(
       startRewriting(equation),
       'solveScaleEquation',
@@ -83,9 +90,13 @@ export function solveSystem(
   );
   const freeNotes: Note[] =
     freeUnknowns.length === 0 ? [] : [{ code: 'solveFreeUnknowns', parameters: { names: freeUnknowns.join(', ') } }];
+  const lastRuleId = [...candidates.steps, ...checked.steps].at(-1)?.ruleId;
+  const needsClosingStep =
+    points.length > 0 && unknowns.length > 1 && lastRuleId !== undefined && !CLOSING_RULES.includes(lastRuleId);
+  const closingSteps = needsClosingStep ? [createStep('solveCollectValues', listSolutionsAsLine(checked.result))] : [];
   return {
     result: createSolutionsAnswer(unknowns, solutions, candidates),
-    steps: [...normalized.steps, ...candidates.steps, ...checked.steps],
+    steps: [...normalized.steps, ...candidates.steps, ...checked.steps, ...closingSteps],
     notes: [
       ...listIntegerNotes(points.flat(), context.integerName),
       ...freeNotes,

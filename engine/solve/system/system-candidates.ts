@@ -23,6 +23,7 @@ import type { CandidateSolution } from '@/engine/solve/types';
 import { isIdenticallyZero, listAssumptions, simplifyValue } from '@/engine/solve/values';
 
 import { eliminateByAddition } from './eliminate';
+import { intersectFamilies } from './intersect-families';
 import { clearSystemDenominators, splitByFactors } from './split';
 import {
   substituteAnyUnknown,
@@ -45,6 +46,7 @@ const SYSTEM_STRATEGIES: readonly SystemStrategy[] = [
   substituteUnitCoefficient,
   substituteConstantCoefficient,
   substituteUnivariateRoots,
+  intersectFamilies,
   clearSystemDenominators,
   splitByFactors,
   substituteQuotient,
