@@ -6,10 +6,14 @@ import { deriveAntiderivative } from '@/engine/calculus/integral/derive';
 import { deriveLimit } from '@/engine/calculus/limit/derive';
 import { deriveIteratedOperation } from '@/engine/calculus/series/derive';
 import { createValueAnswer } from '@/engine/derivation/create';
+import { MathError } from '@/engine/derivation/errors';
 import type { Answer, Derivation } from '@/engine/derivation/types';
 import { ONE } from '@/engine/expression/create';
-import { equalsNumber } from '@/engine/expression/inspect';
+import { containsConstant, equalsNumber } from '@/engine/expression/inspect';
+import { replaceOutermost } from '@/engine/expression/substitute';
+import { areIdentical, getChildren } from '@/engine/expression/traverse';
 import type { Expression } from '@/engine/expression/types';
+import { keepsItsVariable } from '@/engine/expression/variables';
 
 import { requireScalar } from './collections';
 import { createCellwiseHandler, getSymbolName } from './operands';
@@ -32,7 +36,8 @@ function createCalculusHandler(
 ): OperationHandler {
   return createCellwiseHandler((expression, [symbol, ...otherArguments], evaluator) => {
     // Evaluating `expression` too makes an operand such as `x/0` give `Undefined`.
-    const [, ...values] = evaluateScalars([expression, ...otherArguments], evaluator);
+    const [normalForm, ...values] = evaluateScalars([expression, ...otherArguments], evaluator);
+    if (containsConstant(normalForm, 'inf')) throw new MathError('finiteFunctionExpected');
     return operation({ expression, variable: getSymbolName(symbol), values }, evaluator);
   });
 }
@@ -56,7 +61,10 @@ function computeLimit({ expression, variable, values: [point, side] }: CalculusP
 }
 
 function createIterationHandler(operation: 'sum' | 'product'): OperationHandler {
-  return ({ args: [term, index, ...bounds] }, evaluator) => {
+  return ({ args: [writtenTerm, index, ...bounds] }, evaluator) => {
+    const term = replaceOutermost(writtenTerm, (node) =>
+      keepsItsVariable(node) && areIdentical(getChildren(node)[1], index) ? evaluator.reduceOperand(node) : null,
+    );
     const [lowerBound, upperBound] = evaluateScalars(bounds, evaluator);
     return deriveIteratedOperation({ operation, term, index: getSymbolName(index), lowerBound, upperBound }, evaluator);
   };

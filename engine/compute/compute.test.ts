@@ -39,3 +39,27 @@ it('offers each unknown of an equation that has several', () => {
 it('names a scalar function that receives a vector', () => {
   expect(evaluateInput('sin([1,2])').errorMessage).toMatch(/^sin needs a number/);
 });
+
+it('computes an operator in the index of a sum before the index takes its values', () => {
+  expect(evaluateInput('Σ(diff(x^2,x),x,1,3)').exact).toBe('12');
+});
+
+it('keeps only the roots for which a sum has terms', () => {
+  expect(evaluateInput('Σ(k,k,1,n)=55').solutions).toEqual(['10']);
+});
+
+it.each(['Σ(x^k,k,0,inf)=-1', 'lim(Σ(x^k,k,0,inf),x,2)'])('does not use a series where it diverges: %s', (input) => {
+  expect(evaluateInput(input).errorCategory).toBe('unsolved');
+});
+
+it('explains that an unknown is not a matrix', () => {
+  expect(evaluateInput('[[1,2],[3,4]]*X=[[1,0],[0,1]]').errorMessage).toContain('inverse(A)*B');
+});
+
+it('works out a repeated part once', () => {
+  expect(evaluateInput('4!*4!').steps.filter((step) => step.expression === '4!=24')).toHaveLength(1);
+});
+
+it('takes the largest element of a list', () => {
+  expect(evaluateInput('max([1,5,2])').exact).toBe('5');
+});

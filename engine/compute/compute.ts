@@ -1,25 +1,29 @@
 import { deriveValue } from '@/engine/algebra/derive';
 import { evaluateExact } from '@/engine/algebra/exact-value';
+import { dischargeAssumptions, restrictToAssumptions } from '@/engine/calculus/definite/assumptions';
+import { listRangeAssumptions } from '@/engine/calculus/series/range';
 import { createStep, createValueAnswer } from '@/engine/derivation/create';
 import { MathError, UndefinedValueError } from '@/engine/derivation/errors';
 import type { Answer, ComputeContext, Derivation, DerivationStep, Note } from '@/engine/derivation/types';
 import { createEquation, createSet, createSum, markChanged, UNDEFINED } from '@/engine/expression/create';
 import { containsKind, isCallTo } from '@/engine/expression/inspect';
-import { getChildren, mapChildren } from '@/engine/expression/traverse';
-import type { Expression } from '@/engine/expression/types';
+import { areIdentical, getChildren, mapChildren } from '@/engine/expression/traverse';
+import type { CallNode, Expression } from '@/engine/expression/types';
 import { deriveMatrixArithmetic } from '@/engine/matrix/derive';
 
 import { createIntegrationConstant, isSumOfAntiderivatives } from './antiderivatives';
 import { finishCollection, isCollection, requireScalar } from './collections';
 import { findOperationHandler } from './handlers';
 import { computeStatement, isStatement } from './statements';
-import type { OperandEvaluator } from './types';
+import type { OperandEvaluator, OperationHandler } from './types';
 
 /** The working that the operands of one input have produced so far. */
 interface Worksheet {
   context: ComputeContext;
   steps: DerivationStep[];
   notes: Note[];
+  /** The operands that already have a step. */
+  shownParts: Expression[];
   /** True when one `+C` on the final result stands for the constants of all nested antiderivatives. */
   sharesIntegrationConstant: boolean;
 }
@@ -58,12 +62,21 @@ function createEvaluator(sheet: Worksheet): OperandEvaluator {
   };
 }
 
+/** The formula of an operand may hold only under a condition, which must then hold wherever `call` uses it. */
+function runOperation(handleOperation: OperationHandler, call: CallNode, sheet: Worksheet): Derivation<Answer> {
+  const noteCount = sheet.notes.length;
+  const evaluator = createEvaluator(sheet);
+  const derivation = handleOperation(call, evaluator);
+  sheet.notes.push(...dischargeAssumptions(sheet.notes.splice(noteCount), call, evaluator.computeValue));
+  return derivation;
+}
+
 /** Computes `expression` when it is an operation. Otherwise returns it with its operands reduced. */
 function reduceNode(expression: Expression, sheet: Worksheet): Derivation<Answer> | Expression {
   if (expression.kind === 'relation' || expression.kind === 'logic') throw new MathError('valueExpected');
   if (expression.kind === 'call') {
     const handleOperation = findOperationHandler(expression.name);
-    if (handleOperation !== null) return handleOperation(expression, createEvaluator(sheet));
+    if (handleOperation !== null) return runOperation(handleOperation, expression, sheet);
   }
   const reduced = mapChildren(expression, (operand) => reduceOperand(operand, sheet));
   const operands = getChildren(reduced);
@@ -84,10 +97,12 @@ function reduceOperand(operand: Expression, sheet: Worksheet): Expression {
   if ('kind' in outcome) return outcome;
   const value = requireDefined(convertAnswerToValue(outcome.result, sheet));
   sheet.notes.push(...(outcome.notes ?? []));
-  if (outcome.steps.length > 0)
+  if (outcome.steps.length > 0 && !sheet.shownParts.some((part) => areIdentical(part, operand))) {
+    sheet.shownParts.push(operand);
     sheet.steps.push(
       createStep('workOutPart', createEquation(operand, markChanged(value)), { substeps: outcome.steps }),
     );
+  }
   return value;
 }
 
@@ -109,7 +124,13 @@ function computeRoot(expression: Expression, sheet: Worksheet): Derivation<Answe
 }
 
 function createWorksheet(expression: Expression, context: ComputeContext): Worksheet {
-  return { context, steps: [], notes: [], sharesIntegrationConstant: isSumOfAntiderivatives(expression) };
+  return {
+    context,
+    steps: [],
+    notes: [],
+    shownParts: [],
+    sharesIntegrationConstant: isSumOfAntiderivatives(expression),
+  };
 }
 
 /** Computes a resolved input, nested operations first. */
@@ -117,7 +138,15 @@ export function computeAnswer(expression: Expression, context: ComputeContext): 
   const sheet = createWorksheet(expression, context);
   try {
     const { result, steps, notes = [] } = computeRoot(expression, sheet);
-    return { result, steps: [...sheet.steps, ...steps], notes: [...sheet.notes, ...notes] };
+    const operandNotes = [
+      ...sheet.notes,
+      ...(result.kind === 'solutions' || result.kind === 'intervals' ? listRangeAssumptions(expression) : []),
+    ];
+    return {
+      result: restrictToAssumptions(result, operandNotes),
+      steps: [...sheet.steps, ...steps],
+      notes: [...operandNotes, ...notes],
+    };
   } catch (error) {
     if (error instanceof UndefinedValueError) return createValueAnswer({ result: UNDEFINED, steps: [] });
     throw error;

@@ -10,6 +10,7 @@ import {
 import { createValueAnswer } from '@/engine/derivation/create';
 import type { Answer, Derivation } from '@/engine/derivation/types';
 import { deriveDiscreteCall } from '@/engine/discrete/derive';
+import { mapChildren } from '@/engine/expression/traverse';
 import type { CallNode } from '@/engine/expression/types';
 import { deriveMatrixCall } from '@/engine/matrix/derive';
 
@@ -23,7 +24,13 @@ function computeMatrixCall(call: CallNode, { evaluateOperand, context }: Operand
 }
 
 function computeDiscreteCall(call: CallNode, { evaluateOperand }: OperandEvaluator): Derivation<Answer> {
-  return deriveDiscreteCall({ ...call, args: call.args.map(evaluateOperand) });
+  // The remainder of a power is found by repeated squaring, so the power itself stays unevaluated.
+  const args = call.args.map((operand, index) =>
+    call.name === 'mod' && index === 0 && operand.kind === 'power'
+      ? mapChildren(operand, (child) => requireScalar(evaluateOperand(child)))
+      : evaluateOperand(operand),
+  );
+  return deriveDiscreteCall({ ...call, args });
 }
 
 function computePolarForm(call: CallNode, { evaluateOperand }: OperandEvaluator): Derivation<Answer> {

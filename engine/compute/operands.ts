@@ -1,4 +1,5 @@
 import { createValueAnswer } from '@/engine/derivation/create';
+import { MathError } from '@/engine/derivation/errors';
 import type { Answer, Derivation } from '@/engine/derivation/types';
 import { mapChildren } from '@/engine/expression/traverse';
 import type { CallNode, Expression } from '@/engine/expression/types';
@@ -7,7 +8,8 @@ import { requireScalar } from './collections';
 import type { OperandEvaluator, OperationHandler } from './types';
 
 export function getSymbolName(symbol: Expression): string {
-  if (symbol.kind !== 'symbol') throw new TypeError(`symbol must have kind "symbol", received "${symbol.kind}"`);
+  // A substitution has replaced the variable, as the index does in Σ(solve(x^2=2,x),x,1,3).
+  if (symbol.kind !== 'symbol') throw new MathError('variableHasValue');
   return symbol.name;
 }
 

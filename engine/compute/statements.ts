@@ -2,7 +2,8 @@ import { createVerdictAnswer } from '@/engine/derivation/create';
 import { MathError, SeveralUnknownsError } from '@/engine/derivation/errors';
 import type { Answer, Derivation } from '@/engine/derivation/types';
 import { createCall, createEquation, createList, createLogic, ZERO } from '@/engine/expression/create';
-import { getChildren, mapChildren } from '@/engine/expression/traverse';
+import { containsKind } from '@/engine/expression/inspect';
+import { containsNode, getChildren, mapChildren } from '@/engine/expression/traverse';
 import type { Expression, LogicNode, RelationNode } from '@/engine/expression/types';
 import { getFreeVariables } from '@/engine/expression/variables';
 import {
@@ -54,7 +55,15 @@ function listConditions(statement: Expression, evaluator: OperandEvaluator): Con
     return getChildren(statement).flatMap((item) => listConditions(item, evaluator));
   if (isCondition(statement) && !isEquation(statement)) return [reduceSides(statement, evaluator)].filter(isCondition);
   const { left, right } = isEquation(statement) ? statement : createEquation(statement, ZERO);
-  return splitIntoCells(createEquation(evaluator.reduceOperand(left), evaluator.reduceOperand(right)));
+  const equation = createEquation(evaluator.reduceOperand(left), evaluator.reduceOperand(right));
+  const hasCapitalUnknown = /^[A-Z]$/.test(getFreeVariables(equation).join());
+  const scalesMatrix = containsNode(
+    statement,
+    (node) =>
+      node.kind === 'product' && containsKind(node, 'list') && node.factors.some((factor) => factor.kind === 'symbol'),
+  );
+  if (equation.left.kind === 'list' && hasCapitalUnknown && scalesMatrix) throw new MathError('matrixUnknown');
+  return splitIntoCells(equation);
 }
 
 function areEqualSets({ left, right }: RelationNode, evaluator: OperandEvaluator): boolean {

@@ -11,6 +11,11 @@ export function getBoundVariable(expression: Expression): string | null {
   return variable.kind === 'symbol' ? variable.name : null;
 }
 
+/** True for an operator whose variable is free in its value, so that it must be computed before a substitution. */
+export function keepsItsVariable(expression: Expression): boolean {
+  return isCallTo(expression, 'diff', 'integrate', 'taylor', 'apart') && getBoundVariable(expression) === null;
+}
+
 /** Lists the names of the free unknowns, sorted. */
 export const getFreeVariables = memoizeByNode((expression): readonly string[] => {
   if (expression.kind === 'symbol') return [expression.name];

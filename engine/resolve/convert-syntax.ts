@@ -1,13 +1,5 @@
 import { MathError } from '@/engine/derivation/errors';
-import {
-  createCall,
-  createConstant,
-  createNumber,
-  createPower,
-  createQuotient,
-  createRational,
-  createSymbol,
-} from '@/engine/expression/create';
+import { createCall, createConstant, createPower, createRational, createSymbol } from '@/engine/expression/create';
 import type { Expression } from '@/engine/expression/types';
 import type { NameSyntax, PostfixSyntax, SyntaxNode } from '@/engine/syntax/types';
 
@@ -15,7 +7,7 @@ import { convertAngleUnit, convertPolarForm } from './angles';
 import { convertCall, convertDerivative } from './calls';
 import { convertChain, negateOperand } from './chains';
 import { resolveVariable } from './definitions';
-import { convertNumberLiteral } from './literals';
+import { convertNumberLiteral, convertPercentage } from './literals';
 import type { Scope } from './types';
 
 const UNKNOWNS_ALLOWED_IN_DEFINITIONS = ['x', 'y', 'z', 't'];
@@ -42,7 +34,7 @@ function convertPostfix(node: PostfixSyntax, scope: Scope): Expression {
     case 'transpose':
       return createCall(node.operator, operand);
     case '%':
-      return createQuotient(operand, createNumber(100));
+      return convertPercentage(operand);
     case '°':
     case 'rad':
       return convertAngleUnit(operand, node.operator, scope);

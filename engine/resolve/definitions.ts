@@ -1,12 +1,12 @@
 import { MAX_DEFINITION_BODY_LENGTH } from '@/engine/builtins/limits';
 import { MathError } from '@/engine/derivation/errors';
 import { createCall, createNumber, createSymbol } from '@/engine/expression/create';
-import { containsKind, isCallTo } from '@/engine/expression/inspect';
+import { containsKind } from '@/engine/expression/inspect';
 import { hasOversizedNumber } from '@/engine/expression/size';
 import { replaceOutermost } from '@/engine/expression/substitute';
 import { areIdentical, countNodes } from '@/engine/expression/traverse';
 import type { Expression } from '@/engine/expression/types';
-import { getBoundVariable, getFreeVariables, hasFreeVariables } from '@/engine/expression/variables';
+import { getFreeVariables, hasFreeVariables, keepsItsVariable } from '@/engine/expression/variables';
 import type { EngineDefinition } from '@/engine/protocol';
 import { parseInput } from '@/engine/syntax/parse';
 
@@ -60,11 +60,6 @@ export function resolveVariable(name: string, scope: Scope): Expression {
   const value = hasFreeVariables(body) || containsKind(body, 'relation') ? body : checkExpandedSize(computeValue(body));
   variableValues.set(name, value);
   return value;
-}
-
-/** True for an operator whose variable is free in its value, so that it must be computed before a substitution. */
-function keepsItsVariable(node: Expression): boolean {
-  return isCallTo(node, 'diff', 'integrate', 'taylor', 'apart') && getBoundVariable(node) === null;
 }
 
 export function applyDefinedFunction(

@@ -1,6 +1,6 @@
 import { DEGREES_PER_RADIAN } from '@/engine/expression/angle-units';
 import { createList, createProduct, createSum } from '@/engine/expression/create';
-import { getTerms } from '@/engine/expression/inspect';
+import { containsKind, getTerms } from '@/engine/expression/inspect';
 import { normalizeExpression } from '@/engine/expression/normal-form';
 import type { Expression } from '@/engine/expression/types';
 import type { EvalResult, MathText } from '@/engine/protocol';
@@ -48,6 +48,7 @@ export function formatPolarAnswer(
   const values = [modulus, convertToAngleUnit(angle, options)];
   return {
     ...listResultLines(formatPolarValue(modulus, angle, options)),
+    prefersDecimal: containsKind(angle, 'call'),
     isApproxRounded: !hasExactDecimal(createList(values), options.precision),
     storedValue: {
       ...createStoredValue(createList(values), options),

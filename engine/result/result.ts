@@ -65,7 +65,8 @@ function formatSteps(
       ];
 }
 
-function prefersDecimal({ tree }: ParsedInput, { exact, approx, solutions }: EvalResult): boolean {
+function prefersDecimal({ tree }: ParsedInput, fields: EvalResult): boolean {
+  const { exact, approx, solutions } = fields;
   if (approx === null) return false;
   const hasDecimalInput = listNodes(tree).some(
     (node) => (node.kind === 'number' && /\D/.test(node.literal)) || (node.kind === 'postfix' && node.operator === '%'),
@@ -73,7 +74,9 @@ function prefersDecimal({ tree }: ParsedInput, { exact, approx, solutions }: Eva
   const values = (solutions.length > 0 ? solutions : [exact]).flatMap((text) =>
     /^[[{]/.test(text) ? text.split(',') : [text],
   );
-  return exact === '' || hasDecimalInput || values.some((text) => text.length > MAX_READABLE_LENGTH);
+  return (
+    fields.prefersDecimal || exact === '' || hasDecimalInput || values.some((text) => text.length > MAX_READABLE_LENGTH)
+  );
 }
 
 export function formatResult(

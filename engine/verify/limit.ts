@@ -7,7 +7,6 @@ import {
   createSum,
   createSymbol,
   ONE,
-  ZERO,
 } from '@/engine/expression/create';
 import { getInfinitySign } from '@/engine/expression/inspect';
 import { replaceVariable } from '@/engine/expression/substitute';

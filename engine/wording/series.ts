@@ -91,5 +91,4 @@ export const SERIES_MESSAGES = {
   productUnsolved: "Surd couldn't find a formula for this product.",
   convergenceUnknown: "Surd couldn't tell whether this converges.",
   convergentSumUnsolved: "This converges, but Surd couldn't find its value.",
-  sumCondition: 'This holds for {condition}.',
 } satisfies MessageTable;

@@ -68,8 +68,8 @@ function findVerifiedClosedForm(
 }
 
 function deriveByFormula(problem: IteratedOperation, evaluator: TermEvaluator): Derivation<Answer> {
-  const term = evaluator.computeValue(problem.term);
-  if (term.kind === 'undefined' || hasUndefinedTerm(problem, evaluator)) throw new UndefinedValueError();
+  const term = evaluator.evaluateOperand(problem.term);
+  if (hasUndefinedTerm(problem, evaluator)) throw new UndefinedValueError();
   if (term.kind === 'list' || term.kind === 'set') throw new MathError('scalarExpected');
   if (isInfiniteRange(problem))
     return (problem.operation === 'sum' ? deriveInfiniteSum : deriveInfiniteProduct)(term, problem, evaluator.context);

@@ -1,7 +1,7 @@
 import { evaluateExact } from '@/engine/algebra/exact-value';
 import { createStep } from '@/engine/derivation/create';
-import type { Derivation, Note } from '@/engine/derivation/types';
-import { createCall, createNumber, createRelation, createSymbol, E, ONE, ZERO } from '@/engine/expression/create';
+import type { Derivation } from '@/engine/derivation/types';
+import { createCall, createNumber, createSymbol, E, ONE, ZERO } from '@/engine/expression/create';
 import { equalsNumber, getInteger, hasNegativeCoefficient, splitPower } from '@/engine/expression/inspect';
 import {
   addExpressions,
@@ -18,7 +18,7 @@ import { hasFreeVariables } from '@/engine/expression/variables';
 import type { RuleId } from '@/engine/wording';
 
 import { compareModulusToOne, splitGeometricFactor } from './geometric-factor';
-import { createSumEquation, listConsecutiveValues } from './range';
+import { createSumEquation, listConsecutiveValues, listConvergenceAssumptions } from './range';
 import type { IndexRange } from './types';
 
 /** The series of r^j/d(j) over j ≥ 0. */
@@ -106,10 +106,7 @@ export function sumPowerSeries(term: Expression, range: IndexRange): Derivation 
         raiseToPower(ratio, shift),
       ),
     );
-    const notes: Note[] =
-      series.hasUnitRadius && hasFreeVariables(ratio)
-        ? [{ code: 'sumCondition', parameters: { condition: createRelation(createCall('abs', ratio), '<', ONE) } }]
-        : [];
+    const notes = series.hasUnitRadius ? listConvergenceAssumptions(ratio) : [];
     return result.kind === 'undefined'
       ? null
       : { result, steps: [createStep(ruleId, createSumEquation(term, range, result))], notes };

@@ -1,10 +1,10 @@
 /** Sums of k^m*r^k, which include the sums of powers and the geometric series. */
 import { buildPolynomial, expandExpression } from '@/engine/algebra/polynomial';
+import { createAssumptionNotes } from '@/engine/calculus/integral/conditions';
 import { collectByDependentPart } from '@/engine/calculus/like-terms';
 import { createStep } from '@/engine/derivation/create';
-import type { Derivation, Note } from '@/engine/derivation/types';
+import type { Derivation } from '@/engine/derivation/types';
 import {
-  createCall,
   createDifference,
   createNumber,
   createPower,
@@ -33,7 +33,7 @@ import { hasFreeVariables } from '@/engine/expression/variables';
 import type { RuleId } from '@/engine/wording';
 
 import { compareModulusToOne, splitGeometricFactor } from './geometric-factor';
-import { countTerms, createIteration, createSumEquation, isInfiniteRange } from './range';
+import { countTerms, createIteration, createSumEquation, isInfiniteRange, listConvergenceAssumptions } from './range';
 import type { IndexRange } from './types';
 
 const MAX_DEGREE = 40;
@@ -124,10 +124,9 @@ function sumOneTerm(term: Expression, range: IndexRange): Derivation | null {
   const mayConverge = !isInfiniteRange(range) || hasFreeVariables(ratio) || compareModulusToOne(ratio) === -1;
   if (degree < 0 || degree > MAX_DEGREE || !mayConverge) return null;
   const { ruleId, value } = applyFormula(term, degree, range);
-  const condition = isInfiniteRange(range)
-    ? createRelation(createCall('abs', ratio), '<', ONE)
-    : createRelation(ratio, '≠', ONE);
-  const notes: Note[] = hasFreeVariables(ratio) ? [{ code: 'sumCondition', parameters: { condition } }] : [];
+  const notes = isInfiniteRange(range)
+    ? listConvergenceAssumptions(ratio)
+    : createAssumptionNotes(hasFreeVariables(ratio) ? [createRelation(ratio, '≠', ONE)] : []);
   return {
     result: normalizeExpression(value),
     steps: [createStep(ruleId, createSumEquation(term, range, value))],

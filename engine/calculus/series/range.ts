@@ -1,9 +1,22 @@
 import { evaluateExact } from '@/engine/algebra/exact-value';
-import { createCall, createEquation, createNumber, createSymbol, markChanged, ONE } from '@/engine/expression/create';
-import { getInfinitySign } from '@/engine/expression/inspect';
+import { createAssumptionNotes } from '@/engine/calculus/integral/conditions';
+import type { Note } from '@/engine/derivation/types';
+import {
+  createCall,
+  createDifference,
+  createEquation,
+  createNumber,
+  createRelation,
+  createSymbol,
+  markChanged,
+  ONE,
+} from '@/engine/expression/create';
+import { getInfinitySign, isCallTo } from '@/engine/expression/inspect';
 import { addExpressions, subtractExpressions } from '@/engine/expression/normal-form';
 import { substituteVariable } from '@/engine/expression/substitute';
+import { listSubexpressions } from '@/engine/expression/traverse';
 import type { Expression } from '@/engine/expression/types';
+import { containsVariable, getFreeVariables, hasFreeVariables } from '@/engine/expression/variables';
 
 import type { IndexRange } from './types';
 
@@ -34,4 +47,22 @@ export function createIteration(
 
 export function createSumEquation(term: Expression, range: IndexRange, value: Expression): Expression {
   return createEquation(createIteration('sum', term, range), markChanged(value));
+}
+
+/** The formula for a sum or product up to an unknown holds only when its range is not empty. */
+export function listRangeAssumptions(statement: Expression): Note[] {
+  const conditions = listSubexpressions(statement)
+    .filter((node) => isCallTo(node, 'sum', 'product'))
+    .map(({ args: [, , lowerBound, upperBound] }) =>
+      createRelation(upperBound, '>', evaluateExact(createDifference(lowerBound, ONE))),
+    );
+  return createAssumptionNotes(
+    conditions.filter((condition) => getFreeVariables(condition).some((name) => containsVariable(statement, name))),
+  );
+}
+
+export function listConvergenceAssumptions(ratio: Expression): Note[] {
+  return createAssumptionNotes(
+    hasFreeVariables(ratio) ? [createRelation(evaluateExact(createCall('abs', ratio)), '<', ONE)] : [],
+  );
 }

@@ -17,6 +17,8 @@ export interface IteratedOperation extends IndexRange {
 
 export interface TermEvaluator {
   context: ComputeContext;
+  /** Records the steps and the conditions of nested operations, which `computeValue` discards. */
+  evaluateOperand(expression: Expression): Expression;
   computeValue(expression: Expression): Expression;
 }
 
