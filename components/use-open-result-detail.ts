@@ -1,4 +1,4 @@
-import { router } from 'expo-router';
+import { router, useNavigation } from 'expo-router';
 import { useCallback } from 'react';
 import { Keyboard } from 'react-native';
 
@@ -7,12 +7,15 @@ import type { Calculation } from '@/stores/result-detail-store';
 
 export function useOpenResultDetail(): (calculation: Calculation) => void {
   const setCalculation = useResultDetailStore((state) => state.setCalculation);
+  const navigation = useNavigation();
   return useCallback(
     (calculation) => {
+      // The second tap of a double tap arrives while the first one's screen is still sliding in.
+      if (!navigation.isFocused()) return;
       Keyboard.dismiss();
       setCalculation(calculation);
       router.push('/result');
     },
-    [setCalculation],
+    [navigation, setCalculation],
   );
 }

@@ -9,6 +9,8 @@ export interface Calculation {
   definitions: readonly EngineDefinition[];
   /** Shown at once when known; otherwise Result Detail evaluates `input`. */
   result?: EvalResult;
+  /** For a follow-up: the input that the chain of follow-ups started from. */
+  originalInput?: string;
 }
 
 interface ResultDetailState {

@@ -4,25 +4,39 @@ import { ListRow } from '@/components/ListRow';
 import { Sheet } from '@/components/Sheet';
 import { useCopyText } from '@/components/use-copy-text';
 import type { EvalResult, StoredValue } from '@/engine/protocol';
-import { formatInputLatex } from '@/engine/syntax/input-latex';
 import type { Calculation } from '@/stores/result-detail-store';
 
-import { convertToStandardLatex, formatSolutionLatex, formatSolutionText, getResultMath } from './export-result';
+import {
+  convertToStandardLatex,
+  formatSolutionLatex,
+  formatSolutionText,
+  getResultMath,
+  listProblemLines,
+} from './export-result';
 
 const MAX_PREVIEW_LENGTH = 40;
 
 interface ActionsSheetProps {
   calculation: Calculation;
   result: EvalResult;
+  /** True when `onInsert` replaces the Calculator's input. */
+  replacesInput: boolean;
   onInsert: (value: StoredValue) => void;
   onOpenMemory: () => void;
   onClose: () => void;
 }
 
-export function ActionsSheet({ calculation, result, onInsert, onOpenMemory, onClose }: ActionsSheetProps) {
+export function ActionsSheet({
+  calculation,
+  result,
+  replacesInput,
+  onInsert,
+  onOpenMemory,
+  onClose,
+}: ActionsSheetProps) {
   const copyText = useCopyText();
   const { exact, approx, storedValue } = result;
-  const input = { text: calculation.input, latex: formatInputLatex(calculation.input, calculation.definitions) };
+  const problemLines = listProblemLines(calculation);
   const { text, latex } = getResultMath(result);
   const copyOptions = [
     { icon: 'copy-outline', title: 'Copy result', content: text },
@@ -56,7 +70,7 @@ export function ActionsSheet({ calculation, result, onInsert, onOpenMemory, onCl
           <ListRow
             icon="return-down-back-outline"
             title="Insert into input"
-            caption="At the cursor"
+            caption={replacesInput ? 'In place of the calculation' : 'At the cursor'}
             onPress={() => runAction(() => onInsert(storedValue))}
           />
           <ListRow
@@ -81,13 +95,13 @@ export function ActionsSheet({ calculation, result, onInsert, onOpenMemory, onCl
             icon="document-text-outline"
             title="Copy worked solution"
             caption="The input, every step and the result"
-            onPress={() => runAction(() => copyText(formatSolutionText(input, result)))}
+            onPress={() => runAction(() => copyText(formatSolutionText(problemLines, result)))}
           />
           <ListRow
             icon="code-slash-outline"
             title="Copy worked solution as LaTeX"
             caption="For a worksheet or slides"
-            onPress={() => runAction(() => copyText(formatSolutionLatex(input, result)))}
+            onPress={() => runAction(() => copyText(formatSolutionLatex(problemLines, result)))}
           />
         </ListGroup>
       )}

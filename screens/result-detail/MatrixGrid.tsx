@@ -1,4 +1,4 @@
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { MathView } from '@/components/MathView';
 import { MatrixBracket } from '@/components/MatrixBracket';
@@ -20,6 +20,7 @@ const CELL_METRICS = {
 export function MatrixGrid({ rows }: { rows: MathText[][] }) {
   const { color } = useTheme();
   const styles = useThemedStyles(buildStyles);
+  const { fontScale } = useWindowDimensions();
   const columns = rows[0].map((_, columnIndex) => {
     const cells = rows.map((row) => row[columnIndex]);
     return { cells, latex: cells.map((cell) => cell.latex).join('&') };
@@ -27,7 +28,7 @@ export function MatrixGrid({ rows }: { rows: MathText[][] }) {
   const visibleColumns = useIncrementalItems(columns);
   const isCompact = Math.max(rows.length, columns.length) > MAX_REGULAR_DIMENSION;
   const { mathSize, minWidth, flatHeight, stackedHeight } = CELL_METRICS[isCompact ? 'compact' : 'regular'];
-  const height = columns.some(({ latex }) => latex.includes('\\frac')) ? stackedHeight : flatHeight;
+  const height = fontScale * (columns.some(({ latex }) => latex.includes('\\frac')) ? stackedHeight : flatHeight);
 
   return (
     <ScrollView horizontal indicatorStyle="white" style={styles.viewport} contentContainerStyle={styles.matrix}>
@@ -40,7 +41,7 @@ export function MatrixGrid({ rows }: { rows: MathText[][] }) {
                 key={rowIndex}
                 latex={groupLatexDigits(latex)}
                 accessibilityLabel={`Row ${rowIndex + 1}, column ${columnIndex + 1}: ${describeValues([text])}`}
-                size={mathSize}
+                size={fontScale * mathSize}
                 minSize={MIN_MATH_SIZE}
                 maxHeight={height}
                 color={color.displayPrimary}

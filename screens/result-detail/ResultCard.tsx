@@ -12,6 +12,7 @@ import type { Calculation } from '@/stores/result-detail-store';
 
 import { MatrixGrid } from './MatrixGrid';
 import { getSummaryLabel, type LabelledForm } from './result-forms';
+import { UsedDefinitions } from './UsedDefinitions';
 
 const MATH_SIZE = { input: 19, minimumInput: 16, result: 28, minimumResult: 20 };
 
@@ -40,6 +41,7 @@ export function ResultCard({ calculation: { input, definitions, angleMode }, out
           {angleMode === 'DEG' ? 'Input · DEG' : 'Input'}
         </AppText>
       </View>
+      <UsedDefinitions input={input} definitions={definitions} />
       {output && (
         <View style={styles.output}>
           <AppText variant="overline" color="displaySecondary">

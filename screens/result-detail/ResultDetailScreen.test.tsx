@@ -1,8 +1,9 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import { createFakeEngine } from '@/test/fakes/engine';
 import { advanceTime, renderApp } from '@/test/render-app';
-import { createSeededStorage, readStoredData } from '@/test/store-helpers';
+import { renderCalculator } from '@/test/render-calculator';
+import { buildDefinition, buildEntry, createSeededStorage, readStoredData } from '@/test/store-helpers';
 import { openResultDetail, pressControls } from '@/test/user-actions';
 
 async function showResult(input, options = {}) {
@@ -11,7 +12,25 @@ async function showResult(input, options = {}) {
   return app;
 }
 
+function createStorageWithFunction() {
+  return createSeededStorage({ definitions: [buildDefinition('f(x)=x+1'), buildDefinition('r=5')] });
+}
+
+it('opens once on a double tap', async () => {
+  const { getPathname } = await renderCalculator('6*7');
+  const result = screen.getByTestId('result');
+  fireEvent.press(result);
+  fireEvent.press(result);
+  await pressControls('Back');
+  expect(getPathname()).toBe('/');
+});
+
 describe('content', () => {
+  it('states the definitions that the input uses, and no others', async () => {
+    await showResult('f(3)', { storage: createStorageWithFunction() });
+    expect(screen.getByLabelText(/^(where|and) /)).toHaveAccessibleName('where f of x equals x plus 1');
+  });
+
   it('shows the decimal at the chosen precision', async () => {
     await showResult('sqrt(2)', { storage: createSeededStorage({ settings: { precision: 5 } }) });
     expect(screen.getByText('Decimal · 5 digits')).toBeOnTheScreen();
@@ -125,11 +144,31 @@ describe('actions', () => {
     expect(clipboard.text).toBe('3');
   });
 
-  it('inserts the result into the input and returns to the Calculator', async () => {
+  it('copies the used definitions with the worked solution', async () => {
+    const { clipboard } = await showResult('f(x)=3', { storage: createStorageWithFunction() });
+    await pressControls('More actions', 'Copy worked solution');
+    expect(clipboard.text).toContain('f(x)=3\nwhere f(x)=x+1\n1. ');
+  });
+
+  it("replaces the input with a follow-up's result", async () => {
+    const { storage } = await showResult('[[3,2],[1,4]]');
+    await pressControls('Determinant', 'Insert');
+    expect(readStoredData(storage, 'draft').input).toBe('10');
+  });
+
+  it('inserts the result of another calculation at the cursor', async () => {
+    const { getInput } = await renderCalculator('1+', { data: { history: [buildEntry('6*7')] } });
+    await pressControls('History');
+    fireEvent(screen.getByTestId('history-entry'), 'longPress');
+    await pressControls('Show details and steps', 'Insert');
+    expect(getInput()).toBe('1+42');
+  });
+
+  it('replaces the input with its result and returns to the Calculator', async () => {
     const { getPathname, storage } = await showResult('1/3+1/6');
     await pressControls('Insert');
     expect(getPathname()).toBe('/');
-    expect(readStoredData(storage, 'draft').input).toContain('1/2');
+    expect(readStoredData(storage, 'draft').input).toBe('(1/2)');
   });
 
   it('stores the result in a memory slot', async () => {

@@ -29,14 +29,14 @@ function CalculationDetail({ initialCalculation }: { initialCalculation: Calcula
   const patchSettings = useSettingsStore((state) => state.patchSettings);
   const openResultDetail = useOpenResultDetail();
   const { color } = useTheme();
-  const { input, angleMode, definitions } = calculation;
+  const request = { originalInput: calculation.input, ...calculation, result: undefined };
 
   function runAction(action: ResultAction): void {
     if (action.type === 'replaceInput') {
-      openResultDetail({ input: action.input, angleMode, definitions });
+      openResultDetail({ ...request, input: action.input });
     } else {
       patchSettings({ angleMode: action.angleMode });
-      setCalculation({ input, angleMode: action.angleMode, definitions });
+      setCalculation({ ...request, angleMode: action.angleMode });
     }
   }
 
@@ -51,11 +51,7 @@ function CalculationDetail({ initialCalculation }: { initialCalculation: Calcula
           <>
             <ErrorBanner title={result.errorMessage} message="Go back to try something else." />
             {result.errorCategory !== 'math' && (
-              <Button
-                variant="tinted"
-                label="Try again"
-                onPress={() => setCalculation({ input, angleMode, definitions })}
-              />
+              <Button variant="tinted" label="Try again" onPress={() => setCalculation(request)} />
             )}
           </>
         ) : (

@@ -31,14 +31,23 @@ interface ResultViewProps {
 export function ResultView({ calculation, result, hasDetails, onAction }: ResultViewProps) {
   const settings = useSettingsStore((state) => state.settings);
   const insertValue = useCalculatorStore((state) => state.insertValue);
+  const runCommand = useCalculatorStore((state) => state.runCommand);
+  const { input, originalInput = input } = calculation;
+  // At the cursor, a result would be multiplied by the input that produced it.
+  const replacesInput = useCalculatorStore((state) => state.editor.text === originalInput);
   const copyText = useCopyText();
   const [openSheet, setOpenSheet] = useState<'actions' | 'memory' | null>(null);
   const [leadingForm, ...otherForms] = listResultForms(result, settings, hasDetails);
   const { storedValue } = result;
 
-  function insertIntoInput(value: StoredValue): void {
+  function insertAtCursor(value: StoredValue): void {
     insertValue(value);
     router.dismissTo('/');
+  }
+
+  function insertResult(value: StoredValue): void {
+    if (replacesInput) runCommand({ type: 'clear' });
+    insertAtCursor(value);
   }
 
   const footer = (
@@ -63,7 +72,7 @@ export function ResultView({ calculation, result, hasDetails, onAction }: Result
             isStretched
             icon="return-down-back-outline"
             label="Insert"
-            onPress={() => insertIntoInput(storedValue)}
+            onPress={() => insertResult(storedValue)}
           />
         </>
       )}
@@ -99,13 +108,14 @@ export function ResultView({ calculation, result, hasDetails, onAction }: Result
         <ActionsSheet
           calculation={calculation}
           result={result}
-          onInsert={insertIntoInput}
+          replacesInput={replacesInput}
+          onInsert={insertResult}
           onOpenMemory={() => setOpenSheet('memory')}
           onClose={() => setOpenSheet(null)}
         />
       )}
       {openSheet === 'memory' && (
-        <MemorySheet value={storedValue} onRecall={insertIntoInput} onClose={() => setOpenSheet(null)} />
+        <MemorySheet value={storedValue} onRecall={insertAtCursor} onClose={() => setOpenSheet(null)} />
       )}
     </ScreenFrame>
   );

@@ -73,20 +73,23 @@ function SolutionRow({ text, detail, solutionNumber, decimalSign }: SolutionRowP
     <View style={styles.row}>
       <IconTile icon={<MathIcon latex={nameLatex} />} />
       <View style={styles.content}>
-        <MathView
-          latex={isApproximate ? formatDecimalLatex(latex, notation) : groupLatexDigits(latex)}
-          accessibilityLabel={`Solution ${solutionNumber}: ${describeValues([text])}`}
-          {...MATH_SIZE}
-          color={color.foregroundPrimary}
-          overflow="wrap"
-        />
+        <View style={styles.valueLine}>
+          <MathView
+            latex={isApproximate ? formatDecimalLatex(latex, notation) : groupLatexDigits(latex)}
+            accessibilityLabel={`Solution ${solutionNumber}: ${describeValues([text])}`}
+            {...MATH_SIZE}
+            color={color.foregroundPrimary}
+            overflow="wrap"
+            style={styles.value}
+          />
+          {domain !== null && <Badge label={DOMAIN_LABELS[domain]} />}
+        </View>
         {caption !== '' && (
           <AppText variant="bodySmall" color="foregroundTertiary">
             {caption}
           </AppText>
         )}
       </View>
-      {domain !== null && <Badge label={DOMAIN_LABELS[domain]} />}
       <IconButton
         variant="plain"
         icon="copy-outline"
@@ -107,6 +110,8 @@ function buildStyles({ spacing }: Theme) {
       paddingRight: spacing.tiny,
       paddingVertical: spacing.small,
     },
-    content: { flex: 1, gap: spacing.tiny, marginLeft: spacing.medium, marginRight: spacing.small },
+    content: { flex: 1, gap: spacing.tiny, marginLeft: spacing.medium },
+    valueLine: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.small },
+    value: { flexGrow: 1, minWidth: '55%', justifyContent: 'center' },
   });
 }

@@ -2,7 +2,7 @@ import { IDLE_RESULT } from '@/engine/protocol';
 
 import { convertToStandardLatex, formatSolutionLatex, formatSolutionText, getResultMath } from './export-result';
 
-const INPUT = { text: '2x=1+3', latex: '2x=1+3' };
+const PROBLEM_LINES = [{ text: '2x=1+3', latex: '2x=1+3' }];
 const RESULT = {
   ...IDLE_RESULT,
   exact: '2',
@@ -31,7 +31,7 @@ it.each([
 });
 
 it('writes the worked solution as indented text', () => {
-  expect(formatSolutionText(INPUT, RESULT).split('\n')).toEqual([
+  expect(formatSolutionText(PROBLEM_LINES, RESULT).split('\n')).toEqual([
     '2x=1+3',
     '1. Divide by 2',
     '   1.1. Add',
@@ -44,7 +44,7 @@ it('writes the worked solution as indented text', () => {
 });
 
 it('writes the worked solution as one LaTeX environment', () => {
-  expect(formatSolutionLatex(INPUT, RESULT)).toBe(String.raw`\begin{align*}
+  expect(formatSolutionLatex(PROBLEM_LINES, RESULT)).toBe(String.raw`\begin{align*}
 & 2x=1+3 \\
 & \text{1. Divide by 2} \\
 & \quad \text{1.1. Add} \\

@@ -1,6 +1,10 @@
 /** The text that Result Detail copies to the clipboard. */
 import { formatLatexText } from '@/engine/format/latex-names';
 import type { EvalResult, MathText, Step } from '@/engine/protocol';
+import { formatInputLatex } from '@/engine/syntax/input-latex';
+import { collectUsedDefinitions } from '@/lib/definitions/dependencies';
+import { formatDefinitionLatex, formatSignature } from '@/lib/definitions/display';
+import type { Calculation } from '@/stores/result-detail-store';
 
 /** A line of a worked solution: words or math, indented by `depth`. */
 interface SolutionLine {
@@ -18,23 +22,32 @@ export function convertToStandardLatex(latex: string): string {
   return latex.replace(/\\changed(?=\{)|\\allowbreak ?/g, '').replace(/\\unicode\{(\d+)\}/g, '\\texttt{\\char$1}');
 }
 
-export function formatSolutionText(input: MathText, result: EvalResult): string {
-  return buildSolutionLines(input, result)
+/** Returns the input and the definitions that it uses, without which a worked solution cannot be read. */
+export function listProblemLines({ input, definitions }: Calculation): MathText[] {
+  const definitionLines = collectUsedDefinitions(input, definitions).map((definition) => ({
+    text: `where ${formatSignature(definition)}=${definition.body}`,
+    latex: `\\text{where }${formatDefinitionLatex(definition, definitions)}`,
+  }));
+  return [{ text: input, latex: formatInputLatex(input, definitions) }, ...definitionLines];
+}
+
+export function formatSolutionText(problemLines: MathText[], result: EvalResult): string {
+  return buildSolutionLines(problemLines, result)
     .map(({ depth, content }) => '   '.repeat(depth) + (typeof content === 'string' ? content : content.text))
     .join('\n');
 }
 
-export function formatSolutionLatex(input: MathText, result: EvalResult): string {
-  const rows = buildSolutionLines(input, result).map(
+export function formatSolutionLatex(problemLines: MathText[], result: EvalResult): string {
+  const rows = buildSolutionLines(problemLines, result).map(
     ({ depth, content }) =>
       `& ${'\\quad '.repeat(depth)}${typeof content === 'string' ? formatLatexText(content) : content.latex}`,
   );
   return convertToStandardLatex(`\\begin{align*}\n${rows.join(' \\\\\n')}\n\\end{align*}`);
 }
 
-function buildSolutionLines(input: MathText, result: EvalResult): SolutionLine[] {
+function buildSolutionLines(problemLines: MathText[], result: EvalResult): SolutionLine[] {
   return [
-    { depth: 0, content: input },
+    ...problemLines.map((content) => ({ depth: 0, content })),
     ...buildStepLines(result.steps, []),
     { depth: 0, content: result.exact === '' ? 'Result (approx)' : 'Result' },
     { depth: 1, content: getResultMath(result) },

@@ -1,6 +1,6 @@
 import { useIsFocused } from 'expo-router';
 import { useMemo } from 'react';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { DisplayButton } from '@/components/DisplayButton';
 import { Entrance } from '@/components/Entrance';
@@ -46,7 +46,6 @@ export function ResultOutput({ evaluation, size, displayMode, hasLiveSteps, isSa
   useAnnouncement(shouldAnnounce ? `${isSaved ? 'Saved. ' : ''}${label}` : null);
 
   function openDetail() {
-    Keyboard.dismiss();
     openResultDetail(evaluation);
   }
 
