@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import type { Theme } from '@/constants/theme';
+import { MAX_FLEXIBLE_CONTROL_FONT_SCALE, type Theme } from '@/constants/theme';
 
 import { ControlText } from './AppText';
 import { Icon, type IconName } from './Icon';
@@ -33,7 +33,7 @@ export function Chip({ label, accessibilityLabel = label, icon, isSelected, isDa
       <View style={[styles.surface, isDashed && styles.dashed, isSelected && styles.selected]}>
         {icon && <Icon name={icon} size={16} color={labelColor} />}
         {label !== undefined && (
-          <ControlText variant="labelMedium" color={labelColor}>
+          <ControlText maxFontSizeMultiplier={MAX_FLEXIBLE_CONTROL_FONT_SCALE} variant="labelMedium" color={labelColor}>
             {label}
           </ControlText>
         )}

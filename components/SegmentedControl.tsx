@@ -1,9 +1,10 @@
 import { StyleSheet, View } from 'react-native';
 
-import type { Theme } from '@/constants/theme';
+import { MAX_FLEXIBLE_CONTROL_FONT_SCALE, type Theme } from '@/constants/theme';
 
 import { type SelectionProps, SelectionRow } from './SelectionRow';
 import { useThemedStyles } from './theme/use-theme';
+import { useWindowClass } from './use-window-class';
 
 interface SegmentedControlProps<Value extends string> extends SelectionProps<Value> {
   /** `tabs` fills the width, `inline` sits in a list row, and `display` sits on the display card. */
@@ -15,6 +16,7 @@ export function SegmentedControl<Value extends string>({
   ...selectionProps
 }: SegmentedControlProps<Value>) {
   const styles = useThemedStyles(buildStyles)[variant];
+  const { isNarrow } = useWindowClass();
   const isTabs = variant === 'tabs';
   const isOnDisplay = variant === 'display';
   return (
@@ -22,10 +24,11 @@ export function SegmentedControl<Value extends string>({
       {...selectionProps}
       optionRole={isTabs ? 'tab' : 'radio'}
       textVariant={isTabs ? 'labelLarge' : 'labelMedium'}
+      maxFontScale={variant === 'inline' ? MAX_FLEXIBLE_CONTROL_FONT_SCALE : undefined}
       textColor={isOnDisplay ? 'displaySecondary' : 'foregroundSecondary'}
       selectedTextColor={isOnDisplay ? 'onDisplayPrimary' : 'onSolid'}
       style={styles.row}
-      optionStyle={styles.option}
+      optionStyle={[styles.option, isNarrow && styles.narrowOption]}
       indicatorStyle={styles.indicator}
       background={<View style={styles.track} />}
     />
@@ -58,6 +61,7 @@ function buildStyles({ color, radius, size, spacing }: Theme) {
         backgroundColor: indicatorColor,
       },
       option: { minWidth: size.touchTarget, paddingHorizontal: spacing.small + 2 },
+      narrowOption: { paddingHorizontal: spacing.small - 1 },
     });
   }
 

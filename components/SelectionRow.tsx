@@ -2,7 +2,7 @@ import { type ReactNode, useState } from 'react';
 import { type LayoutRectangle, type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 import Animated, { useReducedMotion } from 'react-native-reanimated';
 
-import type { ColorName, TextVariant } from '@/constants/theme';
+import { type ColorName, MAX_CONTROL_FONT_SCALE, type TextVariant } from '@/constants/theme';
 import { useServices } from '@/lib/services';
 
 import { ControlText } from './AppText';
@@ -25,6 +25,7 @@ export interface SelectionProps<Value extends string> {
 interface SelectionRowProps<Value extends string> extends SelectionProps<Value> {
   optionRole: 'tab' | 'radio';
   textVariant: TextVariant;
+  maxFontScale?: number;
   textColor: ColorName;
   selectedTextColor: ColorName;
   style?: StyleProp<ViewStyle>;
@@ -36,7 +37,7 @@ interface SelectionRowProps<Value extends string> extends SelectionProps<Value> 
 
 /** Mutually exclusive options with an indicator that slides to the selected one. */
 export function SelectionRow<Value extends string>(props: SelectionRowProps<Value>) {
-  const { options, value, optionRole } = props;
+  const { options, value, optionRole, maxFontScale = MAX_CONTROL_FONT_SCALE } = props;
   const { haptics } = useServices();
   const { motion } = useTheme();
   const isMotionReduced = useReducedMotion();
@@ -85,6 +86,7 @@ export function SelectionRow<Value extends string>(props: SelectionRowProps<Valu
           >
             <ControlText
               adjustsFontSizeToFit
+              maxFontSizeMultiplier={maxFontScale}
               variant={props.textVariant}
               color={isSelected ? props.selectedTextColor : props.textColor}
             >

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
-import type { Theme } from '@/constants/theme';
+import { MAX_FLEXIBLE_CONTROL_FONT_SCALE, type Theme } from '@/constants/theme';
 import { useServices } from '@/lib/services';
 
 import { ControlText } from './AppText';
@@ -27,7 +27,13 @@ export function Stepper({ accessibilityLabel, value, values, onChange }: Stepper
         targetValue={values.findLast((candidate) => candidate < value)}
         onChange={onChange}
       />
-      <ControlText variant="titleSmall" accessibilityLabel={`${accessibilityLabel}: ${value}`} aria-live="polite">
+      <ControlText
+        maxFontSizeMultiplier={MAX_FLEXIBLE_CONTROL_FONT_SCALE}
+        variant="titleSmall"
+        accessibilityLabel={`${accessibilityLabel}: ${value}`}
+        aria-live="polite"
+        style={styles.value}
+      >
         {String(value).replace('-', '−')}
       </ControlText>
       <StepButton
@@ -73,7 +79,6 @@ function StepButton({ icon, accessibilityLabel, targetValue, onChange }: StepBut
 function buildStyles({ color, radius, size }: Theme) {
   return StyleSheet.create({
     stepper: {
-      minWidth: 108,
       flexDirection: 'row',
       alignItems: 'center',
       justifyContent: 'space-between',
@@ -82,6 +87,13 @@ function buildStyles({ color, radius, size }: Theme) {
       borderColor: color.outlineEmphasis,
       backgroundColor: color.backgroundField,
     },
-    button: { width: size.touchTarget, height: size.touchTarget, alignItems: 'center', justifyContent: 'center' },
+    value: { minWidth: 18, textAlign: 'center' },
+    button: {
+      flexShrink: 1,
+      width: size.touchTarget,
+      height: size.touchTarget,
+      alignItems: 'center',
+      justifyContent: 'center',
+    },
   });
 }

@@ -30,7 +30,7 @@ const TYPE_SCALE = {
   labelMedium: { fontSize: 12.5, fontFamily: FONT_FAMILY.semiBold },
   labelSmall: { fontSize: 12, fontFamily: FONT_FAMILY.regular },
   overline: { fontSize: 11, fontFamily: FONT_FAMILY.bold, letterSpacing: 1.2, textTransform: 'uppercase' },
-  keyCaption: { fontSize: 10.5, fontFamily: FONT_FAMILY.semiBold },
+  keyCaption: { fontSize: 10.5, fontFamily: FONT_FAMILY.semiBold, letterSpacing: -0.25 },
 } satisfies Record<string, TextStyle>;
 export type TextVariant = keyof typeof TYPE_SCALE;
 
@@ -53,6 +53,8 @@ const MOTION = {
 
 /** The largest text scale inside a control whose size is fixed, such as a key or the app bar. */
 export const MAX_CONTROL_FONT_SCALE = 1.25;
+/** The largest text scale inside a control that can grow in width only, such as a chip or a stepper. */
+export const MAX_FLEXIBLE_CONTROL_FONT_SCALE = 1.7;
 
 export function buildTheme(scheme: ColorScheme, accentName: AccentName) {
   return {

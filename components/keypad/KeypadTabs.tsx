@@ -7,6 +7,9 @@ import { type SelectionProps, SelectionRow } from '../SelectionRow';
 import { useThemedStyles } from '../theme/use-theme';
 import { useKeyMetrics } from './key-metrics';
 
+/** Larger labels of the six tabs run together. */
+const MAX_TAB_FONT_SCALE = 1.1;
+
 export function KeypadTabs(selectionProps: Pick<SelectionProps<KeypadTab>, 'value' | 'onChange'>) {
   const styles = useThemedStyles(buildStyles);
   const { gap } = useKeyMetrics();
@@ -17,6 +20,7 @@ export function KeypadTabs(selectionProps: Pick<SelectionProps<KeypadTab>, 'valu
       options={KEYPAD_TABS}
       optionRole="tab"
       textVariant="labelMedium"
+      maxFontScale={MAX_TAB_FONT_SCALE}
       textColor="foregroundTertiary"
       selectedTextColor="tintForeground"
       style={{ marginHorizontal: gap / 2 }}

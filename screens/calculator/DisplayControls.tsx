@@ -18,7 +18,7 @@ interface DisplayControlsProps {
 
 export function DisplayControls({ displayMode, onChangeDisplayMode }: DisplayControlsProps) {
   const styles = useThemedStyles(buildStyles);
-  const { isCompact } = useWindowClass();
+  const { isCompact, isNarrow } = useWindowClass();
   const { haptics } = useServices();
   const angleMode = useSettingsStore((state) => state.settings.angleMode);
   const patchSettings = useSettingsStore((state) => state.patchSettings);
@@ -31,7 +31,7 @@ export function DisplayControls({ displayMode, onChangeDisplayMode }: DisplayCon
   }
 
   return (
-    <View style={[styles.row, isCompact && styles.compactRow]}>
+    <View style={[styles.row, isCompact && styles.compactRow, isNarrow && styles.narrowRow]}>
       <SegmentedControl
         variant="display"
         accessibilityLabel="Angle mode"
@@ -60,6 +60,7 @@ function buildStyles({ spacing }: Theme) {
       paddingHorizontal: spacing.medium,
     },
     compactRow: { paddingTop: 3, paddingHorizontal: spacing.small },
+    narrowRow: { gap: spacing.tiny, paddingHorizontal: spacing.small },
     rowEnd: { marginLeft: 'auto' },
   });
 }
