@@ -32,17 +32,26 @@ function sendFromPage(message) {
   fireEvent(getWebView(), 'message', { nativeEvent: { data: JSON.stringify(message) } });
 }
 
-async function startEngine() {
-  const { engine, EngineHost } = createHostedEngine(WebViewPage);
+async function mountHost(EngineHost) {
   render(<EngineHost />);
   fireEvent(await screen.findByTestId('web-view', { includeHiddenElements: true }), 'load');
   sendFromPage({ type: 'ready' });
   mockPostMessage.mockClear();
-  return engine;
+}
+
+async function startEngine() {
+  const hostedEngine = createHostedEngine(WebViewPage);
+  await mountHost(hostedEngine.EngineHost);
+  return hostedEngine;
+}
+
+function emitAppState(state) {
+  const [, handleAppState] = jest.mocked(AppState.addEventListener).mock.lastCall;
+  handleAppState(state);
 }
 
 it('exchanges a request and its result as JSON', async () => {
-  const engine = await startEngine();
+  const { engine } = await startEngine();
   const result = engine.evaluate('1+1', OPTIONS);
   const [{ requestId, input }] = mockPostMessage.mock.lastCall;
   sendFromPage({ type: 'result', requestId, result: { exact: `result of ${input}` } });
@@ -71,8 +80,17 @@ it.each(['contentProcessDidTerminate', 'renderProcessGone'])('mounts a new WebVi
 
 it('pings the page when the app returns from the background', async () => {
   await startEngine();
-  const [, handleAppState] = jest.mocked(AppState.addEventListener).mock.lastCall;
-  handleAppState('background');
-  handleAppState('active');
+  emitAppState('background');
+  emitAppState('active');
   expect(mockPostMessage).toHaveBeenCalledWith({ type: 'ping' });
+});
+
+it('sends requests again after Android has recreated the activity', async () => {
+  const { engine, EngineHost } = await startEngine();
+  emitAppState('background');
+  screen.unmount();
+  AppState.currentState = 'active';
+  await mountHost(EngineHost);
+  void engine.evaluate('1+1', OPTIONS);
+  expect(mockPostMessage).toHaveBeenCalledWith(expect.objectContaining({ input: '1+1' }));
 });

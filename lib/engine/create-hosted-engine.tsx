@@ -1,6 +1,6 @@
 import { Asset } from 'expo-asset';
 import { type ComponentType, createRef, useEffect, useState } from 'react';
-import { AppState, StyleSheet, View } from 'react-native';
+import { AppState, type AppStateStatus, StyleSheet, View } from 'react-native';
 import { createStore, useStore } from 'zustand';
 
 import enginePageAsset from '@/generated/engine.html';
@@ -41,13 +41,17 @@ export function createHostedEngine(Page: ComponentType<EnginePageProps>): {
     );
   }
 
+  function handleAppState(state: AppStateStatus): void {
+    if (state === 'background') client.suspendRequests();
+    if (state === 'active') client.resumeRequests();
+  }
+
   function EngineHost() {
     const { mountCount } = useStore(mountStore);
     useEffect(() => {
-      const subscription = AppState.addEventListener('change', (state) => {
-        if (state === 'background') client.suspendRequests();
-        if (state === 'active') client.resumeRequests();
-      });
+      // When Android recreates the activity, `client` outlives this view, which is unmounted during the `active` event.
+      handleAppState(AppState.currentState);
+      const subscription = AppState.addEventListener('change', handleAppState);
       return () => subscription.remove();
     }, []);
 
