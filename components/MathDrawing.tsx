@@ -1,8 +1,10 @@
 import { memo } from 'react';
 import { View } from 'react-native';
-import Svg, { Path, Rect, Text } from 'react-native-svg';
+import { Path, Rect, Text } from 'react-native-svg';
 
-import { HIGHLIGHT_CLASS, PATH_UNITS_PER_EM, PLACEHOLDER_CLASS, type TypesetMath } from '@/lib/typesetting/types';
+import { HIGHLIGHT_CLASS, PLACEHOLDER_CLASS, type TypesetMath } from '@/lib/typesetting/types';
+
+import { convertToPathUnits, MathCanvas } from './MathCanvas';
 
 /** Italic glyphs and highlight boxes extend past the typeset box, and `Svg` clips its content. */
 export const OVERHANG_EM = 0.25;
@@ -22,7 +24,12 @@ export interface MathDrawingProps {
 
 /** Draws typeset math in a box of exactly `math.width * size` by `math.height * size`. */
 export const MathDrawing = memo(function MathDrawing({ math, size, color, classColors }: MathDrawingProps) {
-  const [widthEm, heightEm] = [math.width + 2 * OVERHANG_EM, math.height + 2 * OVERHANG_EM];
+  const region = {
+    x: -OVERHANG_EM,
+    y: -OVERHANG_EM,
+    width: math.width + 2 * OVERHANG_EM,
+    height: math.height + 2 * OVERHANG_EM,
+  };
 
   function getColor(className: string | null): string {
     return (className === null ? color : classColors?.[className]) ?? color;
@@ -30,12 +37,7 @@ export const MathDrawing = memo(function MathDrawing({ math, size, color, classC
 
   return (
     <View aria-hidden style={{ width: math.width * size, height: math.height * size, pointerEvents: 'none' }}>
-      <Svg
-        width={widthEm * size}
-        height={heightEm * size}
-        viewBox={[-OVERHANG_EM, -OVERHANG_EM, widthEm, heightEm].map(convertToPathUnits).join(' ')}
-        style={{ position: 'absolute', left: -OVERHANG_EM * size, top: -OVERHANG_EM * size }}
-      >
+      <MathCanvas region={region} size={size}>
         {math.highlights.map((box, index) => (
           <Rect
             key={index}
@@ -70,11 +72,7 @@ export const MathDrawing = memo(function MathDrawing({ math, size, color, classC
             {text}
           </Text>
         ))}
-      </Svg>
+      </MathCanvas>
     </View>
   );
 });
-
-function convertToPathUnits(lengthEm: number): number {
-  return Math.round(lengthEm * PATH_UNITS_PER_EM);
-}
