@@ -1,10 +1,10 @@
-import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import { Stack } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import { setBackgroundColorAsync } from 'expo-system-ui';
 import { useEffect } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
 
+import { ModalHost } from '@/components/ModalHost';
 import { RouteAccent } from '@/components/theme/RouteAccent';
 import { useTheme } from '@/components/theme/use-theme';
 import { ToastHost } from '@/components/ToastHost';
@@ -21,7 +21,7 @@ export default function RootLayout() {
   return (
     <>
       <StatusBar style={scheme === 'dark' ? 'light' : 'dark'} />
-      <BottomSheetModalProvider>
+      <ModalHost>
         <Stack
           screenLayout={({ route, children }) => <RouteAccent routeName={route.name}>{children}</RouteAccent>}
           screenOptions={{
@@ -30,7 +30,7 @@ export default function RootLayout() {
             contentStyle: { backgroundColor: color.backgroundScreen },
           }}
         />
-      </BottomSheetModalProvider>
+      </ModalHost>
       <ToastHost />
     </>
   );

@@ -3,13 +3,15 @@ import {
   type BottomSheetBackdropProps,
   BottomSheetModal,
   type BottomSheetModalProps,
+  useBottomSheetTimingConfigs,
 } from '@gorhom/bottom-sheet';
-import { type PropsWithChildren, type ReactNode, useContext, useEffect, useRef } from 'react';
+import { type ReactNode, useContext, useEffect, useRef } from 'react';
 import { Keyboard, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import type { ColorName } from '@/constants/theme';
 
+import { useModalRegistration } from './ModalHost';
 import { AccentContext } from './theme/contexts';
 import { useTheme } from './theme/use-theme';
 import { useAndroidBack } from './use-android-back';
@@ -29,7 +31,9 @@ export function BottomModal({ backgroundColor, sideMargin = 0, onClose, children
   const insets = useSafeAreaInsets();
   const { width } = useWindowDimensions();
   const modalRef = useRef<BottomSheetModal>(null);
+  const animationConfigs = useBottomSheetTimingConfigs({ duration: motion.sheetMs });
   useAndroidBack(onClose);
+  useModalRegistration();
 
   useEffect(() => {
     Keyboard.dismiss();
@@ -49,7 +53,7 @@ export function BottomModal({ backgroundColor, sideMargin = 0, onClose, children
       accessibilityLabel={null}
       stackBehavior="push"
       topInset={insets.top + spacing.medium}
-      animationConfigs={{ duration: motion.sheetMs, dampingRatio: 1 }}
+      animationConfigs={animationConfigs}
       backgroundStyle={{
         borderRadius: radius.modal,
         borderWidth: 1,
@@ -57,13 +61,16 @@ export function BottomModal({ backgroundColor, sideMargin = 0, onClose, children
         backgroundColor: color[backgroundColor],
       }}
       backdropComponent={ModalBackdrop}
-      containerComponent={ModalContainer}
       onDismiss={reportDismissal}
       style={{ marginHorizontal: Math.max(sideMargin, (width - size.maxModalWidth) / 2) }}
       {...modalProps}
     >
       {/* While it slides out, the content is still there, and a second tap would repeat its action. */}
-      <View onStartShouldSetResponderCapture={() => modalRef.current === null} style={styles.content}>
+      <View
+        onStartShouldSetResponderCapture={() => modalRef.current === null}
+        onAccessibilityEscape={onClose}
+        style={styles.content}
+      >
         {/* The modal renders in a portal, outside the screen's contexts. */}
         <AccentContext value={accentName}>{children}</AccentContext>
       </View>
@@ -71,30 +78,23 @@ export function BottomModal({ backgroundColor, sideMargin = 0, onClose, children
   );
 }
 
+/** Hidden from screen readers, which would activate it with a tap at its center, where a row of the sheet can be. */
 function ModalBackdrop({ style, ...backdropProps }: BottomSheetBackdropProps) {
   const { color } = useTheme();
   return (
-    <BottomSheetBackdrop
-      {...backdropProps}
-      accessibilityLabel="Dismiss"
-      accessibilityHint="Returns to the screen"
-      appearsOnIndex={0}
-      disappearsOnIndex={-1}
-      opacity={1}
-      style={[style, { backgroundColor: color.modalBackdrop }]}
-    />
-  );
-}
-
-function ModalContainer({ children }: PropsWithChildren) {
-  return (
-    <View aria-modal style={[StyleSheet.absoluteFill, styles.container]}>
-      {children}
+    <View aria-hidden style={[StyleSheet.absoluteFill, styles.backdropContainer]}>
+      <BottomSheetBackdrop
+        {...backdropProps}
+        appearsOnIndex={0}
+        disappearsOnIndex={-1}
+        opacity={1}
+        style={[style, { backgroundColor: color.modalBackdrop }]}
+      />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  container: { pointerEvents: 'box-none' },
+  backdropContainer: { pointerEvents: 'box-none' },
   content: { flex: 1 },
 });

@@ -48,7 +48,7 @@ export function Confirmation(props: ConfirmationProps) {
       onClose={onCancel}
     >
       <BottomSheetScrollView>
-        <View role="alertdialog" onAccessibilityEscape={onCancel} style={styles.content}>
+        <View role="alertdialog" style={styles.content}>
           <View style={styles.iconCircle}>
             <Icon name={icon} size={24} color="statusDanger" />
           </View>

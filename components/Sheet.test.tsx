@@ -1,4 +1,4 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { DeviceEventEmitter, Platform } from 'react-native';
 
 import { renderApp } from '@/test/render-app';
@@ -7,6 +7,21 @@ import { pressControls } from '@/test/user-actions';
 it('closes with its Close button', async () => {
   await renderApp({ route: '/matrix' });
   await pressControls('Matrix options', 'Close');
+  expect(screen.queryByLabelText('Clear cells')).toBeNull();
+});
+
+it('hides the screen behind it from screen readers until it closes', async () => {
+  await renderApp({ route: '/matrix' });
+  await pressControls('Matrix options');
+  expect(screen.queryByRole('button', { name: 'Save as A' })).toBeNull();
+  await pressControls('Close');
+  expect(screen.getByRole('button', { name: 'Save as A' })).toBeOnTheScreen();
+});
+
+it("closes with VoiceOver's escape gesture", async () => {
+  await renderApp({ route: '/matrix' });
+  await pressControls('Matrix options');
+  fireEvent(screen.getByRole('heading', { name: 'Matrix A' }), 'accessibilityEscape');
   expect(screen.queryByLabelText('Clear cells')).toBeNull();
 });
 

@@ -59,11 +59,9 @@ export function Sheet({ title, subtitle, toolbar, isTall = false, onClose, child
             </View>
             <IconButton icon="close" accessibilityLabel="Close" onPress={onClose} />
           </View>
-          {toolbar}
+          {toolbar && <View style={styles.toolbar}>{toolbar}</View>}
         </View>
-        <View onAccessibilityEscape={onClose} style={[styles.content, { marginBottom: insets.bottom }]}>
-          {children}
-        </View>
+        <View style={[styles.content, { marginBottom: insets.bottom }]}>{children}</View>
       </BottomSheetScrollView>
     </BottomModal>
   );
@@ -74,13 +72,14 @@ function buildStyles({ color, spacing }: Theme) {
     handle: { paddingTop: spacing.small, paddingBottom: spacing.extraSmall },
     handleIndicator: { width: 40, backgroundColor: color.outlineInput },
     header: {
-      gap: spacing.small,
       marginHorizontal: spacing.large,
       paddingBottom: spacing.small,
       backgroundColor: color.backgroundSheet,
     },
     titleRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.small, marginRight: -3 },
     titleColumn: { flex: 1 },
+    // `gap` has no effect on a sticky header, whose style React Native moves to a wrapper.
+    toolbar: { marginTop: spacing.small },
     content: { gap: spacing.small, paddingHorizontal: spacing.large, paddingBottom: spacing.large },
   });
 }
