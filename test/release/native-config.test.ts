@@ -43,6 +43,10 @@ it('turns Android backup off', () => {
   expect(readManifest('main')).toContain('android:allowBackup="false"');
 });
 
+it('excludes the stored data from iOS backups', () => {
+  expect(readProjectFile('ios/Surd/Info.plist')).toMatch(/<key>RCTAsyncStorageExcludeFromBackup<\/key>\s*<true\/>/);
+});
+
 it.each([
   { name: 'MetricsOptOut', value: true },
   { name: 'EnableSafeBrowsing', value: false },
