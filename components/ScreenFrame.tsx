@@ -1,12 +1,14 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
-import { SafeAreaView } from 'react-native-safe-area-context';
+import { SafeAreaView, useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { applyOpacity, type Theme } from '@/constants/theme';
 
 import { useThemedStyles } from './theme/use-theme';
 import { TitleBar } from './TitleBar';
+
+const FOOTER_PADDING = 10;
 
 interface ScreenFrameProps {
   title: string;
@@ -22,8 +24,11 @@ interface ScreenFrameProps {
 /** The app bar, safe areas and keyboard avoidance of a screen without the keypad. It does not scroll. */
 export function ScreenFrame({ title, action, footer, hasBackdrop = true, children }: ScreenFrameProps) {
   const styles = useThemedStyles(buildStyles);
+  const insets = useSafeAreaInsets();
+  // The keyboard covers the home bar, so it also covers the part of the footer that clears the home bar.
+  const keyboardOffset = footer ? Math.min(0, FOOTER_PADDING - insets.bottom) : 0;
   return (
-    <KeyboardAvoidingView behavior="padding" style={styles.screen}>
+    <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={keyboardOffset} style={styles.screen}>
       <TitleBar title={title} action={action} onBack={navigateBack} />
       <SafeAreaView edges={['left', 'right']} style={styles.body}>
         {hasBackdrop && <View style={[styles.circle, styles.largeCircle]} />}
@@ -55,7 +60,7 @@ function buildStyles({ color, radius, size, spacing }: Theme) {
     column: { width: '100%', maxWidth: size.maxContentWidth, alignSelf: 'center' },
     content: { flex: 1 },
     footer: {
-      paddingVertical: 10,
+      paddingVertical: FOOTER_PADDING,
       backgroundColor: color.backgroundBar,
       borderTopWidth: 1,
       borderTopColor: color.outlineDefault,
