@@ -12,8 +12,8 @@ import type { ListItem } from './list-items';
 /** Each rendered row is typeset again when its highlight changes, so few are kept outside the viewport. */
 const DRAW_DISTANCE = 150;
 
-/** Enough to fill a tall window. FlashList lays out all of its items in each of several passes before it first paints. */
-const INITIAL_ITEM_COUNT = 30;
+/** The screen transition waits for the first render, so that render typesets only the top rows. */
+const INITIAL_ITEM_COUNT = 4;
 
 interface EntryListProps {
   items: readonly ListItem[];
