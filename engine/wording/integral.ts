@@ -236,7 +236,7 @@ export const INTEGRAL_MESSAGES = {
   definiteIntegralNeedsNumbers:
     "Surd couldn't find a formula for this integral. Give the other letters values and try again.",
   innerIntegralHasCases:
-    "The inner integral has different formulas for different values, and Surd couldn't combine them.",
+    "An inner integral or sum has different formulas for different values, and Surd couldn't combine them.",
   integrandUndefined: 'The expression to integrate is undefined.',
   integrandNotReal:
     'The expression to integrate has no real value between {lowerBound} and {upperBound}. Check the bounds.',
