@@ -1,10 +1,9 @@
+import { tokenizeLatex } from './latex-tokens';
+
 /** The digits that an abbreviated number keeps at each end. */
 const KEPT_DIGIT_COUNT = 12;
 /** Digits, optionally grouped with thin spaces. */
 const NUMBER_PATTERN = /\d+(?:\\,\d+)*/g;
-const TOKEN_PATTERN = /\\(?:begin|end)\{\w+\}|\\\\(?:\[\w+\])?|\\[a-zA-Z]+|\\?./gs;
-const GROUP_START_PATTERN = /^(\{|\\left|\\begin.*)$/;
-const GROUP_END_PATTERN = /^(\}|\\right|\\end.*)$/;
 
 /**
  * Shortens `latex` to about `maxGlyphCount` glyphs, marking each omission with dots. Typesetting time, and the bitmap
@@ -26,12 +25,11 @@ function abbreviateNumber(number: string, maxDigitCount: number): string {
 function omitTrailingTerms(latex: string, maxGlyphCount: number): string {
   let result = '';
   let glyphCount = 0;
-  let depth = 0;
+  let previousDepth = 0;
   let omittedDepth = Infinity;
-  for (const [token] of latex.matchAll(TOKEN_PATTERN)) {
-    if (GROUP_START_PATTERN.test(token)) depth += 1;
-    else if (GROUP_END_PATTERN.test(token)) depth -= 1;
-    else if (!' ^_&'.includes(token)) glyphCount += 1;
+  for (const { token, depth } of tokenizeLatex(latex)) {
+    if (depth === previousDepth && !' ^_&'.includes(token)) glyphCount += 1;
+    previousDepth = depth;
     if (depth >= omittedDepth) continue;
 
     const dots = glyphCount > maxGlyphCount && !result.endsWith('{') ? getDotsAfter(token) : '';

@@ -1,4 +1,5 @@
 import { abbreviateLatex } from './abbreviate';
+import { breakBetweenPhrases } from './line-breaks';
 import { typesetLatex } from './typeset';
 import type { TypesetMath } from './types';
 
@@ -28,10 +29,12 @@ export function fitLatex(latex: string, { size, minSize, bold, wrap, maxWidth, m
   const math = typesetLatex(source, { bold });
   const fittedSize = Math.min(size, Math.max(minSize, Math.min(maxWidth / math.width, maxHeight / math.height)));
   if (!wrap || fittedSize <= maxWidth / math.width) return { math, size: fittedSize };
+  const wrapOptions = { bold, maxWidthEm: maxWidth / fittedSize };
+  const lines = breakBetweenPhrases(source, wrapOptions);
   // Automatic breaks would also fall inside the cells of a matrix, so a matrix starts a line of its own instead.
   const wrappedMath = source.includes('\\begin')
-    ? typesetLatex(source.replace(BREAK_BEFORE_MATRIX_PATTERN, '\\break'), { bold })
-    : typesetLatex(source, { bold, maxWidthEm: maxWidth / fittedSize });
+    ? typesetLatex(lines.replace(BREAK_BEFORE_MATRIX_PATTERN, '\\break'), { bold })
+    : typesetLatex(lines, wrapOptions);
   const wrappedSize = Math.min(fittedSize, maxWidth / wrappedMath.width);
   return { math: wrappedMath, size: Math.max(wrappedSize, fittedSize * MIN_WRAPPED_SCALE) };
 }
