@@ -1,11 +1,12 @@
 import { useState } from 'react';
-import { StyleSheet, TextInput, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import type { Theme } from '@/constants/theme';
 
+import { AppTextInput } from './AppTextInput';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
-import { useTheme, useThemedStyles } from './theme/use-theme';
+import { useThemedStyles } from './theme/use-theme';
 
 interface SearchFieldProps {
   value: string;
@@ -15,21 +16,15 @@ interface SearchFieldProps {
 }
 
 export function SearchField({ value, placeholder, onChangeText }: SearchFieldProps) {
-  const { color, scheme } = useTheme();
   const styles = useThemedStyles(buildStyles);
   const [isFocused, setIsFocused] = useState(false);
   return (
     <View style={[styles.field, isFocused && styles.focusedField]}>
       <Icon name="search-outline" color="foregroundTertiary" />
-      <TextInput
+      <AppTextInput
         accessibilityLabel={placeholder}
         value={value}
         placeholder={placeholder}
-        placeholderTextColor={color.foregroundTertiary}
-        selectionColor={color.tintForeground}
-        keyboardAppearance={scheme}
-        autoCapitalize="none"
-        autoCorrect={false}
         returnKeyType="search"
         onChangeText={onChangeText}
         onFocus={() => setIsFocused(true)}

@@ -113,6 +113,7 @@ export function DefinitionForm({ original }: { original: DefinitionCandidate }) 
           placeholder="What is it for?"
           autoCapitalize="sentences"
           autoCorrect
+          keyboardType="default"
           maxLength={MAX_DESCRIPTION_LENGTH}
           returnKeyType="done"
         />

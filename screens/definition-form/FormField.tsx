@@ -1,11 +1,12 @@
 import { useEffect, useState } from 'react';
 import { type Control, useController } from 'react-hook-form';
-import { type LayoutRectangle, StyleSheet, TextInput, type TextInputProps, View } from 'react-native';
+import { type LayoutRectangle, StyleSheet, type TextInputProps, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
+import { AppTextInput } from '@/components/AppTextInput';
 import { ErrorBanner } from '@/components/ErrorBanner';
 import { SectionLabel } from '@/components/SectionLabel';
-import { useTheme, useThemedStyles } from '@/components/theme/use-theme';
+import { useThemedStyles } from '@/components/theme/use-theme';
 import type { Theme } from '@/constants/theme';
 import type { DefinitionError } from '@/lib/definitions/validate';
 
@@ -27,7 +28,6 @@ interface FormFieldProps extends TextInputProps {
 
 export function FormField(props: FormFieldProps) {
   const { control, name, label, hint, warning, isOptional, errors, onFocusedLayout, ...inputProps } = props;
-  const { color, scheme } = useTheme();
   const styles = useThemedStyles(buildStyles);
   const { ref, value, onChange, onBlur } = useController({ control, name }).field;
   const [isFocused, setIsFocused] = useState(false);
@@ -47,18 +47,12 @@ export function FormField(props: FormFieldProps) {
   return (
     <View onLayout={(event) => setLayout(event.nativeEvent.layout)} style={styles.field}>
       <SectionLabel label={label} trailing={isOptional && optionalNote} />
-      <TextInput
-        autoCapitalize="none"
-        autoComplete="off"
-        autoCorrect={false}
+      <AppTextInput
         {...inputProps}
         ref={ref}
         accessibilityLabel={label}
         accessibilityHint={error ? `${error.title}. ${error.message}` : note}
         value={value}
-        placeholderTextColor={color.foregroundTertiary}
-        selectionColor={color.tintForeground}
-        keyboardAppearance={scheme}
         onChangeText={onChange}
         onFocus={(event) => {
           setIsFocused(true);
