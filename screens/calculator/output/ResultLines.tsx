@@ -27,9 +27,10 @@ interface ResultLinesProps {
   summary: ResultSummary;
   area: Size;
   notesHeight: number;
+  onPress: () => void;
 }
 
-export function ResultLines({ summary: { primary, secondary }, area, notesHeight }: ResultLinesProps) {
+export function ResultLines({ summary: { primary, secondary }, area, notesHeight, onPress }: ResultLinesProps) {
   const { color, typography } = useTheme();
   const { fontSize, secondaryFontSize, isSecondaryBeside, isFullWidth } = computeResultLayout({
     area,
@@ -64,12 +65,16 @@ export function ResultLines({ summary: { primary, secondary }, area, notesHeight
 
   return (
     <View style={[styles.lines, { minHeight: area.height }]}>
-      <ScrollingLine style={[styles.primaryLine, !isFullWidth && styles.besidePill]}>
+      <ScrollingLine onPress={onPress} style={[styles.primaryLine, !isFullWidth && styles.besidePill]}>
         {primaryLine}
         {isSecondaryBeside && <View style={styles.lineBeside}>{secondaryLine}</View>}
       </ScrollingLine>
       <View style={[styles.besidePill, hasLineBelow && styles.lineBelow, bottomSpacing]}>
-        {hasLineBelow && <ScrollingLine style={styles.secondaryLine}>{secondaryLine}</ScrollingLine>}
+        {hasLineBelow && (
+          <ScrollingLine onPress={onPress} style={styles.secondaryLine}>
+            {secondaryLine}
+          </ScrollingLine>
+        )}
       </View>
     </View>
   );

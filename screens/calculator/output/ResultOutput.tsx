@@ -63,6 +63,7 @@ export function ResultOutput({ evaluation, size, displayMode, hasLiveSteps, isSa
           summary={summary}
           area={size}
           notesHeight={notes.length === 0 ? 0 : NOTE_HEIGHT}
+          onPress={openDetail}
         />
       </Touchable>
       <View style={styles.bottomRow}>

@@ -2,6 +2,7 @@ import { type ReactNode, useState } from 'react';
 import { ScrollView, type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
 import { ControlText } from '@/components/AppText';
+import { Touchable } from '@/components/Touchable';
 import { useLayoutSize } from '@/components/use-layout-size';
 
 /** Layout rounds widths to whole pixels. */
@@ -9,11 +10,13 @@ const WIDTH_TOLERANCE = 2;
 
 interface ScrollingLineProps {
   style?: StyleProp<ViewStyle>;
+  /** The action of a button around the line. The content handles it, as a pressed ancestor blocks native scrolling. */
+  onPress?: () => void;
   children: ReactNode;
 }
 
 /** A line that scrolls sideways. An ellipsis marks hidden content, so that a clipped number never looks complete. */
-export function ScrollingLine({ style, children }: ScrollingLineProps) {
+export function ScrollingLine({ style, onPress, children }: ScrollingLineProps) {
   const [{ width }, measureLine] = useLayoutSize({ width: Infinity, height: 0 });
   const [contentWidth, setContentWidth] = useState(0);
   const [isAtEnd, setIsAtEnd] = useState(false);
@@ -31,7 +34,13 @@ export function ScrollingLine({ style, children }: ScrollingLineProps) {
         style={styles.viewport}
         contentContainerStyle={styles.content}
       >
-        {children}
+        {onPress === undefined ? (
+          children
+        ) : (
+          <Touchable accessible={false} role="none" tabIndex={-1} onPress={onPress} style={styles.content}>
+            {children}
+          </Touchable>
+        )}
       </ScrollView>
       {contentWidth > width + WIDTH_TOLERANCE && (
         <ControlText aria-hidden variant="resultDecimal" color="displayPrimary" style={isAtEnd && styles.hidden}>
@@ -45,6 +54,6 @@ export function ScrollingLine({ style, children }: ScrollingLineProps) {
 const styles = StyleSheet.create({
   line: { flexDirection: 'row', alignItems: 'center', gap: 2 },
   viewport: { flex: 1 },
-  content: { alignItems: 'center', gap: 6 },
+  content: { flexGrow: 1, flexDirection: 'row', alignItems: 'center', gap: 6 },
   hidden: { opacity: 0 },
 });
