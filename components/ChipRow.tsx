@@ -1,5 +1,7 @@
 import type { PropsWithChildren } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
+// On Android, a sheet's pan gesture takes the touches of React Native's own ScrollView.
+import { ScrollView } from 'react-native-gesture-handler';
 
 import type { Theme } from '@/constants/theme';
 

@@ -24,6 +24,7 @@ export function Stepper({ accessibilityLabel, value, values, onChange }: Stepper
       <StepButton
         icon="remove"
         accessibilityLabel={`Decrease ${accessibilityLabel}`}
+        value={value}
         targetValue={values.findLast((candidate) => candidate < value)}
         onChange={onChange}
       />
@@ -31,7 +32,6 @@ export function Stepper({ accessibilityLabel, value, values, onChange }: Stepper
         maxFontSizeMultiplier={MAX_FLEXIBLE_CONTROL_FONT_SCALE}
         variant="titleSmall"
         accessibilityLabel={`${accessibilityLabel}: ${value}`}
-        aria-live="polite"
         style={styles.value}
       >
         {String(value).replace('-', '−')}
@@ -39,6 +39,7 @@ export function Stepper({ accessibilityLabel, value, values, onChange }: Stepper
       <StepButton
         icon="add"
         accessibilityLabel={`Increase ${accessibilityLabel}`}
+        value={value}
         targetValue={values.find((candidate) => candidate > value)}
         onChange={onChange}
       />
@@ -46,13 +47,13 @@ export function Stepper({ accessibilityLabel, value, values, onChange }: Stepper
   );
 }
 
-interface StepButtonProps extends Pick<StepperProps, 'accessibilityLabel' | 'onChange'> {
+interface StepButtonProps extends Pick<StepperProps, 'accessibilityLabel' | 'value' | 'onChange'> {
   icon: 'add' | 'remove';
   /** Undefined at the limit. */
   targetValue: number | undefined;
 }
 
-function StepButton({ icon, accessibilityLabel, targetValue, onChange }: StepButtonProps) {
+function StepButton({ icon, accessibilityLabel, value, targetValue, onChange }: StepButtonProps) {
   const styles = useThemedStyles(buildStyles);
   const { haptics } = useServices();
   const repeatProps = usePressRepeat(selectTargetValue, targetValue !== undefined);
@@ -66,6 +67,7 @@ function StepButton({ icon, accessibilityLabel, targetValue, onChange }: StepBut
   return (
     <Touchable
       accessibilityLabel={accessibilityLabel}
+      aria-valuetext={String(value)}
       disabled={targetValue === undefined}
       onPress={selectTargetValue}
       {...repeatProps}
