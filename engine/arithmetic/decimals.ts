@@ -1,8 +1,8 @@
 /** Keeps the working in decimals for as long as the user's decimals give terminating ones. */
 import { createRewrite, type Rewrite } from '@/engine/algebra/rewrite';
 import { findValueRewrite } from '@/engine/algebra/values/known-values';
-import { createNumber, createQuotient } from '@/engine/expression/create';
-import { isCallTo } from '@/engine/expression/inspect';
+import { createDifference, createNumber, createQuotient, createSum, ONE } from '@/engine/expression/create';
+import { getTerms, isCallTo } from '@/engine/expression/inspect';
 import { normalizeExpression } from '@/engine/expression/normal-form';
 import { parseDecimalLiteral } from '@/engine/expression/rational';
 import { replaceOutermost } from '@/engine/expression/substitute';
@@ -24,6 +24,21 @@ function convertToDecimal(value: Expression): NumberNode | null {
   if (value.kind !== 'number') return null;
   const literal = formatRationalAsDecimal(value.value, MAX_DECIMAL_DIGIT_COUNT);
   return parseDecimalLiteral(literal).equals(value.value) ? { ...value, literal } : null;
+}
+
+/** Explains `200+10%`, which arrives as the raw product `200*(1+0.1)` whose 1 is the node `ONE`. */
+export function explainPercentageChange(node: Expression): Rewrite[] | null {
+  if (node.kind !== 'product' || node.factors.length !== 2) return null;
+  const [amount, multiplier] = node.factors;
+  if (amount.kind !== 'number' || getTerms(multiplier)[0] !== ONE || !containsNode(multiplier, isDecimal)) return null;
+  const rate = normalizeExpression(createDifference(multiplier, ONE));
+  if (rate.kind !== 'number') return null;
+  const [percentage, share] = [100, amount.value].map((factor) =>
+    convertToDecimal(createNumber(rate.value.abs().mul(factor))),
+  );
+  if (percentage === null || share === null) return null;
+  const combine = rate.value.lt(0) ? createDifference : createSum;
+  return [createRewrite('takePercentage', combine(amount, share), { percentage, amount })];
 }
 
 function getOperationRule(node: Expression): RuleId | null {

@@ -26,6 +26,7 @@ import type { Expression } from '@/engine/expression/types';
 import { hasFreeVariables } from '@/engine/expression/variables';
 
 import { contractAngles } from './angles';
+import { explainPercentageChange } from './decimals';
 import { condenseLogarithmSum } from './logarithms';
 
 function isInteger(node: Expression): boolean {
@@ -94,6 +95,7 @@ function distributeModulus(node: Expression): Rewrite[] | null {
 }
 
 const LAWS = [
+  explainPercentageChange,
   addLikeFractions,
   mergeEqualBases,
   mergeSquareRoots,

@@ -6,7 +6,7 @@ import type { Rewrite } from '@/engine/algebra/rewrite';
 import type { Evaluator } from '@/engine/algebra/values/types';
 import { RADIANS_PER_DEGREE } from '@/engine/expression/angle-units';
 import { createProduct } from '@/engine/expression/create';
-import { containsConstant, equalsNumber, getFactors } from '@/engine/expression/inspect';
+import { containsConstant, equalsNumber, getFactors, isConstantNamed } from '@/engine/expression/inspect';
 import { negateExpression } from '@/engine/expression/normal-form';
 import { areIdentical, containsNode, countNodes, mapChildren } from '@/engine/expression/traverse';
 import type { Expression, PowerNode } from '@/engine/expression/types';
@@ -48,9 +48,17 @@ function isAngleInDegrees(node: Expression): boolean {
   return node.kind === 'product' && node.factors.some((factor) => areIdentical(factor, RADIANS_PER_DEGREE));
 }
 
+/** True for a product such as i*(1/2). */
+function isFractionOfI(node: Expression): boolean {
+  const factors = getFactors(node);
+  return (
+    factors.length === 2 && isConstantNamed(factors[0], 'i') && factors[1].kind === 'number' && factors[1].value.d > 1n
+  );
+}
+
 /** True when a reader sees `node` as its `value` already, as for `1/3`, `sqrt(2)+1` and an angle in degrees. */
 function readsAsValue(node: Expression, value: Expression): boolean {
-  if (areIdentical(node, value) || isAngleInDegrees(node)) return true;
+  if (areIdentical(node, value) || isAngleInDegrees(node) || isFractionOfI(node)) return true;
   if (isTooLongToShow(value)) return false;
   const isRealConstant = isNumericConstant(value) && !containsConstant(value, 'i');
   return isRearrangement(node, value) || (isRealConstant && isRearrangement(node, gatherOverDenominator(value)));

@@ -52,8 +52,8 @@ function explainRoot(radicand: NumberNode, exponent: NumberNode, root: Expressio
   if (coefficient.equals(1)) return [createRewrite('lowerRootIndex', root)];
   const factoredRadicand = createProduct(perfectPower, createNumber(value.div(coefficient.pow(index))));
   return [
-    createRewrite('factorRadicand', createPower(factoredRadicand, exponent)),
-    createRewrite('simplifyRadical', root),
+    createRewrite(index === 2n ? 'findSquareFactor' : 'factorRadicand', createPower(factoredRadicand, exponent)),
+    createRewrite(index === 2n ? 'takeOutSquare' : 'simplifyRadical', root),
   ];
 }
 

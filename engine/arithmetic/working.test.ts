@@ -75,3 +75,10 @@ it.each([
 it('shows the square under a nested root', () => {
   expect(listLines('sqrt(11-6sqrt(2))')).toEqual(['sqrt((3-sqrt(2))^2)', '3-sqrt(2)']);
 });
+
+it.each([
+  ['200+10%', ['200+20', '220']],
+  ['80-25%', ['80-20', '60']],
+])('finds the share before it changes the amount in %s', (input, expected) => {
+  expect(listLines(input)).toEqual(expected);
+});

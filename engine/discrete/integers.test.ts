@@ -106,3 +106,7 @@ describe('primes', () => {
     fc.assert(property, { seed: 1, numRuns: 30 });
   });
 });
+
+it('reduces a power by repeated squaring', () => {
+  expect(evaluateInput('3^10 mod 7').steps.at(-1).expression).toBe('mod(3^10,7)=mod(2*2,7)=4');
+});

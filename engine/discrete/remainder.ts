@@ -1,4 +1,5 @@
 import { evaluateExact } from '@/engine/algebra/exact-value';
+import { listDistinct } from '@/engine/algebra/patterns/terms';
 import { simplifyExpression } from '@/engine/algebra/simplify';
 import { computeModularPower } from '@/engine/cas/integers';
 import { createStep } from '@/engine/derivation/create';
@@ -85,7 +86,10 @@ function listSquaringSteps(dividend: Expression, modulus: bigint): DerivationSte
   const createRemainder = (operand: Expression) => createCall('mod', operand, createNumber(modulus));
   const getResidue = (power: Expression) => createNumber(reduceModulo(power, modulus));
   const createLine = (power: Expression, reduced: Expression) =>
-    createEquation(createRemainder(power), createEquation(createRemainder(reduced), markChanged(getResidue(power))));
+    listDistinct([power, reduced]).reduceRight(
+      (line, form) => createEquation(createRemainder(form), line),
+      markChanged(getResidue(power)),
+    );
   const bits = [...exponent.toString(2)].reverse();
   const squares = bits.map((_, index) => createPower(dividend.base, createNumber(2 ** index)));
   const steps = [

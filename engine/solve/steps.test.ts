@@ -49,3 +49,11 @@ it('ends a system with the value of every unknown', () => {
 it('shows two parallel lines to be inconsistent by elimination', () => {
   expect(listLines('2x-6y=5,-x+3y=1')).toEqual(['-2*x+6*y=2', '0=7', '0≠7']);
 });
+
+it('names the coefficients before the discriminant', () => {
+  expect(listLines('2x^2+3x-7=0')[0]).toBe('a=2, b=3, c=-7');
+});
+
+it('ends a factored quadratic with its roots in the order of the answer', () => {
+  expect(listLines('x^2-5x+6=0').at(-1)).toBe('x=2 or x=3');
+});

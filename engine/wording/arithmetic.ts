@@ -28,6 +28,7 @@ export const ARITHMETIC_RULES = {
   multiplyTopAndBottom: { title: 'Multiply top and bottom by {multiplier}' },
   divideEachTerm: { title: 'Divide each term' },
   divideCoefficients: { title: 'Divide the coefficient' },
+  takePercentage: { title: 'Find {percentage}% of {amount}' },
   writeDecimalsAsFractions: { title: 'Write each decimal as a fraction' },
 
   useZeroExponent: { title: 'Zero exponent', formula: 'a^0=1' },
@@ -66,6 +67,8 @@ export const ARITHMETIC_RULES = {
   simplifyRoot: { title: 'Simplify the root' },
   cancelRootAndPower: { title: 'The power undoes the root', formula: String.raw`\left(\sqrt[n]{a}\right)^n=a` },
   workOutDenominator: { title: 'Work out the denominator' },
+  findSquareFactor: { title: 'Find the largest perfect square under the root' },
+  takeOutSquare: { title: 'Take perfect squares out of the root', formula: String.raw`\sqrt{a^2b}=|a|\sqrt{b}` },
   factorRadicand: { title: 'Find the largest perfect power under the root' },
   splitRootOfFraction: {
     title: 'Root of a fraction',

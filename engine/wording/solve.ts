@@ -32,10 +32,11 @@ const POLYNOMIAL_RULES = {
   solveZeroProduct: { title: 'Zero product rule', formula: String.raw`ab=0\iff a=0\text{ or }b=0` },
   solveZeroPower: { title: 'A power is zero where its base is' },
   solveSquareRoots: { title: 'Take the square root of both sides', formula: String.raw`u^2=a\iff u=\pm\sqrt{a}` },
+  solveReadCoefficients: { title: 'Read off the coefficients', formula: 'ax^2+bx+c=0' },
   solveDiscriminant: { title: 'Find the discriminant', formula: String.raw`\Delta=b^2-4ac` },
   solveNegativeDiscriminant: { title: 'A negative discriminant means no real solution' },
   solveQuadraticFormula: { title: 'Quadratic formula', formula: String.raw`x=\frac{-b\pm\sqrt{b^2-4ac}}{2a}` },
-  solveSeparateRoots: { title: 'Work out each solution' },
+  solveSeparateRoots: { title: 'Take each sign in turn' },
   solveRootsOfUnity: {
     title: 'Take all the complex roots',
     formula: String.raw`\sqrt[n]{r}\left(\cos\frac{\theta+2\pi k}{n}+i\sin\frac{\theta+2\pi k}{n}\right)`,

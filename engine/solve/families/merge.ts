@@ -1,8 +1,13 @@
 import type Fraction from 'fraction.js';
 
 import { createCall, createNumber, ONE, ZERO } from '@/engine/expression/create';
-import { containsKind } from '@/engine/expression/inspect';
-import { addExpressions, multiplyExpressions, subtractExpressions } from '@/engine/expression/normal-form';
+import { containsKind, getInteger, getTerms } from '@/engine/expression/inspect';
+import {
+  addExpressions,
+  divideExpressions,
+  multiplyExpressions,
+  subtractExpressions,
+} from '@/engine/expression/normal-form';
 import type { Expression } from '@/engine/expression/types';
 import { hasFreeVariables } from '@/engine/expression/variables';
 import { convertToNumericOnly } from '@/engine/numeric/approximate';
@@ -83,6 +88,12 @@ function reduceNumericOffset({ offset, period }: Family): Family {
   return { offset: convertToNumericOnly(createCall('mod', offset, period)) ?? offset, period };
 }
 
+/** Writes `asin(1/3)+pi+pi*n` as `asin(1/3)+pi*n`. */
+function removeWholePeriods({ offset, period }: Family): Family {
+  const terms = getTerms(offset).filter((term) => getInteger(divideExpressions(term, period)) === null);
+  return { offset: addExpressions(...terms), period };
+}
+
 function estimateFirstNonNegativeMember({ offset, period }: Family): number {
   const [offsetValue, periodValue] = [offset, period].map((value) =>
     hasFreeVariables(value) ? NaN : compileRealFunction(value, [])(),
@@ -96,7 +107,7 @@ export function mergeFamilies(families: readonly Family[]): Family[] {
     mergeMembers(members).map((member) => {
       const offset = addExpressions(anchor, multiplyExpressions(createNumber(member.offset), unit));
       const family = { offset, period: multiplyExpressions(createNumber(member.period), unit) };
-      return containsKind(offset, 'approximation') ? reduceNumericOffset(family) : family;
+      return containsKind(offset, 'approximation') ? reduceNumericOffset(family) : removeWholePeriods(family);
     }),
   );
   return merged.sort(

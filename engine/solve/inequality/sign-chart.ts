@@ -58,8 +58,13 @@ interface ChartEntry {
   readonly sign: Sign | null;
 }
 
-function testInterval(interval: RealInterval, original: OriginalProblem): ChartEntry {
+function testInterval(
+  interval: RealInterval,
+  original: OriginalProblem,
+  zeroPoints: readonly Expression[],
+): ChartEntry {
   const testPoint = chooseTestPoint(interval);
+  if (zeroPoints.includes(testPoint)) return { interval, testPoint, sign: 0 };
   const assignment = new Map([[original.context.variable, testPoint]]);
   if (findViolatedCondition(original, assignment) !== undefined) return { interval, testPoint, sign: null };
   // Both sides are real inside the domain, also where rounding leaves the sign of a zero radicand undecided.
@@ -155,7 +160,7 @@ export function solveBySignChart(relation: RelationNode, context: SolveContext):
     (point) => findRejection(original, new Map([[variable, point]])) === null,
   );
   const entries = partitionAtPoints([...zeroPoints, ...findBreakpoints(relation, context)], searchBounds).map(
-    (interval) => testInterval(interval, original),
+    (interval) => testInterval(interval, original, zeroPoints),
   );
   const satisfiedEntries = entries.filter(
     ({ sign }) => sign !== null && SATISFYING_SIGNS[relation.operator].includes(sign),

@@ -35,3 +35,7 @@ it.each([
 ])('names the reason why it cannot solve %s', (input, expected) => {
   expect(evaluateInput(input).errorMessage).toContain(expected);
 });
+
+it('includes an endpoint that is a quotient of logarithms', () => {
+  expect(evaluateInput('2^x>=3^(x-1)').approx).toBe('x<=2.709511291');
+});

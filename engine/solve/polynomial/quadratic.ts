@@ -30,7 +30,8 @@ import type { Expression } from '@/engine/expression/types';
 import { formatMathText } from '@/engine/format/latex';
 import { formatText } from '@/engine/format/text';
 import type { MathText } from '@/engine/protocol';
-import { reduceToValues } from '@/engine/solve/steps';
+import { createAssignmentLine } from '@/engine/solve/relations';
+import { joinWithCommas, reduceToValues } from '@/engine/solve/steps';
 import type { Reduction, SolveContext } from '@/engine/solve/types';
 import { decideSign, isZeroConstant, listAssumptions, simplifyValue } from '@/engine/solve/values';
 
@@ -53,6 +54,14 @@ function formatSubstitutedFormula(
     text: `${name.text}=(${center.text}±${root.text})/${divisorText}`,
     latex: `${name.latex}=\\frac{${center.latex}\\pm${root.latex}}{${denominator.latex}}`,
   };
+}
+
+/** Names the coefficients, unless a, b or c could be confused with a letter of the equation. */
+function listCoefficientSteps(variable: string, coefficients: readonly Expression[]): DerivationStep[] {
+  const names = ['a', 'b', 'c'];
+  if (names.includes(variable) || !coefficients.every(isRadicalNumber)) return [];
+  const assignments = names.map((name, index) => createAssignmentLine(name, coefficients[2 - index]));
+  return [createStep('solveReadCoefficients', joinWithCommas(assignments))];
 }
 
 function listFormulaSteps(
@@ -91,6 +100,7 @@ export function applyQuadraticFormula(
   const rawDiscriminant = createDifference(createPower(linear, TWO), createProduct(createNumber(4), leading, constant));
   const isEvaluated = formatText(rawDiscriminant).length !== formatText(discriminant).length;
   const steps = [
+    ...listCoefficientSteps(variable, coefficients),
     createStep(
       'solveDiscriminant',
       createEquation(

@@ -8,13 +8,16 @@ import { areIdentical } from '@/engine/expression/traverse';
 import { containsVariable } from '@/engine/expression/variables';
 import { expandSides } from '@/engine/solve/prepare';
 import { mapSides } from '@/engine/solve/relations';
-import { appendRewrite, prependSteps, reduceToContradiction, startRewriting } from '@/engine/solve/steps';
+import {
+  appendRewrite,
+  prependSteps,
+  reduceToContradiction,
+  reduceToEquation,
+  startRewriting,
+} from '@/engine/solve/steps';
 import type { EquationProblem, Reduction } from '@/engine/solve/types';
-import { isIdenticallyZero, listAssumptions } from '@/engine/solve/values';
+import { isIdenticallyZero, isZeroConstant, listAssumptions } from '@/engine/solve/values';
 import { SOLVE_WORDS } from '@/engine/wording/solve';
-
-import { reduceToEquation } from '../steps';
-import { isZeroConstant } from '../values';
 
 /** Decides an equation in which the variable cancels. */
 export function decideConstantEquation({ equation, difference, variable }: EquationProblem): Reduction | null {

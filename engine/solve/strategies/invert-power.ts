@@ -27,13 +27,17 @@ import type { Expression, NumberNode, PowerNode } from '@/engine/expression/type
 import { containsVariable, hasFreeVariables } from '@/engine/expression/variables';
 import { computeSign } from '@/engine/numeric/sign';
 import { listComplexRoots } from '@/engine/solve/polynomial/binomial';
-import { convertToReduction, reduceToContradiction, reduceToValues, startRewriting } from '@/engine/solve/steps';
+import {
+  convertToReduction,
+  prependSteps,
+  reduceToContradiction,
+  reduceToValues,
+  startRewriting,
+} from '@/engine/solve/steps';
 import { findRationalRatio } from '@/engine/solve/trigonometry/angles';
 import type { Reduction, SolveContext } from '@/engine/solve/types';
 import { decideSign, listAssumptions, simplifyValue } from '@/engine/solve/values';
 import type { RuleId } from '@/engine/wording';
-
-import { prependSteps } from '../steps';
 
 import { equateExponents } from './exponential';
 import { chooseRaisingRule } from './radical';

@@ -2,6 +2,7 @@ import type Fraction from 'fraction.js';
 
 import { invertExpression, listDistinct, multiplyEachTerm } from '@/engine/algebra/patterns/terms';
 import { expandExpression } from '@/engine/algebra/polynomial';
+import { attemptWithinLimits } from '@/engine/derivation/attempt';
 import { DEGREES_PER_RADIAN } from '@/engine/expression/angle-units';
 import { createDifference, createRational, PI, TWO } from '@/engine/expression/create';
 import { getTerms, isCallTo } from '@/engine/expression/inspect';
@@ -47,7 +48,7 @@ export function createAngleEquation(angle: Expression, family: Family, context: 
   );
 }
 
-/** Returns the rational that `value/unit` equals, also where no rule shows it, as for `atan(2)+atan(3)` and π. */
+/** Returns the rational that `value/unit` is proven to equal, as for `atan(2)+atan(3)` and π, or null. */
 export function findRationalRatio(value: Expression, unit: Expression): Fraction | null {
   const ratio = multiplyEachTerm(value, invertExpression(unit));
   if (ratio.kind === 'number') return ratio.value;
@@ -55,7 +56,7 @@ export function findRationalRatio(value: Expression, unit: Expression): Fraction
   const numerator = compileRealFunction(ratio, [])() * ANGLE_DENOMINATOR;
   if (!(Math.abs(numerator - Math.round(numerator)) < RECOGNITION_TOLERANCE)) return null;
   const candidate = createRational(Math.round(numerator), ANGLE_DENOMINATOR);
-  return isZeroConstant(createDifference(ratio, candidate)) ? candidate.value : null;
+  return attemptWithinLimits(() => isZeroConstant(createDifference(ratio, candidate))) ? candidate.value : null;
 }
 
 /** A term `coefficient*f(angle)`. */

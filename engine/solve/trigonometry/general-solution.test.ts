@@ -45,3 +45,7 @@ it('does not use one integer for two nested families', () => {
 it('lists the solutions within a given interval', () => {
   expect(evaluateInput('sin(x)=1/2,0<=x<2pi').solutions).toEqual(['pi/6', '5*pi/6']);
 });
+
+it('leaves no whole period in the offset of a family', () => {
+  expect(evaluateInput('9sin(x)^2=1').solutions).toEqual(['asin(1/3)+pi*n', '-asin(1/3)+pi*n']);
+});
