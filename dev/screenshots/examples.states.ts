@@ -1,10 +1,11 @@
 import { pressControls } from '../browser/actions';
+import { ALL_DEVICES } from '../browser/app-page';
 import type { ScreenshotState } from './types';
 
 const route = '/examples';
 
 export const STATES: ScreenshotState[] = [
-  { name: 'all', route, devices: ['phone', 'small', 'landscape', 'tablet'] },
+  { name: 'all', route, devices: ALL_DEVICES },
   { name: 'matrices', route, prepare: (page) => pressControls(page, 'Matrices') },
   { name: 'calculus', route, prepare: (page) => pressControls(page, 'Calculus') },
 ];

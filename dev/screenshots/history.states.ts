@@ -1,4 +1,5 @@
 import { longPressControl, pressControls } from '../browser/actions';
+import { ALL_DEVICES } from '../browser/app-page';
 import { createSampleEntries } from '../sample-data';
 import type { ScreenshotState } from './types';
 
@@ -7,13 +8,13 @@ const entries = createSampleEntries();
 
 export const STATES: ScreenshotState[] = [
   { name: 'empty', route },
-  { name: 'list', route, entries, devices: ['phone', 'small', 'landscape', 'tablet'] },
+  { name: 'list', route, entries, devices: ALL_DEVICES },
   {
     name: 'older',
     route,
     entries,
     async prepare(page) {
-      await page.getByTestId('history-entry').first().hover();
+      await page.getByTestId('history-entry').nth(4).hover();
       await page.mouse.wheel(0, 2000);
     },
   },

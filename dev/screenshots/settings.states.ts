@@ -1,11 +1,12 @@
 import { pressControls } from '../browser/actions';
+import { ALL_DEVICES } from '../browser/app-page';
 import { createLargeHistoryEntries } from '../sample-data';
 import type { ScreenshotState } from './types';
 
 const route = '/settings';
 
 export const STATES: ScreenshotState[] = [
-  { name: 'defaults', route, devices: ['phone', 'small', 'tablet'] },
+  { name: 'defaults', route, devices: ALL_DEVICES },
   {
     name: 'lower-limit',
     route,

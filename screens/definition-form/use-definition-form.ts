@@ -1,6 +1,7 @@
-import { useEffect, useMemo, useState } from 'react';
+import { useMemo, useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 
+import { useDebouncedValue } from '@/components/use-debounced-value';
 import { type DefinitionCandidate, type DefinitionError, validateDefinition } from '@/lib/definitions/validate';
 import { useServices } from '@/lib/services';
 import { useDefinitionsStore, useToastStore } from '@/stores/hooks';
@@ -51,13 +52,4 @@ export function useDefinitionForm(original: DefinitionCandidate) {
     setValue,
     saveCandidate,
   };
-}
-
-function useDebouncedValue<Value>(value: Value, delayMs: number): Value {
-  const [debouncedValue, setDebouncedValue] = useState(value);
-  useEffect(() => {
-    const timer = setTimeout(() => setDebouncedValue(value), delayMs);
-    return () => clearTimeout(timer);
-  }, [value, delayMs]);
-  return debouncedValue;
 }

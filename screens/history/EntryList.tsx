@@ -1,5 +1,5 @@
 import { FlashList, type FlashListRef, type ListRenderItemInfo } from '@shopify/flash-list';
-import { memo, useDeferredValue, useEffect, useRef } from 'react';
+import { memo, useEffect, useRef, useState } from 'react';
 
 import { useScreenContentPadding } from '@/components/ScreenScrollView';
 import { SectionLabel } from '@/components/SectionLabel';
@@ -24,7 +24,7 @@ interface EntryListProps {
 
 export const EntryList = memo(function EntryList({ items, ...rowProps }: EntryListProps) {
   const padding = useScreenContentPadding();
-  const listedItems = useDeferredValue(items, items.slice(0, INITIAL_ITEM_COUNT));
+  const [hasPainted, setHasPainted] = useState(false);
   const listRef = useRef<FlashListRef<ListItem>>(null);
 
   useEffect(() => {
@@ -41,7 +41,8 @@ export const EntryList = memo(function EntryList({ items, ...rowProps }: EntryLi
   return (
     <FlashList
       ref={listRef}
-      data={listedItems}
+      data={hasPainted ? items : items.slice(0, INITIAL_ITEM_COUNT)}
+      onLoad={() => setHasPainted(true)}
       drawDistance={DRAW_DISTANCE}
       renderItem={renderItem}
       keyExtractor={(item) => item.key}

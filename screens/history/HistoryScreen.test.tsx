@@ -6,16 +6,23 @@ import { advanceTime, renderApp } from '@/test/render-app';
 import { buildDefinition, buildEntries, buildEntry, createSeededStorage, readStoredData } from '@/test/store-helpers';
 import { pressControls } from '@/test/user-actions';
 
+const FIRST_PAINT_MS = 50;
+const SEARCH_DELAY_MS = 80;
+
 async function renderHistory(history, otherData = {}) {
   const engine = createFakeEngine();
-  return {
-    engine,
-    ...(await renderApp({ route: '/history', engine, storage: createSeededStorage({ history, ...otherData }) })),
-  };
+  const app = await renderApp({ route: '/history', engine, storage: createSeededStorage({ history, ...otherData }) });
+  await advanceTime(FIRST_PAINT_MS);
+  return { ...app, engine };
 }
 
 function getRows() {
   return screen.queryAllByTestId('history-entry');
+}
+
+async function searchHistory(query) {
+  fireEvent.changeText(screen.getByLabelText('Search history'), query);
+  await advanceTime(SEARCH_DELAY_MS);
 }
 
 async function runEntryAction(title) {
@@ -67,15 +74,16 @@ describe('search', () => {
 
   it('matches inputs and results', async () => {
     await renderHistory(entries);
-    fireEvent.changeText(screen.getByLabelText('Search history'), 'SIN');
+    await searchHistory('SIN');
     expect(screen.getByText('2 matches')).toBeOnTheScreen();
   });
 
   it('offers to clear a search with no matches', async () => {
     await renderHistory(entries);
-    fireEvent.changeText(screen.getByLabelText('Search history'), 'tanh');
+    await searchHistory('tanh');
     expect(screen.getByText('No matches for “tanh”')).toBeOnTheScreen();
     await pressControls('Clear search');
+    await advanceTime(SEARCH_DELAY_MS);
     expect(getRows()).toHaveLength(3);
   });
 });

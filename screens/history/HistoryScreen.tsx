@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import { useCallback, useDeferredValue, useMemo, useState } from 'react';
+import { useCallback, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/Button';
@@ -9,6 +9,7 @@ import { ScreenScrollView } from '@/components/ScreenScrollView';
 import { SearchField } from '@/components/SearchField';
 import { useThemedStyles } from '@/components/theme/use-theme';
 import { useAnnouncement } from '@/components/use-announcement';
+import { useDebouncedValue } from '@/components/use-debounced-value';
 import type { Theme } from '@/constants/theme';
 import type { HistoryEntry } from '@/lib/storage/history-format';
 import { useCalculatorStore, useHistoryStore } from '@/stores/hooks';
@@ -18,6 +19,9 @@ import { EntryList } from './EntryList';
 import { EntrySheet } from './EntrySheet';
 import { buildListItems, formatMatchCount } from './list-items';
 import { normalizeSearchText } from './search';
+
+/** `useDeferredValue` is no alternative: FlashList mutates its layouts in render, and throws after an interrupted one. */
+const SEARCH_DELAY_MS = 80;
 
 export function HistoryScreen() {
   const entries = useHistoryStore((state) => state.entries);
@@ -51,8 +55,8 @@ function SearchableEntries({ entries }: { entries: readonly HistoryEntry[] }) {
   const insertText = useCalculatorStore((state) => state.insertText);
   const [query, setQuery] = useState('');
   const [selectedEntry, setSelectedEntry] = useState<HistoryEntry | null>(null);
-  const deferredQuery = useDeferredValue(query);
-  const searchTerm = normalizeSearchText(deferredQuery);
+  const debouncedQuery = useDebouncedValue(query, SEARCH_DELAY_MS);
+  const searchTerm = normalizeSearchText(debouncedQuery);
   const items = useMemo(() => buildListItems(entries, searchTerm), [entries, searchTerm]);
   useAnnouncement(searchTerm === '' ? null : formatMatchCount(items.filter(({ type }) => type === 'entry').length));
 
@@ -75,7 +79,7 @@ function SearchableEntries({ entries }: { entries: readonly HistoryEntry[] }) {
         <ScreenScrollView>
           <EmptyView
             icon="search-outline"
-            title={`No matches for “${deferredQuery.trim()}”`}
+            title={`No matches for “${debouncedQuery.trim()}”`}
             hint="Search looks at both inputs and results."
             action={<Button isRound variant="tinted" label="Clear search" onPress={() => setQuery('')} />}
           />
