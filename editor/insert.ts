@@ -72,6 +72,16 @@ function insertPowerOfTen(document: EditorDocument, cursor: number): EditorValue
   return spliceText(text, { start: cursor - denominator.length, end: cursor }, `(${denominator}*10^(`, '))');
 }
 
+/** A function's chip leaves the cursor inside the brackets, and the prime belongs after the name: `f'(‸)`. */
+function insertPrime({ text, nodes }: EditorDocument, cursor: number): EditorValue {
+  const call = nodes
+    .filter((node) => node.kind === 'call')
+    .findLast(
+      ({ callee, nameSpan, span }) => callee.role !== 'builtin' && nameSpan.end <= cursor && cursor <= span.end,
+    );
+  return { text: insertText(text, call?.nameSpan.end ?? cursor, "'").text, cursor: cursor + 1 };
+}
+
 function insertTemplate(text: string, cursor: number, template: string): EditorValue {
   const [beforeCursor, ...afterCursor] = template.split(BOX_MARK);
   return insertText(text, cursor, beforeCursor, afterCursor.join(''));
@@ -80,6 +90,7 @@ function insertTemplate(text: string, cursor: number, template: string): EditorV
 export function insertKey(document: EditorDocument, cursor: number, keyText: string): EditorValue {
   const { text } = document;
   if (keyText === ',') return insertComma(document, cursor);
+  if (keyText === "'") return insertPrime(document, cursor);
   if (CLOSING_BRACKETS.has(keyText)) return insertOpeningBracket(document, cursor, keyText);
   if ([...CLOSING_BRACKETS.values()].includes(keyText)) return insertClosingBracket(document, cursor, keyText);
   if (keyText === FRACTION_KEY) return insertFraction(document, cursor);

@@ -51,6 +51,16 @@ describe('keys', () => {
     ['e^(▢) x → ^ 2', '(e^(x))^2‸'],
   ])('gives %s the meaning that is drawn', expectTypedText);
 
+  it.each([
+    ['f(‸)', "f'(‸)"],
+    ['f(sin(x‸))', "f'(sin(x‸))"],
+    ["f'(2)‸", "f''(2)‸"],
+  ])('puts a prime after the function name in %s', (markedText, expected) => {
+    const definitions = [{ type: 'function', name: 'f', params: ['x'] }];
+    const state = applyCommand(parseEditorState(markedText), { type: 'insert', text: "'" }, definitions);
+    expect(formatEditorState(state)).toBe(expected);
+  });
+
   it('starts a power of ten without × when no value is before it', () => expectTypedText('*10^(▢) 3', '10^(3‸)'));
 
   it('closes an open bracket on → at the end', () => expectTypedText('( 1 + 2 → * 3', '(1+2)*3‸'));

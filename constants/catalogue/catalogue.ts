@@ -34,7 +34,7 @@ const CALCULUS_SECTIONS: readonly CatalogueSection[] = [
     entries: [
       createEntry('d/dx(f)', 'Derivative of f', '\\frac{d}{dx}', 'd/dx(▢)'),
       createEntry('diff(f, x, order)', 'Higher or partial derivative', '\\frac{d^n}{dx^n}', 'diff(▢,x,▢)'),
-      createEntry("f'(x)", 'Prime: goes after the name of your function', "f'", "'"),
+      createEntry("f'(x)", 'Derivative of your function: tap its chip first', "f'", "'"),
       createEntry('integrate(f, x)', 'Antiderivative, plus C', '{\\textstyle\\int}▢', '∫(▢,x)'),
       createEntry('integrate(f, x, a, b)', 'Definite integral from a to b', '{\\textstyle\\int_a^b}▢', '∫(▢,x,▢,▢)'),
     ],

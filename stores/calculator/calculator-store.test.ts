@@ -166,6 +166,17 @@ describe('after a commit', () => {
     expect(getState().editor.text).toBe(expected);
   });
 
+  it.each([
+    { key: '*', expected: 'Ans*' },
+    { key: '+', expected: 'Ans+' },
+    { key: '-', expected: '-' },
+  ])('an operator other than minus continues from Ans on the cleared input: $expected', async ({ key, expected }) => {
+    const { getState, pressKeys, runCommand } = await createCommittedCalculator('7');
+    runCommand({ type: 'clear' });
+    pressKeys(key);
+    expect(getState().editor.text).toBe(expected);
+  });
+
   it('an arrow key resumes editing the input', async () => {
     const { getState, pressKeys, runCommand } = await createCommittedCalculator('7');
     runCommand({ type: 'moveRight' });

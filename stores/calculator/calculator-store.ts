@@ -10,7 +10,7 @@ import { createDefinitionCommand, createValueCommand } from '@/lib/insertion/com
 import type { HistoryState } from '../history-store';
 import { getDefinitionToSave, usesAnswer } from './answer';
 import type { CalculatorState, CommitOutcome } from './calculator-state';
-import { resolveContinuation } from './continuation';
+import { needsLeftOperand, resolveContinuation } from './continuation';
 import { type ContextStores, readEvaluationContext } from './evaluation-context';
 import { createLiveEvaluator, type Evaluation } from './live-evaluator';
 
@@ -89,10 +89,12 @@ export function createCalculatorStore(options: CalculatorStoreOptions) {
   function runCommand(command: EditorCommand) {
     const { editor, evaluation, isFinished } = store.getState();
     const { definitions: scope } = readEvaluationContext(options);
-    const hasAnswer = evaluation.result.storedValue !== null;
-    const resolvedCommand = isFinished
-      ? resolveContinuation(command, { editor, hasAnswer, definitions: scope })
-      : command;
+    const startsFromAnswer = editor.text === '' && draft.getState().draft.answer !== null && needsLeftOperand(command);
+    const hasAnswer = startsFromAnswer || evaluation.result.storedValue !== null;
+    const resolvedCommand =
+      isFinished || startsFromAnswer
+        ? resolveContinuation(command, { editor, hasAnswer, definitions: scope })
+        : command;
     const nextEditor = applyCommand(editor, resolvedCommand, scope);
     store.setState({ editor: nextEditor, isFinished: false });
     const isNewInput = resolvedCommand !== command;

@@ -27,6 +27,11 @@ export function resolveContinuation(command: EditorCommand, finishedInput: Finis
   return { type: 'replace', text, cursor };
 }
 
+/** Whether `command` is an operator that cannot start an input, so that on an empty one it continues from `Ans`. */
+export function needsLeftOperand(command: EditorCommand): boolean {
+  return command.type === 'insert' && command.text !== '-' && isOperatorKey(command.text);
+}
+
 type Insertion = Extract<EditorCommand, { type: 'insert' | 'insertValue' | 'paste' }>;
 
 function extractInsertion(command: EditorCommand, editor: EditorValue): Insertion | null {
