@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { applyOpacity, type Theme } from '@/constants/theme';
+import { applyOpacity, type TextVariant, type Theme } from '@/constants/theme';
 
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
@@ -10,11 +10,12 @@ import { useThemedStyles } from './theme/use-theme';
 interface EmptyViewProps {
   icon: IconName | ReactElement;
   title: string;
+  titleVariant?: TextVariant;
   hint: string;
   action?: ReactNode;
 }
 
-export function EmptyView({ icon, title, hint, action }: EmptyViewProps) {
+export function EmptyView({ icon, title, titleVariant = 'titleLarge', hint, action }: EmptyViewProps) {
   const styles = useThemedStyles(buildStyles);
   return (
     <View style={styles.container}>
@@ -23,7 +24,7 @@ export function EmptyView({ icon, title, hint, action }: EmptyViewProps) {
           {typeof icon === 'string' ? <Icon name={icon} size={32} color="tintForeground" /> : icon}
         </View>
       </View>
-      <AppText role="heading" variant="titleLarge" style={styles.text}>
+      <AppText role="heading" variant={titleVariant} style={styles.text}>
         {title}
       </AppText>
       <AppText variant="bodyMedium" color="foregroundTertiary" style={styles.text}>

@@ -1,5 +1,5 @@
 import { useMemo } from 'react';
-import { type StyleProp, View, type ViewStyle } from 'react-native';
+import { type StyleProp, useWindowDimensions, View, type ViewStyle } from 'react-native';
 
 import type { ColorName } from '@/constants/theme';
 import { formatInputLatex } from '@/engine/syntax/input-latex';
@@ -40,11 +40,12 @@ export function ValueView({
   style,
 }: ValueViewProps) {
   const theme = useTheme();
+  const scaledSize = size * useWindowDimensions().fontScale;
   const fitted = useMemo(() => {
     if (text.length > MAX_TYPESET_LENGTH) return null;
-    const latex = groupLatexDigits(formatValueLatex(text, maxHeight < STACKED_HEIGHT_EM * size, definitions));
-    return fitLatex(latex, { size, minSize: 0, maxWidth, maxHeight, bold: false, wrap: false });
-  }, [text, definitions, size, maxWidth, maxHeight]);
+    const latex = groupLatexDigits(formatValueLatex(text, maxHeight < STACKED_HEIGHT_EM * scaledSize, definitions));
+    return fitLatex(latex, { size: scaledSize, minSize: 0, maxWidth, maxHeight, bold: false, wrap: false });
+  }, [text, definitions, scaledSize, maxWidth, maxHeight]);
 
   return (
     <View style={[{ maxWidth }, style]}>

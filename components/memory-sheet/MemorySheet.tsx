@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import type { StoredValue } from '@/engine/protocol';
 import { useServices } from '@/lib/services';
@@ -62,13 +62,20 @@ export function MemorySheet({ value, onRecall, onClose }: MemorySheetProps) {
 }
 
 function StoredValueHint({ value }: { value: StoredValue }) {
+  const { fontScale } = useWindowDimensions();
   const hint = 'Set stores the current result,';
   return (
     <View accessible accessibilityLabel={`${hint} ${describeValue(value.text)}`} style={styles.hint}>
       <AppText variant="bodySmall" color="foregroundTertiary">
         {hint}
       </AppText>
-      <ValueView text={value.text} size={14} maxWidth={90} maxHeight={18} color="foregroundSecondary" />
+      <ValueView
+        text={value.text}
+        size={14}
+        maxWidth={90 * fontScale}
+        maxHeight={18 * fontScale}
+        color="foregroundSecondary"
+      />
     </View>
   );
 }

@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import type { Theme } from '@/constants/theme';
 import type { StoredValue } from '@/engine/protocol';
@@ -23,6 +23,7 @@ interface RegisterRowProps {
 export function RegisterRow({ name, value, onRecall, onSet, onClear }: RegisterRowProps) {
   const styles = useThemedStyles(buildStyles);
   const [valueBox, measureValueBox] = useLayoutSize({ width: 100, height: 0 });
+  const { fontScale } = useWindowDimensions();
   const nameLabel = (
     <ControlText variant="labelMedium" color="tintForeground">
       {name}
@@ -38,7 +39,7 @@ export function RegisterRow({ name, value, onRecall, onSet, onClear }: RegisterR
         <IconTile icon={nameLabel} />
         <View onLayout={measureValueBox} style={styles.value}>
           {value ? (
-            <ValueView text={value.text} size={19} maxWidth={valueBox.width} maxHeight={30} />
+            <ValueView text={value.text} size={19} maxWidth={valueBox.width} maxHeight={30 * fontScale} />
           ) : (
             <AppText variant="bodySmall" color="foregroundTertiary">
               Empty

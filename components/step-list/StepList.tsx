@@ -32,6 +32,7 @@ export function StepList({ result }: { result: EvalResult }) {
     setToggledNumbers([]);
   }
 
+  const expandableCount = steps.flatMap((step) => [step, ...step.substeps]).filter(isStepExpandable).length;
   const toggleAllButton = (
     <View style={styles.toggleAll}>
       <Button variant="text" label={areAllExpanded ? 'Collapse all' : 'Expand all'} onPress={toggleAllSteps} />
@@ -39,7 +40,7 @@ export function StepList({ result }: { result: EvalResult }) {
   );
   return (
     <View style={styles.section}>
-      <SectionLabel label="Steps" trailing={steps.some(isStepExpandable) && toggleAllButton} />
+      <SectionLabel label="Steps" trailing={expandableCount > 1 && toggleAllButton} />
       {steps.length > 0 ? (
         <StepCards steps={steps} parentNumbers={[]} expansion={expansion} />
       ) : (
@@ -47,6 +48,7 @@ export function StepList({ result }: { result: EvalResult }) {
           <EmptyView
             icon="footsteps-outline"
             title="Steps not available for this result"
+            titleVariant="titleMedium"
             hint={getNoStepsHint(result)}
           />
         </Panel>

@@ -4,10 +4,12 @@ import type { Browser, Page } from 'playwright-core';
 export const DEVICES = {
   phone: { viewport: { width: 390, height: 844 }, insets: { top: 47, bottom: 34 } },
   small: { viewport: { width: 360, height: 640 }, insets: { top: 24 } },
+  narrow: { viewport: { width: 320, height: 568 }, insets: { top: 20 } },
   landscape: { viewport: { width: 844, height: 390 }, insets: { left: 47, right: 47, bottom: 21 } },
   tablet: { viewport: { width: 1133, height: 744 }, insets: { top: 24, bottom: 20 } },
 };
 export type DeviceName = keyof typeof DEVICES;
+export const ALL_DEVICES: DeviceName[] = ['phone', 'small', 'narrow', 'landscape', 'tablet'];
 
 export interface AppPageOptions {
   route?: string;

@@ -1,11 +1,10 @@
 import type { Page } from 'playwright-core';
 
 import { longPressControl, pressControls, typeInput } from '../browser/actions';
-import type { DeviceName } from '../browser/app-page';
+import { ALL_DEVICES } from '../browser/app-page';
 import { createSampleEntries } from '../sample-data';
 import type { ScreenshotState } from './types';
 
-const ALL_DEVICES: DeviceName[] = ['phone', 'small', 'landscape', 'tablet'];
 const SETS_TAB = 'Sets, combinatorics and number theory';
 const SLOW_INPUT = 'Σ(gcd(k,360),k,1,10^9)';
 const entries = createSampleEntries();

@@ -1,9 +1,8 @@
 import { pressControls } from '../browser/actions';
-import type { DeviceName } from '../browser/app-page';
+import { ALL_DEVICES, type DeviceName } from '../browser/app-page';
 import { createSampleEntries } from '../sample-data';
 import type { ScreenshotState } from './types';
 
-const ALL_DEVICES: DeviceName[] = ['phone', 'small', 'landscape', 'tablet'];
 const FIRST_CELL = 'Row 1, column 1';
 const GROW_ONCE = ['Increase rows', 'Increase columns'];
 const CREATE_LARGEST = [

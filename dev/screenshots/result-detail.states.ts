@@ -1,6 +1,7 @@
 import type { Page } from 'playwright-core';
 
 import { openResultDetail, pressControls } from '../browser/actions';
+import { ALL_DEVICES } from '../browser/app-page';
 import type { ScreenshotState } from './types';
 
 /** Returns a `prepare` function that opens the result of `input` and then presses `controlNames`. */
@@ -14,7 +15,7 @@ function showResult(input: string, ...controlNames: string[]) {
 export const STATES: ScreenshotState[] = [
   {
     name: 'steps',
-    devices: ['phone', 'small', 'landscape', 'tablet'],
+    devices: ALL_DEVICES,
     prepare: showResult('d/dx(sin(x)*x)', 'Expand all'),
   },
   { name: 'solutions', prepare: showResult('x^3-8=0') },

@@ -7,32 +7,29 @@ import type { Theme } from '@/constants/theme';
 import type { ResultNote } from '@/engine/protocol';
 import { useCalculatorStore } from '@/stores/hooks';
 
-import { ScrollingLine } from './ScrollingLine';
-
 export const NOTE_HEIGHT = 30;
 
-/** The notes of a result. A tap on a note with an action, such as "Switch to RAD", applies it. */
+/**
+ * The notes of a result in one pill, which ends in an ellipsis when they are long: Result Detail has them in full.
+ * When a note has an action, such as "Switch to RAD", its label stays visible and a tap applies it.
+ */
 export function NoteRow({ notes }: { notes: readonly ResultNote[] }) {
-  return (
-    <ScrollingLine>
-      {notes.map((note) => (
-        <Note key={note.message} {...note} />
-      ))}
-    </ScrollingLine>
-  );
-}
-
-function Note({ message, action }: ResultNote) {
   const styles = useThemedStyles(buildStyles);
   const runResultAction = useCalculatorStore((state) => state.runResultAction);
+  const action = notes.find((note) => note.action !== null)?.action;
   const pill = (
     <View style={styles.pill}>
-      <ControlText variant="labelMedium" color="displayPrimary">
-        {message.replace(/\.$/, '') + (action === null ? '' : ` · ${action.label}`)}
+      <ControlText variant="labelMedium" color="displayPrimary" style={styles.messages}>
+        {notes.map(({ message }) => message.replace(/\.$/, '')).join(' · ')}
       </ControlText>
+      {action && (
+        <ControlText variant="labelMedium" color="displayPrimary">
+          · {action.label}
+        </ControlText>
+      )}
     </View>
   );
-  if (action === null) return <View style={styles.touchTarget}>{pill}</View>;
+  if (!action) return <View style={[styles.touchTarget, styles.passive]}>{pill}</View>;
   return (
     <Touchable onPress={() => runResultAction(action)} style={styles.touchTarget}>
       {pill}
@@ -42,15 +39,19 @@ function Note({ message, action }: ResultNote) {
 
 function buildStyles({ color, radius, size, spacing }: Theme) {
   return StyleSheet.create({
-    touchTarget: { height: size.touchTarget, justifyContent: 'center' },
+    touchTarget: { height: size.touchTarget, maxWidth: '100%', alignSelf: 'flex-start', justifyContent: 'center' },
+    passive: { pointerEvents: 'none' },
     pill: {
       height: NOTE_HEIGHT - spacing.tiny,
-      justifyContent: 'center',
+      flexDirection: 'row',
+      alignItems: 'center',
+      gap: spacing.tiny,
       paddingHorizontal: spacing.small + 2,
       borderRadius: radius.round,
       borderWidth: 1,
       borderColor: color.displayOutline,
       backgroundColor: color.displayControl,
     },
+    messages: { flexShrink: 1 },
   });
 }

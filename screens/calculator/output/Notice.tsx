@@ -10,6 +10,9 @@ import { useAnnouncement } from '@/components/use-announcement';
 import { useWindowClass } from '@/components/use-window-class';
 import type { Theme } from '@/constants/theme';
 
+/** The display cannot grow, and larger text would leave most of a message outside it. */
+const MAX_FONT_SCALE = 1.4;
+
 const TONE_ICONS = {
   error: { name: 'alert-circle', color: 'displayDanger' },
   timeout: { name: 'hourglass-outline', color: 'displayWarning' },
@@ -32,11 +35,15 @@ export function Notice({ tone, title, hint, shouldShake, onPress }: NoticeProps)
     <>
       <Icon {...TONE_ICONS[tone]} size={24} />
       <View style={styles.textColumn}>
-        <AppText variant={isCompact ? 'labelLarge' : 'titleSmall'} color="displayPrimary">
+        <AppText
+          variant={isCompact ? 'labelLarge' : 'titleSmall'}
+          color="displayPrimary"
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
+        >
           {title}
         </AppText>
         {hint !== undefined && (
-          <AppText variant="bodySmall" color="displaySecondary">
+          <AppText variant="bodySmall" color="displaySecondary" maxFontSizeMultiplier={MAX_FONT_SCALE}>
             {hint}
           </AppText>
         )}

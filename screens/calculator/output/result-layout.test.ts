@@ -23,3 +23,14 @@ it('gives a wide result the width above the pill', () => {
 it('shrinks no further than 18', () => {
   expect(computeResultLayout({ ...FRACTION, primary: { width: 90, height: 1 }, area: REGULAR_AREA }).fontSize).toBe(18);
 });
+
+it('keeps a fraction at 18 above a note in the compact area', () => {
+  expect(computeResultLayout({ ...FRACTION, notesHeight: 30, area: COMPACT_AREA }).fontSize).toBe(18);
+});
+
+it('shrinks a decimal that would not fit beside the result', () => {
+  const measurements = { primary: { width: 3.5, height: 1 }, secondaryWidth: 160, notesHeight: 30 };
+  const layout = computeResultLayout({ ...measurements, area: COMPACT_AREA });
+  expect(layout.isSecondaryBeside).toBe(true);
+  expect(layout.secondaryFontSize).toBeLessThan(18);
+});

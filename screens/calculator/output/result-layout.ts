@@ -17,6 +17,7 @@ export const VERTICAL_PADDING = 7;
 export const GLYPH_OVERHANG = 2;
 export const LINE_GAP = 12;
 const MAX_SINGLE_LINE_HEIGHT_EM = 1.5;
+const MAX_FRACTION_HEIGHT_EM = 2.5;
 
 interface ResultMeasurements {
   area: Size;
@@ -40,7 +41,7 @@ interface ResultLayout {
 export function computeResultLayout({ area, primary, secondaryWidth, notesHeight }: ResultMeasurements): ResultLayout {
   const isStacked = primary.height > MAX_SINGLE_LINE_HEIGHT_EM;
   const maxFontSize = isStacked ? 32 : 38;
-  const scaleBelow = Math.min(1, (area.width - PILL_WIDTH - 2 * GLYPH_OVERHANG) / secondaryWidth);
+  const minSizeForHeight = primary.height > MAX_FRACTION_HEIGHT_EM ? MIN_TALL_FONT_SIZE : MIN_WIDE_FONT_SIZE;
 
   function measureLayout(isSecondaryBeside: boolean, isFullWidth: boolean) {
     const heightBelow = notesHeight + (secondaryWidth > 0 && !isSecondaryBeside ? SECONDARY_HEIGHT : 0);
@@ -49,17 +50,19 @@ export function computeResultLayout({ area, primary, secondaryWidth, notesHeight
     const width = area.width - (isFullWidth ? 0 : PILL_WIDTH) - (isSecondaryBeside ? secondaryWidth + LINE_GAP : 0);
     const sizeForWidth = (width - 2 * GLYPH_OVERHANG) / primary.width;
     const sizeForHeight = (height - 2 * GLYPH_OVERHANG) / primary.height;
-    const minSizeForHeight = isStacked ? MIN_TALL_FONT_SIZE : MIN_WIDE_FONT_SIZE;
+    const fontSize = Math.min(
+      maxFontSize,
+      Math.max(sizeForWidth, MIN_WIDE_FONT_SIZE),
+      Math.max(sizeForHeight, minSizeForHeight),
+    );
+    const widthForSecondary = isSecondaryBeside
+      ? width + secondaryWidth - fontSize * primary.width
+      : area.width - PILL_WIDTH;
+    const secondaryScale = Math.min(1, (widthForSecondary - 2 * GLYPH_OVERHANG) / secondaryWidth);
     return {
       fittingSize: Math.min(maxFontSize, sizeForWidth, sizeForHeight),
-      fontSize: Math.min(
-        maxFontSize,
-        Math.max(sizeForWidth, MIN_WIDE_FONT_SIZE),
-        Math.max(sizeForHeight, minSizeForHeight),
-      ),
-      secondaryFontSize: isSecondaryBeside
-        ? SECONDARY_FONT_SIZE
-        : Math.max(MIN_SECONDARY_FONT_SIZE, scaleBelow * SECONDARY_FONT_SIZE),
+      fontSize,
+      secondaryFontSize: Math.max(MIN_SECONDARY_FONT_SIZE, secondaryScale * SECONDARY_FONT_SIZE),
       isSecondaryBeside,
       isFullWidth,
     };

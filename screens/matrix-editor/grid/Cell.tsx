@@ -1,5 +1,5 @@
 import { memo } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { describeValue, ValueView } from '@/components/ValueView';
 import { useThemedStyles } from '@/components/theme/use-theme';
@@ -29,6 +29,7 @@ export const Cell = memo(function Cell({
 }: CellProps) {
   const styles = useThemedStyles(buildStyles);
   const definitions = useDefinitionsStore((state) => state.definitions);
+  const { fontScale } = useWindowDimensions();
   const isEmpty = text.trim() === '';
   const shownText = isEmpty ? '0' : text;
   return (
@@ -45,7 +46,7 @@ export const Cell = memo(function Cell({
           definitions={definitions}
           size={20}
           maxWidth={width - 2 * CELL_GAP}
-          maxHeight={Math.min(34, height - 2 * CELL_GAP)}
+          maxHeight={Math.min(34 * fontScale, height - 2 * CELL_GAP)}
           color={shownText === '0' ? 'foregroundTertiary' : 'foregroundPrimary'}
         />
       </View>
