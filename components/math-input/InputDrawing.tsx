@@ -1,11 +1,12 @@
 import { memo } from 'react';
-import Svg, { G, Rect } from 'react-native-svg';
+import { G, Rect } from 'react-native-svg';
 
+import { convertToPathUnits, MathCanvas } from '@/components/MathCanvas';
 import { useTheme } from '@/components/theme/use-theme';
 import type { SourceSpan } from '@/engine/protocol';
 import type { GlyphShape, StopShape } from '@/lib/input-geometry/box';
 import type { InputGeometry } from '@/lib/input-geometry/geometry';
-import { type MathBox, PATH_UNITS_PER_EM } from '@/lib/typesetting/types';
+import type { MathBox } from '@/lib/typesetting/types';
 
 import { Glyph } from './Glyph';
 
@@ -39,30 +40,20 @@ export const InputDrawing = memo(function InputDrawing({
     errorSpan !== null && span !== null && span.start < errorSpan.end && errorSpan.start < span.end;
   const glyphs = geometry.glyphs.filter(isInRegion);
   const emptyBoxes = geometry.stopShapes.filter((shape) => shape.stop.kind === 'box' && isInRegion(shape));
-  const { x, y, width, height } = convertToPathUnits(region);
 
   return (
-    <Svg
-      width={region.width * size}
-      height={region.height * size}
-      viewBox={`${x} ${y} ${width} ${height}`}
-      style={{
-        position: 'absolute',
-        left: (region.x - geometry.bounds.x) * size,
-        top: (region.y - geometry.bounds.y) * size,
-      }}
-    >
+    <MathCanvas region={region} origin={geometry.bounds} size={size}>
       {glyphs.filter(isInError).map((glyph, index) => (
         <Rect
           key={index}
-          {...convertToPathUnits(getErrorMark(glyph))}
+          {...convertBoxToPathUnits(getErrorMark(glyph))}
           rx={ERROR_CORNER_RADIUS * glyph.scale}
           fill={color.displayDangerContainer}
         />
       ))}
       <G fill={color.displayPrimary}>
         {geometry.rules.filter(isInRegion).map((rule, index) => (
-          <Rect key={index} {...convertToPathUnits(rule)} />
+          <Rect key={index} {...convertBoxToPathUnits(rule)} />
         ))}
       </G>
       {glyphs.map((glyph, index) => (
@@ -79,13 +70,13 @@ export const InputDrawing = memo(function InputDrawing({
       {emptyBoxes.map((box, index) => (
         <Rect
           key={index}
-          {...convertToPathUnits(box)}
+          {...convertBoxToPathUnits(box)}
           {...(box === activeBox ? ACTIVE_BOX_SHAPE : EMPTY_BOX_SHAPE)}
           fill={color.displayCaret}
           stroke={box === activeBox ? color.displayCaret : color.displaySecondary}
         />
       ))}
-    </Svg>
+    </MathCanvas>
   );
 });
 
@@ -104,9 +95,7 @@ function getErrorMark({ x, y, width, height, scale }: GlyphShape): MathBox {
   return { x: x - padding, y: y + (height - markHeight) / 2, width: width + 2 * padding, height: markHeight };
 }
 
-function convertToPathUnits(box: MathBox): MathBox {
-  const [x, y, width, height] = [box.x, box.y, box.width, box.height].map((length) =>
-    Math.round(length * PATH_UNITS_PER_EM),
-  );
+function convertBoxToPathUnits(box: MathBox): MathBox {
+  const [x, y, width, height] = [box.x, box.y, box.width, box.height].map(convertToPathUnits);
   return { x, y, width, height };
 }

@@ -1,6 +1,7 @@
 import { useDeferredValue, useMemo, useState } from 'react';
-import { StyleSheet, TextInput, type TextInputSelectionChangeEvent, View } from 'react-native';
+import { StyleSheet, type TextInputSelectionChangeEvent, View } from 'react-native';
 
+import { AppTextInput } from '@/components/AppTextInput';
 import { MathView } from '@/components/MathView';
 import { useTheme, useThemedStyles } from '@/components/theme/use-theme';
 import { MAX_CONTROL_FONT_SCALE, type Theme } from '@/constants/theme';
@@ -38,7 +39,7 @@ export function PlainTextInput({ value: { text, cursor }, definitions, onCommand
 
   return (
     <View style={styles.container}>
-      <TextInput
+      <AppTextInput
         accessibilityLabel="Expression"
         value={text}
         selection={{ start: selectionStart, end: cursor }}
@@ -47,13 +48,9 @@ export function PlainTextInput({ value: { text, cursor }, definitions, onCommand
         onSubmitEditing={onSubmit}
         placeholder="Enter an expression"
         placeholderTextColor={theme.color.displaySecondary}
-        selectionColor={theme.color.displayCaret}
-        keyboardAppearance={theme.scheme}
+        caretColor="displayCaret"
         maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
         autoFocus
-        autoCapitalize="none"
-        autoComplete="off"
-        autoCorrect={false}
         spellCheck={false}
         smartInsertDelete={false}
         disableFullscreenUI
