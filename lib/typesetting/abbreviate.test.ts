@@ -23,3 +23,7 @@ it.each([
 ])('omits trailing terms and closes every group: $latex', ({ latex, expected }) => {
   expect(abbreviateLatex(latex, 3)).toBe(expected);
 });
+
+it('cuts a product that has no separator', () => {
+  expect(abbreviateLatex('x'.repeat(2000), 10)).toMatch(/^x{10,100}\\cdots $/);
+});

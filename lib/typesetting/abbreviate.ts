@@ -2,6 +2,8 @@ import { tokenizeLatex } from './latex-tokens';
 
 /** The digits that an abbreviated number keeps at each end. */
 const KEPT_DIGIT_COUNT = 12;
+/** How far a term can run past the limit before it is cut after one of its letters. */
+const MAX_EXCESS_GLYPH_COUNT = 50;
 /** Digits, optionally grouped with thin spaces. */
 const NUMBER_PATTERN = /\d+(?:\\,\d+)*/g;
 
@@ -32,7 +34,9 @@ function omitTrailingTerms(latex: string, maxGlyphCount: number): string {
     previousDepth = depth;
     if (depth >= omittedDepth) continue;
 
-    const dots = glyphCount > maxGlyphCount && !result.endsWith('{') ? getDotsAfter(token) : '';
+    const excessCount = glyphCount - maxGlyphCount;
+    let dots = excessCount > 0 && !result.endsWith('{') ? getDotsAfter(token) : '';
+    if (excessCount > MAX_EXCESS_GLYPH_COUNT && depth === 0 && /^[a-z]$/i.test(token)) dots = '\\cdots ';
     omittedDepth = dots === '' ? Infinity : depth;
     result += token + dots;
   }

@@ -25,6 +25,13 @@ it.each([
   expect(Math.round(math.width * size)).toBeLessThanOrEqual(178);
 });
 
+it.each([false, true])("keeps a drawing within Android's bitmap limit at pixel ratio 4: wrap %s", (wrap) => {
+  const latex = `${String.raw`\dfrac{1}{1+`.repeat(90)}x${'}'.repeat(90)}`;
+  const { math, size } = fitLatex(latex, { ...OPTIONS, wrap, maxWidth: 300 });
+  const pixelCount = math.width * math.height * (4 * size) ** 2;
+  expect(4 * pixelCount).toBeLessThan(100_000_000);
+});
+
 it('moves a matrix to its own line, without breaking its cells', () => {
   const matrixLatex = String.raw`\begin{bmatrix}{a+b+c}&{d+e+f}\end{bmatrix}`;
   const latex = String.raw`\text{gives}\allowbreak ${matrixLatex}`;

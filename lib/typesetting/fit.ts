@@ -6,6 +6,8 @@ import type { TypesetMath } from './types';
 const MAX_GLYPH_COUNT = { singleLine: 400, wrapped: 800 };
 /** MathJax does not count the space at a line break, so a line can be slightly too wide. Shrinking avoids scrolling. */
 const MIN_WRAPPED_SCALE = 0.9;
+/** In square points. Android throws on a bitmap over 100 MB, and a square point takes up to 64 bytes. */
+const MAX_DRAWING_AREA = 1_000_000;
 const BREAK_BEFORE_MATRIX_PATTERN = /\\allowbreak(?=(?:[\s{]|\\changed|\\left\[)*\\begin)/g;
 
 interface FitOptions {
@@ -28,7 +30,7 @@ export function fitLatex(latex: string, { size, minSize, bold, wrap, maxWidth, m
   const source = abbreviateLatex(latex, wrap ? MAX_GLYPH_COUNT.wrapped : MAX_GLYPH_COUNT.singleLine);
   const math = typesetLatex(source, { bold });
   const fittedSize = Math.min(size, Math.max(minSize, Math.min(maxWidth / math.width, maxHeight / math.height)));
-  if (!wrap || fittedSize <= maxWidth / math.width) return { math, size: fittedSize };
+  if (!wrap || fittedSize <= maxWidth / math.width) return limitDrawingArea(math, fittedSize);
   const wrapOptions = { bold, maxWidthEm: maxWidth / fittedSize };
   const lines = breakBetweenPhrases(source, wrapOptions);
   // Automatic breaks would also fall inside the cells of a matrix, so a matrix starts a line of its own instead.
@@ -36,5 +38,9 @@ export function fitLatex(latex: string, { size, minSize, bold, wrap, maxWidth, m
     ? typesetLatex(lines.replace(BREAK_BEFORE_MATRIX_PATTERN, '\\break'), { bold })
     : typesetLatex(lines, wrapOptions);
   const wrappedSize = Math.min(fittedSize, maxWidth / wrappedMath.width);
-  return { math: wrappedMath, size: Math.max(wrappedSize, fittedSize * MIN_WRAPPED_SCALE) };
+  return limitDrawingArea(wrappedMath, Math.max(wrappedSize, fittedSize * MIN_WRAPPED_SCALE));
+}
+
+function limitDrawingArea(math: TypesetMath, size: number): FittedMath {
+  return { math, size: Math.min(size, Math.sqrt(MAX_DRAWING_AREA / (math.width * math.height))) };
 }

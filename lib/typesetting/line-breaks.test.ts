@@ -12,6 +12,11 @@ it('keeps as many phrases on a line as fit', () => {
   expect(breakBetweenPhrases(latex, OPTIONS)).toBe(String.raw`1111, 2222,\break 3333, 4444`);
 });
 
+it('starts each alternative on a new line', () => {
+  const latex = String.raw`1\text{ or }\allowbreak 2,\allowbreak 3`;
+  expect(breakBetweenPhrases(latex, OPTIONS)).toBe(String.raw`1\text{ or }\break 2, 3`);
+});
+
 it('adds no empty line after a phrase that is too wide', () => {
   expect(breakBetweenPhrases(String.raw`11111111+22222222\allowbreak `, OPTIONS)).toBe('11111111+22222222');
 });

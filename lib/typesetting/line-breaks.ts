@@ -3,6 +3,7 @@ import { typesetLatex } from './typeset';
 import type { TypesetOptions } from './types';
 
 const TRAILING_SPACE_PATTERN = /(?:\\[,; ]| )+$/;
+const ALTERNATIVE_END = '\\text{ or }';
 
 /**
  * Forces a line break before each phrase that does not fit on the current line. Phrases are separated by `\allowbreak`
@@ -20,6 +21,8 @@ export function breakBetweenPhrases(latex: string, { bold, maxWidthEm }: Require
     }
     lines[lines.length - 1] += phrase;
     lineWidthEm += measureWidth(content) + measureWidth(phrase.slice(content.length));
+    // Each alternative starts a line, which keeps the unknowns of a system's solution together.
+    if (content.endsWith(ALTERNATIVE_END)) lineWidthEm = Infinity;
   }
   return lines.map(trimTrailingSpace).join('\\break');
 }
