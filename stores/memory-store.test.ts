@@ -2,7 +2,7 @@ import { evaluateInput } from '@/test/engine-helpers';
 import { createFakeStorage } from '@/test/fakes/storage';
 import { loadTestStores, waitForWrites } from '@/test/store-helpers';
 
-const engine = { evaluate: async (input, options) => evaluateInput(input, options), prepareForInput() {} };
+const engine = { evaluate: async (input, options) => evaluateInput(input, options) };
 
 function createValue(text, angleMode = 'RAD') {
   return { text, angleMode };

@@ -20,7 +20,6 @@ export function createInProcessEngine(): Engine {
 
   postMessage({ type: 'start', casSource });
   return {
-    prepareForInput() {},
     evaluate: (input, options) =>
       new Promise((resolve) => {
         handleReply = (message) => message.type === 'result' && resolve(message.result);

@@ -6,7 +6,6 @@ import type { Engine } from './types';
 export const START_TIMEOUT_MS = 20_000;
 /** The page enforces budgets and its thread is never busy, so a page that does not answer a ping is dead. */
 export const PING_TIMEOUT_MS = 3000;
-const PLAIN_ARITHMETIC_PATTERN = /^(?:[\d\s.,+\-−*×·/÷^()%]|Ans)*$/;
 
 /** The view that runs the engine page. */
 export interface PageConnection {
@@ -51,10 +50,6 @@ export class EngineClient implements Engine {
       else if (this.status === 'starting' && this.timer === undefined) this.waitForStart();
       this.sendNextRequest();
     });
-  }
-
-  prepareForInput(input: string): void {
-    if (this.status === 'ready' && !PLAIN_ARITHMETIC_PATTERN.test(input)) this.page.postMessage({ type: 'loadCas' });
   }
 
   handlePageLoad(): void {
@@ -118,7 +113,6 @@ export class EngineClient implements Engine {
     this.lastRequestId += 1;
     request.requestId = this.lastRequestId;
     this.setTimer(options.budgetMs + PING_TIMEOUT_MS, () => this.pingPage());
-    this.prepareForInput(input);
     this.page.postMessage({ type: 'evaluate', requestId: request.requestId, input, options });
   }
 

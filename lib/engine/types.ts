@@ -8,8 +8,6 @@ export interface Engine {
    * `timeout`, and aborting `signal` resolves at once with status `idle`.
    */
   evaluate(input: string, options: EvaluateOptions, signal?: AbortSignal): Promise<EvalResult>;
-  /** Starts loading the CAS if `input` is more than plain arithmetic. Cheap enough to call on every keystroke. */
-  prepareForInput(input: string): void;
 }
 
 export interface EnginePageHandle {

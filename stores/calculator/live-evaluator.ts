@@ -59,7 +59,6 @@ export function createLiveEvaluator({ engine, getRequest, onChange }: LiveEvalua
     scheduleEvaluation(): void {
       const request = getRequest();
       if (resetEvaluation(request, true).result.status === 'idle') return;
-      engine.prepareForInput(request.input);
       debounceTimer = setTimeout(() => void runEvaluation(request, true), DEBOUNCE_MS);
     },
 

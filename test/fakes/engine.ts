@@ -38,7 +38,6 @@ export function createFakeEngine({ results, delayMs = 0, shouldThrow = false }: 
 
   return {
     requests,
-    prepareForInput() {},
     evaluate(input, options, signal) {
       requests.push({ input, options });
       const result = getResult(input, options.budgetMs);
