@@ -3,18 +3,17 @@ import { Worker } from 'node:worker_threads';
 import { type WorkerHandle, type WorkerListeners, WorkerSupervisor } from '@/engine/worker/supervisor';
 import { EngineClient } from '@/lib/engine/client';
 import type { Engine } from '@/lib/engine/types';
-import { bundleEngine, type EngineSources } from '@/scripts/bundle-engine';
+import { bundleEngine } from '@/scripts/bundle-engine';
+
+import { CAS_INPUT } from './engine-inputs';
 
 const MAX_HEAP_SIZE_MB = 512;
-const WARM_UP_INPUTS = ['factor(x^3-7x+6)', 'x^2-2x-1=0', 'integrate(x*cos(x),x,0,1)', 'lim(tan(x)/x,x,0)'];
+const WARM_UP_INPUTS = [CAS_INPUT, 'x^2-2x-1=0', 'integrate(x*cos(x),x,0,1)', 'lim(tan(x)/x,x,0)'];
 
-function createThread(
-  { workerSource, casSource }: EngineSources,
-  { onMessage, onError }: WorkerListeners,
-): WorkerHandle {
+function createThread(workerSource: string, { onMessage, onError }: WorkerListeners): WorkerHandle {
   // A thread's parent port has the part of a Web Worker's `self` that the engine uses.
   const source = `((self) => {${workerSource}})(require('node:worker_threads').parentPort)`;
-  const thread: WorkerHandle = new Worker(source, {
+  return new Worker(source, {
     eval: true,
     execArgv: [],
     resourceLimits: { maxOldGenerationSizeMb: MAX_HEAP_SIZE_MB },
@@ -24,13 +23,11 @@ function createThread(
       console.error(String(error));
       onError();
     });
-  thread.postMessage({ type: 'start', casSource });
-  return thread;
 }
 
 /** Runs the app's engine bundle in a Node worker thread. The thread keeps the process alive. */
 export async function createThreadEngine(): Promise<Engine> {
-  const sources = await bundleEngine();
+  const { workerSource, casSource } = await bundleEngine();
   let supervisor: WorkerSupervisor;
   const client = new EngineClient({
     postMessage: (message) => supervisor.handleMessage(message),
@@ -39,7 +36,8 @@ export async function createThreadEngine(): Promise<Engine> {
 
   function startSupervisor(): void {
     supervisor = new WorkerSupervisor({
-      createWorker: (listeners) => createThread(sources, listeners),
+      createWorker: (listeners) => createThread(workerSource, listeners),
+      readCasSource: async () => casSource,
       onMessage: (message) => client.handlePageMessage(message),
     });
     client.handlePageLoad();

@@ -18,8 +18,8 @@ export async function bundleScript(entryPoint: string, options: BuildOptions = {
   return outputFiles[0].text;
 }
 
-/** The CAS is a separate script, so that plain arithmetic does not wait for it to be parsed. */
-export interface EngineSources {
+/** The CAS is a separate script, so that an input that does not use it does not wait for it to be parsed. */
+interface EngineSources {
   workerSource: string;
   casSource: string;
 }

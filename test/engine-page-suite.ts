@@ -1,7 +1,6 @@
 import { pathToFileURL } from 'node:url';
 
-/** 729 million terms with no closed form, which outlast any budget. */
-export const NON_TERMINATING_INPUT = 'sum(sum(sum(gcd(a,b+k),a,1,900),b,1,900),k,1,900)';
+import { CAS_INPUT, NON_TERMINATING_INPUT } from '@/dev/engine-inputs';
 
 /** Runs in the page. Dispatches each request as the Android WebView does, and resolves to the last one's result. */
 function sendRequests(requests) {
@@ -32,6 +31,7 @@ export function testEnginePage(openPage) {
     { input: '1/3+1/6', expected: { exact: '1/2', approx: '0.5' } },
     { input: 'sqrt(8)', expected: { exact: '2*sqrt(2)', approx: '2.828427125' } },
     { input: 'x^2-5x+6=0', expected: { solutions: ['2', '3'] } },
+    { input: CAS_INPUT, expected: { exact: expect.stringContaining('(x+3*y)') } },
     { input: '∫(x^2,x,0,3)', expected: { exact: '9' } },
     { input: 'lim(sin(x)/x,x,0)', expected: { exact: '1' } },
     { input: 'inverse([[1,2],[3,4]])', expected: { exact: '[[-2,1],[3/2,-1/2]]' } },

@@ -15,13 +15,16 @@ interface ResultMessage {
   result: EvalResult;
 }
 
-/** The page answers `ping` with `ready`. */
-export type MessageToPage = EvaluateRequest | { type: 'loadCas' } | { type: 'ping' };
+/** The page sends `ready` when its script runs, and in answer to `ping`. */
+export type MessageToPage = EvaluateRequest | { type: 'ping' };
 export type MessageFromPage = ResultMessage | { type: 'ready' } | { type: 'startFailed' };
 
-/** The worker sends `ready` after `start`. It sends `loading` and then `ready` around a load of the CAS. */
-export type MessageToWorker = EvaluateRequest | { type: 'loadCas' } | { type: 'start'; casSource: string };
-export type MessageFromWorker = ResultMessage | { type: 'ready' } | { type: 'loading' };
+/**
+ * The worker sends `ready` when it starts and after `loadCas`. Before `loadCas`, it answers a request that uses the CAS
+ * with `casNeeded`.
+ */
+export type MessageToWorker = EvaluateRequest | { type: 'loadCas'; casSource: string };
+export type MessageFromWorker = ResultMessage | { type: 'ready' } | { type: 'casNeeded' };
 
 /** The variable to which the CAS script assigns its exports. */
 export const CAS_SCRIPT_VARIABLE = 'casScript';

@@ -4,6 +4,7 @@ import { CRASH_RESULT } from './messages';
 import { LOAD_TIMEOUT_MS, MIN_RUN_TIME_MS, WorkerSupervisor } from './supervisor';
 
 const BUDGET_MS = 2000;
+const CAS_SOURCE = 'var casScript';
 
 function createRequest(requestId) {
   return { type: 'evaluate', requestId, input: '1', options: { angleMode: 'RAD', precision: 10, budgetMs: BUDGET_MS } };
@@ -17,6 +18,7 @@ function startSupervisor({ isReady = true } = {}) {
       workers.push({ ...listeners, postMessage: vi.fn(), terminate: vi.fn() });
       return workers.at(-1);
     },
+    readCasSource: async () => CAS_SOURCE,
     onMessage: (message) => replies.push(message),
   });
   if (isReady) workers[0].onMessage({ type: 'ready' });
@@ -54,19 +56,40 @@ it("does not count the worker's start against the budget", () => {
 it('does not count a CAS load during a request against the budget', () => {
   const { supervisor, workers, replies } = startSupervisor();
   supervisor.handleMessage(createRequest(1));
-  workers[0].onMessage({ type: 'loading' });
+  workers[0].onMessage({ type: 'casNeeded' });
   vi.advanceTimersByTime(BUDGET_MS);
   workers[0].onMessage({ type: 'ready' });
   vi.advanceTimersByTime(BUDGET_MS - 1);
   expect(replies).toEqual([]);
 });
 
-it('asks each worker to load the CAS once', () => {
+it('loads the CAS for a request that needs it, and sends the request again', async () => {
   const { supervisor, workers } = startSupervisor();
-  supervisor.handleMessage({ type: 'loadCas' });
+  supervisor.handleMessage(createRequest(1));
+  workers[0].onMessage({ type: 'casNeeded' });
+  await vi.advanceTimersByTimeAsync(0);
   workers[0].onMessage({ type: 'ready' });
-  supervisor.handleMessage({ type: 'loadCas' });
-  expect(workers[0].postMessage).toHaveBeenCalledExactlyOnceWith({ type: 'loadCas' });
+  const expectedMessages = [createRequest(1), { type: 'loadCas', casSource: CAS_SOURCE }, createRequest(1)];
+  expect(workers[0].postMessage.mock.calls.flat()).toEqual(expectedMessages);
+});
+
+it('does not load the CAS for a superseded request', async () => {
+  const { supervisor, workers } = startSupervisor();
+  supervisor.handleMessage(createRequest(1));
+  supervisor.handleMessage(createRequest(2));
+  workers[0].onMessage({ type: 'casNeeded' });
+  await vi.advanceTimersByTimeAsync(0);
+  expect(workers[0].postMessage.mock.calls.flat()).toEqual([createRequest(1), createRequest(2)]);
+});
+
+it('finishes a CAS load before the request that supersedes the one that needed it', async () => {
+  const { supervisor, workers } = startSupervisor();
+  supervisor.handleMessage(createRequest(1));
+  workers[0].onMessage({ type: 'casNeeded' });
+  supervisor.handleMessage(createRequest(2));
+  await vi.advanceTimersByTimeAsync(BUDGET_MS);
+  workers[0].onMessage({ type: 'ready' });
+  expect(workers[0].postMessage).toHaveBeenLastCalledWith(createRequest(2));
 });
 
 it('runs the next request in a new worker when the old one stays busy', () => {

@@ -10,7 +10,7 @@ import {
 } from './messages';
 
 export const LOAD_TIMEOUT_MS = 30_000;
-/** Most requests finish within this time, which is shorter than a restart followed by a CAS load. */
+/** Most requests finish within this time, and a restart discards the compiled code and the loaded CAS. */
 export const MIN_RUN_TIME_MS = 250;
 
 export interface WorkerHandle {
@@ -24,8 +24,8 @@ export interface WorkerListeners {
 }
 
 interface SupervisorOptions {
-  /** Creates a worker and sends it the `start` message. */
   createWorker(listeners: WorkerListeners): WorkerHandle;
+  readCasSource(): Promise<string>;
   onMessage(message: MessageFromPage): void;
 }
 
@@ -34,10 +34,9 @@ export class WorkerSupervisor {
   private worker: WorkerHandle | null = null;
   /** True while the worker starts or loads the CAS. That time does not count against a budget. */
   private isLoading = true;
-  private casStatus: 'unneeded' | 'needed' | 'requested' = 'unneeded';
   private runningRequest: EvaluateRequest | null = null;
   private nextRequest: EvaluateRequest | null = null;
-  private runStartTime: number | null = null;
+  private runStartTime = 0;
   private timer: ReturnType<typeof setTimeout> | undefined;
 
   constructor(private readonly options: SupervisorOptions) {
@@ -47,11 +46,8 @@ export class WorkerSupervisor {
   handleMessage(message: MessageToPage): void {
     if (message.type === 'ping') {
       this.options.onMessage({ type: this.worker === null ? 'startFailed' : 'ready' });
-    } else if (message.type === 'evaluate') {
+    } else {
       this.nextRequest = message;
-      this.scheduleWork();
-    } else if (this.casStatus === 'unneeded') {
-      this.casStatus = 'needed';
       this.scheduleWork();
     }
   }
@@ -75,12 +71,11 @@ export class WorkerSupervisor {
     clearTimeout(this.timer);
     this.worker?.terminate();
     this.worker = null;
-    this.casStatus = 'unneeded';
     this.runningRequest = null;
   }
 
   private handleWorkerMessage(message: MessageFromWorker): void {
-    if (message.type === 'loading') return this.waitForLoad();
+    if (message.type === 'casNeeded') return this.retryWithCas();
     this.isLoading = false;
     if (message.type === 'result') this.runningRequest = null;
     this.scheduleWork();
@@ -97,28 +92,29 @@ export class WorkerSupervisor {
     if (this.isLoading) return;
     clearTimeout(this.timer);
     if (this.runningRequest === null) {
-      if (this.casStatus === 'needed') return this.requestCasLoad();
       if (this.nextRequest === null) return;
       this.runningRequest = this.nextRequest;
       this.nextRequest = null;
-      this.runStartTime = null;
+      this.runStartTime = performance.now();
       this.worker?.postMessage(this.runningRequest);
     }
-    this.runStartTime ??= performance.now();
     const timeLimitMs = this.nextRequest === null ? this.runningRequest.options.budgetMs : MIN_RUN_TIME_MS;
     const remainingMs = this.runStartTime + timeLimitMs - performance.now();
     this.timer = setTimeout(() => this.abortRunningRequest(TIMEOUT_RESULT), Math.max(0, remainingMs));
   }
 
-  private requestCasLoad(): void {
-    this.casStatus = 'requested';
+  /** Loads the CAS and runs the running request again, unless it is superseded. */
+  private retryWithCas(): void {
+    const { worker, runningRequest } = this;
+    this.runningRequest = null;
+    if (this.nextRequest !== null) return this.scheduleWork();
+    this.nextRequest = runningRequest;
     this.waitForLoad();
-    this.worker?.postMessage({ type: 'loadCas' });
+    void this.options.readCasSource().then((casSource) => worker?.postMessage({ type: 'loadCas', casSource }));
   }
 
   private waitForLoad(): void {
     this.isLoading = true;
-    this.runStartTime = null;
     clearTimeout(this.timer);
     this.timer = setTimeout(() => this.reportStartFailure(), LOAD_TIMEOUT_MS);
   }

@@ -2,7 +2,7 @@
 import { type CasScript, runWithCas, setCasLoader } from '@/engine/cas/library';
 import { evaluate } from '@/engine/evaluate';
 
-import { CAS_SCRIPT_VARIABLE, type MessageFromWorker, type MessageToWorker } from './messages';
+import { CAS_SCRIPT_VARIABLE, type EvaluateRequest, type MessageFromWorker, type MessageToWorker } from './messages';
 
 function postReply(message: MessageFromWorker): void {
   self.postMessage(message);
@@ -16,29 +16,30 @@ function runCasScript(casSource: string): CasScript {
   return new Function(`${casSource};return ${CAS_SCRIPT_VARIABLE}`)();
 }
 
-let isLoading = false;
+function loadCas(casSource: string): void {
+  const script = runCasScript(casSource);
+  setCasLoader(() => script);
+  // The first call constructs the library's engine, which must not count against a request's budget.
+  runWithCas(() => undefined);
+}
 
-/** Runs `load` between `loading` and `ready` messages, so that the supervisor does not time it or interrupt it. */
-function announceLoad<Result>(load: () => Result): Result {
-  if (isLoading) return load();
-  isLoading = true;
-  postReply({ type: 'loading' });
-  const result = load();
-  isLoading = false;
-  postReply({ type: 'ready' });
-  return result;
+let isCasNeeded = false;
+
+setCasLoader(() => {
+  isCasNeeded = true;
+  throw new Error('The CAS is used before the loadCas message');
+});
+
+function answerRequest({ requestId, input, options }: EvaluateRequest): MessageFromWorker {
+  isCasNeeded = false;
+  const result = evaluate(input, options);
+  return isCasNeeded ? { type: 'casNeeded' } : { type: 'result', requestId, result };
 }
 
 self.addEventListener('message', ({ data: message }: MessageEvent<MessageToWorker>) => {
-  switch (message.type) {
-    case 'start':
-      setCasLoader(() => announceLoad(() => runCasScript(message.casSource)));
-      return postReply({ type: 'ready' });
-    case 'loadCas':
-      return announceLoad(() => runWithCas(() => undefined));
-    case 'evaluate': {
-      const { requestId, input, options } = message;
-      return postReply({ type: 'result', requestId, result: evaluate(input, options) });
-    }
-  }
+  if (message.type === 'evaluate') return postReply(answerRequest(message));
+  loadCas(message.casSource);
+  postReply({ type: 'ready' });
 });
+
+postReply({ type: 'ready' });

@@ -1,6 +1,6 @@
 import { pressControls, typeInput } from '@/dev/browser/actions';
+import { NON_TERMINATING_INPUT } from '@/dev/engine-inputs';
 
-import { NON_TERMINATING_INPUT } from '../engine-page-suite';
 import { openApp } from './open-app';
 import { readResultLabel } from './page-queries';
 
