@@ -7,14 +7,13 @@ import type { Expression, RelationNode } from '@/engine/expression/types';
 import { findIsolatedBreakpoints } from '@/engine/solve/breakpoints';
 import { createOriginalProblem, findRejection } from '@/engine/solve/check';
 import { arrangeForDisplay } from '@/engine/solve/display';
+import { buildFamilyValue, type Family, getMember, listIntegers, readFamily } from '@/engine/solve/families/family';
+import { mergeFamilies } from '@/engine/solve/families/merge';
+import { findPeriod, listCallPeriods } from '@/engine/solve/families/period';
+import { type FamilyExtent, restrictFamily } from '@/engine/solve/families/restrict';
 import { joinWithCommas } from '@/engine/solve/steps';
 import { findRationalRatio } from '@/engine/solve/trigonometry/angles';
 import type { SolveContext } from '@/engine/solve/types';
-
-import { buildFamilyValue, type Family, getMember, listIntegers, readFamily } from './family';
-import { mergeFamilies } from './merge';
-import { findPeriod, listCallPeriods } from './period';
-import { type FamilyExtent, restrictFamily } from './restrict';
 
 const MAX_SPLIT_COUNT = 200;
 const NON_EMPTY_EXTENTS: readonly FamilyExtent[] = ['finite', 'bothTails', 'upperTail', 'lowerTail'];

@@ -2,8 +2,7 @@
 import { UnsolvedError } from '@/engine/derivation/errors';
 import { createNumber, createRelation, createSymbol } from '@/engine/expression/create';
 import type { Expression, RelationNode, RelationOperator } from '@/engine/expression/types';
-
-import { findNearestIndex, getMember, listIntegers, readFamily } from './family';
+import { findNearestIndex, getMember, listIntegers, readFamily } from '@/engine/solve/families/family';
 
 const CENTRAL_INDEXES = listIntegers(-8, 8);
 /** A family that is not linear has no computable boundaries, so these indexes check that its tails stay as they are. */

@@ -23,16 +23,6 @@ import {
 } from '@/engine/solve/check';
 import { requireSolved } from '@/engine/solve/context';
 import { findCandidates } from '@/engine/solve/find-candidates';
-import { normalizeSides } from '@/engine/solve/prepare';
-import { listCandidatePoints } from '@/engine/solve/real-zeros';
-import { applyToRelation, createAssignmentLine, SATISFYING_SIGNS, subtractSides } from '@/engine/solve/relations';
-import { appendRewrite, continueRewriting, listValuesAsLine, startRewriting } from '@/engine/solve/steps';
-import { factorLeftSide } from '@/engine/solve/strategies/factor';
-import { hasVariableInDenominator } from '@/engine/solve/strategies/rational';
-import type { SolveContext } from '@/engine/solve/types';
-import { compareReals } from '@/engine/solve/values';
-import { SOLVE_WORDS } from '@/engine/wording/solve';
-
 import {
   chooseTestPoint,
   convertIntervalsToLine,
@@ -42,7 +32,16 @@ import {
   joinAdjacentIntervals,
   partitionAtPoints,
   REAL_LINE,
-} from './intervals';
+} from '@/engine/solve/inequality/intervals';
+import { normalizeSides } from '@/engine/solve/prepare';
+import { listCandidatePoints } from '@/engine/solve/real-zeros';
+import { applyToRelation, createAssignmentLine, SATISFYING_SIGNS, subtractSides } from '@/engine/solve/relations';
+import { appendRewrite, continueRewriting, listValuesAsLine, startRewriting } from '@/engine/solve/steps';
+import { factorLeftSide } from '@/engine/solve/strategies/factor';
+import { hasVariableInDenominator } from '@/engine/solve/strategies/rational';
+import type { SolveContext } from '@/engine/solve/types';
+import { compareReals } from '@/engine/solve/values';
+import { SOLVE_WORDS } from '@/engine/wording/solve';
 
 function hasUnlistedJumps(node: Expression, variable: string): boolean {
   if (!containsVariable(node, variable)) return false;

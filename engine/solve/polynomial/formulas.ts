@@ -6,6 +6,10 @@ import { createEquation, createList, createNumber, createSymbol, ZERO } from '@/
 import { containsConstant, containsKind, getTerms } from '@/engine/expression/inspect';
 import type { Expression } from '@/engine/expression/types';
 import { compareSolutionValues } from '@/engine/solve/ordering';
+import { applyCubicFormula } from '@/engine/solve/polynomial/cubic';
+import { approximatePolynomialRoots } from '@/engine/solve/polynomial/numeric-roots';
+import { applyQuadraticFormula } from '@/engine/solve/polynomial/quadratic';
+import { applyQuarticFormula } from '@/engine/solve/polynomial/quartic';
 import { mapSides } from '@/engine/solve/relations';
 import { recognizeRoot } from '@/engine/solve/search/resolve-region';
 import {
@@ -18,11 +22,6 @@ import {
 } from '@/engine/solve/steps';
 import type { EquationProblem, Reduction, SolveContext } from '@/engine/solve/types';
 import { isIdenticallyZero, listAssumptions } from '@/engine/solve/values';
-
-import { applyCubicFormula } from './cubic';
-import { approximatePolynomialRoots } from './numeric-roots';
-import { applyQuadraticFormula } from './quadratic';
-import { applyQuarticFormula } from './quartic';
 
 function applyFormulaOfDegree(coefficients: readonly Expression[], context: SolveContext): Reduction | null {
   const degree = coefficients.length - 1;

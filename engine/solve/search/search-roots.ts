@@ -15,16 +15,15 @@ import { buildFamilyValue } from '@/engine/solve/families/family';
 import { mergeFamilies } from '@/engine/solve/families/merge';
 import { findPeriod } from '@/engine/solve/families/period';
 import { REAL_LINE } from '@/engine/solve/inequality/intervals';
+import { isolateRoots, joinUndecidedRegions, type RootRegion } from '@/engine/solve/search/isolate-roots';
+import type { RealFunction } from '@/engine/solve/search/refine-root';
+import { resolveRegion } from '@/engine/solve/search/resolve-region';
+import { createSignProver, isProvenRootFree, type SignProver } from '@/engine/solve/search/sign-prover';
 import { joinWithCommas, listValuesAsLine } from '@/engine/solve/steps';
 import { divideByTerm } from '@/engine/solve/strategies/exponential';
 import { hasVariableInDenominator, multiplyByCommonDenominator } from '@/engine/solve/strategies/rational';
 import type { Bounds, Candidates, EquationProblem } from '@/engine/solve/types';
 import { sortDistinctReals } from '@/engine/solve/values';
-
-import { isolateRoots, joinUndecidedRegions, type RootRegion } from './isolate-roots';
-import type { RealFunction } from './refine-root';
-import { resolveRegion } from './resolve-region';
-import { createSignProver, isProvenRootFree, type SignProver } from './sign-prover';
 
 const SEARCH_RADII = [1, 10, 100, 1e3, 1e6, 1e12, 1e30, 1e100, 1e300];
 const MAX_ROOT_COUNT = 100;

@@ -4,9 +4,8 @@ import { addExpressions, multiplyExpressions, raiseToPower } from '@/engine/expr
 import { containsNode } from '@/engine/expression/traverse';
 import type { Expression } from '@/engine/expression/types';
 import { reduceToEquation } from '@/engine/solve/steps';
+import { isRadicalIn } from '@/engine/solve/strategies/radical';
 import type { EquationProblem, Reduction } from '@/engine/solve/types';
-
-import { isRadicalIn } from './radical';
 
 const THREE = createNumber(3);
 

@@ -25,12 +25,11 @@ import {
   reduceToValues,
   startRewriting,
 } from '@/engine/solve/steps';
+import { invertFactorial } from '@/engine/solve/strategies/counting';
 import { isCircularCall, QUARTER_TURN } from '@/engine/solve/trigonometry/angles';
 import { invertCircularFunction } from '@/engine/solve/trigonometry/general-solution';
 import type { Reduction, SolveContext } from '@/engine/solve/types';
 import { decideSign, listAssumptions, simplifyValue } from '@/engine/solve/values';
-
-import { invertFactorial } from './counting';
 
 type RangeCondition = readonly [operator: RelationOperator, bound: Expression];
 

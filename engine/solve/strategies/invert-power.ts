@@ -34,13 +34,12 @@ import {
   reduceToValues,
   startRewriting,
 } from '@/engine/solve/steps';
+import { equateExponents } from '@/engine/solve/strategies/exponential';
+import { chooseRaisingRule } from '@/engine/solve/strategies/radical';
 import { findRationalRatio } from '@/engine/solve/trigonometry/angles';
 import type { Reduction, SolveContext } from '@/engine/solve/types';
 import { decideSign, listAssumptions, simplifyValue } from '@/engine/solve/values';
 import type { RuleId } from '@/engine/wording';
-
-import { equateExponents } from './exponential';
-import { chooseRaisingRule } from './radical';
 
 const MAX_ROOT_COUNT = 120n;
 

@@ -11,9 +11,8 @@ import type { Expression, RelationNode } from '@/engine/expression/types';
 import { containsVariable, findUnusedName } from '@/engine/expression/variables';
 import { createAssignmentLine, mapSides, subtractSides } from '@/engine/solve/relations';
 import { appendRewrite, prependSteps, startRewriting } from '@/engine/solve/steps';
+import { writeWithSmallestBases } from '@/engine/solve/strategies/exponential';
 import type { EquationProblem, Reduction } from '@/engine/solve/types';
-
-import { writeWithSmallestBases } from './exponential';
 
 export function chooseSubstitutionName({ equation }: EquationProblem): string {
   return findUnusedName(equation, ['u', 'v', 'w']);

@@ -6,8 +6,7 @@ import { checkFamilies } from '@/engine/solve/families/check-families';
 import { findPeriod } from '@/engine/solve/families/period';
 import { findCandidates } from '@/engine/solve/find-candidates';
 import { listValuesAsLine } from '@/engine/solve/steps';
-
-import type { SystemProblem, SystemReduction } from './types';
+import type { SystemProblem, SystemReduction } from '@/engine/solve/system/types';
 
 /** Solves equations in one unknown with a common period, by checking the families of the first in the others. */
 export function intersectFamilies({ equations, context }: SystemProblem): SystemReduction | null {

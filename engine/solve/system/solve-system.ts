@@ -16,12 +16,11 @@ import { areEqualValues, compareSolutionValues } from '@/engine/solve/ordering';
 import { normalizeSides } from '@/engine/solve/prepare';
 import { applyAssignment, applyToRelation, mapSides } from '@/engine/solve/relations';
 import { appendRewrite, startRewriting } from '@/engine/solve/steps';
+import { solveByRowReduction } from '@/engine/solve/system/linear-system';
+import { findSystemCandidates } from '@/engine/solve/system/system-candidates';
+import { listSolutionsAsLine } from '@/engine/solve/system/system-steps';
 import type { CandidateSolution, SolveContext } from '@/engine/solve/types';
 import type { RuleId } from '@/engine/wording';
-
-import { solveByRowReduction } from './linear-system';
-import { findSystemCandidates } from './system-candidates';
-import { listSolutionsAsLine } from './system-steps';
 
 /** The line of a step with one of these rules has the value of every unknown. */
 const CLOSING_RULES: readonly RuleId[] = ['solveReadSolution', 'solveReadDependentSolution', 'solveSubstituteInto'];

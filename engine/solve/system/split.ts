@@ -7,9 +7,8 @@ import { getFactors } from '@/engine/expression/inspect';
 import { subtractSides } from '@/engine/solve/relations';
 import { appendRewrite, startRewriting } from '@/engine/solve/steps';
 import { hasVariableInDenominator, multiplyByCommonDenominator } from '@/engine/solve/strategies/rational';
-
-import { listContainedUnknowns } from './system-steps';
-import type { SystemProblem, SystemReduction } from './types';
+import { listContainedUnknowns } from '@/engine/solve/system/system-steps';
+import type { SystemProblem, SystemReduction } from '@/engine/solve/system/types';
 
 export function clearSystemDenominators({ equations, unknowns }: SystemProblem): SystemReduction | null {
   const equation = equations.find((candidate) =>

@@ -12,11 +12,10 @@ import { sortDistinctRoots } from '@/engine/solve/ordering';
 import { normalizeSides } from '@/engine/solve/prepare';
 import { applyToRelation, createAssignmentLine, subtractSides } from '@/engine/solve/relations';
 import { listValuesAsLine } from '@/engine/solve/steps';
+import { createSystemStep, listContainedUnknowns } from '@/engine/solve/system/system-steps';
+import type { SystemBranch, SystemProblem, SystemReduction } from '@/engine/solve/system/types';
 import type { Root } from '@/engine/solve/types';
 import { isIdenticallyZero } from '@/engine/solve/values';
-
-import { createSystemStep, listContainedUnknowns } from './system-steps';
-import type { SystemBranch, SystemProblem, SystemReduction } from './types';
 
 interface Pivot {
   readonly equation: RelationNode;

@@ -19,12 +19,9 @@ import {
   subtractSides,
 } from '@/engine/solve/relations';
 import { reduceToContradiction } from '@/engine/solve/steps';
-import type { CandidateSolution } from '@/engine/solve/types';
-import { isIdenticallyZero, listAssumptions, simplifyValue } from '@/engine/solve/values';
-
-import { eliminateByAddition } from './eliminate';
-import { intersectFamilies } from './intersect-families';
-import { clearSystemDenominators, splitByFactors } from './split';
+import { eliminateByAddition } from '@/engine/solve/system/eliminate';
+import { intersectFamilies } from '@/engine/solve/system/intersect-families';
+import { clearSystemDenominators, splitByFactors } from '@/engine/solve/system/split';
 import {
   substituteAnyUnknown,
   substituteConstantCoefficient,
@@ -33,10 +30,12 @@ import {
   substituteSolvedEquation,
   substituteUnitCoefficient,
   substituteUnivariateRoots,
-} from './substitute';
-import { listContainedUnknowns, listSolutionsAsLine } from './system-steps';
-import { triangularizeSystem } from './triangularize';
-import type { SystemBranch, SystemCandidates, SystemProblem, SystemStrategy } from './types';
+} from '@/engine/solve/system/substitute';
+import { listContainedUnknowns, listSolutionsAsLine } from '@/engine/solve/system/system-steps';
+import { triangularizeSystem } from '@/engine/solve/system/triangularize';
+import type { SystemBranch, SystemCandidates, SystemProblem, SystemStrategy } from '@/engine/solve/system/types';
+import type { CandidateSolution } from '@/engine/solve/types';
+import { isIdenticallyZero, listAssumptions, simplifyValue } from '@/engine/solve/values';
 
 /** In the order in which a student would try them. */
 const SYSTEM_STRATEGIES: readonly SystemStrategy[] = [

@@ -6,9 +6,8 @@ import { containsKind } from '@/engine/expression/inspect';
 import { areIdentical } from '@/engine/expression/traverse';
 import { getFreeVariables } from '@/engine/expression/variables';
 import { subtractSides } from '@/engine/solve/relations';
-
-import { createSystemStep } from './system-steps';
-import type { SystemProblem, SystemReduction } from './types';
+import { createSystemStep } from '@/engine/solve/system/system-steps';
+import type { SystemProblem, SystemReduction } from '@/engine/solve/system/types';
 
 /** Replaces a polynomial system by its lexicographic Gröbner basis, whose last equations have the fewest unknowns. */
 export function triangularizeSystem({ equations, unknowns, context }: SystemProblem): SystemReduction | null {

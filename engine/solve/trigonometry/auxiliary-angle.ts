@@ -11,10 +11,9 @@ import {
 } from '@/engine/expression/normal-form';
 import { areIdentical } from '@/engine/expression/traverse';
 import { reduceToEquation } from '@/engine/solve/steps';
+import { readCircularTerms } from '@/engine/solve/trigonometry/angles';
 import type { EquationProblem, Reduction } from '@/engine/solve/types';
 import { listAssumptions, simplifyValue } from '@/engine/solve/values';
-
-import { readCircularTerms } from './angles';
 
 /** Applies `a*sin(x)+b*cos(x) = R*sin(x+atan(b/a))`, where `R` has the magnitude `sqrt(a^2+b^2)` and the sign of `a`. */
 export function applyAuxiliaryAngle(problem: EquationProblem): Reduction | null {

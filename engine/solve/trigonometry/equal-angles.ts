@@ -9,10 +9,15 @@ import { containsVariable } from '@/engine/expression/variables';
 import type { Family } from '@/engine/solve/families/family';
 import { subtractSides } from '@/engine/solve/relations';
 import { appendRewrite, prependSteps, reduceToCases, startRewriting } from '@/engine/solve/steps';
+import {
+  type CircularTerm,
+  createAngleEquation,
+  FULL_TURN,
+  QUARTER_TURN,
+  readCircularTerms,
+} from '@/engine/solve/trigonometry/angles';
 import type { EquationProblem, Reduction } from '@/engine/solve/types';
 import type { RuleId } from '@/engine/wording';
-
-import { type CircularTerm, createAngleEquation, FULL_TURN, QUARTER_TURN, readCircularTerms } from './angles';
 
 const COFUNCTIONS = { sin: 'cos', cos: 'sin', tan: 'cot', cot: 'tan', sec: 'csc', csc: 'sec' } as const;
 

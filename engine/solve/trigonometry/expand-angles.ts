@@ -13,10 +13,9 @@ import { countNodes, mapChildren } from '@/engine/expression/traverse';
 import type { Expression } from '@/engine/expression/types';
 import { mapSides } from '@/engine/solve/relations';
 import { reduceToEquation } from '@/engine/solve/steps';
+import { isCircularCall } from '@/engine/solve/trigonometry/angles';
 import type { EquationProblem, Reduction } from '@/engine/solve/types';
 import type { RuleId } from '@/engine/wording';
-
-import { isCircularCall } from './angles';
 
 const MAX_NODE_COUNT = 140;
 

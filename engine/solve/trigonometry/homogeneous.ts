@@ -7,10 +7,9 @@ import { multiplyExpressions, raiseToPower } from '@/engine/expression/normal-fo
 import { areIdentical } from '@/engine/expression/traverse';
 import { mapSides } from '@/engine/solve/relations';
 import { reduceToEquation } from '@/engine/solve/steps';
+import { findSharedAngle, listCircularCalls } from '@/engine/solve/trigonometry/angles';
 import type { EquationProblem, Reduction } from '@/engine/solve/types';
 import { listAssumptions } from '@/engine/solve/values';
-
-import { findSharedAngle, listCircularCalls } from './angles';
 
 /** Divides an equation whose terms all have the same degree in `sin` and `cos` by that power of `cos`. */
 export function divideByCosine(problem: EquationProblem): Reduction | null {

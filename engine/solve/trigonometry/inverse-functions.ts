@@ -11,9 +11,8 @@ import { replaceOutermost } from '@/engine/expression/substitute';
 import type { Expression } from '@/engine/expression/types';
 import { mapSides } from '@/engine/solve/relations';
 import { appendRewrite, convertToReduction, startRewriting } from '@/engine/solve/steps';
+import { convertToAngleUnit } from '@/engine/solve/trigonometry/angles';
 import type { EquationProblem, Reduction } from '@/engine/solve/types';
-
-import { convertToAngleUnit } from './angles';
 
 const DIRECT_FUNCTIONS = { asin: 'sin', acos: 'cos', atan: 'tan' } as const;
 const MAX_MULTIPLE = 4n;

@@ -6,9 +6,8 @@ import { raiseToPower } from '@/engine/expression/normal-form';
 import { areIdentical } from '@/engine/expression/traverse';
 import { mapSides, subtractSides } from '@/engine/solve/relations';
 import { reduceToEquation } from '@/engine/solve/steps';
+import { readCircularTerms } from '@/engine/solve/trigonometry/angles';
 import type { EquationProblem, Reduction } from '@/engine/solve/types';
-
-import { readCircularTerms } from './angles';
 
 /** Converts products and powers of sines and cosines to sums, where that leaves one function or two equal ones. */
 export function applyProductToSum(problem: EquationProblem): Reduction | null {

@@ -8,9 +8,8 @@ import type { Expression } from '@/engine/expression/types';
 import { rewriteAndNormalize } from '@/engine/solve/prepare';
 import { mapSides } from '@/engine/solve/relations';
 import { convertToReduction } from '@/engine/solve/steps';
+import { listCircularCalls } from '@/engine/solve/trigonometry/angles';
 import type { EquationProblem, Reduction } from '@/engine/solve/types';
-
-import { listCircularCalls } from './angles';
 
 /** Each entry states `name^2 = constant + coefficient*partner^2`. */
 const SQUARE_IDENTITIES = [

@@ -21,9 +21,8 @@ import {
 import type { Expression } from '@/engine/expression/types';
 import { containsVariable } from '@/engine/expression/variables';
 import { reduceToEquation } from '@/engine/solve/steps';
+import { type CircularTerm, readCircularTerms } from '@/engine/solve/trigonometry/angles';
 import type { EquationProblem, Reduction } from '@/engine/solve/types';
-
-import { type CircularTerm, readCircularTerms } from './angles';
 
 const MAX_TERM_COUNT = 4;
 
