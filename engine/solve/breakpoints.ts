@@ -1,13 +1,15 @@
 /** The points at which an expression can leave its domain, jump or change its formula. */
 import { evaluateExact } from '@/engine/algebra/exact-value';
 import { listDistinct } from '@/engine/algebra/patterns/terms';
+import { UnsolvedError } from '@/engine/derivation/errors';
 import { createDifference, createEquation, ZERO } from '@/engine/expression/create';
 import { getInteger, isCallTo } from '@/engine/expression/inspect';
 import { normalizeExpression } from '@/engine/expression/normal-form';
 import { listSubexpressions } from '@/engine/expression/traverse';
 import type { Expression } from '@/engine/expression/types';
 import { containsVariable, hasFreeVariables } from '@/engine/expression/variables';
-import { requireSolved } from '@/engine/solve/context';
+import { compileRealFunction } from '@/engine/numeric/sample';
+import { createRealContext, requireSolved } from '@/engine/solve/context';
 import { findCandidates } from '@/engine/solve/find-candidates';
 import { listCandidatePoints } from '@/engine/solve/real-zeros';
 import { subtractSides } from '@/engine/solve/relations';
@@ -40,8 +42,34 @@ export function findBreakpoints(raw: Expression, context: SolveContext): Express
   );
 }
 
+function requireAllValues(candidates: Candidates | null): Expression[] {
+  if (!candidates?.isComplete) throw new UnsolvedError('solveUnsolved');
+  return candidates.roots.map(({ value }) => value);
+}
+
 /** Lists the breakpoints that are not members of a periodic family. */
 export function findIsolatedBreakpoints(raw: Expression, context: SolveContext): Expression[] {
-  const roots = solveBoundaryEquations(raw, context).flatMap((candidates) => requireSolved(candidates).roots);
-  return roots.map(({ value }) => value).filter((value) => !hasFreeVariables(value));
+  const values = solveBoundaryEquations(raw, context).flatMap(requireAllValues);
+  return values.filter((value) => !hasFreeVariables(value));
+}
+
+/** Lists the nearest indexes at which `familyValue` has a breakpoint of its own or equals one of `breakpoints`. */
+export function findBoundaryIndexes(
+  familyValue: Expression,
+  breakpoints: readonly Expression[],
+  context: SolveContext,
+): number[] {
+  const indexContext = { ...createRealContext(familyValue, context.integerName, context), searchBounds: undefined };
+  const values = [
+    ...solveBoundaryEquations(familyValue, indexContext),
+    ...breakpoints.map((point) => findCandidates(createEquation(familyValue, point), indexContext)),
+  ].flatMap(requireAllValues);
+  // A value that is itself a family marks the range of an inverse function, whose ends are its members -1 and 0.
+  const indexes = values
+    .map((value) => compileRealFunction(value, [indexContext.integerName]))
+    .flatMap((estimateMember) => [estimateMember(-1), estimateMember(0)])
+    .filter((estimate) => !Number.isNaN(estimate))
+    .map(Math.round);
+  if (!indexes.every(Number.isSafeInteger)) throw new UnsolvedError('solveUnsolved');
+  return indexes;
 }

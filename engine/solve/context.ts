@@ -1,3 +1,4 @@
+import { isRatioCall } from '@/engine/algebra/trigonometric-ratios';
 import { UnsolvedError } from '@/engine/derivation/errors';
 import type { ComputeContext } from '@/engine/derivation/types';
 import { getInteger } from '@/engine/expression/inspect';
@@ -35,4 +36,12 @@ export function listVariablePowers(statement: Expression): PowerNode[] {
   return listSubexpressions(statement)
     .filter((node) => node.kind === 'power')
     .filter((power) => getChildren(power).every(hasFreeVariables));
+}
+
+/** False for the functions whose identities can hold on one interval and fail on another. */
+export function isMeromorphic(node: Expression): boolean {
+  if (node.kind === 'call') return isRatioCall(node) || node.name === 'exp';
+  return (
+    node.kind !== 'power' || !hasFreeVariables(node.base) || getInteger(normalizeExpression(node.exponent)) !== null
+  );
 }

@@ -66,7 +66,8 @@ function selectSolutions(equation: RelationNode, candidates: Candidates, context
   const baseRoots = findNonPositiveBaseRoots(equation, context);
   const roots = sortDistinctRoots([
     ...checked.result,
-    ...[...baseRoots.result, ...families.result].map(createRoot),
+    ...baseRoots.result.map(createRoot),
+    ...families.result.map(({ value }) => createRoot(value)),
   ]).filter(({ value }) => !families.result.some((family) => isMemberOfFamily(value, family, integerName)));
 
   const impossibleRootSteps = otherRoots

@@ -1,16 +1,14 @@
 /** Answers for equations that hold on whole intervals. */
 import { evaluateExact } from '@/engine/algebra/exact-value';
 import { listDistinct } from '@/engine/algebra/patterns/terms';
-import { isRatioCall } from '@/engine/algebra/trigonometric-ratios';
 import { createVerdictAnswer } from '@/engine/derivation/create';
 import type { Answer, Derivation, DerivationStep, Note, RealInterval } from '@/engine/derivation/types';
 import { createLogic, createRelation, createSymbol } from '@/engine/expression/create';
-import { getInteger } from '@/engine/expression/inspect';
-import { normalizeExpression } from '@/engine/expression/normal-form';
 import { containsNode } from '@/engine/expression/traverse';
-import type { Expression, RelationNode } from '@/engine/expression/types';
-import { containsVariable, getFreeVariables, hasFreeVariables } from '@/engine/expression/variables';
+import type { RelationNode } from '@/engine/expression/types';
+import { containsVariable, getFreeVariables } from '@/engine/expression/variables';
 import { findCandidatesByStrategies } from '@/engine/solve/candidates';
+import { isMeromorphic } from '@/engine/solve/context';
 import { arrangeForDisplay } from '@/engine/solve/display';
 import {
   convertIntervalsToAnswer,
@@ -48,14 +46,6 @@ function listExcludedPoints(condition: RelationNode, context: SolveContext): Rel
   if (candidates === null || candidates.hasIdentity) return [condition];
   return sortDistinctRoots(candidates.roots).map(({ value }) =>
     createRelation(createSymbol(context.variable), '≠', value),
-  );
-}
-
-/** False for the functions whose identities can hold on one interval and fail on another. */
-function isMeromorphic(node: Expression): boolean {
-  if (node.kind === 'call') return isRatioCall(node) || node.name === 'exp';
-  return (
-    node.kind !== 'power' || !hasFreeVariables(node.base) || getInteger(normalizeExpression(node.exponent)) !== null
   );
 }
 

@@ -1,22 +1,35 @@
+import { evaluateExact } from '@/engine/algebra/exact-value';
+import { findCommonUnit, splitConstantTerm } from '@/engine/algebra/patterns/terms';
+import { expandExpression } from '@/engine/algebra/polynomial';
 import { createStep } from '@/engine/derivation/create';
 import { UnsolvedError } from '@/engine/derivation/errors';
-import type { Derivation, Note } from '@/engine/derivation/types';
+import type { Derivation, DerivationStep, Note } from '@/engine/derivation/types';
 import { createLogic, createNumber, createRelation, createSymbol, ONE } from '@/engine/expression/create';
 import { addExpressions, multiplyExpressions, subtractExpressions } from '@/engine/expression/normal-form';
+import { containsNode } from '@/engine/expression/traverse';
 import type { Expression, RelationNode } from '@/engine/expression/types';
+import { containsVariable } from '@/engine/expression/variables';
 import { findIsolatedBreakpoints } from '@/engine/solve/breakpoints';
 import { createOriginalProblem, findRejection } from '@/engine/solve/check';
+import { isMeromorphic } from '@/engine/solve/context';
 import { arrangeForDisplay } from '@/engine/solve/display';
 import { buildFamilyValue, type Family, getMember, listIntegers, readFamily } from '@/engine/solve/families/family';
 import { mergeFamilies } from '@/engine/solve/families/merge';
 import { findPeriod, listCallPeriods } from '@/engine/solve/families/period';
-import { type FamilyExtent, restrictFamily } from '@/engine/solve/families/restrict';
+import { type FamilyExtent, type RestrictedFamily, restrictFamily } from '@/engine/solve/families/restrict';
+import { applyToRelation, decideRelation } from '@/engine/solve/relations';
 import { joinWithCommas } from '@/engine/solve/steps';
-import { findRationalRatio } from '@/engine/solve/trigonometry/angles';
+import { findRationalRatio, listCircularCalls } from '@/engine/solve/trigonometry/angles';
 import type { SolveContext } from '@/engine/solve/types';
 
 const MAX_SPLIT_COUNT = 200;
 const NON_EMPTY_EXTENTS: readonly FamilyExtent[] = ['finite', 'bothTails', 'upperTail', 'lowerTail'];
+
+/** A family with the conditions on its integer, or a single member of one. */
+interface CheckedFamily {
+  readonly value: Expression;
+  readonly conditions: readonly RelationNode[];
+}
 
 /** Splits `family` into families whose period is a multiple of each of `periods` that is commensurable with its own. */
 function splitFamily({ offset, period }: Family, periods: readonly Expression[]): Family[] {
@@ -30,73 +43,95 @@ function splitFamily({ offset, period }: Family, periods: readonly Expression[])
   }));
 }
 
+/** True when `equation` may leave its domain or change its formula with a period that its solutions do not share. */
+function hasIncommensurableBranches(equation: RelationNode, variable: string): boolean {
+  const hasOscillatingBranch = containsNode(
+    equation,
+    (node) => !isMeromorphic(node) && listCircularCalls(node, variable).length > 0,
+  );
+  if (!hasOscillatingBranch) return false;
+  const angles = listCircularCalls(equation, variable).map(({ args }) => expandExpression(evaluateExact(args[0])));
+  return findCommonUnit(angles.map((angle) => splitConstantTerm(angle, variable).dependent)) === null;
+}
+
+/** Applies `transform` to the linear families among `values`, and keeps the others. */
+function transformLinearFamilies(
+  values: readonly Expression[],
+  integerName: string,
+  transform: (families: Family[]) => Family[],
+): Expression[] {
+  const families = transform(values.flatMap((value) => readFamily(value, integerName) ?? []));
+  return [
+    ...families.map((family) => buildFamilyValue(family, integerName)),
+    ...values.filter((value) => readFamily(value, integerName) === null),
+  ];
+}
+
+function listRejectionSteps(variable: string, values: readonly Expression[]): DerivationStep[] {
+  const relations = values.map((value) => createRelation(createSymbol(variable), '≠', value));
+  return values.length === 0 ? [] : [createStep('solveRejectFamilies', joinWithCommas(relations))];
+}
+
+function listFamilyNotes({ value, conditions }: CheckedFamily, integerName: string): Note[] {
+  if (!containsVariable(value, integerName)) return [];
+  const parameters = {
+    name: integerName,
+    family: arrangeForDisplay(value, integerName),
+    condition: createLogic('and', conditions),
+  };
+  return [{ code: conditions.length === 0 ? 'solveAnyInteger' : 'solveRestrictedInteger', parameters }];
+}
+
 /** Keeps the members of the families `values` that solve the raw `equation`, and merges them. */
 export function checkFamilies(
   values: readonly Expression[],
   equation: RelationNode,
   context: SolveContext,
-): Derivation<Expression[]> {
+): Derivation<CheckedFamily[]> {
   if (values.length === 0) return { result: [], steps: [] };
   const { variable, integerName } = context;
+  if (hasIncommensurableBranches(equation, variable)) throw new UnsolvedError('solveUnsolved');
   const original = createOriginalProblem([equation], context);
   const isSolution = (value: Expression) => findRejection(original, new Map([[variable, value]])) === null;
   const isPeriodic = findPeriod(equation, variable) !== null;
   const breakpoints = isPeriodic ? [] : findIsolatedBreakpoints(equation, context);
+  function restrictToSolutions(value: Expression): RestrictedFamily {
+    if (!isPeriodic) return restrictFamily(value, context, breakpoints, isSolution);
+    return isSolution(getMember(value, integerName, 0))
+      ? { extent: 'bothTails', conditions: [], isolatedValues: [] }
+      : { extent: 'empty', conditions: null, isolatedValues: [] };
+  }
+
   const periods = listCallPeriods(equation, variable);
-
-  function transformLinearFamilies(
-    familyValues: readonly Expression[],
-    transform: (families: Family[]) => Family[],
-  ): Expression[] {
-    const families = transform(familyValues.flatMap((value) => readFamily(value, integerName) ?? []));
-    return [
-      ...families.map((family) => buildFamilyValue(family, integerName)),
-      ...familyValues.filter((value) => readFamily(value, integerName) === null),
-    ];
-  }
-  function findExtent(value: Expression): FamilyExtent {
-    if (isPeriodic) return isSolution(getMember(value, integerName, 0)) ? 'bothTails' : 'empty';
-    return restrictFamily(value, integerName, breakpoints, isSolution).extent;
-  }
-
-  const residues = transformLinearFamilies(values, (families) =>
+  const residues = transformLinearFamilies(values, integerName, (families) =>
     families.flatMap((family) => splitFamily(family, periods)),
   );
-  const extents = residues.map(findExtent);
-  const mergeResidues = (extent: FamilyExtent) =>
-    transformLinearFamilies(
-      residues.filter((_, index) => extents[index] === extent),
-      mergeFamilies,
-    );
-  const rejected = mergeResidues('empty');
-  const steps =
-    rejected.length === 0
-      ? []
-      : [
-          createStep(
-            'solveRejectFamilies',
-            joinWithCommas(rejected.map((value) => createRelation(createSymbol(variable), '≠', value))),
-          ),
-        ];
-  const result: Expression[] = [];
-  const notes: Note[] = [];
-  for (const value of NON_EMPTY_EXTENTS.flatMap(mergeResidues)) {
-    const { conditions, isolatedValues } = isPeriodic
-      ? { conditions: [], isolatedValues: [] }
-      : restrictFamily(value, integerName, breakpoints, isSolution);
-    result.push(...isolatedValues, ...(conditions === null ? [] : [value]));
-    if (conditions === null) continue;
-    const parameters = {
-      name: integerName,
-      family: arrangeForDisplay(value, integerName),
-      condition: createLogic('and', conditions),
-    };
-    notes.push({ code: conditions.length === 0 ? 'solveAnyInteger' : 'solveRestrictedInteger', parameters });
+  const extents = residues.map((residue) => restrictToSolutions(residue).extent);
+  function mergeResidues(extent: FamilyExtent): Expression[] {
+    const matchingResidues = residues.filter((_, index) => extents[index] === extent);
+    return transformLinearFamilies(matchingResidues, integerName, mergeFamilies);
   }
-  return { result, steps, notes };
+
+  const result = NON_EMPTY_EXTENTS.flatMap(mergeResidues).flatMap((value): CheckedFamily[] => {
+    const { conditions, isolatedValues } = restrictToSolutions(value);
+    const members = isolatedValues.map((member) => ({ value: member, conditions: [] }));
+    return conditions === null ? members : [...members, { value, conditions }];
+  });
+  return {
+    result,
+    steps: listRejectionSteps(variable, mergeResidues('empty')),
+    notes: result.flatMap((family) => listFamilyNotes(family, integerName)),
+  };
 }
 
-export function isMemberOfFamily(value: Expression, familyValue: Expression, integerName: string): boolean {
-  const family = readFamily(familyValue, integerName);
-  return family !== null && findRationalRatio(subtractExpressions(value, family.offset), family.period)?.d === 1n;
+export function isMemberOfFamily(
+  point: Expression,
+  { value, conditions }: CheckedFamily,
+  integerName: string,
+): boolean {
+  const family = readFamily(value, integerName);
+  const index = family && findRationalRatio(subtractExpressions(point, family.offset), family.period);
+  if (index?.d !== 1n) return false;
+  const assignment = new Map([[integerName, createNumber(index)]]);
+  return conditions.every((condition) => decideRelation(applyToRelation(condition, assignment)));
 }

@@ -2,10 +2,12 @@
 import { UnsolvedError } from '@/engine/derivation/errors';
 import { createNumber, createRelation, createSymbol } from '@/engine/expression/create';
 import type { Expression, RelationNode, RelationOperator } from '@/engine/expression/types';
-import { findNearestIndex, getMember, listIntegers, readFamily } from '@/engine/solve/families/family';
+import { findBoundaryIndexes } from '@/engine/solve/breakpoints';
+import { getMember, listIntegers, readFamily } from '@/engine/solve/families/family';
+import type { SolveContext } from '@/engine/solve/types';
 
 const CENTRAL_INDEXES = listIntegers(-8, 8);
-/** A family that is not linear has no computable boundaries, so these indexes check that its tails stay as they are. */
+/** These indexes check that the tails of a family that is not linear keep their validity. */
 const DISTANT_INDEXES = [-40, 40];
 const BOUNDARY_MARGIN = 4;
 const MAX_LISTED_MEMBER_COUNT = 100;
@@ -13,7 +15,7 @@ const MAX_LISTED_MEMBER_COUNT = 100;
 /** The directions in which infinitely many members of a family are solutions. */
 export type FamilyExtent = 'empty' | 'finite' | 'lowerTail' | 'upperTail' | 'bothTails';
 
-interface RestrictedFamily {
+export interface RestrictedFamily {
   readonly extent: FamilyExtent;
   /** The condition on the integer; an empty list allows every integer, and null allows only `isolatedValues`. */
   readonly conditions: readonly RelationNode[] | null;
@@ -39,28 +41,26 @@ function listRuns(indexes: readonly number[], isValidIndex: (index: number) => b
   return runs;
 }
 
-function listIndexes(runs: readonly Run[], isValid: boolean): number[] {
+function listRunIndexes(runs: readonly Run[], isValid: boolean): number[] {
   const selectedRuns = runs.filter((run) => run.isValid === isValid);
   if (selectedRuns.some(({ first, last }) => last - first > MAX_LISTED_MEMBER_COUNT))
     throw new UnsolvedError('solveUnsolved');
   return selectedRuns.flatMap(({ first, last }) => listIntegers(first, last));
 }
 
-/** The validity of the members of `value` can change only near the `breakpoints` of the equation. */
+/** The validity of the members of `value` can change only at its own breakpoints and at the equation's `breakpoints`. */
 export function restrictFamily(
   value: Expression,
-  integerName: string,
+  context: SolveContext,
   breakpoints: readonly Expression[],
   isSolution: (member: Expression) => boolean,
 ): RestrictedFamily {
-  const family = readFamily(value, integerName);
-  const boundaryIndexes =
-    family === null
-      ? DISTANT_INDEXES
-      : breakpoints
-          .map((point) => findNearestIndex(family, point))
-          .flatMap((index) => listIntegers(index - BOUNDARY_MARGIN, index + BOUNDARY_MARGIN));
-  const runs = listRuns([...CENTRAL_INDEXES, ...boundaryIndexes], (index) =>
+  const { integerName } = context;
+  const boundaryIndexes = findBoundaryIndexes(value, breakpoints, context).flatMap((index) =>
+    listIntegers(index - BOUNDARY_MARGIN, index + BOUNDARY_MARGIN),
+  );
+  const distantIndexes = readFamily(value, integerName) === null ? DISTANT_INDEXES : [];
+  const runs = listRuns([...CENTRAL_INDEXES, ...boundaryIndexes, ...distantIndexes], (index) =>
     isSolution(getMember(value, integerName, index)),
   );
   const [lowerTail, upperTail] = [runs[0], runs[runs.length - 1]];
@@ -74,10 +74,10 @@ export function restrictFamily(
   if (lowerTail.isValid && upperTail.isValid)
     return {
       extent: 'bothTails',
-      conditions: listIndexes(innerRuns, false).map((index) => createCondition('≠', index)),
+      conditions: listRunIndexes(innerRuns, false).map((index) => createCondition('≠', index)),
       isolatedValues: [],
     };
-  const isolatedValues = listIndexes(innerRuns, true).map((index) => getMember(value, integerName, index));
+  const isolatedValues = listRunIndexes(innerRuns, true).map((index) => getMember(value, integerName, index));
   if (upperTail.isValid)
     return { extent: 'upperTail', conditions: [createCondition('>=', upperTail.first)], isolatedValues };
   if (lowerTail.isValid)

@@ -18,7 +18,7 @@ export function intersectFamilies({ equations, context }: SystemProblem): System
   let families = candidates.roots.map(({ value }) => value);
   const steps = [...candidates.steps];
   for (const equation of equations.slice(1)) {
-    families = checkFamilies(families, equation, variableContext).result;
+    families = checkFamilies(families, equation, variableContext).result.map(({ value }) => value);
     steps.push(
       createStep('solveSelectIntervals', listValuesAsLine(variable, families), { parameters: { relation: equation } }),
     );

@@ -26,6 +26,9 @@ it.each([
 it.each([
   ['sin(x)/x=0', 'n ≠ 0'],
   ['cos(e^x)=0', 'n ≥ 0'],
+  ['sin(x^2+500)=0', 'n ≥ 160'],
+  ['sin(e^x-500)=0', 'n ≥ −159'],
+  ['sin(sqrt(x)-500)=0', 'n ≥ −159'],
 ])('restricts the integer of %s to %s', (input, expected) => {
   expect(evaluateInput(input).notes[0].message).toContain(expected);
 });
@@ -49,3 +52,14 @@ it('lists the solutions within a given interval', () => {
 it('leaves no whole period in the offset of a family', () => {
   expect(evaluateInput('9sin(x)^2=1').solutions).toEqual(['asin(1/3)+pi*n', '-asin(1/3)+pi*n']);
 });
+
+it('keeps the isolated members that lie outside the range of a family', () => {
+  expect(evaluateInput('sin(pi*x)*sqrt((x-3)(x+1)(x+3))=0').solutions).toEqual(['-3', '-2', '-1', 'n']);
+});
+
+it.each(['sin(x^2)*sqrt(100-x)=0', 'sin(x)*sqrt(cos(pi*x/1000))=0'])(
+  'reports %s as unsolved, because distant members leave the domain',
+  (input) => {
+    expect(evaluateInput(input).errorCategory).toBe('unsolved');
+  },
+);
