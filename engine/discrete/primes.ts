@@ -1,7 +1,7 @@
 import { isPrimeInteger } from '@/engine/cas/integers';
 import { createStep, createVerdictAnswer } from '@/engine/derivation/create';
-import { joinWithCommas } from '@/engine/derivation/worked-line';
 import type { Answer, Derivation, DerivationStep } from '@/engine/derivation/types';
+import { joinWithCommas } from '@/engine/derivation/worked-line';
 import {
   createCall,
   createEquation,

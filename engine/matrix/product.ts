@@ -1,7 +1,7 @@
 import { createStep } from '@/engine/derivation/create';
-import { createWorkedLine } from '@/engine/derivation/worked-line';
 import { MathError } from '@/engine/derivation/errors';
 import type { Derivation, DerivationStep } from '@/engine/derivation/types';
+import { createWorkedLine } from '@/engine/derivation/worked-line';
 import { createSum } from '@/engine/expression/create';
 import { getTerms } from '@/engine/expression/inspect';
 import type { Expression } from '@/engine/expression/types';

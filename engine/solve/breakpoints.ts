@@ -9,12 +9,13 @@ import { listSubexpressions } from '@/engine/expression/traverse';
 import type { Expression } from '@/engine/expression/types';
 import { containsVariable, hasFreeVariables } from '@/engine/expression/variables';
 import { compileRealFunction } from '@/engine/numeric/sample';
-import { createRealContext, requireSolved } from '@/engine/solve/context';
-import { findCandidates } from '@/engine/solve/find-candidates';
-import { listCandidatePoints } from '@/engine/solve/real-zeros';
-import { subtractSides } from '@/engine/solve/relations';
-import type { Candidates, SolveContext } from '@/engine/solve/types';
 import { collectDomainConditions } from '@/engine/verify/domain';
+
+import { createRealContext, requireSolved } from './context';
+import { findCandidates } from './find-candidates';
+import { listCandidatePoints } from './real-zeros';
+import { subtractSides } from './relations';
+import type { Candidates, SolveContext } from './types';
 
 function listSwitchingFunctions(node: Expression): Expression[] {
   if (isCallTo(node, 'abs', 'sign', 'acot', 'cbrt', 'root')) return [node.args[0]];

@@ -7,12 +7,13 @@ import { areIdentical } from '@/engine/expression/traverse';
 import type { Expression, RelationNode } from '@/engine/expression/types';
 import { containsVariable } from '@/engine/expression/variables';
 import { isRealValue } from '@/engine/numeric/sign';
-import { listAssumptionNotes } from '@/engine/solve/notes';
-import { createAssignmentLine, subtractSides } from '@/engine/solve/relations';
-import { createNonRealStep, groupSteps, listValuesAsLine } from '@/engine/solve/steps';
-import { EQUATION_STRATEGIES } from '@/engine/solve/strategies/priority';
-import type { Candidates, EquationCase, EquationProblem, Reduction, Root, SolveContext } from '@/engine/solve/types';
 import { SOLVE_WORDS } from '@/engine/wording/solve';
+
+import { listAssumptionNotes } from './notes';
+import { createAssignmentLine, subtractSides } from './relations';
+import { createNonRealStep, groupSteps, listValuesAsLine } from './steps';
+import { EQUATION_STRATEGIES } from './strategies/priority';
+import type { Candidates, EquationCase, EquationProblem, Reduction, Root, SolveContext } from './types';
 
 const MAX_DEPTH = 24;
 

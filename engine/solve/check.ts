@@ -11,18 +11,13 @@ import { getFreeVariables } from '@/engine/expression/variables';
 import { convertToNumericOnly } from '@/engine/numeric/approximate';
 import { evaluateBall } from '@/engine/numeric/evaluate';
 import { isRealValue } from '@/engine/numeric/sign';
-import { listCandidateAssumptionNotes } from '@/engine/solve/notes';
-import {
-  applyAssignment,
-  applyToRelation,
-  createAssignmentCondition,
-  decideRelation,
-  mapSides,
-} from '@/engine/solve/relations';
-import type { Assignment, CandidateSolution, Root, SolveContext } from '@/engine/solve/types';
 import { collectDomainConditions } from '@/engine/verify/domain';
 import { bindVariables, listSamplePoints } from '@/engine/verify/sample-points';
 import { SOLVE_WORDS } from '@/engine/wording/solve';
+
+import { listCandidateAssumptionNotes } from './notes';
+import { applyAssignment, applyToRelation, createAssignmentCondition, decideRelation, mapSides } from './relations';
+import type { Assignment, CandidateSolution, Root, SolveContext } from './types';
 
 /** A substituted equation above this size is too long to read as a step. */
 const MAX_SHOWN_NODE_COUNT = 70;

@@ -6,7 +6,8 @@ import { normalizeExpression } from '@/engine/expression/normal-form';
 import { containsNode, getChildren, listSubexpressions } from '@/engine/expression/traverse';
 import type { Expression, PowerNode } from '@/engine/expression/types';
 import { containsVariable, findUnusedName, hasFreeVariables } from '@/engine/expression/variables';
-import type { SolveContext } from '@/engine/solve/types';
+
+import type { SolveContext } from './types';
 
 function isIrrationalOperation(node: Expression): boolean {
   return node.kind === 'call' || (node.kind === 'power' && getInteger(normalizeExpression(node.exponent)) === null);

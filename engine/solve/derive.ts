@@ -8,16 +8,17 @@ import { getChildren } from '@/engine/expression/traverse';
 import type { Expression, LogicNode, RelationNode } from '@/engine/expression/types';
 import { hasFreeVariables } from '@/engine/expression/variables';
 import { isRealValue } from '@/engine/numeric/sign';
-import { chooseDomain, createRealContext } from '@/engine/solve/context';
-import { arrangeAnswerForDisplay, arrangeStepsForDisplay } from '@/engine/solve/display';
-import { solveEquation } from '@/engine/solve/equation';
-import { convertSolutionSet } from '@/engine/solve/identity';
-import { convertIntervalsToAnswer } from '@/engine/solve/inequality/intervals';
-import { solveOverRealLine } from '@/engine/solve/inequality/solve-condition';
-import { listDomainNotes } from '@/engine/solve/notes';
-import { solveSystem } from '@/engine/solve/system/solve-system';
-import { decideCondition } from '@/engine/solve/truth-value';
-import type { SolveContext } from '@/engine/solve/types';
+
+import { chooseDomain, createRealContext } from './context';
+import { arrangeAnswerForDisplay, arrangeStepsForDisplay } from './display';
+import { solveEquation } from './equation';
+import { convertSolutionSet } from './identity';
+import { convertIntervalsToAnswer } from './inequality/intervals';
+import { solveOverRealLine } from './inequality/solve-condition';
+import { listDomainNotes } from './notes';
+import { solveSystem } from './system/solve-system';
+import { decideCondition } from './truth-value';
+import type { SolveContext } from './types';
 
 function listRelations(statement: Expression): RelationNode[] {
   return statement.kind === 'relation' ? [statement] : getChildren(statement).flatMap(listRelations);

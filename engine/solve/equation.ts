@@ -4,27 +4,28 @@ import { UnsolvedError } from '@/engine/derivation/errors';
 import type { Answer, Derivation, DerivationStep, Solution } from '@/engine/derivation/types';
 import type { Expression, RelationNode } from '@/engine/expression/types';
 import { containsVariable, getFreeVariables, hasFreeVariables } from '@/engine/expression/variables';
-import { createRoot } from '@/engine/solve/candidates';
+
+import { createRoot } from './candidates';
 import {
   checkCandidates,
   convertRootToCandidate,
   createOriginalProblem,
   listCheckSteps,
   type OriginalProblem,
-} from '@/engine/solve/check';
-import { requireSolved } from '@/engine/solve/context';
-import { checkFamilies, isMemberOfFamily } from '@/engine/solve/families/check-families';
-import { findCandidates } from '@/engine/solve/find-candidates';
-import { convertSolutionSet, solveIdentity } from '@/engine/solve/identity';
-import { solveCondition } from '@/engine/solve/inequality/solve-condition';
-import { unwrapIsolatedFunction } from '@/engine/solve/inequality/unwrap';
-import { listIntegerNotes } from '@/engine/solve/notes';
-import { sortDistinctRoots } from '@/engine/solve/ordering';
-import { addDomainAssumptions, hasImpossibleAssumption } from '@/engine/solve/parameters';
-import { normalizeSides } from '@/engine/solve/prepare';
-import { createNonRealStep, listValuesAsLine } from '@/engine/solve/steps';
-import type { Candidates, Root, SolveContext } from '@/engine/solve/types';
-import { findNonPositiveBaseRoots } from '@/engine/solve/variable-base';
+} from './check';
+import { requireSolved } from './context';
+import { checkFamilies, isMemberOfFamily } from './families/check-families';
+import { findCandidates } from './find-candidates';
+import { convertSolutionSet, solveIdentity } from './identity';
+import { solveCondition } from './inequality/solve-condition';
+import { unwrapIsolatedFunction } from './inequality/unwrap';
+import { listIntegerNotes } from './notes';
+import { sortDistinctRoots } from './ordering';
+import { addDomainAssumptions, hasImpossibleAssumption } from './parameters';
+import { normalizeSides } from './prepare';
+import { createNonRealStep, listValuesAsLine } from './steps';
+import type { Candidates, Root, SolveContext } from './types';
+import { findNonPositiveBaseRoots } from './variable-base';
 
 /** Ends the steps with the solutions, unless the last step already shows exactly those. */
 function listClosingSteps(

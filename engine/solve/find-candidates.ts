@@ -5,13 +5,14 @@ import { createEquation, ZERO } from '@/engine/expression/create';
 import { containsConstant } from '@/engine/expression/inspect';
 import type { RelationNode } from '@/engine/expression/types';
 import { containsVariable } from '@/engine/expression/variables';
-import { createProblem, findCandidatesByStrategies, solveReduction } from '@/engine/solve/candidates';
-import { searchRealRoots } from '@/engine/solve/search/search-roots';
-import { reduceToCases } from '@/engine/solve/steps';
-import { factorEquation } from '@/engine/solve/strategies/factor';
-import { applyZeroProductRule } from '@/engine/solve/strategies/zero-product';
-import type { Candidates, EquationProblem, Reduction, SolveContext } from '@/engine/solve/types';
 import { collectDomainConditions } from '@/engine/verify/domain';
+
+import { createProblem, findCandidatesByStrategies, solveReduction } from './candidates';
+import { searchRealRoots } from './search/search-roots';
+import { reduceToCases } from './steps';
+import { factorEquation } from './strategies/factor';
+import { applyZeroProductRule } from './strategies/zero-product';
+import type { Candidates, EquationProblem, Reduction, SolveContext } from './types';
 
 /** Returns null when the variable and `i` both occur in the same function, where the rules for reals do not hold. */
 function separateComplexParts({ difference, variable }: EquationProblem): Reduction | null {

@@ -7,22 +7,18 @@ import { createLogic, createRelation, createSymbol } from '@/engine/expression/c
 import { containsNode } from '@/engine/expression/traverse';
 import type { RelationNode } from '@/engine/expression/types';
 import { containsVariable, getFreeVariables } from '@/engine/expression/variables';
-import { findCandidatesByStrategies } from '@/engine/solve/candidates';
-import { isMeromorphic } from '@/engine/solve/context';
-import { arrangeForDisplay } from '@/engine/solve/display';
-import {
-  convertIntervalsToAnswer,
-  isRealLine,
-  isSinglePoint,
-  joinAdjacentIntervals,
-} from '@/engine/solve/inequality/intervals';
-import { solveOverRealLine } from '@/engine/solve/inequality/solve-condition';
-import { listIntegerNotes } from '@/engine/solve/notes';
-import { sortDistinctRoots } from '@/engine/solve/ordering';
-import { mapSides, subtractSides } from '@/engine/solve/relations';
-import type { SolveContext } from '@/engine/solve/types';
-import { isIdenticallyZero } from '@/engine/solve/values';
 import { collectDomainConditions } from '@/engine/verify/domain';
+
+import { findCandidatesByStrategies } from './candidates';
+import { isMeromorphic } from './context';
+import { arrangeForDisplay } from './display';
+import { convertIntervalsToAnswer, isRealLine, isSinglePoint, joinAdjacentIntervals } from './inequality/intervals';
+import { solveOverRealLine } from './inequality/solve-condition';
+import { listIntegerNotes } from './notes';
+import { sortDistinctRoots } from './ordering';
+import { mapSides, subtractSides } from './relations';
+import type { SolveContext } from './types';
+import { isIdenticallyZero } from './values';
 
 function createAllValuesAnswer(
   steps: readonly DerivationStep[],

@@ -20,11 +20,12 @@ import { getChildren } from '@/engine/expression/traverse';
 import type { Expression, RelationNode } from '@/engine/expression/types';
 import { containsVariable } from '@/engine/expression/variables';
 import { computeSign } from '@/engine/numeric/sign';
-import { expandSides } from '@/engine/solve/prepare';
-import { mapSides, REVERSED_OPERATORS, subtractSides, swapSides } from '@/engine/solve/relations';
-import { appendRewrite } from '@/engine/solve/steps';
-import type { SolveContext } from '@/engine/solve/types';
-import { compareReals, isIdenticallyZero, listAssumptions, simplifyValue } from '@/engine/solve/values';
+
+import { expandSides } from './prepare';
+import { mapSides, REVERSED_OPERATORS, subtractSides, swapSides } from './relations';
+import { appendRewrite } from './steps';
+import type { SolveContext } from './types';
+import { compareReals, isIdenticallyZero, listAssumptions, simplifyValue } from './values';
 
 interface Isolation extends Derivation<RelationNode> {
   /** The isolated part `f(x)`. */

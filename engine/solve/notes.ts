@@ -13,10 +13,11 @@ import { normalizeExpression, subtractExpressions } from '@/engine/expression/no
 import { areIdentical } from '@/engine/expression/traverse';
 import type { Expression, RelationNode } from '@/engine/expression/types';
 import { containsVariable, getFreeVariables } from '@/engine/expression/variables';
-import { listVariablePowers } from '@/engine/solve/context';
-import { createAssignmentCondition, REVERSED_OPERATORS } from '@/engine/solve/relations';
-import type { CandidateSolution, SolveContext } from '@/engine/solve/types';
-import { listAssumptions } from '@/engine/solve/values';
+
+import { listVariablePowers } from './context';
+import { createAssignmentCondition, REVERSED_OPERATORS } from './relations';
+import type { CandidateSolution, SolveContext } from './types';
+import { listAssumptions } from './values';
 
 /** Writes `y-2 ≠ 0` as `y ≠ 2`, and `T/(2*pi) >= 0` as `T >= 0`. */
 function simplifyAssumption(assumption: RelationNode): RelationNode {

@@ -6,9 +6,10 @@ import { type Ball, getBallSign, subtractBalls, takeAbsoluteValue } from '@/engi
 import { isProvenNonReal } from '@/engine/numeric/complex-ball';
 import { evaluateBall } from '@/engine/numeric/evaluate';
 import { compareValues } from '@/engine/numeric/sign';
-import type { Root } from '@/engine/solve/types';
-import { isZeroConstant } from '@/engine/solve/values';
 import { countLiteralDigits } from '@/engine/verify/sampling';
+
+import type { Root } from './types';
+import { isZeroConstant } from './values';
 
 const SORTING_PRECISION = 60;
 

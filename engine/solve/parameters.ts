@@ -4,10 +4,11 @@ import { writeAsSingleFraction } from '@/engine/algebra/single-fraction';
 import { recoverFromMathError } from '@/engine/derivation/errors';
 import { replaceVariable } from '@/engine/expression/substitute';
 import { containsVariable, getFreeVariables, hasFreeVariables } from '@/engine/expression/variables';
-import type { OriginalProblem } from '@/engine/solve/check';
-import { solveOverRealLine } from '@/engine/solve/inequality/solve-condition';
-import type { Root, SolveContext } from '@/engine/solve/types';
-import { listAssumptions } from '@/engine/solve/values';
+
+import type { OriginalProblem } from './check';
+import { solveOverRealLine } from './inequality/solve-condition';
+import type { Root, SolveContext } from './types';
+import { listAssumptions } from './values';
 
 /** Adds that no denominator of the original equation is zero at `root`. */
 export function addDomainAssumptions(root: Root, { conditions, context }: OriginalProblem): Root {

@@ -17,9 +17,10 @@ import { replaceOutermost } from '@/engine/expression/substitute';
 import { containsNode, getChildren, mapChildren } from '@/engine/expression/traverse';
 import type { Expression, RelationNode } from '@/engine/expression/types';
 import { hasFreeVariables } from '@/engine/expression/variables';
-import { mapSides } from '@/engine/solve/relations';
-import { appendRewrite, continueRewriting, startRewriting } from '@/engine/solve/steps';
 import type { RuleId } from '@/engine/wording';
+
+import { mapSides } from './relations';
+import { appendRewrite, continueRewriting, startRewriting } from './steps';
 
 /** Folds what prints the same either way: a typed `1/3`, and the factor `180/pi` of an inverse function in DEG. */
 function foldHiddenFactors(expression: Expression): Expression {

@@ -4,10 +4,11 @@ import { createRational } from '@/engine/expression/create';
 import { getFreeVariables } from '@/engine/expression/variables';
 import { formatText } from '@/engine/format/text';
 import { compileRealFunction } from '@/engine/numeric/sample';
-import { deriveEquationSolutions, deriveInequalitySolutions } from '@/engine/solve/derive';
-import { listIntegers } from '@/engine/solve/families/family';
-import { containsPoint } from '@/engine/solve/inequality/intervals';
 import { evaluateInput, parseRaw } from '@/test/engine-helpers';
+
+import { deriveEquationSolutions, deriveInequalitySolutions } from './derive';
+import { listIntegers } from './families/family';
+import { containsPoint } from './inequality/intervals';
 
 const RUN_OPTIONS = { seed: 4, numRuns: 40 };
 const CONTEXT = { angleMode: 'RAD', precision: 10 };

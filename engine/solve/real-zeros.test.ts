@@ -1,6 +1,7 @@
 import { formatText } from '@/engine/format/text';
-import { findRealZeros } from '@/engine/solve/real-zeros';
 import { parseNormal } from '@/test/engine-helpers';
+
+import { findRealZeros } from './real-zeros';
 
 function listZeros(expression, lowerBound, upperBound) {
   return (

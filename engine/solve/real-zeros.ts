@@ -7,22 +7,17 @@ import { getInfinitySign } from '@/engine/expression/inspect';
 import type { Expression } from '@/engine/expression/types';
 import { getFreeVariables, hasFreeVariables } from '@/engine/expression/variables';
 import { isRealValue } from '@/engine/numeric/sign';
-import { createRoot } from '@/engine/solve/candidates';
-import { checkCandidates, convertRootToCandidate, createOriginalProblem, isUndefinedValue } from '@/engine/solve/check';
-import { createRealContext } from '@/engine/solve/context';
-import {
-  buildFamilyValue,
-  findNearestIndex,
-  getMember,
-  listIntegers,
-  readFamily,
-} from '@/engine/solve/families/family';
-import { findCandidates } from '@/engine/solve/find-candidates';
-import { REAL_LINE } from '@/engine/solve/inequality/intervals';
-import { mapSides } from '@/engine/solve/relations';
-import { convertBoundsToDoubles } from '@/engine/solve/search/search-roots';
-import type { Bounds, Candidates, SolveContext } from '@/engine/solve/types';
-import { compareReals, sortDistinctReals } from '@/engine/solve/values';
+
+import { createRoot } from './candidates';
+import { checkCandidates, convertRootToCandidate, createOriginalProblem, isUndefinedValue } from './check';
+import { createRealContext } from './context';
+import { buildFamilyValue, findNearestIndex, getMember, listIntegers, readFamily } from './families/family';
+import { findCandidates } from './find-candidates';
+import { REAL_LINE } from './inequality/intervals';
+import { mapSides } from './relations';
+import { convertBoundsToDoubles } from './search/search-roots';
+import type { Bounds, Candidates, SolveContext } from './types';
+import { compareReals, sortDistinctReals } from './values';
 
 const MAX_POINT_COUNT = 400;
 /** A family that is not linear is listed only when its members leave the bounds within this many indexes. */

@@ -10,8 +10,9 @@ import { replaceOutermost } from '@/engine/expression/substitute';
 import type { Expression, RelationNode, RelationOperator } from '@/engine/expression/types';
 import type { Sign } from '@/engine/numeric/ball';
 import { compareValues } from '@/engine/numeric/sign';
-import type { Assignment } from '@/engine/solve/types';
-import { checkEquality, decideSign } from '@/engine/solve/values';
+
+import type { Assignment } from './types';
+import { checkEquality, decideSign } from './values';
 
 export const REVERSED_OPERATORS: Record<RelationOperator, RelationOperator> = {
   '=': '=',

@@ -15,10 +15,11 @@ import { equalsNumber, getTerms, hasNegativeCoefficient } from '@/engine/express
 import { negateExpression } from '@/engine/expression/normal-form';
 import { areIdentical } from '@/engine/expression/traverse';
 import type { Expression, RelationNode } from '@/engine/expression/types';
-import { createAssignmentLine, subtractSides } from '@/engine/solve/relations';
-import type { EquationProblem, Reduction } from '@/engine/solve/types';
 import type { RuleId } from '@/engine/wording';
 import { SOLVE_WORDS } from '@/engine/wording/solve';
+
+import { createAssignmentLine, subtractSides } from './relations';
+import type { EquationProblem, Reduction } from './types';
 
 /** Highlights the terms of `side` that `previousSide` does not have. */
 function markNewTerms(previousSide: Expression, side: Expression): Expression {

@@ -7,7 +7,8 @@ import type { Derivation } from '@/engine/derivation/types';
 import { subtractExpressions } from '@/engine/expression/normal-form';
 import type { Expression, RelationNode, RelationOperator } from '@/engine/expression/types';
 import { compareValues } from '@/engine/numeric/sign';
-import { mapSides, SATISFYING_SIGNS } from '@/engine/solve/relations';
+
+import { mapSides, SATISFYING_SIGNS } from './relations';
 
 const COMPARISON_OPERATORS = ['<', '=', '>'] as const;
 

@@ -13,13 +13,14 @@ import { areIdentical } from '@/engine/expression/traverse';
 import type { Expression, PowerNode, RelationNode } from '@/engine/expression/types';
 import { getFreeVariables, hasFreeVariables } from '@/engine/expression/variables';
 import { isRealValue } from '@/engine/numeric/sign';
-import { createOriginalProblem, findViolatedCondition } from '@/engine/solve/check';
-import { listVariablePowers } from '@/engine/solve/context';
-import { findCandidates } from '@/engine/solve/find-candidates';
-import { decideRelation, mapSides } from '@/engine/solve/relations';
-import { listValuesAsLine } from '@/engine/solve/steps';
-import type { Candidates, SolveContext } from '@/engine/solve/types';
-import { decideSign, sortDistinctReals } from '@/engine/solve/values';
+
+import { createOriginalProblem, findViolatedCondition } from './check';
+import { listVariablePowers } from './context';
+import { findCandidates } from './find-candidates';
+import { decideRelation, mapSides } from './relations';
+import { listValuesAsLine } from './steps';
+import type { Candidates, SolveContext } from './types';
+import { decideSign, sortDistinctReals } from './values';
 
 const MAX_POWER_COUNT = 2;
 

@@ -7,6 +7,7 @@ import type { Expression, PowerNode } from '@/engine/expression/types';
 import { containsVariable } from '@/engine/expression/variables';
 
 import { evaluateExact } from '../exact-value';
+
 import { isNonNegativeOnDomain } from './signs';
 
 export function takeLogarithm(argument: Expression): Expression {

@@ -8,6 +8,7 @@ import { containsVariable, hasFreeVariables } from '@/engine/expression/variable
 
 import { dividePolynomials, expandExpression, getPolynomialCoefficients } from '../polynomial';
 import { writeAsSingleFraction } from '../single-fraction';
+
 import { invertExpression, partitionFactors } from './terms';
 
 /** Above this degree, expanding takes longer than the time budget and gives no readable result. */

@@ -9,6 +9,7 @@ import { containsVariable, hasFreeVariables } from '@/engine/expression/variable
 import { extractCommonFactor, factorOutCommonFactor } from '../common-factor';
 import { isNonNegative } from '../non-negative';
 import { factorToProduct } from '../polynomial';
+
 import { invertExpression, listDistinct, multiplyEachTerm, partitionFactors, splitRationalPower } from './terms';
 
 export interface Radical {

@@ -15,6 +15,7 @@ import { containsVariable } from '@/engine/expression/variables';
 
 import { evaluateExact } from '../exact-value';
 import { CIRCULAR_FAMILY, HYPERBOLIC_FAMILY, type RatioFamily } from '../trigonometric-ratios';
+
 import { listDistinct, multiplyEachTerm, raiseToInteger, splitConstantTerm } from './terms';
 
 type RatioKey = keyof RatioFamily;

@@ -9,18 +9,20 @@ import { addExpressions, multiplyExpressions, subtractExpressions } from '@/engi
 import { containsNode } from '@/engine/expression/traverse';
 import type { Expression, RelationNode } from '@/engine/expression/types';
 import { containsVariable } from '@/engine/expression/variables';
-import { findIsolatedBreakpoints } from '@/engine/solve/breakpoints';
-import { createOriginalProblem, findRejection } from '@/engine/solve/check';
-import { isMeromorphic } from '@/engine/solve/context';
-import { arrangeForDisplay } from '@/engine/solve/display';
-import { buildFamilyValue, type Family, getMember, listIntegers, readFamily } from '@/engine/solve/families/family';
-import { mergeFamilies } from '@/engine/solve/families/merge';
-import { findPeriod, listCallPeriods } from '@/engine/solve/families/period';
-import { type FamilyExtent, type RestrictedFamily, restrictFamily } from '@/engine/solve/families/restrict';
-import { applyToRelation, decideRelation } from '@/engine/solve/relations';
-import { joinWithCommas } from '@/engine/solve/steps';
-import { findRationalRatio, listCircularCalls } from '@/engine/solve/trigonometry/angles';
-import type { SolveContext } from '@/engine/solve/types';
+
+import { findIsolatedBreakpoints } from '../breakpoints';
+import { createOriginalProblem, findRejection } from '../check';
+import { isMeromorphic } from '../context';
+import { arrangeForDisplay } from '../display';
+import { applyToRelation, decideRelation } from '../relations';
+import { joinWithCommas } from '../steps';
+import { findRationalRatio, listCircularCalls } from '../trigonometry/angles';
+import type { SolveContext } from '../types';
+
+import { buildFamilyValue, type Family, getMember, listIntegers, readFamily } from './family';
+import { mergeFamilies } from './merge';
+import { findPeriod, listCallPeriods } from './period';
+import { type FamilyExtent, type RestrictedFamily, restrictFamily } from './restrict';
 
 const MAX_SPLIT_COUNT = 200;
 const NON_EMPTY_EXTENTS: readonly FamilyExtent[] = ['finite', 'bothTails', 'upperTail', 'lowerTail'];

@@ -12,8 +12,10 @@ import type { Expression } from '@/engine/expression/types';
 import { hasFreeVariables } from '@/engine/expression/variables';
 import { convertToNumericOnly } from '@/engine/numeric/approximate';
 import { compileRealFunction } from '@/engine/numeric/sample';
-import { type Family, listIntegers } from '@/engine/solve/families/family';
-import { findRationalRatio } from '@/engine/solve/trigonometry/angles';
+
+import { findRationalRatio } from '../trigonometry/angles';
+
+import { type Family, listIntegers } from './family';
 
 const MAX_RESIDUE_COUNT = 200;
 

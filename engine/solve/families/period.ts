@@ -7,7 +7,8 @@ import { divideExpressions } from '@/engine/expression/normal-form';
 import { replaceOutermost } from '@/engine/expression/substitute';
 import type { Expression } from '@/engine/expression/types';
 import { containsVariable } from '@/engine/expression/variables';
-import { FULL_TURN, isCircularCall, listCircularCalls } from '@/engine/solve/trigonometry/angles';
+
+import { FULL_TURN, isCircularCall, listCircularCalls } from '../trigonometry/angles';
 
 /** Lists the period of each circular function of a linear expression in `variable`. */
 export function listCallPeriods(expression: Expression, variable: string): Expression[] {

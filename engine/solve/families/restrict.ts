@@ -2,9 +2,11 @@
 import { UnsolvedError } from '@/engine/derivation/errors';
 import { createNumber, createRelation, createSymbol } from '@/engine/expression/create';
 import type { Expression, RelationNode, RelationOperator } from '@/engine/expression/types';
-import { findBoundaryIndexes } from '@/engine/solve/breakpoints';
-import { getMember, listIntegers, readFamily } from '@/engine/solve/families/family';
-import type { SolveContext } from '@/engine/solve/types';
+
+import { findBoundaryIndexes } from '../breakpoints';
+import type { SolveContext } from '../types';
+
+import { getMember, listIntegers, readFamily } from './family';
 
 const CENTRAL_INDEXES = listIntegers(-8, 8);
 /** These indexes check that the tails of a family that is not linear keep their validity. */

@@ -16,11 +16,12 @@ import { getInfinitySign } from '@/engine/expression/inspect';
 import { areIdentical } from '@/engine/expression/traverse';
 import type { Expression } from '@/engine/expression/types';
 import { approximateExpression } from '@/engine/numeric/approximate';
-import { requireSolved } from '@/engine/solve/context';
-import type { Bounds } from '@/engine/solve/types';
-import { compareReals, sortDistinctReals } from '@/engine/solve/values';
 import { countLiteralDigits } from '@/engine/verify/sampling';
 import { SOLVE_WORDS } from '@/engine/wording/solve';
+
+import { requireSolved } from '../context';
+import type { Bounds } from '../types';
+import { compareReals, sortDistinctReals } from '../values';
 
 export const REAL_LINE: Bounds = { lowerBound: NEGATIVE_INFINITY, upperBound: INFINITY };
 

@@ -3,11 +3,12 @@ import type { Derivation, RealInterval } from '@/engine/derivation/types';
 import { INFINITY, NEGATIVE_INFINITY } from '@/engine/expression/create';
 import type { RelationNode } from '@/engine/expression/types';
 import { hasFreeVariables } from '@/engine/expression/variables';
-import { isolateLinearVariable } from '@/engine/solve/isolate';
-import { normalizeSides } from '@/engine/solve/prepare';
-import { SATISFYING_SIGNS, subtractSides } from '@/engine/solve/relations';
-import type { SolveContext } from '@/engine/solve/types';
 import { collectDomainConditions } from '@/engine/verify/domain';
+
+import { isolateLinearVariable } from '../isolate';
+import { normalizeSides } from '../prepare';
+import { SATISFYING_SIGNS, subtractSides } from '../relations';
+import type { SolveContext } from '../types';
 
 /** Solves a linear inequality by isolating its variable. The coefficient of the variable must be a constant. */
 export function solveLinearInequality(raw: RelationNode, context: SolveContext): Derivation<RealInterval[]> | null {

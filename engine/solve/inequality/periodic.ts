@@ -3,17 +3,14 @@ import type { Derivation, RealInterval } from '@/engine/derivation/types';
 import { ZERO } from '@/engine/expression/create';
 import { subtractExpressions } from '@/engine/expression/normal-form';
 import type { Expression, RelationNode } from '@/engine/expression/types';
-import { arrangeForDisplay } from '@/engine/solve/display';
-import { buildFamilyValue } from '@/engine/solve/families/family';
-import { findPeriod } from '@/engine/solve/families/period';
-import {
-  containsPoint,
-  convertIntervalsToLine,
-  convertIntervalToCondition,
-  REAL_LINE,
-} from '@/engine/solve/inequality/intervals';
-import { solveBySignChart } from '@/engine/solve/inequality/sign-chart';
-import type { SolveContext } from '@/engine/solve/types';
+
+import { arrangeForDisplay } from '../display';
+import { buildFamilyValue } from '../families/family';
+import { findPeriod } from '../families/period';
+import type { SolveContext } from '../types';
+
+import { containsPoint, convertIntervalsToLine, convertIntervalToCondition, REAL_LINE } from './intervals';
+import { solveBySignChart } from './sign-chart';
 
 /** Joins the interval that ends the period with the one that starts it. */
 function joinAcrossPeriod(intervals: readonly RealInterval[], period: Expression): readonly RealInterval[] {

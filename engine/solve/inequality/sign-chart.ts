@@ -14,15 +14,21 @@ import type { Expression, RelationNode } from '@/engine/expression/types';
 import { containsVariable, getFreeVariables } from '@/engine/expression/variables';
 import type { Sign } from '@/engine/numeric/ball';
 import { computeSign } from '@/engine/numeric/sign';
-import { findBreakpoints } from '@/engine/solve/breakpoints';
-import {
-  createOriginalProblem,
-  findRejection,
-  findViolatedCondition,
-  type OriginalProblem,
-} from '@/engine/solve/check';
-import { requireSolved } from '@/engine/solve/context';
-import { findCandidates } from '@/engine/solve/find-candidates';
+import { SOLVE_WORDS } from '@/engine/wording/solve';
+
+import { findBreakpoints } from '../breakpoints';
+import { createOriginalProblem, findRejection, findViolatedCondition, type OriginalProblem } from '../check';
+import { requireSolved } from '../context';
+import { findCandidates } from '../find-candidates';
+import { normalizeSides } from '../prepare';
+import { listCandidatePoints } from '../real-zeros';
+import { applyToRelation, createAssignmentLine, SATISFYING_SIGNS, subtractSides } from '../relations';
+import { appendRewrite, continueRewriting, listValuesAsLine, startRewriting } from '../steps';
+import { factorLeftSide } from '../strategies/factor';
+import { hasVariableInDenominator } from '../strategies/rational';
+import type { SolveContext } from '../types';
+import { compareReals } from '../values';
+
 import {
   chooseTestPoint,
   convertIntervalsToLine,
@@ -32,16 +38,7 @@ import {
   joinAdjacentIntervals,
   partitionAtPoints,
   REAL_LINE,
-} from '@/engine/solve/inequality/intervals';
-import { normalizeSides } from '@/engine/solve/prepare';
-import { listCandidatePoints } from '@/engine/solve/real-zeros';
-import { applyToRelation, createAssignmentLine, SATISFYING_SIGNS, subtractSides } from '@/engine/solve/relations';
-import { appendRewrite, continueRewriting, listValuesAsLine, startRewriting } from '@/engine/solve/steps';
-import { factorLeftSide } from '@/engine/solve/strategies/factor';
-import { hasVariableInDenominator } from '@/engine/solve/strategies/rational';
-import type { SolveContext } from '@/engine/solve/types';
-import { compareReals } from '@/engine/solve/values';
-import { SOLVE_WORDS } from '@/engine/wording/solve';
+} from './intervals';
 
 function hasUnlistedJumps(node: Expression, variable: string): boolean {
   if (!containsVariable(node, variable)) return false;

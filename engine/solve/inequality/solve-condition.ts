@@ -2,6 +2,11 @@ import { createStep } from '@/engine/derivation/create';
 import { MathError } from '@/engine/derivation/errors';
 import type { Derivation, DerivationStep, RealInterval } from '@/engine/derivation/types';
 import type { Expression, LogicNode } from '@/engine/expression/types';
+
+import { groupSteps } from '../steps';
+import { listCircularCalls } from '../trigonometry/angles';
+import type { SolveContext } from '../types';
+
 import {
   chooseTestPoint,
   containsPoint,
@@ -9,14 +14,11 @@ import {
   joinAdjacentIntervals,
   partitionAtPoints,
   REAL_LINE,
-} from '@/engine/solve/inequality/intervals';
-import { solveLinearInequality } from '@/engine/solve/inequality/linear';
-import { solvePeriodicRelation } from '@/engine/solve/inequality/periodic';
-import { solveBySignChart } from '@/engine/solve/inequality/sign-chart';
-import { unwrapIsolatedFunction } from '@/engine/solve/inequality/unwrap';
-import { groupSteps } from '@/engine/solve/steps';
-import { listCircularCalls } from '@/engine/solve/trigonometry/angles';
-import type { SolveContext } from '@/engine/solve/types';
+} from './intervals';
+import { solveLinearInequality } from './linear';
+import { solvePeriodicRelation } from './periodic';
+import { solveBySignChart } from './sign-chart';
+import { unwrapIsolatedFunction } from './unwrap';
 
 function combineIntervalLists(
   operator: LogicNode['operator'],

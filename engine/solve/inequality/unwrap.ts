@@ -10,11 +10,12 @@ import { containsNode } from '@/engine/expression/traverse';
 import type { Expression, RelationNode, RelationOperator } from '@/engine/expression/types';
 import { getFreeVariables } from '@/engine/expression/variables';
 import { computeSign } from '@/engine/numeric/sign';
-import { isolateDependentPart } from '@/engine/solve/isolate';
-import { normalizeSides } from '@/engine/solve/prepare';
-import { REVERSED_OPERATORS, SATISFYING_SIGNS } from '@/engine/solve/relations';
-import type { SolveContext } from '@/engine/solve/types';
 import { collectDomainConditions } from '@/engine/verify/domain';
+
+import { isolateDependentPart } from '../isolate';
+import { normalizeSides } from '../prepare';
+import { REVERSED_OPERATORS, SATISFYING_SIGNS } from '../relations';
+import type { SolveContext } from '../types';
 
 function unwrapAbsoluteValue(operand: Expression, operator: RelationOperator, bound: Expression): Expression | null {
   if (operator === '=' || operator === '≠' || computeSign(bound) !== 1) return null;

@@ -20,8 +20,9 @@ import {
 } from '@/engine/expression/normal-form';
 import { splitQuotient } from '@/engine/expression/split';
 import type { Expression } from '@/engine/expression/types';
-import { FULL_TURN } from '@/engine/solve/trigonometry/angles';
-import { simplifyValue } from '@/engine/solve/values';
+
+import { FULL_TURN } from '../trigonometry/angles';
+import { simplifyValue } from '../values';
 
 /** Returns one value whose `degree`-th power is `value`. Its sign is arbitrary, so `a^2` has the root `a`. */
 export function takeAnyRoot(value: Expression, degree: number): Expression {

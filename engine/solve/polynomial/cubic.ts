@@ -26,13 +26,15 @@ import {
 } from '@/engine/expression/normal-form';
 import type { Expression } from '@/engine/expression/types';
 import { isRealValue } from '@/engine/numeric/sign';
-import { listComplexRoots } from '@/engine/solve/polynomial/binomial';
-import { depressPolynomial } from '@/engine/solve/polynomial/depress';
-import { prependSteps, reduceToValues } from '@/engine/solve/steps';
-import { FULL_TURN } from '@/engine/solve/trigonometry/angles';
-import type { Reduction, SolveContext } from '@/engine/solve/types';
-import { decideSign, listAssumptions } from '@/engine/solve/values';
 import type { RuleId } from '@/engine/wording';
+
+import { prependSteps, reduceToValues } from '../steps';
+import { FULL_TURN } from '../trigonometry/angles';
+import type { Reduction, SolveContext } from '../types';
+import { decideSign, listAssumptions } from '../values';
+
+import { listComplexRoots } from './binomial';
+import { depressPolynomial } from './depress';
 
 const THREE = createNumber(3);
 const ONE_THIRD = createRational(1, 3);

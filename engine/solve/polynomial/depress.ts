@@ -9,8 +9,9 @@ import { addExpressions, divideExpressions } from '@/engine/expression/normal-fo
 import { substituteVariable } from '@/engine/expression/substitute';
 import type { Expression } from '@/engine/expression/types';
 import { findUnusedName } from '@/engine/expression/variables';
-import { createAssignmentLine } from '@/engine/solve/relations';
-import { simplifyValue } from '@/engine/solve/values';
+
+import { createAssignmentLine } from '../relations';
+import { simplifyValue } from '../values';
 
 interface DepressedPolynomial {
   /** The coefficients of the monic polynomial in `name`, ascending. The second highest is zero. */

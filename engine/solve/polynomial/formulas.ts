@@ -5,13 +5,10 @@ import { buildPolynomial } from '@/engine/cas/coefficients';
 import { createEquation, createList, createNumber, createSymbol, ZERO } from '@/engine/expression/create';
 import { containsConstant, containsKind, getTerms } from '@/engine/expression/inspect';
 import type { Expression } from '@/engine/expression/types';
-import { compareSolutionValues } from '@/engine/solve/ordering';
-import { applyCubicFormula } from '@/engine/solve/polynomial/cubic';
-import { approximatePolynomialRoots } from '@/engine/solve/polynomial/numeric-roots';
-import { applyQuadraticFormula } from '@/engine/solve/polynomial/quadratic';
-import { applyQuarticFormula } from '@/engine/solve/polynomial/quartic';
-import { mapSides } from '@/engine/solve/relations';
-import { recognizeRoot } from '@/engine/solve/search/resolve-region';
+
+import { compareSolutionValues } from '../ordering';
+import { mapSides } from '../relations';
+import { recognizeRoot } from '../search/resolve-region';
 import {
   appendRewrite,
   moveTermsLeft,
@@ -19,9 +16,14 @@ import {
   reduceToContradiction,
   reduceToEquation,
   reduceToValues,
-} from '@/engine/solve/steps';
-import type { EquationProblem, Reduction, SolveContext } from '@/engine/solve/types';
-import { isIdenticallyZero, listAssumptions } from '@/engine/solve/values';
+} from '../steps';
+import type { EquationProblem, Reduction, SolveContext } from '../types';
+import { isIdenticallyZero, listAssumptions } from '../values';
+
+import { applyCubicFormula } from './cubic';
+import { approximatePolynomialRoots } from './numeric-roots';
+import { applyQuadraticFormula } from './quadratic';
+import { applyQuarticFormula } from './quartic';
 
 function applyFormulaOfDegree(coefficients: readonly Expression[], context: SolveContext): Reduction | null {
   const degree = coefficients.length - 1;

@@ -25,7 +25,8 @@ import {
 import { evaluateBall } from '@/engine/numeric/evaluate';
 import { EvaluationFailure } from '@/engine/numeric/failure';
 import { convertMagnitudeToDecimal } from '@/engine/numeric/magnitude';
-import { isZeroConstant } from '@/engine/solve/values';
+
+import { isZeroConstant } from '../values';
 
 const MAX_DEGREE = 64;
 const MAX_ITERATION_COUNT = 120;

@@ -30,11 +30,13 @@ import type { Expression } from '@/engine/expression/types';
 import { formatMathText } from '@/engine/format/latex';
 import { formatText } from '@/engine/format/text';
 import type { MathText } from '@/engine/protocol';
-import { takeAnyRoot } from '@/engine/solve/polynomial/binomial';
-import { createAssignmentLine } from '@/engine/solve/relations';
-import { joinWithCommas, reduceToValues } from '@/engine/solve/steps';
-import type { Reduction, SolveContext } from '@/engine/solve/types';
-import { decideSign, isZeroConstant, listAssumptions, simplifyValue } from '@/engine/solve/values';
+
+import { createAssignmentLine } from '../relations';
+import { joinWithCommas, reduceToValues } from '../steps';
+import type { Reduction, SolveContext } from '../types';
+import { decideSign, isZeroConstant, listAssumptions, simplifyValue } from '../values';
+
+import { takeAnyRoot } from './binomial';
 
 /** No tree represents `±`. A formatted line is not converted to DEG, so the coefficients must contain no call. */
 function formatSubstitutedFormula(

@@ -28,13 +28,15 @@ import {
 import type { Expression } from '@/engine/expression/types';
 import { findUnusedName } from '@/engine/expression/variables';
 import { computeSign } from '@/engine/numeric/sign';
-import { applyCubicFormula } from '@/engine/solve/polynomial/cubic';
-import { depressPolynomial } from '@/engine/solve/polynomial/depress';
-import { applyQuadraticFormula } from '@/engine/solve/polynomial/quadratic';
-import { createAssignmentLine } from '@/engine/solve/relations';
-import { prependSteps, reduceToValues } from '@/engine/solve/steps';
-import type { Reduction, SolveContext } from '@/engine/solve/types';
-import { decideSign } from '@/engine/solve/values';
+
+import { createAssignmentLine } from '../relations';
+import { prependSteps, reduceToValues } from '../steps';
+import type { Reduction, SolveContext } from '../types';
+import { decideSign } from '../values';
+
+import { applyCubicFormula } from './cubic';
+import { depressPolynomial } from './depress';
+import { applyQuadraticFormula } from './quadratic';
 
 const SIGNS = [NEGATIVE_ONE, ONE];
 

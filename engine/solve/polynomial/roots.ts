@@ -5,11 +5,12 @@ import { createEquation, createList, ZERO } from '@/engine/expression/create';
 import { replaceVariable } from '@/engine/expression/substitute';
 import type { Expression } from '@/engine/expression/types';
 import { findUnusedName } from '@/engine/expression/variables';
-import { findCandidatesByStrategies } from '@/engine/solve/candidates';
-import { createRealContext } from '@/engine/solve/context';
-import { sortDistinctRoots } from '@/engine/solve/ordering';
-import type { Root } from '@/engine/solve/types';
 import { verifyEquivalence } from '@/engine/verify/equivalence';
+
+import { findCandidatesByStrategies } from '../candidates';
+import { createRealContext } from '../context';
+import { sortDistinctRoots } from '../ordering';
+import type { Root } from '../types';
 
 /**
  * Lists the distinct complex roots of the polynomial with ascending `coefficients`, real roots first and ascending.

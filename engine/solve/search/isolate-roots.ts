@@ -1,6 +1,7 @@
 /** Bisects an interval and discards each part that provably holds no root. */
 import type { DoubleInterval } from '@/engine/cas/interval';
-import { isProvenRootFree, type SignProver } from '@/engine/solve/search/sign-prover';
+
+import { isProvenRootFree, type SignProver } from './sign-prover';
 
 const MAX_INTERVAL_COUNT = 3000;
 const MIN_RELATIVE_WIDTH = 1e-11;

@@ -20,11 +20,13 @@ import { replaceVariable } from '@/engine/expression/substitute';
 import type { Expression } from '@/engine/expression/types';
 import { approximateExpression } from '@/engine/numeric/approximate';
 import { compileRealFunction, convertFractionToDouble } from '@/engine/numeric/sample';
-import { areEqualValues } from '@/engine/solve/ordering';
-import type { RootRegion } from '@/engine/solve/search/isolate-roots';
-import { computeSignAt, differentiateFunction, type RealFunction, refineRoot } from '@/engine/solve/search/refine-root';
-import type { SignProver } from '@/engine/solve/search/sign-prover';
-import { isZeroConstant } from '@/engine/solve/values';
+
+import { areEqualValues } from '../ordering';
+import { isZeroConstant } from '../values';
+
+import type { RootRegion } from './isolate-roots';
+import { computeSignAt, differentiateFunction, type RealFunction, refineRoot } from './refine-root';
+import type { SignProver } from './sign-prover';
 
 /** The coarse denominator finds a multiple root, whose region is wide. */
 const GUESS_DENOMINATORS = [12, 3600];

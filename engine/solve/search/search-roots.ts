@@ -10,20 +10,22 @@ import { replaceVariable } from '@/engine/expression/substitute';
 import type { Expression } from '@/engine/expression/types';
 import { containsVariable } from '@/engine/expression/variables';
 import { compileRealFunction } from '@/engine/numeric/sample';
-import { createRoot } from '@/engine/solve/candidates';
-import { buildFamilyValue } from '@/engine/solve/families/family';
-import { mergeFamilies } from '@/engine/solve/families/merge';
-import { findPeriod } from '@/engine/solve/families/period';
-import { REAL_LINE } from '@/engine/solve/inequality/intervals';
-import { isolateRoots, joinUndecidedRegions, type RootRegion } from '@/engine/solve/search/isolate-roots';
-import type { RealFunction } from '@/engine/solve/search/refine-root';
-import { resolveRegion } from '@/engine/solve/search/resolve-region';
-import { createSignProver, isProvenRootFree, type SignProver } from '@/engine/solve/search/sign-prover';
-import { joinWithCommas, listValuesAsLine } from '@/engine/solve/steps';
-import { divideByTerm } from '@/engine/solve/strategies/exponential';
-import { hasVariableInDenominator, multiplyByCommonDenominator } from '@/engine/solve/strategies/rational';
-import type { Bounds, Candidates, EquationProblem } from '@/engine/solve/types';
-import { sortDistinctReals } from '@/engine/solve/values';
+
+import { createRoot } from '../candidates';
+import { buildFamilyValue } from '../families/family';
+import { mergeFamilies } from '../families/merge';
+import { findPeriod } from '../families/period';
+import { REAL_LINE } from '../inequality/intervals';
+import { joinWithCommas, listValuesAsLine } from '../steps';
+import { divideByTerm } from '../strategies/exponential';
+import { hasVariableInDenominator, multiplyByCommonDenominator } from '../strategies/rational';
+import type { Bounds, Candidates, EquationProblem } from '../types';
+import { sortDistinctReals } from '../values';
+
+import { isolateRoots, joinUndecidedRegions, type RootRegion } from './isolate-roots';
+import type { RealFunction } from './refine-root';
+import { resolveRegion } from './resolve-region';
+import { createSignProver, isProvenRootFree, type SignProver } from './sign-prover';
 
 const SEARCH_RADII = [1, 10, 100, 1e3, 1e6, 1e12, 1e30, 1e100, 1e300];
 const MAX_ROOT_COUNT = 100;

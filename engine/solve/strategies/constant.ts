@@ -6,18 +6,13 @@ import { addExpressions } from '@/engine/expression/normal-form';
 import { splitConstantFactor } from '@/engine/expression/split';
 import { areIdentical } from '@/engine/expression/traverse';
 import { containsVariable } from '@/engine/expression/variables';
-import { expandSides } from '@/engine/solve/prepare';
-import { mapSides } from '@/engine/solve/relations';
-import {
-  appendRewrite,
-  prependSteps,
-  reduceToContradiction,
-  reduceToEquation,
-  startRewriting,
-} from '@/engine/solve/steps';
-import type { EquationProblem, Reduction } from '@/engine/solve/types';
-import { isIdenticallyZero, isZeroConstant, listAssumptions } from '@/engine/solve/values';
 import { SOLVE_WORDS } from '@/engine/wording/solve';
+
+import { expandSides } from '../prepare';
+import { mapSides } from '../relations';
+import { appendRewrite, prependSteps, reduceToContradiction, reduceToEquation, startRewriting } from '../steps';
+import type { EquationProblem, Reduction } from '../types';
+import { isIdenticallyZero, isZeroConstant, listAssumptions } from '../values';
 
 /** Decides an equation in which the variable cancels. */
 export function decideConstantEquation({ equation, difference, variable }: EquationProblem): Reduction | null {

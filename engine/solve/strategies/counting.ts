@@ -5,9 +5,10 @@ import { divideExpressions, multiplyExpressions, subtractExpressions } from '@/e
 import { rewriteBottomUp } from '@/engine/expression/substitute';
 import { areIdentical, listSubexpressions } from '@/engine/expression/traverse';
 import type { Expression } from '@/engine/expression/types';
-import { mapSides } from '@/engine/solve/relations';
-import { reduceToContradiction, reduceToEquation, reduceToValues } from '@/engine/solve/steps';
-import type { EquationProblem, Reduction } from '@/engine/solve/types';
+
+import { mapSides } from '../relations';
+import { reduceToContradiction, reduceToEquation, reduceToValues } from '../steps';
+import type { EquationProblem, Reduction } from '../types';
 
 const MAX_FACTOR_COUNT = 12n;
 

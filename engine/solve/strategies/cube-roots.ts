@@ -3,9 +3,11 @@ import { getTerms } from '@/engine/expression/inspect';
 import { addExpressions, multiplyExpressions, raiseToPower } from '@/engine/expression/normal-form';
 import { containsNode } from '@/engine/expression/traverse';
 import type { Expression } from '@/engine/expression/types';
-import { reduceToEquation } from '@/engine/solve/steps';
-import { isRadicalIn } from '@/engine/solve/strategies/radical';
-import type { EquationProblem, Reduction } from '@/engine/solve/types';
+
+import { reduceToEquation } from '../steps';
+import type { EquationProblem, Reduction } from '../types';
+
+import { isRadicalIn } from './radical';
 
 const THREE = createNumber(3);
 

@@ -3,9 +3,10 @@ import { expandExpression } from '@/engine/algebra/polynomial';
 import { containsNode } from '@/engine/expression/traverse';
 import type { Expression } from '@/engine/expression/types';
 import { containsVariable, hasFreeVariables } from '@/engine/expression/variables';
-import { expandSides } from '@/engine/solve/prepare';
-import { convertToReduction } from '@/engine/solve/steps';
-import type { EquationProblem, Reduction } from '@/engine/solve/types';
+
+import { expandSides } from '../prepare';
+import { convertToReduction } from '../steps';
+import type { EquationProblem, Reduction } from '../types';
 
 const MAX_DEGREE = 128;
 

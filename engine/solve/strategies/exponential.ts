@@ -20,7 +20,8 @@ import { rewriteBottomUp } from '@/engine/expression/substitute';
 import { areIdentical, getChildren, listSubexpressions, mapChildren } from '@/engine/expression/traverse';
 import type { Expression, PowerNode, RelationNode } from '@/engine/expression/types';
 import { containsVariable, hasFreeVariables } from '@/engine/expression/variables';
-import { mapSides } from '@/engine/solve/relations';
+
+import { mapSides } from '../relations';
 import {
   appendRewrite,
   convertToReduction,
@@ -29,9 +30,9 @@ import {
   reduceToContradiction,
   reduceToEquation,
   startRewriting,
-} from '@/engine/solve/steps';
-import type { EquationProblem, Reduction } from '@/engine/solve/types';
-import { decideSign } from '@/engine/solve/values';
+} from '../steps';
+import type { EquationProblem, Reduction } from '../types';
+import { decideSign } from '../values';
 
 function isExponentialIn(node: Expression, variable: string): node is PowerNode {
   return (

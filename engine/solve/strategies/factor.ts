@@ -8,9 +8,11 @@ import { markChanged } from '@/engine/expression/create';
 import { containsKind } from '@/engine/expression/inspect';
 import { splitConstantFactor } from '@/engine/expression/split';
 import type { Expression, RelationNode } from '@/engine/expression/types';
-import { convertToReduction, moveTermsLeft, prependSteps } from '@/engine/solve/steps';
-import { hasExcessiveDegree } from '@/engine/solve/strategies/expand';
-import type { EquationProblem, Reduction, SolveContext } from '@/engine/solve/types';
+
+import { convertToReduction, moveTermsLeft, prependSteps } from '../steps';
+import type { EquationProblem, Reduction, SolveContext } from '../types';
+
+import { hasExcessiveDegree } from './expand';
 
 /** Shows the factoring patterns that lead to `factored`, each as a line of `relation`. */
 function listFactoringSteps(relation: RelationNode, factored: Expression): readonly DerivationStep[] {

@@ -4,9 +4,10 @@ import { normalizeExpression } from '@/engine/expression/normal-form';
 import { rewriteBottomUp } from '@/engine/expression/substitute';
 import type { Expression } from '@/engine/expression/types';
 import { containsVariable } from '@/engine/expression/variables';
-import { mapSides } from '@/engine/solve/relations';
-import { reduceToEquation } from '@/engine/solve/steps';
-import type { EquationProblem, Reduction } from '@/engine/solve/types';
+
+import { mapSides } from '../relations';
+import { reduceToEquation } from '../steps';
+import type { EquationProblem, Reduction } from '../types';
 
 export function writeHyperbolicAsExponentials(problem: EquationProblem): Reduction | null {
   function applyDefinition(node: Expression): Expression | null {

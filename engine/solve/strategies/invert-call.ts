@@ -15,8 +15,9 @@ import { negateExpression, raiseToPower } from '@/engine/expression/normal-form'
 import { areIdentical } from '@/engine/expression/traverse';
 import type { CallNode, Expression, RelationOperator } from '@/engine/expression/types';
 import { containsVariable, hasFreeVariables } from '@/engine/expression/variables';
-import { createFamilyEquation } from '@/engine/solve/families/family';
-import { decideRelation } from '@/engine/solve/relations';
+
+import { createFamilyEquation } from '../families/family';
+import { decideRelation } from '../relations';
 import {
   appendRewrite,
   convertToReduction,
@@ -24,12 +25,13 @@ import {
   reduceToContradiction,
   reduceToValues,
   startRewriting,
-} from '@/engine/solve/steps';
-import { invertFactorial } from '@/engine/solve/strategies/counting';
-import { isCircularCall, QUARTER_TURN } from '@/engine/solve/trigonometry/angles';
-import { invertCircularFunction } from '@/engine/solve/trigonometry/general-solution';
-import type { Reduction, SolveContext } from '@/engine/solve/types';
-import { decideSign, listAssumptions, simplifyValue } from '@/engine/solve/values';
+} from '../steps';
+import { isCircularCall, QUARTER_TURN } from '../trigonometry/angles';
+import { invertCircularFunction } from '../trigonometry/general-solution';
+import type { Reduction, SolveContext } from '../types';
+import { decideSign, listAssumptions, simplifyValue } from '../values';
+
+import { invertFactorial } from './counting';
 
 type RangeCondition = readonly [operator: RelationOperator, bound: Expression];
 

@@ -26,20 +26,16 @@ import { areIdentical } from '@/engine/expression/traverse';
 import type { Expression, NumberNode, PowerNode } from '@/engine/expression/types';
 import { containsVariable, hasFreeVariables } from '@/engine/expression/variables';
 import { computeSign } from '@/engine/numeric/sign';
-import { listComplexRoots } from '@/engine/solve/polynomial/binomial';
-import {
-  convertToReduction,
-  prependSteps,
-  reduceToContradiction,
-  reduceToValues,
-  startRewriting,
-} from '@/engine/solve/steps';
-import { equateExponents } from '@/engine/solve/strategies/exponential';
-import { chooseRaisingRule } from '@/engine/solve/strategies/radical';
-import { findRationalRatio } from '@/engine/solve/trigonometry/angles';
-import type { Reduction, SolveContext } from '@/engine/solve/types';
-import { decideSign, listAssumptions, simplifyValue } from '@/engine/solve/values';
 import type { RuleId } from '@/engine/wording';
+
+import { listComplexRoots } from '../polynomial/binomial';
+import { convertToReduction, prependSteps, reduceToContradiction, reduceToValues, startRewriting } from '../steps';
+import { findRationalRatio } from '../trigonometry/angles';
+import type { Reduction, SolveContext } from '../types';
+import { decideSign, listAssumptions, simplifyValue } from '../values';
+
+import { equateExponents } from './exponential';
+import { chooseRaisingRule } from './radical';
 
 const MAX_ROOT_COUNT = 120n;
 

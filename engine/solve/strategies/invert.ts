@@ -1,11 +1,13 @@
 import { getTerms } from '@/engine/expression/inspect';
 import { splitConstantFactor } from '@/engine/expression/split';
 import type { Expression } from '@/engine/expression/types';
-import { isolateDependentPart } from '@/engine/solve/isolate';
-import { prependSteps } from '@/engine/solve/steps';
-import { invertCall } from '@/engine/solve/strategies/invert-call';
-import { invertPower } from '@/engine/solve/strategies/invert-power';
-import type { EquationProblem, Reduction } from '@/engine/solve/types';
+
+import { isolateDependentPart } from '../isolate';
+import { prependSteps } from '../steps';
+import type { EquationProblem, Reduction } from '../types';
+
+import { invertCall } from './invert-call';
+import { invertPower } from './invert-power';
 
 function invertTarget(target: Expression, value: Expression, problem: EquationProblem): Reduction | null {
   if (target.kind === 'call') return invertCall(target, value, problem);

@@ -10,10 +10,12 @@ import { divideExpressions, raiseToPower, subtractExpressions } from '@/engine/e
 import { substituteVariable } from '@/engine/expression/substitute';
 import { listSubexpressions } from '@/engine/expression/traverse';
 import { containsVariable } from '@/engine/expression/variables';
-import { mapSides } from '@/engine/solve/relations';
-import { isRadicalIn, MAX_RADICAL_INDEX } from '@/engine/solve/strategies/radical';
-import { chooseSubstitutionName, reduceBySubstitution } from '@/engine/solve/strategies/substitution';
-import type { EquationProblem, Reduction } from '@/engine/solve/types';
+
+import { mapSides } from '../relations';
+import type { EquationProblem, Reduction } from '../types';
+
+import { isRadicalIn, MAX_RADICAL_INDEX } from './radical';
+import { chooseSubstitutionName, reduceBySubstitution } from './substitution';
 
 /** Above this exponent the expanded polynomial is ill-conditioned, as in a loan equation with `(1+r)^60`. */
 const MAX_EXPANDED_EXPONENT = 12;

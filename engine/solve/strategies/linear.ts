@@ -1,6 +1,6 @@
-import { isolateLinearVariable } from '@/engine/solve/isolate';
-import { convertToReduction } from '@/engine/solve/steps';
-import type { EquationProblem, Reduction } from '@/engine/solve/types';
+import { isolateLinearVariable } from '../isolate';
+import { convertToReduction } from '../steps';
+import type { EquationProblem, Reduction } from '../types';
 
 export function solveLinearEquation(problem: EquationProblem): Reduction | null {
   const isolation = isolateLinearVariable(problem.equation, problem);

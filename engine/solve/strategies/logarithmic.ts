@@ -24,11 +24,12 @@ import { rewriteBottomUp } from '@/engine/expression/substitute';
 import { areIdentical, getChildren, listSubexpressions } from '@/engine/expression/traverse';
 import type { Expression } from '@/engine/expression/types';
 import { containsVariable } from '@/engine/expression/variables';
-import { rewriteAndNormalize } from '@/engine/solve/prepare';
-import { mapSides } from '@/engine/solve/relations';
-import { appendRewrite, convertToReduction, startRewriting } from '@/engine/solve/steps';
-import type { EquationProblem, Reduction } from '@/engine/solve/types';
-import { decideSign, simplifyValue, sortDistinctReals } from '@/engine/solve/values';
+
+import { rewriteAndNormalize } from '../prepare';
+import { mapSides } from '../relations';
+import { appendRewrite, convertToReduction, startRewriting } from '../steps';
+import type { EquationProblem, Reduction } from '../types';
+import { decideSign, simplifyValue, sortDistinctReals } from '../values';
 
 function listLogarithms(expression: Expression, variable: string): LogarithmCall[] {
   return listSubexpressions(expression)

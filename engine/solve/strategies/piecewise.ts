@@ -8,11 +8,12 @@ import { replaceOutermost, replaceVariable } from '@/engine/expression/substitut
 import { areIdentical, listSubexpressions } from '@/engine/expression/traverse';
 import type { Expression, RelationNode } from '@/engine/expression/types';
 import { containsVariable } from '@/engine/expression/variables';
-import { chooseTestPoint, convertIntervalToCondition, listGaps, REAL_LINE } from '@/engine/solve/inequality/intervals';
-import { mapSides } from '@/engine/solve/relations';
-import { reduceToCases, reduceToValues } from '@/engine/solve/steps';
-import type { EquationProblem, Reduction } from '@/engine/solve/types';
-import { decideSign, sortDistinctReals } from '@/engine/solve/values';
+
+import { chooseTestPoint, convertIntervalToCondition, listGaps, REAL_LINE } from '../inequality/intervals';
+import { mapSides } from '../relations';
+import { reduceToCases, reduceToValues } from '../steps';
+import type { EquationProblem, Reduction } from '../types';
+import { decideSign, sortDistinctReals } from '../values';
 
 /** Lists the expressions of which the piecewise function `node` equals one at every point. */
 function listBranches(node: Expression): readonly Expression[] {

@@ -6,10 +6,11 @@ import { raiseToPower, subtractExpressions } from '@/engine/expression/normal-fo
 import { areIdentical, countNodes } from '@/engine/expression/traverse';
 import type { Expression } from '@/engine/expression/types';
 import { containsVariable } from '@/engine/expression/variables';
-import { mapSides, subtractSides, swapSides } from '@/engine/solve/relations';
-import { appendRewrite, convertToReduction, prependSteps, reduceToCases, startRewriting } from '@/engine/solve/steps';
-import type { EquationProblem, Reduction } from '@/engine/solve/types';
 import type { RuleId } from '@/engine/wording';
+
+import { mapSides, subtractSides, swapSides } from '../relations';
+import { appendRewrite, convertToReduction, prependSteps, reduceToCases, startRewriting } from '../steps';
+import type { EquationProblem, Reduction } from '../types';
 
 export const MAX_RADICAL_INDEX = 12n;
 const MAX_NODE_COUNT = 250;

@@ -9,9 +9,10 @@ import { splitQuotient } from '@/engine/expression/split';
 import { getChildren } from '@/engine/expression/traverse';
 import type { Expression, RelationNode } from '@/engine/expression/types';
 import { containsVariable } from '@/engine/expression/variables';
-import { rewriteAndNormalize } from '@/engine/solve/prepare';
-import { convertToReduction } from '@/engine/solve/steps';
-import type { EquationProblem, Reduction } from '@/engine/solve/types';
+
+import { rewriteAndNormalize } from '../prepare';
+import { convertToReduction } from '../steps';
+import type { EquationProblem, Reduction } from '../types';
 
 /** Splits `term` into its numerator and the reciprocal of its factored denominator. */
 function splitFactoredQuotient(term: Expression): { numerator: Expression; reciprocal: Expression } {

@@ -9,10 +9,12 @@ import { splitConstantFactor } from '@/engine/expression/split';
 import { areIdentical, countNodes, getChildren, listSubexpressions } from '@/engine/expression/traverse';
 import type { Expression, RelationNode } from '@/engine/expression/types';
 import { containsVariable, findUnusedName } from '@/engine/expression/variables';
-import { createAssignmentLine, mapSides, subtractSides } from '@/engine/solve/relations';
-import { appendRewrite, prependSteps, startRewriting } from '@/engine/solve/steps';
-import { writeWithSmallestBases } from '@/engine/solve/strategies/exponential';
-import type { EquationProblem, Reduction } from '@/engine/solve/types';
+
+import { createAssignmentLine, mapSides, subtractSides } from '../relations';
+import { appendRewrite, prependSteps, startRewriting } from '../steps';
+import type { EquationProblem, Reduction } from '../types';
+
+import { writeWithSmallestBases } from './exponential';
 
 export function chooseSubstitutionName({ equation }: EquationProblem): string {
   return findUnusedName(equation, ['u', 'v', 'w']);

@@ -5,8 +5,9 @@ import { createEquation, createLogic, ZERO } from '@/engine/expression/create';
 import { equalsNumber, getFactors } from '@/engine/expression/inspect';
 import { splitConstantFactor } from '@/engine/expression/split';
 import type { Expression } from '@/engine/expression/types';
-import type { EquationProblem, Reduction } from '@/engine/solve/types';
-import { listAssumptions } from '@/engine/solve/values';
+
+import type { EquationProblem, Reduction } from '../types';
+import { listAssumptions } from '../values';
 
 /** Orders linear factors with rational zeros as the answer orders those zeros. Any other factors keep their order. */
 function sortByZeros<Factor extends { base: Expression }>(

@@ -10,11 +10,13 @@ import { equalsNumber, getTerms } from '@/engine/expression/inspect';
 import { addExpressions, divideExpressions, subtractExpressions } from '@/engine/expression/normal-form';
 import { countNodes } from '@/engine/expression/traverse';
 import type { Expression, RelationNode } from '@/engine/expression/types';
-import { mapSides, subtractSides } from '@/engine/solve/relations';
-import { appendRewrite, startRewriting } from '@/engine/solve/steps';
-import { readAugmentedRow } from '@/engine/solve/system/linear-system';
-import { listContainedUnknowns } from '@/engine/solve/system/system-steps';
-import type { SystemProblem, SystemReduction } from '@/engine/solve/system/types';
+
+import { mapSides, subtractSides } from '../relations';
+import { appendRewrite, startRewriting } from '../steps';
+
+import { readAugmentedRow } from './linear-system';
+import { listContainedUnknowns } from './system-steps';
+import type { SystemProblem, SystemReduction } from './types';
 
 /** Lists the pairs of smallest integers by which two sums are multiplied to give one of their terms equal coefficients. */
 function listMultipliers(first: Expression, second: Expression, unknowns: readonly string[]): [Fraction, Fraction][] {

@@ -1,12 +1,14 @@
 import { createStep } from '@/engine/derivation/create';
 import { createList } from '@/engine/expression/create';
 import { getFreeVariables } from '@/engine/expression/variables';
-import { createRoot } from '@/engine/solve/candidates';
-import { checkFamilies } from '@/engine/solve/families/check-families';
-import { findPeriod } from '@/engine/solve/families/period';
-import { findCandidates } from '@/engine/solve/find-candidates';
-import { listValuesAsLine } from '@/engine/solve/steps';
-import type { SystemProblem, SystemReduction } from '@/engine/solve/system/types';
+
+import { createRoot } from '../candidates';
+import { checkFamilies } from '../families/check-families';
+import { findPeriod } from '../families/period';
+import { findCandidates } from '../find-candidates';
+import { listValuesAsLine } from '../steps';
+
+import type { SystemProblem, SystemReduction } from './types';
 
 /** Solves equations in one unknown with a common period, by checking the families of the first in the others. */
 export function intersectFamilies({ equations, context }: SystemProblem): SystemReduction | null {

@@ -12,11 +12,13 @@ import type { Expression, RelationNode } from '@/engine/expression/types';
 import { isZeroCell } from '@/engine/matrix/cells';
 import { deriveReducedEchelonForm } from '@/engine/matrix/row-reduction';
 import { formatAugmentedMatrix } from '@/engine/matrix/row-steps';
-import { listAssumptionNotes } from '@/engine/solve/notes';
-import { subtractSides } from '@/engine/solve/relations';
-import { listContainedUnknowns, listSolutionsAsLine } from '@/engine/solve/system/system-steps';
-import type { SystemCandidates, SystemProblem } from '@/engine/solve/system/types';
-import { listAssumptions, simplifyValue } from '@/engine/solve/values';
+
+import { listAssumptionNotes } from '../notes';
+import { subtractSides } from '../relations';
+import { listAssumptions, simplifyValue } from '../values';
+
+import { listContainedUnknowns, listSolutionsAsLine } from './system-steps';
+import type { SystemCandidates, SystemProblem } from './types';
 
 /** Returns the coefficients of `unknowns` followed by the right side, or null when `equation` is not linear in them. */
 export function readAugmentedRow(equation: RelationNode, unknowns: readonly string[]): Expression[] | null {

@@ -9,18 +9,20 @@ import { getChildren } from '@/engine/expression/traverse';
 import type { Expression, RelationNode } from '@/engine/expression/types';
 import { hasFreeVariables } from '@/engine/expression/variables';
 import { isRealValue } from '@/engine/numeric/sign';
-import { checkCandidates, createOriginalProblem } from '@/engine/solve/check';
-import { createSolutionsAnswer } from '@/engine/solve/equation';
-import { listAssumptionNotes, listIntegerNotes } from '@/engine/solve/notes';
-import { areEqualValues, compareSolutionValues } from '@/engine/solve/ordering';
-import { normalizeSides } from '@/engine/solve/prepare';
-import { applyAssignment, applyToRelation, mapSides } from '@/engine/solve/relations';
-import { appendRewrite, startRewriting } from '@/engine/solve/steps';
-import { solveByRowReduction } from '@/engine/solve/system/linear-system';
-import { findSystemCandidates } from '@/engine/solve/system/system-candidates';
-import { listSolutionsAsLine } from '@/engine/solve/system/system-steps';
-import type { CandidateSolution, SolveContext } from '@/engine/solve/types';
 import type { RuleId } from '@/engine/wording';
+
+import { checkCandidates, createOriginalProblem } from '../check';
+import { createSolutionsAnswer } from '../equation';
+import { listAssumptionNotes, listIntegerNotes } from '../notes';
+import { areEqualValues, compareSolutionValues } from '../ordering';
+import { normalizeSides } from '../prepare';
+import { applyAssignment, applyToRelation, mapSides } from '../relations';
+import { appendRewrite, startRewriting } from '../steps';
+import type { CandidateSolution, SolveContext } from '../types';
+
+import { solveByRowReduction } from './linear-system';
+import { findSystemCandidates } from './system-candidates';
+import { listSolutionsAsLine } from './system-steps';
 
 /** The line of a step with one of these rules has the value of every unknown. */
 const CLOSING_RULES: readonly RuleId[] = ['solveReadSolution', 'solveReadDependentSolution', 'solveSubstituteInto'];

@@ -4,11 +4,13 @@ import { findFirstResult } from '@/engine/derivation/attempt';
 import { createStep } from '@/engine/derivation/create';
 import { createEquation, createLogic, ZERO } from '@/engine/expression/create';
 import { getFactors } from '@/engine/expression/inspect';
-import { subtractSides } from '@/engine/solve/relations';
-import { appendRewrite, startRewriting } from '@/engine/solve/steps';
-import { hasVariableInDenominator, multiplyByCommonDenominator } from '@/engine/solve/strategies/rational';
-import { listContainedUnknowns } from '@/engine/solve/system/system-steps';
-import type { SystemProblem, SystemReduction } from '@/engine/solve/system/types';
+
+import { subtractSides } from '../relations';
+import { appendRewrite, startRewriting } from '../steps';
+import { hasVariableInDenominator, multiplyByCommonDenominator } from '../strategies/rational';
+
+import { listContainedUnknowns } from './system-steps';
+import type { SystemProblem, SystemReduction } from './types';
 
 export function clearSystemDenominators({ equations, unknowns }: SystemProblem): SystemReduction | null {
   const equation = equations.find((candidate) =>

@@ -6,16 +6,18 @@ import { createEquation, createSymbol, markChanged, ZERO } from '@/engine/expres
 import { areIdentical, countNodes } from '@/engine/expression/traverse';
 import type { Expression, RelationNode } from '@/engine/expression/types';
 import { containsVariable } from '@/engine/expression/variables';
-import { findCandidatesByStrategies } from '@/engine/solve/candidates';
-import { findCandidates } from '@/engine/solve/find-candidates';
-import { sortDistinctRoots } from '@/engine/solve/ordering';
-import { normalizeSides } from '@/engine/solve/prepare';
-import { applyToRelation, createAssignmentLine, subtractSides } from '@/engine/solve/relations';
-import { listValuesAsLine } from '@/engine/solve/steps';
-import { createSystemStep, listContainedUnknowns } from '@/engine/solve/system/system-steps';
-import type { SystemBranch, SystemProblem, SystemReduction } from '@/engine/solve/system/types';
-import type { Root } from '@/engine/solve/types';
-import { isIdenticallyZero } from '@/engine/solve/values';
+
+import { findCandidatesByStrategies } from '../candidates';
+import { findCandidates } from '../find-candidates';
+import { sortDistinctRoots } from '../ordering';
+import { normalizeSides } from '../prepare';
+import { applyToRelation, createAssignmentLine, subtractSides } from '../relations';
+import { listValuesAsLine } from '../steps';
+import type { Root } from '../types';
+import { isIdenticallyZero } from '../values';
+
+import { createSystemStep, listContainedUnknowns } from './system-steps';
+import type { SystemBranch, SystemProblem, SystemReduction } from './types';
 
 interface Pivot {
   readonly equation: RelationNode;

@@ -8,8 +8,9 @@ import { createEquation, markChanged } from '@/engine/expression/create';
 import { containsKind } from '@/engine/expression/inspect';
 import type { RelationNode } from '@/engine/expression/types';
 import { hasFreeVariables } from '@/engine/expression/variables';
-import { requireSolved } from '@/engine/solve/context';
-import { listAssumptionNotes } from '@/engine/solve/notes';
+
+import { requireSolved } from '../context';
+import { listAssumptionNotes } from '../notes';
 import {
   applyAssignment,
   applyToRelation,
@@ -17,11 +18,14 @@ import {
   createAssignmentLine,
   mapSides,
   subtractSides,
-} from '@/engine/solve/relations';
-import { reduceToContradiction } from '@/engine/solve/steps';
-import { eliminateByAddition } from '@/engine/solve/system/eliminate';
-import { intersectFamilies } from '@/engine/solve/system/intersect-families';
-import { clearSystemDenominators, splitByFactors } from '@/engine/solve/system/split';
+} from '../relations';
+import { reduceToContradiction } from '../steps';
+import type { CandidateSolution } from '../types';
+import { isIdenticallyZero, listAssumptions, simplifyValue } from '../values';
+
+import { eliminateByAddition } from './eliminate';
+import { intersectFamilies } from './intersect-families';
+import { clearSystemDenominators, splitByFactors } from './split';
 import {
   substituteAnyUnknown,
   substituteConstantCoefficient,
@@ -30,12 +34,10 @@ import {
   substituteSolvedEquation,
   substituteUnitCoefficient,
   substituteUnivariateRoots,
-} from '@/engine/solve/system/substitute';
-import { listContainedUnknowns, listSolutionsAsLine } from '@/engine/solve/system/system-steps';
-import { triangularizeSystem } from '@/engine/solve/system/triangularize';
-import type { SystemBranch, SystemCandidates, SystemProblem, SystemStrategy } from '@/engine/solve/system/types';
-import type { CandidateSolution } from '@/engine/solve/types';
-import { isIdenticallyZero, listAssumptions, simplifyValue } from '@/engine/solve/values';
+} from './substitute';
+import { listContainedUnknowns, listSolutionsAsLine } from './system-steps';
+import { triangularizeSystem } from './triangularize';
+import type { SystemBranch, SystemCandidates, SystemProblem, SystemStrategy } from './types';
 
 /** In the order in which a student would try them. */
 const SYSTEM_STRATEGIES: readonly SystemStrategy[] = [

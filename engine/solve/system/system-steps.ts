@@ -2,11 +2,12 @@ import { createStep } from '@/engine/derivation/create';
 import type { DerivationStep, LinePart, WordingParameters } from '@/engine/derivation/types';
 import type { Expression } from '@/engine/expression/types';
 import { containsVariable } from '@/engine/expression/variables';
-import { createAssignmentLine } from '@/engine/solve/relations';
-import { joinWithCommas } from '@/engine/solve/steps';
-import type { CandidateSolution } from '@/engine/solve/types';
 import type { RuleId } from '@/engine/wording';
 import { SOLVE_WORDS } from '@/engine/wording/solve';
+
+import { createAssignmentLine } from '../relations';
+import { joinWithCommas } from '../steps';
+import type { CandidateSolution } from '../types';
 
 export function createSystemStep(
   ruleId: RuleId,

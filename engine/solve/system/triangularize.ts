@@ -5,9 +5,11 @@ import { createEquation, createList, ZERO } from '@/engine/expression/create';
 import { containsKind } from '@/engine/expression/inspect';
 import { areIdentical } from '@/engine/expression/traverse';
 import { getFreeVariables } from '@/engine/expression/variables';
-import { subtractSides } from '@/engine/solve/relations';
-import { createSystemStep } from '@/engine/solve/system/system-steps';
-import type { SystemProblem, SystemReduction } from '@/engine/solve/system/types';
+
+import { subtractSides } from '../relations';
+
+import { createSystemStep } from './system-steps';
+import type { SystemProblem, SystemReduction } from './types';
 
 /** Replaces a polynomial system by its lexicographic Gröbner basis, whose last equations have the fewest unknowns. */
 export function triangularizeSystem({ equations, unknowns, context }: SystemProblem): SystemReduction | null {

@@ -1,6 +1,7 @@
 import type { Derivation, DerivationStep, Note } from '@/engine/derivation/types';
 import type { RelationNode } from '@/engine/expression/types';
-import type { CandidateSolution, Root, SolveContext } from '@/engine/solve/types';
+
+import type { CandidateSolution, Root, SolveContext } from '../types';
 
 export interface SystemProblem {
   /** Both sides of each equation are in normal form. */

@@ -12,10 +12,11 @@ import { listSubexpressions } from '@/engine/expression/traverse';
 import type { CallNode, Expression, RelationNode } from '@/engine/expression/types';
 import { containsVariable, hasFreeVariables } from '@/engine/expression/variables';
 import { compileRealFunction } from '@/engine/numeric/sample';
-import { createFamilyEquation, type Family } from '@/engine/solve/families/family';
-import { mapSides } from '@/engine/solve/relations';
-import type { SolveContext } from '@/engine/solve/types';
-import { isZeroConstant } from '@/engine/solve/values';
+
+import { createFamilyEquation, type Family } from '../families/family';
+import { mapSides } from '../relations';
+import type { SolveContext } from '../types';
+import { isZeroConstant } from '../values';
 
 export type CircularCall = CallNode & { name: 'sin' | 'cos' | 'tan' | 'cot' | 'sec' | 'csc' };
 

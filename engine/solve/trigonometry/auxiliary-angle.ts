@@ -10,10 +10,12 @@ import {
   takeSquareRoot,
 } from '@/engine/expression/normal-form';
 import { areIdentical } from '@/engine/expression/traverse';
-import { reduceToEquation } from '@/engine/solve/steps';
-import { readCircularTerms } from '@/engine/solve/trigonometry/angles';
-import type { EquationProblem, Reduction } from '@/engine/solve/types';
-import { listAssumptions, simplifyValue } from '@/engine/solve/values';
+
+import { reduceToEquation } from '../steps';
+import type { EquationProblem, Reduction } from '../types';
+import { listAssumptions, simplifyValue } from '../values';
+
+import { readCircularTerms } from './angles';
 
 /** Applies `a*sin(x)+b*cos(x) = R*sin(x+atan(b/a))`, where `R` has the magnitude `sqrt(a^2+b^2)` and the sign of `a`. */
 export function applyAuxiliaryAngle(problem: EquationProblem): Reduction | null {

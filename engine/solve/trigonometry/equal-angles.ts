@@ -6,18 +6,14 @@ import { divideExpressions, subtractExpressions } from '@/engine/expression/norm
 import { areIdentical, containsNode } from '@/engine/expression/traverse';
 import type { Expression } from '@/engine/expression/types';
 import { containsVariable } from '@/engine/expression/variables';
-import type { Family } from '@/engine/solve/families/family';
-import { subtractSides } from '@/engine/solve/relations';
-import { appendRewrite, prependSteps, reduceToCases, startRewriting } from '@/engine/solve/steps';
-import {
-  type CircularTerm,
-  createAngleEquation,
-  FULL_TURN,
-  QUARTER_TURN,
-  readCircularTerms,
-} from '@/engine/solve/trigonometry/angles';
-import type { EquationProblem, Reduction } from '@/engine/solve/types';
 import type { RuleId } from '@/engine/wording';
+
+import type { Family } from '../families/family';
+import { subtractSides } from '../relations';
+import { appendRewrite, prependSteps, reduceToCases, startRewriting } from '../steps';
+import type { EquationProblem, Reduction } from '../types';
+
+import { type CircularTerm, createAngleEquation, FULL_TURN, QUARTER_TURN, readCircularTerms } from './angles';
 
 const COFUNCTIONS = { sin: 'cos', cos: 'sin', tan: 'cot', cot: 'tan', sec: 'csc', csc: 'sec' } as const;
 

@@ -11,11 +11,13 @@ import { divideExpressions } from '@/engine/expression/normal-form';
 import { rewriteBottomUp } from '@/engine/expression/substitute';
 import { countNodes, mapChildren } from '@/engine/expression/traverse';
 import type { Expression } from '@/engine/expression/types';
-import { mapSides } from '@/engine/solve/relations';
-import { reduceToEquation } from '@/engine/solve/steps';
-import { isCircularCall } from '@/engine/solve/trigonometry/angles';
-import type { EquationProblem, Reduction } from '@/engine/solve/types';
 import type { RuleId } from '@/engine/wording';
+
+import { mapSides } from '../relations';
+import { reduceToEquation } from '../steps';
+import type { EquationProblem, Reduction } from '../types';
+
+import { isCircularCall } from './angles';
 
 const MAX_NODE_COUNT = 140;
 

@@ -7,18 +7,15 @@ import { containsKind, equalsNumber } from '@/engine/expression/inspect';
 import { subtractExpressions } from '@/engine/expression/normal-form';
 import { areIdentical } from '@/engine/expression/traverse';
 import type { Expression } from '@/engine/expression/types';
-import type { Family } from '@/engine/solve/families/family';
-import { mergeFamilies } from '@/engine/solve/families/merge';
-import { mapSides } from '@/engine/solve/relations';
-import { prependSteps, reduceToCases, reduceToContradiction, reduceToValues } from '@/engine/solve/steps';
-import {
-  type CircularCall,
-  convertToAngleUnit,
-  createAngleEquation,
-  FULL_TURN,
-} from '@/engine/solve/trigonometry/angles';
-import type { Reduction, SolveContext } from '@/engine/solve/types';
-import { decideSign, listAssumptions, simplifyValue } from '@/engine/solve/values';
+
+import type { Family } from '../families/family';
+import { mergeFamilies } from '../families/merge';
+import { mapSides } from '../relations';
+import { prependSteps, reduceToCases, reduceToContradiction, reduceToValues } from '../steps';
+import type { Reduction, SolveContext } from '../types';
+import { decideSign, listAssumptions, simplifyValue } from '../values';
+
+import { type CircularCall, convertToAngleUnit, createAngleEquation, FULL_TURN } from './angles';
 
 const RECIPROCALS = { sec: 'cos', csc: 'sin', cot: 'tan' } as const;
 const PRIMARY_FUNCTIONS = {

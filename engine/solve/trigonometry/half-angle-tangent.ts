@@ -13,12 +13,14 @@ import {
 import { areIdentical } from '@/engine/expression/traverse';
 import type { Expression } from '@/engine/expression/types';
 import { containsVariable, hasFreeVariables } from '@/engine/expression/variables';
-import { mapSides } from '@/engine/solve/relations';
-import { reduceToCases } from '@/engine/solve/steps';
-import { chooseSubstitutionName, reduceBySubstitution } from '@/engine/solve/strategies/substitution';
-import { createAngleEquation, findSharedAngle, FULL_TURN } from '@/engine/solve/trigonometry/angles';
-import type { EquationProblem, Reduction } from '@/engine/solve/types';
-import { isZeroConstant } from '@/engine/solve/values';
+
+import { mapSides } from '../relations';
+import { reduceToCases } from '../steps';
+import { chooseSubstitutionName, reduceBySubstitution } from '../strategies/substitution';
+import type { EquationProblem, Reduction } from '../types';
+import { isZeroConstant } from '../values';
+
+import { createAngleEquation, findSharedAngle, FULL_TURN } from './angles';
 
 /** The substitution doubles the degree. Above this limit a numeric search of one period is faster. */
 const MAX_DEGREE = 6;

@@ -5,11 +5,13 @@ import { createCall, createNumber } from '@/engine/expression/create';
 import { getTerms } from '@/engine/expression/inspect';
 import { multiplyExpressions, raiseToPower } from '@/engine/expression/normal-form';
 import { areIdentical } from '@/engine/expression/traverse';
-import { mapSides } from '@/engine/solve/relations';
-import { reduceToEquation } from '@/engine/solve/steps';
-import { findSharedAngle, listCircularCalls } from '@/engine/solve/trigonometry/angles';
-import type { EquationProblem, Reduction } from '@/engine/solve/types';
-import { listAssumptions } from '@/engine/solve/values';
+
+import { mapSides } from '../relations';
+import { reduceToEquation } from '../steps';
+import type { EquationProblem, Reduction } from '../types';
+import { listAssumptions } from '../values';
+
+import { findSharedAngle, listCircularCalls } from './angles';
 
 /** Divides an equation whose terms all have the same degree in `sin` and `cos` by that power of `cos`. */
 export function divideByCosine(problem: EquationProblem): Reduction | null {

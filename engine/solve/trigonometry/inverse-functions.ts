@@ -9,10 +9,12 @@ import { divideExpressions, multiplyExpressions, subtractExpressions } from '@/e
 import { splitConstantFactor } from '@/engine/expression/split';
 import { replaceOutermost } from '@/engine/expression/substitute';
 import type { Expression } from '@/engine/expression/types';
-import { mapSides } from '@/engine/solve/relations';
-import { appendRewrite, convertToReduction, startRewriting } from '@/engine/solve/steps';
-import { convertToAngleUnit } from '@/engine/solve/trigonometry/angles';
-import type { EquationProblem, Reduction } from '@/engine/solve/types';
+
+import { mapSides } from '../relations';
+import { appendRewrite, convertToReduction, startRewriting } from '../steps';
+import type { EquationProblem, Reduction } from '../types';
+
+import { convertToAngleUnit } from './angles';
 
 const DIRECT_FUNCTIONS = { asin: 'sin', acos: 'cos', atan: 'tan' } as const;
 const MAX_MULTIPLE = 4n;

@@ -4,10 +4,12 @@ import { TWO } from '@/engine/expression/create';
 import { equalsNumber } from '@/engine/expression/inspect';
 import { raiseToPower } from '@/engine/expression/normal-form';
 import { areIdentical } from '@/engine/expression/traverse';
-import { mapSides, subtractSides } from '@/engine/solve/relations';
-import { reduceToEquation } from '@/engine/solve/steps';
-import { readCircularTerms } from '@/engine/solve/trigonometry/angles';
-import type { EquationProblem, Reduction } from '@/engine/solve/types';
+
+import { mapSides, subtractSides } from '../relations';
+import { reduceToEquation } from '../steps';
+import type { EquationProblem, Reduction } from '../types';
+
+import { readCircularTerms } from './angles';
 
 /** Converts products and powers of sines and cosines to sums, where that leaves one function or two equal ones. */
 export function applyProductToSum(problem: EquationProblem): Reduction | null {

@@ -5,11 +5,13 @@ import { isCallTo } from '@/engine/expression/inspect';
 import { multiplyExpressions, raiseToPower } from '@/engine/expression/normal-form';
 import { replaceOutermost } from '@/engine/expression/substitute';
 import type { Expression } from '@/engine/expression/types';
-import { rewriteAndNormalize } from '@/engine/solve/prepare';
-import { mapSides } from '@/engine/solve/relations';
-import { convertToReduction } from '@/engine/solve/steps';
-import { listCircularCalls } from '@/engine/solve/trigonometry/angles';
-import type { EquationProblem, Reduction } from '@/engine/solve/types';
+
+import { rewriteAndNormalize } from '../prepare';
+import { mapSides } from '../relations';
+import { convertToReduction } from '../steps';
+import type { EquationProblem, Reduction } from '../types';
+
+import { listCircularCalls } from './angles';
 
 /** Each entry states `name^2 = constant + coefficient*partner^2`. */
 const SQUARE_IDENTITIES = [

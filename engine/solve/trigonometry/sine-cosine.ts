@@ -1,7 +1,8 @@
 import { convertToSineCosine } from '@/engine/algebra/patterns/trigonometry';
-import { mapSides } from '@/engine/solve/relations';
-import { reduceToEquation } from '@/engine/solve/steps';
-import type { EquationProblem, Reduction } from '@/engine/solve/types';
+
+import { mapSides } from '../relations';
+import { reduceToEquation } from '../steps';
+import type { EquationProblem, Reduction } from '../types';
 
 export function writeInSineAndCosine(problem: EquationProblem): Reduction | null {
   return reduceToEquation(

@@ -20,9 +20,11 @@ import {
 } from '@/engine/expression/normal-form';
 import type { Expression } from '@/engine/expression/types';
 import { containsVariable } from '@/engine/expression/variables';
-import { reduceToEquation } from '@/engine/solve/steps';
-import { type CircularTerm, readCircularTerms } from '@/engine/solve/trigonometry/angles';
-import type { EquationProblem, Reduction } from '@/engine/solve/types';
+
+import { reduceToEquation } from '../steps';
+import type { EquationProblem, Reduction } from '../types';
+
+import { type CircularTerm, readCircularTerms } from './angles';
 
 const MAX_TERM_COUNT = 4;
 
