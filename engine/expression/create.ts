@@ -44,8 +44,10 @@ export function createConstant(name: ConstantName): ConstantNode {
 export const ZERO = createNumber(0);
 export const ONE = createNumber(1);
 export const TWO = createNumber(2);
+export const THREE = createNumber(3);
 export const NEGATIVE_ONE = createNumber(-1);
 export const ONE_HALF = createRational(1, 2);
+export const ONE_THIRD = createRational(1, 3);
 export const PI = createConstant('pi');
 export const E = createConstant('e');
 export const IMAGINARY_UNIT = createConstant('i');
