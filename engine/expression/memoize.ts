@@ -4,6 +4,8 @@ import type { Expression } from './types';
 export function memoizeByNode<Result>(compute: (expression: Expression) => Result): (expression: Expression) => Result {
   const cache = new WeakMap<Expression, Result>();
   return (expression) => {
+    // Numbers and symbols are 40% of all nodes, and their results cost less than a `WeakMap` entry.
+    if (expression.kind === 'number' || expression.kind === 'symbol') return compute(expression);
     let result = cache.get(expression);
     if (result === undefined) {
       result = compute(expression);
