@@ -10,12 +10,20 @@ import {
   raiseToPower,
 } from '@/engine/expression/normal-form';
 import { compareTerms } from '@/engine/expression/order';
-import { getStructuralKey } from '@/engine/expression/traverse';
-import type { Expression, PowerNode } from '@/engine/expression/types';
+import { areIdentical, getStructuralKey } from '@/engine/expression/traverse';
+import type { Expression, NumberNode, PowerNode } from '@/engine/expression/types';
+
+import { multiplyEachTerm } from './patterns/terms';
+import { mapSumFactors } from './product-form';
 
 /** Returns the non-negative greatest common divisor of the rational coefficients of `terms`. */
 export function getRationalContent(terms: readonly Expression[]): Fraction {
   return terms.reduce((divisor, term) => divisor.gcd(splitCoefficient(term).coefficient), ZERO.value);
+}
+
+/** Returns the lowest common denominator of the rational coefficients of `terms`. */
+export function getCommonDenominator(terms: readonly Expression[]): NumberNode {
+  return createNumber(getRationalContent(terms).d);
 }
 
 /** True for exactly one of a sum and its negation: the leading term is chosen without regard to signs. */
@@ -72,6 +80,19 @@ export function factorOutCommonFactor(expression: Expression): Expression {
 
 /** Writes x/4+1/6 as (3*x+2)/12. */
 export function writeOverIntegerDenominator(sum: Expression): Expression {
-  const denominator = createNumber(getRationalContent(getTerms(sum)).d);
+  const denominator = getCommonDenominator(getTerms(sum));
   return divideExpressions(addExpressions(multiplyExpressions(denominator, sum)), denominator);
+}
+
+/** Takes the common factor out of each sum among the factors of `term`, so that proportional sums cancel. */
+export function factorEachSum(term: Expression): Expression {
+  return mapSumFactors(term, factorOutCommonFactor);
+}
+
+/** Returns the greatest expression of which all `multiples` are integer multiples, or null when there is none. */
+export function findCommonUnit(multiples: readonly Expression[]): Expression | null {
+  const parts = multiples.map((multiple) => splitCoefficient(factorOutCommonFactor(multiple)));
+  if (parts.length === 0 || !parts.every(({ rest }) => areIdentical(rest, parts[0].rest))) return null;
+  const content = parts.reduce((divisor, { coefficient }) => divisor.gcd(coefficient), ZERO.value);
+  return multiplyEachTerm(parts[0].rest, createNumber(content));
 }

@@ -8,7 +8,7 @@ import { replaceOutermost } from '@/engine/expression/substitute';
 import { countNodes } from '@/engine/expression/traverse';
 import type { Expression } from '@/engine/expression/types';
 
-import { factorOutCommonFactor, writeOverIntegerDenominator } from './common-factor';
+import { factorEachSum, writeOverIntegerDenominator } from './common-factor';
 import { applyRule, continueDerivation } from './derivation-steps';
 import { evaluateExact } from './exact-value';
 import { deriveExpansion } from './expanded-form';
@@ -21,7 +21,7 @@ import { combineIfSmall, expandIfSmall, isComparablyShort } from './forms/ration
 import { deriveSimplestForm } from './forms/simplest-form';
 import { deriveSingleFraction } from './fraction-steps';
 import { isExpanded } from './polynomial';
-import { listSumFactors, mapSumFactors } from './product-form';
+import { listSumFactors } from './product-form';
 import { simplifyExpression } from './simplify';
 
 /** A bare polynomial is expanded up to this many terms. */
@@ -43,7 +43,7 @@ function isNonConstantPolynomial(raw: Expression): boolean {
 function isFractionalMultiple(value: Expression): boolean {
   return (
     value.kind === 'product' &&
-    [value, mapSumFactors(value, factorOutCommonFactor)].every((form) => splitCoefficient(form).coefficient.d !== 1n)
+    [value, factorEachSum(value)].every((form) => splitCoefficient(form).coefficient.d !== 1n)
   );
 }
 

@@ -2,21 +2,25 @@
 import { createStep } from '@/engine/derivation/create';
 import type { Derivation, DerivationStep } from '@/engine/derivation/types';
 import { markChanged } from '@/engine/expression/create';
-import { equalsNumber, getFactors, hasNegativeCoefficient, splitPower } from '@/engine/expression/inspect';
+import { getFactors, hasNegativeCoefficient, splitPower } from '@/engine/expression/inspect';
 import { memoizeByNode } from '@/engine/expression/memoize';
 import { areIdentical, containsNode, getChildren, mapChildren } from '@/engine/expression/traverse';
 import type { Expression } from '@/engine/expression/types';
 import { formatText } from '@/engine/format/text';
 import type { RuleId } from '@/engine/wording';
 
+import { isDivisor } from './expression-kinds';
 import { listRawFactors } from './product-form';
 import { evaluateKnownValues } from './values/known-values';
 
-export function startDerivation(expression: Expression): Derivation {
-  return { result: expression, steps: [] };
+export function startDerivation<Result>(result: Result): Derivation<Result> {
+  return { result, steps: [] };
 }
 
-export function continueDerivation(derivation: Derivation, deriveNext: (result: Expression) => Derivation): Derivation {
+export function continueDerivation<Result>(
+  derivation: Derivation<Result>,
+  deriveNext: (result: Result) => Derivation<Result>,
+): Derivation<Result> {
   const next = deriveNext(derivation.result);
   return { result: next.result, steps: [...derivation.steps, ...next.steps] };
 }
@@ -96,18 +100,15 @@ export function removeRepeatedLines(start: Expression, steps: readonly Derivatio
 }
 
 function dividesByFraction(node: Expression): boolean {
-  return (
-    node.kind === 'power' &&
-    equalsNumber(node.exponent, -1) &&
-    getFactors(node.base).some((factor) => hasNegativeCoefficient(splitPower(factor).exponent))
-  );
+  return isDivisor(node) && getFactors(node.base).some((factor) => hasNegativeCoefficient(splitPower(factor).exponent));
 }
 
 function hasCancellingFactors(node: Expression): boolean {
-  const { above, below } = listRawFactors(node);
-  return above.some(
-    (upper) =>
-      upper.kind !== 'number' && below.some((lower) => areIdentical(splitPower(upper).base, splitPower(lower).base)),
+  const { multipliers, divisors } = listRawFactors(node);
+  return multipliers.some(
+    (multiplier) =>
+      multiplier.kind !== 'number' &&
+      divisors.some((divisor) => areIdentical(splitPower(multiplier).base, splitPower(divisor).base)),
   );
 }
 

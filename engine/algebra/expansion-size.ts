@@ -23,7 +23,7 @@ function countMonomials(variableCount: number, degree: number): number {
   return count;
 }
 
-function addAll(values: readonly number[]): number {
+function sumNumbers(values: readonly number[]): number {
   return values.reduce((total, value) => total + value, 0);
 }
 
@@ -36,9 +36,9 @@ function combineSizes(kind: 'sum' | 'product', sizes: readonly ExpansionSize[]):
   const digitCounts = sizes.map((size) => size.digitCount);
   const degrees = sizes.map((size) => size.totalDegree);
   return limitTermCount({
-    termCount: kind === 'sum' ? addAll(termCounts) : termCounts.reduce((product, count) => product * count),
-    digitCount: kind === 'sum' ? Math.max(...digitCounts) + Math.log10(sizes.length) : addAll(digitCounts),
-    totalDegree: kind === 'sum' ? Math.max(...degrees) : addAll(degrees),
+    termCount: kind === 'sum' ? sumNumbers(termCounts) : termCounts.reduce((product, count) => product * count),
+    digitCount: kind === 'sum' ? Math.max(...digitCounts) + Math.log10(sizes.length) : sumNumbers(digitCounts),
+    totalDegree: kind === 'sum' ? Math.max(...degrees) : sumNumbers(degrees),
     generatorKeys: [...new Set(sizes.flatMap((size) => size.generatorKeys))],
   });
 }

@@ -1,9 +1,9 @@
 import { PHYSICAL_CONSTANTS } from '@/engine/builtins/constants';
 import { isNameIn } from '@/engine/builtins/functions';
-import { getFactors, getInteger, getTerms, splitPower } from '@/engine/expression/inspect';
+import { equalsNumber, getFactors, getInteger, getTerms, splitPower } from '@/engine/expression/inspect';
 import { memoizeByNode } from '@/engine/expression/memoize';
 import { containsNode, getChildren } from '@/engine/expression/traverse';
-import type { Expression } from '@/engine/expression/types';
+import type { Expression, NumberNode, PowerNode } from '@/engine/expression/types';
 
 const MATHEMATICAL_CONSTANTS = ['pi', 'e', 'i', 'phi'];
 
@@ -68,4 +68,22 @@ export function hasSymbolicDenominator(expression: Expression): boolean {
       node.exponent.value.lt(0) &&
       !isNumericConstant(node.base),
   );
+}
+
+export type RadicalNode = PowerNode & { exponent: NumberNode };
+
+export function isRadical(expression: Expression): expression is RadicalNode {
+  return expression.kind === 'power' && expression.exponent.kind === 'number' && expression.exponent.value.d !== 1n;
+}
+
+export function isNestedRadical(expression: Expression): boolean {
+  return isRadical(expression) && expression.base.kind === 'sum';
+}
+
+export function isDivisor(factor: Expression): factor is PowerNode {
+  return factor.kind === 'power' && equalsNumber(factor.exponent, -1);
+}
+
+export function isDecimal(node: Expression): node is NumberNode {
+  return node.kind === 'number' && node.literal !== undefined;
 }

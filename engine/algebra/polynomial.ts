@@ -22,7 +22,7 @@ import { containsNode } from '@/engine/expression/traverse';
 import type { Expression } from '@/engine/expression/types';
 import { containsVariable, hasFreeVariables } from '@/engine/expression/variables';
 
-import { factorOutCommonFactor } from './common-factor';
+import { factorEachSum, factorOutCommonFactor } from './common-factor';
 import { expandByConvolution } from './convolution';
 import { countPartialProducts, listPartialProducts, MAX_PARTIAL_PRODUCT_COUNT, readPowerOfSum } from './distribute';
 import { estimateExpansionSize } from './expansion-size';
@@ -67,7 +67,7 @@ function expandTerm(term: Expression): Expression {
   );
 }
 
-function expandBrackets(term: Expression): Expression {
+function expandSumFactors(term: Expression): Expression {
   const factors = getFactors(term).map((factor) => {
     const power = readPowerOfSum(factor);
     if (power === null || isExpanded(power.sum)) return factor;
@@ -82,7 +82,7 @@ function expandBrackets(term: Expression): Expression {
  */
 export function expandExpression(expression: Expression): Expression {
   if (isExpanded(expression)) return expression;
-  const terms = getTerms(expression).map((term) => (isExpanded(term) ? term : expandTerm(expandBrackets(term))));
+  const terms = getTerms(expression).map((term) => (isExpanded(term) ? term : expandTerm(expandSumFactors(term))));
   // A product of radicals can leave a new bracket, as in y*sqrt(x+1)*sqrt(x+1).
   return expandExpression(addExpressions(...terms));
 }
@@ -156,7 +156,7 @@ export function factorOverRationals(polynomial: Expression): Expression {
 export function factorToProduct(polynomial: Expression): Expression {
   return mapSumFactors(factorOutCommonFactor(polynomial), (sum) => {
     const { expressions, restoreGenerators } = replaceGenerators([expandExpression(sum)]);
-    return mapSumFactors(restoreGenerators(factorOverRationals(expressions[0])), factorOutCommonFactor);
+    return factorEachSum(restoreGenerators(factorOverRationals(expressions[0])));
   });
 }
 

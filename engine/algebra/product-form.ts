@@ -29,7 +29,7 @@ export function mapSumFactors(product: Expression, transform: (sum: SumNode) => 
     : multiplyExpressions(...mappedFactors);
 }
 
-/** Like `splitQuotient`, but the denominator of the rational coefficient goes below the fraction bar too. */
+/** Like `splitQuotient`, but the denominator of the rational coefficient is part of `denominator` too. */
 export function splitIntegerQuotient(term: Expression): { numerator: Expression; denominator: Expression } {
   const { numerator, denominator } = splitQuotient(term);
   const scale = createNumber(splitCoefficient(numerator).coefficient.d);
@@ -41,13 +41,16 @@ export function createFraction(numerator: Expression, denominator: Expression): 
   return equalsNumber(denominator, 1) ? numerator : createQuotient(numerator, denominator);
 }
 
-/** Lists the factors above and below the fraction bar of a raw product, without multiplying any. */
-export function listRawFactors(node: Expression): { above: Expression[]; below: Expression[] } {
+/** Lists the factors of the numerator and of the denominator of a raw product, without multiplying any. */
+export function listRawFactors(node: Expression): { multipliers: Expression[]; divisors: Expression[] } {
   if (node.kind === 'power' && equalsNumber(node.exponent, -1)) {
-    const { above, below } = listRawFactors(node.base);
-    return { above: below, below: above };
+    const { multipliers, divisors } = listRawFactors(node.base);
+    return { multipliers: divisors, divisors: multipliers };
   }
-  if (node.kind !== 'product') return { above: [node], below: [] };
+  if (node.kind !== 'product') return { multipliers: [node], divisors: [] };
   const parts = node.factors.map(listRawFactors);
-  return { above: parts.flatMap(({ above }) => above), below: parts.flatMap(({ below }) => below) };
+  return {
+    multipliers: parts.flatMap(({ multipliers }) => multipliers),
+    divisors: parts.flatMap(({ divisors }) => divisors),
+  };
 }

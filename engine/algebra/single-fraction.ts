@@ -7,7 +7,7 @@ import { splitQuotient } from '@/engine/expression/split';
 import { getStructuralKey } from '@/engine/expression/traverse';
 import type { Expression, SumNode } from '@/engine/expression/types';
 
-import { extractCommonFactor, factorOutCommonFactor } from './common-factor';
+import { extractCommonFactor, factorEachSum, factorOutCommonFactor } from './common-factor';
 import { expandExpression, factorOverRationals, isExpanded } from './polynomial';
 import { listSumFactors, mapSumFactors } from './product-form';
 
@@ -20,7 +20,7 @@ function exposeSharedFactors(products: readonly Expression[], sums: readonly Sum
   for (const [index, key] of [...sumsByKey.keys()].entries()) {
     const polynomial = polynomials[index];
     if (!polynomials.some((other) => other !== polynomial && mayHaveCommonFactor([polynomial, other]))) continue;
-    factoredSums.set(key, mapSumFactors(restoreGenerators(factorOverRationals(polynomial)), factorOutCommonFactor));
+    factoredSums.set(key, factorEachSum(restoreGenerators(factorOverRationals(polynomial))));
   }
   return products.map((product) => mapSumFactors(product, (sum) => factoredSums.get(getStructuralKey(sum)) ?? sum));
 }

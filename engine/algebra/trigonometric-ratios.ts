@@ -7,15 +7,14 @@ import {
   createNumber,
   createPower,
   createProduct,
-  createQuotient,
   createSum,
   ONE,
   TWO,
 } from '@/engine/expression/create';
-import { equalsNumber } from '@/engine/expression/inspect';
 import type { CallNode, Expression } from '@/engine/expression/types';
 
 import { listPartialProducts } from './distribute';
+import { createFraction } from './product-form';
 
 export const CIRCULAR_FAMILY = {
   sine: 'sin',
@@ -37,6 +36,7 @@ export const HYPERBOLIC_FAMILY = {
 export type RatioFamily = typeof CIRCULAR_FAMILY | typeof HYPERBOLIC_FAMILY;
 export type RatioName = RatioFamily[keyof RatioFamily];
 export type RatioCall = CallNode & { name: RatioName };
+export type CircularCall = CallNode & { name: (typeof CIRCULAR_FAMILY)[keyof RatioFamily] };
 export type Triangle = Readonly<Record<'opposite' | 'adjacent' | 'hypotenuse', Expression>>;
 
 const RATIO_SIDES: Record<RatioName, readonly [numerator: keyof Triangle, denominator: keyof Triangle]> = {
@@ -54,12 +54,36 @@ const RATIO_SIDES: Record<RatioName, readonly [numerator: keyof Triangle, denomi
   csch: ['hypotenuse', 'opposite'],
 };
 
+export const COFUNCTIONS = { sin: 'cos', cos: 'sin', tan: 'cot', cot: 'tan', sec: 'csc', csc: 'sec' } as const;
+export const RECIPROCAL_FUNCTIONS = { tan: 'cot', cot: 'tan', sec: 'cos', csc: 'sin' } as const;
+
+/** The function that each inverse function inverts. */
+export const FORWARD_FUNCTIONS = {
+  asin: 'sin',
+  acos: 'cos',
+  atan: 'tan',
+  acot: 'cot',
+  asec: 'sec',
+  acsc: 'csc',
+  asinh: 'sinh',
+  acosh: 'cosh',
+  atanh: 'tanh',
+} as const;
+
 export function isRatioCall(expression: Expression): expression is RatioCall {
   return expression.kind === 'call' && isNameIn(RATIO_SIDES, expression.name);
 }
 
 export function getRatioFamily(name: RatioName): RatioFamily {
   return name.endsWith('h') ? HYPERBOLIC_FAMILY : CIRCULAR_FAMILY;
+}
+
+export function isCircularCall(expression: Expression): expression is CircularCall {
+  return isRatioCall(expression) && getRatioFamily(expression.name) === CIRCULAR_FAMILY;
+}
+
+export function isHyperbolicCall(expression: Expression): expression is RatioCall {
+  return isRatioCall(expression) && getRatioFamily(expression.name) === HYPERBOLIC_FAMILY;
 }
 
 export function isOddRatio(name: RatioName): boolean {
@@ -69,7 +93,7 @@ export function isOddRatio(name: RatioName): boolean {
 /** Returns the raw quotient of the two sides of `triangle` that define `name`. */
 export function createSideRatio(name: RatioName, triangle: Triangle): Expression {
   const [numerator, denominator] = RATIO_SIDES[name].map((side) => triangle[side]);
-  return equalsNumber(denominator, 1) ? numerator : createQuotient(numerator, denominator);
+  return createFraction(numerator, denominator);
 }
 
 /** Returns the raw form of `call` in sines and cosines. */

@@ -9,6 +9,7 @@ import { isNumericConstant } from '@/engine/algebra/expression-kinds';
 import { isExpanded } from '@/engine/algebra/polynomial';
 import { createRewrite, type Rewrite } from '@/engine/algebra/rewrite';
 import type { Evaluator } from '@/engine/algebra/values/types';
+import { removeItem, replaceItem } from '@/engine/expression/arrays';
 import {
   createDifference,
   createPower,
@@ -96,11 +97,7 @@ export function explainBrackets({ node, value }: Operation, evaluate: Evaluator)
     const [firstIndex, secondIndex] = sumIndexes;
     return explainSingleProduct([factors[firstIndex], factors[secondIndex]], evaluate).map((rewrite) => ({
       ...rewrite,
-      expression: createProduct(
-        ...factors
-          .map((factor, index) => (index === firstIndex ? rewrite.expression : factor))
-          .filter((_, index) => index !== secondIndex),
-      ),
+      expression: createProduct(...removeItem(replaceItem(factors, firstIndex, rewrite.expression), secondIndex)),
     }));
   }
   if (countPartialProducts(node) <= MAX_PARTIAL_PRODUCT_COUNT) return explainSingleProduct(factors, evaluate);

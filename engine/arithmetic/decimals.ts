@@ -1,4 +1,5 @@
 /** Keeps the working in decimals for as long as the user's decimals give terminating ones. */
+import { isDecimal, isDivisor } from '@/engine/algebra/expression-kinds';
 import { createRewrite, type Rewrite } from '@/engine/algebra/rewrite';
 import { findValueRewrite } from '@/engine/algebra/values/known-values';
 import { createDifference, createNumber, createQuotient, createSum, ONE } from '@/engine/expression/create';
@@ -12,13 +13,9 @@ import { formatRationalAsDecimal } from '@/engine/format/decimal';
 import type { RuleId } from '@/engine/wording';
 
 import { getSumRule } from './fractions';
-import { isDivisor, type Operation } from './operation';
+import type { Operation } from './operation';
 
 const MAX_DECIMAL_DIGIT_COUNT = 15;
-
-export function isDecimal(node: Expression): node is NumberNode {
-  return node.kind === 'number' && node.literal !== undefined;
-}
 
 function convertToDecimal(value: Expression): NumberNode | null {
   if (value.kind !== 'number') return null;
@@ -33,12 +30,12 @@ export function explainPercentageChange(node: Expression): Rewrite[] | null {
   if (amount.kind !== 'number' || getTerms(multiplier)[0] !== ONE || !containsNode(multiplier, isDecimal)) return null;
   const rate = normalizeExpression(createDifference(multiplier, ONE));
   if (rate.kind !== 'number') return null;
-  const [percentage, share] = [100, amount.value].map((factor) =>
+  const [percentage, change] = [100, amount.value].map((factor) =>
     convertToDecimal(createNumber(rate.value.abs().mul(factor))),
   );
-  if (percentage === null || share === null) return null;
+  if (percentage === null || change === null) return null;
   const combine = rate.value.lt(0) ? createDifference : createSum;
-  return [createRewrite('takePercentage', combine(amount, share), { percentage, amount })];
+  return [createRewrite('takePercentage', combine(amount, change), { percentage, amount })];
 }
 
 function getOperationRule(node: Expression): RuleId | null {

@@ -1,10 +1,9 @@
 /** Chooses the lines that a teacher writes for one operation. The work continues from the last of them. */
 import { readPolarForm } from '@/engine/algebra/complex-parts';
-import { isNumericConstant, isRadicalNumber } from '@/engine/algebra/expression-kinds';
+import { isDecimal, isDivisor, isNumericConstant, isRadical, isRadicalNumber } from '@/engine/algebra/expression-kinds';
 import { splitIntegerQuotient } from '@/engine/algebra/product-form';
 import { createRewrite, type Rewrite } from '@/engine/algebra/rewrite';
 import { createPolarProduct } from '@/engine/algebra/values/complex';
-import { isRadical } from '@/engine/algebra/values/conjugate';
 import { findValueRewrite } from '@/engine/algebra/values/known-values';
 import { rewritePolarProduct } from '@/engine/algebra/values/products';
 import { getPiCoefficient } from '@/engine/algebra/values/special-angles';
@@ -33,10 +32,10 @@ import type { Expression, NumberNode, PowerNode, ProductNode } from '@/engine/ex
 
 import { explainDerivedAngle } from './angles';
 import { explainBrackets, explainLikeTerms, multiplyKeepingSquareOfI } from './brackets';
-import { explainDecimalOperation, isDecimal } from './decimals';
+import { explainDecimalOperation } from './decimals';
 import { explainNumberPower, explainNumberProduct, explainNumberQuotient, explainNumberSum } from './fractions';
 import { explainLogarithm } from './logarithms';
-import { isDivisor, type Operation } from './operation';
+import type { Operation } from './operation';
 import { explainDenesting, explainFractionalPower, explainRadicalProduct, explainRationalization } from './radicals';
 
 const MAX_BINOMIAL_COMPLEX_EXPONENT = 3n;

@@ -1,5 +1,5 @@
 /** The lines of one operation on rationals. The last line of each list is the one that the work continues from. */
-import { getRationalContent } from '@/engine/algebra/common-factor';
+import { getCommonDenominator } from '@/engine/algebra/common-factor';
 import { createRewrite, type Rewrite } from '@/engine/algebra/rewrite';
 import { createNumber, createPower, createProduct, createQuotient, createSum, ONE } from '@/engine/expression/create';
 import { equalsNumber, hasNegativeCoefficient } from '@/engine/expression/inspect';
@@ -25,7 +25,7 @@ export function getSumRule(terms: readonly Expression[]): RuleId {
 export function explainNumberSum(terms: readonly NumberNode[], sum: Expression): Rewrite[] {
   if (!terms.some(isFraction) || terms.filter(({ value }) => !value.equals(0)).length < 2)
     return [createRewrite(getSumRule(terms), sum)];
-  const denominator = createNumber(getRationalContent(terms).d);
+  const denominator = getCommonDenominator(terms);
   const numerators = terms.map(({ value }) => createNumber(value.mul(denominator.value)));
   const fractions = createSum(...numerators.map((numerator) => createQuotient(numerator, denominator)));
   return [

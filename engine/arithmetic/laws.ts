@@ -1,4 +1,5 @@
 /** The laws that a teacher applies to a raw constant before working out its operands. */
+import { isDecimal } from '@/engine/algebra/expression-kinds';
 import { listRawFactors, splitIntegerQuotient } from '@/engine/algebra/product-form';
 import { createRewrite, type Rewrite } from '@/engine/algebra/rewrite';
 import type { Evaluator } from '@/engine/algebra/values/types';
@@ -34,12 +35,12 @@ function isInteger(node: Expression): boolean {
 }
 
 function readIntegerFraction(term: Expression): { numerator: Expression; denominator: Expression } | null {
-  const { above, below } = listRawFactors(term);
-  const magnitudes = above.filter((factor) => !equalsNumber(factor, -1));
-  if (magnitudes.length !== 1 || magnitudes[0].kind !== 'number' || below.length > 1) return null;
-  const value = multiplyExpressions(...above);
-  if (below.length === 0) return splitIntegerQuotient(value);
-  return [value, ...below].every(isInteger) ? { numerator: value, denominator: below[0] } : null;
+  const { multipliers, divisors } = listRawFactors(term);
+  const magnitudes = multipliers.filter((factor) => !equalsNumber(factor, -1));
+  if (magnitudes.length !== 1 || magnitudes[0].kind !== 'number' || divisors.length > 1) return null;
+  const value = multiplyExpressions(...multipliers);
+  if (divisors.length === 0) return splitIntegerQuotient(value);
+  return [value, ...divisors].every(isInteger) ? { numerator: value, denominator: divisors[0] } : null;
 }
 
 /** Adds 2/8+3/8 without reducing 2/8 first. */
@@ -47,11 +48,7 @@ function addLikeFractions(node: Expression): Rewrite[] | null {
   const fractions = getTerms(node).map(readIntegerFraction);
   if (fractions.length < 2 || !fractions.every((fraction) => fraction !== null)) return null;
   const [{ denominator }] = fractions;
-  if (
-    (getInteger(denominator) ?? 0n) < 2n ||
-    containsNode(node, (part) => part.kind === 'number' && part.literal !== undefined)
-  )
-    return null;
+  if ((getInteger(denominator) ?? 0n) < 2n || containsNode(node, isDecimal)) return null;
   if (!fractions.every((fraction) => areIdentical(fraction.denominator, denominator))) return null;
   const numerator = addExpressions(...fractions.map((fraction) => fraction.numerator));
   return [createRewrite('combineNumerators', createQuotient(numerator, denominator))];
@@ -59,16 +56,16 @@ function addLikeFractions(node: Expression): Rewrite[] | null {
 
 /** Writes 2^10*2^5/2^12 as 2^(10+5-12). */
 function mergeEqualBases(node: Expression): Rewrite[] | null {
-  const { above, below } = listRawFactors(node);
-  const factors = [...above, ...below];
+  const { multipliers, divisors } = listRawFactors(node);
+  const factors = [...multipliers, ...divisors];
   const { base } = splitPower(factors[0]);
   if (factors.filter((factor) => factor.kind === 'power').length < 2 || (getInteger(base) ?? 0n) < 2n) return null;
   if (!factors.every((factor) => areIdentical(splitPower(factor).base, base))) return null;
   const exponent = createSum(
-    ...above.map((factor) => splitPower(factor).exponent),
-    ...below.map((factor) => createNegation(splitPower(factor).exponent)),
+    ...multipliers.map((factor) => splitPower(factor).exponent),
+    ...divisors.map((factor) => createNegation(splitPower(factor).exponent)),
   );
-  return [createRewrite(below.length === 0 ? 'addExponents' : 'subtractExponents', createPower(base, exponent))];
+  return [createRewrite(divisors.length === 0 ? 'addExponents' : 'subtractExponents', createPower(base, exponent))];
 }
 
 /** Combines irrational square roots whose product is rational, such as sqrt(2)*sqrt(8). */

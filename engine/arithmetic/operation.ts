@@ -1,6 +1,6 @@
 /** Chooses the next operation of a raw tree by the order of operations. */
 import { isRearrangement } from '@/engine/algebra/derivation-steps';
-import { isNumericConstant } from '@/engine/algebra/expression-kinds';
+import { isDivisor, isNumericConstant } from '@/engine/algebra/expression-kinds';
 import { gatherOverDenominator } from '@/engine/algebra/forms/display-layout';
 import type { Rewrite } from '@/engine/algebra/rewrite';
 import type { Evaluator } from '@/engine/algebra/values/types';
@@ -9,7 +9,7 @@ import { createProduct } from '@/engine/expression/create';
 import { containsConstant, equalsNumber, getFactors, isConstantNamed } from '@/engine/expression/inspect';
 import { negateExpression } from '@/engine/expression/normal-form';
 import { areIdentical, containsNode, countNodes, mapChildren } from '@/engine/expression/traverse';
-import type { Expression, PowerNode } from '@/engine/expression/types';
+import type { Expression } from '@/engine/expression/types';
 import { hasFreeVariables } from '@/engine/expression/variables';
 
 import { findLawRewrites } from './laws';
@@ -38,10 +38,6 @@ export function isTooLongToShow(expression: Expression): boolean {
       (node) => node.kind === 'number' && (node.value.n > MAX_SHOWN_INTEGER || node.value.d > MAX_SHOWN_INTEGER),
     )
   );
-}
-
-export function isDivisor(factor: Expression): factor is PowerNode {
-  return factor.kind === 'power' && equalsNumber(factor.exponent, -1);
 }
 
 function isAngleInDegrees(node: Expression): boolean {

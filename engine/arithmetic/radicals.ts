@@ -1,10 +1,10 @@
 /** The lines of one operation on radicals. */
 import type Fraction from 'fraction.js';
 
-import { isRadicalNumber } from '@/engine/algebra/expression-kinds';
+import { isRadical, isRadicalNumber, type RadicalNode } from '@/engine/algebra/expression-kinds';
 import { invertExpression } from '@/engine/algebra/patterns/terms';
 import { createRewrite, type Rewrite } from '@/engine/algebra/rewrite';
-import { findConjugate, isRadical, type Radical } from '@/engine/algebra/values/conjugate';
+import { findConjugate } from '@/engine/algebra/values/conjugate';
 import type { Evaluator } from '@/engine/algebra/values/types';
 import {
   createNegation,
@@ -69,7 +69,7 @@ export function explainFractionalPower(base: NumberNode, exponent: NumberNode, p
   return [createRewrite('writePowerAsRoot', form)];
 }
 
-function isNumericRadical(factor: Expression): factor is Radical & { base: NumberNode } {
+function isNumericRadical(factor: Expression): factor is RadicalNode & { base: NumberNode } {
   return isRadical(factor) && factor.base.kind === 'number' && getNumerator(factor.exponent.value) === 1n;
 }
 

@@ -1,5 +1,6 @@
 /** Works out a raw scalar one operation at a time. */
 import { applyRule } from '@/engine/algebra/derivation-steps';
+import { isDecimal } from '@/engine/algebra/expression-kinds';
 import { selectSimplest } from '@/engine/algebra/forms/complexity';
 import { createRewrite, type Rewrite } from '@/engine/algebra/rewrite';
 import type { Evaluator } from '@/engine/algebra/values/types';
@@ -12,7 +13,7 @@ import { normalizeExpression } from '@/engine/expression/normal-form';
 import { containsNode, getStructuralKey, mapChildren } from '@/engine/expression/traverse';
 import type { Expression } from '@/engine/expression/types';
 
-import { isDecimal, writeOverPowerOfTen } from './decimals';
+import { writeOverPowerOfTen } from './decimals';
 import { explainOperation } from './explain';
 import { findOperations, isTooLongToShow, type Operation } from './operation';
 

@@ -1,3 +1,4 @@
+import { continueDerivation, startDerivation } from '@/engine/algebra/derivation-steps';
 import { computeIntegerGcd } from '@/engine/cas/integers';
 import { createStep } from '@/engine/derivation/create';
 import { MathError } from '@/engine/derivation/errors';
@@ -60,14 +61,9 @@ function readMagnitudes({ name, args }: CallNode): bigint[] {
 }
 
 function combinePairwise([first, ...others]: readonly bigint[], derivePair: PairDerivation): Derivation {
-  let result = first;
-  const steps: DerivationStep[] = [];
-  for (const integer of others) {
-    const derivation = derivePair(result, integer);
-    result = derivation.result;
-    steps.push(...derivation.steps);
-  }
-  return { result: createNumber(result), steps };
+  let derivation = startDerivation(first);
+  for (const integer of others) derivation = continueDerivation(derivation, (result) => derivePair(result, integer));
+  return { ...derivation, result: createNumber(derivation.result) };
 }
 
 export function deriveGcd(call: CallNode): Derivation {

@@ -3,7 +3,7 @@ import { MathError } from '@/engine/derivation/errors';
 import { getInteger, isCallTo, isStructurallyPositive } from '@/engine/expression/inspect';
 import { estimateLog10 } from '@/engine/expression/rational';
 import { getChildren } from '@/engine/expression/traverse';
-import type { Expression } from '@/engine/expression/types';
+import type { Expression, ListNode, SetNode } from '@/engine/expression/types';
 import { computeSign } from '@/engine/numeric/sign';
 
 /** Number theory is guaranteed up to this size, and attempted beyond it. */
@@ -26,6 +26,10 @@ export function isIntegerExpression(node: Expression): boolean {
   return isClosedOperation && getChildren(node).every(isIntegerExpression);
 }
 
+export function isListOrSet(node: Expression): node is ListNode | SetNode {
+  return node.kind === 'list' || node.kind === 'set';
+}
+
 export function createTooLargeError(name: string): MathError {
   return new MathError('integerTooLarge', { name, limit: GUARANTEED_DIGIT_COUNT });
 }
@@ -33,7 +37,7 @@ export function createTooLargeError(name: string): MathError {
 function findInteger(operand: Expression): bigint | null {
   if (operand.kind === 'number') return getInteger(operand);
   if (isIntegerExpression(operand)) throw new MathError('tooLarge');
-  return operand.kind === 'list' || operand.kind === 'set' ? null : getInteger(simplifyExpression(operand));
+  return isListOrSet(operand) ? null : getInteger(simplifyExpression(operand));
 }
 
 /** `name` is the function that an error names. */
@@ -51,9 +55,7 @@ export function readNaturalNumber(operand: Expression, name: string): bigint {
 
 /** Replaces each list or set among `operands` by its elements. */
 export function flattenCollections(operands: readonly Expression[]): Expression[] {
-  return operands.flatMap((operand) =>
-    operand.kind === 'list' || operand.kind === 'set' ? flattenCollections(operand.items) : operand,
-  );
+  return operands.flatMap((operand) => (isListOrSet(operand) ? flattenCollections(operand.items) : operand));
 }
 
 export function takeIntegerMagnitude(integer: bigint): bigint {

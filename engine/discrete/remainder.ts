@@ -25,7 +25,7 @@ import type { CallNode, Expression, PowerNode } from '@/engine/expression/types'
 import { compareValues, computeFloor, isRealValue, isZeroValue } from '@/engine/numeric/sign';
 
 import { listPrimePowers } from './factorization';
-import { fitsInStep, isIntegerExpression, readNaturalNumber, takeIntegerMagnitude } from './operands';
+import { fitsInStep, isIntegerExpression, isListOrSet, readNaturalNumber, takeIntegerMagnitude } from './operands';
 
 const MAX_FACTORIAL_LOOP_COUNT = 5_000_000n;
 const MAX_SHOWN_EXPONENT = 2n ** 20n;
@@ -115,9 +115,7 @@ function listSquaringSteps(dividend: Expression, modulus: bigint): DerivationSte
 export function deriveRemainder(call: CallNode): Derivation {
   const [operand, modulus] = call.args;
   const dividend = operand.kind === 'power' && !isIntegerExpression(operand) ? evaluateExact(operand) : operand;
-  if (
-    call.args.some((argument) => argument.kind === 'list' || argument.kind === 'set' || isRealValue(argument) === false)
-  )
+  if (call.args.some((argument) => isListOrSet(argument) || isRealValue(argument) === false))
     throw new MathError('realNumberExpected', { name: call.name });
   if (dividend.kind === 'undefined' || containsConstant(call, 'inf') || isZeroValue(modulus))
     return { result: UNDEFINED, steps: [] };

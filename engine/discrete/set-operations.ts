@@ -29,15 +29,8 @@ export function deriveUnion(call: CallNode): Derivation {
   const sets = readSets(call);
   const result = normalizeSet(createSet(sets.flatMap((set) => set.items)));
   const isInFirstSet = createMembershipTest(sets[0].items);
-  return {
-    result,
-    steps: [
-      createStep(
-        'setUnion',
-        markElements(result, (element) => !isInFirstSet(element)),
-      ),
-    ],
-  };
+  const line = markElements(result, (element) => !isInFirstSet(element));
+  return { result, steps: [createStep('setUnion', line)] };
 }
 
 /** Keeps the elements of the first set that all sets share, or else the others. */

@@ -1,4 +1,5 @@
 /** Finite sets whose elements are compared by value, so that `{1/2, 0.5, sin(pi/6)}` has one element. */
+import { listDistinct } from '@/engine/algebra/patterns/terms';
 import { decideZero } from '@/engine/algebra/zero-test';
 import { UnsolvedError } from '@/engine/derivation/errors';
 import { createSet } from '@/engine/expression/create';
@@ -9,6 +10,8 @@ import type { Expression, SetNode } from '@/engine/expression/types';
 import { compareValues } from '@/engine/numeric/sign';
 import { compareSolutionValues } from '@/engine/solve/ordering';
 
+import { isListOrSet } from './operands';
+
 function areEqualElements(left: Expression, right: Expression): boolean {
   if (areIdentical(left, right)) return true;
   if (left.kind === 'list' && right.kind === 'list')
@@ -18,12 +21,7 @@ function areEqualElements(left: Expression, right: Expression): boolean {
     );
   if (left.kind === 'set' && right.kind === 'set')
     return left.items.length === right.items.length && left.items.every(createMembershipTest(right.items));
-  if (
-    [left, right].some(
-      (element) => element.kind === 'list' || element.kind === 'set' || containsConstant(element, 'inf'),
-    )
-  )
-    return false;
+  if ([left, right].some((element) => isListOrSet(element) || containsConstant(element, 'inf'))) return false;
   const isEqual = decideZero(subtractExpressions(left, right));
   if (isEqual === null) throw new UnsolvedError('undecidable');
   return isEqual;
@@ -40,7 +38,7 @@ export function createMembershipTest(elements: readonly Expression[]): (candidat
 
 /** Keeps the shortest form of each value. */
 function removeDuplicates(elements: readonly Expression[]): Expression[] {
-  const candidates = [...new Map(elements.map((element) => [getStructuralKey(element), element])).values()];
+  const candidates = listDistinct(elements);
   const distinctElements = new Set<Expression>(candidates.filter((candidate) => candidate.kind === 'number'));
   for (const candidate of [...candidates].sort((left, right) => countNodes(left) - countNodes(right))) {
     if (candidate.kind !== 'number' && ![...distinctElements].some((element) => areEqualElements(element, candidate)))

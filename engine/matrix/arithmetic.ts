@@ -1,4 +1,5 @@
 /** Sums and products whose operands are scalars, vectors and matrices. */
+import { continueDerivation, startDerivation } from '@/engine/algebra/derivation-steps';
 import { createStep } from '@/engine/derivation/create';
 import { MathError } from '@/engine/derivation/errors';
 import type { Derivation, WordingParameters } from '@/engine/derivation/types';
@@ -13,26 +14,26 @@ import { createMatrixNode, mapCells, type Matrix, transposeMatrix } from './matr
 import { describeShape, describeShapes, isVectorNode, readMatrix } from './operands';
 import { deriveMatrixProduct } from './product';
 
-/** Returns `matrix` as a vector when `model` is one. */
-function createNodeLike(model: Expression, matrix: Matrix): Expression {
-  return isVectorNode(model) ? createList(matrix.flat()) : createMatrixNode(matrix);
+/** Returns `matrix` as a vector when `shapeSource` is one. */
+function createNodeWithShape(shapeSource: Expression, matrix: Matrix): Expression {
+  return isVectorNode(shapeSource) ? createList(matrix.flat()) : createMatrixNode(matrix);
 }
 
-/** Shows the raw `calculations` in the shape of `model`, then works them out. */
+/** Shows the raw `calculations` in the shape of `shapeSource`, then works them out. */
 function deriveCellwise(
-  model: Expression,
+  shapeSource: Expression,
   calculations: Matrix,
   ruleId: RuleId,
   parameters?: WordingParameters,
 ): Derivation {
-  const result = createNodeLike(
-    model,
+  const result = createNodeWithShape(
+    shapeSource,
     mapCells(calculations, (cell) => simplifyCell(normalizeExpression(cell))),
   );
   return {
     result,
     steps: [
-      createStep(ruleId, createNodeLike(model, calculations), { parameters }),
+      createStep(ruleId, createNodeWithShape(shapeSource, calculations), { parameters }),
       createStep('simplifyEntries', result),
     ],
   };
@@ -57,7 +58,7 @@ function derivePairProduct(leftNode: Expression, rightNode: Expression): Derivat
   if (left[0].length !== right.length)
     throw new MathError('matrixProductMismatch', describeShapes(leftNode, rightNode));
   const { result, steps } = deriveMatrixProduct(left, right);
-  return { result: createNodeLike(isColumnVector ? rightNode : leftNode, result), steps };
+  return { result: createNodeWithShape(isColumnVector ? rightNode : leftNode, result), steps };
 }
 
 function deriveScalarMultiple(factor: Expression, operand: Expression): Derivation {
@@ -70,13 +71,10 @@ function deriveScalarMultiple(factor: Expression, operand: Expression): Derivati
 /** Multiplies the matrices and vectors among `factors` from left to right, then applies the scalars. */
 export function deriveProduct(factors: readonly Expression[]): Derivation {
   const [firstOperand, ...laterOperands] = factors.filter((factor) => factor.kind === 'list');
-  let derivation: Derivation = { result: firstOperand, steps: [] };
-  for (const operand of laterOperands) {
-    const { result, steps } = derivePairProduct(derivation.result, operand);
-    derivation = { result, steps: [...derivation.steps, ...steps] };
-  }
+  let derivation: Derivation = startDerivation(firstOperand);
+  for (const operand of laterOperands)
+    derivation = continueDerivation(derivation, (product) => derivePairProduct(product, operand));
   const scalar = multiplyExpressions(...factors.filter((factor) => factor.kind !== 'list'));
   if (equalsNumber(scalar, 1)) return derivation;
-  const { result, steps } = deriveScalarMultiple(scalar, derivation.result);
-  return { result, steps: [...derivation.steps, ...steps] };
+  return continueDerivation(derivation, (product) => deriveScalarMultiple(scalar, product));
 }

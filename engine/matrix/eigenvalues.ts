@@ -28,7 +28,7 @@ import { rewriteBottomUp } from '@/engine/expression/substitute';
 import { containsNode } from '@/engine/expression/traverse';
 import type { Expression, SymbolNode } from '@/engine/expression/types';
 import { containsVariable, findUnusedName } from '@/engine/expression/variables';
-import { areEqualValues, compareSolutionValues } from '@/engine/solve/ordering';
+import { sortDistinctRoots } from '@/engine/solve/ordering';
 import { findPolynomialRoots } from '@/engine/solve/polynomial/roots';
 import { verifyDeterminant } from '@/engine/verify/matrix';
 
@@ -69,23 +69,12 @@ function computeCharacteristicCoefficients(matrix: Matrix): Expression[] {
   return coefficients;
 }
 
-/** Sorts `eigenvalues` and adds the multiplicities of equal values. */
-function mergeEigenvalues(eigenvalues: readonly Eigenvalue[]): Eigenvalue[] {
-  const merged: Eigenvalue[] = [];
-  for (const eigenvalue of eigenvalues) {
-    const index = merged.findIndex(({ value }) => areEqualValues(value, eigenvalue.value));
-    if (index === -1) merged.push(eigenvalue);
-    else merged[index] = { ...merged[index], multiplicity: merged[index].multiplicity + eigenvalue.multiplicity };
-  }
-  return merged.sort((left, right) => compareSolutionValues(left.value, right.value));
-}
-
 function createRootsLine(symbol: SymbolNode, eigenvalues: readonly Eigenvalue[]): LinePart[] {
   return joinWithCommas(eigenvalues.map(({ value }) => createEquation(symbol, markChanged(value))));
 }
 
 function deriveFromDiagonal(matrix: Matrix): Derivation<Eigenvalue[]> {
-  const result = mergeEigenvalues(
+  const result = sortDistinctRoots(
     getDiagonal(matrix)
       .map(simplifyCell)
       .map((value) => ({ value, multiplicity: 1, factorCoefficients: [negateExpression(value), ONE] })),
@@ -127,7 +116,7 @@ function deriveFromPolynomial(matrix: Matrix, context: ComputeContext): Derivati
     .flatMap(({ factor, multiplicity }) =>
       splitOverNumberField(factor, symbol.name).map((part) => ({ factor: part, multiplicity })),
     );
-  const result = mergeEigenvalues(
+  const result = sortDistinctRoots(
     factors.flatMap(({ factor, multiplicity }) =>
       findFactorRoots(factor, symbol.name, context).map((root) => ({
         ...root,

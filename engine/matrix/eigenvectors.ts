@@ -1,4 +1,5 @@
 import { combineFractions } from '@/engine/algebra/rational-function';
+import { findFirstResult } from '@/engine/derivation/attempt';
 import { createStep } from '@/engine/derivation/create';
 import { UnsolvedError } from '@/engine/derivation/errors';
 import type { ComputeContext, Derivation } from '@/engine/derivation/types';
@@ -60,7 +61,7 @@ function deriveNullSpace(matrix: Matrix): Derivation<Vector[]> {
   return { result, steps, notes: listPivotAssumptions(form.pivots.map(({ value }) => value)) };
 }
 
-function clearDenominators(vector: Vector): Vector {
+function clearCellDenominators(vector: Vector): Vector {
   let multiple = vector;
   for (const index of vector.keys()) {
     const { denominator } = combineFractions(multiple[index]);
@@ -73,7 +74,7 @@ function deriveExactEigenspace(matrix: Matrix, eigenvalue: Expression): Derivati
   const shiftedMatrix = addToDiagonal(matrix, negateExpression(eigenvalue));
   const { result, steps, notes } = deriveNullSpace(shiftedMatrix);
   return {
-    result: result.map(clearDenominators),
+    result: result.map(clearCellDenominators),
     steps: [createStep('subtractEigenvalue', createMatrixNode(shiftedMatrix)), ...steps],
     notes,
   };
@@ -102,16 +103,14 @@ function findNumericEigenvector(matrix: Matrix, { value, factorCoefficients }: E
   // By the Cayley-Hamilton theorem, the whole characteristic polynomial gives the zero matrix.
   const nullVectors =
     factorCoefficients.length > matrix.length ? createIdentityMatrix(matrix.length) : deriveNullSpace(hornerSum).result;
-  for (const nullVector of nullVectors) {
+  return findFirstResult(nullVectors, (nullVector) => {
     const cells = listIndexes(matrix.length).map((rowIndex) =>
       partialSums
         .map((partialSum) => addProducts(partialSum[rowIndex], nullVector))
         .reduce((sum, coefficient) => createSum(createProduct(sum, value), coefficient)),
     );
-    const eigenvector = scaleNumerically(cells);
-    if (eigenvector !== null) return eigenvector;
-  }
-  return null;
+    return scaleNumerically(cells);
+  });
 }
 
 function deriveEigenspace(matrix: Matrix, eigenvalue: Eigenvalue): Derivation<Vector[]> {

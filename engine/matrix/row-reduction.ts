@@ -22,21 +22,21 @@ interface EchelonForm extends AugmentedMatrix {
   readonly swapCount: number;
 }
 
-type Reduction = Derivation<EchelonForm>;
+type RowReduction = Derivation<EchelonForm>;
 
 /** Prefers 1, then -1, as on paper. A constant comes before any cell with an unknown, which could be zero. */
-function ratePivot(cell: Expression): number {
+function scorePivot(cell: Expression): number {
   if (cell.kind !== 'number') return (hasFreeVariables(cell) ? 0 : 1) + 1 / (countNodes(cell) + 1);
   if (cell.value.abs().equals(1)) return cell.value.s > 0n ? 4 : 3;
   return 2;
 }
 
 /** Moves the best non-zero cell at or below `position` to it. Returns null when all those cells are zero. */
-function placePivot({ result, steps }: Reduction, { rowIndex, columnIndex }: Position): Reduction | null {
+function selectPivot({ result, steps }: RowReduction, { rowIndex, columnIndex }: Position): RowReduction | null {
   const column = result.matrix.map((row) => row[columnIndex]);
   const sourceIndex = listIndexes(column.length)
     .slice(rowIndex)
-    .sort((left, right) => ratePivot(column[right]) - ratePivot(column[left]))
+    .sort((left, right) => scorePivot(column[right]) - scorePivot(column[left]))
     .find((index) => !isZeroCell(column[index]));
   if (sourceIndex === undefined) return null;
   const pivots = [...result.pivots, { columnIndex, value: column[sourceIndex] }];
@@ -51,14 +51,14 @@ function placePivot({ result, steps }: Reduction, { rowIndex, columnIndex }: Pos
 }
 
 /** Writes 0 for each cell at or below `position`, where a zero can have a form such as `sin(x)^2+cos(x)^2-1`. */
-function writeZeros({ result, steps }: Reduction, position: Position): Reduction {
+function writeZeros({ result, steps }: RowReduction, position: Position): RowReduction {
   const matrix = mapCells(result.matrix, (cell, rowIndex, columnIndex) =>
     rowIndex >= position.rowIndex && columnIndex === position.columnIndex ? ZERO : cell,
   );
   return { result: { ...result, matrix }, steps };
 }
 
-function scalePivotRow({ result, steps }: Reduction, { rowIndex, columnIndex }: Position): Reduction {
+function scalePivotRow({ result, steps }: RowReduction, { rowIndex, columnIndex }: Position): RowReduction {
   const row = result.matrix[rowIndex];
   if (equalsNumber(row[columnIndex], 1)) return { result, steps };
   const factor = invertCell(row[columnIndex]);
@@ -68,7 +68,7 @@ function scalePivotRow({ result, steps }: Reduction, { rowIndex, columnIndex }: 
 }
 
 /** Makes zeros in the column of `pivot`, in each other row from `firstRowIndex` on. */
-function eliminateColumn({ result, steps }: Reduction, pivot: Position, firstRowIndex: number): Reduction {
+function eliminateColumn({ result, steps }: RowReduction, pivot: Position, firstRowIndex: number): RowReduction {
   const matrix = [...result.matrix];
   const rowIndexes = listIndexes(matrix.length)
     .slice(firstRowIndex)
@@ -92,12 +92,12 @@ function eliminateColumn({ result, steps }: Reduction, pivot: Position, firstRow
 
 function reduceColumns(
   start: AugmentedMatrix,
-  applyPivot: (reduction: Reduction, pivot: Position) => Reduction,
-): Reduction {
-  let reduction: Reduction = { result: { ...start, pivots: [], swapCount: 0 }, steps: [] };
+  applyPivot: (reduction: RowReduction, pivot: Position) => RowReduction,
+): RowReduction {
+  let reduction: RowReduction = { result: { ...start, pivots: [], swapCount: 0 }, steps: [] };
   for (const columnIndex of listIndexes(start.coefficientColumnCount)) {
     const position = { rowIndex: reduction.result.pivots.length, columnIndex };
-    const reductionWithPivot = placePivot(reduction, position);
+    const reductionWithPivot = selectPivot(reduction, position);
     reduction =
       reductionWithPivot === null ? writeZeros(reduction, position) : applyPivot(reductionWithPivot, position);
   }

@@ -2,7 +2,7 @@
 import { findFirstResult } from '@/engine/derivation/attempt';
 import { createStep } from '@/engine/derivation/create';
 import { MathError } from '@/engine/derivation/errors';
-import { createEquation, createLogic } from '@/engine/expression/create';
+import { createEquation } from '@/engine/expression/create';
 import { areIdentical } from '@/engine/expression/traverse';
 import type { Expression, RelationNode } from '@/engine/expression/types';
 import { containsVariable } from '@/engine/expression/variables';
@@ -11,7 +11,7 @@ import { SOLVE_WORDS } from '@/engine/wording/solve';
 
 import { listAssumptionNotes } from './notes';
 import { createAssignmentLine, subtractSides } from './relations';
-import { createNonRealStep, groupSteps, listValuesAsLine } from './steps';
+import { createNonRealStep, groupSteps, joinCaseEquations, listValuesAsLine } from './steps';
 import { EQUATION_STRATEGIES } from './strategies/priority';
 import type { Candidates, EquationCase, EquationProblem, Reduction, Root, SolveContext } from './types';
 
@@ -19,7 +19,7 @@ const MAX_DEPTH = 24;
 
 type CaseSolver = (equation: RelationNode, context: SolveContext) => Candidates | null;
 
-export function createRoot(value: Expression): Root {
+export function createSimpleRoot(value: Expression): Root {
   return { value, multiplicity: 1, assumptions: [] };
 }
 
@@ -52,12 +52,8 @@ function solveEachCase<Case extends EquationCase>(
   const roots = parts.flatMap((part) => part.roots);
   const hasIdentity = parts.some((part) => part.hasIdentity);
   const substeps = parts.flatMap((part, index) => groupSteps(cases[index].equation, part.steps));
-  const line = hasIdentity
-    ? [SOLVE_WORDS.identityCase]
-    : listValuesAsLine(
-        variable,
-        roots.map((root) => root.value),
-      );
+  const values = roots.map((root) => root.value);
+  const line = hasIdentity ? [SOLVE_WORDS.identityCase] : listValuesAsLine(variable, values);
   return {
     roots,
     hasIdentity,
@@ -78,16 +74,8 @@ function solveCase(
   const cases = inner.roots.map((root) => ({ ...root, equation: createEquation(substitution.target, root.value) }));
   const outer = solveEachCase(cases, context.variable, (outerCase) => solve(outerCase.equation, context));
   if (outer === null) return null;
-  const step = createStep(
-    'solveSubstituteBack',
-    createLogic(
-      'or',
-      cases.map((outerCase) => outerCase.equation),
-    ),
-    {
-      parameters: { substitution: createAssignmentLine(substitution.name, substitution.target) },
-    },
-  );
+  const parameters = { substitution: createAssignmentLine(substitution.name, substitution.target) };
+  const step = createStep('solveSubstituteBack', joinCaseEquations(cases), { parameters });
   return {
     ...outer,
     hasIdentity: inner.hasIdentity || outer.hasIdentity,
@@ -113,7 +101,7 @@ function readSolvedEquation({ left, right }: RelationNode, { variable, domain }:
   if (left.kind !== 'symbol' || left.name !== variable || containsVariable(right, variable)) return null;
   const isRejected = domain === 'real' && isRealValue(right) === false;
   return {
-    roots: isRejected ? [] : [createRoot(right)],
+    roots: isRejected ? [] : [createSimpleRoot(right)],
     steps: isRejected ? [createNonRealStep(variable, right)] : [],
     hasIdentity: false,
     isComplete: true,

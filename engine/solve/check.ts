@@ -66,6 +66,11 @@ export function findRejection(original: OriginalProblem, assignment: Assignment)
   });
 }
 
+/** Throws `UnsolvedError` when it is undecided whether the constant `value` solves `original`. */
+export function isSolutionOf(original: OriginalProblem, value: Expression): boolean {
+  return findRejection(original, new Map([[original.context.variable, value]])) === null;
+}
+
 /** Checks a candidate with parameters at sample values that satisfy its assumptions. */
 function listSampleRejections(
   original: OriginalProblem,
@@ -81,6 +86,7 @@ function listSampleRejections(
   const parameterConditions = original.conditions.filter((condition) =>
     getFreeVariables(condition).every((name) => parameters.includes(name)),
   );
+  const sampleConditions = [...parameterConditions, ...assumptions];
   const rejections: (Rejection | null)[] = [];
   for (const point of listSamplePoints(substituted, parameters.length)) {
     const sample = new Map(
@@ -93,12 +99,7 @@ function listSampleRejections(
       ...sample,
       ...[...assignment].map(([name, value]) => [name, applyAssignment(value, sample)] as const),
     ]);
-    if (
-      ![...parameterConditions, ...assumptions].every((assumption) =>
-        decideRelation(applyToRelation(assumption, sampleAssignment)),
-      )
-    )
-      continue;
+    if (!sampleConditions.every((condition) => decideRelation(applyToRelation(condition, sampleAssignment)))) continue;
     rejections.push(...(recoverFromMathError(() => [findRejection(original, sampleAssignment)]) ?? []));
     if (rejections.length === SAMPLE_COUNTS[domain]) break;
   }

@@ -37,7 +37,7 @@ function validateSides(statement: Expression): void {
   }
 }
 
-function finishDerivation(
+function finishSolution(
   statement: Expression,
   { result, steps, notes = [] }: Derivation<Answer>,
   context: SolveContext,
@@ -61,7 +61,7 @@ export function deriveEquationSolutions(
     domain,
     allowsCubicFormula: domain === 'complex',
   };
-  return finishDerivation(raw, solveEquation(raw, context), context);
+  return finishSolution(raw, solveEquation(raw, context), context);
 }
 
 export function deriveSystemSolutions(
@@ -75,7 +75,7 @@ export function deriveSystemSolutions(
     ...createRealContext(statement, variables[0], computeContext),
     domain: chooseDomain(statement, variables),
   };
-  return finishDerivation(statement, solveSystem(raw, variables, context), context);
+  return finishSolution(statement, solveSystem(raw, variables, context), context);
 }
 
 export function deriveInequalitySolutions(
@@ -87,7 +87,7 @@ export function deriveInequalitySolutions(
   const context = createRealContext(raw, variable, computeContext);
   const solution = solveOverRealLine(raw, context);
   const hasEquation = listRelations(raw).some(({ operator }) => operator === '=');
-  return finishDerivation(
+  return finishSolution(
     raw,
     hasEquation
       ? convertSolutionSet(solution, context)

@@ -43,12 +43,12 @@ function sortTerms(sum: SumNode, getRank: (term: Expression) => number): Express
 }
 
 /** Gives `pi-asin(a)+2*pi*n`, `(-1+sqrt(5))/2` and `-b+sqrt(b^2-4*a*c)`. */
-export function arrangeForDisplay(value: Expression, integerName: string): Expression {
-  if (value.isChanged) return markChanged(arrangeForDisplay({ ...value, isChanged: undefined }, integerName));
+export function arrangeSolutionValue(value: Expression, integerName: string): Expression {
+  if (value.isChanged) return markChanged(arrangeSolutionValue({ ...value, isChanged: undefined }, integerName));
   const isGathered =
     isRadicalNumber(value) && !containsConstant(value, 'i') && !containsNode(value, (node) => node.isChanged === true);
   const node = mapChildren(isGathered ? gatherOverDenominator(value) : value, (child) =>
-    arrangeForDisplay(child, integerName),
+    arrangeSolutionValue(child, integerName),
   );
   if (node.kind === 'product') return joinRadicals(node);
   if (node.kind !== 'sum' || containsConstant(node, 'i')) return node;
@@ -63,7 +63,7 @@ function arrangeLine(line: Expression, integerName: string): Expression {
     const isSolvedForm =
       node.kind === 'relation' &&
       (node.left.kind === 'symbol' || isRadicalNumber(node.right) || containsVariable(node.right, integerName));
-    return isSolvedForm ? { ...node, right: arrangeForDisplay(node.right, integerName) } : null;
+    return isSolvedForm ? { ...node, right: arrangeSolutionValue(node.right, integerName) } : null;
   });
 }
 
@@ -80,7 +80,7 @@ export function arrangeStepsForDisplay(steps: readonly DerivationStep[], integer
 }
 
 export function arrangeAnswerForDisplay(answer: Answer, integerName: string): Answer {
-  const arrange = (value: Expression) => arrangeForDisplay(value, integerName);
+  const arrange = (value: Expression) => arrangeSolutionValue(value, integerName);
   if (answer.kind === 'solutions')
     return {
       ...answer,

@@ -5,7 +5,7 @@ import type { Answer, Derivation, DerivationStep, Solution } from '@/engine/deri
 import type { Expression, RelationNode } from '@/engine/expression/types';
 import { containsVariable, getFreeVariables, hasFreeVariables } from '@/engine/expression/variables';
 
-import { createRoot } from './candidates';
+import { createSimpleRoot } from './candidates';
 import {
   checkCandidates,
   convertRootToCandidate,
@@ -67,8 +67,8 @@ function selectSolutions(equation: RelationNode, candidates: Candidates, context
   const baseRoots = findNonPositiveBaseRoots(equation, context);
   const roots = sortDistinctRoots([
     ...checked.result,
-    ...baseRoots.result.map(createRoot),
-    ...families.result.map(({ value }) => createRoot(value)),
+    ...baseRoots.result.map(createSimpleRoot),
+    ...families.result.map(({ value }) => createSimpleRoot(value)),
   ]).filter(({ value }) => !families.result.some((family) => isMemberOfFamily(value, family, integerName)));
 
   const impossibleRootSteps = otherRoots

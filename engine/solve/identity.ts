@@ -11,7 +11,7 @@ import { collectDomainConditions } from '@/engine/verify/domain';
 
 import { findCandidatesByStrategies } from './candidates';
 import { isMeromorphic } from './context';
-import { arrangeForDisplay } from './display';
+import { arrangeSolutionValue } from './display';
 import { convertIntervalsToAnswer, isRealLine, isSinglePoint, joinAdjacentIntervals } from './inequality/intervals';
 import { solveOverRealLine } from './inequality/solve-condition';
 import { listIntegerNotes } from './notes';
@@ -25,7 +25,7 @@ function createAllValuesAnswer(
   exclusions: readonly RelationNode[],
   { integerName }: SolveContext,
 ): Derivation<Answer> {
-  const condition = arrangeForDisplay(createLogic('and', listDistinct(exclusions)), integerName);
+  const condition = arrangeSolutionValue(createLogic('and', listDistinct(exclusions)), integerName);
   const notes: Note[] = exclusions.length === 0 ? [] : [{ code: 'solveExcludedPoints', parameters: { condition } }];
   return {
     ...createVerdictAnswer('allValues', steps),

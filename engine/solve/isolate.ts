@@ -1,12 +1,12 @@
 /** Rearranges a relation of the form `a*f(x)+b = c*f(x)+d` to `f(x) = value`. */
-import { getRationalContent } from '@/engine/algebra/common-factor';
+import { getCommonDenominator } from '@/engine/algebra/common-factor';
 import { readLinear } from '@/engine/algebra/patterns/polynomials';
-import { invertExpression, listDistinct, multiplyEachTerm, splitConstantTerm } from '@/engine/algebra/patterns/terms';
+import { invertExpression, listDistinct, splitConstantTerm } from '@/engine/algebra/patterns/terms';
 import { expandExpression } from '@/engine/algebra/polynomial';
 import { BUILTIN_FUNCTIONS } from '@/engine/builtins/functions';
 import type { Derivation } from '@/engine/derivation/types';
 import { DEGREES_PER_RADIAN } from '@/engine/expression/angle-units';
-import { createList, createNumber, createProduct, createRelation, ONE, ZERO } from '@/engine/expression/create';
+import { createList, createProduct, createRelation, ONE, ZERO } from '@/engine/expression/create';
 import { equalsNumber, getTerms, hasNegativeCoefficient, splitCoefficient } from '@/engine/expression/inspect';
 import {
   addExpressions,
@@ -21,8 +21,8 @@ import type { Expression, RelationNode } from '@/engine/expression/types';
 import { containsVariable } from '@/engine/expression/variables';
 import { computeSign } from '@/engine/numeric/sign';
 
-import { expandSides } from './prepare';
-import { mapSides, REVERSED_OPERATORS, subtractSides, swapSides } from './relations';
+import { expandDependentTerms, expandSides } from './prepare';
+import { mapSides, multiplySides, REVERSED_OPERATORS, subtractSides, swapSides } from './relations';
 import { appendRewrite } from './steps';
 import type { SolveContext } from './types';
 import { compareReals, isIdenticallyZero, listAssumptions, simplifyValue } from './values';
@@ -46,13 +46,8 @@ function clearNumericDenominators(derivation: Derivation<RelationNode>, variable
   const terms = getChildren(derivation.result).flatMap(getTerms);
   const fractions = terms.filter((term) => splitCoefficient(term).coefficient.d > 1n);
   if (terms.length < 3 || fractions.length < 2 || !containsVariable(createList(fractions), variable)) return derivation;
-  const value = createNumber(getRationalContent(fractions).d);
-  return appendRewrite(
-    derivation,
-    'solveClearFractions',
-    mapSides(derivation.result, (side) => multiplyEachTerm(side, value)),
-    { value },
-  );
+  const value = getCommonDenominator(fractions);
+  return appendRewrite(derivation, 'solveClearFractions', multiplySides(derivation.result, value), { value });
 }
 
 function divideValue(value: Expression, divisor: Expression, { integerName }: SolveContext): Expression {
@@ -128,9 +123,7 @@ export function isolateDependentPart(relation: RelationNode, context: SolveConte
 /** Isolates the variable of a relation that has degree 1 once it is multiplied out. Returns null for any other. */
 export function isolateLinearVariable(relation: RelationNode, context: SolveContext): Isolation | null {
   if (readLinear(subtractSides(relation), context.variable) === null) return null;
-  const expansion = expandSides(relation, (term) =>
-    containsVariable(term, context.variable) ? expandExpression(term) : term,
-  );
+  const expansion = expandDependentTerms(relation, context.variable);
   const isolation = isolateDependentPart(expansion.result, context);
   return isolation?.target.kind === 'symbol' ? { ...isolation, steps: [...expansion.steps, ...isolation.steps] } : null;
 }

@@ -41,8 +41,8 @@ export function areEqualValues(left: Expression, right: Expression): boolean {
 }
 
 /** Sorts `roots` and joins equal ones, adding their multiplicities. */
-export function sortDistinctRoots(roots: readonly Root[]): Root[] {
-  const distinctRoots: Root[] = [];
+export function sortDistinctRoots<Item extends Pick<Root, 'value' | 'multiplicity'>>(roots: readonly Item[]): Item[] {
+  const distinctRoots: Item[] = [];
   for (const root of roots) {
     const index = distinctRoots.findIndex(({ value }) => areEqualValues(value, root.value));
     if (index === -1) distinctRoots.push(root);

@@ -1,11 +1,12 @@
 /** Brings a relation as typed to normal form, with the steps that a student would write for that. */
-import { getRationalContent } from '@/engine/algebra/common-factor';
-import { isRearrangement } from '@/engine/algebra/derivation-steps';
+import { getCommonDenominator, getRationalContent } from '@/engine/algebra/common-factor';
+import { continueDerivation, isRearrangement, startDerivation } from '@/engine/algebra/derivation-steps';
 import { evaluateExact } from '@/engine/algebra/exact-value';
+import { isDecimal } from '@/engine/algebra/expression-kinds';
 import { expandExpression } from '@/engine/algebra/polynomial';
 import { isLogarithm } from '@/engine/algebra/values/logarithm';
 import type { Derivation, WordingParameters } from '@/engine/derivation/types';
-import { createNumber, createSum } from '@/engine/expression/create';
+import { createSum } from '@/engine/expression/create';
 import { containsConstant, getTerms, splitCoefficient } from '@/engine/expression/inspect';
 import {
   addExpressions,
@@ -16,11 +17,11 @@ import {
 import { replaceOutermost } from '@/engine/expression/substitute';
 import { containsNode, getChildren, mapChildren } from '@/engine/expression/traverse';
 import type { Expression, RelationNode } from '@/engine/expression/types';
-import { hasFreeVariables } from '@/engine/expression/variables';
+import { containsVariable, hasFreeVariables } from '@/engine/expression/variables';
 import type { RuleId } from '@/engine/wording';
 
 import { mapSides } from './relations';
-import { appendRewrite, continueRewriting, startRewriting } from './steps';
+import { appendRewrite } from './steps';
 
 /** Folds what prints the same either way: a typed `1/3`, and the factor `180/pi` of an inverse function in DEG. */
 function foldHiddenFactors(expression: Expression): Expression {
@@ -49,10 +50,18 @@ function expandEachTerm(side: Expression, expandTerm: (term: Expression) => Expr
 }
 
 /** Multiplies out each term with `expandTerm`, and then combines like terms. */
-export function expandSides(relation: RelationNode, expandTerm = expandExpression): Derivation<RelationNode> {
+export function expandSides(
+  relation: RelationNode,
+  expandTerm: (term: Expression) => Expression,
+): Derivation<RelationNode> {
   const expanded = mapSides(relation, (side) => expandEachTerm(side, expandTerm));
-  const derivation = appendRewrite(startRewriting(relation), 'solveExpand', expanded);
+  const derivation = appendRewrite(startDerivation(relation), 'solveExpand', expanded);
   return appendVisibleRewrite(derivation, 'solveCombineLikeTerms', mapSides(expanded, normalizeExpression));
+}
+
+/** Multiplies out the terms that contain `variable`, and then combines like terms. */
+export function expandDependentTerms(relation: RelationNode, variable: string): Derivation<RelationNode> {
+  return expandSides(relation, (term) => (containsVariable(term, variable) ? expandExpression(term) : term));
 }
 
 function isMultipleOfSum(term: Expression): boolean {
@@ -70,12 +79,12 @@ function evaluateSide(side: Expression): Expression {
 /** Multiplies `(x+2)/4-(x-1)/3 = 2` by 12 while its brackets are intact. */
 function clearFractionsOfBrackets(raw: RelationNode): Derivation<RelationNode> {
   const terms = getChildren(raw).flatMap(listFlattenedTerms).map(evaluateExact);
-  if (getRationalContent(terms.filter(isMultipleOfSum)).d === 1n) return startRewriting(raw);
-  const value = createNumber(getRationalContent(terms).d);
+  if (getRationalContent(terms.filter(isMultipleOfSum)).d === 1n) return startDerivation(raw);
+  const value = getCommonDenominator(terms);
   const cleared = mapSides(raw, (side) =>
     createSum(...listFlattenedTerms(side).map((term) => multiplyExpressions(value, evaluateExact(term)))),
   );
-  return appendRewrite(startRewriting(raw), 'solveClearFractions', cleared, { value });
+  return appendRewrite(startDerivation(raw), 'solveClearFractions', cleared, { value });
 }
 
 export function normalizeSides(raw: RelationNode): Derivation<RelationNode> {
@@ -83,17 +92,14 @@ export function normalizeSides(raw: RelationNode): Derivation<RelationNode> {
     (side) => side.kind === 'sum' && listFlattenedTerms(side).some(isMultipleOfSum),
   );
   if (hasBracketToDistribute)
-    return continueRewriting(clearFractionsOfBrackets(raw), (cleared) =>
+    return continueDerivation(clearFractionsOfBrackets(raw), (cleared) =>
       expandSides(cleared, (term) => addExpressions(evaluateExact(term))),
     );
-  const hasDecimal = containsNode(
-    raw,
-    (node) => node.kind === 'number' && node.literal !== undefined && node.value.d > 1n,
-  );
+  const hasDecimal = containsNode(raw, (node) => isDecimal(node) && node.value.d > 1n);
   const evaluated = mapSides(raw, (side) => normalizeExpression(evaluateSide(side)));
-  return continueRewriting(
+  return continueDerivation(
     appendVisibleRewrite(
-      startRewriting(raw),
+      startDerivation(raw),
       hasDecimal ? 'solveDecimalsToFractions' : 'solveSimplifySides',
       evaluated,
     ),
@@ -108,5 +114,5 @@ export function rewriteAndNormalize(
   rewritten: RelationNode,
   parameters: WordingParameters = {},
 ): Derivation<RelationNode> {
-  return continueRewriting(appendRewrite(startRewriting(relation), ruleId, rewritten, parameters), normalizeSides);
+  return continueDerivation(appendRewrite(startDerivation(relation), ruleId, rewritten, parameters), normalizeSides);
 }

@@ -8,7 +8,7 @@ import type { Expression } from '@/engine/expression/types';
 import { getFreeVariables, hasFreeVariables } from '@/engine/expression/variables';
 import { isRealValue } from '@/engine/numeric/sign';
 
-import { createRoot } from './candidates';
+import { createSimpleRoot } from './candidates';
 import { checkCandidates, convertRootToCandidate, createOriginalProblem, isUndefinedValue } from './check';
 import { createRealContext } from './context';
 import { buildFamilyValue, findNearestIndex, getMember, listIntegers, readFamily } from './families/family';
@@ -85,13 +85,8 @@ export function findRealZeros(
     const candidates = findCandidates(mapSides(equation, evaluateExact), context);
     const points =
       candidates?.hasIdentity || candidates?.notes.length ? null : listCandidatePoints(candidates, context);
-    const original = createOriginalProblem([equation], context);
-    return (
-      points &&
-      checkCandidates(
-        original,
-        points.map((point) => convertRootToCandidate(createRoot(point), variable)),
-      ).result.map(({ value }) => value)
-    );
+    if (points === null) return null;
+    const roots = points.map((point) => convertRootToCandidate(createSimpleRoot(point), variable));
+    return checkCandidates(createOriginalProblem([equation], context), roots).result.map(({ value }) => value);
   });
 }

@@ -1,3 +1,4 @@
+import { multiplyEachTerm } from '@/engine/algebra/patterns/terms';
 import {
   createDifference,
   createEquation,
@@ -33,8 +34,18 @@ export const SATISFYING_SIGNS: Record<RelationOperator, readonly Sign[]> = {
   '>=': [0, 1],
 };
 
+/** Returns the operator that holds between two values whose difference has `sign`. */
+export function getComparisonOperator(sign: Sign): RelationOperator {
+  if (sign === 0) return '=';
+  return sign < 0 ? '<' : '>';
+}
+
 export function mapSides(relation: RelationNode, transform: (side: Expression) => Expression): RelationNode {
   return createRelation(transform(relation.left), relation.operator, transform(relation.right));
+}
+
+export function multiplySides(relation: RelationNode, factor: Expression): RelationNode {
+  return mapSides(relation, (side) => multiplyEachTerm(side, factor));
 }
 
 export function swapSides({ left, operator, right }: RelationNode): RelationNode {

@@ -1,3 +1,4 @@
+import { startDerivation } from '@/engine/algebra/derivation-steps';
 import { listDistinct } from '@/engine/algebra/patterns/terms';
 import { createStep } from '@/engine/derivation/create';
 import type { Derivation, DerivationStep, LinePart, WordingParameters } from '@/engine/derivation/types';
@@ -19,7 +20,7 @@ import type { RuleId } from '@/engine/wording';
 import { SOLVE_WORDS } from '@/engine/wording/solve';
 
 import { createAssignmentLine, subtractSides } from './relations';
-import type { EquationProblem, Reduction } from './types';
+import type { EquationCase, EquationProblem, Reduction } from './types';
 
 /** Highlights the terms of `side` that `previousSide` does not have. */
 function markNewTerms(previousSide: Expression, side: Expression): Expression {
@@ -27,18 +28,6 @@ function markNewTerms(previousSide: Expression, side: Expression): Expression {
   if (equalsNumber(side, 0)) return side;
   if (getTerms(side).every(isNew)) return markChanged(side);
   return createSum(...getTerms(side).map((term) => (isNew(term) ? markChanged(term) : term)));
-}
-
-export function startRewriting(relation: RelationNode): Derivation<RelationNode> {
-  return { result: relation, steps: [] };
-}
-
-export function continueRewriting(
-  derivation: Derivation<RelationNode>,
-  rewrite: (relation: RelationNode) => Derivation<RelationNode>,
-): Derivation<RelationNode> {
-  const { result, steps } = rewrite(derivation.result);
-  return { result, steps: [...derivation.steps, ...steps] };
 }
 
 /** Continues `derivation` with `relation`. A rewrite that changes nothing adds no step. */
@@ -69,7 +58,7 @@ export function reduceToEquation(
   equation: RelationNode,
   parameters: WordingParameters = {},
 ): Reduction | null {
-  const derivation = appendRewrite(startRewriting(problem.equation), ruleId, equation, parameters);
+  const derivation = appendRewrite(startDerivation(problem.equation), ruleId, equation, parameters);
   return derivation.steps.length === 0 ? null : convertToReduction(derivation);
 }
 
@@ -91,12 +80,9 @@ export function reduceToValues(
   values: readonly Expression[],
   parameters: WordingParameters = {},
 ): Reduction {
-  const line = createLogic(
-    'or',
-    values.map((value) => createEquation(target, markChanged(value))),
-  );
+  const equations = values.map((value) => createEquation(target, markChanged(value)));
   return {
-    steps: [createStep(ruleId, line, { parameters })],
+    steps: [createStep(ruleId, createLogic('or', equations), { parameters })],
     cases: values.map((value) => ({ equation: createEquation(target, value) })),
   };
 }
@@ -119,23 +105,20 @@ export function moveTermsLeft(relation: RelationNode): Derivation<RelationNode> 
   const difference = subtractSides(relation);
   const isNegated = hasNegativeCoefficient(getTerms(difference)[0]);
   const moved = createRelation(isNegated ? negateExpression(difference) : difference, relation.operator, ZERO);
-  const start = startRewriting(relation);
+  const start = startDerivation(relation);
   if (!equalsNumber(relation.right, 0)) return appendRewrite(start, 'solveMoveToOneSide', moved);
   return isNegated ? appendRewrite(start, 'solveMultiply', moved, { value: NEGATIVE_ONE }) : start;
 }
 
-export function listValuesAsLine(variable: string, values: readonly Expression[]): LinePart[] {
-  if (values.length === 0) return [SOLVE_WORDS.noSolution];
-  return [
-    createLogic(
-      'or',
-      listDistinct(values).map((value) => createAssignmentLine(variable, value)),
-    ),
-  ];
+export function joinCaseEquations(cases: readonly EquationCase[]): Expression {
+  const equations = cases.map(({ equation }) => equation);
+  return createLogic('or', equations);
 }
 
-export function joinWithCommas(parts: readonly LinePart[]): LinePart[] {
-  return parts.flatMap((part, index) => (index === 0 ? [part] : [',', part]));
+export function listValuesAsLine(variable: string, values: readonly Expression[]): LinePart[] {
+  if (values.length === 0) return [SOLVE_WORDS.noSolution];
+  const equations = listDistinct(values).map((value) => createAssignmentLine(variable, value));
+  return [createLogic('or', equations)];
 }
 
 /** Nests the `steps` that solve `statement` under one step, unless there is only one. */

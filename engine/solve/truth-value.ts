@@ -8,9 +8,7 @@ import { subtractExpressions } from '@/engine/expression/normal-form';
 import type { Expression, RelationNode, RelationOperator } from '@/engine/expression/types';
 import { compareValues } from '@/engine/numeric/sign';
 
-import { mapSides, SATISFYING_SIGNS } from './relations';
-
-const COMPARISON_OPERATORS = ['<', '=', '>'] as const;
+import { getComparisonOperator, mapSides, SATISFYING_SIGNS } from './relations';
 
 /** Returns the operator that holds between the constants `left` and `right`, for a relation with `operator`. */
 function compareSides({ left, operator, right }: RelationNode): RelationOperator {
@@ -19,7 +17,7 @@ function compareSides({ left, operator, right }: RelationNode): RelationOperator
   if (isZero === false && (operator === '=' || operator === '≠')) return '≠';
   const sign = compareValues(left, right);
   if (sign === null) throw new UnsolvedError('undecidable');
-  return COMPARISON_OPERATORS[sign + 1];
+  return getComparisonOperator(sign);
 }
 
 /** Decides a raw relation without unknowns, or a conjunction or disjunction of them. Equality must be proven. */

@@ -63,13 +63,11 @@ export function findNonPositiveBaseRoots(equation: RelationNode, context: SolveC
     equation,
   );
 
+  const domainProblem = createOriginalProblem([withoutPowers], context);
   function isSolution(value: Expression): boolean {
     const evaluateAtRoot = (expression: Expression) => evaluateExact(replaceVariable(expression, variable, value));
     if (powers.every(({ base }) => decideSign(evaluateAtRoot(base)) === 1)) return false;
-    if (
-      findViolatedCondition(createOriginalProblem([withoutPowers], context), new Map([[variable, value]])) !== undefined
-    )
-      return false;
+    if (findViolatedCondition(domainProblem, new Map([[variable, value]])) !== undefined) return false;
     return (
       powers.every((power) => isRealValue(evaluateAtRoot(power))) &&
       decideRelation(mapSides(equation, evaluateAtRoot)) === true

@@ -1,3 +1,4 @@
+import { findFirstResult } from '@/engine/derivation/attempt';
 import { createStep } from '@/engine/derivation/create';
 import type { Derivation, DerivationStep } from '@/engine/derivation/types';
 import { createEquation, createPower, createProduct, createSymbol, markChanged } from '@/engine/expression/create';
@@ -33,17 +34,10 @@ function explainLibraryFactors(sum: SumNode, product: Expression): Rewrite[] {
 /** Returns the lines of the next factoring of `sum`, or null when it does not factor. */
 function explainNextFactoring(sum: SumNode): Rewrite[] | null {
   const { commonFactor, cofactor } = extractCommonFactor(sum.terms);
-  if (!equalsNumber(commonFactor, 1))
-    return [
-      createRewrite(
-        equalsNumber(commonFactor, -1) ? 'takeOutMinusSign' : 'takeOutCommonFactor',
-        createProduct(commonFactor, cofactor),
-      ),
-    ];
-  for (const applyPattern of FACTORING_PATTERNS) {
-    const lines = applyPattern(sum);
-    if (lines !== null) return lines;
-  }
+  const commonFactorRuleId = equalsNumber(commonFactor, -1) ? 'takeOutMinusSign' : 'takeOutCommonFactor';
+  if (!equalsNumber(commonFactor, 1)) return [createRewrite(commonFactorRuleId, createProduct(commonFactor, cofactor))];
+  const patternRewrites = findFirstResult(FACTORING_PATTERNS, (applyPattern) => applyPattern(sum));
+  if (patternRewrites !== null) return patternRewrites;
   if (!isExpanded(sum)) return [createRewrite('expandAndCollect', expandExpression(sum))];
   const product = factorToProduct(sum);
   return product.kind === 'sum' ? null : explainLibraryFactors(sum, product);

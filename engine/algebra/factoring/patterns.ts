@@ -1,5 +1,6 @@
-/** The standard factoring patterns. Each takes a sum with no common factor, and returns its lines or null. */
+/** The standard factoring patterns. Each takes a sum with no common factor, and returns its rewrites or null. */
 import { findFirstResult } from '@/engine/derivation/attempt';
+import { removeItem } from '@/engine/expression/arrays';
 import {
   createDifference,
   createNumber,
@@ -149,29 +150,19 @@ function factorTrinomial({ terms }: SumNode): Rewrite[] | null {
 
 function factorByGrouping({ terms }: SumNode): Rewrite[] | null {
   if (terms.length !== 4) return null;
-  for (const partner of terms.slice(1)) {
-    const grouping = factorPairs(
-      [terms[0], partner],
-      terms.slice(1).filter((term) => term !== partner),
-    );
-    if (grouping !== null) return grouping;
-  }
-  return null;
+  const [first, ...others] = terms;
+  return findFirstResult(others.keys(), (index) => factorPairs([first, others[index]], removeItem(others, index)));
 }
 
 /** Factors a^2+2*a*b+b^2-c^2. */
 function factorGroupedSquare({ terms }: SumNode): Rewrite[] | null {
   if (terms.length !== 4) return null;
-  for (const loneTerm of terms.filter(hasNegativeCoefficient)) {
-    const square = findBinomialPower(
-      terms.filter((term) => term !== loneTerm),
-      2n,
-    );
-    const lines = square && factorDifferenceOfSquares({ kind: 'sum', terms: [square, loneTerm] });
-    if (square !== null && lines !== null)
-      return [createRewrite('factorPerfectSquare', createSum(square, loneTerm)), ...lines];
-  }
-  return null;
+  return findFirstResult(terms.entries(), ([index, term]) => {
+    const square = hasNegativeCoefficient(term) ? findBinomialPower(removeItem(terms, index), 2n) : null;
+    if (square === null) return null;
+    const rewrites = factorDifferenceOfSquares({ kind: 'sum', terms: [square, term] });
+    return rewrites && [createRewrite('factorPerfectSquare', createSum(square, term)), ...rewrites];
+  });
 }
 
 /** Factors a^4+k*a^2*b^2+b^4, where `k` may be 0, as (a^2±b^2)^2 minus a square. */
@@ -182,8 +173,8 @@ function factorByCompletingSquare(sum: SumNode): Rewrite[] | null {
   return findFirstResult([addExpressions(first, last), subtractExpressions(first, last)], (binomial) => {
     const square = raiseToPower(binomial, TWO);
     const remainder = subtractExpressions(sum, expandExpression(square));
-    const lines = factorDifferenceOfSquares({ kind: 'sum', terms: [square, remainder] });
-    return lines && [createRewrite('addAndSubtractMiddleTerm', createSum(square, remainder)), ...lines];
+    const rewrites = factorDifferenceOfSquares({ kind: 'sum', terms: [square, remainder] });
+    return rewrites && [createRewrite('addAndSubtractMiddleTerm', createSum(square, remainder)), ...rewrites];
   });
 }
 

@@ -13,7 +13,7 @@ import {
   ONE,
   TWO,
 } from '@/engine/expression/create';
-import { getTerms, isCallTo, splitCoefficient } from '@/engine/expression/inspect';
+import { getTerms, splitCoefficient } from '@/engine/expression/inspect';
 import { divideExpressions, subtractExpressions } from '@/engine/expression/normal-form';
 import { areIdentical, countNodes, listSubexpressions } from '@/engine/expression/traverse';
 import type { Expression } from '@/engine/expression/types';
@@ -22,6 +22,7 @@ import {
   applyAngleAddition,
   applyDoubleAngle,
   getRatioFamily,
+  isCircularCall,
   isRatioCall,
   type RatioCall,
   type RatioName,
@@ -61,7 +62,7 @@ export function hasRelatedAngles(calls: readonly RatioCall[]): boolean {
 
 /** Brings the constant term of an angle into [-π/2, π/2], as in sin(x+11*pi/6) = sin(x-pi/6). */
 export function reducePhase(node: Expression): Expression | null {
-  if (!isCallTo(node, 'sin', 'cos', 'tan', 'cot', 'sec', 'csc') || node.args[0].kind !== 'sum') return null;
+  if (!isCircularCall(node) || node.args[0].kind !== 'sum') return null;
   const phase = node.args[0].terms.map(getPiCoefficient).find((coefficient) => coefficient !== null);
   const halfTurnCount = phase?.round();
   if (halfTurnCount === undefined || halfTurnCount.equals(0)) return null;

@@ -1,3 +1,5 @@
+import type Fraction from 'fraction.js';
+
 import type { Derivation } from '@/engine/derivation/types';
 import { createNumber } from '@/engine/expression/create';
 import { equalsNumber, hasNegativeCoefficient, isCallTo } from '@/engine/expression/inspect';
@@ -12,7 +14,15 @@ const RECIPROCAL_COST = 1;
 const SYMBOLIC_EXPONENT_COST = 1;
 const BRACKET_COST = 1.5;
 const MINUS_SIGN_COST = 0.25;
+const FRACTION_BAR_COST = 0.5;
 const DIGITS_PER_UNIT_COST = 3;
+
+function measureRational({ s: sign, n: numerator, d: denominator }: Fraction): number {
+  // The numerator 1 is not written in a coefficient, as in x/2.
+  const integerCount = denominator === 1n || numerator === 1n ? 1 : 2;
+  const lengthCost = Math.floor(estimateLog10(numerator * denominator + 1n) / DIGITS_PER_UNIT_COST);
+  return integerCount + lengthCost + (denominator === 1n ? 0 : FRACTION_BAR_COST) + (sign < 0n ? MINUS_SIGN_COST : 0);
+}
 
 function measureOperand(operand: Expression): number {
   return measureComplexity(operand) + (operand.kind === 'sum' ? BRACKET_COST : 0);
@@ -27,16 +37,8 @@ export const measureComplexity = memoizeByNode((expression): number => {
   switch (expression.kind) {
     case 'undefined':
       return Infinity;
-    case 'number': {
-      const { s: sign, n: numerator, d: denominator } = expression.value;
-      const lengthCost = Math.floor(estimateLog10(numerator * denominator + 1n) / DIGITS_PER_UNIT_COST);
-      return (
-        (denominator === 1n || numerator === 1n ? 1 : 2) +
-        (denominator === 1n ? 0 : 0.5) +
-        lengthCost +
-        (sign < 0n ? MINUS_SIGN_COST : 0)
-      );
-    }
+    case 'number':
+      return measureRational(expression.value);
     case 'sum':
       return addCosts(expression.terms, measureComplexity) + expression.terms.length - 1;
     case 'product':

@@ -5,7 +5,6 @@ import {
   createDifference,
   createNumber,
   createQuotient,
-  createRational,
   createSum,
   ONE,
   PI,
@@ -15,13 +14,12 @@ import { getTerms, isCallTo, isConstantNamed, splitCoefficient } from '@/engine/
 import { multiplyExpressions, takeSquareRoot } from '@/engine/expression/normal-form';
 import { containsNode } from '@/engine/expression/traverse';
 import type { Expression } from '@/engine/expression/types';
-import { compileRealFunction } from '@/engine/numeric/sample';
 import { isZeroValue } from '@/engine/numeric/sign';
 
 import { applyRule } from '../derivation-steps';
-import { isNumericConstant } from '../expression-kinds';
+import { estimateValue, findNearbyRational } from '../estimate';
+import { isNestedRadical, isNumericConstant } from '../expression-kinds';
 import { isRatioCall } from '../trigonometric-ratios';
-import { isNestedRadical } from '../values/denest';
 import { evaluateKnownValues } from '../values/known-values';
 
 import { applyIdentity } from './identity';
@@ -35,15 +33,15 @@ const ROUNDING_TOLERANCE = 1e-5;
 
 /** Returns the multiple of `1/denominator` that `value` appears to be, or null. */
 function guessRational(value: number, denominator: number): Expression | null {
-  const numerator = Math.round(value * denominator);
-  const isNear = Math.abs(value * denominator - numerator) < ROUNDING_TOLERANCE && Math.abs(numerator) < MAX_NUMERATOR;
-  return isNear ? createRational(numerator, denominator) : null;
+  return Math.abs(value * denominator) < MAX_NUMERATOR
+    ? findNearbyRational(value, denominator, ROUNDING_TOLERANCE)
+    : null;
 }
 
 /** Guesses in floating point that `constant` is a rational or its square root, and returns the guess once proven. */
 function identifyAlgebraicValue(constant: Expression): Expression {
   if (!containsNode(constant, (node) => isRatioCall(node) || isNestedRadical(node))) return constant;
-  const estimate = compileRealFunction(constant, [])();
+  const estimate = estimateValue(constant);
   const square = guessRational(estimate * estimate, VALUE_DENOMINATOR);
   const root = square && multiplyExpressions(createNumber(estimate < 0 ? -1 : 1), takeSquareRoot(square));
   const guess = guessRational(estimate, VALUE_DENOMINATOR) ?? root;
@@ -55,7 +53,7 @@ function identifyAlgebraicValue(constant: Expression): Expression {
 function addInverseAngles(node: Expression): Expression | null {
   const angles = getTerms(node).filter((term) => isCallTo(splitCoefficient(term).rest, 'asin', 'acos', 'atan'));
   if (angles.length < 2) return null;
-  const piCoefficient = guessRational(compileRealFunction(createSum(...angles), [])() / Math.PI, ANGLE_DENOMINATOR);
+  const piCoefficient = guessRational(estimateValue(createSum(...angles)) / Math.PI, ANGLE_DENOMINATOR);
   if (piCoefficient === null) return null;
   const guess = multiplyExpressions(piCoefficient, PI);
   const sine = evaluateKnownValues(createCall('sin', createDifference(createSum(...angles), guess)));

@@ -13,8 +13,7 @@ import type { Expression } from '@/engine/expression/types';
 import { leadWithPositiveTerm } from '@/engine/format/layout';
 
 import { getRationalContent, writeOverIntegerDenominator } from '../common-factor';
-import { isNumericConstant, isRadicalNumber, isSumOfMonomials } from '../expression-kinds';
-import { isRadical } from '../values/conjugate';
+import { isNumericConstant, isRadical, isRadicalNumber, isSumOfMonomials } from '../expression-kinds';
 
 /** Writes a sum of fractions over one denominator where a textbook does, as in (sqrt(6)-sqrt(2))/4 and (e^2-1)/2. */
 export function gatherOverDenominator(constant: Expression): Expression {

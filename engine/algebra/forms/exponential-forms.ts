@@ -11,7 +11,7 @@ import { getRationalContent } from '../common-factor';
 import { applyRule } from '../derivation-steps';
 import { isNonNegative } from '../non-negative';
 import { listPrimePowers } from '../perfect-power';
-import { getRatioFamily, HYPERBOLIC_FAMILY, isRatioCall, type RatioCall } from '../trigonometric-ratios';
+import { isHyperbolicCall } from '../trigonometric-ratios';
 import { evaluateKnownValues } from '../values/known-values';
 import { createLogarithm, getLogarithmBase, isLogarithm } from '../values/logarithm';
 import { writeWithExponentials } from '../values/trigonometry';
@@ -21,21 +21,17 @@ import { combineIfSmall } from './rational-forms';
 
 const MAX_HYPERBOLIC_NODE_COUNT = 40;
 
-function isExponential(node: Expression): node is PowerNode {
+function hasNonRationalExponent(node: Expression): node is PowerNode {
   return node.kind === 'power' && node.exponent.kind !== 'number';
 }
 
 function hasPositiveRationalBase(node: Expression): node is PowerNode & { base: NumberNode } {
-  return isExponential(node) && node.base.kind === 'number' && node.base.value.gt(0);
-}
-
-function isHyperbolicCall(node: Expression): node is RatioCall {
-  return isRatioCall(node) && getRatioFamily(node.name) === HYPERBOLIC_FAMILY;
+  return hasNonRationalExponent(node) && node.base.kind === 'number' && node.base.value.gt(0);
 }
 
 /** Applies (a*b)^x = a^x*b^x to the prime factors of a rational base and to the non-negative factors of another. */
 function splitBase(node: Expression): Expression | null {
-  if (!isExponential(node)) return null;
+  if (!hasNonRationalExponent(node)) return null;
   const factors = getFactors(node.base);
   const powers = factors
     .filter(isNonNegative)
@@ -88,7 +84,7 @@ function absorbCoefficient(node: Expression): Expression | null {
 
 /** Applies b^(k*log(u,b)) = u^k. */
 function cancelLogarithmInExponent(node: Expression): Expression | null {
-  if (!isExponential(node) || containsConstant(node, 'i')) return null;
+  if (!hasNonRationalExponent(node) || containsConstant(node, 'i')) return null;
   const powers = getTerms(node.exponent).map((term) => {
     const logarithm = getFactors(term)
       .filter(isLogarithm)
@@ -109,7 +105,7 @@ function collectShiftedPowers(expression: Expression): Expression {
 
 export function listExponentialForms(derivation: Derivation): Derivation[] {
   const nodes = listSubexpressions(derivation.result);
-  const exponentials = nodes.filter(isExponential);
+  const exponentials = nodes.filter(hasNonRationalExponent);
   const candidates: Derivation[] = [];
   const hyperbolicCount = nodes.filter(isHyperbolicCall).length;
   if (

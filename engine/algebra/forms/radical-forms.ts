@@ -24,16 +24,16 @@ import { areIdentical, containsNode, listSubexpressions } from '@/engine/express
 import type { Expression, NumberNode } from '@/engine/expression/types';
 
 import { factorOutCommonFactor } from '../common-factor';
-import { isNumericConstant } from '../expression-kinds';
+import { isDivisor, isNumericConstant, isRadical, type RadicalNode } from '../expression-kinds';
 import { mapSumFactors } from '../product-form';
-import { findConjugate, isRadical, type Radical } from '../values/conjugate';
+import { findConjugate } from '../values/conjugate';
 import { evaluateKnownValues } from '../values/known-values';
 import { isLogarithm } from '../values/logarithm';
 
 import { applyIdentity } from './identity';
 import { combineIfSmall, expandIfSmall, factorIfSmall, shortenFraction } from './rational-forms';
 
-function isSymbolicRadical(node: Expression): node is Radical {
+function isSymbolicRadical(node: Expression): node is RadicalNode {
   return isRadical(node) && !isNumericConstant(node) && !containsConstant(node, 'i');
 }
 
@@ -115,13 +115,7 @@ function normalizeAbsoluteValue(node: Expression): Expression | null {
 }
 
 function rationalizeDenominator(node: Expression): Expression | null {
-  if (
-    node.kind !== 'power' ||
-    !equalsNumber(node.exponent, -1) ||
-    node.base.kind !== 'sum' ||
-    node.base.terms.length > 2
-  )
-    return null;
+  if (!isDivisor(node) || node.base.kind !== 'sum' || node.base.terms.length > 2) return null;
   const conjugate = findConjugate(node.base);
   if (conjugate === null) return null;
   const product = expandIfSmall(evaluateKnownValues(createProduct(node.base, conjugate)));

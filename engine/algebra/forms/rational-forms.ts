@@ -9,7 +9,7 @@ import { countNodes } from '@/engine/expression/traverse';
 import type { Expression, SumNode } from '@/engine/expression/types';
 import type { RuleId } from '@/engine/wording';
 
-import { factorOutCommonFactor } from '../common-factor';
+import { factorEachSum } from '../common-factor';
 import { applyRule } from '../derivation-steps';
 import { estimateExpansionSize } from '../expansion-size';
 import { hasSymbolicDenominator, isNumericConstant, isRationalFunction } from '../expression-kinds';
@@ -53,7 +53,7 @@ export function expandIfSmall(expression: Expression): Expression {
 
 /** Writes `expression` as one fraction, and in lowest terms unless that takes a large expansion. */
 export function combineIfSmall(expression: Expression): Expression {
-  const product = mapSumFactors(expression, factorOutCommonFactor);
+  const product = factorEachSum(expression);
   return listSumFactors(product).every(hasSmallExpansion) ? writeAsSingleFraction(expression) : product;
 }
 

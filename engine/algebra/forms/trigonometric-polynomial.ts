@@ -14,9 +14,11 @@ import { hasNegativeLeadingTerm } from '../common-factor';
 import { expandExpression } from '../polynomial';
 import {
   CIRCULAR_FAMILY,
+  COFUNCTIONS,
   getRatioFamily,
   HYPERBOLIC_FAMILY,
   isRatioCall,
+  type RatioCall,
   type RatioFamily,
   type RatioName,
 } from '../trigonometric-ratios';
@@ -40,6 +42,7 @@ export function readSinusoidPower(factor: Expression): { sinusoid: Sinusoid; exp
   return { sinusoid: base, exponent: integerExponent };
 }
 
+/** Each entry states `name^2 = constant + coefficient*otherName^2`. */
 const PYTHAGOREAN_SQUARES = {
   sin: { constant: ONE, coefficient: NEGATIVE_ONE, otherName: 'cos' },
   cos: { constant: ONE, coefficient: NEGATIVE_ONE, otherName: 'sin' },
@@ -55,6 +58,12 @@ const PYTHAGOREAN_SQUARES = {
   csch: { constant: NEGATIVE_ONE, coefficient: ONE, otherName: 'coth' },
 } as const;
 
+/** Returns the terms of the square of `ratio` by its Pythagorean identity, such as 1 and -cos(a)^2 for sin(a). */
+export function listPythagoreanTerms(ratio: RatioCall): Expression[] {
+  const { constant, coefficient, otherName } = PYTHAGOREAN_SQUARES[ratio.name];
+  return [constant, multiplyExpressions(coefficient, raiseToPower(createCall(otherName, ratio.args[0]), TWO))];
+}
+
 function eliminateSquare(factor: Expression, role: keyof RatioFamily): Expression {
   const { base: ratio, exponent: exponentNode } = splitPower(factor);
   const exponent = getInteger(exponentNode) ?? 0n;
@@ -65,11 +74,7 @@ function eliminateSquare(factor: Expression, role: keyof RatioFamily): Expressio
     exponent > MAX_EXPONENT
   )
     return factor;
-  const { constant, coefficient, otherName } = PYTHAGOREAN_SQUARES[ratio.name];
-  const square = addExpressions(
-    constant,
-    multiplyExpressions(coefficient, raiseToPower({ ...ratio, name: otherName }, TWO)),
-  );
+  const square = addExpressions(...listPythagoreanTerms(ratio));
   return multiplyExpressions(raiseToPower(square, createNumber(exponent / 2n)), exponent % 2n === 0n ? ONE : ratio);
 }
 
@@ -143,7 +148,7 @@ export function applySumToProduct(node: Expression): Expression | null {
   const halfDifference = divideExpressions(subtractExpressions(first.args[0], second.args[0]), TWO);
   return multiplyExpressions(
     createNumber(coefficient.mul(first.name === 'cos' && !isSum ? -2 : 2)),
-    createSinusoid(isSum ? first.name : PYTHAGOREAN_SQUARES[first.name].otherName, halfSum),
+    createSinusoid(isSum ? first.name : COFUNCTIONS[first.name], halfSum),
     createSinusoid(isSum ? 'cos' : 'sin', halfDifference),
   );
 }

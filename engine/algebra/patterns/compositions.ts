@@ -1,3 +1,4 @@
+import { isNameIn } from '@/engine/builtins/functions';
 import { createCall, E, ONE } from '@/engine/expression/create';
 import { containsConstant, getTerms, isCallTo, isConstantNamed } from '@/engine/expression/inspect';
 import { multiplyExpressions, raiseToPower } from '@/engine/expression/normal-form';
@@ -7,6 +8,7 @@ import type { Expression, PowerNode } from '@/engine/expression/types';
 import { containsVariable } from '@/engine/expression/variables';
 
 import { evaluateExact } from '../exact-value';
+import { FORWARD_FUNCTIONS } from '../trigonometric-ratios';
 
 import { isNonNegativeOnDomain } from './signs';
 
@@ -40,5 +42,5 @@ export function isExponential(node: Expression, variable: string): node is Power
 }
 
 export function isInverseFunctionCall(node: Expression): boolean {
-  return isCallTo(node, 'ln', 'asin', 'acos', 'atan', 'acot', 'asec', 'acsc', 'asinh', 'acosh', 'atanh');
+  return node.kind === 'call' && (node.name === 'ln' || isNameIn(FORWARD_FUNCTIONS, node.name));
 }

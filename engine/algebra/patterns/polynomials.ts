@@ -52,19 +52,19 @@ export function isRationalIn(expression: Expression, variable: string): boolean 
   return exponent <= MAX_EXPANDED_DEGREE && isRationalIn(expression.base, variable);
 }
 
-function readCoefficients(expression: Expression, variable: string, degree: number): Expression[] | null {
+function readCoefficientsOfDegree(expression: Expression, variable: string, degree: number): Expression[] | null {
   if (estimateDegree(expression, variable) !== degree) return null;
   const coefficients = getPolynomialCoefficients(expression, variable);
   return coefficients?.length === degree + 1 ? coefficients : null;
 }
 
 export function readLinear(expression: Expression, variable: string): { slope: Expression; offset: Expression } | null {
-  const coefficients = readCoefficients(expression, variable, 1);
+  const coefficients = readCoefficientsOfDegree(expression, variable, 1);
   return coefficients && { slope: coefficients[1], offset: coefficients[0] };
 }
 
 export function readQuadratic(expression: Expression, variable: string): Quadratic | null {
-  const coefficients = readCoefficients(expression, variable, 2);
+  const coefficients = readCoefficientsOfDegree(expression, variable, 2);
   return coefficients && { a: coefficients[2], b: coefficients[1], c: coefficients[0] };
 }
 

@@ -33,16 +33,22 @@ export function createRoot({ radicand, index }: Radical): Expression {
   return raiseToPower(radicand, createRational(1, index));
 }
 
-/** Returns a root of either sign, such as `a` for `a^2`, for formulas that hold with both. */
-export function takeUnsignedRoot(radicand: Expression, index = 2): Expression {
-  const factored = hasFreeVariables(radicand) ? factorToProduct(radicand) : factorOutCommonFactor(radicand);
+/** Returns the `index`-th roots, of either sign, of the factors that are such powers, and the product of the others. */
+export function splitPerfectPowers(product: Expression, index: number): { roots: Expression[]; rest: Expression } {
   const [perfectPowers, rest] = partitionFactors(
-    factored,
+    product,
     (factor) => splitRationalPower(factor).exponent.n % BigInt(index) === 0n,
   );
   const roots = getFactors(perfectPowers)
     .map(splitRationalPower)
     .map(({ base, exponent }) => raiseToPower(base, createNumber(exponent.div(index))));
+  return { roots, rest };
+}
+
+/** Returns a root of either sign, such as `a` for `a^2`, for formulas that hold with both. */
+export function takeUnsignedRoot(radicand: Expression, index = 2): Expression {
+  const factored = hasFreeVariables(radicand) ? factorToProduct(radicand) : factorOutCommonFactor(radicand);
+  const { roots, rest } = splitPerfectPowers(factored, index);
   const { coefficient, rest: irrationalPart } = splitCoefficient(rest);
   return multiplyExpressions(
     ...roots,

@@ -14,6 +14,8 @@ import { areIdentical, mapChildren } from '@/engine/expression/traverse';
 import type { Expression } from '@/engine/expression/types';
 import { containsVariable } from '@/engine/expression/variables';
 
+import { FORWARD_FUNCTIONS } from '../trigonometric-ratios';
+
 import { takeLogarithm } from './compositions';
 import { readLinear } from './polynomials';
 import { invertExpression, multiplyEachTerm, splitConstantTerm } from './terms';
@@ -24,18 +26,7 @@ export interface Replacement {
   value: Expression;
 }
 
-const INVERSE_FUNCTIONS: Partial<Record<BuiltinName, BuiltinName>> = {
-  ln: 'exp',
-  asin: 'sin',
-  acos: 'cos',
-  atan: 'tan',
-  acot: 'cot',
-  asec: 'sec',
-  acsc: 'csc',
-  asinh: 'sinh',
-  acosh: 'cosh',
-  atanh: 'tanh',
-};
+const INVERSE_FUNCTIONS: Partial<Record<BuiltinName, BuiltinName>> = { ...FORWARD_FUNCTIONS, ln: 'exp' };
 
 /** Solves `expression = slope*target + offset` for constants, or returns null. */
 function matchAffine(expression: Expression, target: Expression, variable: string) {
@@ -83,14 +74,15 @@ export function isolateFromConstant({ target, value }: Replacement, variable: st
 
 /** Solves `(a*x+b)/(c*x+d) = value` for `x`. */
 export function isolateFromLinearQuotient({ target, value }: Replacement, variable: string): Replacement | null {
-  const { numerator, denominator } = splitQuotient(target);
-  const [top, bottom] = [readLinear(numerator, variable), readLinear(denominator, variable)];
-  if (top === null || bottom === null) return null;
+  const quotient = splitQuotient(target);
+  const numerator = readLinear(quotient.numerator, variable);
+  const denominator = readLinear(quotient.denominator, variable);
+  if (numerator === null || denominator === null) return null;
   return {
     target: createSymbol(variable),
     value: divideExpressions(
-      subtractExpressions(top.offset, multiplyExpressions(bottom.offset, value)),
-      subtractExpressions(multiplyExpressions(bottom.slope, value), top.slope),
+      subtractExpressions(numerator.offset, multiplyExpressions(denominator.offset, value)),
+      subtractExpressions(multiplyExpressions(denominator.slope, value), numerator.slope),
     ),
   };
 }

@@ -2,14 +2,11 @@
 import type Fraction from 'fraction.js';
 
 import { createNumber, createProduct, createSum, NEGATIVE_ONE, ONE, ZERO } from '@/engine/expression/create';
-import { getFactors, getTerms, splitCoefficient } from '@/engine/expression/inspect';
+import { getFactors, getTerms } from '@/engine/expression/inspect';
 import { addExpressions, multiplyExpressions, raiseToPower } from '@/engine/expression/normal-form';
 import { areIdentical, getStructuralKey } from '@/engine/expression/traverse';
 import type { Expression } from '@/engine/expression/types';
 import { containsVariable } from '@/engine/expression/variables';
-
-import { factorOutCommonFactor } from '../common-factor';
-import { mapSumFactors } from '../product-form';
 
 export function raiseToInteger(base: Expression, exponent: number): Expression {
   return exponent === 0 ? ONE : raiseToPower(base, createNumber(exponent));
@@ -60,19 +57,6 @@ export function getExponentOf(term: Expression, base: Expression): Fraction {
   return powers.find((power) => areIdentical(power.base, base))?.exponent ?? ZERO.value;
 }
 
-/** Takes the common factor out of each sum among the factors of `term`, so that proportional sums cancel. */
-export function factorEachSum(term: Expression): Expression {
-  return mapSumFactors(term, factorOutCommonFactor);
-}
-
 export function listDistinct(expressions: readonly Expression[]): Expression[] {
   return [...new Map(expressions.map((expression) => [getStructuralKey(expression), expression])).values()];
-}
-
-/** Returns the greatest expression of which all `multiples` are integer multiples, or null when there is none. */
-export function findCommonUnit(multiples: readonly Expression[]): Expression | null {
-  const parts = multiples.map((multiple) => splitCoefficient(factorOutCommonFactor(multiple)));
-  if (parts.length === 0 || !parts.every(({ rest }) => areIdentical(rest, parts[0].rest))) return null;
-  const content = parts.reduce((divisor, { coefficient }) => divisor.gcd(coefficient), ZERO.value);
-  return multiplyEachTerm(parts[0].rest, createNumber(content));
 }

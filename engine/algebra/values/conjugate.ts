@@ -4,20 +4,14 @@ import { containsConstant, equalsNumber, getFactors, isConstantNamed } from '@/e
 import { negateExpression } from '@/engine/expression/normal-form';
 import { factorByTrialDivision } from '@/engine/expression/rational-powers';
 import { areIdentical, countNodes } from '@/engine/expression/traverse';
-import type { Expression, NumberNode, PowerNode, SumNode } from '@/engine/expression/types';
+import type { Expression, SumNode } from '@/engine/expression/types';
 
-import { isRadicalNumber } from '../expression-kinds';
+import { isRadical, isRadicalNumber } from '../expression-kinds';
 
 import type { Evaluator } from './types';
 
 const MAX_CONJUGATION_COUNT = 4;
 const MAX_DENOMINATOR_NODE_COUNT = 60;
-
-export type Radical = PowerNode & { exponent: NumberNode };
-
-export function isRadical(expression: Expression): expression is Radical {
-  return expression.kind === 'power' && expression.exponent.kind === 'number' && expression.exponent.value.d !== 1n;
-}
 
 /** Returns a test for the factors that change sign when one radical of `sum` does, or null when it has no radical. */
 function findRadicalTest(sum: SumNode): ((factor: Expression) => boolean) | null {

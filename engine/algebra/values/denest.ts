@@ -25,16 +25,13 @@ import { containsNode } from '@/engine/expression/traverse';
 import type { Expression, SumNode } from '@/engine/expression/types';
 import { computeSign } from '@/engine/numeric/sign';
 
+import { isNestedRadical } from '../expression-kinds';
 import { expandExpression, findRationalZeros } from '../polynomial';
 
-import { findConjugate, isRadical } from './conjugate';
+import { findConjugate } from './conjugate';
 import type { Evaluator } from './types';
 
 const MAX_RADICAND_TERM_COUNT = 4;
-
-export function isNestedRadical(expression: Expression): boolean {
-  return isRadical(expression) && expression.base.kind === 'sum';
-}
 
 /** Applies sqrt(u+v) = sqrt((u+d)/2) ± sqrt((u-d)/2), with d = sqrt(u^2-v^2), to a positive sum of radicals. */
 export function denestSquareRoot(radicand: SumNode, evaluate: Evaluator): Expression | null {

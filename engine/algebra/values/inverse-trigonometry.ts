@@ -7,7 +7,6 @@ import {
   createPower,
   createProduct,
   createQuotient,
-  createRational,
   createSum,
   IMAGINARY_UNIT,
   INFINITY,
@@ -29,36 +28,38 @@ import {
 } from '@/engine/expression/inspect';
 import { multiplyExpressions, negateExpression, subtractExpressions } from '@/engine/expression/normal-form';
 import type { CallNode, Expression } from '@/engine/expression/types';
-import { compileRealFunction } from '@/engine/numeric/sample';
 import { computeFloor, computeSign } from '@/engine/numeric/sign';
 
 import { splitComplexParts } from '../complex-parts';
+import { estimateValue, findNearbyRational } from '../estimate';
 import { isNumericConstant, isRadicalNumber } from '../expression-kinds';
 import { createRewrite, type Rewrite } from '../rewrite';
+import { COFUNCTIONS, FORWARD_FUNCTIONS, RECIPROCAL_FUNCTIONS } from '../trigonometric-ratios';
 
 import { createPiMultiple } from './special-angles';
 import type { Evaluator } from './types';
 
 const HALF_PI = createPiMultiple(ONE_HALF.value);
-const FORWARD_NAMES = { asin: 'sin', acos: 'cos', atan: 'tan', asinh: 'sinh', acosh: 'cosh', atanh: 'tanh' } as const;
-const COFUNCTION_NAMES = { asin: 'cos', acos: 'sin', atan: 'cot' } as const;
 const RECIPROCAL_INVERSES = { asec: 'acos', acsc: 'asin', acot: 'atan' } as const;
-const RECIPROCAL_NAMES = { sec: 'cos', csc: 'sin', cot: 'tan', tan: 'cot' } as const;
 const PRINCIPAL_ANGLE_RULES = { asin: 'findArcsine', acos: 'findArccosine', atan: 'findArctangent' } as const;
 /** Every angle with a listed value is a multiple of π divided by this. */
 const SPECIAL_ANGLE_DIVISOR = 120;
 const SPECIAL_ANGLE_TOLERANCE = 1e-6;
 
-type InverseCall = CallNode & { name: keyof typeof COFUNCTION_NAMES };
+type InverseCall = CallNode & { name: keyof typeof PRINCIPAL_ANGLE_RULES };
 type InverseHyperbolicCall = CallNode & { name: 'asinh' | 'acosh' | 'atanh' };
 
 /** Estimates the angle in floating point, and then proves that its function value is the argument. */
 function findSpecialAngle(call: InverseCall, evaluate: Evaluator): Expression | null {
   if (!isRadicalNumber(call.args[0])) return null;
-  const multiple = (compileRealFunction(call, [])() / Math.PI) * SPECIAL_ANGLE_DIVISOR;
-  if (!(Math.abs(multiple - Math.round(multiple)) < SPECIAL_ANGLE_TOLERANCE)) return null;
-  const angle = multiplyExpressions(createRational(Math.round(multiple), SPECIAL_ANGLE_DIVISOR), PI);
-  const difference = evaluate(createDifference(createCall(FORWARD_NAMES[call.name], angle), call.args[0]));
+  const piCoefficient = findNearbyRational(
+    estimateValue(call) / Math.PI,
+    SPECIAL_ANGLE_DIVISOR,
+    SPECIAL_ANGLE_TOLERANCE,
+  );
+  if (piCoefficient === null) return null;
+  const angle = multiplyExpressions(piCoefficient, PI);
+  const difference = evaluate(createDifference(createCall(FORWARD_FUNCTIONS[call.name], angle), call.args[0]));
   return isRadicalNumber(difference) && computeSign(difference) === 0 ? angle : null;
 }
 
@@ -74,9 +75,10 @@ function reduceToPrincipalRange(name: InverseCall['name'], angle: Expression, ev
 function findPrincipalAngle({ name, args: [argument] }: InverseCall, evaluate: Evaluator): Expression | null {
   const isNegated = name === 'acos' && hasNegativeCoefficient(argument);
   const forwardCall = isNegated ? negateExpression(argument) : argument;
-  if (!isCallTo(forwardCall, FORWARD_NAMES[name], COFUNCTION_NAMES[name])) return null;
+  const forwardName = FORWARD_FUNCTIONS[name];
+  if (!isCallTo(forwardCall, forwardName, COFUNCTIONS[forwardName])) return null;
   const [innerAngle] = forwardCall.args;
-  const angle = forwardCall.name === FORWARD_NAMES[name] ? innerAngle : subtractExpressions(HALF_PI, innerAngle);
+  const angle = forwardCall.name === forwardName ? innerAngle : subtractExpressions(HALF_PI, innerAngle);
   return reduceToPrincipalRange(name, isNegated ? subtractExpressions(PI, angle) : angle, evaluate);
 }
 
@@ -141,7 +143,7 @@ function invertRatio(value: Expression): Expression {
   if (!isCallTo(rest, 'sec', 'csc', 'cot', 'tan')) return createQuotient(ONE, value);
   return multiplyExpressions(
     createNumber(coefficient.inverse()),
-    createCall(RECIPROCAL_NAMES[rest.name], rest.args[0]),
+    createCall(RECIPROCAL_FUNCTIONS[rest.name], rest.args[0]),
   );
 }
 
@@ -173,7 +175,7 @@ export function rewriteInverseHyperbolic(call: InverseHyperbolicCall): Rewrite |
   if (getInfinitySign(argument) !== 0)
     return createRewrite('useKnownValue', name === 'atanh' || hasNegativeCoefficient(argument) ? UNDEFINED : INFINITY);
   const isReal = !containsConstant(argument, 'i');
-  if (isReal && isCallTo(argument, FORWARD_NAMES[name]))
+  if (isReal && isCallTo(argument, FORWARD_FUNCTIONS[name]))
     return createRewrite(
       'cancelInverseFunctions',
       name === 'acosh' ? createCall('abs', argument.args[0]) : argument.args[0],

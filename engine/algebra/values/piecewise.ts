@@ -35,6 +35,7 @@ import { compareValues, computeFloor, computeSign } from '@/engine/numeric/sign'
 
 import { isTooLongToSplit, readPolarForm, splitComplexParts } from '../complex-parts';
 import { isNonNegative } from '../non-negative';
+import { partitionFactors } from '../patterns/terms';
 import { createRewrite, type Rewrite } from '../rewrite';
 
 function rewriteSymbolicAbsoluteValue(argument: Expression): Rewrite | null {
@@ -45,13 +46,9 @@ function rewriteSymbolicAbsoluteValue(argument: Expression): Rewrite | null {
     return createRewrite('useEvenFunction', createCall('abs', negation));
   if (argument.kind === 'power' && equalsNumber(argument.exponent, -1))
     return createRewrite('takeAbsoluteValue', createQuotient(ONE, createCall('abs', argument.base)));
-  const knownFactors = getFactors(argument).filter(isNonNegative);
-  if (knownFactors.length === 0) return null;
-  const otherFactors = getFactors(argument).filter((factor) => !knownFactors.includes(factor));
-  return createRewrite(
-    'takeAbsoluteValue',
-    createProduct(...knownFactors, createCall('abs', createProduct(...otherFactors))),
-  );
+  const [knownPart, otherPart] = partitionFactors(argument, isNonNegative);
+  if (equalsNumber(knownPart, 1)) return null;
+  return createRewrite('takeAbsoluteValue', createProduct(...getFactors(knownPart), createCall('abs', otherPart)));
 }
 
 export function rewriteAbsoluteValue({ args: [argument] }: CallNode): Rewrite | null {

@@ -37,13 +37,13 @@ import { compareValues, computeSign } from '@/engine/numeric/sign';
 import { getRationalContent } from '../common-factor';
 import { readPolarForm, splitComplexParts } from '../complex-parts';
 import { estimateExpansionSize } from '../expansion-size';
-import { isNumericConstant, isRadicalNumber } from '../expression-kinds';
+import { isNestedRadical, isNumericConstant, isRadical, isRadicalNumber } from '../expression-kinds';
 import { expandExpression } from '../polynomial';
 import { createRewrite, type Rewrite } from '../rewrite';
 
 import { rewriteComplexPower } from './complex';
-import { findRationalizingFactor, isRadical } from './conjugate';
-import { denestOddRoot, denestSquareRoot, isNestedRadical } from './denest';
+import { findRationalizingFactor } from './conjugate';
+import { denestOddRoot, denestSquareRoot } from './denest';
 import { rewriteLogarithmicExponent } from './logarithm';
 import type { Evaluator } from './types';
 

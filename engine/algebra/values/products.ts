@@ -9,13 +9,11 @@ import { computeSign } from '@/engine/numeric/sign';
 import { type PolarForm, readPolarForm } from '../complex-parts';
 import { readPowerOfSum } from '../distribute';
 import { estimateExpansionSize } from '../expansion-size';
-import { isNumericConstant, isRadicalNumber } from '../expression-kinds';
+import { isNestedRadical, isNumericConstant, isRadical, isRadicalNumber } from '../expression-kinds';
 import { expandExpression } from '../polynomial';
 import { createRewrite, type Rewrite } from '../rewrite';
 
 import { createPolarProduct } from './complex';
-import { isRadical } from './conjugate';
-import { isNestedRadical } from './denest';
 import { getPiCoefficient } from './special-angles';
 import type { Evaluator } from './types';
 

@@ -45,9 +45,12 @@ import { createRewrite, type Rewrite } from '../rewrite';
 import {
   applyAngleAddition,
   CIRCULAR_FAMILY,
+  type CircularCall,
+  COFUNCTIONS,
   createSideRatio,
   getRatioFamily,
   HYPERBOLIC_FAMILY,
+  isCircularCall,
   isOddRatio,
   type RatioCall,
   type RatioFamily,
@@ -57,14 +60,6 @@ import {
 import { rewriteRatioOfInverse } from './inverse-composition';
 import { createPiMultiple, findSpecialValue, getPiCoefficient } from './special-angles';
 
-const COFUNCTIONS: Partial<Record<RatioName, RatioName>> = {
-  sin: 'cos',
-  cos: 'sin',
-  tan: 'cot',
-  cot: 'tan',
-  sec: 'csc',
-  csc: 'sec',
-};
 const NEGATIVE_RATIOS_BY_QUADRANT: readonly (readonly RatioName[])[] = [
   [],
   ['cos', 'sec', 'tan', 'cot'],
@@ -93,8 +88,7 @@ function rewritePiMultiple(name: RatioName, piCoefficient: Fraction): Rewrite | 
 }
 
 /** Removes a multiple of π/2 from the angle, as in sin(x+π/2) = cos(x). */
-function rewriteShiftedAngle({ name, args: [angle] }: RatioCall): Rewrite | null {
-  if (getRatioFamily(name) !== CIRCULAR_FAMILY) return null;
+function rewriteShiftedAngle({ name, args: [angle] }: CircularCall): Rewrite | null {
   const piCoefficient = getPiCoefficient(angle);
   if (piCoefficient !== null) return rewritePiMultiple(name, piCoefficient);
   if (!containsConstant(angle, 'pi') || estimateExpansionSize(angle).termCount > MAX_PARTIAL_PRODUCT_COUNT) return null;
@@ -102,7 +96,7 @@ function rewriteShiftedAngle({ name, args: [angle] }: RatioCall): Rewrite | null
   const shift = terms.map(getPiCoefficient).find((coefficient) => coefficient !== null);
   if (shift === undefined || shift.d > 2n) return null;
   const remainder = addExpressions(...terms.filter((term) => getPiCoefficient(term) === null));
-  const magnitude = createCall(shift.d === 2n ? (COFUNCTIONS[name] ?? name) : name, remainder);
+  const magnitude = createCall(shift.d === 2n ? COFUNCTIONS[name] : name, remainder);
   return createRewrite('useAngleShift', applyQuadrantSign(name, getQuadrant(shift), magnitude));
 }
 
@@ -166,10 +160,10 @@ function rewriteComplexAngle({ name, args: [angle] }: RatioCall): Rewrite | null
 
 /** Returns the raw form of the hyperbolic `call` in powers of `e`. */
 export function writeWithExponentials({ name, args: [argument] }: RatioCall): Expression {
-  const [growth, decay] = [argument, negateExpression(argument)].map((exponent) => createPower(E, exponent));
+  const [exponential, reciprocal] = [argument, negateExpression(argument)].map((exponent) => createPower(E, exponent));
   return createSideRatio(name, {
-    opposite: createDifference(growth, decay),
-    adjacent: createSum(growth, decay),
+    opposite: createDifference(exponential, reciprocal),
+    adjacent: createSum(exponential, reciprocal),
     hypotenuse: TWO,
   });
 }
@@ -185,7 +179,7 @@ function rewriteHyperbolicOfLogarithm(call: RatioCall): Rewrite | null {
 
 export function rewriteRatioCall(call: RatioCall): Rewrite | null {
   return (
-    rewriteShiftedAngle(call) ??
+    (isCircularCall(call) ? rewriteShiftedAngle(call) : null) ??
     rewriteNegativeAngle(call) ??
     rewriteInfiniteAngle(call) ??
     rewriteComplexAngle(call) ??

@@ -1,9 +1,11 @@
+import { findCommonUnit } from '@/engine/algebra/common-factor';
 import { evaluateExact } from '@/engine/algebra/exact-value';
-import { findCommonUnit, splitConstantTerm } from '@/engine/algebra/patterns/terms';
+import { splitConstantTerm } from '@/engine/algebra/patterns/terms';
 import { expandExpression } from '@/engine/algebra/polynomial';
 import { createStep } from '@/engine/derivation/create';
 import { UnsolvedError } from '@/engine/derivation/errors';
 import type { Derivation, DerivationStep, Note } from '@/engine/derivation/types';
+import { joinWithCommas } from '@/engine/derivation/worked-line';
 import { createLogic, createNumber, createRelation, createSymbol, ONE } from '@/engine/expression/create';
 import { addExpressions, multiplyExpressions, subtractExpressions } from '@/engine/expression/normal-form';
 import { containsNode } from '@/engine/expression/traverse';
@@ -11,11 +13,10 @@ import type { Expression, RelationNode } from '@/engine/expression/types';
 import { containsVariable } from '@/engine/expression/variables';
 
 import { findIsolatedBreakpoints } from '../breakpoints';
-import { createOriginalProblem, findRejection } from '../check';
+import { createOriginalProblem, isSolutionOf } from '../check';
 import { isMeromorphic } from '../context';
-import { arrangeForDisplay } from '../display';
+import { arrangeSolutionValue } from '../display';
 import { applyToRelation, decideRelation } from '../relations';
-import { joinWithCommas } from '../steps';
 import { findRationalRatio, listCircularCalls } from '../trigonometry/angles';
 import type { SolveContext } from '../types';
 
@@ -78,7 +79,7 @@ function listFamilyNotes({ value, conditions }: CheckedFamily, integerName: stri
   if (!containsVariable(value, integerName)) return [];
   const parameters = {
     name: integerName,
-    family: arrangeForDisplay(value, integerName),
+    family: arrangeSolutionValue(value, integerName),
     condition: createLogic('and', conditions),
   };
   return [{ code: conditions.length === 0 ? 'solveAnyInteger' : 'solveRestrictedInteger', parameters }];
@@ -94,12 +95,11 @@ export function checkFamilies(
   const { variable, integerName } = context;
   if (hasIncommensurableBranches(equation, variable)) throw new UnsolvedError('solveUnsolved');
   const original = createOriginalProblem([equation], context);
-  const isSolution = (value: Expression) => findRejection(original, new Map([[variable, value]])) === null;
   const isPeriodic = findPeriod(equation, variable) !== null;
   const breakpoints = isPeriodic ? [] : findIsolatedBreakpoints(equation, context);
   function restrictToSolutions(value: Expression): RestrictedFamily {
-    if (!isPeriodic) return restrictFamily(value, context, breakpoints, isSolution);
-    return isSolution(getMember(value, integerName, 0))
+    if (!isPeriodic) return restrictFamily(value, original, breakpoints);
+    return isSolutionOf(original, getMember(value, integerName, 0))
       ? { extent: 'bothTails', conditions: [], isolatedValues: [] }
       : { extent: 'empty', conditions: null, isolatedValues: [] };
   }

@@ -1,3 +1,4 @@
+import { estimateValue } from '@/engine/algebra/estimate';
 import { evaluateExact } from '@/engine/algebra/exact-value';
 import { readLinear } from '@/engine/algebra/patterns/polynomials';
 import { UnsolvedError } from '@/engine/derivation/errors';
@@ -14,7 +15,6 @@ import { addExpressions, multiplyExpressions } from '@/engine/expression/normal-
 import { replaceVariable } from '@/engine/expression/substitute';
 import type { Expression, RelationNode } from '@/engine/expression/types';
 import { containsVariable, getFreeVariables } from '@/engine/expression/variables';
-import { compileRealFunction } from '@/engine/numeric/sample';
 
 /** The values `offset + period*n` for every integer `n`. */
 export interface Family {
@@ -38,7 +38,7 @@ export function getMember(value: Expression, integerName: string, index: number)
 
 /** Returns the index of a member of `family` that is less than one period from `point`. */
 export function findNearestIndex({ offset, period }: Family, point: Expression): number {
-  return Math.round(compileRealFunction(createQuotient(createDifference(point, offset), period), [])());
+  return Math.round(estimateValue(createQuotient(createDifference(point, offset), period)));
 }
 
 export function listIntegers(first: number, last: number): number[] {

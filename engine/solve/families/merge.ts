@@ -1,5 +1,6 @@
 import type Fraction from 'fraction.js';
 
+import { estimateValue } from '@/engine/algebra/estimate';
 import { createCall, createNumber, ONE, ZERO } from '@/engine/expression/create';
 import { containsKind, getInteger, getTerms } from '@/engine/expression/inspect';
 import {
@@ -11,7 +12,6 @@ import {
 import type { Expression } from '@/engine/expression/types';
 import { hasFreeVariables } from '@/engine/expression/variables';
 import { convertToNumericOnly } from '@/engine/numeric/approximate';
-import { compileRealFunction } from '@/engine/numeric/sample';
 
 import { findRationalRatio } from '../trigonometry/angles';
 
@@ -97,7 +97,7 @@ function removeWholePeriods({ offset, period }: Family): Family {
 
 function estimateFirstNonNegativeMember({ offset, period }: Family): number {
   const [offsetValue, periodValue] = [offset, period].map((value) =>
-    hasFreeVariables(value) ? NaN : compileRealFunction(value, [])(),
+    hasFreeVariables(value) ? NaN : estimateValue(value),
   );
   return offsetValue - periodValue * Math.floor(offsetValue / periodValue);
 }

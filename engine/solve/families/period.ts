@@ -1,6 +1,8 @@
+import { findCommonUnit } from '@/engine/algebra/common-factor';
 import { evaluateExact } from '@/engine/algebra/exact-value';
 import { readLinear } from '@/engine/algebra/patterns/polynomials';
-import { findCommonUnit, invertExpression } from '@/engine/algebra/patterns/terms';
+import { invertExpression } from '@/engine/algebra/patterns/terms';
+import { isCircularCall } from '@/engine/algebra/trigonometric-ratios';
 import { createCall, createQuotient, ONE, ONE_HALF } from '@/engine/expression/create';
 import { isCallTo } from '@/engine/expression/inspect';
 import { divideExpressions } from '@/engine/expression/normal-form';
@@ -8,7 +10,7 @@ import { replaceOutermost } from '@/engine/expression/substitute';
 import type { Expression } from '@/engine/expression/types';
 import { containsVariable } from '@/engine/expression/variables';
 
-import { FULL_TURN, isCircularCall, listCircularCalls } from '../trigonometry/angles';
+import { FULL_TURN, listCircularCalls } from '../trigonometry/angles';
 
 /** Lists the period of each circular function of a linear expression in `variable`. */
 export function listCallPeriods(expression: Expression, variable: string): Expression[] {

@@ -4,7 +4,7 @@ import { createNumber, createRelation, createSymbol } from '@/engine/expression/
 import type { Expression, RelationNode, RelationOperator } from '@/engine/expression/types';
 
 import { findBoundaryIndexes } from '../breakpoints';
-import type { SolveContext } from '../types';
+import { isSolutionOf, type OriginalProblem } from '../check';
 
 import { getMember, listIntegers, readFamily } from './family';
 
@@ -53,17 +53,16 @@ function listRunIndexes(runs: readonly Run[], isValid: boolean): number[] {
 /** The validity of the members of `value` can change only at its own breakpoints and at the equation's `breakpoints`. */
 export function restrictFamily(
   value: Expression,
-  context: SolveContext,
+  original: OriginalProblem,
   breakpoints: readonly Expression[],
-  isSolution: (member: Expression) => boolean,
 ): RestrictedFamily {
-  const { integerName } = context;
-  const boundaryIndexes = findBoundaryIndexes(value, breakpoints, context).flatMap((index) =>
+  const { integerName } = original.context;
+  const boundaryIndexes = findBoundaryIndexes(value, breakpoints, original.context).flatMap((index) =>
     listIntegers(index - BOUNDARY_MARGIN, index + BOUNDARY_MARGIN),
   );
   const distantIndexes = readFamily(value, integerName) === null ? DISTANT_INDEXES : [];
   const runs = listRuns([...CENTRAL_INDEXES, ...boundaryIndexes, ...distantIndexes], (index) =>
-    isSolution(getMember(value, integerName, index)),
+    isSolutionOf(original, getMember(value, integerName, index)),
   );
   const [lowerTail, upperTail] = [runs[0], runs[runs.length - 1]];
   // A short tail means that the validity still alternates.

@@ -74,10 +74,10 @@ export function joinAdjacentIntervals(parts: readonly RealInterval[]): RealInter
 }
 
 export function containsPoint(interval: RealInterval, point: Expression): boolean {
-  return (
-    compareReals(interval.lowerBound, point) < Number(interval.includesLowerBound) &&
-    compareReals(point, interval.upperBound) < Number(interval.includesUpperBound)
-  );
+  const lowerComparison = compareReals(point, interval.lowerBound);
+  if (lowerComparison < 0 || (lowerComparison === 0 && !interval.includesLowerBound)) return false;
+  const upperComparison = compareReals(point, interval.upperBound);
+  return upperComparison < 0 || (upperComparison === 0 && interval.includesUpperBound);
 }
 
 /** Returns a rational on the inner side of `bound`, or null for an infinite one. `direction` points inward. */
@@ -107,14 +107,9 @@ export function chooseTestPoint(bounds: Bounds): Expression {
 
 export function convertIntervalsToLine(variable: string, intervals: readonly RealInterval[]): LinePart[] {
   if (intervals.length === 0) return [SOLVE_WORDS.noSolution];
-  return isRealLine(intervals[0])
-    ? [SOLVE_WORDS.allValues]
-    : [
-        createLogic(
-          'or',
-          intervals.map((interval) => convertIntervalToCondition(variable, interval)),
-        ),
-      ];
+  if (isRealLine(intervals[0])) return [SOLVE_WORDS.allValues];
+  const conditions = intervals.map((interval) => convertIntervalToCondition(variable, interval));
+  return [createLogic('or', conditions)];
 }
 
 export function isRealLine({ lowerBound, upperBound }: Bounds): boolean {

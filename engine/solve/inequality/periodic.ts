@@ -4,7 +4,7 @@ import { ZERO } from '@/engine/expression/create';
 import { subtractExpressions } from '@/engine/expression/normal-form';
 import type { Expression, RelationNode } from '@/engine/expression/types';
 
-import { arrangeForDisplay } from '../display';
+import { arrangeSolutionValue } from '../display';
 import { buildFamilyValue } from '../families/family';
 import { findPeriod } from '../families/period';
 import type { SolveContext } from '../types';
@@ -38,7 +38,7 @@ export function solvePeriodicRelation(
     return { result: [{ ...REAL_LINE, includesLowerBound: false, includesUpperBound: false }], steps };
 
   const repeatBound = (offset: Expression) =>
-    arrangeForDisplay(buildFamilyValue({ offset, period }, integerName), integerName);
+    arrangeSolutionValue(buildFamilyValue({ offset, period }, integerName), integerName);
   const result = joinAcrossPeriod(chart.result, period).map((interval) => ({
     ...interval,
     lowerBound: repeatBound(interval.lowerBound),

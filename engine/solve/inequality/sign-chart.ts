@@ -1,4 +1,5 @@
 /** Between its zeros and its breakpoints a function keeps its sign, so one test point decides each interval. */
+import { continueDerivation, startDerivation } from '@/engine/algebra/derivation-steps';
 import { isRationalFunction } from '@/engine/algebra/expression-kinds';
 import { factorToProduct } from '@/engine/algebra/polynomial';
 import { writeAsSingleFraction } from '@/engine/algebra/single-fraction';
@@ -17,13 +18,19 @@ import { computeSign } from '@/engine/numeric/sign';
 import { SOLVE_WORDS } from '@/engine/wording/solve';
 
 import { findBreakpoints } from '../breakpoints';
-import { createOriginalProblem, findRejection, findViolatedCondition, type OriginalProblem } from '../check';
+import { createOriginalProblem, findViolatedCondition, isSolutionOf, type OriginalProblem } from '../check';
 import { requireSolved } from '../context';
 import { findCandidates } from '../find-candidates';
 import { normalizeSides } from '../prepare';
 import { listCandidatePoints } from '../real-zeros';
-import { applyToRelation, createAssignmentLine, SATISFYING_SIGNS, subtractSides } from '../relations';
-import { appendRewrite, continueRewriting, listValuesAsLine, startRewriting } from '../steps';
+import {
+  applyToRelation,
+  createAssignmentLine,
+  getComparisonOperator,
+  SATISFYING_SIGNS,
+  subtractSides,
+} from '../relations';
+import { appendRewrite, listValuesAsLine } from '../steps';
 import { factorLeftSide } from '../strategies/factor';
 import { hasVariableInDenominator } from '../strategies/rational';
 import type { SolveContext } from '../types';
@@ -78,8 +85,7 @@ function createSignStep(
     point: createAssignmentLine(variable, testPoint),
   };
   if (sign === null) return createStep('solveOnInterval', [chartedSide, SOLVE_WORDS.isUndefined], { parameters });
-  const operator = (['<', '=', '>'] as const)[sign + 1];
-  const line = createRelation(replaceVariable(chartedSide, variable, testPoint), operator, ZERO);
+  const line = createRelation(replaceVariable(chartedSide, variable, testPoint), getComparisonOperator(sign), ZERO);
   return createStep(isRealLine(interval) ? 'solveTestAnyPoint' : 'solveTestPoint', line, { parameters });
 }
 
@@ -137,7 +143,7 @@ function deriveChartedForm(raw: RelationNode, context: SolveContext): Derivation
   const derivation = appendRewrite(normalized, 'solveMoveToOneSide', moved);
   if (!isRationalFunction(moved.left)) return derivation;
   if (!hasVariableInDenominator(moved, context.variable))
-    return continueRewriting(derivation, () => factorLeftSide(moved, context) ?? startRewriting(moved));
+    return continueDerivation(derivation, () => factorLeftSide(moved, context) ?? startDerivation(moved));
   const factored = { ...moved, left: factorToProduct(writeAsSingleFraction(moved.left)) };
   return appendRewrite(derivation, moved.left.kind === 'sum' ? 'solveSingleFraction' : 'solveFactor', factored);
 }
@@ -152,8 +158,8 @@ export function solveBySignChart(relation: RelationNode, context: SolveContext):
   const { result: charted, steps } = deriveChartedForm(relation, context);
   const zeros = requireSolved(findCandidates(createEquation(charted.left, ZERO), context));
   const original = createOriginalProblem([{ ...relation, operator: '=' }], context);
-  const zeroPoints = requireSolved(listCandidatePoints(zeros, context)).filter(
-    (point) => findRejection(original, new Map([[variable, point]])) === null,
+  const zeroPoints = requireSolved(listCandidatePoints(zeros, context)).filter((point) =>
+    isSolutionOf(original, point),
   );
   const entries = partitionAtPoints([...zeroPoints, ...findBreakpoints(relation, context)], searchBounds).map(
     (interval) => testInterval(interval, original, zeroPoints),

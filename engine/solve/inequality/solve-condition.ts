@@ -58,16 +58,8 @@ function solveCompound(logic: LogicNode, context: SolveContext): Derivation<Real
     steps.push(...groupSteps(operand, solution.steps));
     result = combineIntervalLists(operator, [result, solution.result]);
   }
-  return {
-    result,
-    steps: [
-      ...steps,
-      createStep(
-        operator === 'and' ? 'solveIntersect' : 'solveUnite',
-        convertIntervalsToLine(context.variable, result),
-      ),
-    ],
-  };
+  const ruleId = operator === 'and' ? 'solveIntersect' : 'solveUnite';
+  return { result, steps: [...steps, createStep(ruleId, convertIntervalsToLine(context.variable, result))] };
 }
 
 /** Solves a raw relation, or a conjunction or disjunction of them, over the reals. */

@@ -1,16 +1,12 @@
 import { factorOutCommonFactor } from '@/engine/algebra/common-factor';
-import { createComplexNumber } from '@/engine/algebra/complex-parts';
 import { evaluateExact } from '@/engine/algebra/exact-value';
 import { isNumericConstant, isRadicalNumber } from '@/engine/algebra/expression-kinds';
-import {
-  multiplyEachTerm,
-  partitionFactors,
-  raiseToInteger,
-  splitRationalPower,
-} from '@/engine/algebra/patterns/terms';
+import { splitPerfectPowers } from '@/engine/algebra/patterns/radicals';
+import { multiplyEachTerm, raiseToInteger } from '@/engine/algebra/patterns/terms';
 import { expandExpression, factorToProduct } from '@/engine/algebra/polynomial';
-import { createCall, createNumber, createRational, ZERO } from '@/engine/expression/create';
-import { containsKind, getFactors, splitCoefficient } from '@/engine/expression/inspect';
+import { createPolarProduct } from '@/engine/algebra/values/complex';
+import { createCall, createNumber, createRational, ONE, ZERO } from '@/engine/expression/create';
+import { containsKind, splitCoefficient } from '@/engine/expression/inspect';
 import {
   addExpressions,
   divideExpressions,
@@ -26,23 +22,14 @@ import { simplifyValue } from '../values';
 
 /** Returns one value whose `degree`-th power is `value`. Its sign is arbitrary, so `a^2` has the root `a`. */
 export function takeAnyRoot(value: Expression, degree: number): Expression {
-  const exponent = createRational(1, degree);
-  if (!isNumericConstant(value)) {
-    const [powers, radicand] = partitionFactors(factorToProduct(value), (factor) =>
-      splitRationalPower(factor).exponent.divisible(degree),
-    );
-    const extracted = getFactors(powers)
-      .map(splitRationalPower)
-      .map((power) => raiseToPower(power.base, createNumber(power.exponent.div(degree))));
-    const root = isNumericConstant(radicand) ? takeAnyRoot(radicand, degree) : takeSymbolicRoot(radicand, degree);
-    return multiplyExpressions(...extracted, root);
+  if (isNumericConstant(value)) {
+    const radicand =
+      isRadicalNumber(value) || containsKind(value, 'approximation') ? value : factorOutCommonFactor(value);
+    return simplifyValue(raiseToPower(radicand, createRational(1, degree)));
   }
-  return simplifyValue(
-    raiseToPower(
-      isRadicalNumber(value) || containsKind(value, 'approximation') ? value : factorOutCommonFactor(value),
-      exponent,
-    ),
-  );
+  const { roots, rest } = splitPerfectPowers(factorToProduct(value), degree);
+  const restRoot = isNumericConstant(rest) ? takeAnyRoot(rest, degree) : takeSymbolicRoot(rest, degree);
+  return multiplyExpressions(...roots, restRoot);
 }
 
 /** Extracts only perfect powers from the rational coefficient, and keeps the rest of `radicand` under one radical. */
@@ -55,10 +42,6 @@ function takeSymbolicRoot(radicand: Expression, degree: number): Expression {
     extracted,
     raiseToPower(divideExpressions(expandExpression(numerator), denominator), exponent),
   );
-}
-
-function createUnitComplex(angle: Expression): Expression {
-  return evaluateExact(createComplexNumber(createCall('cos', angle), createCall('sin', angle)));
 }
 
 /** Lists the `degree` complex roots of the non-zero `value`. */
@@ -75,7 +58,7 @@ export function listComplexRoots(value: Expression, degree: number): Expression[
       addExpressions(argument, multiplyExpressions(createNumber(index), FULL_TURN)),
       createRational(1, degree),
     );
-    const root = expandExpression(multiplyExpressions(magnitude, createUnitComplex(angle)));
+    const root = expandExpression(multiplyExpressions(magnitude, evaluateExact(createPolarProduct(ONE, angle))));
     return containsKind(root, 'approximation') ? simplifyValue(root) : root;
   });
 }

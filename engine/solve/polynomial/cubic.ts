@@ -83,20 +83,12 @@ function listCardanoRoots(linear: Expression, constant: Expression, discriminant
 
 /** `coefficients` are in ascending order of degree. */
 export function applyCubicFormula(coefficients: readonly Expression[], { variable }: SolveContext): Reduction {
-  const {
-    coefficients: [constant, linear],
-    shift,
-    steps,
-  } = depressPolynomial(coefficients, variable);
-  const reduceToRoots = (ruleId: RuleId, roots: readonly Expression[]) =>
-    prependSteps(
-      steps,
-      reduceToValues(
-        ruleId,
-        createSymbol(variable),
-        roots.map((root) => addExpressions(root, shift)),
-      ),
-    );
+  const { coefficients: depressedCoefficients, shift, steps } = depressPolynomial(coefficients, variable);
+  const [constant, linear] = depressedCoefficients;
+  function reduceToRoots(ruleId: RuleId, depressedRoots: readonly Expression[]): Reduction {
+    const roots = depressedRoots.map((root) => addExpressions(root, shift));
+    return prependSteps(steps, reduceToValues(ruleId, createSymbol(variable), roots));
+  }
   if (equalsNumber(linear, 0))
     return reduceToRoots(
       'solveRootsOfUnity',

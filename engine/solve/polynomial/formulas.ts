@@ -1,13 +1,12 @@
-import { getRationalContent } from '@/engine/algebra/common-factor';
-import { multiplyEachTerm } from '@/engine/algebra/patterns/terms';
+import { getCommonDenominator } from '@/engine/algebra/common-factor';
 import { getPolynomialCoefficients } from '@/engine/algebra/polynomial';
 import { buildPolynomial } from '@/engine/cas/coefficients';
-import { createEquation, createList, createNumber, createSymbol, ZERO } from '@/engine/expression/create';
+import { createEquation, createList, createSymbol, ZERO } from '@/engine/expression/create';
 import { containsConstant, containsKind, getTerms } from '@/engine/expression/inspect';
 import type { Expression } from '@/engine/expression/types';
 
 import { compareSolutionValues } from '../ordering';
-import { mapSides } from '../relations';
+import { multiplySides } from '../relations';
 import { recognizeRoot } from '../search/resolve-region';
 import {
   appendRewrite,
@@ -49,14 +48,9 @@ function findRootsNumerically(
 
 /** Solves a polynomial equation that does not factor: in radicals up to degree 4, and numerically above. */
 export function solvePolynomialByFormula(problem: EquationProblem): Reduction | null {
-  let standardForm = moveTermsLeft(problem.equation);
-  const value = createNumber(getRationalContent(getTerms(standardForm.result.left)).d);
-  standardForm = appendRewrite(
-    standardForm,
-    'solveClearFractions',
-    mapSides(standardForm.result, (side) => multiplyEachTerm(side, value)),
-    { value },
-  );
+  const moved = moveTermsLeft(problem.equation);
+  const value = getCommonDenominator(getTerms(moved.result.left));
+  const standardForm = appendRewrite(moved, 'solveClearFractions', multiplySides(moved.result, value), { value });
   const coefficients = getPolynomialCoefficients(standardForm.result.left, problem.variable);
   if (coefficients === null || coefficients.length < 3) return null;
   const leading = coefficients[coefficients.length - 1];

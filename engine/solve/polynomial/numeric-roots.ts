@@ -67,15 +67,8 @@ function listStartingPoints(coefficients: readonly ComplexBall[]): ComplexBall[]
     const modulus = { midpoint: convertMagnitudeToDecimal(-slope), logRadius: -Infinity };
     for (let index = 0; index < rootCount; index += 1) {
       const angle = (2 * Math.PI * index) / rootCount + start + STARTING_ANGLE;
-      points.push(
-        dropRadius(
-          scaleComplex(
-            { real: createExactBall(Math.cos(angle)), imaginary: createExactBall(Math.sin(angle)) },
-            modulus,
-            PRECISIONS[0],
-          ),
-        ),
-      );
+      const direction = { real: createExactBall(Math.cos(angle)), imaginary: createExactBall(Math.sin(angle)) };
+      points.push(dropRadius(scaleComplex(direction, modulus, PRECISIONS[0])));
     }
   }
   return points;
@@ -127,12 +120,8 @@ function encloseRoots(
   });
   const isSeparated = (ball: ComplexBall, root: ComplexBall) =>
     roots.every((other) => other === root || isProvenNonZero(subtractComplex(ball, other, precision)));
-  if (
-    !roots.every(
-      (root) => root.real.logRadius < boundModulus(root) - ESTABLISHED_DIGIT_COUNT && isSeparated(root, root),
-    )
-  )
-    return null;
+  const isNarrow = (root: ComplexBall) => root.real.logRadius < boundModulus(root) - ESTABLISHED_DIGIT_COUNT;
+  if (!roots.every((root) => isNarrow(root) && isSeparated(root, root))) return null;
   // The conjugate of a root of a real polynomial is a root. When it lies in no other disk, the root is real.
   const isRealPolynomial = coefficients.every(isProvenReal);
   return roots.map((root) =>

@@ -6,6 +6,7 @@ import { computeDiscriminant } from '@/engine/algebra/patterns/polynomials';
 import { invertExpression, multiplyEachTerm } from '@/engine/algebra/patterns/terms';
 import { createStep } from '@/engine/derivation/create';
 import type { DerivationStep } from '@/engine/derivation/types';
+import { joinWithCommas } from '@/engine/derivation/worked-line';
 import {
   createCall,
   createDifference,
@@ -32,7 +33,7 @@ import { formatText } from '@/engine/format/text';
 import type { MathText } from '@/engine/protocol';
 
 import { createAssignmentLine } from '../relations';
-import { joinWithCommas, reduceToValues } from '../steps';
+import { reduceToValues } from '../steps';
 import type { Reduction, SolveContext } from '../types';
 import { decideSign, isZeroConstant, listAssumptions, simplifyValue } from '../values';
 

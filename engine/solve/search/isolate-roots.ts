@@ -18,9 +18,12 @@ export interface RootRegion extends DoubleInterval {
 /** Splits at zero first and then geometrically, so that roots of any magnitude are reached in few steps. */
 function chooseSplitPoint({ lo, hi }: DoubleInterval): number {
   if (lo < 0 && hi > 0) return 0;
-  const [near, far] = lo >= 0 ? [lo, hi] : [hi, lo];
-  if (near === 0) return Math.sign(far) * Math.max(MIN_WIDTH, Math.min(Math.abs(far) / 2, far * far));
-  return far / near > 4 ? Math.sign(far) * Math.sqrt(Math.abs(near)) * Math.sqrt(Math.abs(far)) : (lo + hi) / 2;
+  const [innerEnd, outerEnd] = lo >= 0 ? [lo, hi] : [hi, lo];
+  if (innerEnd === 0)
+    return Math.sign(outerEnd) * Math.max(MIN_WIDTH, Math.min(Math.abs(outerEnd) / 2, outerEnd * outerEnd));
+  return outerEnd / innerEnd > 4
+    ? Math.sign(outerEnd) * Math.sqrt(Math.abs(innerEnd)) * Math.sqrt(Math.abs(outerEnd))
+    : (lo + hi) / 2;
 }
 
 function classifyInterval(

@@ -1,6 +1,7 @@
 /** Turns a region that double precision could not exclude into exact or high-precision roots. */
 import type Fraction from 'fraction.js';
 
+import { estimateValue } from '@/engine/algebra/estimate';
 import { evaluateExact } from '@/engine/algebra/exact-value';
 import { decideZero } from '@/engine/algebra/zero-test';
 import { convertDecimalToFraction, createDecimal } from '@/engine/cas/big-decimal';
@@ -19,7 +20,7 @@ import { takeSquareRoot } from '@/engine/expression/normal-form';
 import { replaceVariable } from '@/engine/expression/substitute';
 import type { Expression } from '@/engine/expression/types';
 import { approximateExpression } from '@/engine/numeric/approximate';
-import { compileRealFunction, convertFractionToDouble } from '@/engine/numeric/sample';
+import { convertFractionToDouble } from '@/engine/numeric/sample';
 
 import { areEqualValues } from '../ordering';
 import { isZeroConstant } from '../values';
@@ -54,7 +55,7 @@ function listClosedFormGuesses(estimate: number): Expression[] {
 function findExactRoot({ expression, variable }: RealFunction, { lo, hi }: DoubleInterval): Expression | null {
   const tolerance = 4 * Number.EPSILON * Math.abs(lo);
   const root = listClosedFormGuesses((lo + hi) / 2).find((guess) => {
-    const estimate = compileRealFunction(guess, [])();
+    const estimate = estimateValue(guess);
     return (
       estimate >= lo - tolerance &&
       estimate <= hi + tolerance &&

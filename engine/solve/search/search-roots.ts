@@ -1,8 +1,10 @@
 /** The numeric search for real roots, for equations that no strategy solves. */
+import { estimateValue } from '@/engine/algebra/estimate';
 import { convertToSineCosine } from '@/engine/algebra/patterns/trigonometry';
 import type { DoubleInterval } from '@/engine/cas/interval';
 import { createStep } from '@/engine/derivation/create';
 import type { DerivationStep } from '@/engine/derivation/types';
+import { joinWithCommas } from '@/engine/derivation/worked-line';
 import { createDifference, createEquation, createNumber, createRelation, ZERO } from '@/engine/expression/create';
 import { equalsNumber, getFactors, getInfinitySign, getTerms, splitPower } from '@/engine/expression/inspect';
 import { memoizeByNode } from '@/engine/expression/memoize';
@@ -11,12 +13,12 @@ import type { Expression } from '@/engine/expression/types';
 import { containsVariable } from '@/engine/expression/variables';
 import { compileRealFunction } from '@/engine/numeric/sample';
 
-import { createRoot } from '../candidates';
+import { createSimpleRoot } from '../candidates';
 import { buildFamilyValue } from '../families/family';
 import { mergeFamilies } from '../families/merge';
 import { findPeriod } from '../families/period';
 import { REAL_LINE } from '../inequality/intervals';
-import { joinWithCommas, listValuesAsLine } from '../steps';
+import { listValuesAsLine } from '../steps';
 import { divideByTerm } from '../strategies/exponential';
 import { hasVariableInDenominator, multiplyByCommonDenominator } from '../strategies/rational';
 import type { Bounds, Candidates, EquationProblem } from '../types';
@@ -84,8 +86,8 @@ function searchOutward(realFunction: RealFunction, prover: SignProver, bounds: D
 
 /** Widens the bounds slightly, so that rounding loses no root at an end. */
 export function convertBoundsToDoubles({ lowerBound, upperBound }: Bounds): DoubleInterval {
-  const [lo, hi] = [lowerBound, upperBound].map(
-    (bound) => getInfinitySign(bound) * Infinity || compileRealFunction(bound, [])(),
+  const [lo, hi] = [lowerBound, upperBound].map((bound) =>
+    getInfinitySign(bound) === 0 ? estimateValue(bound) : getInfinitySign(bound) * Infinity,
   );
   return { lo: lo - 1e-9 * Math.abs(lo), hi: hi + 1e-9 * Math.abs(hi) };
 }
@@ -146,7 +148,7 @@ export function searchRealRoots({
       ? createStep('solveBoundedAwayFromZero', createRelation(shownDifference, '≠', ZERO))
       : createStep('solveNumericSearch', listValuesAsLine(variable, values), { substeps });
   return {
-    roots: values.map(createRoot),
+    roots: values.map(createSimpleRoot),
     hasIdentity: false,
     isComplete,
     steps: [createStep('solveWriteAsFunction', createEquation(shownDifference, ZERO)), searchStep],

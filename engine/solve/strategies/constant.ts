@@ -1,3 +1,4 @@
+import { startDerivation } from '@/engine/algebra/derivation-steps';
 import { splitConstantTerm } from '@/engine/algebra/patterns/terms';
 import { createStep } from '@/engine/derivation/create';
 import { createEquation, ZERO } from '@/engine/expression/create';
@@ -10,7 +11,7 @@ import { SOLVE_WORDS } from '@/engine/wording/solve';
 
 import { expandSides } from '../prepare';
 import { mapSides } from '../relations';
-import { appendRewrite, prependSteps, reduceToContradiction, reduceToEquation, startRewriting } from '../steps';
+import { appendRewrite, prependSteps, reduceToContradiction, reduceToEquation } from '../steps';
 import type { EquationProblem, Reduction } from '../types';
 import { isIdenticallyZero, isZeroConstant, listAssumptions } from '../values';
 
@@ -20,7 +21,7 @@ export function decideConstantEquation({ equation, difference, variable }: Equat
   const remainder = mapSides(equation, (side) => splitConstantTerm(side, variable).constant);
   const { steps } = containsVariable(equation, variable)
     ? appendRewrite(expandSides(equation, addExpressions), 'solveCancelVariable', remainder, { variable })
-    : startRewriting(equation);
+    : startDerivation(equation);
   if (isIdenticallyZero(difference))
     return {
       steps: [...steps, createStep('solveAlwaysTrue', [remainder, SOLVE_WORDS.isAlwaysTrue])],

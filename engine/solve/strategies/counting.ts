@@ -1,9 +1,10 @@
+import { listFactorialArguments, listFallingFactors } from '@/engine/algebra/factorials';
 import { findFirstResult } from '@/engine/derivation/attempt';
 import { createCall, createEquation, createNumber } from '@/engine/expression/create';
 import { getInteger, isCallTo } from '@/engine/expression/inspect';
 import { divideExpressions, multiplyExpressions, subtractExpressions } from '@/engine/expression/normal-form';
 import { rewriteBottomUp } from '@/engine/expression/substitute';
-import { areIdentical, listSubexpressions } from '@/engine/expression/traverse';
+import { areIdentical } from '@/engine/expression/traverse';
 import type { Expression } from '@/engine/expression/types';
 
 import { mapSides } from '../relations';
@@ -12,13 +13,11 @@ import type { EquationProblem, Reduction } from '../types';
 
 const MAX_FACTOR_COUNT = 12n;
 
-/** Returns `top*(top-1)*…`, with `factorCount` factors, or null when that is not a small natural number. */
-function buildFallingFactorial(top: Expression, factorCount: Expression): Expression | null {
+/** Returns `first*(first-1)*…`, with `factorCount` factors, or null when that is not a small natural number. */
+function buildFallingFactorial(first: Expression, factorCount: Expression): Expression | null {
   const count = getInteger(factorCount);
   if (count === null || count < 0n || count > MAX_FACTOR_COUNT) return null;
-  return multiplyExpressions(
-    ...Array.from({ length: Number(count) }, (_, index) => subtractExpressions(top, createNumber(index))),
-  );
+  return multiplyExpressions(...listFallingFactors(first, Number(count)));
 }
 
 function expandCall(node: Expression, factorialOperands: readonly Expression[]): Expression | null {
@@ -26,7 +25,7 @@ function expandCall(node: Expression, factorialOperands: readonly Expression[]):
   if (isCallTo(node, 'nCr')) {
     const [total, chosen] = node.args;
     return findFirstResult([chosen, subtractExpressions(total, chosen)], (count) => {
-      const [numerator, denominator] = [total, count].map((top) => buildFallingFactorial(top, count));
+      const [numerator, denominator] = [total, count].map((first) => buildFallingFactorial(first, count));
       return numerator && denominator && divideExpressions(numerator, denominator);
     });
   }
@@ -42,9 +41,7 @@ function expandCall(node: Expression, factorialOperands: readonly Expression[]):
 
 /** Writes `nCr(n,2)`, `nPr(n,3)` and quotients of factorials as polynomials. */
 export function expandCountingFunctions(problem: EquationProblem): Reduction | null {
-  const factorialOperands = listSubexpressions(problem.equation).flatMap((node) =>
-    isCallTo(node, 'factorial') ? node.args : [],
-  );
+  const factorialOperands = listFactorialArguments(problem.equation);
   const expanded = mapSides(problem.equation, (side) =>
     rewriteBottomUp(side, (node) => expandCall(node, factorialOperands)),
   );

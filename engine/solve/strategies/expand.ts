@@ -1,10 +1,9 @@
 import { splitRationalPower } from '@/engine/algebra/patterns/terms';
-import { expandExpression } from '@/engine/algebra/polynomial';
 import { containsNode } from '@/engine/expression/traverse';
 import type { Expression } from '@/engine/expression/types';
-import { containsVariable, hasFreeVariables } from '@/engine/expression/variables';
+import { hasFreeVariables } from '@/engine/expression/variables';
 
-import { expandSides } from '../prepare';
+import { expandDependentTerms } from '../prepare';
 import { convertToReduction } from '../steps';
 import type { EquationProblem, Reduction } from '../types';
 
@@ -20,6 +19,6 @@ export function hasExcessiveDegree(expression: Expression): boolean {
 
 export function expandBrackets({ equation, difference, variable }: EquationProblem): Reduction | null {
   if (hasExcessiveDegree(difference)) return null;
-  const expansion = expandSides(equation, (term) => (containsVariable(term, variable) ? expandExpression(term) : term));
+  const expansion = expandDependentTerms(equation, variable);
   return expansion.steps.length === 0 ? null : convertToReduction(expansion);
 }

@@ -1,3 +1,4 @@
+import { startDerivation } from '@/engine/algebra/derivation-steps';
 import { evaluateExact } from '@/engine/algebra/exact-value';
 import { readLinear } from '@/engine/algebra/patterns/polynomials';
 import { invertExpression, listDistinct, multiplyEachTerm, splitConstantTerm } from '@/engine/algebra/patterns/terms';
@@ -29,7 +30,6 @@ import {
   reduceToCases,
   reduceToContradiction,
   reduceToEquation,
-  startRewriting,
 } from '../steps';
 import type { EquationProblem, Reduction } from '../types';
 import { decideSign } from '../values';
@@ -78,7 +78,8 @@ export function equateExponents(equation: RelationNode): Reduction | null {
   );
 }
 
-function takeLogarithmOfProduct(product: Expression, logarithmBase: Expression): Expression {
+/** The base of each factor of `product` must be positive. */
+export function takeLogarithmOfProduct(product: Expression, logarithmBase: Expression): Expression {
   const powers = getFactors(product).map(splitPower);
   return addExpressions(
     ...powers.map(({ base, exponent }) =>
@@ -101,7 +102,7 @@ export function equateExponentials({ equation, difference, variable }: EquationP
   const [leftTerm, rightTerm] = firstSign === -1 ? [terms[1], terms[0]] : terms;
   const separated = createEquation(leftTerm, negateExpression(rightTerm));
   if (firstSign === null || secondSign === null) return null;
-  const separation = appendRewrite(startRewriting(equation), 'solveSeparateTerms', separated);
+  const separation = appendRewrite(startDerivation(equation), 'solveSeparateTerms', separated);
   if (firstSign === secondSign)
     return prependSteps(separation.steps, reduceToContradiction('solveExponentialPositive', separated));
   const byCommonBase = equateExponents(separated);

@@ -1,4 +1,4 @@
-import { getRatioFamily, isRatioCall } from '@/engine/algebra/trigonometric-ratios';
+import { isHyperbolicCall } from '@/engine/algebra/trigonometric-ratios';
 import { writeWithExponentials } from '@/engine/algebra/values/trigonometry';
 import { normalizeExpression } from '@/engine/expression/normal-form';
 import { rewriteBottomUp } from '@/engine/expression/substitute';
@@ -11,8 +11,7 @@ import type { EquationProblem, Reduction } from '../types';
 
 export function writeHyperbolicAsExponentials(problem: EquationProblem): Reduction | null {
   function applyDefinition(node: Expression): Expression | null {
-    const isHyperbolic = isRatioCall(node) && getRatioFamily(node.name).sine === 'sinh';
-    return isHyperbolic && containsVariable(node, problem.variable)
+    return isHyperbolicCall(node) && containsVariable(node, problem.variable)
       ? normalizeExpression(writeWithExponentials(node))
       : null;
   }

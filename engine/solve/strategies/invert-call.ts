@@ -1,4 +1,6 @@
+import { startDerivation } from '@/engine/algebra/derivation-steps';
 import { listDistinct } from '@/engine/algebra/patterns/terms';
+import { isCircularCall } from '@/engine/algebra/trigonometric-ratios';
 import { getLogarithmBase, isLogarithm, type LogarithmCall } from '@/engine/algebra/values/logarithm';
 import type { BuiltinName } from '@/engine/builtins/functions';
 import {
@@ -18,15 +20,8 @@ import { containsVariable, hasFreeVariables } from '@/engine/expression/variable
 
 import { createFamilyEquation } from '../families/family';
 import { decideRelation } from '../relations';
-import {
-  appendRewrite,
-  convertToReduction,
-  reduceToCases,
-  reduceToContradiction,
-  reduceToValues,
-  startRewriting,
-} from '../steps';
-import { isCircularCall, QUARTER_TURN } from '../trigonometry/angles';
+import { appendRewrite, convertToReduction, reduceToCases, reduceToContradiction, reduceToValues } from '../steps';
+import { QUARTER_TURN } from '../trigonometry/angles';
 import { invertCircularFunction } from '../trigonometry/general-solution';
 import type { Reduction, SolveContext } from '../types';
 import { decideSign, listAssumptions, simplifyValue } from '../values';
@@ -36,23 +31,19 @@ import { invertFactorial } from './counting';
 type RangeCondition = readonly [operator: RelationOperator, bound: Expression];
 
 const NEGATIVE_QUARTER_TURN = negateExpression(QUARTER_TURN);
+const ARCSINE_RANGE: readonly RangeCondition[] = [
+  ['>=', NEGATIVE_QUARTER_TURN],
+  ['<=', QUARTER_TURN],
+];
+const ARCCOSINE_RANGE: readonly RangeCondition[] = [
+  ['>=', ZERO],
+  ['<=', PI],
+];
 
 /** The inverse of each function, and the conditions that its values satisfy. */
 const INVERSES: Partial<Record<BuiltinName, { name: BuiltinName; range: readonly RangeCondition[]; isEven?: true }>> = {
-  asin: {
-    name: 'sin',
-    range: [
-      ['>=', NEGATIVE_QUARTER_TURN],
-      ['<=', QUARTER_TURN],
-    ],
-  },
-  acos: {
-    name: 'cos',
-    range: [
-      ['>=', ZERO],
-      ['<=', PI],
-    ],
-  },
+  asin: { name: 'sin', range: ARCSINE_RANGE },
+  acos: { name: 'cos', range: ARCCOSINE_RANGE },
   atan: {
     name: 'tan',
     range: [
@@ -60,22 +51,8 @@ const INVERSES: Partial<Record<BuiltinName, { name: BuiltinName; range: readonly
       ['<', QUARTER_TURN],
     ],
   },
-  acsc: {
-    name: 'csc',
-    range: [
-      ['>=', NEGATIVE_QUARTER_TURN],
-      ['<=', QUARTER_TURN],
-      ['≠', ZERO],
-    ],
-  },
-  asec: {
-    name: 'sec',
-    range: [
-      ['>=', ZERO],
-      ['<=', PI],
-      ['≠', QUARTER_TURN],
-    ],
-  },
+  acsc: { name: 'csc', range: [...ARCSINE_RANGE, ['≠', ZERO]] },
+  asec: { name: 'sec', range: [...ARCCOSINE_RANGE, ['≠', QUARTER_TURN]] },
   acot: {
     name: 'cot',
     range: [
@@ -128,7 +105,7 @@ function invertLogarithm(call: LogarithmCall, value: Expression, variable: strin
   const power = raiseToPower(base, value);
   const simplified = createEquation(call.args[0], containsVariable(base, variable) ? power : simplifyValue(power));
   const derivation = appendRewrite(
-    startRewriting(createEquation(call, value)),
+    startDerivation(createEquation(call, value)),
     'solveExponentialForm',
     createEquation(call.args[0], createPower(base, value)),
   );

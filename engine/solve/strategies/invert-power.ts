@@ -1,5 +1,6 @@
 import type Fraction from 'fraction.js';
 
+import { startDerivation } from '@/engine/algebra/derivation-steps';
 import { evaluateExact } from '@/engine/algebra/exact-value';
 import { invertExpression, listDistinct } from '@/engine/algebra/patterns/terms';
 import { createLogarithm } from '@/engine/algebra/values/logarithm';
@@ -29,7 +30,7 @@ import { computeSign } from '@/engine/numeric/sign';
 import type { RuleId } from '@/engine/wording';
 
 import { listComplexRoots } from '../polynomial/binomial';
-import { convertToReduction, prependSteps, reduceToContradiction, reduceToValues, startRewriting } from '../steps';
+import { convertToReduction, prependSteps, reduceToContradiction, reduceToValues } from '../steps';
 import { findRationalRatio } from '../trigonometry/angles';
 import type { Reduction, SolveContext } from '../types';
 import { decideSign, listAssumptions, simplifyValue } from '../values';
@@ -124,6 +125,6 @@ export function invertPower(power: PowerNode, value: Expression, { variable, dom
   if (exponent.value.lt(0)) return null;
   if (domain === 'real') return invertRationalPower(power, exponent.value, value);
   return equalsNumber(value, 0)
-    ? convertToReduction(startRewriting(createEquation(power, ZERO)))
+    ? convertToReduction(startDerivation(createEquation(power, ZERO)))
     : invertComplexPower(base, exponent.value.n, value);
 }

@@ -1,19 +1,12 @@
-import { evaluateExact } from '@/engine/algebra/exact-value';
+import { findCommonUnit } from '@/engine/algebra/common-factor';
+import { startDerivation } from '@/engine/algebra/derivation-steps';
 import { isNumericConstant } from '@/engine/algebra/expression-kinds';
-import {
-  findCommonUnit,
-  invertExpression,
-  listDistinct,
-  multiplyEachTerm,
-  splitConstantTerm,
-  splitRationalPower,
-} from '@/engine/algebra/patterns/terms';
+import { invertExpression, listDistinct, splitConstantTerm, splitRationalPower } from '@/engine/algebra/patterns/terms';
 import { createLogarithm, getLogarithmBase, isLogarithm, type LogarithmCall } from '@/engine/algebra/values/logarithm';
 import { collectByDependentPart } from '@/engine/calculus/like-terms';
 import { createEquation, createSum, E } from '@/engine/expression/create';
 import { equalsNumber, getFactors, getTerms, hasNegativeCoefficient, splitPower } from '@/engine/expression/inspect';
 import {
-  addExpressions,
   divideExpressions,
   multiplyExpressions,
   raiseToPower,
@@ -26,10 +19,12 @@ import type { Expression } from '@/engine/expression/types';
 import { containsVariable } from '@/engine/expression/variables';
 
 import { rewriteAndNormalize } from '../prepare';
-import { mapSides } from '../relations';
-import { appendRewrite, convertToReduction, startRewriting } from '../steps';
+import { mapSides, multiplySides } from '../relations';
+import { appendRewrite, convertToReduction } from '../steps';
 import type { EquationProblem, Reduction } from '../types';
 import { decideSign, simplifyValue, sortDistinctReals } from '../values';
+
+import { takeLogarithmOfProduct } from './exponential';
 
 function listLogarithms(expression: Expression, variable: string): LogarithmCall[] {
   return listSubexpressions(expression)
@@ -46,7 +41,7 @@ function combineArguments(sum: Expression, variable: string): Expression {
 }
 
 /** Applies the product, quotient and power rules to a sum of logarithms that have one base. */
-export function combineLogarithms({ equation, difference, variable }: EquationProblem): Reduction | null {
+export function equateLogarithms({ equation, difference, variable }: EquationProblem): Reduction | null {
   const { constant, dependent } = splitConstantTerm(difference, variable);
   const terms = getTerms(dependent).map((term) => splitConstantFactor(term, variable));
   const bases = terms
@@ -62,17 +57,12 @@ export function combineLogarithms({ equation, difference, variable }: EquationPr
     ? createSum(...getTerms(dependent).filter((term) => !hasNegativeCoefficient(term)))
     : dependent;
   let derivation = appendRewrite(
-    startRewriting(equation),
+    startDerivation(equation),
     'solveCollectLogarithms',
     createEquation(left, subtractExpressions(left, difference)),
   );
   const value = invertExpression(unit);
-  derivation = appendRewrite(
-    derivation,
-    'solveMultiply',
-    mapSides(derivation.result, (side) => multiplyEachTerm(side, value)),
-    { value },
-  );
+  derivation = appendRewrite(derivation, 'solveMultiply', multiplySides(derivation.result, value), { value });
 
   const scaled = derivation.result;
   const combineSide = (side: Expression) =>
@@ -93,11 +83,8 @@ function expandLogarithm(
   base: Expression,
   isPositive: (value: Expression) => boolean,
 ): Expression {
-  const powers = getFactors(argument).map(splitPower);
-  if (!powers.every((power) => isPositive(power.base))) return createLogarithm(argument, base);
-  return addExpressions(
-    ...powers.map((power) => multiplyExpressions(power.exponent, evaluateExact(createLogarithm(power.base, base)))),
-  );
+  const hasPositiveBases = getFactors(argument).every((factor) => isPositive(splitPower(factor).base));
+  return hasPositiveBases ? takeLogarithmOfProduct(argument, base) : createLogarithm(argument, base);
 }
 
 /** Returns the part of the positive `operand` that is then positive too: `x` for `2*x^3`. */

@@ -1,7 +1,7 @@
 import { isNumericConstant } from '@/engine/algebra/expression-kinds';
 import { findLinearZero } from '@/engine/algebra/polynomial';
 import { createStep } from '@/engine/derivation/create';
-import { createLogic, NEGATIVE_ONE, ONE, ZERO } from '@/engine/expression/create';
+import { NEGATIVE_ONE, ONE, ZERO } from '@/engine/expression/create';
 import { containsKind, isCallTo } from '@/engine/expression/inspect';
 import { negateExpression, normalizeExpression } from '@/engine/expression/normal-form';
 import { replaceOutermost, replaceVariable } from '@/engine/expression/substitute';
@@ -11,7 +11,7 @@ import { containsVariable } from '@/engine/expression/variables';
 
 import { chooseTestPoint, convertIntervalToCondition, listGaps, REAL_LINE } from '../inequality/intervals';
 import { mapSides } from '../relations';
-import { reduceToCases, reduceToValues } from '../steps';
+import { joinCaseEquations, reduceToCases, reduceToValues } from '../steps';
 import type { EquationProblem, Reduction } from '../types';
 import { decideSign, sortDistinctReals } from '../values';
 
@@ -50,11 +50,7 @@ function splitAtZeros(calls: readonly Expression[], { equation, variable }: Equa
   const substeps = pieces.map((piece) =>
     createStep('solveOnInterval', piece.equation, { parameters: { condition: piece.condition } }),
   );
-  const line = createLogic(
-    'or',
-    pieces.map((piece) => piece.equation),
-  );
-  return { steps: [createStep('solveAbsoluteValueIntervals', line, { substeps })], cases: pieces };
+  return { steps: [createStep('solveAbsoluteValueIntervals', joinCaseEquations(pieces), { substeps })], cases: pieces };
 }
 
 function splitOneCall(call: Expression, { equation }: EquationProblem): Reduction {

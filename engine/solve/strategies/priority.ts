@@ -5,10 +5,10 @@ import { unifyAngles } from '../trigonometry/expand-angles';
 import { substituteHalfAngleTangent } from '../trigonometry/half-angle-tangent';
 import { divideByCosine } from '../trigonometry/homogeneous';
 import { applyFunctionToInverses } from '../trigonometry/inverse-functions';
-import { applyProductToSum } from '../trigonometry/product-to-sum';
-import { applyPythagoreanIdentity } from '../trigonometry/pythagorean';
+import { linearizeSides } from '../trigonometry/product-to-sum';
+import { replaceEvenPowers } from '../trigonometry/pythagorean';
 import { writeInSineAndCosine } from '../trigonometry/sine-cosine';
-import { applySumToProduct } from '../trigonometry/sum-to-product';
+import { factorBySumToProduct } from '../trigonometry/sum-to-product';
 import type { EquationStrategy } from '../types';
 
 import { decideConstantEquation, dropVanishingTerms } from './constant';
@@ -21,7 +21,7 @@ import { writeHyperbolicAsExponentials } from './hyperbolic';
 import { invertIsolatedFunction } from './invert';
 import { solveLinearEquation } from './linear';
 import { substituteLinearBaseOfHighPower, substituteLinearRadical } from './linear-base';
-import { combineLogarithms, unifyLogarithms } from './logarithmic';
+import { equateLogarithms, unifyLogarithms } from './logarithmic';
 import { splitPiecewiseFunction } from './piecewise';
 import { eliminateRadical } from './radical';
 import { clearDenominators } from './rational';
@@ -38,13 +38,13 @@ export const EQUATION_STRATEGIES: readonly EquationStrategy[] = [
   solveLinearEquation,
   equateExponentials,
   equateAngles,
-  combineLogarithms,
+  equateLogarithms,
   substituteRepeatedPart,
   splitPiecewiseFunction,
   clearDenominators,
   expandBrackets,
   unifyLogarithms,
-  applyPythagoreanIdentity,
+  replaceEvenPowers,
   factorEquation,
   solvePolynomialByFormula,
   cubeThreeTerms,
@@ -56,8 +56,8 @@ export const EQUATION_STRATEGIES: readonly EquationStrategy[] = [
   divideByCosine,
   applyAuxiliaryAngle,
   writeInSineAndCosine,
-  applySumToProduct,
-  applyProductToSum,
+  factorBySumToProduct,
+  linearizeSides,
   unifyAngles,
   substituteHalfAngleTangent,
   expandCountingFunctions,

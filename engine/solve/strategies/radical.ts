@@ -1,4 +1,5 @@
-import { getExponentOf, multiplyEachTerm, splitRationalPower } from '@/engine/algebra/patterns/terms';
+import { startDerivation } from '@/engine/algebra/derivation-steps';
+import { getExponentOf, splitRationalPower } from '@/engine/algebra/patterns/terms';
 import { expandExpression } from '@/engine/algebra/polynomial';
 import { createEquation, createNumber, createSum, NEGATIVE_ONE, ONE, ZERO } from '@/engine/expression/create';
 import { equalsNumber, getFactors, getTerms, hasNegativeCoefficient } from '@/engine/expression/inspect';
@@ -8,8 +9,8 @@ import type { Expression } from '@/engine/expression/types';
 import { containsVariable } from '@/engine/expression/variables';
 import type { RuleId } from '@/engine/wording';
 
-import { mapSides, subtractSides, swapSides } from '../relations';
-import { appendRewrite, convertToReduction, prependSteps, reduceToCases, startRewriting } from '../steps';
+import { mapSides, multiplySides, subtractSides, swapSides } from '../relations';
+import { appendRewrite, convertToReduction, prependSteps, reduceToCases } from '../steps';
 import type { EquationProblem, Reduction } from '../types';
 
 export const MAX_RADICAL_INDEX = 12n;
@@ -39,12 +40,10 @@ export function eliminateRadical({ equation, difference, variable }: EquationPro
   if (radicalTerms.some((term) => getExponentOf(term, base).sub(exponent).d > 1n)) return null;
   const radicalSide = createSum(...radicalTerms);
   const sign = hasNegativeCoefficient(radicalTerms[0]) ? NEGATIVE_ONE : ONE;
-  const isolated = mapSides(createEquation(radicalSide, subtractExpressions(radicalSide, difference)), (side) =>
-    multiplyEachTerm(side, sign),
-  );
+  const isolated = multiplySides(createEquation(radicalSide, subtractExpressions(radicalSide, difference)), sign);
   const isolation = areIdentical(swapSides(isolated), equation)
-    ? startRewriting(equation)
-    : appendRewrite(startRewriting(equation), 'solveIsolateRadical', isolated);
+    ? startDerivation(equation)
+    : appendRewrite(startDerivation(equation), 'solveIsolateRadical', isolated);
 
   const index = createNumber(exponent.d);
   const raised = mapSides(isolation.result, (side) => raiseToPower(side, index));

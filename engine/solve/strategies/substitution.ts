@@ -1,6 +1,8 @@
+import { findCommonUnit } from '@/engine/algebra/common-factor';
+import { startDerivation } from '@/engine/algebra/derivation-steps';
 import { readLinear } from '@/engine/algebra/patterns/polynomials';
 import { replaceSubexpression } from '@/engine/algebra/patterns/replace';
-import { findCommonUnit, listDistinct, splitConstantTerm, splitRationalPower } from '@/engine/algebra/patterns/terms';
+import { listDistinct, splitConstantTerm, splitRationalPower } from '@/engine/algebra/patterns/terms';
 import { createStep } from '@/engine/derivation/create';
 import { createSymbol, ONE } from '@/engine/expression/create';
 import { getTerms } from '@/engine/expression/inspect';
@@ -11,7 +13,7 @@ import type { Expression, RelationNode } from '@/engine/expression/types';
 import { containsVariable, findUnusedName } from '@/engine/expression/variables';
 
 import { createAssignmentLine, mapSides, subtractSides } from '../relations';
-import { appendRewrite, prependSteps, startRewriting } from '../steps';
+import { appendRewrite, prependSteps } from '../steps';
 import type { EquationProblem, Reduction } from '../types';
 
 import { writeWithSmallestBases } from './exponential';
@@ -76,6 +78,6 @@ export function substituteRepeatedPart(problem: EquationProblem): Reduction | nu
     .filter(({ equation }) => !containsVariable(equation, variable))
     .sort((left, right) => countNodes(left.equation) - countNodes(right.equation));
   if (substitutions.length === 0) return null;
-  const { steps } = appendRewrite(startRewriting(problem.equation), 'solveCommonBase', rewritten);
+  const { steps } = appendRewrite(startDerivation(problem.equation), 'solveCommonBase', rewritten);
   return prependSteps(steps, reduceBySubstitution(name, substitutions[0].target, substitutions[0].equation));
 }

@@ -1,11 +1,12 @@
 import { splitRationalPower } from '@/engine/algebra/patterns/terms';
 import { findLinearZero, isExpanded } from '@/engine/algebra/polynomial';
 import { createStep } from '@/engine/derivation/create';
-import { createEquation, createLogic, ZERO } from '@/engine/expression/create';
+import { createEquation, ZERO } from '@/engine/expression/create';
 import { equalsNumber, getFactors } from '@/engine/expression/inspect';
 import { splitConstantFactor } from '@/engine/expression/split';
 import type { Expression } from '@/engine/expression/types';
 
+import { joinCaseEquations } from '../steps';
 import type { EquationProblem, Reduction } from '../types';
 import { listAssumptions } from '../values';
 
@@ -32,12 +33,8 @@ export function applyZeroProductRule({ equation: { left, right }, variable }: Eq
     equation: createEquation(base, ZERO),
     multiplicity: Number(exponent.n),
   }));
-  const line = createLogic(
-    'or',
-    cases.map(({ equation }) => equation),
-  );
   return {
-    steps: [createStep(cases.length > 1 ? 'solveZeroProduct' : 'solveZeroPower', line)],
+    steps: [createStep(cases.length > 1 ? 'solveZeroProduct' : 'solveZeroPower', joinCaseEquations(cases))],
     cases,
     assumptions: listAssumptions(constant, '≠'),
   };

@@ -1,6 +1,6 @@
 import Fraction from 'fraction.js';
 
-import { multiplyEachTerm } from '@/engine/algebra/patterns/terms';
+import { startDerivation } from '@/engine/algebra/derivation-steps';
 import { expandExpression } from '@/engine/algebra/polynomial';
 import { findFirstResult } from '@/engine/derivation/attempt';
 import { createStep } from '@/engine/derivation/create';
@@ -11,8 +11,8 @@ import { addExpressions, divideExpressions, subtractExpressions } from '@/engine
 import { countNodes } from '@/engine/expression/traverse';
 import type { Expression, RelationNode } from '@/engine/expression/types';
 
-import { mapSides, subtractSides } from '../relations';
-import { appendRewrite, startRewriting } from '../steps';
+import { mapSides, multiplySides, subtractSides } from '../relations';
+import { appendRewrite } from '../steps';
 
 import { readAugmentedRow } from './linear-system';
 import { listContainedUnknowns } from './system-steps';
@@ -36,11 +36,11 @@ function combineEquations(
   const equations = [first, second];
   const factors = multipliers.map((multiplier) => createNumber(multiplier.abs()));
   const scaled = equations.map((equation, index) =>
-    mapSides(equation, (side) => multiplyEachTerm(expandExpression(side), factors[index])),
+    multiplySides(mapSides(equation, expandExpression), factors[index]),
   );
   const scalingSteps = equations.flatMap((equation, index) => {
     const ruleId = equalsNumber(factors[index], 1) ? 'solveExpand' : 'solveScaleEquation';
-    return appendRewrite(startRewriting(equation), ruleId, scaled[index], { equation, value: factors[index] }).steps;
+    return appendRewrite(startDerivation(equation), ruleId, scaled[index], { equation, value: factors[index] }).steps;
   });
   const isAdded = multipliers[1].lt(0);
   const combine = isAdded ? addExpressions : subtractExpressions;
@@ -66,15 +66,10 @@ export function eliminateByAddition({ equations, unknowns }: SystemProblem): Sys
       const isSimpler =
         listContainedUnknowns(subtractSides(result), unknowns).length < unknownCount ||
         (isLinear(result) && !isLinear(first) && !isLinear(second));
+      if (!isSimpler) return null;
       const replacedEquation = measureComplexity(first) > measureComplexity(second) ? first : second;
-      return isSimpler
-        ? {
-            steps,
-            branches: [
-              { equations: [result, ...equations.filter((equation) => equation !== replacedEquation)], steps: [] },
-            ],
-          }
-        : null;
+      const otherEquations = equations.filter((equation) => equation !== replacedEquation);
+      return { steps, branches: [{ equations: [result, ...otherEquations], steps: [] }] };
     });
   });
 }

@@ -2,7 +2,7 @@ import { createStep } from '@/engine/derivation/create';
 import { createList } from '@/engine/expression/create';
 import { getFreeVariables } from '@/engine/expression/variables';
 
-import { createRoot } from '../candidates';
+import { createSimpleRoot } from '../candidates';
 import { checkFamilies } from '../families/check-families';
 import { findPeriod } from '../families/period';
 import { findCandidates } from '../find-candidates';
@@ -27,6 +27,10 @@ export function intersectFamilies({ equations, context }: SystemProblem): System
   }
   return {
     steps,
-    branches: families.map((family) => ({ equations: [], steps: [], eliminated: { ...createRoot(family), variable } })),
+    branches: families.map((family) => ({
+      equations: [],
+      steps: [],
+      eliminated: { ...createSimpleRoot(family), variable },
+    })),
   };
 }

@@ -1,9 +1,9 @@
-import { getRationalContent } from '@/engine/algebra/common-factor';
+import { getCommonDenominator } from '@/engine/algebra/common-factor';
+import { startDerivation } from '@/engine/algebra/derivation-steps';
 import { evaluateExact } from '@/engine/algebra/exact-value';
-import { multiplyEachTerm } from '@/engine/algebra/patterns/terms';
 import { createStep } from '@/engine/derivation/create';
 import type { Answer, Derivation, Note } from '@/engine/derivation/types';
-import { createNumber, createSymbol } from '@/engine/expression/create';
+import { createSymbol } from '@/engine/expression/create';
 import { equalsNumber, getTerms } from '@/engine/expression/inspect';
 import { getChildren } from '@/engine/expression/traverse';
 import type { Expression, RelationNode } from '@/engine/expression/types';
@@ -11,13 +11,13 @@ import { hasFreeVariables } from '@/engine/expression/variables';
 import { isRealValue } from '@/engine/numeric/sign';
 import type { RuleId } from '@/engine/wording';
 
-import { checkCandidates, createOriginalProblem } from '../check';
+import { checkCandidates, createOriginalProblem, type OriginalProblem } from '../check';
 import { createSolutionsAnswer } from '../equation';
 import { listAssumptionNotes, listIntegerNotes } from '../notes';
 import { areEqualValues, compareSolutionValues } from '../ordering';
 import { normalizeSides } from '../prepare';
-import { applyAssignment, applyToRelation, mapSides } from '../relations';
-import { appendRewrite, startRewriting } from '../steps';
+import { applyAssignment, applyToRelation, mapSides, multiplySides } from '../relations';
+import { appendRewrite } from '../steps';
 import type { CandidateSolution, SolveContext } from '../types';
 
 import { solveByRowReduction } from './linear-system';
@@ -57,17 +57,33 @@ function listDistinctPoints(solutions: readonly CandidateSolution[], unknowns: r
 function normalizeSystem(raw: readonly RelationNode[]): Derivation<RelationNode[]> {
   const derivations = raw.map((equation) => {
     const normalized = mapSides(equation, evaluateExact);
-    const value = createNumber(getRationalContent(getChildren(normalized).flatMap(getTerms)).d);
+    const value = getCommonDenominator(getChildren(normalized).flatMap(getTerms));
     if (equalsNumber(value, 1) || normalized.left.kind === 'symbol' || normalized.left.kind === 'call')
       return normalizeSides(equation);
-    return appendRewrite(
-      startRewriting(equation),
-      'solveScaleEquation',
-      mapSides(normalized, (side) => multiplyEachTerm(side, value)),
-      { equation, value },
-    );
+    return appendRewrite(startDerivation(equation), 'solveScaleEquation', multiplySides(normalized, value), {
+      equation,
+      value,
+    });
   });
   return { result: derivations.map(({ result }) => result), steps: derivations.flatMap(({ steps }) => steps) };
+}
+
+/** Names the unknowns that `solutions` leave free, and the domain conditions that restrict them. */
+function listDependentSolutionNotes(
+  solutions: readonly CandidateSolution[],
+  unknowns: readonly string[],
+  original: OriginalProblem,
+): Note[] {
+  const assignments = solutions.map(({ assignment }) => assignment).filter(({ size }) => size < unknowns.length);
+  if (assignments.length === 0) return [];
+  const freeUnknowns = unknowns.filter((name) => assignments.some((assignment) => !assignment.has(name)));
+  const conditions = assignments.flatMap((assignment) =>
+    original.conditions.map((condition) => mapSides(applyToRelation(condition, assignment), evaluateExact)),
+  );
+  return [
+    { code: 'solveFreeUnknowns', parameters: { names: freeUnknowns.join(', ') } },
+    ...listAssumptionNotes(conditions.filter(hasFreeVariables)),
+  ];
 }
 
 export function solveSystem(
@@ -84,13 +100,6 @@ export function solveSystem(
   const points = listDistinctPoints(checked.result, unknowns).sort(comparePoints);
   const solutions = points.map((values) => ({ values, multiplicity: 1 }));
 
-  const dependentSolutions = checked.result.filter(({ assignment }) => assignment.size < unknowns.length);
-  const freeUnknowns = unknowns.filter((name) => dependentSolutions.some(({ assignment }) => !assignment.has(name)));
-  const conditions = dependentSolutions.flatMap(({ assignment }) =>
-    original.conditions.map((condition) => mapSides(applyToRelation(condition, assignment), evaluateExact)),
-  );
-  const freeNotes: Note[] =
-    freeUnknowns.length === 0 ? [] : [{ code: 'solveFreeUnknowns', parameters: { names: freeUnknowns.join(', ') } }];
   const lastRuleId = [...candidates.steps, ...checked.steps].at(-1)?.ruleId;
   const needsClosingStep =
     points.length > 0 && unknowns.length > 1 && lastRuleId !== undefined && !CLOSING_RULES.includes(lastRuleId);
@@ -100,8 +109,7 @@ export function solveSystem(
     steps: [...normalized.steps, ...candidates.steps, ...checked.steps, ...closingSteps],
     notes: [
       ...listIntegerNotes(points.flat(), context.integerName),
-      ...freeNotes,
-      ...listAssumptionNotes(conditions.filter(hasFreeVariables)),
+      ...listDependentSolutionNotes(checked.result, unknowns, original),
       ...(checked.notes ?? []),
       ...(candidates.notes ?? []),
     ],

@@ -1,3 +1,4 @@
+import { startDerivation } from '@/engine/algebra/derivation-steps';
 import { splitRationalPower } from '@/engine/algebra/patterns/terms';
 import { factorToProduct } from '@/engine/algebra/polynomial';
 import { findFirstResult } from '@/engine/derivation/attempt';
@@ -6,7 +7,7 @@ import { createEquation, createLogic, ZERO } from '@/engine/expression/create';
 import { getFactors } from '@/engine/expression/inspect';
 
 import { subtractSides } from '../relations';
-import { appendRewrite, startRewriting } from '../steps';
+import { appendRewrite } from '../steps';
 import { hasVariableInDenominator, multiplyByCommonDenominator } from '../strategies/rational';
 
 import { listContainedUnknowns } from './system-steps';
@@ -35,7 +36,7 @@ export function splitByFactors({ equations, unknowns }: SystemProblem): SystemRe
     const cases = factors.map(({ base }) => createEquation(base, ZERO));
     return {
       steps: [
-        ...appendRewrite(startRewriting(equation), 'solveFactor', createEquation(factored, ZERO)).steps,
+        ...appendRewrite(startDerivation(equation), 'solveFactor', createEquation(factored, ZERO)).steps,
         createStep('solveZeroProduct', createLogic('or', cases)),
       ],
       branches: cases.map((factorCase) => ({

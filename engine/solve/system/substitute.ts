@@ -2,6 +2,7 @@
 import { readLinear } from '@/engine/algebra/patterns/polynomials';
 import { findFirstResult } from '@/engine/derivation/attempt';
 import { createStep } from '@/engine/derivation/create';
+import type { DerivationStep } from '@/engine/derivation/types';
 import { createEquation, createSymbol, markChanged, ZERO } from '@/engine/expression/create';
 import { areIdentical, countNodes } from '@/engine/expression/traverse';
 import type { Expression, RelationNode } from '@/engine/expression/types';
@@ -13,7 +14,7 @@ import { sortDistinctRoots } from '../ordering';
 import { normalizeSides } from '../prepare';
 import { applyToRelation, createAssignmentLine, subtractSides } from '../relations';
 import { listValuesAsLine } from '../steps';
-import type { Root } from '../types';
+import type { Candidates, Root } from '../types';
 import { isIdenticallyZero } from '../values';
 
 import { createSystemStep, listContainedUnknowns } from './system-steps';
@@ -67,6 +68,14 @@ function createBranch(equations: readonly RelationNode[], variable: string, root
   };
 }
 
+/** Nests the steps that solve `equation` for `variable` under one step. */
+function summarizeIsolation(equation: RelationNode, variable: string, { roots, steps }: Candidates): DerivationStep[] {
+  if (steps.length === 0) return [];
+  const values = roots.map(({ value }) => value);
+  const options = { parameters: { equation, variable }, substeps: steps.length > 1 ? steps : [] };
+  return [createStep('solveForUnknown', listValuesAsLine(variable, values), options)];
+}
+
 function substitutePivot(
   { equations, unknowns, context }: SystemProblem,
   { equation, variable, linear, isUnivariate }: Pivot,
@@ -93,19 +102,7 @@ function substitutePivot(
       });
   }
   if (!isUnivariate && candidates.notes.length > 0) return null;
-  const steps =
-    isUnivariate || candidates.steps.length === 0
-      ? candidates.steps
-      : [
-          createStep(
-            'solveForUnknown',
-            listValuesAsLine(
-              variable,
-              candidates.roots.map(({ value }) => value),
-            ),
-            { parameters: { equation, variable }, substeps: candidates.steps.length > 1 ? candidates.steps : [] },
-          ),
-        ];
+  const steps = isUnivariate ? candidates.steps : summarizeIsolation(equation, variable, candidates);
   return { steps, branches, searchNotes: candidates.isComplete ? undefined : candidates.notes };
 }
 

@@ -1,12 +1,12 @@
 import { createStep } from '@/engine/derivation/create';
 import type { DerivationStep, LinePart, WordingParameters } from '@/engine/derivation/types';
+import { joinWithCommas } from '@/engine/derivation/worked-line';
 import type { Expression } from '@/engine/expression/types';
 import { containsVariable } from '@/engine/expression/variables';
 import type { RuleId } from '@/engine/wording';
 import { SOLVE_WORDS } from '@/engine/wording/solve';
 
 import { createAssignmentLine } from '../relations';
-import { joinWithCommas } from '../steps';
 import type { CandidateSolution } from '../types';
 
 export function createSystemStep(

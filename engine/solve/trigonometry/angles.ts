@@ -1,24 +1,23 @@
 import type Fraction from 'fraction.js';
 
+import { estimateValue, findNearbyRational } from '@/engine/algebra/estimate';
 import { invertExpression, listDistinct, multiplyEachTerm } from '@/engine/algebra/patterns/terms';
 import { expandExpression } from '@/engine/algebra/polynomial';
+import { type CircularCall, isCircularCall } from '@/engine/algebra/trigonometric-ratios';
 import { attemptWithinLimits } from '@/engine/derivation/attempt';
 import { DEGREES_PER_RADIAN } from '@/engine/expression/angle-units';
-import { createDifference, createRational, PI, TWO } from '@/engine/expression/create';
+import { createDifference, PI, TWO } from '@/engine/expression/create';
 import { getTerms, isCallTo } from '@/engine/expression/inspect';
 import { divideExpressions, multiplyExpressions } from '@/engine/expression/normal-form';
 import { splitConstantFactor } from '@/engine/expression/split';
 import { listSubexpressions } from '@/engine/expression/traverse';
-import type { CallNode, Expression, RelationNode } from '@/engine/expression/types';
+import type { Expression, RelationNode } from '@/engine/expression/types';
 import { containsVariable, hasFreeVariables } from '@/engine/expression/variables';
-import { compileRealFunction } from '@/engine/numeric/sample';
 
 import { createFamilyEquation, type Family } from '../families/family';
 import { mapSides } from '../relations';
 import type { SolveContext } from '../types';
 import { isZeroConstant } from '../values';
-
-export type CircularCall = CallNode & { name: 'sin' | 'cos' | 'tan' | 'cot' | 'sec' | 'csc' };
 
 export const FULL_TURN = multiplyExpressions(TWO, PI);
 export const QUARTER_TURN = divideExpressions(PI, TWO);
@@ -26,10 +25,6 @@ export const QUARTER_TURN = divideExpressions(PI, TWO);
 /** The multiples of π at which a value is recognized: every half degree, and sevenths and elevenths of a turn. */
 const ANGLE_DENOMINATOR = 720 * 7 * 11;
 const RECOGNITION_TOLERANCE = 1e-6;
-
-export function isCircularCall(node: Expression): node is CircularCall {
-  return isCallTo(node, 'sin', 'cos', 'tan', 'cot', 'sec', 'csc');
-}
 
 export function listCircularCalls(expression: Expression, variable: string): CircularCall[] {
   return listSubexpressions(expression)
@@ -54,9 +49,8 @@ export function findRationalRatio(value: Expression, unit: Expression): Fraction
   const ratio = multiplyEachTerm(value, invertExpression(unit));
   if (ratio.kind === 'number') return ratio.value;
   if (hasFreeVariables(ratio)) return null;
-  const numerator = compileRealFunction(ratio, [])() * ANGLE_DENOMINATOR;
-  if (!(Math.abs(numerator - Math.round(numerator)) < RECOGNITION_TOLERANCE)) return null;
-  const candidate = createRational(Math.round(numerator), ANGLE_DENOMINATOR);
+  const candidate = findNearbyRational(estimateValue(ratio), ANGLE_DENOMINATOR, RECOGNITION_TOLERANCE);
+  if (candidate === null) return null;
   return attemptWithinLimits(() => isZeroConstant(createDifference(ratio, candidate))) ? candidate.value : null;
 }
 

@@ -1,5 +1,6 @@
+import { startDerivation } from '@/engine/algebra/derivation-steps';
 import { expandExpression } from '@/engine/algebra/polynomial';
-import { isOddRatio } from '@/engine/algebra/trigonometric-ratios';
+import { COFUNCTIONS, isOddRatio } from '@/engine/algebra/trigonometric-ratios';
 import { createCall, createEquation, PI, ZERO } from '@/engine/expression/create';
 import { equalsNumber } from '@/engine/expression/inspect';
 import { divideExpressions, subtractExpressions } from '@/engine/expression/normal-form';
@@ -10,12 +11,10 @@ import type { RuleId } from '@/engine/wording';
 
 import type { Family } from '../families/family';
 import { subtractSides } from '../relations';
-import { appendRewrite, prependSteps, reduceToCases, startRewriting } from '../steps';
+import { appendRewrite, prependSteps, reduceToCases } from '../steps';
 import type { EquationProblem, Reduction } from '../types';
 
 import { type CircularTerm, createAngleEquation, FULL_TURN, QUARTER_TURN, readCircularTerms } from './angles';
-
-const COFUNCTIONS = { sin: 'cos', cos: 'sin', tan: 'cot', cot: 'tan', sec: 'csc', csc: 'sec' } as const;
 
 function listEqualAngleFamilies(name: CircularTerm['name'], angle: Expression): { ruleId: RuleId; families: Family[] } {
   if (name === 'tan' || name === 'cot')
@@ -43,7 +42,7 @@ export function equateAngles(problem: EquationProblem): Reduction | null {
     ? convertedAngle
     : subtractExpressions(isOddRatio(first.name) ? ZERO : PI, convertedAngle);
   const rewritten = createEquation(createCall(first.name, first.angle), createCall(first.name, angle));
-  const { steps } = appendRewrite(startRewriting(equation), 'solveSameFunction', rewritten);
+  const { steps } = appendRewrite(startDerivation(equation), 'solveSameFunction', rewritten);
   const { ruleId, families } = listEqualAngleFamilies(first.name, angle);
   const equations = families.map((family) => createAngleEquation(first.angle, family, problem));
   // Where the variable cancels, the equation is a condition on the integer, which the addition formulas avoid.

@@ -1,4 +1,5 @@
-import { findCommonUnit, splitConstantTerm } from '@/engine/algebra/patterns/terms';
+import { findCommonUnit } from '@/engine/algebra/common-factor';
+import { splitConstantTerm } from '@/engine/algebra/patterns/terms';
 import {
   CIRCULAR_RATIOS,
   createSineCosine,
@@ -6,6 +7,7 @@ import {
   listAngles,
 } from '@/engine/algebra/patterns/trigonometry';
 import { expandExpression } from '@/engine/algebra/polynomial';
+import { isCircularCall } from '@/engine/algebra/trigonometric-ratios';
 import { getInteger } from '@/engine/expression/inspect';
 import { divideExpressions } from '@/engine/expression/normal-form';
 import { rewriteBottomUp } from '@/engine/expression/substitute';
@@ -16,8 +18,6 @@ import type { RuleId } from '@/engine/wording';
 import { mapSides } from '../relations';
 import { reduceToEquation } from '../steps';
 import type { EquationProblem, Reduction } from '../types';
-
-import { isCircularCall } from './angles';
 
 const MAX_NODE_COUNT = 140;
 

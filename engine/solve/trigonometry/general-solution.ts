@@ -1,5 +1,6 @@
 import { evaluateExact } from '@/engine/algebra/exact-value';
 import { invertExpression } from '@/engine/algebra/patterns/terms';
+import { type CircularCall, RECIPROCAL_FUNCTIONS } from '@/engine/algebra/trigonometric-ratios';
 import { isNameIn } from '@/engine/builtins/functions';
 import { createStep } from '@/engine/derivation/create';
 import { createCall, createEquation, ONE, PI, ZERO } from '@/engine/expression/create';
@@ -15,9 +16,8 @@ import { prependSteps, reduceToCases, reduceToContradiction, reduceToValues } fr
 import type { Reduction, SolveContext } from '../types';
 import { decideSign, listAssumptions, simplifyValue } from '../values';
 
-import { type CircularCall, convertToAngleUnit, createAngleEquation, FULL_TURN } from './angles';
+import { convertToAngleUnit, createAngleEquation, FULL_TURN } from './angles';
 
-const RECIPROCALS = { sec: 'cos', csc: 'sin', cot: 'tan' } as const;
 const PRIMARY_FUNCTIONS = {
   sin: { inverseName: 'asin', ruleId: 'solveSine' },
   cos: { inverseName: 'acos', ruleId: 'solveCosine' },
@@ -37,9 +37,9 @@ export function invertCircularFunction(call: CircularCall, value: Expression, co
     args: [angle],
   } = call;
   const contradiction = reduceToContradiction('solveOutsideRange', createEquation(call, value), { name });
-  if (isNameIn(RECIPROCALS, name)) {
+  if (!isNameIn(PRIMARY_FUNCTIONS, name)) {
     if (!equalsNumber(value, 0))
-      return reduceToValues('solveTakeReciprocals', createCall(RECIPROCALS[name], angle), [
+      return reduceToValues('solveTakeReciprocals', createCall(RECIPROCAL_FUNCTIONS[name], angle), [
         simplifyValue(invertExpression(value)),
       ]);
     return name === 'cot' ? reduceToValues('solveZeroCotangent', createCall('cos', angle), [ZERO]) : contradiction;

@@ -1,7 +1,8 @@
+import { startDerivation } from '@/engine/algebra/derivation-steps';
 import { evaluateExact } from '@/engine/algebra/exact-value';
 import { invertExpression, multiplyEachTerm, splitConstantTerm } from '@/engine/algebra/patterns/terms';
 import { writeAsSingleFraction } from '@/engine/algebra/single-fraction';
-import { applyAngleAddition } from '@/engine/algebra/trigonometric-ratios';
+import { applyAngleAddition, FORWARD_FUNCTIONS } from '@/engine/algebra/trigonometric-ratios';
 import { findFirstResult } from '@/engine/derivation/attempt';
 import { createCall, createEquation, createNumber, createSum } from '@/engine/expression/create';
 import { getTerms, isCallTo, splitCoefficient } from '@/engine/expression/inspect';
@@ -11,20 +12,19 @@ import { replaceOutermost } from '@/engine/expression/substitute';
 import type { Expression } from '@/engine/expression/types';
 
 import { mapSides } from '../relations';
-import { appendRewrite, convertToReduction, startRewriting } from '../steps';
+import { appendRewrite, convertToReduction } from '../steps';
 import type { EquationProblem, Reduction } from '../types';
 
 import { convertToAngleUnit } from './angles';
 
-const DIRECT_FUNCTIONS = { asin: 'sin', acos: 'cos', atan: 'tan' } as const;
 const MAX_MULTIPLE = 4n;
 
 /** Evaluates the sine or cosine of a sum of `angles` by the addition formulas. */
-function evaluateOfSum(name: 'sin' | 'cos', [first, ...others]: readonly Expression[]): Expression {
+function evaluateAtAngleSum(name: 'sin' | 'cos', [first, ...others]: readonly Expression[]): Expression {
   if (others.length === 0) return evaluateExact(createCall(name, first));
   const remainder = createSum(...others);
   const formula = replaceOutermost(applyAngleAddition(name, first, remainder), (node) =>
-    isCallTo(node, 'sin', 'cos') && node.args[0] === remainder ? evaluateOfSum(node.name, others) : null,
+    isCallTo(node, 'sin', 'cos') && node.args[0] === remainder ? evaluateAtAngleSum(node.name, others) : null,
   );
   return evaluateExact(formula);
 }
@@ -36,7 +36,7 @@ function listRepeatedAngles(term: Expression): Expression[] | null {
   return Array.from({ length: Number(coefficient.n) }, () => multiplyExpressions(createNumber(coefficient.s), rest));
 }
 
-/** Isolates one of several inverse trigonometric functions and applies its direct function to both sides. */
+/** Isolates one of several inverse trigonometric functions and applies its forward function to both sides. */
 export function applyFunctionToInverses(problem: EquationProblem): Reduction | null {
   const { equation, difference, variable } = problem;
   const terms = getTerms(splitConstantTerm(difference, variable).dependent).map((term) =>
@@ -51,14 +51,14 @@ export function applyFunctionToInverses(problem: EquationProblem): Reduction | n
     if (angleLists.includes(null)) return null;
     const angles = [constant, ...angleLists.flatMap((list) => list ?? [])];
 
-    const name = DIRECT_FUNCTIONS[call.name];
+    const name = FORWARD_FUNCTIONS[call.name];
     const right =
       name === 'tan'
-        ? writeAsSingleFraction(divideExpressions(evaluateOfSum('sin', angles), evaluateOfSum('cos', angles)))
-        : evaluateOfSum(name, angles);
+        ? writeAsSingleFraction(divideExpressions(evaluateAtAngleSum('sin', angles), evaluateAtAngleSum('cos', angles)))
+        : evaluateAtAngleSum(name, angles);
     if (right.kind === 'undefined') return null;
     const isolated = mapSides(createEquation(call, otherSide), (side) => convertToAngleUnit(side, problem));
-    const isolation = appendRewrite(startRewriting(equation), 'solveIsolateInverse', isolated);
+    const isolation = appendRewrite(startDerivation(equation), 'solveIsolateInverse', isolated);
     return convertToReduction(
       appendRewrite(isolation, 'solveApplyFunction', createEquation(call.args[0], right), { name }),
     );

@@ -12,7 +12,7 @@ import type { EquationProblem, Reduction } from '../types';
 import { readCircularTerms } from './angles';
 
 /** Converts products and powers of sines and cosines to sums, where that leaves one function or two equal ones. */
-export function applyProductToSum(problem: EquationProblem): Reduction | null {
+export function linearizeSides(problem: EquationProblem): Reduction | null {
   const { variable } = problem;
   const converted = mapSides(problem.equation, linearizeProducts);
   const { constant, dependent } = splitConstantTerm(subtractSides(converted), variable);

@@ -51,7 +51,7 @@ function convertRemainingTerms(terms: readonly CircularTerm[]): Expression | nul
 }
 
 /** Converts pairs of sines or cosines to products, where that exposes a common factor. */
-export function applySumToProduct(problem: EquationProblem): Reduction | null {
+export function factorBySumToProduct(problem: EquationProblem): Reduction | null {
   const terms = readCircularTerms(problem.difference, problem.variable);
   if (terms === null || terms.length > MAX_TERM_COUNT) return null;
   const pairs = terms.flatMap((first, index) => terms.slice(index + 1).map((second) => [first, second]));
