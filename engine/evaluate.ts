@@ -3,7 +3,9 @@ import { computeAnswer, computeValue } from './compute/compute';
 import { MathError } from './derivation/errors';
 import { type EngineDefinition, type EvalResult, type EvaluateOptions, IDLE_RESULT } from './protocol';
 import { resolveInput, resolveNewDefinition, type ResolveOptions } from './resolve/resolve';
+import { addTranslationNote } from './result/corrections';
 import { formatError, formatPendingDefinition, formatResult } from './result/result';
+import { translateInput } from './syntax/foreign/translate';
 import { parseInput } from './syntax/parse';
 import type { AssignmentSyntax, SyntaxNode } from './syntax/types';
 import { MESSAGES } from './wording';
@@ -43,9 +45,7 @@ function evaluateTree(text: string, tree: SyntaxNode, options: EvaluateOptions):
   }
 }
 
-/** Like `evaluate`, but lets an exception that reveals a fault in the engine propagate. */
-export function runPipeline(input: string, options: EvaluateOptions): EvalResult {
-  if (input.trim() === '') return IDLE_RESULT;
+function evaluateText(input: string, options: EvaluateOptions): EvalResult {
   const { tree, error } = parseInput(input, { definitions: options.definitions });
   if (error === null) return evaluateTree(input, tree, options);
   return {
@@ -55,6 +55,14 @@ export function runPipeline(input: string, options: EvaluateOptions): EvalResult
     errorCategory: error.category,
     errorSpan: error.span,
   };
+}
+
+/** Like `evaluate`, but lets an exception that reveals a fault in the engine propagate. */
+export function runPipeline(input: string, options: EvaluateOptions): EvalResult {
+  if (input.trim() === '') return IDLE_RESULT;
+  const result = evaluateText(input, options);
+  const translation = result.status === 'error' ? translateInput(input, options.definitions) : null;
+  return translation === null ? result : addTranslationNote(evaluateText(translation, options), translation);
 }
 
 /** Runs until it finishes, so the caller enforces `budgetMs` by terminating the thread. Never throws. */

@@ -33,6 +33,8 @@ export function formatSyntax(node: SyntaxNode): string {
     }
     case 'derivative':
       return `diff(${formatSyntax(node.operand)}, ${formatSyntax(node.variable)}, ${node.order})`;
+    case 'differential':
+      return '1';
     case 'assignment':
       return `${node.name}[${node.params.join(', ')}] := ${formatSyntax(node.body)}`;
     default:

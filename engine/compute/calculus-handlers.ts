@@ -4,6 +4,7 @@ import { deriveDerivative } from '@/engine/calculus/derivative/derive';
 import { deriveTaylorPolynomial } from '@/engine/calculus/derivative/taylor';
 import { deriveAntiderivative } from '@/engine/calculus/integral/derive';
 import { deriveLimit } from '@/engine/calculus/limit/derive';
+import { addNestedOperatorRules } from '@/engine/calculus/nested/derive';
 import { deriveIteratedOperation } from '@/engine/calculus/series/derive';
 import { createValueAnswer } from '@/engine/derivation/create';
 import { MathError } from '@/engine/derivation/errors';
@@ -71,14 +72,16 @@ function createIterationHandler(operation: 'sum' | 'product'): OperationHandler 
 }
 
 export const CALCULUS_HANDLERS: Record<keyof typeof CALCULUS_FUNCTIONS, OperationHandler> = {
-  diff: createCalculusHandler(({ expression, variable, values: [order = ONE] }) =>
-    createValueAnswer(deriveDerivative({ expression, variable, order })),
+  diff: addNestedOperatorRules(
+    createCalculusHandler(({ expression, variable, values: [order = ONE] }) =>
+      createValueAnswer(deriveDerivative({ expression, variable, order })),
+    ),
   ),
   taylor: createCalculusHandler(({ expression, variable, values: [point, degree] }) =>
     createValueAnswer(deriveTaylorPolynomial({ expression, variable, point }, degree)),
   ),
   integrate: createCalculusHandler(computeIntegral),
-  limit: createCalculusHandler(computeLimit),
+  limit: addNestedOperatorRules(createCalculusHandler(computeLimit)),
   sum: createIterationHandler('sum'),
   product: createIterationHandler('product'),
 };

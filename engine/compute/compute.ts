@@ -9,6 +9,7 @@ import { createEquation, createSet, createSum, markChanged, UNDEFINED } from '@/
 import { containsKind, isCallTo } from '@/engine/expression/inspect';
 import { areIdentical, getChildren, mapChildren } from '@/engine/expression/traverse';
 import type { CallNode, Expression } from '@/engine/expression/types';
+import { containsVariable, getFreeVariables } from '@/engine/expression/variables';
 import { deriveMatrixArithmetic } from '@/engine/matrix/derive';
 
 import { createIntegrationConstant, isSumOfAntiderivatives } from './antiderivatives';
@@ -28,14 +29,19 @@ interface Worksheet {
   sharesIntegrationConstant: boolean;
 }
 
-function convertAnswerToValue(answer: Answer, sheet: Worksheet): Expression {
+function convertAnswerToValue(answer: Answer, operand: Expression, sheet: Worksheet): Expression {
   if (answer.kind === 'value') return answer.value;
   if (answer.kind === 'antiderivative')
     return sheet.sharesIntegrationConstant
       ? answer.value
       : createSum(answer.value, createIntegrationConstant(answer.value));
-  if (answer.kind === 'solutions' && answer.variables.length === 1)
-    return createSet(answer.solutions.map(({ values }) => values[0]));
+  if (answer.kind === 'solutions' && answer.variables.length === 1) {
+    const roots = createSet(answer.solutions.map(({ values }) => values[0]));
+    const isFamily = getFreeVariables(roots).some((name) => !containsVariable(operand, name));
+    if (isFamily) throw new MathError('infiniteSolutionSet');
+    return roots;
+  }
+  if (answer.kind === 'verdict' && answer.verdict === 'noSolution') return createSet([]);
   if (answer.kind === 'verdict' && (answer.verdict === 'diverges' || answer.verdict === 'doesNotExist'))
     return UNDEFINED;
   throw new MathError('valueExpected');
@@ -95,7 +101,7 @@ function reduceNode(expression: Expression, sheet: Worksheet): Derivation<Answer
 function reduceOperand(operand: Expression, sheet: Worksheet): Expression {
   const outcome = reduceNode(operand, sheet);
   if ('kind' in outcome) return outcome;
-  const value = requireDefined(convertAnswerToValue(outcome.result, sheet));
+  const value = requireDefined(convertAnswerToValue(outcome.result, operand, sheet));
   sheet.notes.push(...(outcome.notes ?? []));
   if (outcome.steps.length > 0 && !sheet.shownParts.some((part) => areIdentical(part, operand))) {
     sheet.shownParts.push(operand);

@@ -86,7 +86,12 @@ export function computeStatement(
   const equations = conditions.filter(isEquation);
   const variables =
     namedVariables.length > 0 ? namedVariables : getFreeVariables(createList([statement, ...conditions]));
-  if (conditions.length === 1 && variables.length === 0 && equations[0]?.left.kind === 'set')
+  if (
+    conditions.length === 1 &&
+    variables.length === 0 &&
+    equations[0]?.left.kind === 'set' &&
+    equations[0].right.kind === 'set'
+  )
     return createVerdictAnswer(areEqualSets(equations[0], evaluator) ? 'true' : 'false');
   equations.flatMap(getChildren).forEach(requireScalar);
 

@@ -19,7 +19,7 @@ export function createCallInAngleMode(name: BuiltinName, args: readonly Expressi
 
 /** Converts an angle with an explicit `unit` to the unit of the angle mode. */
 export function convertAngleUnit(angle: Expression, unit: '°' | 'rad', scope: Scope): Expression {
-  if (usesDegrees(scope)) return unit === '°' ? angle : createProduct(angle, DEGREES_PER_RADIAN);
+  if (usesDegrees(scope) && !scope.isInExponent) return unit === '°' ? angle : createProduct(angle, DEGREES_PER_RADIAN);
   return unit === '°' ? createProduct(angle, RADIANS_PER_DEGREE) : angle;
 }
 

@@ -3,6 +3,7 @@ import { MathError } from '@/engine/derivation/errors';
 import { createCall, createList, createNumber, createSymbol } from '@/engine/expression/create';
 import type { Expression } from '@/engine/expression/types';
 import { findUnusedName, getFreeVariables } from '@/engine/expression/variables';
+import { FREE_UNKNOWN_NAMES } from '@/engine/syntax/references';
 import { listNodes } from '@/engine/syntax/traverse';
 import type { CallSyntax, DerivativeSyntax, SyntaxNode } from '@/engine/syntax/types';
 
@@ -10,6 +11,9 @@ import { createCallInAngleMode } from './angles';
 import { applyDefinedFunction } from './definitions';
 import type { Scope } from './types';
 
+/** The physical constants whose names are also common unknowns. */
+export const SINGLE_LETTER_CONSTANTS = ['c', 'g'];
+const COMMON_UNKNOWN_NAMES = [...FREE_UNKNOWN_NAMES, ...SINGLE_LETTER_CONSTANTS];
 const LIMIT_DIRECTIONS = { '+': 1, '-': -1, both: 0 };
 
 function formatSignature(name: BuiltinName): string {
@@ -32,7 +36,9 @@ function readVariableName(node: SyntaxNode, operator: BuiltinName): string {
 
 /** Makes `name` the unknown `symbolName`, which hides a constant or a definition of the same name. */
 export function bindName(scope: Scope, name: string, symbolName = scope.boundNames.get(name) ?? name): Scope {
-  return { ...scope, boundNames: new Map([...scope.boundNames, [name, symbolName]]) };
+  const isHiddenInDefinitions = scope.definitionStack.length === 0 && COMMON_UNKNOWN_NAMES.includes(name);
+  const hiddenNames = isHiddenInDefinitions ? [...scope.hiddenNames, name] : scope.hiddenNames;
+  return { ...scope, boundNames: new Map([...scope.boundNames, [name, symbolName]]), hiddenNames };
 }
 
 /** Returns the only unknown of `operand`. With none, returns a written `c` or `g`, or else `x`. */
@@ -41,7 +47,7 @@ function findDefaultVariable(operator: BuiltinName, operand: SyntaxNode, scope: 
   if (unknowns.length > 1)
     throw new MathError('variableAmbiguous', { operator, variable: unknowns.includes('x') ? 'x' : unknowns[0] });
   const letters = listNodes(operand).flatMap((node) => (node.kind === 'name' ? [node.name] : []));
-  return unknowns[0] ?? ['x', 'y', 'z', 't', 'c', 'g'].find((letter) => letters.includes(letter)) ?? 'x';
+  return unknowns[0] ?? COMMON_UNKNOWN_NAMES.find((letter) => letters.includes(letter)) ?? 'x';
 }
 
 /** Converts an operator whose second argument names a variable of its first. */
@@ -89,7 +95,8 @@ export function convertDerivative({ operand, variable, order }: DerivativeSyntax
 
 export function convertCall({ callee, args, primeCount, direction }: CallSyntax, scope: Scope): Expression {
   function convertArguments(): Expression[] {
-    return args.map((argument) => scope.resolver.convertSyntax(argument, scope));
+    const argumentScope = { ...scope, isInExponent: callee.name === 'exp' };
+    return args.map((argument) => scope.resolver.convertSyntax(argument, argumentScope));
   }
 
   if (callee.role === 'undefined') throw new MathError('undefinedName', { name: callee.name });

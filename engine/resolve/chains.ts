@@ -41,10 +41,10 @@ function buildProduct({ links }: ProductSyntax, [firstOperand, ...operands]: rea
   // Each fraction is a factor of its own, so `2/3*3/4` is two fractions, as on paper.
   let fractions: Expression[] = [];
   let factors = [firstOperand];
-  links.forEach(({ operator }, index) => {
+  links.forEach(({ operator, operand: node }, index) => {
     const operand = operands[index];
     if (operator === '*') {
-      factors.push(operand);
+      if (node.kind !== 'differential') factors.push(operand);
     } else if (operator === '/' && factors.length > 0) {
       [fractions, factors] = [[...fractions, createQuotient(createProduct(...factors), operand)], []];
     } else {

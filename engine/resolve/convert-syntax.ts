@@ -1,6 +1,7 @@
 import { MathError } from '@/engine/derivation/errors';
-import { createCall, createConstant, createPower, createRational, createSymbol } from '@/engine/expression/create';
+import { createCall, createConstant, createPower, createRational, createSymbol, ONE } from '@/engine/expression/create';
 import type { Expression } from '@/engine/expression/types';
+import { FREE_UNKNOWN_NAMES } from '@/engine/syntax/references';
 import type { NameSyntax, PostfixSyntax, SyntaxNode } from '@/engine/syntax/types';
 
 import { convertAngleUnit, convertPolarForm } from './angles';
@@ -10,12 +11,10 @@ import { resolveVariable } from './definitions';
 import { convertNumberLiteral, convertPercentage } from './literals';
 import type { Scope } from './types';
 
-const UNKNOWNS_ALLOWED_IN_DEFINITIONS = ['x', 'y', 'z', 't'];
-
 function allowsUnknown(name: string, scope: Scope): boolean {
   const definition = scope.definitionStack.at(-1);
   if (definition === undefined || definition.angleMode !== undefined) return true;
-  return definition.type !== 'constant' && UNKNOWNS_ALLOWED_IN_DEFINITIONS.includes(name);
+  return definition.type !== 'constant' && FREE_UNKNOWN_NAMES.has(name);
 }
 
 function convertName(node: NameSyntax, scope: Scope): Expression {
@@ -64,9 +63,16 @@ export function convertSyntax(node: SyntaxNode, scope: Scope): Expression {
     case 'postfix':
       return convertPostfix(node, scope);
     case 'power':
-      return createPower(convertSyntax(node.base, scope), convertSyntax(node.exponent, scope));
+      return createPower(
+        convertSyntax(node.base, scope),
+        convertSyntax(node.exponent, { ...scope, isInExponent: true }),
+      );
     case 'polar':
-      return convertPolarForm(convertSyntax(node.modulus, scope), convertSyntax(node.angle, scope), scope);
+      return convertPolarForm(
+        convertSyntax(node.modulus, scope),
+        convertSyntax(node.angle, { ...scope, isInExponent: false }),
+        scope,
+      );
     case 'sum':
     case 'product':
     case 'setOperation':
@@ -77,6 +83,8 @@ export function convertSyntax(node: SyntaxNode, scope: Scope): Expression {
       return convertCall(node, scope);
     case 'derivative':
       return convertDerivative(node, scope);
+    case 'differential':
+      return ONE;
     case 'placeholder':
     case 'invalid':
     case 'assignment':

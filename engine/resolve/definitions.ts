@@ -3,13 +3,13 @@ import { MathError } from '@/engine/derivation/errors';
 import { createCall, createNumber, createSymbol } from '@/engine/expression/create';
 import { containsKind } from '@/engine/expression/inspect';
 import { hasOversizedNumber } from '@/engine/expression/size';
-import { replaceOutermost } from '@/engine/expression/substitute';
 import { areIdentical, countNodes } from '@/engine/expression/traverse';
 import type { Expression } from '@/engine/expression/types';
-import { getFreeVariables, hasFreeVariables, keepsItsVariable } from '@/engine/expression/variables';
+import { getFreeVariables, hasFreeVariables } from '@/engine/expression/variables';
 import type { EngineDefinition } from '@/engine/protocol';
 import { parseInput } from '@/engine/syntax/parse';
 
+import { substituteParameters } from './parameters';
 import type { Scope } from './types';
 
 /** Definitions that each use the previous one twice expand exponentially; these limits stop that early. */
@@ -43,10 +43,12 @@ export function convertDefinitionBody(
     maxLength: isStoredValue ? Infinity : MAX_DEFINITION_BODY_LENGTH,
   });
   if (error !== null) throw new MathError('invalidDefinition', { name: definition.name, reason: error.message });
+  const hiddenNames = definition.type === 'constant' ? [] : scope.hiddenNames;
   return resolver.convertSyntax(tree, {
     resolver,
     definitionStack: [...scope.definitionStack, definition],
-    boundNames: new Map(definition.params.map((param) => [param, param])),
+    boundNames: new Map([...definition.params, ...hiddenNames].map((name) => [name, name])),
+    hiddenNames,
     reservedNames: [...reservedNames, ...definition.params],
   });
 }
@@ -54,11 +56,12 @@ export function convertDefinitionBody(
 /** A body with unknowns stays unsimplified, so that its domain conditions survive. */
 export function resolveVariable(name: string, scope: Scope): Expression {
   const { variableValues, computeValue } = scope.resolver;
-  const knownValue = variableValues.get(name);
+  const key = [name, ...scope.hiddenNames].join();
+  const knownValue = variableValues.get(key);
   if (knownValue !== undefined) return knownValue;
   const body = checkExpandedSize(convertDefinitionBody(findDefinition(name, scope), scope));
   const value = hasFreeVariables(body) || containsKind(body, 'relation') ? body : checkExpandedSize(computeValue(body));
-  variableValues.set(name, value);
+  variableValues.set(key, value);
   return value;
 }
 
@@ -82,12 +85,6 @@ export function applyDefinedFunction(
     const derivative = createCall('diff', body, parameter, createNumber(primeCount));
     return areIdentical(args[0], parameter) ? derivative : createCall('subs', derivative, parameter, args[0]);
   }
-  const computedBody = replaceOutermost(body, (node) =>
-    keepsItsVariable(node) ? scope.resolver.computeValue(node) : null,
-  );
-  return checkExpandedSize(
-    replaceOutermost(computedBody, (node) =>
-      node.kind === 'symbol' ? (args[params.indexOf(node.name)] ?? null) : null,
-    ),
-  );
+  const values = new Map(params.map((param, index) => [param, args[index]]));
+  return checkExpandedSize(substituteParameters(body, values, scope.resolver));
 }

@@ -1,4 +1,6 @@
+import { ZERO } from '@/engine/expression/create';
 import { isCallTo } from '@/engine/expression/inspect';
+import { replaceOutermost } from '@/engine/expression/substitute';
 import { getChildren } from '@/engine/expression/traverse';
 import type { Expression } from '@/engine/expression/types';
 import { getFreeVariables } from '@/engine/expression/variables';
@@ -6,7 +8,7 @@ import type { EngineDefinition } from '@/engine/protocol';
 import { listNodes } from '@/engine/syntax/traverse';
 import type { SyntaxNode } from '@/engine/syntax/types';
 
-import { bindName } from './calls';
+import { bindName, SINGLE_LETTER_CONSTANTS } from './calls';
 import { convertSyntax } from './convert-syntax';
 import { convertDefinitionBody } from './definitions';
 import type { Resolver, Scope } from './types';
@@ -19,12 +21,9 @@ export interface ResolvedInput {
   variableValues: ReadonlyMap<string, Expression>;
 }
 
-/** The physical constants whose names are also common unknowns. */
-const SINGLE_LETTER_CONSTANTS = ['c', 'g'];
-
 function createRootScope(options: ResolveOptions): Scope {
   const resolver = { ...options, convertSyntax, variableValues: new Map<string, Expression>(), callCount: 0 };
-  return { resolver, definitionStack: [], boundNames: new Map(), reservedNames: [] };
+  return { resolver, definitionStack: [], boundNames: new Map(), reservedNames: [], hiddenNames: [] };
 }
 
 /** Counts the equations and inequalities for which the input names no variable. */
@@ -37,10 +36,21 @@ function countEquations(expression: Expression): number {
   return items.filter((item) => item.kind === 'relation' || item.kind === 'logic').length;
 }
 
+function listRemainingUnknowns(expression: Expression): readonly string[] {
+  return getFreeVariables(replaceOutermost(expression, (node) => (isCallTo(node, 'solve') ? ZERO : null)));
+}
+
 export function resolveInput(tree: SyntaxNode, options: ResolveOptions): ResolvedInput {
   const writtenNames = new Set(listNodes(tree).flatMap((node) => (node.kind === 'name' ? [node.name] : [])));
   let scope = createRootScope(options);
   let expression = convertSyntax(tree, scope);
+  // A letter has one meaning: in d/dx(x^2)+x, the x that the derivative leaves unknown hides its definition throughout.
+  for (const name of listRemainingUnknowns(expression).filter((unknown) =>
+    scope.resolver.variableValues.has(unknown),
+  )) {
+    scope = bindName(scope, name);
+    expression = convertSyntax(tree, scope);
+  }
   for (const name of SINGLE_LETTER_CONSTANTS.filter((letter) => writtenNames.has(letter))) {
     if (getFreeVariables(expression).length >= countEquations(expression)) break;
     scope = bindName(scope, name);

@@ -6,6 +6,7 @@ import type { SyntaxNode } from '@/engine/syntax/types';
 export interface Resolver {
   readonly angleMode: AngleMode;
   readonly definitions: readonly EngineDefinition[];
+  /** A key is a variable's name, followed by the names that were hidden in it. */
   readonly variableValues: Map<string, Expression>;
   callCount: number;
   convertSyntax(node: SyntaxNode, scope: Scope): Expression;
@@ -20,4 +21,8 @@ export interface Scope {
   readonly boundNames: ReadonlyMap<string, string>;
   /** Symbol names that a bound variable must not take, because it would capture them. */
   readonly reservedNames: readonly string[];
+  /** The bound variables of the input that also hide a definition inside the definitions that it uses. */
+  readonly hiddenNames: readonly string[];
+  /** True in an exponent, where an angle with a unit is in radians in both modes: `e^(i*90°)`. */
+  readonly isInExponent?: boolean;
 }

@@ -1,7 +1,8 @@
 import type { RealInterval } from '@/engine/derivation/types';
 import { createLogic } from '@/engine/expression/create';
 import type { EvalResult, MathText } from '@/engine/protocol';
-import { convertIntervalToCondition, isSinglePoint } from '@/engine/solve/inequality/intervals';
+import { convertIntervalToCondition } from '@/engine/solve/inequality/convert-intervals';
+import { isSinglePoint } from '@/engine/solve/inequality/intervals';
 
 import { hasExactDecimal } from './decimals';
 import { type DisplayOptions, formatDecimal, formatValue, listResultLines } from './values';

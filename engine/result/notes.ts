@@ -4,6 +4,7 @@ import type { Answer, Note } from '@/engine/derivation/types';
 import { containsKind, isCallTo } from '@/engine/expression/inspect';
 import { containsNode, listSubexpressions } from '@/engine/expression/traverse';
 import type { Expression } from '@/engine/expression/types';
+import { getFreeVariables } from '@/engine/expression/variables';
 import { computeDecimalText } from '@/engine/numeric/decimal-text';
 import type { AngleMode, ResultAction } from '@/engine/protocol';
 import type { ResolvedInput } from '@/engine/resolve/resolve';
@@ -118,6 +119,16 @@ function listDefinedVariableNotes(input: ParsedInput, answer: Answer): Note[] {
     }));
 }
 
+/** Engineers and Python write the imaginary unit as j, and SymPy as I. */
+function listImaginaryUnitNotes(answer: Answer): Note[] {
+  const name = answer.kind === 'value' ? getFreeVariables(answer.value).join() : '';
+  return name === 'j' || name === 'I' ? [{ code: 'letterIsUnknown', parameters: { name } }] : [];
+}
+
 export function listInputNotes(input: ParsedInput, answer: Answer, angleMode: AngleMode): Note[] {
-  return [...listDefinedVariableNotes(input, answer), ...listAngleModeNotes(input, angleMode)];
+  return [
+    ...listDefinedVariableNotes(input, answer),
+    ...listAngleModeNotes(input, angleMode),
+    ...listImaginaryUnitNotes(answer),
+  ];
 }

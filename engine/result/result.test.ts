@@ -114,3 +114,7 @@ describe('details', () => {
     expect(evaluateInput(input, { includeDetails: true }).followUps.map((action) => action.label)).toEqual(expected);
   });
 });
+
+it('does not merge a difference and a product into one ± root', () => {
+  expect(evaluateInput('(x-2+sqrt(3))(x-2sqrt(3))=0').exactLatex).not.toContain('\\pm');
+});

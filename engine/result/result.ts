@@ -1,3 +1,6 @@
+import { MATH_CONSTANTS } from '@/engine/builtins/constants';
+import { isNameIn } from '@/engine/builtins/functions';
+import { UnsummedSeriesError } from '@/engine/calculus/series/infinite-sum';
 import { createStep } from '@/engine/derivation/create';
 import { type MathError, SeveralUnknownsError, UnsolvedError } from '@/engine/derivation/errors';
 import type { Answer, Derivation } from '@/engine/derivation/types';
@@ -5,6 +8,7 @@ import { markChanged } from '@/engine/expression/create';
 import { normalizeExpression } from '@/engine/expression/normal-form';
 import { replaceOutermost } from '@/engine/expression/substitute';
 import type { Expression } from '@/engine/expression/types';
+import { getFreeVariables } from '@/engine/expression/variables';
 import {
   type AngleMode,
   type EngineDefinition,
@@ -18,6 +22,7 @@ import { listNodes } from '@/engine/syntax/traverse';
 import { MESSAGES } from '@/engine/wording';
 
 import { formatAnswer } from './answer';
+import { listNameCorrections } from './corrections';
 import { convertToDegreeMode, getAngleConversion } from './degrees';
 import { formatDetails } from './details';
 import { classifyInput } from './kind';
@@ -79,6 +84,11 @@ function prefersDecimal({ tree }: ParsedInput, fields: EvalResult): boolean {
   );
 }
 
+/** The text of `d/di(i^3)` would be read back with the imaginary unit for its unknown. */
+function hasUnknownNamedAsConstant(answer: Answer): boolean {
+  return 'value' in answer && getFreeVariables(answer.value).some((name) => isNameIn(MATH_CONSTANTS, name));
+}
+
 export function formatResult(
   input: ParsedInput,
   derivation: Derivation<Answer>,
@@ -97,6 +107,7 @@ export function formatResult(
     ...fields,
     ...(includeDetails && answer.kind === 'value' && !fields.isVerbal ? formatDetails(answer.value, options) : {}),
     status: 'ok',
+    storedValue: hasUnknownNamedAsConstant(answer) ? null : fields.storedValue,
     kind: classifyInput(input.expression),
     prefersDecimal: prefersDecimal(input, fields),
     steps: formatSteps(input.expression, derivation, fields, angleMode),
@@ -120,9 +131,15 @@ export function formatError(
     status: 'error',
     errorMessage: fillTemplate(MESSAGES[error.code], error.parameters, selectAngleConverter(angleMode)),
     errorCategory: error instanceof UnsolvedError ? 'unsolved' : 'math',
+    steps:
+      error instanceof UnsummedSeriesError
+        ? error.steps.map((step) => formatStep(step, selectAngleConverter(angleMode)))
+        : [],
     errorSpan: nameSpans[0] ?? null,
     followUps:
-      error instanceof SeveralUnknownsError ? error.unknowns.map((unknown) => createSolveAction(input, unknown)) : [],
+      error instanceof SeveralUnknownsError
+        ? error.unknowns.map((unknown) => createSolveAction(input, unknown))
+        : nameSpans.slice(0, 1).flatMap((span) => listNameCorrections(input.text, span)),
   };
 }
 
@@ -136,7 +153,7 @@ export function formatPendingDefinition(
     ...IDLE_RESULT,
     status: 'ok',
     exact: definition.body,
-    exactLatex: formatInputLatex(definition.body, definitions),
+    exactLatex: formatInputLatex(definition.body, definitions, definition.params),
     notes: failure.errorMessage === null ? [] : [{ message: failure.errorMessage, action: null }],
     definition,
   };

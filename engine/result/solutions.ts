@@ -67,9 +67,11 @@ function mergeOppositeSigns(first: string, second: string): string | null {
   const index = [...first].findIndex((character, characterIndex) => character !== second[characterIndex]);
   const [negativeRest, otherRest] =
     first[index] === '-' ? [first.slice(index), second.slice(index)] : [second.slice(index), first.slice(index)];
-  const isOpposite =
-    index !== -1 && negativeRest === `-${otherRest.replace(/^\+/, '')}` && !first.slice(0, index).endsWith('^{');
-  return isOpposite ? `${first.slice(0, index)}\\pm ${negativeRest.slice(1)}` : null;
+  const prefix = first.slice(0, index);
+  // Only the first term has no plus sign: 2-√3 and 2√3 are not a pair.
+  const plusSign = /(=|\\approx )$/.test(prefix) ? '' : '+';
+  const isOpposite = index !== -1 && negativeRest.startsWith('-') && otherRest === plusSign + negativeRest.slice(1);
+  return isOpposite ? `${prefix}\\pm ${negativeRest.slice(1)}` : null;
 }
 
 function mergePairs(sources: readonly string[]): string[] {

@@ -8,6 +8,7 @@ export type ParseRule = (stream: TokenStream) => SyntaxNode;
 export interface Grammar {
   readonly parseExpression: ParseRule;
   readonly parseSum: ParseRule;
+  readonly parseIntegrand: ParseRule;
   readonly parseProduct: ParseRule;
   readonly parseFactor: ParseRule;
   readonly parsePrimary: ParseRule;
@@ -21,6 +22,7 @@ const OPERAND_START_TYPES = new Set<TokenType>([
   'function',
   'derivative',
   'integralSign',
+  'differentialFactor',
   '(',
   '[',
   '{',

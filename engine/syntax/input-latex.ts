@@ -1,5 +1,6 @@
 import { MAX_DEFINITION_BODY_LENGTH } from '@/engine/builtins/limits';
 
+import { translateInput } from './foreign/translate';
 import { layOutTree } from './layout/lay-out';
 import type { FenceLayout, LayoutNode, Row } from './layout/types';
 import { parseInput } from './parse';
@@ -55,9 +56,12 @@ function printRow(row: Row): string {
 export function formatInputLatex(
   text: string,
   definitions: readonly DefinitionSignature[] = [],
-  params: readonly string[] = [],
+  params?: readonly string[],
 ): string {
   if (text.trim() === '') return '';
-  const { tree } = parseInput(text, { definitions, params, maxLength: MAX_DEFINITION_BODY_LENGTH });
-  return printRow(layOutTree(tree, { text, isEditable: false }));
+  const options = { definitions, params, maxLength: MAX_DEFINITION_BODY_LENGTH };
+  const { tree, error } = parseInput(text, options);
+  const translation = error && translateInput(text, definitions);
+  const shownTree = translation === null ? tree : parseInput(translation, options).tree;
+  return printRow(layOutTree(shownTree, { text: translation ?? text, isEditable: false }));
 }

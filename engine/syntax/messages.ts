@@ -25,6 +25,16 @@ export const SYNTAX_MESSAGES = {
   loneDecimalPoint: 'Enter a digit after the decimal point',
   numberAfterPercent: '% means percent. For a remainder use mod, as in 17 mod 5.',
   letterAsTimes: 'x is an unknown here. To multiply, use × or *.',
+  pointAsTimes: 'This point is unclear. To multiply, use × or *. Start a decimal with 0, as in 0.5.',
+  flattenedExponent: 'This may be a power of ten. Write it with ^, as in 1.5×10^-3, or put spaces around the minus.',
+  flattenedInverse: 'For the inverse function, write the −1 as a power, as in sin^-1(x)',
+  flattenedBounds: 'Write the bounds after the variable, as in ∫(x^2, x, 0, 1)',
+  repeatingDecimal: 'Write a repeating decimal as a fraction, such as 1/3',
+  otherNumberBase: 'Surd reads decimal numbers only, not hexadecimal or binary',
+  missingCommas: 'Separate values with commas, as in [[1, 2], [3, 4]]',
+  squareCallBrackets: 'Use round brackets, as in integrate(x^2, x). The natural logarithm is ln(x).',
+  sentence: "Surd can't read this word. Use a function, as in solve(2x=4, x) or subs(x^2, x, 3).",
+  angleUnitCall: 'An angle unit goes after its value, as in 30° or 2 rad',
   ambiguousComma: 'This comma is unclear. Write decimals with a point, and thousands without a comma.',
   misplacedComma: "A comma can't be used here. Put a list in square brackets, as in [1, 2].",
   severalLines: 'Enter one calculation at a time, or one equation on each line',
@@ -80,7 +90,7 @@ export function getArgumentHint(callee: FunctionReference, argumentIndex: number
 }
 
 export function describeUnknownSymbol(symbol: string): string {
-  if (symbol.startsWith('\\')) return "Surd doesn't read LaTeX. Write plain math, as in sqrt(2)/3.";
+  if (symbol.startsWith('\\')) return "Surd can't read this LaTeX. Write plain math, as in sqrt(2)/3.";
   switch (symbol) {
     case '->':
     case '→':
@@ -93,7 +103,9 @@ export function describeUnknownSymbol(symbol: string): string {
     case '±':
       return "± isn't supported. Calculate with + and then with −.";
     case ';':
-      return 'Separate values with commas, as in [[1, 2], [3, 4]]';
+      return SYNTAX_MESSAGES.missingCommas;
+    case '//':
+      return 'To divide and round down, write floor(7/2)';
     case ':':
       return 'To divide, use ÷ or /. To define a name, use :=.';
     default:

@@ -4,7 +4,7 @@ import { isAtItemEnd, parseGroup, parseSuperscript } from './parse-brackets';
 import { createBuiltinCall, parseScript } from './parse-calls';
 import { parseImplicitProduct } from './parse-implicit-product';
 import type { TokenStream } from './token-stream';
-import type { CallSyntax, DerivativeSyntax, SyntaxNode } from './types';
+import type { CallSyntax, DerivativeSyntax, DifferentialSyntax, SyntaxNode } from './types';
 
 function parseVariable(stream: TokenStream): DerivativeSyntax['variable'] {
   const token = stream.acceptToken('name');
@@ -42,12 +42,27 @@ function parseBounds(stream: TokenStream, grammar: Grammar): SyntaxNode[] {
   return [lowerBound, upperBound ?? createPlaceholder(stream, HINTS.upperBound)];
 }
 
-/** Parses `∫f`, `∫f dx` and `∫_a^b f dx`. */
+export function parseDifferentialFactor(stream: TokenStream): DifferentialSyntax {
+  const letter = stream.consumeToken();
+  const variable = parseVariable(stream);
+  const differential: DifferentialSyntax = { kind: 'differential', variable, span: stream.getSpanFrom(letter) };
+  stream.unclaimedDifferentials.push(differential);
+  return differential;
+}
+
+function parseIntegrationVariable(stream: TokenStream, isRequired: boolean): SyntaxNode[] {
+  const differential = stream.unclaimedDifferentials.pop();
+  if (differential !== undefined) return [differential.variable];
+  return stream.acceptToken('differential') !== null || isRequired ? [parseVariable(stream)] : [];
+}
+
+/** Parses `∫f`, `∫f dx`, `∫dx/f` and `∫_a^b f dx`. */
 export function parseIntegral(stream: TokenStream, grammar: Grammar): CallSyntax {
   const sign = stream.consumeToken();
   const bounds = parseBounds(stream, grammar);
-  const integrand = isAtItemEnd(stream) ? createPlaceholder(stream, HINTS.integrand) : grammar.parseSum(stream);
-  const hasVariable = stream.acceptToken('differential') !== null || bounds.length > 0;
-  const args = [convertToOperand(integrand), ...(hasVariable ? [parseVariable(stream)] : []), ...bounds];
+  const outerDifferentials = stream.unclaimedDifferentials.splice(0);
+  const integrand = isAtItemEnd(stream) ? createPlaceholder(stream, HINTS.integrand) : grammar.parseIntegrand(stream);
+  const args = [convertToOperand(integrand), ...parseIntegrationVariable(stream, bounds.length > 0), ...bounds];
+  stream.unclaimedDifferentials.push(...outerDifferentials);
   return createBuiltinCall('integrate', { nameSpan: sign.span, args, span: stream.getSpanFrom(sign) });
 }

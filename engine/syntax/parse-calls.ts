@@ -1,6 +1,6 @@
 import { type BuiltinName, isNameIn, TRIGONOMETRY_FUNCTIONS } from '@/engine/builtins/functions';
 
-import { convertToOperand, createPlaceholder, type Grammar } from './grammar';
+import { convertToOperand, createPlaceholder, createProduct, type Grammar } from './grammar';
 import { getArgumentHint, SYNTAX_MESSAGES } from './messages';
 import { isAtItemEnd, parseBracketed, parseItem, parseItems, parseSuperscript } from './parse-brackets';
 import { parseImplicitProduct } from './parse-implicit-product';
@@ -43,6 +43,19 @@ function parseBracketedArguments(stream: TokenStream, grammar: Grammar, callee: 
   return { ...content, brackets };
 }
 
+/** A fraction of π and a unit belong to the angle: `sin π/6` and `sin 1 rad`, unlike `sin x/2`. */
+function continueAngle(stream: TokenStream, grammar: Grammar, first: SyntaxNode): SyntaxNode {
+  const previous = stream.peekToken(-1);
+  const endsInPi = previous.type === 'name' && previous.reference.name === 'pi';
+  const slash = endsInPi && stream.peekToken(1).type === 'number' ? stream.acceptToken('/') : null;
+  const links = slash ? [{ operator: slash.type, operatorSpan: slash.span, operand: grammar.parseFactor(stream) }] : [];
+  const operand = createProduct(stream, first, links);
+  const unit = stream.acceptToken('rad');
+  return unit === null
+    ? operand
+    : { kind: 'postfix', operator: 'rad', operatorSpan: unit.span, operand, span: stream.getSpanFrom(operand) };
+}
+
 /** `sin 2x` takes the numbers and names that follow, up to the next function. `√2x` takes one factor. */
 function parseBareArgument(stream: TokenStream, grammar: Grammar, callee: FunctionReference): SyntaxNode {
   if (isAtItemEnd(stream)) return createPlaceholder(stream, getArgumentHint(callee, 0));
@@ -58,10 +71,11 @@ function parseBareArgument(stream: TokenStream, grammar: Grammar, callee: Functi
     return convertToOperand(argument);
   }
   if (isRadical) return grammar.parseFactor(stream);
-  return parseImplicitProduct(stream, grammar.parseFactor, () => {
+  const argument = parseImplicitProduct(stream, grammar.parseFactor, () => {
     const { type } = stream.peekToken();
     return type === 'name' || (type === '(' && stream.peekToken(-1).type === 'number');
   });
+  return isNameIn(TRIGONOMETRY_FUNCTIONS, callee.name) ? continueAngle(stream, grammar, argument) : argument;
 }
 
 function isAtOwnBracket(stream: TokenStream, callee: FunctionReference): boolean {

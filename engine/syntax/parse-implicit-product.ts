@@ -12,6 +12,8 @@ function describeInvalidJuxtaposition(stream: TokenStream): string | null {
   if (previous.type !== 'number' && previous.type !== 'vulgarFraction' && previous.type !== '°') return null;
   if (stream.getSource(previous.span).includes('.') && stream.getSource(next.span).startsWith('.'))
     return SYNTAX_MESSAGES.secondDecimalPoint;
+  // A space between two powers can only be a product: `n^2 2^n`. `10^2 3` may be a mistyped exponent.
+  if (stream.peekToken(-2).type === '^' && ['^', 'superscriptStart'].includes(stream.peekToken(1).type)) return null;
   return stream.peekToken(1).type === '/' ? SYNTAX_MESSAGES.mixedNumber : SYNTAX_MESSAGES.missingOperator;
 }
 

@@ -22,6 +22,7 @@ const TERM_END_TYPES = new Set<TokenType>(['+', '-', ',', 'and', 'or', ...RELATI
 const GRAMMAR: Grammar = {
   parseExpression,
   parseSum,
+  parseIntegrand,
   parseProduct,
   parseFactor,
   parsePrimary: (stream) => parsePrimary(stream, GRAMMAR),
@@ -63,7 +64,16 @@ export function parseExpression(stream: TokenStream): SyntaxNode {
 }
 
 function parseSum(stream: TokenStream): SyntaxNode {
+  return continueSum(stream, parseProduct(stream));
+}
+
+/** A first term that holds the differential is the whole integrand, as in `∫dx/x+1`. */
+function parseIntegrand(stream: TokenStream): SyntaxNode {
   const first = parseProduct(stream);
+  return stream.unclaimedDifferentials.length > 0 ? first : continueSum(stream, first);
+}
+
+function continueSum(stream: TokenStream, first: SyntaxNode): SyntaxNode {
   const links = parseLinks(stream, ['+', '-'], parseProduct);
   return links.length === 0 ? first : { kind: 'sum', ...convertOperands(stream, first, links) };
 }

@@ -1,7 +1,7 @@
 import { convertToOperand, createPlaceholder, type Grammar } from './grammar';
 import { HINTS, SYNTAX_MESSAGES } from './messages';
 import { getOperandHint, isAtItemEnd, parseBracketed, parseCollection, parseGroup } from './parse-brackets';
-import { parseDerivative, parseIntegral } from './parse-calculus';
+import { parseDerivative, parseDifferentialFactor, parseIntegral } from './parse-calculus';
 import { createBuiltinCall, parseCall } from './parse-calls';
 import type { TokenStream } from './token-stream';
 import type { ParseError, SyntaxNode } from './types';
@@ -18,6 +18,8 @@ function parseMissingOperand(stream: TokenStream): SyntaxNode {
     const isRootDegree = stream.getSource(stream.peekToken(3).span) === '√';
     const message = isRootDegree ? SYNTAX_MESSAGES.rootDegree : SYNTAX_MESSAGES.missingOperand('^');
     stream.reportError(message, stream.peekToken(1).span);
+  } else if ((next.type === 'rad' || next.type === '°') && stream.peekToken(1).type === '(') {
+    stream.reportError(SYNTAX_MESSAGES.angleUnitCall, next.span);
   } else if (!isAtItemEnd(stream)) {
     stream.reportError(SYNTAX_MESSAGES.missingOperand(stream.getSource(next.span)), next.span);
   }
@@ -51,6 +53,8 @@ export function parsePrimary(stream: TokenStream, grammar: Grammar): SyntaxNode 
       return parseDerivative(stream, grammar, token.order);
     case 'integralSign':
       return stream.parseNested(() => parseIntegral(stream, grammar));
+    case 'differentialFactor':
+      return parseDifferentialFactor(stream);
     case '(': {
       const isEmptyNumerator = stream.peekToken(2).type === '/';
       return parseGroup(stream, grammar, isEmptyNumerator ? HINTS.numerator : getOperandHint(stream.peekToken(-1)));

@@ -2,6 +2,7 @@ import { GREEK_LETTERS } from '@/engine/builtins/greek-letters';
 import { MAX_INPUT_LENGTH } from '@/engine/builtins/limits';
 import type { SourceSpan } from '@/engine/protocol';
 
+import { findAmbiguity } from './ambiguities';
 import { createPlaceholder } from './grammar';
 import { HINTS, SYNTAX_MESSAGES } from './messages';
 import { validateDefinitionName, validateParameterNames } from './name-rules';
@@ -14,7 +15,6 @@ import { isOperandEnd, type Token } from './tokens';
 import type { DefinitionSignature, ParseError, ParseOptions, ParseResult, SyntaxNode } from './types';
 
 const ASSIGNMENT_HEAD = /^\s*([^\s()+\-*/^=,:]+)\s*(?:\(([^()]*)\)\s*)?:=/;
-const X_BETWEEN_DIGITS = /x(?<=\d *x)(?= *\d)/gi;
 
 function readAssignmentHead(text: string): DefinitionSignature | null {
   const match = /[:：≔]/.test(text) ? ASSIGNMENT_HEAD.exec(normalizeCharacters(text).text) : null;
@@ -23,20 +23,6 @@ function readAssignmentHead(text: string): DefinitionSignature | null {
   return match[2] === undefined
     ? { type: 'variable', name, params: [] }
     : { type: 'function', name, params: match[2].split(',').map((parameter) => parameter.trim()) };
-}
-
-/** Finds an x that stands for ×, as in `3x4+1` and `6.02 x 10^23`. The unknowns in `2x1+3x2=5` do not. */
-function findLetterUsedAsTimes(text: string): ParseError | null {
-  const isArithmetic = /^[\d\s.+\-*/^()]*=?\s*$/.test(text.replace(X_BETWEEN_DIGITS, '*'));
-  const match = [...text.matchAll(X_BETWEEN_DIGITS)].find(
-    ({ index }) => isArithmetic || /^( |10[\^⁻¹²³⁴-⁹])/.test(text.slice(index + 1)),
-  );
-  if (match === undefined) return null;
-  return {
-    category: 'syntax',
-    message: SYNTAX_MESSAGES.letterAsTimes,
-    span: { start: match.index, end: match.index + 1 },
-  };
 }
 
 /** Parses one expression, or a system of relations that commas separate. */
@@ -70,6 +56,8 @@ function rejectText(text: string, message: string, span: SourceSpan): ParseResul
 function parseTokens(text: string, tokens: readonly Token[], startIndex = 0): ParseResult {
   const stream = new TokenStream(text, tokens, startIndex);
   const tree = parseStatement(stream);
+  for (const { span } of stream.unclaimedDifferentials)
+    stream.reportError(SYNTAX_MESSAGES.misplacedSymbol(stream.getSource(span)), span);
   const strayToken = stream.peekToken();
   if (strayToken.type === 'end') return { tree, error: selectError(stream.errors) };
   // No rule takes the `d` of `∫x=1 dx`. As an invalid operand it lets the rest be parsed.
@@ -118,9 +106,11 @@ export function parseInput(text: string, options: ParseOptions = {}): ParseResul
     return rejectText(text, SYNTAX_MESSAGES.tooLong(maxLength), { start: maxLength, end: text.length });
   try {
     const head = readAssignmentHead(text);
-    if (head !== null) return parseAssignment(text, head, options);
-    const result = parseWithTrailingEquals(text, tokenizeInput(text, options));
-    return { ...result, error: findLetterUsedAsTimes(text) ?? result.error };
+    const result =
+      head === null
+        ? parseWithTrailingEquals(text, tokenizeInput(text, options))
+        : parseAssignment(text, head, options);
+    return { ...result, error: findAmbiguity(text) ?? result.error };
   } catch (error) {
     if (!(error instanceof NestingDepthError)) throw error;
     return rejectText(text, SYNTAX_MESSAGES.tooDeep, { start: 0, end: text.length });

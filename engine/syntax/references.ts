@@ -5,9 +5,10 @@ import type { EngineDefinition, SourceSpan } from '@/engine/protocol';
 import { parseInput } from './parse';
 import { tokenizeInput } from './tokenize';
 import { getChildNodes, listNodes } from './traverse';
-import type { DefinitionSignature, SyntaxNode } from './types';
+import type { DefinitionSignature, ParseOptions, SyntaxNode } from './types';
 
-type DefinitionBody = Pick<EngineDefinition, 'body' | 'params'>;
+/** Without `params`, `body` is read as an input and not as a definition. */
+export type DefinitionBody = Pick<EngineDefinition, 'body'> & Pick<ParseOptions, 'params'>;
 
 interface Reference {
   name: string;
@@ -15,7 +16,7 @@ interface Reference {
 }
 
 /** The unknowns that a definition may leave free. */
-const FREE_UNKNOWN_NAMES = new Set(['x', 'y', 'z', 't']);
+export const FREE_UNKNOWN_NAMES = new Set(['x', 'y', 'z', 't']);
 
 function listBoundNames(node: SyntaxNode): string[] {
   if (node.kind === 'derivative') return node.variable.kind === 'name' ? [node.variable.name] : [];

@@ -1,7 +1,7 @@
-/** Scans the notations whose tokens depend on their context: `d/dx`, `∫f dx`, `0+` in a limit and `log_b`. */
+/** Scans the notations whose tokens depend on their context: `d/dx`, `0+` in a limit and `log_b`. */
 import { SYNTAX_MESSAGES } from './messages';
 import { SUPERSCRIPT_END, SUPERSCRIPT_START } from './normalize-characters';
-import { matchAt, readBracketContent, type Scanner } from './scanner';
+import { matchAt, type Scanner } from './scanner';
 import { createToken, type Token } from './tokens';
 import { findName, LETTER_PATTERN, VARIABLE_PATTERN } from './vocabulary';
 
@@ -11,10 +11,7 @@ const DERIVATIVE = new RegExp(`[d∂](?:${ORDER_PATTERN})?\\s*/\\s*[d∂]`, 'y')
 const LETTERS = new RegExp(`${LETTER_PATTERN}+`, 'y');
 const VARIABLE = new RegExp(`( ?)(${VARIABLE_PATTERN})(_?\\d+(?=\\s*(?:[()]|$)))?`, 'y');
 const LEIBNIZ_DENOMINATOR = new RegExp(`d${VARIABLE_PATTERN}(?!${LETTER_PATTERN})`, 'y');
-const INTEGRAL_SIGN = /∫|integra(?:te|l)(?= )/iy;
-const DIFFERENTIAL_PATTERN = `d ?${VARIABLE_PATTERN}(?=(?:d${VARIABLE_PATTERN})*(?!${LETTER_PATTERN}))`;
-const DIFFERENTIAL = new RegExp(DIFFERENTIAL_PATTERN, 'y');
-const ALL_DIFFERENTIALS = new RegExp(DIFFERENTIAL_PATTERN, 'g');
+const LEIBNIZ_BRACKET_END = new RegExp(`d${VARIABLE_PATTERN}(?:${ORDER_PATTERN})?\\)`, 'y');
 const LIMIT_DIRECTION = new RegExp(`[\\^${SUPERSCRIPT_START}]?([+-])${SUPERSCRIPT_END}?(?=\\s*(?:\\)|$))`, 'y');
 
 function isKnownWordAt({ text, vocabulary }: Scanner, index: number): boolean {
@@ -23,7 +20,7 @@ function isKnownWordAt({ text, vocabulary }: Scanner, index: number): boolean {
 }
 
 /** Scans one variable at `index`, so that it neither joins the next letters nor calls the next bracket. */
-function scanVariable({ text, vocabulary }: Scanner, index: number): Token[] {
+export function scanVariable({ text, vocabulary }: Scanner, index: number): Token[] {
   const match = matchAt(VARIABLE, text, index);
   if (match === null) return [];
   const [source, space, stem, subscript = ''] = match;
@@ -47,34 +44,16 @@ export function scanDerivative(scanner: Scanner): Token[] | null {
   return [...tokens, createToken({ type: 'derivativeOrder', order }, orderIndex, orderMatch[0].length)];
 }
 
-/** Rejects the `dx` of `dy/dx` and `d(x+1)/dx`, which would otherwise cancel as a product. */
+/** Rejects the `dx` of `dy/dx`, `(dy)/(dx)` and `d(x+1)/dx`, which would otherwise cancel as a product. */
 export function scanLeibnizDenominator(scanner: Scanner): Token[] | null {
   const { text, index, tokens } = scanner;
-  const match = tokens.at(-1)?.type === '/' ? matchAt(LEIBNIZ_DENOMINATOR, text, index) : null;
+  const isWholeBracket = tokens.at(-1)?.type === '(' && matchAt(LEIBNIZ_BRACKET_END, text, index) !== null;
+  const match = tokens.at(isWholeBracket ? -2 : -1)?.type === '/' ? matchAt(LEIBNIZ_DENOMINATOR, text, index) : null;
   if (match === null || isKnownWordAt(scanner, index)) return null;
   const hasNumeratorLetter = tokens.some(({ span }) => text.slice(span.start, span.end) === 'd');
   return hasNumeratorLetter
     ? [createToken({ type: 'invalid', message: SYNTAX_MESSAGES.leibnizQuotient }, index, match[0].length)]
     : null;
-}
-
-/** Scans the start of `∫f dx` and `integrate f dx`. In the call `∫(f,x)` it is an ordinary function name. */
-export function scanIntegralSign({ text, index }: Scanner): Token[] | null {
-  const sign = matchAt(INTEGRAL_SIGN, text, index)?.[0];
-  if (sign === undefined) return null;
-  const remainingText = text.slice(index + sign.length);
-  const bracketContent = readBracketContent(remainingText, 0);
-  const hasDifferential =
-    (remainingText.match(ALL_DIFFERENTIALS) ?? []).length > (remainingText.match(/∫/g) ?? []).length;
-  const isCall =
-    bracketContent !== null && (bracketContent.includes(',') || (remainingText.startsWith('(') && !hasDifferential));
-  return isCall ? null : [createToken({ type: 'integralSign' }, index, sign.length)];
-}
-
-export function scanDifferential(scanner: Scanner): Token[] | null {
-  const { text, index, scope } = scanner;
-  if (scope.openIntegralCount === 0 || !matchAt(DIFFERENTIAL, text, index)) return null;
-  return [createToken({ type: 'differential' }, index, 1), ...scanVariable(scanner, index + 1)];
 }
 
 export function scanLimitDirection({ text, index, scope, tokens }: Scanner): Token[] | null {

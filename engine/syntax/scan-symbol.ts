@@ -8,7 +8,7 @@ import { findBuiltinName } from './vocabulary';
 
 /** `x != 3` is an inequality, but `x!=6` is an equation with a factorial. */
 const SYMBOL =
-  /\*\*|\.\.|(?<= )!=|[<>:=]=|<>|->|\\(?:frac|sqrt|left|cdot|times|pi|int|sum|lim|sin|cos|tan|ln|log)|[^]/uy;
+  /\*\*|\.\.|(?<=\d)\/\/(?=\d)|(?<= )!=|[<>:=]=|<>|->|\\(?:[dt]?frac|sqrt|left|begin|cdot|times|div|pi|pm|int|sum|lim|sin|cos|tan|ln|log)(?![a-z])|[^]/uy;
 
 // prettier-ignore
 const LITERAL_SYMBOLS = [

@@ -1,8 +1,11 @@
+import { findSuggestedName } from '@/engine/builtins/suggestions';
+
 import { SYNTAX_MESSAGES } from './messages';
-import { matchAt, readBracketContent, type Scanner } from './scanner';
+import { classifyDifferential } from './scan-integral';
+import { findClosingIndex, matchAt, readBracketContent, type Scanner } from './scanner';
 import { splitWord } from './split-word';
 import { createToken, isOperandEnd, type SymbolType, type Token } from './tokens';
-import { findName, KEYWORDS, LETTER_PATTERN, VARIABLE_PATTERN } from './vocabulary';
+import { containsUnknown, findName, KEYWORDS, LETTER_PATTERN, VARIABLE_PATTERN } from './vocabulary';
 
 const WORD = new RegExp(`${LETTER_PATTERN}(?:${LETTER_PATTERN}|[\\d_])*`, 'y');
 const TRAILING_DIFFERENTIALS = new RegExp(`(?:d${VARIABLE_PATTERN})+$`);
@@ -41,6 +44,14 @@ function isUndefinedWord(tokens: readonly Token[]): boolean {
   return tokens.length > 1 && letterCount >= MIN_WORD_LETTER_COUNT && letterCount > 2 * knownNameCount;
 }
 
+/** In a body, `cost` may name a deleted definition, so it is cos t only when t is a parameter. `cosx` is always cos x. */
+function mayNameDefinition(tokens: readonly Token[]): boolean {
+  const last = tokens[tokens.length - 1];
+  if (last.type !== 'name' || last.reference.role === 'parameter' || ['x', 'pi'].includes(last.reference.name))
+    return false;
+  return tokens.some((token) => token.type === 'function');
+}
+
 function containsSum(bracketContent: string): boolean {
   return /[^\s*/^+\-,=<>∠]\s*[+-]/.test(bracketContent.replace(/[\d.]e[+-]\d/gi, '0'));
 }
@@ -56,7 +67,13 @@ function isUndefinedCall(text: string, tokens: readonly Token[]): boolean {
     token.type === 'name' && token.reference.role !== 'unknown' && token.reference.role !== 'undefined';
   const isLetterConstant = last.reference.role === 'constant' && last.reference.name.length === 1;
   if (isLetterConstant ? tokens.every(isKnownValue) : isKnownValue(last)) return false;
-  return !containsSum(bracketContent) || /[fgh\d]/.test(text[last.span.end - 1]);
+  if (/[fgh\d]/.test(text[last.span.end - 1])) return true;
+  // A function is not its own argument, so `x(2x)` is a product.
+  const bracketText = text.slice(last.span.end, findClosingIndex(text, last.span.end));
+  return (
+    !containsSum(bracketContent) &&
+    !(tokens.length <= 2 && containsUnknown(bracketText, text.slice(last.span.start, last.span.end)))
+  );
 }
 
 function splitIntoNames(scanner: Scanner, word: string): Token[] {
@@ -64,7 +81,7 @@ function splitIntoNames(scanner: Scanner, word: string): Token[] {
   const reference = { role: 'undefined', name: word } as const;
   const splitTokens = splitWord(scanner, word);
   const tokens =
-    splitTokens === null || isUndefinedWord(splitTokens)
+    splitTokens === null || isUndefinedWord(splitTokens) || (scanner.isDefinitionBody && mayNameDefinition(splitTokens))
       ? [createToken({ type: 'name', reference }, index, word.length)]
       : splitTokens;
   // `log3(9)` is not `log(3)` times 9.
@@ -74,8 +91,21 @@ function splitIntoNames(scanner: Scanner, word: string): Token[] {
     : tokens;
 }
 
+/** `tg30` and `lgx` are not products, unless the user has defined their first letter. */
+function scanForeignName({ text, index, vocabulary }: Scanner, word: string): Token | null {
+  const name = word.replace(/\d.*|x$/, '');
+  if (findSuggestedName(name) === undefined || [word, name, word[0]].some((part) => vocabulary.has(part))) return null;
+  const reference = { role: 'undefined', name } as const;
+  const isCall = text[index + name.length] === '(';
+  return createToken(
+    isCall ? { type: 'function', callee: reference } : { type: 'name', reference },
+    index,
+    name.length,
+  );
+}
+
 export function scanWord(scanner: Scanner): Token[] | null {
-  const { text, index, scope, vocabulary } = scanner;
+  const { text, index, vocabulary } = scanner;
   const word = matchAt(WORD, text, index)?.[0];
   if (word === undefined) return null;
 
@@ -86,6 +116,10 @@ export function scanWord(scanner: Scanner): Token[] | null {
   if (word === 'g' && !vocabulary.has(word) && matchAt(/g'*\s*\(/y, text, index))
     return [createToken({ type: 'invalid', message: SYNTAX_MESSAGES.gravityCall }, index, 1)];
 
-  const mayEndInDifferential = scope.openIntegralCount > 0 && findName(word, vocabulary) === undefined;
-  return splitIntoNames(scanner, (mayEndInDifferential && word.replace(TRAILING_DIFFERENTIALS, '')) || word);
+  const foreignName = scanForeignName(scanner, word);
+  if (foreignName !== null) return [foreignName];
+
+  const stem = findName(word, vocabulary) === undefined ? word.replace(TRAILING_DIFFERENTIALS, '') : word;
+  const endsInDifferential = stem !== '' && classifyDifferential(scanner, index + stem.length) !== null;
+  return splitIntoNames(scanner, endsInDifferential ? stem : word);
 }

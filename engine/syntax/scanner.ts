@@ -2,10 +2,12 @@ import type { Token, TokenType } from './tokens';
 import type { Vocabulary } from './vocabulary';
 
 /** The whole input, or the inside of a bracket. */
-interface BracketScope {
+export interface BracketScope {
   readonly parent: BracketScope | null;
   readonly closingType: TokenType;
   readonly isLimitCall: boolean;
+  /** False for an argument, a denominator and an exponent. */
+  readonly isFactor: boolean;
   commaCount: number;
   /** The number of `∫` signs that still need their `dx`. */
   openIntegralCount: number;
@@ -15,6 +17,7 @@ interface BracketScope {
 export interface Scanner {
   readonly text: string;
   readonly vocabulary: Vocabulary;
+  readonly isDefinitionBody: boolean;
   readonly tokens: Token[];
   index: number;
   scope: BracketScope;
@@ -24,6 +27,16 @@ export interface Scanner {
 export function matchAt(pattern: RegExp, text: string, index: number): RegExpExecArray | null {
   pattern.lastIndex = index;
   return pattern.exec(text);
+}
+
+/** Returns the index of the bracket that closes the first one from `index` on, or the length of `text`. */
+export function findClosingIndex(text: string, index: number): number {
+  let depth = 0;
+  for (let position = index; position < text.length; position++) {
+    if ('([{'.includes(text[position])) depth++;
+    if (')]}'.includes(text[position]) && --depth === 0) return position;
+  }
+  return text.length;
 }
 
 /**

@@ -140,6 +140,8 @@ export function speakNode(node: SyntaxNode, text: string): string {
       const order = node.order === 1 ? '' : ` of order ${node.order}`;
       return `derivative${order} with respect to ${speakNode(node.variable, text)} of ${speakOperand(node.operand, text)}`;
     }
+    case 'differential':
+      return 'the differential';
     case 'assignment':
       return `${speakNode(node.target, text)} is defined as ${speakNode(node.body, text)}`;
     default:
@@ -151,7 +153,7 @@ export function speakNode(node: SyntaxNode, text: string): string {
 export function formatSpeech(
   text: string,
   definitions: readonly DefinitionSignature[] = [],
-  params: readonly string[] = [],
+  params?: readonly string[],
 ): string {
   const options = { definitions, params, maxLength: MAX_DEFINITION_BODY_LENGTH };
   const phrases = text.split(PROSE_WORD).map((segment, index) => {

@@ -9,7 +9,7 @@ import {
   type TokenOfType,
   type TokenType,
 } from './tokens';
-import type { ParseError } from './types';
+import type { DifferentialSyntax, ParseError } from './types';
 
 export class NestingDepthError extends RangeError {}
 
@@ -22,6 +22,8 @@ export class TokenStream {
   readonly errors: ParseError[] = [];
   /** True when the innermost open bracket is a `|`, so that the next `|` after an operand closes it. */
   isInsideBars = false;
+  /** The differential factors whose integral is still being parsed. */
+  readonly unclaimedDifferentials: DifferentialSyntax[] = [];
   private depth = 0;
   private readonly endToken: Token;
 

@@ -1,12 +1,6 @@
 import { normalizeCharacters } from './normalize-characters';
-import {
-  scanDerivative,
-  scanDifferential,
-  scanFunctionScript,
-  scanIntegralSign,
-  scanLeibnizDenominator,
-  scanLimitDirection,
-} from './scan-calculus';
+import { scanDerivative, scanFunctionScript, scanLeibnizDenominator, scanLimitDirection } from './scan-calculus';
+import { findIntegralScope, scanDifferential, scanIntegralSign } from './scan-integral';
 import { scanNumber, scanVulgarFraction } from './scan-number';
 import { scanLineBreak, scanSymbol } from './scan-symbol';
 import { scanWord } from './scan-word';
@@ -43,11 +37,13 @@ function appendToken(scanner: Scanner, token: Token): void {
     const previous = tokens.at(-1);
     const isLimitCall = previous?.type === 'function' && previous.callee.name === 'limit';
     const closingType = CLOSING_BRACKETS[token.type];
-    scanner.scope = { parent: scope, closingType, isLimitCall, commaCount: 0, openIntegralCount: 0 };
+    const isFactor = previous?.type !== 'function' && previous?.type !== '/' && previous?.type !== '^';
+    scanner.scope = { parent: scope, closingType, isLimitCall, isFactor, commaCount: 0, openIntegralCount: 0 };
   } else if (token.type === scope.closingType) scanner.scope = scope.parent ?? scope;
   else if (token.type === ',') scope.commaCount++;
   else if (token.type === 'integralSign') scope.openIntegralCount++;
-  else if (token.type === 'differential') scope.openIntegralCount--;
+  else if (token.type === 'differential' || token.type === 'differentialFactor')
+    (findIntegralScope(scope) ?? scope).openIntegralCount--;
   tokens.push(token);
 }
 
@@ -57,9 +53,17 @@ export function tokenizeInput(source: string, options: ParseOptions): Token[] {
   const scanner: Scanner = {
     text,
     vocabulary: createVocabulary(options),
+    isDefinitionBody: options.params !== undefined,
     tokens: [],
     index: 0,
-    scope: { parent: null, closingType: 'end', isLimitCall: false, commaCount: 0, openIntegralCount: 0 },
+    scope: {
+      parent: null,
+      closingType: 'end',
+      isLimitCall: false,
+      isFactor: false,
+      commaCount: 0,
+      openIntegralCount: 0,
+    },
   };
   while (scanner.index < text.length) {
     const tokens = scanTokens(scanner);

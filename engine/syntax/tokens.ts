@@ -22,6 +22,8 @@ export type SymbolType =
   /** The `∫` and the `d` of `∫f dx`. */
   | 'integralSign'
   | 'differential'
+  /** A `d` inside its integrand, as in `∫dx/x`. */
+  | 'differentialFactor'
   | 'end';
 
 export type TokenContent =

@@ -7,6 +7,7 @@ export function getChildNodes(node: SyntaxNode): readonly SyntaxNode[] {
     case 'name':
     case 'placeholder':
     case 'invalid':
+    case 'differential':
       return [];
     case 'group':
       return [node.content];

@@ -131,6 +131,11 @@ export interface DerivativeSyntax extends Node<'derivative'> {
   readonly operand: SyntaxNode;
 }
 
+/** The `dx` of `∫dx/x`: a factor with the value 1. `variable` is also the second argument of its integral. */
+export interface DifferentialSyntax extends Node<'differential'> {
+  readonly variable: NameSyntax | PlaceholderSyntax;
+}
+
 /** `f(x):=x^2+1` or `r:=3/4`. It occurs only at the root. */
 export interface AssignmentSyntax extends Node<'assignment'> {
   readonly name: string;
@@ -157,6 +162,7 @@ export type SyntaxNode =
   | ChainSyntax
   | CallSyntax
   | DerivativeSyntax
+  | DifferentialSyntax
   | AssignmentSyntax;
 
 export interface ParseError {
@@ -170,7 +176,7 @@ export type DefinitionSignature = Pick<EngineDefinition, 'type' | 'name' | 'para
 
 export interface ParseOptions {
   readonly definitions?: readonly DefinitionSignature[];
-  /** The parameters of the function whose body is parsed. They hide definitions and constants. */
+  /** Set for the body of a definition only, and empty unless that is a function. They hide definitions and constants. */
   readonly params?: readonly string[];
   /** Defaults to `MAX_INPUT_LENGTH`. */
   readonly maxLength?: number;

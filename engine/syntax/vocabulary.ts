@@ -28,6 +28,8 @@ const GREEK_CHARACTERS = Object.values(GREEK_LETTERS).join('');
 export const LETTER_PATTERN = `[A-Za-z${GREEK_CHARACTERS}]`;
 export const VARIABLE_PATTERN = `(?:${Object.keys(GREEK_LETTERS).join('|')}|phi|φ|${LETTER_PATTERN})`;
 
+const ALL_LETTER_RUNS = new RegExp(`${LETTER_PATTERN}+`, 'g');
+
 function listSpellings<Name extends string>(
   table: Readonly<Record<Name, { aliases?: readonly string[] }>>,
 ): [spelling: string, name: Name][] {
@@ -66,6 +68,12 @@ export function createVocabulary({ definitions = [], params = [] }: ParseOptions
 
 export function findBuiltinName(spelling: string): NameContent | undefined {
   return CASE_SENSITIVE_NAMES.get(spelling) ?? CASE_INSENSITIVE_NAMES.get(spelling.toLowerCase());
+}
+
+/** Whether `text` has the unknown `name` outside the names of built-ins: `2x` has x, and `exp(1)` does not. */
+export function containsUnknown(text: string, name: string): boolean {
+  const words = text.match(ALL_LETTER_RUNS) ?? [];
+  return words.some((word) => word.includes(name) && (word === name || findBuiltinName(word) === undefined));
 }
 
 export function findName(spelling: string, vocabulary: Vocabulary): NameContent | undefined {

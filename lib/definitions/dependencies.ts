@@ -1,7 +1,6 @@
 import type { EngineDefinition } from '@/engine/protocol';
-import { collectReferencedNames, findUndefinedName } from '@/engine/syntax/references';
-
-type DefinitionBody = Pick<EngineDefinition, 'body' | 'params'>;
+import { translateInput } from '@/engine/syntax/foreign/translate';
+import { collectReferencedNames, type DefinitionBody, findUndefinedName } from '@/engine/syntax/references';
 
 /** Returns the definitions that `source` names directly. */
 export function findDependencies<Item extends EngineDefinition>(
@@ -14,7 +13,7 @@ export function findDependencies<Item extends EngineDefinition>(
 
 /** Returns the definitions that `input` uses, directly or through other definitions. */
 export function collectUsedDefinitions(input: string, definitions: readonly EngineDefinition[]): EngineDefinition[] {
-  const roots = findDependencies({ body: input, params: [] }, definitions);
+  const roots = findDependencies({ body: translateInput(input, definitions) ?? input }, definitions);
   return [...findShortestPaths(roots, (definition) => findDependencies(definition, definitions)).keys()];
 }
 

@@ -120,6 +120,11 @@ function layOutNode(node: SyntaxNode, context: LayoutContext): Row {
       return layOutCall(node, context);
     case 'derivative':
       return layOutDerivative(node, context);
+    case 'differential':
+      return [
+        ...layOutToken('\\,d', { start: node.span.start, end: node.span.start + 1 }),
+        ...context.layOutNode(node.variable),
+      ];
     case 'assignment':
       return [
         ...context.layOutNode(node.target),

@@ -93,7 +93,8 @@ const TEMPLATES: Partial<Record<BuiltinName, Template>> = {
     argumentCounts: [1, 2, 4],
     layOut({ args: [body, ...rest] }, context) {
       const [variable, lower = [], upper = []] = rest.map((node) => layOutSlot(node, context));
-      const differential = rest.length === 0 ? [] : [DIFFERENTIAL, ...variable];
+      const isVariableInBody = rest.length === 0 || rest[0].span.start < body.span.end;
+      const differential = isVariableInBody ? [] : [DIFFERENTIAL, ...variable];
       return [
         { kind: 'largeOperator', latex: '\\int', lower, upper },
         ...layOutBody(body, context),
