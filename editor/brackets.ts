@@ -7,6 +7,7 @@ import {
   type EditorDocument,
   endsAtCursor,
   hasVisibleClosingBracket,
+  isAtTemplateEnd,
   listEnclosingNodes,
 } from './document';
 import { insertText, spliceText } from './splice';
@@ -31,10 +32,15 @@ export function findNextEmptyBox(node: BracketedNode, cursor: number): number | 
 export function insertOpeningBracket(document: EditorDocument, cursor: number, bracket: string): EditorValue {
   const { text } = document;
   const parent = listEnclosingNodes(document, cursor).at(0);
-  if (!parent?.brackets.close) return insertText(text, cursor, bracket);
+  const isNextRow =
+    bracket === '[' &&
+    parent?.kind === 'list' &&
+    parent.items.some((row) => row.kind === 'list' && row.span.end === cursor);
+  const opening = isNextRow ? `,${bracket}` : bracket;
+  if (!parent?.brackets.close) return insertText(text, cursor, opening);
   const item = getChildNodes(parent).findLast(({ span }) => span.start <= cursor && cursor <= span.end);
   const end = item?.span.end ?? cursor;
-  return spliceText(text, { start: cursor, end }, bracket, text.slice(cursor, end) + CLOSING_BRACKETS.get(bracket));
+  return spliceText(text, { start: cursor, end }, opening, text.slice(cursor, end) + CLOSING_BRACKETS.get(bracket));
 }
 
 /** Closes an open bracket, leaves a template, or moves the closing bracket of a group to the cursor. */
@@ -55,6 +61,17 @@ export function insertClosingBracket(document: EditorDocument, cursor: number, b
   if (depth === 0 && target.kind === 'group' && hasVisibleClosingBracket(document, target))
     return spliceText(text, { start: cursor, end: close.end }, bracket, text.slice(cursor, close.start));
   return { text, cursor: stops.find((stop) => stop.index >= close.end)?.index ?? close.end };
+}
+
+/** Returns where a relation key inserts: after the templates that end at `cursor` and cannot hold an equation. */
+export function findRelationIndex(document: EditorDocument, cursor: number): number {
+  let index = cursor;
+  for (const node of listEnclosingNodes(document, cursor)) {
+    const takesRelation = node.kind === 'call' ? ['solve', 'subs'].includes(node.callee.name) : node.kind !== 'group';
+    if (takesRelation || !isAtTemplateEnd(document, node, index)) break;
+    index = node.span.end;
+  }
+  return index;
 }
 
 function canTakeAnotherItem({ definitions }: EditorDocument, node: BracketedNode): boolean {

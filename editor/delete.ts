@@ -1,4 +1,3 @@
-import { BUILTIN_FUNCTIONS } from '@/engine/builtins/functions';
 import type { SourceSpan } from '@/engine/protocol';
 import { tokenizeInput } from '@/engine/syntax/tokenize';
 import { getChildNodes } from '@/engine/syntax/traverse';
@@ -12,6 +11,7 @@ import {
   hasVisibleClosingBracket,
   isBracketed,
   listEnclosingNodes,
+  listTypedBoxes,
 } from './document';
 import { moveLeft } from './move';
 import { spliceText } from './splice';
@@ -28,15 +28,6 @@ function getSource({ text }: EditorDocument, { span }: SyntaxNode): string {
 function deleteSpan({ text }: EditorDocument, span: SourceSpan): EditorValue {
   const start = text.slice(0, span.start).search(/ *$/);
   return spliceText(text, { start, end: span.end + text.slice(span.end).search(/[^ ]|$/) }, '');
-}
-
-/** Lists the boxes of `node` without the variable that its key fills in. */
-function listTypedBoxes(node: SyntaxNode): readonly SyntaxNode[] {
-  if (node.kind !== 'call' || node.callee.role !== 'builtin') return getChildNodes(node);
-  const { parameterNames } = BUILTIN_FUNCTIONS[node.callee.name];
-  return node.args.filter(
-    (argument, index) => argument.kind !== 'name' || !['variable', 'index'].includes(parameterNames[index]),
-  );
 }
 
 function isEmptyTemplate(node: SyntaxNode): boolean {

@@ -1,9 +1,10 @@
+import { BUILTIN_FUNCTIONS } from '@/engine/builtins/functions';
 import { MAX_DEFINITION_BODY_LENGTH } from '@/engine/builtins/limits';
 import type { SourceSpan } from '@/engine/protocol';
 import { layOutTree } from '@/engine/syntax/layout/lay-out';
 import type { CursorStop, Row } from '@/engine/syntax/layout/types';
 import { parseInput } from '@/engine/syntax/parse';
-import { listNodes } from '@/engine/syntax/traverse';
+import { getChildNodes, listNodes } from '@/engine/syntax/traverse';
 import type { Brackets, DefinitionSignature, SyntaxNode } from '@/engine/syntax/types';
 
 import { listCursorStops, listRows } from './cursor-stops';
@@ -55,4 +56,20 @@ export function hasVisibleClosingBracket({ layout }: EditorDocument, { brackets 
 /** Whether `span` ends at `cursor`, ignoring spaces. */
 export function endsAtCursor({ text }: EditorDocument, span: SourceSpan, cursor: number): boolean {
   return span.end <= cursor && text.slice(span.end, cursor).trim() === '';
+}
+
+/** Lists the boxes of `node` without the variable that its key fills in. */
+export function listTypedBoxes(node: SyntaxNode): readonly SyntaxNode[] {
+  if (node.kind !== 'call' || node.callee.role !== 'builtin') return getChildNodes(node);
+  const { parameterNames } = BUILTIN_FUNCTIONS[node.callee.name];
+  return node.args.filter(
+    (argument, index) => argument.kind !== 'name' || !['variable', 'index'].includes(parameterNames[index]),
+  );
+}
+
+/** Whether `node` is closed and `cursor` follows the content of its last typed box. */
+export function isAtTemplateEnd(document: EditorDocument, node: BracketedNode, cursor: number): boolean {
+  const lastBox = listTypedBoxes(node).at(-1);
+  const isFilled = lastBox !== undefined && lastBox.kind !== 'placeholder';
+  return isFilled && node.brackets.close !== null && endsAtCursor(document, lastBox.span, cursor);
 }

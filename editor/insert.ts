@@ -4,7 +4,13 @@ import { groupFactors } from '@/engine/syntax/layout/products';
 import { parseInput } from '@/engine/syntax/parse';
 import type { SyntaxNode } from '@/engine/syntax/types';
 
-import { CLOSING_BRACKETS, insertClosingBracket, insertComma, insertOpeningBracket } from './brackets';
+import {
+  CLOSING_BRACKETS,
+  findRelationIndex,
+  insertClosingBracket,
+  insertComma,
+  insertOpeningBracket,
+} from './brackets';
 import { findActiveStop } from './cursor-stops';
 import { type EditorDocument, endsAtCursor } from './document';
 import { BOX_MARK, isPostfixKey } from './keys';
@@ -12,6 +18,7 @@ import { insertText, spliceText } from './splice';
 import type { EditorValue } from './types';
 
 const FRACTION_KEY = `(${BOX_MARK})/(${BOX_MARK})`;
+const COMBINATION_KEYS = ['nCr', 'nPr'].map((name) => `${name}(${BOX_MARK},${BOX_MARK})`);
 const POWER_OF_TEN_KEY = `*10^(${BOX_MARK})`;
 
 /** The values that keep their meaning next to any operator, and the statements that cannot be an operand. */
@@ -28,7 +35,14 @@ const UNBRACKETED_KINDS = new Set<SyntaxNode['kind']>([
 
 function isAfterOperand(document: EditorDocument, cursor: number): boolean {
   const isInEmptyBox = findActiveStop(document.stops, cursor).kind === 'box';
-  return !isInEmptyBox && document.nodes.some(({ span }) => endsAtCursor(document, span, cursor));
+  return (
+    !isInEmptyBox &&
+    document.nodes.some((node) => {
+      if (node.kind === 'postfix' && node.operator === '=') return false;
+      const isInNumber = node.kind === 'number' && node.span.start < cursor && cursor < node.span.end;
+      return isInNumber || endsAtCursor(document, node.span, cursor);
+    })
+  );
 }
 
 function isClosedGroup(node: SyntaxNode): boolean {
@@ -82,6 +96,15 @@ function insertPrime({ text, nodes }: EditorDocument, cursor: number): EditorVal
   return { text: insertText(text, call?.nameSpan.end ?? cursor, "'").text, cursor: cursor + 1 };
 }
 
+/** As on a hand-held calculator, a whole number before the key is its first argument: 5, nCr, 2. */
+function insertCombination({ text, nodes }: EditorDocument, cursor: number, template: string): EditorValue {
+  const total = nodes.find((node) => node.kind === 'number' && node.span.end === cursor && /^\d+$/.test(node.literal));
+  if (total === undefined || /[\^/]$/.test(text.slice(0, total.span.start)))
+    return insertTemplate(text, cursor, template);
+  const [head] = template.split(BOX_MARK);
+  return spliceText(text, total.span, `${head}${text.slice(total.span.start, cursor)},`, ')');
+}
+
 function insertTemplate(text: string, cursor: number, template: string): EditorValue {
   const [beforeCursor, ...afterCursor] = template.split(BOX_MARK);
   return insertText(text, cursor, beforeCursor, afterCursor.join(''));
@@ -95,6 +118,8 @@ export function insertKey(document: EditorDocument, cursor: number, keyText: str
   if ([...CLOSING_BRACKETS.values()].includes(keyText)) return insertClosingBracket(document, cursor, keyText);
   if (keyText === FRACTION_KEY) return insertFraction(document, cursor);
   if (keyText === POWER_OF_TEN_KEY) return insertPowerOfTen(document, cursor);
+  if (COMBINATION_KEYS.includes(keyText)) return insertCombination(document, cursor, keyText);
+  if (/^[=≠<>≤≥]$/.test(keyText)) return insertText(text, findRelationIndex(document, cursor), keyText);
   if (isPostfixKey(keyText)) return insertPostfix(document, cursor, keyText);
   // `2e` followed by `-3` would be scientific notation.
   const isEulerAfterDigit = /^e\b/.test(keyText) && /[\d.]/.test(text.charAt(cursor - 1));

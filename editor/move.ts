@@ -2,8 +2,8 @@ import { getChildNodes } from '@/engine/syntax/traverse';
 
 import { findNextEmptyBox, getClosingBracket } from './brackets';
 import { findActiveStop } from './cursor-stops';
-import { type EditorDocument, endsAtCursor, listEnclosingNodes } from './document';
-import { insertText } from './splice';
+import { type EditorDocument, endsAtCursor, isAtTemplateEnd, listEnclosingNodes } from './document';
+import { insertText, spliceText } from './splice';
 import type { EditorValue } from './types';
 
 export function moveLeft({ text, stops }: EditorDocument, cursor: number): EditorValue {
@@ -11,15 +11,32 @@ export function moveLeft({ text, stops }: EditorDocument, cursor: number): Edito
   return { text, cursor: previousStop?.index ?? cursor };
 }
 
-/** From the end of a box, goes to the next empty one. At the end of the text, closes a bracket that was left open. */
+/** An exponent or a denominator without brackets has no cursor position after it, so this adds them. */
+function leaveBareOperand({ text, nodes }: EditorDocument, cursor: number): EditorValue {
+  const operand = nodes
+    .flatMap((node) => {
+      if (node.kind === 'power') return node.notation === 'caret' ? [node.exponent] : [];
+      return node.kind === 'product' ? node.links.flatMap((link) => (link.operator === '/' ? [link.operand] : [])) : [];
+    })
+    .findLast((node) => node.span.end === cursor && node.kind !== 'group');
+  if (operand === undefined) return { text, cursor };
+  return spliceText(text, operand.span, `(${text.slice(operand.span.start, cursor)})`);
+}
+
+/**
+ * From the end of a box, goes to the next empty one or leaves the template, past a variable that its key filled in. At
+ * the end of the text, closes a bracket that was left open.
+ */
 export function moveRight(document: EditorDocument, cursor: number): EditorValue {
   const { text, stops } = document;
   const parent = listEnclosingNodes(document, cursor).at(0);
   const isAtBoxEnd = parent && getChildNodes(parent).some(({ span }) => endsAtCursor(document, span, cursor));
   const emptyBoxIndex = isAtBoxEnd ? findNextEmptyBox(parent, cursor) : undefined;
   const activeStop = findActiveStop(stops, cursor);
-  const nextIndex = emptyBoxIndex ?? stops.at(stops.indexOf(activeStop) + 1)?.index;
+  const minimumIndex = parent && isAtTemplateEnd(document, parent, cursor) ? parent.span.end : activeStop.index + 1;
+  const nextIndex = emptyBoxIndex ?? stops.find((stop) => stop.index >= minimumIndex)?.index;
   if (nextIndex !== undefined) return { text, cursor: nextIndex };
-  const canClose = isAtBoxEnd && parent.brackets.close === null && activeStop.kind !== 'box';
-  return canClose ? insertText(text, cursor, getClosingBracket(document, parent)) : { text, cursor };
+  if (activeStop.kind === 'box') return { text, cursor };
+  const canClose = isAtBoxEnd && parent.brackets.close === null;
+  return canClose ? insertText(text, cursor, getClosingBracket(document, parent)) : leaveBareOperand(document, cursor);
 }

@@ -61,6 +61,25 @@ describe('keys', () => {
     expect(formatEditorState(state)).toBe(expected);
   });
 
+  it.each([
+    ['ln(▢) sin(▢) x = 0', 'ln(sin(x))=0‸'],
+    ['(▢)/(▢) x → 2 < 3', '(x)/(2)<3‸'],
+    ['solve(▢,▢) √(▢) x = 3', 'solve(√(x)=3‸,)'],
+    ['[ abs(▢) x = 1', '[abs(x)=1‸'],
+  ])('leaves a finished template for the relation in %s', expectTypedText);
+
+  it.each([
+    ['2 ^ 3 → 4', '2^(3)4‸'],
+    ['1 / 2 → ²', '(1/(2))²‸'],
+    ['∫(▢,x) x → + 1', '∫(x,x)+1‸'],
+  ])('returns to the main line on → in %s', expectTypedText);
+
+  it('starts an empty fraction after an equals sign', () => expectTypedText('x = (▢)/(▢) 1', 'x=(1‸)/()'));
+
+  it('takes the number before nCr as its first argument', () => expectTypedText('5 nCr(▢,▢) 2', 'nCr(5,2‸)'));
+
+  it('separates the rows of a matrix', () => expectTypedText('[ [ 1 ] [ 2', '[[1],[2‸'));
+
   it('starts a power of ten without × when no value is before it', () => expectTypedText('*10^(▢) 3', '10^(3‸)'));
 
   it('closes an open bracket on → at the end', () => expectTypedText('( 1 + 2 → * 3', '(1+2)*3‸'));
@@ -108,6 +127,7 @@ it.each([
   ['‸', '-3', '(-3)‸'],
   ['2^‸', '1/2', '2^(1/2)‸'],
   ['2‸', '14', '2*14‸'],
+  ['2x=‸', '14', '2x=14‸'],
   ['‸5', '14', '14‸*5'],
 ])('inserts a value as one operand: %s with %s', (markedText, text, expected) => {
   expect(formatEditorState(applyCommand(parseEditorState(markedText), { type: 'insertValue', text }))).toBe(expected);
