@@ -13,8 +13,8 @@ import { compareTerms } from '@/engine/expression/order';
 import { areIdentical, getStructuralKey } from '@/engine/expression/traverse';
 import type { Expression, NumberNode, PowerNode } from '@/engine/expression/types';
 
-import { multiplyEachTerm } from './patterns/terms';
 import { mapSumFactors } from './product-form';
+import { multiplyEachTerm } from './terms';
 
 /** Returns the non-negative greatest common divisor of the rational coefficients of `terms`. */
 export function getRationalContent(terms: readonly Expression[]): Fraction {

@@ -1,11 +1,18 @@
 import { createCall, createProduct, createSum, IMAGINARY_UNIT, ZERO } from '@/engine/expression/create';
-import { containsConstant, getFactors, getTerms, isCallTo, isConstantNamed } from '@/engine/expression/inspect';
+import {
+  containsConstant,
+  equalsNumber,
+  getFactors,
+  getTerms,
+  isCallTo,
+  isConstantNamed,
+} from '@/engine/expression/inspect';
 import { addExpressions, divideExpressions, multiplyExpressions } from '@/engine/expression/normal-form';
 import { countNodes } from '@/engine/expression/traverse';
 import type { Expression } from '@/engine/expression/types';
 
-import { estimateExpansionSize } from './expansion-size';
-import { expandExpression } from './polynomial';
+import { expandExpression } from './polynomial/expand';
+import { estimateExpansionSize } from './polynomial/expansion-size';
 
 const MAX_TERM_COUNT = 200;
 const MAX_OPERAND_NODE_COUNT = 40;
@@ -63,4 +70,9 @@ export function readPolarForm(value: Expression): PolarForm | null {
 /** The form a+bi of a function repeats its non-real `operand`, so without a limit nested calls would grow exponentially. */
 export function isTooLongToSplit(operand: Expression): boolean {
   return countNodes(operand) > MAX_OPERAND_NODE_COUNT && containsConstant(operand, 'i');
+}
+
+export function createPolarProduct(modulus: Expression, angle: Expression): Expression {
+  const unitNumber = createComplexNumber(createCall('cos', angle), createCall('sin', angle));
+  return equalsNumber(modulus, 1) ? unitNumber : createProduct(modulus, unitNumber);
 }

@@ -1,5 +1,5 @@
 /** Chooses the form of a result whose input names none: expanded, one fraction, or the shortest. */
-import { deriveWorking } from '@/engine/arithmetic/working';
+import { deriveStepByStep } from '@/engine/arithmetic/derive';
 import { recoverFromMathError } from '@/engine/derivation/errors';
 import type { Derivation } from '@/engine/derivation/types';
 import { ONE } from '@/engine/expression/create';
@@ -9,20 +9,20 @@ import { countNodes } from '@/engine/expression/traverse';
 import type { Expression } from '@/engine/expression/types';
 
 import { factorEachSum, writeOverIntegerDenominator } from './common-factor';
-import { applyRule, continueDerivation } from './derivation-steps';
 import { evaluateExact } from './exact-value';
 import { deriveExpansion } from './expanded-form';
-import { estimateExpansionSize } from './expansion-size';
 import { hasSymbolicDenominator, isNumericConstant, isRationalFunction, isSumOfMonomials } from './expression-kinds';
 import { measureComplexity, selectSimplestDerivation } from './forms/complexity';
 import { combineLogarithms } from './forms/logarithmic-forms';
 import { simplifyRadicands } from './forms/radical-forms';
 import { combineIfSmall, expandIfSmall, isComparablyShort } from './forms/rational-forms';
 import { deriveSimplestForm } from './forms/simplest-form';
-import { deriveSingleFraction } from './fraction-steps';
-import { isExpanded } from './polynomial';
+import { deriveSingleFraction } from './fractions/steps';
+import { isExpanded } from './polynomial/expand';
+import { estimateExpansionSize } from './polynomial/expansion-size';
 import { listSumFactors } from './product-form';
 import { simplifyExpression } from './simplify';
+import { applyRule, continueDerivation } from './steps/derivation';
 
 /** A bare polynomial is expanded up to this many terms. */
 const MAX_DEFAULT_TERM_COUNT = 12;
@@ -66,10 +66,10 @@ function needsSingleFraction(value: Expression): boolean {
 }
 
 function deriveShortestForm(raw: Expression): Derivation {
-  const working = deriveWorking(raw, evaluateExact);
-  if (needsSingleFraction(working.result)) return continueDerivation(working, deriveSingleFraction);
+  const evaluation = deriveStepByStep(raw, evaluateExact);
+  if (needsSingleFraction(evaluation.result)) return continueDerivation(evaluation, deriveSingleFraction);
   // A simplified radical can be longer than the one it came from, so it is not left to the search.
-  return simplifyRadicands(continueDerivation(working, deriveSimplestForm));
+  return simplifyRadicands(continueDerivation(evaluation, deriveSimplestForm));
 }
 
 export function deriveDefaultForm(raw: Expression): Derivation {

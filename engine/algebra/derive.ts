@@ -8,20 +8,21 @@ import type { Expression } from '@/engine/expression/types';
 import { hasFreeVariables } from '@/engine/expression/variables';
 import type { MessageCode } from '@/engine/wording';
 
+import { createPolarProduct } from './complex-parts';
 import { deriveDefaultForm, deriveSimplifiedForm } from './default-form';
-import { applyRule, continueDerivation, isRearrangement, startDerivation } from './derivation-steps';
 import { evaluateExact } from './exact-value';
 import { deriveExpandedForm } from './expanded-form';
 import { hasSymbolicDenominator, isRationalFunction } from './expression-kinds';
 import { deriveFactorization } from './factoring/factorization';
 import { finishDerivation } from './finish';
 import { arrangeForDisplay } from './forms/display-layout';
-import { deriveSingleFraction } from './fraction-steps';
+import { deriveSingleFraction } from './fractions/steps';
 import { deriveDecomposition } from './partial-fractions/decompose';
-import { isProvenIrreducible } from './polynomial';
+import { isProvenIrreducible } from './polynomial/factor';
 import { listSumFactors } from './product-form';
 import { simplifyExpression } from './simplify';
-import { createPolarProduct } from './values/complex';
+import { applyRule, continueDerivation, startDerivation } from './steps/derivation';
+import { isRearrangement } from './steps/repeated-lines';
 
 function finishInDisplayForm(raw: Expression, derivation: Derivation): Derivation {
   return finishDerivation(

@@ -1,6 +1,6 @@
 import type Fraction from 'fraction.js';
 
-import { deriveWorking } from '@/engine/arithmetic/working';
+import { deriveStepByStep } from '@/engine/arithmetic/derive';
 import { UnsolvedError } from '@/engine/derivation/errors';
 import type { ComputeContext, Derivation } from '@/engine/derivation/types';
 import { DEGREES_PER_RADIAN } from '@/engine/expression/angle-units';
@@ -11,14 +11,15 @@ import { containsNode } from '@/engine/expression/traverse';
 import type { Expression } from '@/engine/expression/types';
 import { hasFreeVariables } from '@/engine/expression/variables';
 
-import { applyRule, continueDerivation, startDerivation } from './derivation-steps';
 import { evaluateExact } from './exact-value';
 import { hasSymbolicDenominator, isNumericConstant, isRationalFunction } from './expression-kinds';
 import { expandAngles } from './forms/angle-expansion';
 import { applyIdentity } from './forms/identity';
 import { expandLogarithms } from './forms/logarithmic-forms';
-import { expandExpression } from './polynomial';
-import { applyMultipleAngle, isRatioCall } from './trigonometric-ratios';
+import { expandExpression } from './polynomial/expand';
+import { applyRule, continueDerivation, startDerivation } from './steps/derivation';
+import { applyMultipleAngle } from './trigonometry/addition-formulas';
+import { isRatioCall } from './trigonometry/ratios';
 
 const MAX_ANGLE_MULTIPLE = 200n;
 
@@ -35,9 +36,9 @@ function isNonPolynomialOperation(node: Expression): boolean {
 /** Multiplies out brackets one at a time. Functions and roots go first, so that sqrt((x+1)^4) keeps its bracket. */
 export function deriveExpansion(raw: Expression): Derivation {
   const prepared = containsNode(raw, isNonPolynomialOperation)
-    ? deriveWorking(raw, evaluateExact)
+    ? deriveStepByStep(raw, evaluateExact)
     : startDerivation(raw);
-  return continueDerivation(prepared, (expression) => deriveWorking(expression, evaluateExpanded));
+  return continueDerivation(prepared, (expression) => deriveStepByStep(expression, evaluateExpanded));
 }
 
 /** In DEG, sin(2*x) arrives as sin(pi*x/90). */
@@ -70,7 +71,7 @@ function expandAllAngles(derivation: Derivation, context: ComputeContext): Deriv
 export function deriveExpandedForm(raw: Expression, context: ComputeContext): Derivation {
   const value = evaluateExact(raw);
   if (isRationalFunction(value) && ![raw, value].some(hasSymbolicDenominator)) return deriveExpansion(raw);
-  const withSingleLogarithms = expandLogarithms(deriveWorking(raw, evaluateExact), (argument) => argument);
+  const withSingleLogarithms = expandLogarithms(deriveStepByStep(raw, evaluateExact), (argument) => argument);
   const withSingleAngles = expandAllAngles(withSingleLogarithms, context);
   if (!hasSymbolicDenominator(withSingleAngles.result)) return continueDerivation(withSingleAngles, deriveExpansion);
   // A denominator that the tangent formula brought in stays under one numerator.

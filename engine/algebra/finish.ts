@@ -22,11 +22,13 @@ import { collectDomainConditions } from '@/engine/verify/domain';
 import { verifyEquivalence } from '@/engine/verify/equivalence';
 import type { RuleId } from '@/engine/wording';
 
-import { nameSimplifySteps, removeRepeatedLines } from './derivation-steps';
 import { evaluateExact } from './exact-value';
 import { hasSymbolicDenominator, isNumericConstant, isRationalFunction } from './expression-kinds';
 import { combineIfSmall } from './forms/rational-forms';
-import { findRationalZeros, isExpanded } from './polynomial';
+import { isExpanded } from './polynomial/expand';
+import { findRationalZeros } from './polynomial/factor';
+import { removeRepeatedLines } from './steps/repeated-lines';
+import { nameSimplifySteps } from './steps/rule-names';
 
 /** Alone, a step with one of these rules only restates the answer. */
 const RESTATING_RULES: readonly RuleId[] = [

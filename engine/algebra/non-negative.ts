@@ -6,7 +6,8 @@ import type { Expression, SumNode } from '@/engine/expression/types';
 import { getFreeVariables, hasFreeVariables } from '@/engine/expression/variables';
 import { computeSign } from '@/engine/numeric/sign';
 
-import { getPolynomialCoefficients, isExpanded } from './polynomial';
+import { getPolynomialCoefficients } from './polynomial/coefficients';
+import { isExpanded } from './polynomial/expand';
 
 function isWithinUnitInterval(factor: Expression): boolean {
   const { base, exponent } = splitPower(factor);

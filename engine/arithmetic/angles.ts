@@ -1,14 +1,9 @@
 /** The lines of the circular functions at angles that a textbook does not tabulate. */
-import { listDistinct } from '@/engine/algebra/patterns/terms';
-import { createRewrite, type Rewrite } from '@/engine/algebra/rewrite';
-import {
-  applyAngleAddition,
-  createSideRatio,
-  isRatioCall,
-  type RatioName,
-} from '@/engine/algebra/trigonometric-ratios';
-import { createPiMultiple, getPiCoefficient } from '@/engine/algebra/values/special-angles';
-import { reflectAngle } from '@/engine/algebra/values/trigonometry';
+import { createRewrite, type Rewrite } from '@/engine/algebra/steps/rewrite';
+import { listDistinct } from '@/engine/algebra/terms';
+import { applyAngleAddition } from '@/engine/algebra/trigonometry/addition-formulas';
+import { createSideRatio, isRatioCall, type RatioName, reflectAngle } from '@/engine/algebra/trigonometry/ratios';
+import { createPiMultiple, getPiCoefficient } from '@/engine/algebra/trigonometry/special-angles';
 import type { Evaluator } from '@/engine/algebra/values/types';
 import { findFirstResult } from '@/engine/derivation/attempt';
 import {

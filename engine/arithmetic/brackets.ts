@@ -1,13 +1,13 @@
 /** The lines of multiplying out brackets and of collecting like terms. */
+import { isNumericConstant } from '@/engine/algebra/expression-kinds';
 import {
   countPartialProducts,
   listPartialProducts,
   MAX_PARTIAL_PRODUCT_COUNT,
   readPowerOfSum,
-} from '@/engine/algebra/distribute';
-import { isNumericConstant } from '@/engine/algebra/expression-kinds';
-import { isExpanded } from '@/engine/algebra/polynomial';
-import { createRewrite, type Rewrite } from '@/engine/algebra/rewrite';
+} from '@/engine/algebra/polynomial/distribute';
+import { isExpanded } from '@/engine/algebra/polynomial/expand';
+import { createRewrite, type Rewrite } from '@/engine/algebra/steps/rewrite';
 import type { Evaluator } from '@/engine/algebra/values/types';
 import { removeItem, replaceItem } from '@/engine/expression/arrays';
 import {

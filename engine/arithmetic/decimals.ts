@@ -1,6 +1,6 @@
-/** Keeps the working in decimals for as long as the user's decimals give terminating ones. */
+/** Keeps the steps in decimals for as long as the user's decimals give terminating ones. */
 import { isDecimal, isDivisor } from '@/engine/algebra/expression-kinds';
-import { createRewrite, type Rewrite } from '@/engine/algebra/rewrite';
+import { createRewrite, type Rewrite } from '@/engine/algebra/steps/rewrite';
 import { findValueRewrite } from '@/engine/algebra/values/known-values';
 import { createDifference, createNumber, createQuotient, createSum, ONE } from '@/engine/expression/create';
 import { getTerms, isCallTo } from '@/engine/expression/inspect';

@@ -1,12 +1,11 @@
 /** Chooses the lines that a teacher writes for one operation. The work continues from the last of them. */
-import { readPolarForm } from '@/engine/algebra/complex-parts';
+import { createPolarProduct, readPolarForm } from '@/engine/algebra/complex-parts';
 import { isDecimal, isDivisor, isNumericConstant, isRadical, isRadicalNumber } from '@/engine/algebra/expression-kinds';
 import { splitIntegerQuotient } from '@/engine/algebra/product-form';
-import { createRewrite, type Rewrite } from '@/engine/algebra/rewrite';
-import { createPolarProduct } from '@/engine/algebra/values/complex';
+import { createRewrite, type Rewrite } from '@/engine/algebra/steps/rewrite';
+import { getPiCoefficient } from '@/engine/algebra/trigonometry/special-angles';
 import { findValueRewrite } from '@/engine/algebra/values/known-values';
 import { rewritePolarProduct } from '@/engine/algebra/values/products';
-import { getPiCoefficient } from '@/engine/algebra/values/special-angles';
 import type { Evaluator } from '@/engine/algebra/values/types';
 import {
   createCall,

@@ -1,6 +1,6 @@
 /** The lines of one operation on rationals. The last line of each list is the one that the work continues from. */
 import { getCommonDenominator } from '@/engine/algebra/common-factor';
-import { createRewrite, type Rewrite } from '@/engine/algebra/rewrite';
+import { createRewrite, type Rewrite } from '@/engine/algebra/steps/rewrite';
 import { createNumber, createPower, createProduct, createQuotient, createSum, ONE } from '@/engine/expression/create';
 import { equalsNumber, hasNegativeCoefficient } from '@/engine/expression/inspect';
 import { addExpressions } from '@/engine/expression/normal-form';

@@ -1,7 +1,7 @@
 /** The laws that a teacher applies to a raw constant before working out its operands. */
 import { isDecimal } from '@/engine/algebra/expression-kinds';
 import { listRawFactors, splitIntegerQuotient } from '@/engine/algebra/product-form';
-import { createRewrite, type Rewrite } from '@/engine/algebra/rewrite';
+import { createRewrite, type Rewrite } from '@/engine/algebra/steps/rewrite';
 import type { Evaluator } from '@/engine/algebra/values/types';
 import { findFirstResult } from '@/engine/derivation/attempt';
 import {

@@ -1,8 +1,8 @@
 /** The lines of a logarithm of a number. */
 import type Fraction from 'fraction.js';
 
-import { createRewrite, type Rewrite } from '@/engine/algebra/rewrite';
-import { createLogarithm, getLogarithmBase, isLogarithm } from '@/engine/algebra/values/logarithm';
+import { createLogarithm, getLogarithmBase, isLogarithm } from '@/engine/algebra/logarithms';
+import { createRewrite, type Rewrite } from '@/engine/algebra/steps/rewrite';
 import type { Evaluator } from '@/engine/algebra/values/types';
 import {
   createCall,

@@ -1,8 +1,8 @@
 /** Chooses the next operation of a raw tree by the order of operations. */
-import { isRearrangement } from '@/engine/algebra/derivation-steps';
 import { isDivisor, isNumericConstant } from '@/engine/algebra/expression-kinds';
 import { gatherOverDenominator } from '@/engine/algebra/forms/display-layout';
-import type { Rewrite } from '@/engine/algebra/rewrite';
+import { isRearrangement } from '@/engine/algebra/steps/repeated-lines';
+import type { Rewrite } from '@/engine/algebra/steps/rewrite';
 import type { Evaluator } from '@/engine/algebra/values/types';
 import { RADIANS_PER_DEGREE } from '@/engine/expression/angle-units';
 import { createProduct } from '@/engine/expression/create';

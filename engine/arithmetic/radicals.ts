@@ -2,8 +2,8 @@
 import type Fraction from 'fraction.js';
 
 import { isRadical, isRadicalNumber, type RadicalNode } from '@/engine/algebra/expression-kinds';
-import { invertExpression } from '@/engine/algebra/patterns/terms';
-import { createRewrite, type Rewrite } from '@/engine/algebra/rewrite';
+import { createRewrite, type Rewrite } from '@/engine/algebra/steps/rewrite';
+import { invertExpression } from '@/engine/algebra/terms';
 import { findConjugate } from '@/engine/algebra/values/conjugate';
 import type { Evaluator } from '@/engine/algebra/values/types';
 import {

@@ -18,7 +18,8 @@ import type { CallNode, Expression, NumberNode } from '@/engine/expression/types
 import { multiplyIntegerRange } from '@/engine/numeric/factorial';
 import type { MathText } from '@/engine/protocol';
 
-import { fitsInStep, readNaturalNumber } from './operands';
+import { readNaturalNumber } from './operands';
+import { fitsInStep } from './step-size';
 
 /** Stays below JavaScriptCore's BigInt limit of about 315,000 digits. */
 const MAX_PRODUCT_DIGIT_COUNT = 3 * MAX_EXACT_DIGIT_COUNT;

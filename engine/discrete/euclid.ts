@@ -1,4 +1,4 @@
-import { continueDerivation, startDerivation } from '@/engine/algebra/derivation-steps';
+import { continueDerivation, startDerivation } from '@/engine/algebra/steps/derivation';
 import { computeIntegerGcd } from '@/engine/cas/integers';
 import { createStep } from '@/engine/derivation/create';
 import { MathError } from '@/engine/derivation/errors';
@@ -14,7 +14,8 @@ import {
 } from '@/engine/expression/create';
 import type { CallNode, Expression } from '@/engine/expression/types';
 
-import { fitsInStep, flattenCollections, readInteger, takeIntegerMagnitude } from './operands';
+import { flattenCollections, readInteger, takeIntegerMagnitude } from './operands';
+import { fitsInStep } from './step-size';
 
 type PairDerivation = (left: bigint, right: bigint) => Derivation<bigint>;
 

@@ -15,8 +15,9 @@ import {
 import { estimateLog10 } from '@/engine/expression/rational';
 import type { CallNode, Expression, NumberNode } from '@/engine/expression/types';
 
-import { createTooLargeError, fitsInStep, GUARANTEED_DIGIT_COUNT, readInteger, takeIntegerMagnitude } from './operands';
+import { createTooLargeError, GUARANTEED_DIGIT_COUNT, readInteger, takeIntegerMagnitude } from './operands';
 import { listPrimalitySteps, MAX_TESTED_INTEGER } from './primes';
+import { fitsInStep } from './step-size';
 
 /** Leaves time, within the live budget, to say that an integer above the guaranteed size is too large. */
 const FACTORING_TIMEOUT_MS = 1500;

@@ -1,19 +1,12 @@
 import { simplifyExpression } from '@/engine/algebra/simplify';
 import { MathError } from '@/engine/derivation/errors';
 import { getInteger, isCallTo, isStructurallyPositive } from '@/engine/expression/inspect';
-import { estimateLog10 } from '@/engine/expression/rational';
 import { getChildren } from '@/engine/expression/traverse';
 import type { Expression, ListNode, SetNode } from '@/engine/expression/types';
 import { computeSign } from '@/engine/numeric/sign';
 
 /** Number theory is guaranteed up to this size, and attempted beyond it. */
 export const GUARANTEED_DIGIT_COUNT = 30;
-const MAX_STEP_DIGIT_COUNT = 60;
-
-/** False when steps would have to show a number that is too long to read. */
-export function fitsInStep(...integers: bigint[]): boolean {
-  return integers.every((integer) => estimateLog10(integer) < MAX_STEP_DIGIT_COUNT);
-}
 
 /** True for sums, products, powers and factorials of integers, such as `9^(9^9)+1`, which is too large to write out. */
 export function isIntegerExpression(node: Expression): boolean {

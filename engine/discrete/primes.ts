@@ -13,7 +13,8 @@ import {
 } from '@/engine/expression/create';
 import type { CallNode } from '@/engine/expression/types';
 
-import { createTooLargeError, fitsInStep, readInteger } from './operands';
+import { createTooLargeError, readInteger } from './operands';
+import { fitsInStep } from './step-size';
 
 /** A primality test of a larger integer takes seconds. */
 export const MAX_TESTED_INTEGER = 10n ** 2000n;

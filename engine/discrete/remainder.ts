@@ -1,6 +1,6 @@
 import { evaluateExact } from '@/engine/algebra/exact-value';
-import { listDistinct } from '@/engine/algebra/patterns/terms';
 import { simplifyExpression } from '@/engine/algebra/simplify';
+import { listDistinct } from '@/engine/algebra/terms';
 import { computeModularPower } from '@/engine/cas/integers';
 import { createStep } from '@/engine/derivation/create';
 import { MathError, UnsolvedError } from '@/engine/derivation/errors';
@@ -25,7 +25,8 @@ import type { CallNode, Expression, PowerNode } from '@/engine/expression/types'
 import { compareValues, computeFloor, isRealValue, isZeroValue } from '@/engine/numeric/sign';
 
 import { listPrimePowers } from './factorization';
-import { fitsInStep, isIntegerExpression, isListOrSet, readNaturalNumber, takeIntegerMagnitude } from './operands';
+import { isIntegerExpression, isListOrSet, readNaturalNumber, takeIntegerMagnitude } from './operands';
+import { fitsInStep } from './step-size';
 
 const MAX_FACTORIAL_LOOP_COUNT = 5_000_000n;
 const MAX_SHOWN_EXPONENT = 2n ** 20n;

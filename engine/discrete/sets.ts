@@ -1,5 +1,5 @@
 /** Finite sets whose elements are compared by value, so that `{1/2, 0.5, sin(pi/6)}` has one element. */
-import { listDistinct } from '@/engine/algebra/patterns/terms';
+import { listDistinct } from '@/engine/algebra/terms';
 import { decideZero } from '@/engine/algebra/zero-test';
 import { UnsolvedError } from '@/engine/derivation/errors';
 import { createSet } from '@/engine/expression/create';

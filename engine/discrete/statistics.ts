@@ -1,4 +1,4 @@
-import { expandExpression } from '@/engine/algebra/polynomial';
+import { expandExpression } from '@/engine/algebra/polynomial/expand';
 import { simplifyExpression } from '@/engine/algebra/simplify';
 import { decideZero } from '@/engine/algebra/zero-test';
 import { createStep } from '@/engine/derivation/create';

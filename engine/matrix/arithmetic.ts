@@ -1,5 +1,5 @@
 /** Sums and products whose operands are scalars, vectors and matrices. */
-import { continueDerivation, startDerivation } from '@/engine/algebra/derivation-steps';
+import { continueDerivation, startDerivation } from '@/engine/algebra/steps/derivation';
 import { createStep } from '@/engine/derivation/create';
 import { MathError } from '@/engine/derivation/errors';
 import type { Derivation, WordingParameters } from '@/engine/derivation/types';

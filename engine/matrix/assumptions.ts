@@ -1,6 +1,6 @@
+import { combineFractions } from '@/engine/algebra/fractions/single-fraction';
 import { isNonNegative } from '@/engine/algebra/non-negative';
-import { factorPolynomial } from '@/engine/algebra/polynomial';
-import { combineFractions } from '@/engine/algebra/rational-function';
+import { factorPolynomial } from '@/engine/algebra/polynomial/factor';
 import type { Note } from '@/engine/derivation/types';
 import { createRational } from '@/engine/expression/create';
 import { isStructurallyPositive, splitPower } from '@/engine/expression/inspect';

@@ -1,6 +1,6 @@
 /** Arithmetic on cells. Results are expanded and cancelled, so that they do not grow from one operation to the next. */
-import { expandExpression } from '@/engine/algebra/polynomial';
-import { combineFractions } from '@/engine/algebra/rational-function';
+import { combineFractions } from '@/engine/algebra/fractions/single-fraction';
+import { expandExpression } from '@/engine/algebra/polynomial/expand';
 import { simplifyExpression } from '@/engine/algebra/simplify';
 import { findConjugate } from '@/engine/algebra/values/conjugate';
 import { decideZero } from '@/engine/algebra/zero-test';

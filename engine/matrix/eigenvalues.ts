@@ -1,9 +1,6 @@
-import {
-  buildPolynomial,
-  factorPolynomial,
-  getPolynomialCoefficients,
-  getPolynomialDegree,
-} from '@/engine/algebra/polynomial';
+import { getPolynomialCoefficients, getPolynomialDegree } from '@/engine/algebra/polynomial/coefficients';
+import { factorPolynomial } from '@/engine/algebra/polynomial/factor';
+import { buildPolynomial } from '@/engine/cas/coefficients';
 import { createStep } from '@/engine/derivation/create';
 import { UnsolvedError } from '@/engine/derivation/errors';
 import type { ComputeContext, Derivation, LinePart } from '@/engine/derivation/types';

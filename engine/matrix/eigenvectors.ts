@@ -1,4 +1,4 @@
-import { combineFractions } from '@/engine/algebra/rational-function';
+import { combineFractions } from '@/engine/algebra/fractions/single-fraction';
 import { findFirstResult } from '@/engine/derivation/attempt';
 import { createStep } from '@/engine/derivation/create';
 import { UnsolvedError } from '@/engine/derivation/errors';

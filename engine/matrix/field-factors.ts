@@ -1,10 +1,7 @@
 /** Factors polynomials whose coefficients hold `i` or square roots, where the library factors only over the rationals. */
-import {
-  dividePolynomials,
-  factorPolynomial,
-  getPolynomialCoefficients,
-  getPolynomialDegree,
-} from '@/engine/algebra/polynomial';
+import { getPolynomialCoefficients, getPolynomialDegree } from '@/engine/algebra/polynomial/coefficients';
+import { dividePolynomials } from '@/engine/algebra/polynomial/divide';
+import { factorPolynomial } from '@/engine/algebra/polynomial/factor';
 import { findConjugate } from '@/engine/algebra/values/conjugate';
 import { equalsNumber } from '@/engine/expression/inspect';
 import type { Expression } from '@/engine/expression/types';

@@ -11,7 +11,7 @@ import { addProducts, createCellProduct, simplifyCell } from './cells';
 import { assertNotRefuted } from './checks';
 import { createMatrixNode, mapCells, type Matrix, transposeMatrix, type Vector } from './matrix';
 
-/** A larger product shows the working of its first row only. */
+/** A larger product has steps for its first row only. */
 const MAX_WORKED_CELL_COUNT = 16;
 /** More multiplications of terms take several seconds. */
 const MAX_TERM_PRODUCT_COUNT = 60_000;

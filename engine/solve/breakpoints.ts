@@ -1,6 +1,6 @@
 /** The points at which an expression can leave its domain, jump or change its formula. */
 import { evaluateExact } from '@/engine/algebra/exact-value';
-import { listDistinct } from '@/engine/algebra/patterns/terms';
+import { listDistinct } from '@/engine/algebra/terms';
 import { UnsolvedError } from '@/engine/derivation/errors';
 import { createDifference, createEquation, ZERO } from '@/engine/expression/create';
 import { getInteger, isCallTo } from '@/engine/expression/inspect';
@@ -11,9 +11,9 @@ import { containsVariable, hasFreeVariables } from '@/engine/expression/variable
 import { compileRealFunction } from '@/engine/numeric/sample';
 import { collectDomainConditions } from '@/engine/verify/domain';
 
+import { listCandidatePoints } from './candidate-points';
 import { createRealContext, requireSolved } from './context';
 import { findCandidates } from './find-candidates';
-import { listCandidatePoints } from './real-zeros';
 import { subtractSides } from './relations';
 import type { Candidates, SolveContext } from './types';
 

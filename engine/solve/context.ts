@@ -1,4 +1,4 @@
-import { isRatioCall } from '@/engine/algebra/trigonometric-ratios';
+import { isRatioCall } from '@/engine/algebra/trigonometry/ratios';
 import { UnsolvedError } from '@/engine/derivation/errors';
 import type { ComputeContext } from '@/engine/derivation/types';
 import { getInteger } from '@/engine/expression/inspect';

@@ -13,7 +13,7 @@ import { chooseDomain, createRealContext } from './context';
 import { arrangeAnswerForDisplay, arrangeStepsForDisplay } from './display';
 import { solveEquation } from './equation';
 import { convertSolutionSet } from './identity';
-import { convertIntervalsToAnswer } from './inequality/intervals';
+import { convertIntervalsToAnswer } from './inequality/convert-intervals';
 import { solveOverRealLine } from './inequality/solve-condition';
 import { listDomainNotes } from './notes';
 import { solveSystem } from './system/solve-system';

@@ -1,7 +1,7 @@
 /** Writes solutions as textbooks do. The results are not in normal form. */
 import { isRadicalNumber } from '@/engine/algebra/expression-kinds';
 import { gatherOverDenominator } from '@/engine/algebra/forms/display-layout';
-import { splitRationalPower } from '@/engine/algebra/patterns/terms';
+import { splitRationalPower } from '@/engine/algebra/terms';
 import type { Answer, DerivationStep } from '@/engine/derivation/types';
 import { createPower, createProduct, createRational, markChanged, NEGATIVE_ONE } from '@/engine/expression/create';
 import {

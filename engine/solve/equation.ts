@@ -1,11 +1,11 @@
-import { listDistinct } from '@/engine/algebra/patterns/terms';
+import { listDistinct } from '@/engine/algebra/terms';
 import { createStep } from '@/engine/derivation/create';
 import { UnsolvedError } from '@/engine/derivation/errors';
 import type { Answer, Derivation, DerivationStep, Solution } from '@/engine/derivation/types';
 import type { Expression, RelationNode } from '@/engine/expression/types';
 import { containsVariable, getFreeVariables, hasFreeVariables } from '@/engine/expression/variables';
 
-import { createSimpleRoot } from './candidates';
+import { createSimpleRoot } from './apply-strategies';
 import {
   checkCandidates,
   convertRootToCandidate,

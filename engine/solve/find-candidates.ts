@@ -7,9 +7,9 @@ import type { RelationNode } from '@/engine/expression/types';
 import { containsVariable } from '@/engine/expression/variables';
 import { collectDomainConditions } from '@/engine/verify/domain';
 
-import { createProblem, findCandidatesByStrategies, solveReduction } from './candidates';
+import { createProblem, findCandidatesByStrategies, solveReduction } from './apply-strategies';
+import { reduceToCases } from './reductions';
 import { searchRealRoots } from './search/search-roots';
-import { reduceToCases } from './steps';
 import { factorEquation } from './strategies/factor';
 import { applyZeroProductRule } from './strategies/zero-product';
 import type { Candidates, EquationProblem, Reduction, SolveContext } from './types';

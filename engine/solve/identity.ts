@@ -1,6 +1,6 @@
 /** Answers for equations that hold on whole intervals. */
 import { evaluateExact } from '@/engine/algebra/exact-value';
-import { listDistinct } from '@/engine/algebra/patterns/terms';
+import { listDistinct } from '@/engine/algebra/terms';
 import { createVerdictAnswer } from '@/engine/derivation/create';
 import type { Answer, Derivation, DerivationStep, Note, RealInterval } from '@/engine/derivation/types';
 import { createLogic, createRelation, createSymbol } from '@/engine/expression/create';
@@ -9,16 +9,17 @@ import type { RelationNode } from '@/engine/expression/types';
 import { containsVariable, getFreeVariables } from '@/engine/expression/variables';
 import { collectDomainConditions } from '@/engine/verify/domain';
 
-import { findCandidatesByStrategies } from './candidates';
+import { findCandidatesByStrategies } from './apply-strategies';
 import { isMeromorphic } from './context';
+import { isIdenticallyZero } from './decisions';
 import { arrangeSolutionValue } from './display';
-import { convertIntervalsToAnswer, isRealLine, isSinglePoint, joinAdjacentIntervals } from './inequality/intervals';
+import { convertIntervalsToAnswer } from './inequality/convert-intervals';
+import { isRealLine, isSinglePoint, joinAdjacentIntervals } from './inequality/intervals';
 import { solveOverRealLine } from './inequality/solve-condition';
 import { listIntegerNotes } from './notes';
 import { sortDistinctRoots } from './ordering';
 import { mapSides, subtractSides } from './relations';
 import type { SolveContext } from './types';
-import { isIdenticallyZero } from './values';
 
 function createAllValuesAnswer(
   steps: readonly DerivationStep[],

@@ -1,8 +1,8 @@
 /** Rearranges a relation of the form `a*f(x)+b = c*f(x)+d` to `f(x) = value`. */
 import { getCommonDenominator } from '@/engine/algebra/common-factor';
-import { readLinear } from '@/engine/algebra/patterns/polynomials';
-import { invertExpression, listDistinct, splitConstantTerm } from '@/engine/algebra/patterns/terms';
-import { expandExpression } from '@/engine/algebra/polynomial';
+import { readLinear } from '@/engine/algebra/polynomial/coefficients';
+import { expandExpression } from '@/engine/algebra/polynomial/expand';
+import { invertExpression, listDistinct, splitConstantTerm } from '@/engine/algebra/terms';
 import { BUILTIN_FUNCTIONS } from '@/engine/builtins/functions';
 import type { Derivation } from '@/engine/derivation/types';
 import { DEGREES_PER_RADIAN } from '@/engine/expression/angle-units';
@@ -21,11 +21,14 @@ import type { Expression, RelationNode } from '@/engine/expression/types';
 import { containsVariable } from '@/engine/expression/variables';
 import { computeSign } from '@/engine/numeric/sign';
 
+import { listAssumptions } from './assumptions';
+import { isIdenticallyZero } from './decisions';
+import { compareReals } from './ordering';
 import { expandDependentTerms, expandSides } from './prepare';
 import { mapSides, multiplySides, REVERSED_OPERATORS, subtractSides, swapSides } from './relations';
+import { simplifyValue } from './simplify-value';
 import { appendRewrite } from './steps';
 import type { SolveContext } from './types';
-import { compareReals, isIdenticallyZero, listAssumptions, simplifyValue } from './values';
 
 interface Isolation extends Derivation<RelationNode> {
   /** The isolated part `f(x)`. */

@@ -1,43 +1,14 @@
-import { factorOutCommonFactor } from '@/engine/algebra/common-factor';
-import { listDistinct, partitionFactors } from '@/engine/algebra/patterns/terms';
 import type { Note } from '@/engine/derivation/types';
-import { createList, createLogic, createRelation, ZERO } from '@/engine/expression/create';
-import {
-  equalsNumber,
-  getTerms,
-  hasNegativeCoefficient,
-  isStructurallyPositive,
-  splitCoefficient,
-} from '@/engine/expression/inspect';
-import { normalizeExpression, subtractExpressions } from '@/engine/expression/normal-form';
+import { createList } from '@/engine/expression/create';
+import { normalizeExpression } from '@/engine/expression/normal-form';
 import { areIdentical } from '@/engine/expression/traverse';
 import type { Expression, RelationNode } from '@/engine/expression/types';
 import { containsVariable, getFreeVariables } from '@/engine/expression/variables';
 
+import { joinAssumptions, listAssumptions } from './assumptions';
 import { listVariablePowers } from './context';
-import { createAssignmentCondition, REVERSED_OPERATORS } from './relations';
+import { createAssignmentCondition } from './relations';
 import type { CandidateSolution, SolveContext } from './types';
-import { listAssumptions } from './values';
-
-/** Writes `y-2 ≠ 0` as `y ≠ 2`, and `T/(2*pi) >= 0` as `T >= 0`. */
-function simplifyAssumption(assumption: RelationNode): RelationNode {
-  if (!equalsNumber(assumption.right, 0)) return assumption;
-  const { coefficient, rest } = splitCoefficient(factorOutCommonFactor(assumption.left));
-  const operator = coefficient.lt(0) ? REVERSED_OPERATORS[assumption.operator] : assumption.operator;
-  const [, left] = partitionFactors(rest, isStructurallyPositive);
-  const positiveTerm = getTerms(left).find((term) => !hasNegativeCoefficient(term));
-  if (getTerms(left).length !== 2 || positiveTerm === undefined) return createRelation(left, operator, ZERO);
-  return createRelation(positiveTerm, operator, subtractExpressions(positiveTerm, left));
-}
-
-/** Joins `assumptions`, without those that a strict inequality between the same sides implies. */
-function joinAssumptions(assumptions: readonly RelationNode[]): Expression {
-  const simplified = assumptions.map(simplifyAssumption);
-  const isImplied = (assumption: RelationNode) =>
-    (assumption.operator === '≠' || assumption.operator === '>=') &&
-    simplified.some((other) => areIdentical(other, { ...assumption, operator: '>' }));
-  return createLogic('and', listDistinct(simplified.filter((assumption) => !isImplied(assumption))));
-}
 
 export function listAssumptionNotes(assumptions: readonly RelationNode[]): Note[] {
   return assumptions.length === 0

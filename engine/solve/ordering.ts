@@ -1,15 +1,18 @@
+import { listDistinct } from '@/engine/algebra/terms';
+import { UnsolvedError } from '@/engine/derivation/errors';
+import { createDifference } from '@/engine/expression/create';
 import { memoizeByNode } from '@/engine/expression/memoize';
 import { subtractExpressions } from '@/engine/expression/normal-form';
-import { areIdentical } from '@/engine/expression/traverse';
+import { areIdentical, countNodes } from '@/engine/expression/traverse';
 import type { Expression } from '@/engine/expression/types';
-import { type Ball, getBallSign, subtractBalls, takeAbsoluteValue } from '@/engine/numeric/ball';
+import { type Ball, getBallSign, type Sign, subtractBalls, takeAbsoluteValue } from '@/engine/numeric/ball';
 import { isProvenNonReal } from '@/engine/numeric/complex-ball';
 import { evaluateBall } from '@/engine/numeric/evaluate';
 import { compareValues } from '@/engine/numeric/sign';
 import { countLiteralDigits } from '@/engine/verify/sampling';
 
+import { decideSign, isZeroConstant } from './decisions';
 import type { Root } from './types';
-import { isZeroConstant } from './values';
 
 const SORTING_PRECISION = 60;
 
@@ -53,4 +56,18 @@ export function sortDistinctRoots<Item extends Pick<Root, 'value' | 'multiplicit
       };
   }
   return distinctRoots.sort((left, right) => compareSolutionValues(left.value, right.value));
+}
+
+/** Compares real constants or infinities. Throws `UnsolvedError` for any other operands. */
+export function compareReals(left: Expression, right: Expression): Sign {
+  if (areIdentical(left, right)) return 0;
+  const sign = compareValues(left, right) ?? decideSign(createDifference(left, right));
+  if (sign === null) throw new UnsolvedError('unsolved');
+  return sign;
+}
+
+export function sortDistinctReals(values: readonly Expression[]): Expression[] {
+  return listDistinct(values)
+    .sort((left, right) => compareReals(left, right) || countNodes(left) - countNodes(right))
+    .filter((value, index, sorted) => index === 0 || compareReals(sorted[index - 1], value) !== 0);
 }

@@ -1,14 +1,14 @@
 /** The conditions under which a root of a literal equation is a solution. */
 import { evaluateExact } from '@/engine/algebra/exact-value';
-import { writeAsSingleFraction } from '@/engine/algebra/single-fraction';
+import { writeAsSingleFraction } from '@/engine/algebra/fractions/single-fraction';
 import { recoverFromMathError } from '@/engine/derivation/errors';
 import { replaceVariable } from '@/engine/expression/substitute';
 import { containsVariable, getFreeVariables, hasFreeVariables } from '@/engine/expression/variables';
 
+import { listAssumptions } from './assumptions';
 import type { OriginalProblem } from './check';
 import { solveOverRealLine } from './inequality/solve-condition';
 import type { Root, SolveContext } from './types';
-import { listAssumptions } from './values';
 
 /** Adds that no denominator of the original equation is zero at `root`. */
 export function addDomainAssumptions(root: Root, { conditions, context }: OriginalProblem): Root {

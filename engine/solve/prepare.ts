@@ -1,16 +1,24 @@
 /** Brings a relation as typed to normal form, with the steps that a student would write for that. */
 import { getCommonDenominator, getRationalContent } from '@/engine/algebra/common-factor';
-import { continueDerivation, isRearrangement, startDerivation } from '@/engine/algebra/derivation-steps';
 import { evaluateExact } from '@/engine/algebra/exact-value';
 import { isDecimal } from '@/engine/algebra/expression-kinds';
-import { expandExpression } from '@/engine/algebra/polynomial';
-import { isLogarithm } from '@/engine/algebra/values/logarithm';
+import { isLogarithm } from '@/engine/algebra/logarithms';
+import { expandExpression } from '@/engine/algebra/polynomial/expand';
+import { continueDerivation, startDerivation } from '@/engine/algebra/steps/derivation';
+import { isRearrangement } from '@/engine/algebra/steps/repeated-lines';
 import type { Derivation, WordingParameters } from '@/engine/derivation/types';
-import { createSum } from '@/engine/expression/create';
-import { containsConstant, getTerms, splitCoefficient } from '@/engine/expression/inspect';
+import { createRelation, createSum, NEGATIVE_ONE, ZERO } from '@/engine/expression/create';
+import {
+  containsConstant,
+  equalsNumber,
+  getTerms,
+  hasNegativeCoefficient,
+  splitCoefficient,
+} from '@/engine/expression/inspect';
 import {
   addExpressions,
   multiplyExpressions,
+  negateExpression,
   normalizeExpression,
   normalizeNode,
 } from '@/engine/expression/normal-form';
@@ -20,7 +28,7 @@ import type { Expression, RelationNode } from '@/engine/expression/types';
 import { containsVariable, hasFreeVariables } from '@/engine/expression/variables';
 import type { RuleId } from '@/engine/wording';
 
-import { mapSides } from './relations';
+import { mapSides, subtractSides } from './relations';
 import { appendRewrite } from './steps';
 
 /** Folds what prints the same either way: a typed `1/3`, and the factor `180/pi` of an inverse function in DEG. */
@@ -115,4 +123,14 @@ export function rewriteAndNormalize(
   parameters: WordingParameters = {},
 ): Derivation<RelationNode> {
   return continueDerivation(appendRewrite(startDerivation(relation), ruleId, rewritten, parameters), normalizeSides);
+}
+
+/** Rewrites an equation with zero on the right and a positive leading term on the left. */
+export function moveTermsLeft(relation: RelationNode): Derivation<RelationNode> {
+  const difference = subtractSides(relation);
+  const isNegated = hasNegativeCoefficient(getTerms(difference)[0]);
+  const moved = createRelation(isNegated ? negateExpression(difference) : difference, relation.operator, ZERO);
+  const start = startDerivation(relation);
+  if (!equalsNumber(relation.right, 0)) return appendRewrite(start, 'solveMoveToOneSide', moved);
+  return isNegated ? appendRewrite(start, 'solveMultiply', moved, { value: NEGATIVE_ONE }) : start;
 }

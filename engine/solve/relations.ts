@@ -1,4 +1,4 @@
-import { multiplyEachTerm } from '@/engine/algebra/patterns/terms';
+import { multiplyEachTerm } from '@/engine/algebra/terms';
 import {
   createDifference,
   createEquation,
@@ -12,8 +12,8 @@ import type { Expression, RelationNode, RelationOperator } from '@/engine/expres
 import type { Sign } from '@/engine/numeric/ball';
 import { compareValues } from '@/engine/numeric/sign';
 
+import { checkEquality, decideSign } from './decisions';
 import type { Assignment } from './types';
-import { checkEquality, decideSign } from './values';
 
 export const REVERSED_OPERATORS: Record<RelationOperator, RelationOperator> = {
   '=': '=',

@@ -1,26 +1,14 @@
-import { startDerivation } from '@/engine/algebra/derivation-steps';
-import { listDistinct } from '@/engine/algebra/patterns/terms';
+import { listDistinct } from '@/engine/algebra/terms';
 import { createStep } from '@/engine/derivation/create';
 import type { Derivation, DerivationStep, LinePart, WordingParameters } from '@/engine/derivation/types';
-import {
-  createEquation,
-  createLogic,
-  createRelation,
-  createSum,
-  createSymbol,
-  markChanged,
-  NEGATIVE_ONE,
-  ZERO,
-} from '@/engine/expression/create';
-import { equalsNumber, getTerms, hasNegativeCoefficient } from '@/engine/expression/inspect';
-import { negateExpression } from '@/engine/expression/normal-form';
+import { createLogic, createRelation, createSum, createSymbol, markChanged } from '@/engine/expression/create';
+import { equalsNumber, getTerms } from '@/engine/expression/inspect';
 import { areIdentical } from '@/engine/expression/traverse';
 import type { Expression, RelationNode } from '@/engine/expression/types';
 import type { RuleId } from '@/engine/wording';
 import { SOLVE_WORDS } from '@/engine/wording/solve';
 
-import { createAssignmentLine, subtractSides } from './relations';
-import type { EquationCase, EquationProblem, Reduction } from './types';
+import { createAssignmentLine } from './relations';
 
 /** Highlights the terms of `side` that `previousSide` does not have. */
 function markNewTerms(previousSide: Expression, side: Expression): Expression {
@@ -45,74 +33,6 @@ export function appendRewrite(
     markNewTerms(previous.right, relation.right),
   );
   return { result: relation, steps: [...steps, createStep(ruleId, line, { parameters })] };
-}
-
-export function convertToReduction({ result, steps }: Derivation<RelationNode>): Reduction {
-  return { steps, cases: [{ equation: result }] };
-}
-
-/** Reduces a problem to one equation. Returns null when that is the problem's own equation. */
-export function reduceToEquation(
-  problem: EquationProblem,
-  ruleId: RuleId,
-  equation: RelationNode,
-  parameters: WordingParameters = {},
-): Reduction | null {
-  const derivation = appendRewrite(startDerivation(problem.equation), ruleId, equation, parameters);
-  return derivation.steps.length === 0 ? null : convertToReduction(derivation);
-}
-
-export function reduceToCases(
-  ruleId: RuleId,
-  equations: readonly RelationNode[],
-  parameters: WordingParameters = {},
-): Reduction {
-  return {
-    steps: [createStep(ruleId, createLogic('or', equations), { parameters })],
-    cases: equations.map((equation) => ({ equation })),
-  };
-}
-
-/** Reduces a problem to `target = value` for each of `values`. */
-export function reduceToValues(
-  ruleId: RuleId,
-  target: Expression,
-  values: readonly Expression[],
-  parameters: WordingParameters = {},
-): Reduction {
-  const equations = values.map((value) => createEquation(target, markChanged(value)));
-  return {
-    steps: [createStep(ruleId, createLogic('or', equations), { parameters })],
-    cases: values.map((value) => ({ equation: createEquation(target, value) })),
-  };
-}
-
-/** `ruleId` names the reason why the two sides of `equation` are never equal. */
-export function reduceToContradiction(
-  ruleId: RuleId,
-  equation: RelationNode,
-  parameters: WordingParameters = {},
-): Reduction {
-  return { steps: [createStep(ruleId, { ...equation, operator: '≠' }, { parameters })], cases: [] };
-}
-
-export function prependSteps(steps: readonly DerivationStep[], reduction: Reduction): Reduction {
-  return { ...reduction, steps: [...steps, ...reduction.steps] };
-}
-
-/** Rewrites an equation with zero on the right and a positive leading term on the left. */
-export function moveTermsLeft(relation: RelationNode): Derivation<RelationNode> {
-  const difference = subtractSides(relation);
-  const isNegated = hasNegativeCoefficient(getTerms(difference)[0]);
-  const moved = createRelation(isNegated ? negateExpression(difference) : difference, relation.operator, ZERO);
-  const start = startDerivation(relation);
-  if (!equalsNumber(relation.right, 0)) return appendRewrite(start, 'solveMoveToOneSide', moved);
-  return isNegated ? appendRewrite(start, 'solveMultiply', moved, { value: NEGATIVE_ONE }) : start;
-}
-
-export function joinCaseEquations(cases: readonly EquationCase[]): Expression {
-  const equations = cases.map(({ equation }) => equation);
-  return createLogic('or', equations);
 }
 
 export function listValuesAsLine(variable: string, values: readonly Expression[]): LinePart[] {

@@ -1,5 +1,5 @@
-import { isRearrangement } from '@/engine/algebra/derivation-steps';
 import { evaluateExact } from '@/engine/algebra/exact-value';
+import { isRearrangement } from '@/engine/algebra/steps/repeated-lines';
 import { decideZero } from '@/engine/algebra/zero-test';
 import { createStep } from '@/engine/derivation/create';
 import { MathError, UnsolvedError } from '@/engine/derivation/errors';

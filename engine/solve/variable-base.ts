@@ -16,11 +16,12 @@ import { isRealValue } from '@/engine/numeric/sign';
 
 import { createOriginalProblem, findViolatedCondition } from './check';
 import { listVariablePowers } from './context';
+import { decideSign } from './decisions';
 import { findCandidates } from './find-candidates';
+import { sortDistinctReals } from './ordering';
 import { decideRelation, mapSides } from './relations';
 import { listValuesAsLine } from './steps';
 import type { Candidates, SolveContext } from './types';
-import { decideSign, sortDistinctReals } from './values';
 
 const MAX_POWER_COUNT = 2;
 

@@ -9,10 +9,13 @@ import type { Expression, SumNode } from '@/engine/expression/types';
 import { getFreeVariables } from '@/engine/expression/variables';
 
 import { extractCommonFactor } from '../common-factor';
-import { removeRepeatedLines, startDerivation } from '../derivation-steps';
-import { expandExpression, factorToProduct, findLinearZero, isExpanded } from '../polynomial';
+import { findLinearZero } from '../polynomial/coefficients';
+import { expandExpression, isExpanded } from '../polynomial/expand';
+import { factorToProduct } from '../polynomial/factor';
 import { listSumFactors } from '../product-form';
-import { createRewrite, type Rewrite } from '../rewrite';
+import { startDerivation } from '../steps/derivation';
+import { removeRepeatedLines } from '../steps/repeated-lines';
+import { createRewrite, type Rewrite } from '../steps/rewrite';
 
 import { FACTORING_PATTERNS } from './patterns';
 

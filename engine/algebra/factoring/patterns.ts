@@ -32,8 +32,8 @@ import { areIdentical } from '@/engine/expression/traverse';
 import type { Expression, SumNode } from '@/engine/expression/types';
 
 import { extractCommonFactor } from '../common-factor';
-import { expandExpression, isExpanded } from '../polynomial';
-import { createRewrite, type Rewrite } from '../rewrite';
+import { expandExpression, isExpanded } from '../polynomial/expand';
+import { createRewrite, type Rewrite } from '../steps/rewrite';
 
 const THREE = createNumber(3);
 

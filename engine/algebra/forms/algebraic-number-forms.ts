@@ -5,8 +5,9 @@ import { replaceVariable } from '@/engine/expression/substitute';
 import type { Expression } from '@/engine/expression/types';
 import { getFreeVariables } from '@/engine/expression/variables';
 
-import { applyRule } from '../derivation-steps';
-import { dividePolynomials, findLinearZero, getPolynomialDegree } from '../polynomial';
+import { findLinearZero, getPolynomialDegree } from '../polynomial/coefficients';
+import { dividePolynomials } from '../polynomial/divide';
+import { applyRule } from '../steps/derivation';
 import { evaluateKnownValues } from '../values/known-values';
 import { writeInRectangularForm } from '../values/rectangular-form';
 

@@ -18,16 +18,9 @@ import { divideExpressions, subtractExpressions } from '@/engine/expression/norm
 import { areIdentical, countNodes, listSubexpressions } from '@/engine/expression/traverse';
 import type { Expression } from '@/engine/expression/types';
 
-import {
-  applyAngleAddition,
-  applyDoubleAngle,
-  getRatioFamily,
-  isCircularCall,
-  isRatioCall,
-  type RatioCall,
-  type RatioName,
-} from '../trigonometric-ratios';
-import { createPiMultiple, getPiCoefficient } from '../values/special-angles';
+import { applyAngleAddition, applyDoubleAngle } from '../trigonometry/addition-formulas';
+import { getRatioFamily, isCircularCall, isRatioCall, type RatioCall, type RatioName } from '../trigonometry/ratios';
+import { createPiMultiple, getPiCoefficient } from '../trigonometry/special-angles';
 
 import { applyIdentity } from './identity';
 import { expandIfSmall } from './rational-forms';

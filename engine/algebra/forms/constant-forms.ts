@@ -16,10 +16,10 @@ import { containsNode } from '@/engine/expression/traverse';
 import type { Expression } from '@/engine/expression/types';
 import { isZeroValue } from '@/engine/numeric/sign';
 
-import { applyRule } from '../derivation-steps';
 import { estimateValue, findNearbyRational } from '../estimate';
 import { isNestedRadical, isNumericConstant } from '../expression-kinds';
-import { isRatioCall } from '../trigonometric-ratios';
+import { applyRule } from '../steps/derivation';
+import { isRatioCall } from '../trigonometry/ratios';
 import { evaluateKnownValues } from '../values/known-values';
 
 import { applyIdentity } from './identity';

@@ -8,13 +8,12 @@ import { areIdentical, countNodes, listSubexpressions } from '@/engine/expressio
 import type { Expression, NumberNode, PowerNode } from '@/engine/expression/types';
 
 import { getRationalContent } from '../common-factor';
-import { applyRule } from '../derivation-steps';
+import { createLogarithm, getLogarithmBase, isLogarithm } from '../logarithms';
 import { isNonNegative } from '../non-negative';
 import { listPrimePowers } from '../perfect-power';
-import { isHyperbolicCall } from '../trigonometric-ratios';
+import { applyRule } from '../steps/derivation';
+import { isHyperbolicCall, writeWithExponentials } from '../trigonometry/ratios';
 import { evaluateKnownValues } from '../values/known-values';
-import { createLogarithm, getLogarithmBase, isLogarithm } from '../values/logarithm';
-import { writeWithExponentials } from '../values/trigonometry';
 
 import { applyIdentity } from './identity';
 import { combineIfSmall } from './rational-forms';

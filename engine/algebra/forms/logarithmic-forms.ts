@@ -16,11 +16,11 @@ import { getStructuralKey, listSubexpressions } from '@/engine/expression/traver
 import type { Expression } from '@/engine/expression/types';
 
 import { getRationalContent } from '../common-factor';
+import { createLogarithm, getLogarithmBase, isLogarithm } from '../logarithms';
 import { isNonNegative } from '../non-negative';
 import { listPrimePowers } from '../perfect-power';
 import { writeWithLogarithm } from '../values/inverse-trigonometry';
 import { evaluateKnownValues } from '../values/known-values';
-import { createLogarithm, getLogarithmBase, isLogarithm } from '../values/logarithm';
 
 import { measureComplexity, selectSimplest } from './complexity';
 import { applyIdentity } from './identity';

@@ -25,10 +25,10 @@ import type { Expression, NumberNode } from '@/engine/expression/types';
 
 import { factorOutCommonFactor } from '../common-factor';
 import { isDivisor, isNumericConstant, isRadical, type RadicalNode } from '../expression-kinds';
+import { isLogarithm } from '../logarithms';
 import { mapSumFactors } from '../product-form';
 import { findConjugate } from '../values/conjugate';
 import { evaluateKnownValues } from '../values/known-values';
-import { isLogarithm } from '../values/logarithm';
 
 import { applyIdentity } from './identity';
 import { combineIfSmall, expandIfSmall, factorIfSmall, shortenFraction } from './rational-forms';

@@ -10,12 +10,13 @@ import type { Expression, SumNode } from '@/engine/expression/types';
 import type { RuleId } from '@/engine/wording';
 
 import { factorEachSum } from '../common-factor';
-import { applyRule } from '../derivation-steps';
-import { estimateExpansionSize } from '../expansion-size';
 import { hasSymbolicDenominator, isNumericConstant, isRationalFunction } from '../expression-kinds';
-import { expandExpression, factorToProduct, isExpanded } from '../polynomial';
+import { writeAsSingleFraction } from '../fractions/single-fraction';
+import { expandExpression, isExpanded } from '../polynomial/expand';
+import { estimateExpansionSize } from '../polynomial/expansion-size';
+import { factorToProduct } from '../polynomial/factor';
 import { listSumFactors, mapSumFactors } from '../product-form';
-import { writeAsSingleFraction } from '../single-fraction';
+import { applyRule } from '../steps/derivation';
 import { evaluateKnownValues } from '../values/known-values';
 
 import { measureComplexity, selectSimplest } from './complexity';

@@ -9,8 +9,8 @@ import { areIdentical, countNodes, getChildren, getStructuralKey } from '@/engin
 import type { Expression } from '@/engine/expression/types';
 
 import { splitComplexParts } from '../complex-parts';
-import { applyRule, deriveChildren, startDerivation } from '../derivation-steps';
 import { isNumericConstant, isRationalFunction, isSumOfMonomials } from '../expression-kinds';
+import { applyRule, deriveChildren, startDerivation } from '../steps/derivation';
 
 import { listAlgebraicNumberForms } from './algebraic-number-forms';
 import { measureComplexity, selectSimplestDerivation } from './complexity';

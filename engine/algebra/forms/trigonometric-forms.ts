@@ -10,20 +10,20 @@ import { hasFreeVariables } from '@/engine/expression/variables';
 import type { RuleId } from '@/engine/wording';
 
 import { factorOutCommonFactor } from '../common-factor';
-import { applyRule } from '../derivation-steps';
-import { estimateExpansionSize } from '../expansion-size';
 import { hasSymbolicDenominator } from '../expression-kinds';
-import { isExpanded } from '../polynomial';
+import { isExpanded } from '../polynomial/expand';
+import { estimateExpansionSize } from '../polynomial/expansion-size';
 import { createFraction, listSumFactors, mapSumFactors } from '../product-form';
-import { getRatioFamily, isRatioCall, type RatioCall, writeWithSineAndCosine } from '../trigonometric-ratios';
+import { applyRule } from '../steps/derivation';
+import { applySumToProduct, eliminateSquares, linearizeProducts, readSinusoidPower } from '../trigonometry/polynomials';
+import { contractDoubleAngles, restoreRatios } from '../trigonometry/products';
+import { getRatioFamily, isRatioCall, type RatioCall, writeWithSineAndCosine } from '../trigonometry/ratios';
 import { evaluateKnownValues } from '../values/known-values';
 
 import { createCommonAngleCounter, expandAngles, hasRelatedAngles, reducePhase } from './angle-expansion';
 import { selectSimplest, selectSimplestDerivation } from './complexity';
 import { applyIdentity } from './identity';
 import { absorbMinusSign, combineIfSmall, expandIfSmall, getCombiningRule } from './rational-forms';
-import { applySumToProduct, eliminateSquares, linearizeProducts, readSinusoidPower } from './trigonometric-polynomial';
-import { contractDoubleAngles, restoreRatios } from './trigonometric-products';
 
 const SINUSOID_ROLES = ['cosine', 'sine'] as const;
 const TANGENT_ROLES = ['secant', 'tangent', 'cosecant', 'cotangent'] as const;

@@ -9,8 +9,8 @@ import { substituteVariable } from '@/engine/expression/substitute';
 import type { Expression } from '@/engine/expression/types';
 import { deriveReducedEchelonForm } from '@/engine/matrix/row-reduction';
 
-import { findLinearZero, getPolynomialCoefficients } from '../polynomial';
-import { writeAsSingleFraction } from '../single-fraction';
+import { writeAsSingleFraction } from '../fractions/single-fraction';
+import { findLinearZero, getPolynomialCoefficients } from '../polynomial/coefficients';
 import { evaluateKnownValues } from '../values/known-values';
 
 import type { TemplateTerm } from './template';

@@ -9,14 +9,11 @@ import { splitConstantFactor, splitQuotient } from '@/engine/expression/split';
 import { areIdentical } from '@/engine/expression/traverse';
 import type { Expression } from '@/engine/expression/types';
 
-import {
-  dividePolynomials,
-  expandExpression,
-  factorPolynomial,
-  factorToProduct,
-  getPolynomialDegree,
-} from '../polynomial';
-import { writeAsSingleFraction } from '../single-fraction';
+import { writeAsSingleFraction } from '../fractions/single-fraction';
+import { getPolynomialDegree } from '../polynomial/coefficients';
+import { dividePolynomials } from '../polynomial/divide';
+import { expandExpression } from '../polynomial/expand';
+import { factorPolynomial, factorToProduct } from '../polynomial/factor';
 import { evaluateKnownValues } from '../values/known-values';
 
 import { findTemplateCoefficients } from './coefficients';
@@ -98,4 +95,12 @@ export function deriveDecomposition(expression: Expression, variable: string): D
   steps.push(...properPart.steps);
   if (properPart.result.length > 1) steps.push(createStep('writePartialFractions', createSum(...terms)));
   return { result: addExpressions(...terms), terms, steps };
+}
+
+/**
+ * Returns the polynomial part plus the partial fractions, whose denominators are irreducible over the rationals. Returns
+ * null when `expression` is not a rational function of `variable`.
+ */
+export function decomposePartialFractions(expression: Expression, variable: string): Expression | null {
+  return deriveDecomposition(expression, variable)?.result ?? null;
 }

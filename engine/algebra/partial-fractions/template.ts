@@ -10,7 +10,8 @@ import { raiseToPower } from '@/engine/expression/normal-form';
 import type { Expression, SymbolNode } from '@/engine/expression/types';
 import { findUnusedName } from '@/engine/expression/variables';
 
-import { type Factorization, getPolynomialDegree } from '../polynomial';
+import { getPolynomialDegree } from '../polynomial/coefficients';
+import type { Factorization } from '../polynomial/factor';
 
 const COEFFICIENT_NAMES = [...'ABCDEFGHJKLMNPQRSTUVW'];
 

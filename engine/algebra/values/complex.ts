@@ -23,9 +23,15 @@ import { hasFreeVariables } from '@/engine/expression/variables';
 import { computeSign, isRealValue } from '@/engine/numeric/sign';
 import { collectDomainConditions } from '@/engine/verify/domain';
 
-import { type ComplexParts, createComplexNumber, isTooLongToSplit, splitComplexParts } from '../complex-parts';
-import { restoreRatios } from '../forms/trigonometric-products';
-import { createRewrite, type Rewrite } from '../rewrite';
+import {
+  type ComplexParts,
+  createComplexNumber,
+  createPolarProduct,
+  isTooLongToSplit,
+  splitComplexParts,
+} from '../complex-parts';
+import { createRewrite, type Rewrite } from '../steps/rewrite';
+import { restoreRatios } from '../trigonometry/products';
 
 import type { Evaluator } from './types';
 
@@ -84,11 +90,6 @@ function rewriteComplexSquareRoot(radicand: Expression, { real, imaginary }: Com
     'takeComplexSquareRoot',
     createComplexNumber(realRoot, imaginarySign < 0 ? createNegation(imaginaryRoot) : imaginaryRoot),
   );
-}
-
-export function createPolarProduct(modulus: Expression, angle: Expression): Expression {
-  const unitNumber = createComplexNumber(createCall('cos', angle), createCall('sin', angle));
-  return equalsNumber(modulus, 1) ? unitNumber : createProduct(modulus, unitNumber);
 }
 
 /** Applies z^w = e^(w*ln(z)) to a constant power whose base is negative or non-real, or whose exponent is non-real. */

@@ -26,7 +26,8 @@ import type { Expression, SumNode } from '@/engine/expression/types';
 import { computeSign } from '@/engine/numeric/sign';
 
 import { isNestedRadical } from '../expression-kinds';
-import { expandExpression, findRationalZeros } from '../polynomial';
+import { expandExpression } from '../polynomial/expand';
+import { findRationalZeros } from '../polynomial/factor';
 
 import { findConjugate } from './conjugate';
 import type { Evaluator } from './types';

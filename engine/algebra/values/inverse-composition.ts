@@ -15,19 +15,17 @@ import type { CallNode, Expression } from '@/engine/expression/types';
 import { computeSign } from '@/engine/numeric/sign';
 
 import { isNumericConstant } from '../expression-kinds';
-import { createRewrite, type Rewrite } from '../rewrite';
+import { createRewrite, type Rewrite } from '../steps/rewrite';
+import { applyAngleAddition, applyDoubleAngle } from '../trigonometry/addition-formulas';
 import {
-  applyAngleAddition,
-  applyDoubleAngle,
   CIRCULAR_FAMILY,
   createSideRatio,
   getRatioFamily,
   type RatioCall,
   type RatioName,
   type Triangle,
-} from '../trigonometric-ratios';
-
-import { getPiCoefficient } from './special-angles';
+} from '../trigonometry/ratios';
+import { getPiCoefficient } from '../trigonometry/special-angles';
 
 const MAX_ANGLE_MULTIPLE = 8n;
 const MAX_ANGLE_TERM_COUNT = 4;

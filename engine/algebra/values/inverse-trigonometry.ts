@@ -33,10 +33,10 @@ import { computeFloor, computeSign } from '@/engine/numeric/sign';
 import { splitComplexParts } from '../complex-parts';
 import { estimateValue, findNearbyRational } from '../estimate';
 import { isNumericConstant, isRadicalNumber } from '../expression-kinds';
-import { createRewrite, type Rewrite } from '../rewrite';
-import { COFUNCTIONS, FORWARD_FUNCTIONS, RECIPROCAL_FUNCTIONS } from '../trigonometric-ratios';
+import { createRewrite, type Rewrite } from '../steps/rewrite';
+import { COFUNCTIONS, FORWARD_FUNCTIONS, RECIPROCAL_FUNCTIONS } from '../trigonometry/ratios';
+import { createPiMultiple } from '../trigonometry/special-angles';
 
-import { createPiMultiple } from './special-angles';
 import type { Evaluator } from './types';
 
 const HALF_PI = createPiMultiple(ONE_HALF.value);

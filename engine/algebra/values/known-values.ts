@@ -5,12 +5,13 @@ import { normalizeNode } from '@/engine/expression/normal-form';
 import { areIdentical, countNodes, mapChildren } from '@/engine/expression/traverse';
 import type { Expression } from '@/engine/expression/types';
 
-import type { Rewrite } from '../rewrite';
-import { isRatioCall } from '../trigonometric-ratios';
+import { isLogarithm } from '../logarithms';
+import type { Rewrite } from '../steps/rewrite';
+import { isRatioCall } from '../trigonometry/ratios';
 
 import { rewriteComplexCall } from './complex';
 import { rewriteInverseCircular, rewriteInverseHyperbolic, rewriteInverseReciprocal } from './inverse-trigonometry';
-import { isLogarithm, rewriteLogarithm } from './logarithm';
+import { rewriteLogarithm } from './logarithm';
 import { rewriteAbsoluteValue, rewriteExtremum, rewriteRounding, rewriteSign } from './piecewise';
 import { rewritePower } from './powers';
 import { rewriteProduct } from './products';

@@ -7,7 +7,6 @@ import {
   createProduct,
   createQuotient,
   createSum,
-  E,
   INFINITY,
   UNDEFINED,
   ZERO,
@@ -18,7 +17,6 @@ import {
   getFactors,
   getInfinitySign,
   getTerms,
-  isCallTo,
   isConstantNamed,
   isStructurallyPositive,
   splitPower,
@@ -26,29 +24,16 @@ import {
 import { divideExpressions, multiplyExpressions, raiseToPower } from '@/engine/expression/normal-form';
 import { estimateLog10 } from '@/engine/expression/rational';
 import { areIdentical } from '@/engine/expression/traverse';
-import type { CallNode, Expression, PowerNode } from '@/engine/expression/types';
+import type { Expression, PowerNode } from '@/engine/expression/types';
 import { computeSign } from '@/engine/numeric/sign';
 
 import { createComplexNumber, isTooLongToSplit, splitComplexParts } from '../complex-parts';
 import { isNumericConstant } from '../expression-kinds';
+import { createLogarithm, getLogarithmBase, isLogarithm, type LogarithmCall } from '../logarithms';
 import { readAsPerfectPower } from '../perfect-power';
-import { createRewrite, type Rewrite } from '../rewrite';
+import { createRewrite, type Rewrite } from '../steps/rewrite';
 
 import type { Evaluator } from './types';
-
-export type LogarithmCall = CallNode & { name: 'ln' | 'log' };
-
-export function isLogarithm(expression: Expression): expression is LogarithmCall {
-  return isCallTo(expression, 'ln', 'log');
-}
-
-export function getLogarithmBase(call: LogarithmCall): Expression {
-  return call.name === 'ln' ? E : call.args[1];
-}
-
-export function createLogarithm(argument: Expression, base: Expression): Expression {
-  return isConstantNamed(base, 'e') ? createCall('ln', argument) : createCall('log', argument, base);
-}
 
 function estimateRationalLog10(value: Fraction): number {
   return estimateLog10(value.n) - estimateLog10(value.d);

@@ -35,8 +35,8 @@ import { compareValues, computeFloor, computeSign } from '@/engine/numeric/sign'
 
 import { isTooLongToSplit, readPolarForm, splitComplexParts } from '../complex-parts';
 import { isNonNegative } from '../non-negative';
-import { partitionFactors } from '../patterns/terms';
-import { createRewrite, type Rewrite } from '../rewrite';
+import { createRewrite, type Rewrite } from '../steps/rewrite';
+import { partitionFactors } from '../terms';
 
 function rewriteSymbolicAbsoluteValue(argument: Expression): Rewrite | null {
   if (isNonNegative(argument)) return createRewrite('takeAbsoluteValue', argument);

@@ -36,10 +36,10 @@ import { compareValues, computeSign } from '@/engine/numeric/sign';
 
 import { getRationalContent } from '../common-factor';
 import { readPolarForm, splitComplexParts } from '../complex-parts';
-import { estimateExpansionSize } from '../expansion-size';
 import { isNestedRadical, isNumericConstant, isRadical, isRadicalNumber } from '../expression-kinds';
-import { expandExpression } from '../polynomial';
-import { createRewrite, type Rewrite } from '../rewrite';
+import { expandExpression } from '../polynomial/expand';
+import { estimateExpansionSize } from '../polynomial/expansion-size';
+import { createRewrite, type Rewrite } from '../steps/rewrite';
 
 import { rewriteComplexPower } from './complex';
 import { findRationalizingFactor } from './conjugate';

@@ -6,15 +6,14 @@ import { areIdentical } from '@/engine/expression/traverse';
 import type { Expression, ProductNode } from '@/engine/expression/types';
 import { computeSign } from '@/engine/numeric/sign';
 
-import { type PolarForm, readPolarForm } from '../complex-parts';
-import { readPowerOfSum } from '../distribute';
-import { estimateExpansionSize } from '../expansion-size';
+import { createPolarProduct, type PolarForm, readPolarForm } from '../complex-parts';
 import { isNestedRadical, isNumericConstant, isRadical, isRadicalNumber } from '../expression-kinds';
-import { expandExpression } from '../polynomial';
-import { createRewrite, type Rewrite } from '../rewrite';
+import { readPowerOfSum } from '../polynomial/distribute';
+import { expandExpression } from '../polynomial/expand';
+import { estimateExpansionSize } from '../polynomial/expansion-size';
+import { createRewrite, type Rewrite } from '../steps/rewrite';
+import { getPiCoefficient } from '../trigonometry/special-angles';
 
-import { createPolarProduct } from './complex';
-import { getPiCoefficient } from './special-angles';
 import type { Evaluator } from './types';
 
 const MAX_TERM_COUNT = 400;

@@ -4,11 +4,9 @@ import { negateExpression, raiseToPower } from '@/engine/expression/normal-form'
 import { replaceOutermost } from '@/engine/expression/substitute';
 import type { CallNode, Expression } from '@/engine/expression/types';
 
-import { createComplexNumber, isTooLongToSplit, splitComplexParts } from '../complex-parts';
+import { createComplexNumber, createPolarProduct, isTooLongToSplit, splitComplexParts } from '../complex-parts';
 import { isNumericConstant } from '../expression-kinds';
-import { createRewrite, type Rewrite } from '../rewrite';
-
-import { createPolarProduct } from './complex';
+import { createRewrite, type Rewrite } from '../steps/rewrite';
 
 /** Moves `i` out of an exponent or a denominator that has unknowns. `evaluateExact` does this for constants only. */
 export function writeInRectangularForm(node: Expression): Expression | null {

@@ -5,11 +5,9 @@ import {
   createCall,
   createDifference,
   createNegation,
-  createPower,
   createProduct,
   createQuotient,
   createSum,
-  E,
   IMAGINARY_UNIT,
   INFINITY,
   ONE,
@@ -27,23 +25,18 @@ import {
   isCallTo,
   splitCoefficient,
 } from '@/engine/expression/inspect';
-import {
-  addExpressions,
-  multiplyExpressions,
-  negateExpression,
-  normalizeExpression,
-} from '@/engine/expression/normal-form';
+import { addExpressions, multiplyExpressions, normalizeExpression } from '@/engine/expression/normal-form';
 import { getNumerator } from '@/engine/expression/rational';
 import type { Expression } from '@/engine/expression/types';
 import { hasFreeVariables } from '@/engine/expression/variables';
 
 import { type ComplexParts, isTooLongToSplit, splitComplexParts } from '../complex-parts';
-import { MAX_PARTIAL_PRODUCT_COUNT } from '../distribute';
-import { estimateExpansionSize } from '../expansion-size';
-import { expandExpression } from '../polynomial';
-import { createRewrite, type Rewrite } from '../rewrite';
+import { MAX_PARTIAL_PRODUCT_COUNT } from '../polynomial/distribute';
+import { expandExpression } from '../polynomial/expand';
+import { estimateExpansionSize } from '../polynomial/expansion-size';
+import { createRewrite, type Rewrite } from '../steps/rewrite';
+import { applyAngleAddition } from '../trigonometry/addition-formulas';
 import {
-  applyAngleAddition,
   CIRCULAR_FAMILY,
   type CircularCall,
   COFUNCTIONS,
@@ -55,10 +48,12 @@ import {
   type RatioCall,
   type RatioFamily,
   type RatioName,
-} from '../trigonometric-ratios';
+  reflectAngle,
+  writeWithExponentials,
+} from '../trigonometry/ratios';
+import { createPiMultiple, findSpecialValue, getPiCoefficient } from '../trigonometry/special-angles';
 
 import { rewriteRatioOfInverse } from './inverse-composition';
-import { createPiMultiple, findSpecialValue, getPiCoefficient } from './special-angles';
 
 const NEGATIVE_RATIOS_BY_QUADRANT: readonly (readonly RatioName[])[] = [
   [],
@@ -98,12 +93,6 @@ function rewriteShiftedAngle({ name, args: [angle] }: CircularCall): Rewrite | n
   const remainder = addExpressions(...terms.filter((term) => getPiCoefficient(term) === null));
   const magnitude = createCall(shift.d === 2n ? COFUNCTIONS[name] : name, remainder);
   return createRewrite('useAngleShift', applyQuadrantSign(name, getQuadrant(shift), magnitude));
-}
-
-/** Returns the raw form of `call` with the opposite angle. */
-export function reflectAngle({ name, args: [angle] }: RatioCall): Expression {
-  const reflection = createCall(name, negateExpression(angle));
-  return isOddRatio(name) ? createNegation(reflection) : reflection;
 }
 
 function rewriteNegativeAngle(call: RatioCall): Rewrite | null {
@@ -156,16 +145,6 @@ function rewriteComplexAngle({ name, args: [angle] }: RatioCall): Rewrite | null
     'useImaginaryAngle',
     createSideRatio(name, { opposite, adjacent: createCall(cosine, parts.imaginary), hypotenuse: ONE }),
   );
-}
-
-/** Returns the raw form of the hyperbolic `call` in powers of `e`. */
-export function writeWithExponentials({ name, args: [argument] }: RatioCall): Expression {
-  const [exponential, reciprocal] = [argument, negateExpression(argument)].map((exponent) => createPower(E, exponent));
-  return createSideRatio(name, {
-    opposite: createDifference(exponential, reciprocal),
-    adjacent: createSum(exponential, reciprocal),
-    hypotenuse: TWO,
-  });
 }
 
 function rewriteHyperbolicOfLogarithm(call: RatioCall): Rewrite | null {

@@ -1,7 +1,7 @@
 import { evaluateExact } from '@/engine/algebra/exact-value';
-import { estimateDegree } from '@/engine/algebra/patterns/polynomials';
-import { listDistinct } from '@/engine/algebra/patterns/terms';
-import { findLinearZero } from '@/engine/algebra/polynomial';
+import { findLinearZero } from '@/engine/algebra/polynomial/coefficients';
+import { estimateDegree } from '@/engine/algebra/polynomial/degree-bound';
+import { listDistinct } from '@/engine/algebra/terms';
 import { differentiateExpression } from '@/engine/calculus/derivative/differentiate';
 import { listVanishingFactors } from '@/engine/calculus/integral/conditions';
 import { isSmooth } from '@/engine/calculus/limit/smoothness';

@@ -1,4 +1,4 @@
-import { listDistinct } from '@/engine/algebra/patterns/terms';
+import { listDistinct } from '@/engine/algebra/terms';
 import { createRational, ONE } from '@/engine/expression/create';
 import { getInfinitySign } from '@/engine/expression/inspect';
 import {

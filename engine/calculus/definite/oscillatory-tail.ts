@@ -1,7 +1,7 @@
 import { evaluateExact } from '@/engine/algebra/exact-value';
-import { readLinear } from '@/engine/algebra/patterns/polynomials';
-import { partitionFactors } from '@/engine/algebra/patterns/terms';
-import { CIRCULAR_RATIOS, listAngles } from '@/engine/algebra/patterns/trigonometry';
+import { readLinear } from '@/engine/algebra/polynomial/coefficients';
+import { partitionFactors } from '@/engine/algebra/terms';
+import { CIRCULAR_RATIOS, listAngles } from '@/engine/algebra/trigonometry/sine-cosine';
 import type { Integral } from '@/engine/calculus/integral/types';
 import { findLimit } from '@/engine/calculus/limit/find-limit';
 import { isSmooth } from '@/engine/calculus/limit/smoothness';

@@ -1,6 +1,6 @@
-import { convertToAbsAndFloor } from '@/engine/algebra/patterns/piecewise';
-import { isPolynomialIn } from '@/engine/algebra/patterns/polynomials';
-import { listDistinct } from '@/engine/algebra/patterns/terms';
+import { convertToAbsAndFloor } from '@/engine/algebra/piecewise';
+import { isPolynomialIn } from '@/engine/algebra/polynomial/degree-bound';
+import { listDistinct } from '@/engine/algebra/terms';
 import { differentiateExpression } from '@/engine/calculus/derivative/differentiate';
 import { isSmooth } from '@/engine/calculus/limit/smoothness';
 import { createNumber, ZERO } from '@/engine/expression/create';

@@ -3,13 +3,14 @@
  * and order. Further samples show which of those signs the formula depends on, and these become its stated conditions.
  */
 import { factorOutCommonFactor } from '@/engine/algebra/common-factor';
+import { isExponential } from '@/engine/algebra/compositions';
 import { evaluateExact } from '@/engine/algebra/exact-value';
+import { takeLogarithm } from '@/engine/algebra/logarithms';
 import { isNonNegative } from '@/engine/algebra/non-negative';
-import { isExponential, takeLogarithm } from '@/engine/algebra/patterns/compositions';
-import { estimateDegree } from '@/engine/algebra/patterns/polynomials';
-import { simplifySigns } from '@/engine/algebra/patterns/signs';
-import { listDistinct } from '@/engine/algebra/patterns/terms';
-import { getPolynomialCoefficients } from '@/engine/algebra/polynomial';
+import { getPolynomialCoefficients } from '@/engine/algebra/polynomial/coefficients';
+import { estimateDegree } from '@/engine/algebra/polynomial/degree-bound';
+import { simplifySigns } from '@/engine/algebra/signs';
+import { listDistinct } from '@/engine/algebra/terms';
 import { createAssumptionNotes, createCondition, listVanishingFactors } from '@/engine/calculus/integral/conditions';
 import { appendResult } from '@/engine/calculus/integral/steps';
 import { findFirstResult } from '@/engine/derivation/attempt';

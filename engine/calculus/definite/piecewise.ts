@@ -1,4 +1,4 @@
-import { multiplyEachTerm } from '@/engine/algebra/patterns/terms';
+import { multiplyEachTerm } from '@/engine/algebra/terms';
 import { listVanishingFactors } from '@/engine/calculus/integral/conditions';
 import { isSmooth } from '@/engine/calculus/limit/smoothness';
 import { createNumber, ONE, UNDEFINED } from '@/engine/expression/create';

@@ -1,7 +1,7 @@
 import type Fraction from 'fraction.js';
 
 import { factorOutCommonFactor } from '@/engine/algebra/common-factor';
-import { getExponentOf, splitRationalPower } from '@/engine/algebra/patterns/terms';
+import { getExponentOf, splitRationalPower } from '@/engine/algebra/terms';
 import { createNumber, createSymbol } from '@/engine/expression/create';
 import { divideExpressions, raiseToPower } from '@/engine/expression/normal-form';
 import { splitConstantFactor } from '@/engine/expression/split';

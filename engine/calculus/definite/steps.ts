@@ -1,6 +1,6 @@
 import { evaluateExact } from '@/engine/algebra/exact-value';
 import { selectSimplest } from '@/engine/algebra/forms/complexity';
-import { expandExpression } from '@/engine/algebra/polynomial';
+import { expandExpression } from '@/engine/algebra/polynomial/expand';
 import { simplifyExpression } from '@/engine/algebra/simplify';
 import { prependStep } from '@/engine/calculus/integral/steps';
 import { createStep } from '@/engine/derivation/create';

@@ -1,4 +1,4 @@
-import { expandExpression } from '@/engine/algebra/polynomial';
+import { expandExpression } from '@/engine/algebra/polynomial/expand';
 import { evaluateFiniteValue } from '@/engine/calculus/limit/continuity';
 import { createNumber, createSymbol } from '@/engine/expression/create';
 import {

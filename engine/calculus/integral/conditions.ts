@@ -1,7 +1,7 @@
 import { factorOutCommonFactor } from '@/engine/algebra/common-factor';
 import { isNonNegative } from '@/engine/algebra/non-negative';
-import { readLinear } from '@/engine/algebra/patterns/polynomials';
-import { listDistinct } from '@/engine/algebra/patterns/terms';
+import { readLinear } from '@/engine/algebra/polynomial/coefficients';
+import { listDistinct } from '@/engine/algebra/terms';
 import type { Note } from '@/engine/derivation/types';
 import { createLogic, createRelation, createSymbol, ZERO } from '@/engine/expression/create';
 import { equalsNumber, isCallTo } from '@/engine/expression/inspect';

@@ -1,5 +1,6 @@
-import { isPolynomialIn, reduceFractionModulo } from '@/engine/algebra/patterns/polynomials';
-import { partitionFactors, splitRationalPower } from '@/engine/algebra/patterns/terms';
+import { isPolynomialIn } from '@/engine/algebra/polynomial/degree-bound';
+import { reduceFractionModulo } from '@/engine/algebra/polynomial/divide';
+import { partitionFactors, splitRationalPower } from '@/engine/algebra/terms';
 import { differentiateExpression } from '@/engine/calculus/derivative/differentiate';
 import type { Expression } from '@/engine/expression/types';
 

@@ -1,5 +1,5 @@
 import { evaluateExact } from '@/engine/algebra/exact-value';
-import { findLinearZero } from '@/engine/algebra/polynomial';
+import { findLinearZero } from '@/engine/algebra/polynomial/coefficients';
 import { differentiateExpression } from '@/engine/calculus/derivative/differentiate';
 import {
   createCall,

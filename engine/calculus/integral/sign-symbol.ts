@@ -1,6 +1,6 @@
-import { simplifySigns } from '@/engine/algebra/patterns/signs';
-import { getExponentOf, raiseToInteger, splitRationalPower } from '@/engine/algebra/patterns/terms';
-import { factorToProduct } from '@/engine/algebra/polynomial';
+import { factorToProduct } from '@/engine/algebra/polynomial/factor';
+import { simplifySigns } from '@/engine/algebra/signs';
+import { getExponentOf, raiseToInteger, splitRationalPower } from '@/engine/algebra/terms';
 import { createStep } from '@/engine/derivation/create';
 import type { Derivation, DerivationStep } from '@/engine/derivation/types';
 import { createCall, createEquation, markChanged } from '@/engine/expression/create';

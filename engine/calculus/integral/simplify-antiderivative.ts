@@ -1,10 +1,12 @@
 import { extractCommonFactor, factorOutCommonFactor } from '@/engine/algebra/common-factor';
+import { isExponential } from '@/engine/algebra/compositions';
 import { evaluateExact } from '@/engine/algebra/exact-value';
 import { isSumOfMonomials } from '@/engine/algebra/expression-kinds';
 import { selectSimplest } from '@/engine/algebra/forms/complexity';
-import { restoreRatios } from '@/engine/algebra/forms/trigonometric-products';
-import { isExponential } from '@/engine/algebra/patterns/compositions';
-import { isPolynomialIn, isRationalIn } from '@/engine/algebra/patterns/polynomials';
+import { writeAsSingleFraction } from '@/engine/algebra/fractions/single-fraction';
+import { isPolynomialIn, isRationalIn } from '@/engine/algebra/polynomial/degree-bound';
+import { expandExpression } from '@/engine/algebra/polynomial/expand';
+import { simplifyExpression } from '@/engine/algebra/simplify';
 import {
   getExponentOf,
   invertExpression,
@@ -13,11 +15,9 @@ import {
   raiseToInteger,
   splitConstantTerm,
   splitRationalPower,
-} from '@/engine/algebra/patterns/terms';
-import { convertToSineCosine } from '@/engine/algebra/patterns/trigonometry';
-import { expandExpression } from '@/engine/algebra/polynomial';
-import { simplifyExpression } from '@/engine/algebra/simplify';
-import { writeAsSingleFraction } from '@/engine/algebra/single-fraction';
+} from '@/engine/algebra/terms';
+import { restoreRatios } from '@/engine/algebra/trigonometry/products';
+import { convertToSineCosine } from '@/engine/algebra/trigonometry/sine-cosine';
 import { createCall, createNumber, createSum } from '@/engine/expression/create';
 import { containsKind, equalsNumber, getFactors, getTerms, isCallTo, splitPower } from '@/engine/expression/inspect';
 import {

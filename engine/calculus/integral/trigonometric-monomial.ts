@@ -1,6 +1,6 @@
-import { restoreRatios } from '@/engine/algebra/forms/trigonometric-products';
-import { raiseToInteger, splitRationalPower } from '@/engine/algebra/patterns/terms';
-import { createSineCosine, type FunctionFamily, readRatio } from '@/engine/algebra/patterns/trigonometry';
+import { raiseToInteger, splitRationalPower } from '@/engine/algebra/terms';
+import { restoreRatios } from '@/engine/algebra/trigonometry/products';
+import { createSineCosine, type FunctionFamily, readRatio } from '@/engine/algebra/trigonometry/sine-cosine';
 import { getFactors } from '@/engine/expression/inspect';
 import { multiplyExpressions } from '@/engine/expression/normal-form';
 import { areIdentical } from '@/engine/expression/traverse';

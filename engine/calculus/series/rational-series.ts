@@ -1,7 +1,7 @@
 import type Fraction from 'fraction.js';
 
 import { evaluateExact } from '@/engine/algebra/exact-value';
-import { getPolynomialCoefficients } from '@/engine/algebra/polynomial';
+import { getPolynomialCoefficients } from '@/engine/algebra/polynomial/coefficients';
 import { simplifyExpression } from '@/engine/algebra/simplify';
 import { collectByDependentPart } from '@/engine/calculus/like-terms';
 import { evaluateWithCas } from '@/engine/cas/evaluate';

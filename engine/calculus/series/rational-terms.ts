@@ -1,5 +1,7 @@
-import { factorPolynomial, getPolynomialCoefficients } from '@/engine/algebra/polynomial';
-import { combineFractions, decomposePartialFractions } from '@/engine/algebra/rational-function';
+import { combineFractions } from '@/engine/algebra/fractions/single-fraction';
+import { decomposePartialFractions } from '@/engine/algebra/partial-fractions/decompose';
+import { getPolynomialCoefficients } from '@/engine/algebra/polynomial/coefficients';
+import { factorPolynomial } from '@/engine/algebra/polynomial/factor';
 import { equalsNumber } from '@/engine/expression/inspect';
 import { divideExpressions } from '@/engine/expression/normal-form';
 import type { Expression } from '@/engine/expression/types';

@@ -1,7 +1,7 @@
 import { findCommonUnit } from '@/engine/algebra/common-factor';
 import { evaluateExact } from '@/engine/algebra/exact-value';
-import { splitConstantTerm } from '@/engine/algebra/patterns/terms';
-import { expandExpression } from '@/engine/algebra/polynomial';
+import { expandExpression } from '@/engine/algebra/polynomial/expand';
+import { splitConstantTerm } from '@/engine/algebra/terms';
 import { createStep } from '@/engine/derivation/create';
 import { UnsolvedError } from '@/engine/derivation/errors';
 import type { Derivation, DerivationStep, Note } from '@/engine/derivation/types';
@@ -16,8 +16,9 @@ import { findIsolatedBreakpoints } from '../breakpoints';
 import { createOriginalProblem, isSolutionOf } from '../check';
 import { isMeromorphic } from '../context';
 import { arrangeSolutionValue } from '../display';
+import { findRationalRatio } from '../rational-ratio';
 import { applyToRelation, decideRelation } from '../relations';
-import { findRationalRatio, listCircularCalls } from '../trigonometry/angles';
+import { listCircularCalls } from '../trigonometry/angles';
 import type { SolveContext } from '../types';
 
 import { buildFamilyValue, type Family, getMember, listIntegers, readFamily } from './family';

@@ -1,6 +1,6 @@
 import { estimateValue } from '@/engine/algebra/estimate';
 import { evaluateExact } from '@/engine/algebra/exact-value';
-import { readLinear } from '@/engine/algebra/patterns/polynomials';
+import { readLinear } from '@/engine/algebra/polynomial/coefficients';
 import { UnsolvedError } from '@/engine/derivation/errors';
 import {
   createCall,

@@ -13,7 +13,7 @@ import type { Expression } from '@/engine/expression/types';
 import { hasFreeVariables } from '@/engine/expression/variables';
 import { convertToNumericOnly } from '@/engine/numeric/approximate';
 
-import { findRationalRatio } from '../trigonometry/angles';
+import { findRationalRatio } from '../rational-ratio';
 
 import { type Family, listIntegers } from './family';
 

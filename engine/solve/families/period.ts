@@ -1,8 +1,8 @@
 import { findCommonUnit } from '@/engine/algebra/common-factor';
 import { evaluateExact } from '@/engine/algebra/exact-value';
-import { readLinear } from '@/engine/algebra/patterns/polynomials';
-import { invertExpression } from '@/engine/algebra/patterns/terms';
-import { isCircularCall } from '@/engine/algebra/trigonometric-ratios';
+import { readLinear } from '@/engine/algebra/polynomial/coefficients';
+import { invertExpression } from '@/engine/algebra/terms';
+import { isCircularCall } from '@/engine/algebra/trigonometry/ratios';
 import { createCall, createQuotient, ONE, ONE_HALF } from '@/engine/expression/create';
 import { isCallTo } from '@/engine/expression/inspect';
 import { divideExpressions } from '@/engine/expression/normal-form';

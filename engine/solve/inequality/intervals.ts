@@ -1,27 +1,17 @@
 import type Fraction from 'fraction.js';
 
 import { UnsolvedError } from '@/engine/derivation/errors';
-import type { Answer, LinePart, RealInterval } from '@/engine/derivation/types';
-import {
-  createEquation,
-  createLogic,
-  createNumber,
-  createRelation,
-  createSymbol,
-  INFINITY,
-  NEGATIVE_INFINITY,
-  ZERO,
-} from '@/engine/expression/create';
+import type { RealInterval } from '@/engine/derivation/types';
+import { createNumber, INFINITY, NEGATIVE_INFINITY, ZERO } from '@/engine/expression/create';
 import { getInfinitySign } from '@/engine/expression/inspect';
 import { areIdentical } from '@/engine/expression/traverse';
 import type { Expression } from '@/engine/expression/types';
 import { approximateExpression } from '@/engine/numeric/approximate';
 import { countLiteralDigits } from '@/engine/verify/sampling';
-import { SOLVE_WORDS } from '@/engine/wording/solve';
 
 import { requireSolved } from '../context';
+import { compareReals, sortDistinctReals } from '../ordering';
 import type { Bounds } from '../types';
-import { compareReals, sortDistinctReals } from '../values';
 
 export const REAL_LINE: Bounds = { lowerBound: NEGATIVE_INFINITY, upperBound: INFINITY };
 
@@ -105,31 +95,6 @@ export function chooseTestPoint(bounds: Bounds): Expression {
   }
 }
 
-export function convertIntervalsToLine(variable: string, intervals: readonly RealInterval[]): LinePart[] {
-  if (intervals.length === 0) return [SOLVE_WORDS.noSolution];
-  if (isRealLine(intervals[0])) return [SOLVE_WORDS.allValues];
-  const conditions = intervals.map((interval) => convertIntervalToCondition(variable, interval));
-  return [createLogic('or', conditions)];
-}
-
 export function isRealLine({ lowerBound, upperBound }: Bounds): boolean {
   return getInfinitySign(lowerBound) !== 0 && getInfinitySign(upperBound) !== 0;
-}
-
-export function convertIntervalsToAnswer(variable: string, intervals: readonly RealInterval[]): Answer {
-  if (intervals.length === 0) return { kind: 'verdict', verdict: 'noSolution' };
-  return isRealLine(intervals[0])
-    ? { kind: 'verdict', verdict: 'allValues' }
-    : { kind: 'intervals', variable, intervals };
-}
-
-export function convertIntervalToCondition(variable: string, interval: RealInterval): Expression {
-  const { lowerBound, upperBound, includesLowerBound, includesUpperBound } = interval;
-  const symbol = createSymbol(variable);
-  if (isSinglePoint(interval)) return createEquation(symbol, lowerBound);
-  if (getInfinitySign(upperBound) !== 0) return createRelation(symbol, includesLowerBound ? '>=' : '>', lowerBound);
-  const upperCondition = createRelation(symbol, includesUpperBound ? '<=' : '<', upperBound);
-  return getInfinitySign(lowerBound) === 0
-    ? createRelation(lowerBound, includesLowerBound ? '<=' : '<', upperCondition)
-    : upperCondition;
 }

@@ -1,4 +1,4 @@
-import { readLinear } from '@/engine/algebra/patterns/polynomials';
+import { readLinear } from '@/engine/algebra/polynomial/coefficients';
 import type { Derivation, RealInterval } from '@/engine/derivation/types';
 import { INFINITY, NEGATIVE_INFINITY } from '@/engine/expression/create';
 import type { RelationNode } from '@/engine/expression/types';

@@ -9,7 +9,8 @@ import { buildFamilyValue } from '../families/family';
 import { findPeriod } from '../families/period';
 import type { SolveContext } from '../types';
 
-import { containsPoint, convertIntervalsToLine, convertIntervalToCondition, REAL_LINE } from './intervals';
+import { convertIntervalsToLine, convertIntervalToCondition } from './convert-intervals';
+import { containsPoint, REAL_LINE } from './intervals';
 import { solveBySignChart } from './sign-chart';
 
 /** Joins the interval that ends the period with the one that starts it. */

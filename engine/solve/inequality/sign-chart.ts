@@ -1,8 +1,8 @@
 /** Between its zeros and its breakpoints a function keeps its sign, so one test point decides each interval. */
-import { continueDerivation, startDerivation } from '@/engine/algebra/derivation-steps';
 import { isRationalFunction } from '@/engine/algebra/expression-kinds';
-import { factorToProduct } from '@/engine/algebra/polynomial';
-import { writeAsSingleFraction } from '@/engine/algebra/single-fraction';
+import { writeAsSingleFraction } from '@/engine/algebra/fractions/single-fraction';
+import { factorToProduct } from '@/engine/algebra/polynomial/factor';
+import { continueDerivation, startDerivation } from '@/engine/algebra/steps/derivation';
 import { ELEMENTARY_FUNCTIONS, isNameIn, TRIGONOMETRY_FUNCTIONS } from '@/engine/builtins/functions';
 import { createStep } from '@/engine/derivation/create';
 import { UnsolvedError } from '@/engine/derivation/errors';
@@ -18,11 +18,12 @@ import { computeSign } from '@/engine/numeric/sign';
 import { SOLVE_WORDS } from '@/engine/wording/solve';
 
 import { findBreakpoints } from '../breakpoints';
+import { listCandidatePoints } from '../candidate-points';
 import { createOriginalProblem, findViolatedCondition, isSolutionOf, type OriginalProblem } from '../check';
 import { requireSolved } from '../context';
 import { findCandidates } from '../find-candidates';
+import { compareReals } from '../ordering';
 import { normalizeSides } from '../prepare';
-import { listCandidatePoints } from '../real-zeros';
 import {
   applyToRelation,
   createAssignmentLine,
@@ -34,12 +35,10 @@ import { appendRewrite, listValuesAsLine } from '../steps';
 import { factorLeftSide } from '../strategies/factor';
 import { hasVariableInDenominator } from '../strategies/rational';
 import type { SolveContext } from '../types';
-import { compareReals } from '../values';
 
+import { convertIntervalsToLine, convertIntervalToCondition } from './convert-intervals';
 import {
   chooseTestPoint,
-  convertIntervalsToLine,
-  convertIntervalToCondition,
   isRealLine,
   isSinglePoint,
   joinAdjacentIntervals,

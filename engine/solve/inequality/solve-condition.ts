@@ -7,14 +7,8 @@ import { groupSteps } from '../steps';
 import { listCircularCalls } from '../trigonometry/angles';
 import type { SolveContext } from '../types';
 
-import {
-  chooseTestPoint,
-  containsPoint,
-  convertIntervalsToLine,
-  joinAdjacentIntervals,
-  partitionAtPoints,
-  REAL_LINE,
-} from './intervals';
+import { convertIntervalsToLine } from './convert-intervals';
+import { chooseTestPoint, containsPoint, joinAdjacentIntervals, partitionAtPoints, REAL_LINE } from './intervals';
 import { solveLinearInequality } from './linear';
 import { solvePeriodicRelation } from './periodic';
 import { solveBySignChart } from './sign-chart';

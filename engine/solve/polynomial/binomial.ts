@@ -1,10 +1,11 @@
 import { factorOutCommonFactor } from '@/engine/algebra/common-factor';
+import { createPolarProduct } from '@/engine/algebra/complex-parts';
 import { evaluateExact } from '@/engine/algebra/exact-value';
 import { isNumericConstant, isRadicalNumber } from '@/engine/algebra/expression-kinds';
-import { splitPerfectPowers } from '@/engine/algebra/patterns/radicals';
-import { multiplyEachTerm, raiseToInteger } from '@/engine/algebra/patterns/terms';
-import { expandExpression, factorToProduct } from '@/engine/algebra/polynomial';
-import { createPolarProduct } from '@/engine/algebra/values/complex';
+import { expandExpression } from '@/engine/algebra/polynomial/expand';
+import { factorToProduct } from '@/engine/algebra/polynomial/factor';
+import { splitPerfectPowers } from '@/engine/algebra/radicals';
+import { multiplyEachTerm, raiseToInteger } from '@/engine/algebra/terms';
 import { createCall, createNumber, createRational, ONE, ZERO } from '@/engine/expression/create';
 import { containsKind, splitCoefficient } from '@/engine/expression/inspect';
 import {
@@ -17,8 +18,8 @@ import {
 import { splitQuotient } from '@/engine/expression/split';
 import type { Expression } from '@/engine/expression/types';
 
+import { simplifyValue } from '../simplify-value';
 import { FULL_TURN } from '../trigonometry/angles';
-import { simplifyValue } from '../values';
 
 /** Returns one value whose `degree`-th power is `value`. Its sign is arbitrary, so `a^2` has the root `a`. */
 export function takeAnyRoot(value: Expression, degree: number): Expression {

@@ -1,7 +1,7 @@
 /** Solves the depressed cubic `t^3 + p*t + q`, where `p` is `linear` and `q` is `constant`. */
 import { evaluateExact } from '@/engine/algebra/exact-value';
-import { multiplyEachTerm } from '@/engine/algebra/patterns/terms';
-import { expandExpression } from '@/engine/algebra/polynomial';
+import { expandExpression } from '@/engine/algebra/polynomial/expand';
+import { multiplyEachTerm } from '@/engine/algebra/terms';
 import {
   createCall,
   createNumber,
@@ -28,10 +28,11 @@ import type { Expression } from '@/engine/expression/types';
 import { isRealValue } from '@/engine/numeric/sign';
 import type { RuleId } from '@/engine/wording';
 
-import { prependSteps, reduceToValues } from '../steps';
+import { listAssumptions } from '../assumptions';
+import { decideSign } from '../decisions';
+import { prependSteps, reduceToValues } from '../reductions';
 import { FULL_TURN } from '../trigonometry/angles';
 import type { Reduction, SolveContext } from '../types';
-import { decideSign, listAssumptions } from '../values';
 
 import { listComplexRoots } from './binomial';
 import { depressPolynomial } from './depress';

@@ -1,4 +1,4 @@
-import { getPolynomialCoefficients } from '@/engine/algebra/polynomial';
+import { getPolynomialCoefficients } from '@/engine/algebra/polynomial/coefficients';
 import { buildPolynomial } from '@/engine/cas/coefficients';
 import { createStep } from '@/engine/derivation/create';
 import { UnsolvedError } from '@/engine/derivation/errors';
@@ -11,7 +11,7 @@ import type { Expression } from '@/engine/expression/types';
 import { findUnusedName } from '@/engine/expression/variables';
 
 import { createAssignmentLine } from '../relations';
-import { simplifyValue } from '../values';
+import { simplifyValue } from '../simplify-value';
 
 interface DepressedPolynomial {
   /** The coefficients of the monic polynomial in `name`, ascending. The second highest is zero. */

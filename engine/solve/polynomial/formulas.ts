@@ -1,23 +1,19 @@
 import { getCommonDenominator } from '@/engine/algebra/common-factor';
-import { getPolynomialCoefficients } from '@/engine/algebra/polynomial';
+import { getPolynomialCoefficients } from '@/engine/algebra/polynomial/coefficients';
 import { buildPolynomial } from '@/engine/cas/coefficients';
 import { createEquation, createList, createSymbol, ZERO } from '@/engine/expression/create';
 import { containsConstant, containsKind, getTerms } from '@/engine/expression/inspect';
 import type { Expression } from '@/engine/expression/types';
 
+import { listAssumptions } from '../assumptions';
+import { isIdenticallyZero } from '../decisions';
 import { compareSolutionValues } from '../ordering';
+import { moveTermsLeft } from '../prepare';
+import { prependSteps, reduceToContradiction, reduceToEquation, reduceToValues } from '../reductions';
 import { multiplySides } from '../relations';
 import { recognizeRoot } from '../search/resolve-region';
-import {
-  appendRewrite,
-  moveTermsLeft,
-  prependSteps,
-  reduceToContradiction,
-  reduceToEquation,
-  reduceToValues,
-} from '../steps';
+import { appendRewrite } from '../steps';
 import type { EquationProblem, Reduction, SolveContext } from '../types';
-import { isIdenticallyZero, listAssumptions } from '../values';
 
 import { applyCubicFormula } from './cubic';
 import { approximatePolynomialRoots } from './numeric-roots';

@@ -26,7 +26,7 @@ import { evaluateBall } from '@/engine/numeric/evaluate';
 import { EvaluationFailure } from '@/engine/numeric/failure';
 import { convertMagnitudeToDecimal } from '@/engine/numeric/magnitude';
 
-import { isZeroConstant } from '../values';
+import { isZeroConstant } from '../decisions';
 
 const MAX_DEGREE = 64;
 const MAX_ITERATION_COUNT = 120;

@@ -1,9 +1,9 @@
 import { getRationalContent } from '@/engine/algebra/common-factor';
-import { isRearrangement } from '@/engine/algebra/derivation-steps';
 import { evaluateExact } from '@/engine/algebra/exact-value';
 import { isNumericConstant, isRadicalNumber } from '@/engine/algebra/expression-kinds';
-import { computeDiscriminant } from '@/engine/algebra/patterns/polynomials';
-import { invertExpression, multiplyEachTerm } from '@/engine/algebra/patterns/terms';
+import { computeDiscriminant } from '@/engine/algebra/polynomial/coefficients';
+import { isRearrangement } from '@/engine/algebra/steps/repeated-lines';
+import { invertExpression, multiplyEachTerm } from '@/engine/algebra/terms';
 import { createStep } from '@/engine/derivation/create';
 import type { DerivationStep } from '@/engine/derivation/types';
 import { joinWithCommas } from '@/engine/derivation/worked-line';
@@ -32,10 +32,12 @@ import { formatMathText } from '@/engine/format/latex';
 import { formatText } from '@/engine/format/text';
 import type { MathText } from '@/engine/protocol';
 
+import { listAssumptions } from '../assumptions';
+import { decideSign, isZeroConstant } from '../decisions';
+import { reduceToValues } from '../reductions';
 import { createAssignmentLine } from '../relations';
-import { reduceToValues } from '../steps';
+import { simplifyValue } from '../simplify-value';
 import type { Reduction, SolveContext } from '../types';
-import { decideSign, isZeroConstant, listAssumptions, simplifyValue } from '../values';
 
 import { takeAnyRoot } from './binomial';
 

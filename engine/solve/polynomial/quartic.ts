@@ -1,6 +1,7 @@
 /** Ferrari's method for the depressed quartic `t^4 + p*t^2 + q*t + r`. */
 import { isNumericConstant } from '@/engine/algebra/expression-kinds';
-import { factorPolynomial, getPolynomialCoefficients } from '@/engine/algebra/polynomial';
+import { getPolynomialCoefficients } from '@/engine/algebra/polynomial/coefficients';
+import { factorPolynomial } from '@/engine/algebra/polynomial/factor';
 import { buildPolynomial } from '@/engine/cas/coefficients';
 import { findFirstResult } from '@/engine/derivation/attempt';
 import { createStep } from '@/engine/derivation/create';
@@ -29,10 +30,10 @@ import type { Expression } from '@/engine/expression/types';
 import { findUnusedName } from '@/engine/expression/variables';
 import { computeSign } from '@/engine/numeric/sign';
 
+import { decideSign } from '../decisions';
+import { prependSteps, reduceToValues } from '../reductions';
 import { createAssignmentLine } from '../relations';
-import { prependSteps, reduceToValues } from '../steps';
 import type { Reduction, SolveContext } from '../types';
-import { decideSign } from '../values';
 
 import { applyCubicFormula } from './cubic';
 import { depressPolynomial } from './depress';

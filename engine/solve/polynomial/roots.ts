@@ -1,4 +1,4 @@
-import { expandExpression } from '@/engine/algebra/polynomial';
+import { expandExpression } from '@/engine/algebra/polynomial/expand';
 import { buildPolynomial } from '@/engine/cas/coefficients';
 import type { ComputeContext } from '@/engine/derivation/types';
 import { createEquation, createList, ZERO } from '@/engine/expression/create';
@@ -7,7 +7,7 @@ import type { Expression } from '@/engine/expression/types';
 import { findUnusedName } from '@/engine/expression/variables';
 import { verifyEquivalence } from '@/engine/verify/equivalence';
 
-import { findCandidatesByStrategies } from '../candidates';
+import { findCandidatesByStrategies } from '../apply-strategies';
 import { createRealContext } from '../context';
 import { sortDistinctRoots } from '../ordering';
 import type { Root } from '../types';

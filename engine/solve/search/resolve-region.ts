@@ -22,8 +22,8 @@ import type { Expression } from '@/engine/expression/types';
 import { approximateExpression } from '@/engine/numeric/approximate';
 import { convertFractionToDouble } from '@/engine/numeric/sample';
 
+import { isZeroConstant } from '../decisions';
 import { areEqualValues } from '../ordering';
-import { isZeroConstant } from '../values';
 
 import type { RootRegion } from './isolate-roots';
 import { computeSignAt, differentiateFunction, type RealFunction, refineRoot } from './refine-root';

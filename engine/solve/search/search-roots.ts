@@ -1,6 +1,6 @@
 /** The numeric search for real roots, for equations that no strategy solves. */
 import { estimateValue } from '@/engine/algebra/estimate';
-import { convertToSineCosine } from '@/engine/algebra/patterns/trigonometry';
+import { convertToSineCosine } from '@/engine/algebra/trigonometry/sine-cosine';
 import type { DoubleInterval } from '@/engine/cas/interval';
 import { createStep } from '@/engine/derivation/create';
 import type { DerivationStep } from '@/engine/derivation/types';
@@ -13,16 +13,16 @@ import type { Expression } from '@/engine/expression/types';
 import { containsVariable } from '@/engine/expression/variables';
 import { compileRealFunction } from '@/engine/numeric/sample';
 
-import { createSimpleRoot } from '../candidates';
+import { createSimpleRoot } from '../apply-strategies';
 import { buildFamilyValue } from '../families/family';
 import { mergeFamilies } from '../families/merge';
 import { findPeriod } from '../families/period';
 import { REAL_LINE } from '../inequality/intervals';
+import { sortDistinctReals } from '../ordering';
 import { listValuesAsLine } from '../steps';
 import { divideByTerm } from '../strategies/exponential';
 import { hasVariableInDenominator, multiplyByCommonDenominator } from '../strategies/rational';
 import type { Bounds, Candidates, EquationProblem } from '../types';
-import { sortDistinctReals } from '../values';
 
 import { isolateRoots, joinUndecidedRegions, type RootRegion } from './isolate-roots';
 import type { RealFunction } from './refine-root';

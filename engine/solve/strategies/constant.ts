@@ -1,5 +1,5 @@
-import { startDerivation } from '@/engine/algebra/derivation-steps';
-import { splitConstantTerm } from '@/engine/algebra/patterns/terms';
+import { startDerivation } from '@/engine/algebra/steps/derivation';
+import { splitConstantTerm } from '@/engine/algebra/terms';
 import { createStep } from '@/engine/derivation/create';
 import { createEquation, ZERO } from '@/engine/expression/create';
 import { getTerms } from '@/engine/expression/inspect';
@@ -9,11 +9,13 @@ import { areIdentical } from '@/engine/expression/traverse';
 import { containsVariable } from '@/engine/expression/variables';
 import { SOLVE_WORDS } from '@/engine/wording/solve';
 
+import { listAssumptions } from '../assumptions';
+import { isIdenticallyZero, isZeroConstant } from '../decisions';
 import { expandSides } from '../prepare';
+import { prependSteps, reduceToContradiction, reduceToEquation } from '../reductions';
 import { mapSides } from '../relations';
-import { appendRewrite, prependSteps, reduceToContradiction, reduceToEquation } from '../steps';
+import { appendRewrite } from '../steps';
 import type { EquationProblem, Reduction } from '../types';
-import { isIdenticallyZero, isZeroConstant, listAssumptions } from '../values';
 
 /** Decides an equation in which the variable cancels. */
 export function decideConstantEquation({ equation, difference, variable }: EquationProblem): Reduction | null {

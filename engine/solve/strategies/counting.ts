@@ -7,8 +7,8 @@ import { rewriteBottomUp } from '@/engine/expression/substitute';
 import { areIdentical } from '@/engine/expression/traverse';
 import type { Expression } from '@/engine/expression/types';
 
+import { reduceToContradiction, reduceToEquation, reduceToValues } from '../reductions';
 import { mapSides } from '../relations';
-import { reduceToContradiction, reduceToEquation, reduceToValues } from '../steps';
 import type { EquationProblem, Reduction } from '../types';
 
 const MAX_FACTOR_COUNT = 12n;

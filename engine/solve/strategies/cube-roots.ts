@@ -4,7 +4,7 @@ import { addExpressions, multiplyExpressions, raiseToPower } from '@/engine/expr
 import { containsNode } from '@/engine/expression/traverse';
 import type { Expression } from '@/engine/expression/types';
 
-import { reduceToEquation } from '../steps';
+import { reduceToEquation } from '../reductions';
 import type { EquationProblem, Reduction } from '../types';
 
 import { isRadicalIn } from './radical';

@@ -1,10 +1,10 @@
-import { splitRationalPower } from '@/engine/algebra/patterns/terms';
+import { splitRationalPower } from '@/engine/algebra/terms';
 import { containsNode } from '@/engine/expression/traverse';
 import type { Expression } from '@/engine/expression/types';
 import { hasFreeVariables } from '@/engine/expression/variables';
 
 import { expandDependentTerms } from '../prepare';
-import { convertToReduction } from '../steps';
+import { convertToReduction } from '../reductions';
 import type { EquationProblem, Reduction } from '../types';
 
 const MAX_DEGREE = 128;

@@ -1,9 +1,9 @@
-import { startDerivation } from '@/engine/algebra/derivation-steps';
 import { evaluateExact } from '@/engine/algebra/exact-value';
-import { readLinear } from '@/engine/algebra/patterns/polynomials';
-import { invertExpression, listDistinct, multiplyEachTerm, splitConstantTerm } from '@/engine/algebra/patterns/terms';
+import { createLogarithm, getLogarithmBase, isLogarithm } from '@/engine/algebra/logarithms';
 import { readAsPerfectPower } from '@/engine/algebra/perfect-power';
-import { createLogarithm, getLogarithmBase, isLogarithm } from '@/engine/algebra/values/logarithm';
+import { readLinear } from '@/engine/algebra/polynomial/coefficients';
+import { startDerivation } from '@/engine/algebra/steps/derivation';
+import { invertExpression, listDistinct, multiplyEachTerm, splitConstantTerm } from '@/engine/algebra/terms';
 import { createStep } from '@/engine/derivation/create';
 import {
   createEquation,
@@ -22,17 +22,17 @@ import { areIdentical, getChildren, listSubexpressions, mapChildren } from '@/en
 import type { Expression, PowerNode, RelationNode } from '@/engine/expression/types';
 import { containsVariable, hasFreeVariables } from '@/engine/expression/variables';
 
-import { mapSides } from '../relations';
+import { decideSign } from '../decisions';
 import {
-  appendRewrite,
   convertToReduction,
   prependSteps,
   reduceToCases,
   reduceToContradiction,
   reduceToEquation,
-} from '../steps';
+} from '../reductions';
+import { mapSides } from '../relations';
+import { appendRewrite } from '../steps';
 import type { EquationProblem, Reduction } from '../types';
-import { decideSign } from '../values';
 
 function isExponentialIn(node: Expression, variable: string): node is PowerNode {
   return (

@@ -1,7 +1,7 @@
 import { factorOutCommonFactor } from '@/engine/algebra/common-factor';
-import { embedSteps } from '@/engine/algebra/derivation-steps';
 import { deriveFactorization } from '@/engine/algebra/factoring/factorization';
-import { factorToProduct } from '@/engine/algebra/polynomial';
+import { factorToProduct } from '@/engine/algebra/polynomial/factor';
+import { embedSteps } from '@/engine/algebra/steps/derivation';
 import { createStep } from '@/engine/derivation/create';
 import type { Derivation, DerivationStep } from '@/engine/derivation/types';
 import { markChanged } from '@/engine/expression/create';
@@ -9,7 +9,8 @@ import { containsKind } from '@/engine/expression/inspect';
 import { splitConstantFactor } from '@/engine/expression/split';
 import type { Expression, RelationNode } from '@/engine/expression/types';
 
-import { convertToReduction, moveTermsLeft, prependSteps } from '../steps';
+import { moveTermsLeft } from '../prepare';
+import { convertToReduction, prependSteps } from '../reductions';
 import type { EquationProblem, Reduction, SolveContext } from '../types';
 
 import { hasExcessiveDegree } from './expand';

@@ -1,12 +1,11 @@
-import { isHyperbolicCall } from '@/engine/algebra/trigonometric-ratios';
-import { writeWithExponentials } from '@/engine/algebra/values/trigonometry';
+import { isHyperbolicCall, writeWithExponentials } from '@/engine/algebra/trigonometry/ratios';
 import { normalizeExpression } from '@/engine/expression/normal-form';
 import { rewriteBottomUp } from '@/engine/expression/substitute';
 import type { Expression } from '@/engine/expression/types';
 import { containsVariable } from '@/engine/expression/variables';
 
+import { reduceToEquation } from '../reductions';
 import { mapSides } from '../relations';
-import { reduceToEquation } from '../steps';
 import type { EquationProblem, Reduction } from '../types';
 
 export function writeHyperbolicAsExponentials(problem: EquationProblem): Reduction | null {

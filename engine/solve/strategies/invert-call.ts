@@ -1,7 +1,7 @@
-import { startDerivation } from '@/engine/algebra/derivation-steps';
-import { listDistinct } from '@/engine/algebra/patterns/terms';
-import { isCircularCall } from '@/engine/algebra/trigonometric-ratios';
-import { getLogarithmBase, isLogarithm, type LogarithmCall } from '@/engine/algebra/values/logarithm';
+import { getLogarithmBase, isLogarithm, type LogarithmCall } from '@/engine/algebra/logarithms';
+import { startDerivation } from '@/engine/algebra/steps/derivation';
+import { listDistinct } from '@/engine/algebra/terms';
+import { isCircularCall } from '@/engine/algebra/trigonometry/ratios';
 import type { BuiltinName } from '@/engine/builtins/functions';
 import {
   createCall,
@@ -18,13 +18,16 @@ import { areIdentical } from '@/engine/expression/traverse';
 import type { CallNode, Expression, RelationOperator } from '@/engine/expression/types';
 import { containsVariable, hasFreeVariables } from '@/engine/expression/variables';
 
+import { listAssumptions } from '../assumptions';
+import { decideSign } from '../decisions';
 import { createFamilyEquation } from '../families/family';
+import { convertToReduction, reduceToCases, reduceToContradiction, reduceToValues } from '../reductions';
 import { decideRelation } from '../relations';
-import { appendRewrite, convertToReduction, reduceToCases, reduceToContradiction, reduceToValues } from '../steps';
+import { simplifyValue } from '../simplify-value';
+import { appendRewrite } from '../steps';
 import { QUARTER_TURN } from '../trigonometry/angles';
 import { invertCircularFunction } from '../trigonometry/general-solution';
 import type { Reduction, SolveContext } from '../types';
-import { decideSign, listAssumptions, simplifyValue } from '../values';
 
 import { invertFactorial } from './counting';
 

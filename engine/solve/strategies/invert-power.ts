@@ -1,9 +1,9 @@
 import type Fraction from 'fraction.js';
 
-import { startDerivation } from '@/engine/algebra/derivation-steps';
 import { evaluateExact } from '@/engine/algebra/exact-value';
-import { invertExpression, listDistinct } from '@/engine/algebra/patterns/terms';
-import { createLogarithm } from '@/engine/algebra/values/logarithm';
+import { createLogarithm } from '@/engine/algebra/logarithms';
+import { startDerivation } from '@/engine/algebra/steps/derivation';
+import { invertExpression, listDistinct } from '@/engine/algebra/terms';
 import { createStep } from '@/engine/derivation/create';
 import {
   createCall,
@@ -29,11 +29,13 @@ import { containsVariable, hasFreeVariables } from '@/engine/expression/variable
 import { computeSign } from '@/engine/numeric/sign';
 import type { RuleId } from '@/engine/wording';
 
+import { listAssumptions } from '../assumptions';
+import { decideSign } from '../decisions';
 import { listComplexRoots } from '../polynomial/binomial';
-import { convertToReduction, prependSteps, reduceToContradiction, reduceToValues } from '../steps';
-import { findRationalRatio } from '../trigonometry/angles';
+import { findRationalRatio } from '../rational-ratio';
+import { convertToReduction, prependSteps, reduceToContradiction, reduceToValues } from '../reductions';
+import { simplifyValue } from '../simplify-value';
 import type { Reduction, SolveContext } from '../types';
-import { decideSign, listAssumptions, simplifyValue } from '../values';
 
 import { equateExponents } from './exponential';
 import { chooseRaisingRule } from './radical';

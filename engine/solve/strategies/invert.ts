@@ -3,7 +3,7 @@ import { splitConstantFactor } from '@/engine/expression/split';
 import type { Expression } from '@/engine/expression/types';
 
 import { isolateDependentPart } from '../isolate';
-import { prependSteps } from '../steps';
+import { prependSteps } from '../reductions';
 import type { EquationProblem, Reduction } from '../types';
 
 import { invertCall } from './invert-call';

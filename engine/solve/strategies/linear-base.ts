@@ -1,9 +1,9 @@
 /** Substitutions `u = (a*x+b)^(1/q)`, which also express `x` in `u`. */
 import type Fraction from 'fraction.js';
 
-import { readLinear } from '@/engine/algebra/patterns/polynomials';
-import { replaceSubexpression } from '@/engine/algebra/patterns/replace';
-import { listDistinct, splitRationalPower } from '@/engine/algebra/patterns/terms';
+import { readLinear } from '@/engine/algebra/polynomial/coefficients';
+import { replaceSubexpression } from '@/engine/algebra/replace';
+import { listDistinct, splitRationalPower } from '@/engine/algebra/terms';
 import { findFirstResult } from '@/engine/derivation/attempt';
 import { createNumber, createRational, createSymbol } from '@/engine/expression/create';
 import { divideExpressions, raiseToPower, subtractExpressions } from '@/engine/expression/normal-form';

@@ -1,5 +1,5 @@
 import { isolateLinearVariable } from '../isolate';
-import { convertToReduction } from '../steps';
+import { convertToReduction } from '../reductions';
 import type { EquationProblem, Reduction } from '../types';
 
 export function solveLinearEquation(problem: EquationProblem): Reduction | null {

@@ -1,8 +1,8 @@
 import { findCommonUnit } from '@/engine/algebra/common-factor';
-import { startDerivation } from '@/engine/algebra/derivation-steps';
 import { isNumericConstant } from '@/engine/algebra/expression-kinds';
-import { invertExpression, listDistinct, splitConstantTerm, splitRationalPower } from '@/engine/algebra/patterns/terms';
-import { createLogarithm, getLogarithmBase, isLogarithm, type LogarithmCall } from '@/engine/algebra/values/logarithm';
+import { createLogarithm, getLogarithmBase, isLogarithm, type LogarithmCall } from '@/engine/algebra/logarithms';
+import { startDerivation } from '@/engine/algebra/steps/derivation';
+import { invertExpression, listDistinct, splitConstantTerm, splitRationalPower } from '@/engine/algebra/terms';
 import { collectByDependentPart } from '@/engine/calculus/like-terms';
 import { createEquation, createSum, E } from '@/engine/expression/create';
 import { equalsNumber, getFactors, getTerms, hasNegativeCoefficient, splitPower } from '@/engine/expression/inspect';
@@ -18,11 +18,14 @@ import { areIdentical, getChildren, listSubexpressions } from '@/engine/expressi
 import type { Expression } from '@/engine/expression/types';
 import { containsVariable } from '@/engine/expression/variables';
 
+import { decideSign } from '../decisions';
+import { sortDistinctReals } from '../ordering';
 import { rewriteAndNormalize } from '../prepare';
+import { convertToReduction } from '../reductions';
 import { mapSides, multiplySides } from '../relations';
-import { appendRewrite, convertToReduction } from '../steps';
+import { simplifyValue } from '../simplify-value';
+import { appendRewrite } from '../steps';
 import type { EquationProblem, Reduction } from '../types';
-import { decideSign, simplifyValue, sortDistinctReals } from '../values';
 
 import { takeLogarithmOfProduct } from './exponential';
 

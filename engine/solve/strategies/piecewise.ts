@@ -1,5 +1,5 @@
 import { isNumericConstant } from '@/engine/algebra/expression-kinds';
-import { findLinearZero } from '@/engine/algebra/polynomial';
+import { findLinearZero } from '@/engine/algebra/polynomial/coefficients';
 import { createStep } from '@/engine/derivation/create';
 import { NEGATIVE_ONE, ONE, ZERO } from '@/engine/expression/create';
 import { containsKind, isCallTo } from '@/engine/expression/inspect';
@@ -9,11 +9,13 @@ import { areIdentical, listSubexpressions } from '@/engine/expression/traverse';
 import type { Expression, RelationNode } from '@/engine/expression/types';
 import { containsVariable } from '@/engine/expression/variables';
 
-import { chooseTestPoint, convertIntervalToCondition, listGaps, REAL_LINE } from '../inequality/intervals';
+import { decideSign } from '../decisions';
+import { convertIntervalToCondition } from '../inequality/convert-intervals';
+import { chooseTestPoint, listGaps, REAL_LINE } from '../inequality/intervals';
+import { sortDistinctReals } from '../ordering';
+import { joinCaseEquations, reduceToCases, reduceToValues } from '../reductions';
 import { mapSides } from '../relations';
-import { joinCaseEquations, reduceToCases, reduceToValues } from '../steps';
 import type { EquationProblem, Reduction } from '../types';
-import { decideSign, sortDistinctReals } from '../values';
 
 /** Lists the expressions of which the piecewise function `node` equals one at every point. */
 function listBranches(node: Expression): readonly Expression[] {

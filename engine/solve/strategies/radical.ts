@@ -1,6 +1,6 @@
-import { startDerivation } from '@/engine/algebra/derivation-steps';
-import { getExponentOf, splitRationalPower } from '@/engine/algebra/patterns/terms';
-import { expandExpression } from '@/engine/algebra/polynomial';
+import { expandExpression } from '@/engine/algebra/polynomial/expand';
+import { startDerivation } from '@/engine/algebra/steps/derivation';
+import { getExponentOf, splitRationalPower } from '@/engine/algebra/terms';
 import { createEquation, createNumber, createSum, NEGATIVE_ONE, ONE, ZERO } from '@/engine/expression/create';
 import { equalsNumber, getFactors, getTerms, hasNegativeCoefficient } from '@/engine/expression/inspect';
 import { raiseToPower, subtractExpressions } from '@/engine/expression/normal-form';
@@ -9,8 +9,9 @@ import type { Expression } from '@/engine/expression/types';
 import { containsVariable } from '@/engine/expression/variables';
 import type { RuleId } from '@/engine/wording';
 
+import { convertToReduction, prependSteps, reduceToCases } from '../reductions';
 import { mapSides, multiplySides, subtractSides, swapSides } from '../relations';
-import { appendRewrite, convertToReduction, prependSteps, reduceToCases } from '../steps';
+import { appendRewrite } from '../steps';
 import type { EquationProblem, Reduction } from '../types';
 
 export const MAX_RADICAL_INDEX = 12n;

@@ -1,5 +1,5 @@
 import { extractCommonFactor } from '@/engine/algebra/common-factor';
-import { factorToProduct } from '@/engine/algebra/polynomial';
+import { factorToProduct } from '@/engine/algebra/polynomial/factor';
 import type { Derivation } from '@/engine/derivation/types';
 import { createEquation, createNumber, createRational, createSum, ONE } from '@/engine/expression/create';
 import { equalsNumber, getTerms, splitCoefficient } from '@/engine/expression/inspect';
@@ -11,7 +11,7 @@ import type { Expression, RelationNode } from '@/engine/expression/types';
 import { containsVariable } from '@/engine/expression/variables';
 
 import { rewriteAndNormalize } from '../prepare';
-import { convertToReduction } from '../steps';
+import { convertToReduction } from '../reductions';
 import type { EquationProblem, Reduction } from '../types';
 
 /** Splits `term` into its numerator and the reciprocal of its factored denominator. */

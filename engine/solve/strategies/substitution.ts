@@ -1,8 +1,8 @@
 import { findCommonUnit } from '@/engine/algebra/common-factor';
-import { startDerivation } from '@/engine/algebra/derivation-steps';
-import { readLinear } from '@/engine/algebra/patterns/polynomials';
-import { replaceSubexpression } from '@/engine/algebra/patterns/replace';
-import { listDistinct, splitConstantTerm, splitRationalPower } from '@/engine/algebra/patterns/terms';
+import { readLinear } from '@/engine/algebra/polynomial/coefficients';
+import { replaceSubexpression } from '@/engine/algebra/replace';
+import { startDerivation } from '@/engine/algebra/steps/derivation';
+import { listDistinct, splitConstantTerm, splitRationalPower } from '@/engine/algebra/terms';
 import { createStep } from '@/engine/derivation/create';
 import { createSymbol, ONE } from '@/engine/expression/create';
 import { getTerms } from '@/engine/expression/inspect';
@@ -12,8 +12,9 @@ import { areIdentical, countNodes, getChildren, listSubexpressions } from '@/eng
 import type { Expression, RelationNode } from '@/engine/expression/types';
 import { containsVariable, findUnusedName } from '@/engine/expression/variables';
 
+import { prependSteps } from '../reductions';
 import { createAssignmentLine, mapSides, subtractSides } from '../relations';
-import { appendRewrite, prependSteps } from '../steps';
+import { appendRewrite } from '../steps';
 import type { EquationProblem, Reduction } from '../types';
 
 import { writeWithSmallestBases } from './exponential';

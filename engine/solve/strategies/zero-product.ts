@@ -1,14 +1,15 @@
-import { splitRationalPower } from '@/engine/algebra/patterns/terms';
-import { findLinearZero, isExpanded } from '@/engine/algebra/polynomial';
+import { findLinearZero } from '@/engine/algebra/polynomial/coefficients';
+import { isExpanded } from '@/engine/algebra/polynomial/expand';
+import { splitRationalPower } from '@/engine/algebra/terms';
 import { createStep } from '@/engine/derivation/create';
 import { createEquation, ZERO } from '@/engine/expression/create';
 import { equalsNumber, getFactors } from '@/engine/expression/inspect';
 import { splitConstantFactor } from '@/engine/expression/split';
 import type { Expression } from '@/engine/expression/types';
 
-import { joinCaseEquations } from '../steps';
+import { listAssumptions } from '../assumptions';
+import { joinCaseEquations } from '../reductions';
 import type { EquationProblem, Reduction } from '../types';
-import { listAssumptions } from '../values';
 
 /** Orders linear factors with rational zeros as the answer orders those zeros. Any other factors keep their order. */
 function sortByZeros<Factor extends { base: Expression }>(

@@ -1,7 +1,7 @@
 import Fraction from 'fraction.js';
 
-import { startDerivation } from '@/engine/algebra/derivation-steps';
-import { expandExpression } from '@/engine/algebra/polynomial';
+import { expandExpression } from '@/engine/algebra/polynomial/expand';
+import { startDerivation } from '@/engine/algebra/steps/derivation';
 import { findFirstResult } from '@/engine/derivation/attempt';
 import { createStep } from '@/engine/derivation/create';
 import type { Derivation } from '@/engine/derivation/types';

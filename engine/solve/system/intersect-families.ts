@@ -2,7 +2,7 @@ import { createStep } from '@/engine/derivation/create';
 import { createList } from '@/engine/expression/create';
 import { getFreeVariables } from '@/engine/expression/variables';
 
-import { createSimpleRoot } from '../candidates';
+import { createSimpleRoot } from '../apply-strategies';
 import { checkFamilies } from '../families/check-families';
 import { findPeriod } from '../families/period';
 import { findCandidates } from '../find-candidates';

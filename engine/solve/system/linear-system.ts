@@ -1,4 +1,4 @@
-import { getPolynomialCoefficients } from '@/engine/algebra/polynomial';
+import { getPolynomialCoefficients } from '@/engine/algebra/polynomial/coefficients';
 import { createStep } from '@/engine/derivation/create';
 import { createList, createRelation, createSymbol, ZERO } from '@/engine/expression/create';
 import {
@@ -13,9 +13,10 @@ import { isZeroCell } from '@/engine/matrix/cells';
 import { deriveReducedEchelonForm } from '@/engine/matrix/row-reduction';
 import { formatAugmentedMatrix } from '@/engine/matrix/row-steps';
 
+import { listAssumptions } from '../assumptions';
 import { listAssumptionNotes } from '../notes';
 import { subtractSides } from '../relations';
-import { listAssumptions, simplifyValue } from '../values';
+import { simplifyValue } from '../simplify-value';
 
 import { listContainedUnknowns, listSolutionsAsLine } from './system-steps';
 import type { SystemCandidates, SystemProblem } from './types';

@@ -1,6 +1,6 @@
 import { getCommonDenominator } from '@/engine/algebra/common-factor';
-import { startDerivation } from '@/engine/algebra/derivation-steps';
 import { evaluateExact } from '@/engine/algebra/exact-value';
+import { startDerivation } from '@/engine/algebra/steps/derivation';
 import { createStep } from '@/engine/derivation/create';
 import type { Answer, Derivation, Note } from '@/engine/derivation/types';
 import { createSymbol } from '@/engine/expression/create';

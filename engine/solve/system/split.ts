@@ -1,6 +1,6 @@
-import { startDerivation } from '@/engine/algebra/derivation-steps';
-import { splitRationalPower } from '@/engine/algebra/patterns/terms';
-import { factorToProduct } from '@/engine/algebra/polynomial';
+import { factorToProduct } from '@/engine/algebra/polynomial/factor';
+import { startDerivation } from '@/engine/algebra/steps/derivation';
+import { splitRationalPower } from '@/engine/algebra/terms';
 import { findFirstResult } from '@/engine/derivation/attempt';
 import { createStep } from '@/engine/derivation/create';
 import { createEquation, createLogic, ZERO } from '@/engine/expression/create';

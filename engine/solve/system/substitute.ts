@@ -1,5 +1,5 @@
 /** The substitution method: solve one equation for one unknown, and put each root into the other equations. */
-import { readLinear } from '@/engine/algebra/patterns/polynomials';
+import { readLinear } from '@/engine/algebra/polynomial/coefficients';
 import { findFirstResult } from '@/engine/derivation/attempt';
 import { createStep } from '@/engine/derivation/create';
 import type { DerivationStep } from '@/engine/derivation/types';
@@ -8,14 +8,14 @@ import { areIdentical, countNodes } from '@/engine/expression/traverse';
 import type { Expression, RelationNode } from '@/engine/expression/types';
 import { containsVariable } from '@/engine/expression/variables';
 
-import { findCandidatesByStrategies } from '../candidates';
+import { findCandidatesByStrategies } from '../apply-strategies';
+import { isIdenticallyZero } from '../decisions';
 import { findCandidates } from '../find-candidates';
 import { sortDistinctRoots } from '../ordering';
 import { normalizeSides } from '../prepare';
 import { applyToRelation, createAssignmentLine, subtractSides } from '../relations';
 import { listValuesAsLine } from '../steps';
 import type { Candidates, Root } from '../types';
-import { isIdenticallyZero } from '../values';
 
 import { createSystemStep, listContainedUnknowns } from './system-steps';
 import type { SystemBranch, SystemProblem, SystemReduction } from './types';

@@ -1,6 +1,6 @@
-import { isRearrangement } from '@/engine/algebra/derivation-steps';
 import { evaluateExact } from '@/engine/algebra/exact-value';
-import { expandExpression } from '@/engine/algebra/polynomial';
+import { expandExpression } from '@/engine/algebra/polynomial/expand';
+import { isRearrangement } from '@/engine/algebra/steps/repeated-lines';
 import { findFirstResult } from '@/engine/derivation/attempt';
 import { createStep } from '@/engine/derivation/create';
 import type { Derivation, DerivationStep } from '@/engine/derivation/types';
@@ -9,8 +9,11 @@ import { containsKind } from '@/engine/expression/inspect';
 import type { RelationNode } from '@/engine/expression/types';
 import { hasFreeVariables } from '@/engine/expression/variables';
 
+import { listAssumptions } from '../assumptions';
 import { requireSolved } from '../context';
+import { isIdenticallyZero } from '../decisions';
 import { listAssumptionNotes } from '../notes';
+import { reduceToContradiction } from '../reductions';
 import {
   applyAssignment,
   applyToRelation,
@@ -19,9 +22,8 @@ import {
   mapSides,
   subtractSides,
 } from '../relations';
-import { reduceToContradiction } from '../steps';
+import { simplifyValue } from '../simplify-value';
 import type { CandidateSolution } from '../types';
-import { isIdenticallyZero, listAssumptions, simplifyValue } from '../values';
 
 import { eliminateByAddition } from './eliminate';
 import { intersectFamilies } from './intersect-families';

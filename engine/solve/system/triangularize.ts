@@ -1,4 +1,4 @@
-import { expandExpression } from '@/engine/algebra/polynomial';
+import { expandExpression } from '@/engine/algebra/polynomial/expand';
 import { replaceGenerators } from '@/engine/cas/generators';
 import { computeGroebnerBasis } from '@/engine/cas/groebner';
 import { createEquation, createList, ZERO } from '@/engine/expression/create';

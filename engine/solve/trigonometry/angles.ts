@@ -1,30 +1,21 @@
-import type Fraction from 'fraction.js';
-
-import { estimateValue, findNearbyRational } from '@/engine/algebra/estimate';
-import { invertExpression, listDistinct, multiplyEachTerm } from '@/engine/algebra/patterns/terms';
-import { expandExpression } from '@/engine/algebra/polynomial';
-import { type CircularCall, isCircularCall } from '@/engine/algebra/trigonometric-ratios';
-import { attemptWithinLimits } from '@/engine/derivation/attempt';
+import { expandExpression } from '@/engine/algebra/polynomial/expand';
+import { listDistinct } from '@/engine/algebra/terms';
+import { type CircularCall, isCircularCall } from '@/engine/algebra/trigonometry/ratios';
 import { DEGREES_PER_RADIAN } from '@/engine/expression/angle-units';
-import { createDifference, PI, TWO } from '@/engine/expression/create';
+import { PI, TWO } from '@/engine/expression/create';
 import { getTerms, isCallTo } from '@/engine/expression/inspect';
 import { divideExpressions, multiplyExpressions } from '@/engine/expression/normal-form';
 import { splitConstantFactor } from '@/engine/expression/split';
 import { listSubexpressions } from '@/engine/expression/traverse';
 import type { Expression, RelationNode } from '@/engine/expression/types';
-import { containsVariable, hasFreeVariables } from '@/engine/expression/variables';
+import { containsVariable } from '@/engine/expression/variables';
 
 import { createFamilyEquation, type Family } from '../families/family';
 import { mapSides } from '../relations';
 import type { SolveContext } from '../types';
-import { isZeroConstant } from '../values';
 
 export const FULL_TURN = multiplyExpressions(TWO, PI);
 export const QUARTER_TURN = divideExpressions(PI, TWO);
-
-/** The multiples of π at which a value is recognized: every half degree, and sevenths and elevenths of a turn. */
-const ANGLE_DENOMINATOR = 720 * 7 * 11;
-const RECOGNITION_TOLERANCE = 1e-6;
 
 export function listCircularCalls(expression: Expression, variable: string): CircularCall[] {
   return listSubexpressions(expression)
@@ -42,16 +33,6 @@ export function createAngleEquation(angle: Expression, family: Family, context: 
   return mapSides(createFamilyEquation(angle, family, context.integerName), (side) =>
     convertToAngleUnit(side, context),
   );
-}
-
-/** Returns the rational that `value/unit` is proven to equal, as for `atan(2)+atan(3)` and π, or null. */
-export function findRationalRatio(value: Expression, unit: Expression): Fraction | null {
-  const ratio = multiplyEachTerm(value, invertExpression(unit));
-  if (ratio.kind === 'number') return ratio.value;
-  if (hasFreeVariables(ratio)) return null;
-  const candidate = findNearbyRational(estimateValue(ratio), ANGLE_DENOMINATOR, RECOGNITION_TOLERANCE);
-  if (candidate === null) return null;
-  return attemptWithinLimits(() => isZeroConstant(createDifference(ratio, candidate))) ? candidate.value : null;
 }
 
 /** A term `coefficient*f(angle)`. */

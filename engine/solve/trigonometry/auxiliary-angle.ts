@@ -1,5 +1,5 @@
 import { evaluateExact } from '@/engine/algebra/exact-value';
-import { splitConstantTerm } from '@/engine/algebra/patterns/terms';
+import { splitConstantTerm } from '@/engine/algebra/terms';
 import { createCall, createEquation, TWO } from '@/engine/expression/create';
 import {
   addExpressions,
@@ -11,9 +11,10 @@ import {
 } from '@/engine/expression/normal-form';
 import { areIdentical } from '@/engine/expression/traverse';
 
-import { reduceToEquation } from '../steps';
+import { listAssumptions } from '../assumptions';
+import { reduceToEquation } from '../reductions';
+import { simplifyValue } from '../simplify-value';
 import type { EquationProblem, Reduction } from '../types';
-import { listAssumptions, simplifyValue } from '../values';
 
 import { readCircularTerms } from './angles';
 

@@ -1,6 +1,6 @@
-import { startDerivation } from '@/engine/algebra/derivation-steps';
-import { expandExpression } from '@/engine/algebra/polynomial';
-import { COFUNCTIONS, isOddRatio } from '@/engine/algebra/trigonometric-ratios';
+import { expandExpression } from '@/engine/algebra/polynomial/expand';
+import { startDerivation } from '@/engine/algebra/steps/derivation';
+import { COFUNCTIONS, isOddRatio } from '@/engine/algebra/trigonometry/ratios';
 import { createCall, createEquation, PI, ZERO } from '@/engine/expression/create';
 import { equalsNumber } from '@/engine/expression/inspect';
 import { divideExpressions, subtractExpressions } from '@/engine/expression/normal-form';
@@ -10,8 +10,9 @@ import { containsVariable } from '@/engine/expression/variables';
 import type { RuleId } from '@/engine/wording';
 
 import type { Family } from '../families/family';
+import { prependSteps, reduceToCases } from '../reductions';
 import { subtractSides } from '../relations';
-import { appendRewrite, prependSteps, reduceToCases } from '../steps';
+import { appendRewrite } from '../steps';
 import type { EquationProblem, Reduction } from '../types';
 
 import { type CircularTerm, createAngleEquation, FULL_TURN, QUARTER_TURN, readCircularTerms } from './angles';

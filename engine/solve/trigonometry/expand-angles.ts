@@ -1,13 +1,13 @@
 import { findCommonUnit } from '@/engine/algebra/common-factor';
-import { splitConstantTerm } from '@/engine/algebra/patterns/terms';
+import { expandExpression } from '@/engine/algebra/polynomial/expand';
+import { splitConstantTerm } from '@/engine/algebra/terms';
+import { isCircularCall } from '@/engine/algebra/trigonometry/ratios';
 import {
   CIRCULAR_RATIOS,
   createSineCosine,
   expandMultipleAngles,
   listAngles,
-} from '@/engine/algebra/patterns/trigonometry';
-import { expandExpression } from '@/engine/algebra/polynomial';
-import { isCircularCall } from '@/engine/algebra/trigonometric-ratios';
+} from '@/engine/algebra/trigonometry/sine-cosine';
 import { getInteger } from '@/engine/expression/inspect';
 import { divideExpressions } from '@/engine/expression/normal-form';
 import { rewriteBottomUp } from '@/engine/expression/substitute';
@@ -15,8 +15,8 @@ import { countNodes, mapChildren } from '@/engine/expression/traverse';
 import type { Expression } from '@/engine/expression/types';
 import type { RuleId } from '@/engine/wording';
 
+import { reduceToEquation } from '../reductions';
 import { mapSides } from '../relations';
-import { reduceToEquation } from '../steps';
 import type { EquationProblem, Reduction } from '../types';
 
 const MAX_NODE_COUNT = 140;

@@ -1,6 +1,6 @@
 import { evaluateExact } from '@/engine/algebra/exact-value';
-import { invertExpression } from '@/engine/algebra/patterns/terms';
-import { type CircularCall, RECIPROCAL_FUNCTIONS } from '@/engine/algebra/trigonometric-ratios';
+import { invertExpression } from '@/engine/algebra/terms';
+import { type CircularCall, RECIPROCAL_FUNCTIONS } from '@/engine/algebra/trigonometry/ratios';
 import { isNameIn } from '@/engine/builtins/functions';
 import { createStep } from '@/engine/derivation/create';
 import { createCall, createEquation, ONE, PI, ZERO } from '@/engine/expression/create';
@@ -9,12 +9,14 @@ import { subtractExpressions } from '@/engine/expression/normal-form';
 import { areIdentical } from '@/engine/expression/traverse';
 import type { Expression } from '@/engine/expression/types';
 
+import { listAssumptions } from '../assumptions';
+import { decideSign } from '../decisions';
 import type { Family } from '../families/family';
 import { mergeFamilies } from '../families/merge';
+import { prependSteps, reduceToCases, reduceToContradiction, reduceToValues } from '../reductions';
 import { mapSides } from '../relations';
-import { prependSteps, reduceToCases, reduceToContradiction, reduceToValues } from '../steps';
+import { simplifyValue } from '../simplify-value';
 import type { Reduction, SolveContext } from '../types';
-import { decideSign, listAssumptions, simplifyValue } from '../values';
 
 import { convertToAngleUnit, createAngleEquation, FULL_TURN } from './angles';
 

@@ -1,6 +1,6 @@
 import { evaluateExact } from '@/engine/algebra/exact-value';
-import { multiplyEachTerm, splitRationalPower } from '@/engine/algebra/patterns/terms';
-import { CIRCULAR_RATIOS, replaceRatios, type SineCosine } from '@/engine/algebra/patterns/trigonometry';
+import { multiplyEachTerm, splitRationalPower } from '@/engine/algebra/terms';
+import { CIRCULAR_RATIOS, replaceRatios, type SineCosine } from '@/engine/algebra/trigonometry/sine-cosine';
 import { createCall, createSymbol, NEGATIVE_ONE, ONE, ONE_HALF, PI, TWO, ZERO } from '@/engine/expression/create';
 import { getFactors, getTerms } from '@/engine/expression/inspect';
 import {
@@ -14,11 +14,11 @@ import { areIdentical } from '@/engine/expression/traverse';
 import type { Expression } from '@/engine/expression/types';
 import { containsVariable, hasFreeVariables } from '@/engine/expression/variables';
 
+import { isZeroConstant } from '../decisions';
+import { reduceToCases } from '../reductions';
 import { mapSides } from '../relations';
-import { reduceToCases } from '../steps';
 import { chooseSubstitutionName, reduceBySubstitution } from '../strategies/substitution';
 import type { EquationProblem, Reduction } from '../types';
-import { isZeroConstant } from '../values';
 
 import { createAngleEquation, findSharedAngle, FULL_TURN } from './angles';
 

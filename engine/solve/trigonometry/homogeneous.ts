@@ -1,15 +1,15 @@
-import { replaceSubexpression } from '@/engine/algebra/patterns/replace';
-import { getExponentOf, invertExpression, multiplyEachTerm } from '@/engine/algebra/patterns/terms';
+import { replaceSubexpression } from '@/engine/algebra/replace';
+import { getExponentOf, invertExpression, multiplyEachTerm } from '@/engine/algebra/terms';
 import { collectByDependentPart } from '@/engine/calculus/like-terms';
 import { createCall, createNumber } from '@/engine/expression/create';
 import { getTerms } from '@/engine/expression/inspect';
 import { multiplyExpressions, raiseToPower } from '@/engine/expression/normal-form';
 import { areIdentical } from '@/engine/expression/traverse';
 
+import { listAssumptions } from '../assumptions';
+import { reduceToEquation } from '../reductions';
 import { mapSides } from '../relations';
-import { reduceToEquation } from '../steps';
 import type { EquationProblem, Reduction } from '../types';
-import { listAssumptions } from '../values';
 
 import { findSharedAngle, listCircularCalls } from './angles';
 

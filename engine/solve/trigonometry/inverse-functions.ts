@@ -1,8 +1,9 @@
-import { startDerivation } from '@/engine/algebra/derivation-steps';
 import { evaluateExact } from '@/engine/algebra/exact-value';
-import { invertExpression, multiplyEachTerm, splitConstantTerm } from '@/engine/algebra/patterns/terms';
-import { writeAsSingleFraction } from '@/engine/algebra/single-fraction';
-import { applyAngleAddition, FORWARD_FUNCTIONS } from '@/engine/algebra/trigonometric-ratios';
+import { writeAsSingleFraction } from '@/engine/algebra/fractions/single-fraction';
+import { startDerivation } from '@/engine/algebra/steps/derivation';
+import { invertExpression, multiplyEachTerm, splitConstantTerm } from '@/engine/algebra/terms';
+import { applyAngleAddition } from '@/engine/algebra/trigonometry/addition-formulas';
+import { FORWARD_FUNCTIONS } from '@/engine/algebra/trigonometry/ratios';
 import { findFirstResult } from '@/engine/derivation/attempt';
 import { createCall, createEquation, createNumber, createSum } from '@/engine/expression/create';
 import { getTerms, isCallTo, splitCoefficient } from '@/engine/expression/inspect';
@@ -11,8 +12,9 @@ import { splitConstantFactor } from '@/engine/expression/split';
 import { replaceOutermost } from '@/engine/expression/substitute';
 import type { Expression } from '@/engine/expression/types';
 
+import { convertToReduction } from '../reductions';
 import { mapSides } from '../relations';
-import { appendRewrite, convertToReduction } from '../steps';
+import { appendRewrite } from '../steps';
 import type { EquationProblem, Reduction } from '../types';
 
 import { convertToAngleUnit } from './angles';

@@ -1,12 +1,12 @@
-import { linearizeProducts } from '@/engine/algebra/forms/trigonometric-polynomial';
-import { listDistinct, splitConstantTerm } from '@/engine/algebra/patterns/terms';
+import { listDistinct, splitConstantTerm } from '@/engine/algebra/terms';
+import { linearizeProducts } from '@/engine/algebra/trigonometry/polynomials';
 import { TWO } from '@/engine/expression/create';
 import { equalsNumber } from '@/engine/expression/inspect';
 import { raiseToPower } from '@/engine/expression/normal-form';
 import { areIdentical } from '@/engine/expression/traverse';
 
+import { reduceToEquation } from '../reductions';
 import { mapSides, subtractSides } from '../relations';
-import { reduceToEquation } from '../steps';
 import type { EquationProblem, Reduction } from '../types';
 
 import { readCircularTerms } from './angles';

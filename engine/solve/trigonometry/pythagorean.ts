@@ -1,5 +1,5 @@
-import { listPythagoreanTerms } from '@/engine/algebra/forms/trigonometric-polynomial';
-import { splitRationalPower } from '@/engine/algebra/patterns/terms';
+import { splitRationalPower } from '@/engine/algebra/terms';
+import { listPythagoreanTerms } from '@/engine/algebra/trigonometry/polynomials';
 import { findFirstResult } from '@/engine/derivation/attempt';
 import { createNumber, createPower, createSum } from '@/engine/expression/create';
 import { isCallTo } from '@/engine/expression/inspect';
@@ -7,8 +7,8 @@ import { replaceOutermost } from '@/engine/expression/substitute';
 import type { Expression } from '@/engine/expression/types';
 
 import { rewriteAndNormalize } from '../prepare';
+import { convertToReduction } from '../reductions';
 import { mapSides } from '../relations';
-import { convertToReduction } from '../steps';
 import type { EquationProblem, Reduction } from '../types';
 
 import { listCircularCalls } from './angles';

@@ -1,7 +1,7 @@
-import { convertToSineCosine } from '@/engine/algebra/patterns/trigonometry';
+import { convertToSineCosine } from '@/engine/algebra/trigonometry/sine-cosine';
 
+import { reduceToEquation } from '../reductions';
 import { mapSides } from '../relations';
-import { reduceToEquation } from '../steps';
 import type { EquationProblem, Reduction } from '../types';
 
 export function writeInSineAndCosine(problem: EquationProblem): Reduction | null {

@@ -1,6 +1,6 @@
 import { extractCommonFactor } from '@/engine/algebra/common-factor';
 import { evaluateExact } from '@/engine/algebra/exact-value';
-import { multiplyEachTerm } from '@/engine/algebra/patterns/terms';
+import { multiplyEachTerm } from '@/engine/algebra/terms';
 import { findFirstResult } from '@/engine/derivation/attempt';
 import {
   createCall,
@@ -21,7 +21,7 @@ import {
 import type { Expression } from '@/engine/expression/types';
 import { containsVariable } from '@/engine/expression/variables';
 
-import { reduceToEquation } from '../steps';
+import { reduceToEquation } from '../reductions';
 import type { EquationProblem, Reduction } from '../types';
 
 import { type CircularTerm, readCircularTerms } from './angles';

@@ -1,6 +1,6 @@
 /** Two values of the Beta function, for exponents at which the antiderivative is too long to be of use. */
-import { invertExpression } from '@/engine/algebra/patterns/terms';
-import { CIRCULAR_RATIOS } from '@/engine/algebra/patterns/trigonometry';
+import { invertExpression } from '@/engine/algebra/terms';
+import { CIRCULAR_RATIOS } from '@/engine/algebra/trigonometry/sine-cosine';
 import { readMonomial } from '@/engine/calculus/integral/trigonometric-monomial';
 import type { Derivation } from '@/engine/derivation/types';
 import {

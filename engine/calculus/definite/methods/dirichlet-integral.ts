@@ -1,8 +1,8 @@
 import { evaluateExact } from '@/engine/algebra/exact-value';
-import { linearizeProducts } from '@/engine/algebra/forms/trigonometric-polynomial';
-import { estimateDegree } from '@/engine/algebra/patterns/polynomials';
-import { partitionFactors, raiseToInteger } from '@/engine/algebra/patterns/terms';
-import { expandExpression } from '@/engine/algebra/polynomial';
+import { estimateDegree } from '@/engine/algebra/polynomial/degree-bound';
+import { expandExpression } from '@/engine/algebra/polynomial/expand';
+import { partitionFactors, raiseToInteger } from '@/engine/algebra/terms';
+import { linearizeProducts } from '@/engine/algebra/trigonometry/polynomials';
 import { differentiateExpression } from '@/engine/calculus/derivative/differentiate';
 import { createStep } from '@/engine/derivation/create';
 import type { Derivation } from '@/engine/derivation/types';

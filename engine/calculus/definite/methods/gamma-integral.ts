@@ -1,7 +1,8 @@
 import type Fraction from 'fraction.js';
 
-import { isExponential, takeLogarithm } from '@/engine/algebra/patterns/compositions';
-import { splitConstantTerm } from '@/engine/algebra/patterns/terms';
+import { isExponential } from '@/engine/algebra/compositions';
+import { takeLogarithm } from '@/engine/algebra/logarithms';
+import { splitConstantTerm } from '@/engine/algebra/terms';
 import type { Derivation } from '@/engine/derivation/types';
 import { createNumber, INFINITY, NEGATIVE_ONE, ONE, PI, ZERO } from '@/engine/expression/create';
 import { divideExpressions, multiplyExpressions, raiseToPower, takeSquareRoot } from '@/engine/expression/normal-form';

@@ -1,4 +1,4 @@
-import { convertToAbsAndFloor } from '@/engine/algebra/patterns/piecewise';
+import { convertToAbsAndFloor } from '@/engine/algebra/piecewise';
 import type { Derivation } from '@/engine/derivation/types';
 
 import { findInteriorZeros } from '../critical-points';

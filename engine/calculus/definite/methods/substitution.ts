@@ -1,10 +1,10 @@
 /** Changes of variable that can turn an integral without an elementary antiderivative into a standard one. */
+import { isExponential, simplifyCompositions } from '@/engine/algebra/compositions';
 import { evaluateExact } from '@/engine/algebra/exact-value';
-import { isExponential, simplifyCompositions } from '@/engine/algebra/patterns/compositions';
-import { readQuadratic } from '@/engine/algebra/patterns/polynomials';
-import { getExponentOf } from '@/engine/algebra/patterns/terms';
-import { CIRCULAR_RATIOS, listAngles } from '@/engine/algebra/patterns/trigonometry';
-import { expandExpression } from '@/engine/algebra/polynomial';
+import { readQuadratic } from '@/engine/algebra/polynomial/coefficients';
+import { expandExpression } from '@/engine/algebra/polynomial/expand';
+import { getExponentOf } from '@/engine/algebra/terms';
+import { CIRCULAR_RATIOS, listAngles } from '@/engine/algebra/trigonometry/sine-cosine';
 import { findFirstResult } from '@/engine/derivation/attempt';
 import type { Derivation } from '@/engine/derivation/types';
 import {

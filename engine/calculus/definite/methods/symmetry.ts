@@ -1,6 +1,6 @@
 import { evaluateExact } from '@/engine/algebra/exact-value';
-import { listDistinct, partitionFactors } from '@/engine/algebra/patterns/terms';
-import { HYPERBOLIC_RATIOS, readRatio } from '@/engine/algebra/patterns/trigonometry';
+import { listDistinct, partitionFactors } from '@/engine/algebra/terms';
+import { HYPERBOLIC_RATIOS, readRatio } from '@/engine/algebra/trigonometry/sine-cosine';
 import { findFirstResult } from '@/engine/derivation/attempt';
 import type { Derivation } from '@/engine/derivation/types';
 import {

@@ -1,7 +1,7 @@
 import { factorOutCommonFactor } from '@/engine/algebra/common-factor';
-import { listRadicals } from '@/engine/algebra/patterns/radicals';
-import { splitRationalPower } from '@/engine/algebra/patterns/terms';
-import { expandExpression } from '@/engine/algebra/polynomial';
+import { expandExpression } from '@/engine/algebra/polynomial/expand';
+import { listRadicals } from '@/engine/algebra/radicals';
+import { splitRationalPower } from '@/engine/algebra/terms';
 import { findConjugate } from '@/engine/algebra/values/conjugate';
 import { findFirstResult } from '@/engine/derivation/attempt';
 import type { Derivation } from '@/engine/derivation/types';

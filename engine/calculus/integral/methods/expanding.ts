@@ -1,5 +1,5 @@
-import { isRationalIn } from '@/engine/algebra/patterns/polynomials';
-import { multiplyEachTerm, splitRationalPower } from '@/engine/algebra/patterns/terms';
+import { isRationalIn } from '@/engine/algebra/polynomial/degree-bound';
+import { multiplyEachTerm, splitRationalPower } from '@/engine/algebra/terms';
 import type { Derivation } from '@/engine/derivation/types';
 import { createProduct } from '@/engine/expression/create';
 import { containsKind, getFactors, getTerms } from '@/engine/expression/inspect';

@@ -1,5 +1,9 @@
-import { getRatioFamily, HYPERBOLIC_FAMILY, isRatioCall } from '@/engine/algebra/trigonometric-ratios';
-import { writeWithExponentials } from '@/engine/algebra/values/trigonometry';
+import {
+  getRatioFamily,
+  HYPERBOLIC_FAMILY,
+  isRatioCall,
+  writeWithExponentials,
+} from '@/engine/algebra/trigonometry/ratios';
 import type { Derivation } from '@/engine/derivation/types';
 import { normalizeExpression } from '@/engine/expression/normal-form';
 import { rewriteBottomUp } from '@/engine/expression/substitute';

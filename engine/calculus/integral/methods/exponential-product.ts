@@ -1,5 +1,6 @@
-import { isExponential, takeLogarithm } from '@/engine/algebra/patterns/compositions';
-import { multiplyEachTerm } from '@/engine/algebra/patterns/terms';
+import { isExponential } from '@/engine/algebra/compositions';
+import { takeLogarithm } from '@/engine/algebra/logarithms';
+import { multiplyEachTerm } from '@/engine/algebra/terms';
 import { differentiateExpression } from '@/engine/calculus/derivative/differentiate';
 import { createStep } from '@/engine/derivation/create';
 import type { Derivation } from '@/engine/derivation/types';

@@ -1,10 +1,10 @@
-import { multiplyEachTerm, splitConstantTerm } from '@/engine/algebra/patterns/terms';
+import { multiplyEachTerm, splitConstantTerm } from '@/engine/algebra/terms';
 import {
   CIRCULAR_RATIOS,
   FUNCTION_FAMILIES,
   HYPERBOLIC_RATIOS,
   listAngles,
-} from '@/engine/algebra/patterns/trigonometry';
+} from '@/engine/algebra/trigonometry/sine-cosine';
 import type { Derivation } from '@/engine/derivation/types';
 import { createCall, ONE, ONE_HALF, PI, TWO } from '@/engine/expression/create';
 import { isCallTo } from '@/engine/expression/inspect';

@@ -1,7 +1,8 @@
 import { factorOutCommonFactor } from '@/engine/algebra/common-factor';
-import { estimateDegree, reduceFractionModulo } from '@/engine/algebra/patterns/polynomials';
-import { raiseToInteger } from '@/engine/algebra/patterns/terms';
-import { writeAsSingleFraction } from '@/engine/algebra/single-fraction';
+import { writeAsSingleFraction } from '@/engine/algebra/fractions/single-fraction';
+import { estimateDegree } from '@/engine/algebra/polynomial/degree-bound';
+import { reduceFractionModulo } from '@/engine/algebra/polynomial/divide';
+import { raiseToInteger } from '@/engine/algebra/terms';
 import { differentiateExpression } from '@/engine/calculus/derivative/differentiate';
 import type { Derivation } from '@/engine/derivation/types';
 import { createNumber } from '@/engine/expression/create';

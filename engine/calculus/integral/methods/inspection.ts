@@ -1,6 +1,6 @@
 /** Guesses the shape of an antiderivative from the factors of the integrand, and fits its coefficients. */
-import { listDistinct } from '@/engine/algebra/patterns/terms';
-import { FUNCTION_FAMILIES, listAngles } from '@/engine/algebra/patterns/trigonometry';
+import { listDistinct } from '@/engine/algebra/terms';
+import { FUNCTION_FAMILIES, listAngles } from '@/engine/algebra/trigonometry/sine-cosine';
 import { decideZero } from '@/engine/algebra/zero-test';
 import { differentiateExpression } from '@/engine/calculus/derivative/differentiate';
 import { isSmooth } from '@/engine/calculus/limit/smoothness';

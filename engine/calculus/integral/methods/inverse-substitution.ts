@@ -1,5 +1,5 @@
-import { isInverseFunctionCall } from '@/engine/algebra/patterns/compositions';
-import { isolateByInverse, replaceSubexpression } from '@/engine/algebra/patterns/replace';
+import { isInverseFunctionCall } from '@/engine/algebra/compositions';
+import { isolateByInverse, replaceSubexpression } from '@/engine/algebra/replace';
 import { findFirstResult } from '@/engine/derivation/attempt';
 import type { Derivation } from '@/engine/derivation/types';
 import { createCall, NEGATIVE_ONE, ONE, TWO } from '@/engine/expression/create';

@@ -1,4 +1,4 @@
-import { multiplyEachTerm } from '@/engine/algebra/patterns/terms';
+import { multiplyEachTerm } from '@/engine/algebra/terms';
 import { createStep } from '@/engine/derivation/create';
 import type { Derivation, DerivationStep } from '@/engine/derivation/types';
 import { createEquation, createSum, markChanged } from '@/engine/expression/create';

@@ -1,5 +1,5 @@
-import { estimateDegree } from '@/engine/algebra/patterns/polynomials';
-import { isolateFromConstant } from '@/engine/algebra/patterns/replace';
+import { estimateDegree } from '@/engine/algebra/polynomial/degree-bound';
+import { isolateFromConstant } from '@/engine/algebra/replace';
 import { findFirstResult } from '@/engine/derivation/attempt';
 import type { Derivation } from '@/engine/derivation/types';
 import { getFactors, getInteger, splitPower } from '@/engine/expression/inspect';

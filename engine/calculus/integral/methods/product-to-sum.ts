@@ -1,7 +1,7 @@
-import { linearizeProducts, readSinusoidPower } from '@/engine/algebra/forms/trigonometric-polynomial';
-import { isExponential } from '@/engine/algebra/patterns/compositions';
-import { isPolynomialIn } from '@/engine/algebra/patterns/polynomials';
-import { CIRCULAR_RATIOS, listAngles } from '@/engine/algebra/patterns/trigonometry';
+import { isExponential } from '@/engine/algebra/compositions';
+import { isPolynomialIn } from '@/engine/algebra/polynomial/degree-bound';
+import { linearizeProducts, readSinusoidPower } from '@/engine/algebra/trigonometry/polynomials';
+import { CIRCULAR_RATIOS, listAngles } from '@/engine/algebra/trigonometry/sine-cosine';
 import type { Derivation } from '@/engine/derivation/types';
 import { getFactors } from '@/engine/expression/inspect';
 

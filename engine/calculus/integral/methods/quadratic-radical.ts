@@ -1,17 +1,12 @@
 /** Integrates `R(x)/sqrt(Q)`, where `R` is rational and `Q` is quadratic, one partial fraction of `R` at a time. */
 import { factorOutCommonFactor } from '@/engine/algebra/common-factor';
-import {
-  estimateDegree,
-  isPolynomialIn,
-  isRationalIn,
-  readQuadratic,
-  reduceFractionModulo,
-} from '@/engine/algebra/patterns/polynomials';
-import { createRoot, listRadicals } from '@/engine/algebra/patterns/radicals';
-import { raiseToInteger } from '@/engine/algebra/patterns/terms';
-import { dividePolynomials } from '@/engine/algebra/polynomial';
-import { decomposePartialFractions } from '@/engine/algebra/rational-function';
-import { writeAsSingleFraction } from '@/engine/algebra/single-fraction';
+import { writeAsSingleFraction } from '@/engine/algebra/fractions/single-fraction';
+import { decomposePartialFractions } from '@/engine/algebra/partial-fractions/decompose';
+import { readQuadratic } from '@/engine/algebra/polynomial/coefficients';
+import { estimateDegree, isPolynomialIn, isRationalIn } from '@/engine/algebra/polynomial/degree-bound';
+import { dividePolynomials, reduceFractionModulo } from '@/engine/algebra/polynomial/divide';
+import { createRoot, listRadicals } from '@/engine/algebra/radicals';
+import { raiseToInteger } from '@/engine/algebra/terms';
 import { differentiateExpression } from '@/engine/calculus/derivative/differentiate';
 import type { Derivation } from '@/engine/derivation/types';
 import { createNumber, createRational, createSum, createSymbol, ONE_HALF, ZERO } from '@/engine/expression/create';

@@ -1,8 +1,8 @@
 import { factorOutCommonFactor } from '@/engine/algebra/common-factor';
+import { hasNestedFraction, writeAsSingleFraction } from '@/engine/algebra/fractions/single-fraction';
 import { deriveDecomposition } from '@/engine/algebra/partial-fractions/decompose';
-import { estimateDegree, hasNestedFraction, isPolynomialIn, isRationalIn } from '@/engine/algebra/patterns/polynomials';
-import { dividePolynomials } from '@/engine/algebra/polynomial';
-import { writeAsSingleFraction } from '@/engine/algebra/single-fraction';
+import { estimateDegree, isPolynomialIn, isRationalIn } from '@/engine/algebra/polynomial/degree-bound';
+import { dividePolynomials } from '@/engine/algebra/polynomial/divide';
 import { createStep } from '@/engine/derivation/create';
 import type { Derivation } from '@/engine/derivation/types';
 import { markChanged } from '@/engine/expression/create';

@@ -1,10 +1,10 @@
 import { factorOutCommonFactor } from '@/engine/algebra/common-factor';
 import { evaluateExact } from '@/engine/algebra/exact-value';
-import { computeDiscriminant } from '@/engine/algebra/patterns/polynomials';
-import { takeUnsignedRoot } from '@/engine/algebra/patterns/radicals';
-import { isAssumedNegative } from '@/engine/algebra/patterns/signs';
-import { multiplyEachTerm } from '@/engine/algebra/patterns/terms';
-import { dividePolynomials, getPolynomialCoefficients } from '@/engine/algebra/polynomial';
+import { computeDiscriminant, getPolynomialCoefficients } from '@/engine/algebra/polynomial/coefficients';
+import { dividePolynomials } from '@/engine/algebra/polynomial/divide';
+import { takeUnsignedRoot } from '@/engine/algebra/radicals';
+import { isAssumedNegative } from '@/engine/algebra/signs';
+import { multiplyEachTerm } from '@/engine/algebra/terms';
 import { differentiateExpression } from '@/engine/calculus/derivative/differentiate';
 import { buildPolynomial } from '@/engine/cas/coefficients';
 import type { Derivation } from '@/engine/derivation/types';

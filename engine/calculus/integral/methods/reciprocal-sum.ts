@@ -1,9 +1,9 @@
-import { estimateDegree, isRationalIn } from '@/engine/algebra/patterns/polynomials';
-import { createRoot, listRadicals } from '@/engine/algebra/patterns/radicals';
-import { splitRationalPower } from '@/engine/algebra/patterns/terms';
-import { dividePolynomials, expandExpression } from '@/engine/algebra/polynomial';
-import { combineFractions } from '@/engine/algebra/rational-function';
-import { writeAsSingleFraction } from '@/engine/algebra/single-fraction';
+import { combineFractions, writeAsSingleFraction } from '@/engine/algebra/fractions/single-fraction';
+import { estimateDegree, isRationalIn } from '@/engine/algebra/polynomial/degree-bound';
+import { dividePolynomials } from '@/engine/algebra/polynomial/divide';
+import { expandExpression } from '@/engine/algebra/polynomial/expand';
+import { createRoot, listRadicals } from '@/engine/algebra/radicals';
+import { splitRationalPower } from '@/engine/algebra/terms';
 import { decideZero } from '@/engine/algebra/zero-test';
 import { differentiateExpression } from '@/engine/calculus/derivative/differentiate';
 import { buildPolynomial } from '@/engine/cas/coefficients';

@@ -1,6 +1,6 @@
-import { flattenRationalFunction } from '@/engine/algebra/patterns/polynomials';
-import { createRoot, listRadicals } from '@/engine/algebra/patterns/radicals';
-import { isolateByInverse } from '@/engine/algebra/patterns/replace';
+import { flattenRationalFunction } from '@/engine/algebra/fractions/single-fraction';
+import { createRoot, listRadicals } from '@/engine/algebra/radicals';
+import { isolateByInverse } from '@/engine/algebra/replace';
 import { findFirstResult } from '@/engine/derivation/attempt';
 import type { Derivation } from '@/engine/derivation/types';
 

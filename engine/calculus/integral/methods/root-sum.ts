@@ -1,8 +1,9 @@
 import { type ComplexParts, splitComplexParts } from '@/engine/algebra/complex-parts';
 import { evaluateExact } from '@/engine/algebra/exact-value';
-import { estimateDegree } from '@/engine/algebra/patterns/polynomials';
-import { createRealLogarithm } from '@/engine/algebra/patterns/signs';
-import { expandExpression, getPolynomialCoefficients } from '@/engine/algebra/polynomial';
+import { getPolynomialCoefficients } from '@/engine/algebra/polynomial/coefficients';
+import { estimateDegree } from '@/engine/algebra/polynomial/degree-bound';
+import { expandExpression } from '@/engine/algebra/polynomial/expand';
+import { createRealLogarithm } from '@/engine/algebra/signs';
 import type { ComputeContext, Derivation } from '@/engine/derivation/types';
 import { createCall, createSymbol, IMAGINARY_UNIT, TWO, ZERO } from '@/engine/expression/create';
 import { containsKind } from '@/engine/expression/inspect';

@@ -1,6 +1,11 @@
 import { factorOutCommonFactor } from '@/engine/algebra/common-factor';
-import { computeDiscriminant, estimateDegree, type Quadratic } from '@/engine/algebra/patterns/polynomials';
-import { expandExpression, getPolynomialCoefficients } from '@/engine/algebra/polynomial';
+import {
+  computeDiscriminant,
+  getPolynomialCoefficients,
+  type Quadratic,
+} from '@/engine/algebra/polynomial/coefficients';
+import { estimateDegree } from '@/engine/algebra/polynomial/degree-bound';
+import { expandExpression } from '@/engine/algebra/polynomial/expand';
 import { simplifyExpression } from '@/engine/algebra/simplify';
 import { differentiateExpression } from '@/engine/calculus/derivative/differentiate';
 import type { Derivation } from '@/engine/derivation/types';

@@ -1,8 +1,9 @@
-import { isExponential, simplifyCompositions, takeLogarithm } from '@/engine/algebra/patterns/compositions';
-import { convertToAbsAndFloor } from '@/engine/algebra/patterns/piecewise';
-import { listNonNegativeOperands, simplifySigns } from '@/engine/algebra/patterns/signs';
-import { listDistinct, multiplyEachTerm } from '@/engine/algebra/patterns/terms';
+import { isExponential, simplifyCompositions } from '@/engine/algebra/compositions';
+import { takeLogarithm } from '@/engine/algebra/logarithms';
 import { findPerfectPower } from '@/engine/algebra/perfect-power';
+import { convertToAbsAndFloor } from '@/engine/algebra/piecewise';
+import { listNonNegativeOperands, simplifySigns } from '@/engine/algebra/signs';
+import { listDistinct, multiplyEachTerm } from '@/engine/algebra/terms';
 import type { Derivation } from '@/engine/derivation/types';
 import { createNumber } from '@/engine/expression/create';
 import { isCallTo } from '@/engine/expression/inspect';

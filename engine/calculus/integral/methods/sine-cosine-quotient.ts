@@ -1,5 +1,5 @@
-import { invertExpression } from '@/engine/algebra/patterns/terms';
-import { CIRCULAR_RATIOS, createSineCosine } from '@/engine/algebra/patterns/trigonometry';
+import { invertExpression } from '@/engine/algebra/terms';
+import { CIRCULAR_RATIOS, createSineCosine } from '@/engine/algebra/trigonometry/sine-cosine';
 import { differentiateExpression } from '@/engine/calculus/derivative/differentiate';
 import type { Derivation } from '@/engine/derivation/types';
 import { createSymbol, TWO } from '@/engine/expression/create';

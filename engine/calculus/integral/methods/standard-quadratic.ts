@@ -1,9 +1,9 @@
 import { extractCommonFactor } from '@/engine/algebra/common-factor';
-import { type Quadratic, readQuadratic } from '@/engine/algebra/patterns/polynomials';
-import { takeUnsignedRoot } from '@/engine/algebra/patterns/radicals';
-import { createRealLogarithm, isAssumedNegative } from '@/engine/algebra/patterns/signs';
-import { invertExpression, splitRationalPower } from '@/engine/algebra/patterns/terms';
-import { expandExpression } from '@/engine/algebra/polynomial';
+import { type Quadratic, readQuadratic } from '@/engine/algebra/polynomial/coefficients';
+import { expandExpression } from '@/engine/algebra/polynomial/expand';
+import { takeUnsignedRoot } from '@/engine/algebra/radicals';
+import { createRealLogarithm, isAssumedNegative } from '@/engine/algebra/signs';
+import { invertExpression, splitRationalPower } from '@/engine/algebra/terms';
 import type { Derivation } from '@/engine/derivation/types';
 import { createCall, createSymbol, NEGATIVE_ONE, ONE, TWO } from '@/engine/expression/create';
 import { equalsNumber, getTerms } from '@/engine/expression/inspect';

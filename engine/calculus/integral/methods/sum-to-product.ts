@@ -1,5 +1,5 @@
-import { CIRCULAR_RATIOS, listAngles } from '@/engine/algebra/patterns/trigonometry';
 import { mapSumFactors } from '@/engine/algebra/product-form';
+import { CIRCULAR_RATIOS, listAngles } from '@/engine/algebra/trigonometry/sine-cosine';
 import type { Derivation } from '@/engine/derivation/types';
 import { readCircularTerms } from '@/engine/solve/trigonometry/angles';
 import { convertPairToProduct } from '@/engine/solve/trigonometry/sum-to-product';

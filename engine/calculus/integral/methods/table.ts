@@ -1,5 +1,5 @@
-import { takeLogarithm } from '@/engine/algebra/patterns/compositions';
-import { invertExpression } from '@/engine/algebra/patterns/terms';
+import { takeLogarithm } from '@/engine/algebra/logarithms';
+import { invertExpression } from '@/engine/algebra/terms';
 import type { BuiltinName } from '@/engine/builtins/functions';
 import { createStep } from '@/engine/derivation/create';
 import type { Derivation } from '@/engine/derivation/types';

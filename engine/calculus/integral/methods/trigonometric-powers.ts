@@ -1,5 +1,5 @@
-import { raiseToInteger } from '@/engine/algebra/patterns/terms';
-import { FUNCTION_FAMILIES, HYPERBOLIC_RATIOS } from '@/engine/algebra/patterns/trigonometry';
+import { raiseToInteger } from '@/engine/algebra/terms';
+import { FUNCTION_FAMILIES, HYPERBOLIC_RATIOS } from '@/engine/algebra/trigonometry/sine-cosine';
 import { differentiateExpression } from '@/engine/calculus/derivative/differentiate';
 import { findFirstResult } from '@/engine/derivation/attempt';
 import { createStep } from '@/engine/derivation/create';

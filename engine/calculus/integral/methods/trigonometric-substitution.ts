@@ -1,8 +1,8 @@
-import { type Quadratic, readQuadratic } from '@/engine/algebra/patterns/polynomials';
-import { takeUnsignedRoot } from '@/engine/algebra/patterns/radicals';
-import { isAssumedNegative } from '@/engine/algebra/patterns/signs';
-import { getExponentOf, invertExpression, splitRationalPower } from '@/engine/algebra/patterns/terms';
-import { CIRCULAR_RATIOS, expandMultipleAngles, type SineCosine } from '@/engine/algebra/patterns/trigonometry';
+import { type Quadratic, readQuadratic } from '@/engine/algebra/polynomial/coefficients';
+import { takeUnsignedRoot } from '@/engine/algebra/radicals';
+import { isAssumedNegative } from '@/engine/algebra/signs';
+import { getExponentOf, invertExpression, splitRationalPower } from '@/engine/algebra/terms';
+import { CIRCULAR_RATIOS, expandMultipleAngles, type SineCosine } from '@/engine/algebra/trigonometry/sine-cosine';
 import type { BuiltinName } from '@/engine/builtins/functions';
 import { differentiateExpression } from '@/engine/calculus/derivative/differentiate';
 import { createStep } from '@/engine/derivation/create';

@@ -1,5 +1,5 @@
-import { factorToProduct } from '@/engine/algebra/polynomial';
-import { writeAsSingleFraction } from '@/engine/algebra/single-fraction';
+import { writeAsSingleFraction } from '@/engine/algebra/fractions/single-fraction';
+import { factorToProduct } from '@/engine/algebra/polynomial/factor';
 import { createStep } from '@/engine/derivation/create';
 import type { Derivation } from '@/engine/derivation/types';
 import { createQuotient, markChanged } from '@/engine/expression/create';

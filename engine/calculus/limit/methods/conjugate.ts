@@ -1,4 +1,4 @@
-import { expandExpression } from '@/engine/algebra/polynomial';
+import { expandExpression } from '@/engine/algebra/polynomial/expand';
 import { createStep } from '@/engine/derivation/create';
 import type { Derivation } from '@/engine/derivation/types';
 import { createEquation, createPower, createProduct, markChanged, NEGATIVE_ONE, TWO } from '@/engine/expression/create';

@@ -1,5 +1,5 @@
 import { evaluateExact } from '@/engine/algebra/exact-value';
-import { getPolynomialCoefficients } from '@/engine/algebra/polynomial';
+import { getPolynomialCoefficients } from '@/engine/algebra/polynomial/coefficients';
 import { createStep } from '@/engine/derivation/create';
 import type { Derivation } from '@/engine/derivation/types';
 import { createCall, createNegation, createNumber, createPower, E, markChanged } from '@/engine/expression/create';

@@ -1,4 +1,4 @@
-import { expandExpression } from '@/engine/algebra/polynomial';
+import { expandExpression } from '@/engine/algebra/polynomial/expand';
 import { collectByDependentPart } from '@/engine/calculus/like-terms';
 import type { Derivation } from '@/engine/derivation/types';
 import { createCall, createNumber, markChanged, ONE } from '@/engine/expression/create';

@@ -1,4 +1,4 @@
-import { combineFractions } from '@/engine/algebra/rational-function';
+import { combineFractions } from '@/engine/algebra/fractions/single-fraction';
 import { createStep } from '@/engine/derivation/create';
 import type { Derivation } from '@/engine/derivation/types';
 import { createEquation, createNumber, createSymbol, markChanged, ZERO } from '@/engine/expression/create';

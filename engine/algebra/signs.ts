@@ -22,9 +22,8 @@ import type { Expression } from '@/engine/expression/types';
 import { hasFreeVariables } from '@/engine/expression/variables';
 import { computeSign } from '@/engine/numeric/sign';
 
-import { isNonNegative } from '../non-negative';
-import { expandExpression } from '../polynomial';
-
+import { isNonNegative } from './non-negative';
+import { expandExpression } from './polynomial/expand';
 import { invertExpression, raiseToInteger, splitRationalPower } from './terms';
 
 /** True for `p+m+q` with `p, q >= 0` and `m^2 <= 4*p*q`, such as `x^2-x+1`. */

@@ -10,7 +10,7 @@ import {
 } from '@/engine/expression/normal-form';
 import type { Expression } from '@/engine/expression/types';
 
-import type { RatioName } from '../trigonometric-ratios';
+import type { RatioName } from './ratios';
 
 /** Returns `rationalPart+coefficient*sqrt(radicand)`. */
 function createSurd(rationalPart: number, coefficient: number, radicand: number): Expression {

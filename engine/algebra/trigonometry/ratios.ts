@@ -1,20 +1,19 @@
-/** The definitions and addition formulas that the circular and the hyperbolic functions share. */
+/** The definitions that the circular and the hyperbolic functions share. */
 import { isNameIn } from '@/engine/builtins/functions';
 import {
   createCall,
   createDifference,
   createNegation,
-  createNumber,
   createPower,
-  createProduct,
   createSum,
+  E,
   ONE,
   TWO,
 } from '@/engine/expression/create';
+import { negateExpression } from '@/engine/expression/normal-form';
 import type { CallNode, Expression } from '@/engine/expression/types';
 
-import { listPartialProducts } from './distribute';
-import { createFraction } from './product-form';
+import { createFraction } from '../product-form';
 
 export const CIRCULAR_FAMILY = {
   sine: 'sin',
@@ -106,47 +105,18 @@ export function writeWithSineAndCosine({ name, args: [angle] }: RatioCall): Expr
   });
 }
 
-function createCosineOfSum(family: RatioFamily, cosineProduct: Expression, sineProduct: Expression): Expression {
-  return family === CIRCULAR_FAMILY
-    ? createDifference(cosineProduct, sineProduct)
-    : createSum(cosineProduct, sineProduct);
-}
-
-/** Returns the raw form of `name(first+second)` by the addition formulas for the sine and the cosine. */
-export function applyAngleAddition(name: RatioName, first: Expression, second: Expression): Expression {
-  const family = getRatioFamily(name);
-  const [firstSine, secondSine] = [first, second].map((angle) => createCall(family.sine, angle));
-  const [firstCosine, secondCosine] = [first, second].map((angle) => createCall(family.cosine, angle));
+/** Returns the raw form of the hyperbolic `call` in powers of `e`. */
+export function writeWithExponentials({ name, args: [argument] }: RatioCall): Expression {
+  const [exponential, reciprocal] = [argument, negateExpression(argument)].map((exponent) => createPower(E, exponent));
   return createSideRatio(name, {
-    opposite: createSum(createProduct(firstSine, secondCosine), createProduct(firstCosine, secondSine)),
-    adjacent: createCosineOfSum(family, createProduct(firstCosine, secondCosine), createProduct(firstSine, secondSine)),
-    hypotenuse: ONE,
+    opposite: createDifference(exponential, reciprocal),
+    adjacent: createSum(exponential, reciprocal),
+    hypotenuse: TWO,
   });
 }
 
-/** Returns the raw form of `name(2*angle)` by the double-angle formulas for the sine and the cosine. */
-export function applyDoubleAngle(name: RatioName, angle: Expression): Expression {
-  const family = getRatioFamily(name);
-  const [sine, cosine] = [createCall(family.sine, angle), createCall(family.cosine, angle)];
-  return createSideRatio(name, {
-    opposite: createProduct(TWO, sine, cosine),
-    adjacent: createCosineOfSum(family, createPower(cosine, TWO), createPower(sine, TWO)),
-    hypotenuse: ONE,
-  });
-}
-
-/** Returns the raw form of `name(multiple*angle)` from the odd and the even terms of (cos+i*sin)^multiple. */
-export function applyMultipleAngle(name: RatioName, angle: Expression, multiple: bigint): Expression {
-  const family = getRatioFamily(name);
-  const binomial = createSum(createCall(family.cosine, angle), createCall(family.sine, angle));
-  const terms = listPartialProducts([createPower(binomial, createNumber(multiple))]).map((factors, index) =>
-    family === CIRCULAR_FAMILY && index % 4 >= 2
-      ? createNegation(createProduct(...factors))
-      : createProduct(...factors),
-  );
-  return createSideRatio(name, {
-    opposite: createSum(...terms.filter((_, index) => index % 2 === 1)),
-    adjacent: createSum(...terms.filter((_, index) => index % 2 === 0)),
-    hypotenuse: ONE,
-  });
+/** Returns the raw form of `call` with the opposite angle. */
+export function reflectAngle({ name, args: [angle] }: RatioCall): Expression {
+  const reflection = createCall(name, negateExpression(angle));
+  return isOddRatio(name) ? createNegation(reflection) : reflection;
 }

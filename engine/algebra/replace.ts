@@ -14,11 +14,10 @@ import { areIdentical, mapChildren } from '@/engine/expression/traverse';
 import type { Expression } from '@/engine/expression/types';
 import { containsVariable } from '@/engine/expression/variables';
 
-import { FORWARD_FUNCTIONS } from '../trigonometric-ratios';
-
-import { takeLogarithm } from './compositions';
-import { readLinear } from './polynomials';
+import { takeLogarithm } from './logarithms';
+import { readLinear } from './polynomial/coefficients';
 import { invertExpression, multiplyEachTerm, splitConstantTerm } from './terms';
+import { FORWARD_FUNCTIONS } from './trigonometry/ratios';
 
 /** The equation `target = value`, where only `target` contains the old variable. */
 export interface Replacement {

@@ -5,7 +5,8 @@ import { getNumerator } from '@/engine/expression/rational';
 import type { Expression } from '@/engine/expression/types';
 import { getFreeVariables } from '@/engine/expression/variables';
 
-import { getRationalContent } from './common-factor';
+import { getRationalContent } from '../common-factor';
+
 import { readPowerOfSum } from './distribute';
 import { estimateExpansionSize } from './expansion-size';
 

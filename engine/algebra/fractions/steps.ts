@@ -7,12 +7,14 @@ import { addExpressions, divideExpressions, multiplyExpressions } from '@/engine
 import { splitQuotient } from '@/engine/expression/split';
 import type { Expression, SumNode } from '@/engine/expression/types';
 
-import { extractCommonFactor, writeOverIntegerDenominator } from './common-factor';
-import { applyRule, continueDerivation, deriveChildren, startDerivation } from './derivation-steps';
-import { hasSymbolicDenominator } from './expression-kinds';
-import { getDenominatorDegree, shortenFraction } from './forms/rational-forms';
-import { expandExpression, factorToProduct } from './polynomial';
-import { createFraction, listSumFactors, mapSumFactors, splitIntegerQuotient } from './product-form';
+import { extractCommonFactor, writeOverIntegerDenominator } from '../common-factor';
+import { hasSymbolicDenominator } from '../expression-kinds';
+import { getDenominatorDegree, shortenFraction } from '../forms/rational-forms';
+import { expandExpression } from '../polynomial/expand';
+import { factorToProduct } from '../polynomial/factor';
+import { createFraction, listSumFactors, mapSumFactors, splitIntegerQuotient } from '../product-form';
+import { applyRule, continueDerivation, deriveChildren, startDerivation } from '../steps/derivation';
+
 import { factorSharedDenominators, writeAsSingleFraction } from './single-fraction';
 
 function addFractions(sum: SumNode): Derivation {

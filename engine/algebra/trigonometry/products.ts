@@ -11,7 +11,7 @@ import {
 import { getStructuralKey, mapChildren } from '@/engine/expression/traverse';
 import type { Expression } from '@/engine/expression/types';
 
-import { getRatioFamily, type RatioFamily } from '../trigonometric-ratios';
+import { getRatioFamily, type RatioFamily } from './ratios';
 
 interface SinusoidPair {
   family: RatioFamily;

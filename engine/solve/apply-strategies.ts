@@ -10,8 +10,9 @@ import { isRealValue } from '@/engine/numeric/sign';
 import { SOLVE_WORDS } from '@/engine/wording/solve';
 
 import { listAssumptionNotes } from './notes';
+import { joinCaseEquations } from './reductions';
 import { createAssignmentLine, subtractSides } from './relations';
-import { createNonRealStep, groupSteps, joinCaseEquations, listValuesAsLine } from './steps';
+import { createNonRealStep, groupSteps, listValuesAsLine } from './steps';
 import { EQUATION_STRATEGIES } from './strategies/priority';
 import type { Candidates, EquationCase, EquationProblem, Reduction, Root, SolveContext } from './types';
 

@@ -1,5 +1,5 @@
 import { isNameIn } from '@/engine/builtins/functions';
-import { createCall, E, ONE } from '@/engine/expression/create';
+import { E } from '@/engine/expression/create';
 import { containsConstant, getTerms, isCallTo, isConstantNamed } from '@/engine/expression/inspect';
 import { multiplyExpressions, raiseToPower } from '@/engine/expression/normal-form';
 import { splitConstantFactor } from '@/engine/expression/split';
@@ -7,14 +7,10 @@ import { rewriteBottomUp } from '@/engine/expression/substitute';
 import type { Expression, PowerNode } from '@/engine/expression/types';
 import { containsVariable } from '@/engine/expression/variables';
 
-import { evaluateExact } from '../exact-value';
-import { FORWARD_FUNCTIONS } from '../trigonometric-ratios';
-
+import { evaluateExact } from './exact-value';
+import { takeLogarithm } from './logarithms';
 import { isNonNegativeOnDomain } from './signs';
-
-export function takeLogarithm(argument: Expression): Expression {
-  return isConstantNamed(argument, 'e') ? ONE : createCall('ln', argument);
-}
+import { FORWARD_FUNCTIONS } from './trigonometry/ratios';
 
 /** Applies `ln(b^k) = k*ln(b)` for a non-negative `b`, and `e^(k*ln(b)) = b^k` for a constant `k`. */
 function cancelLogarithm(node: Expression, variable: string): Expression | null {

@@ -1,4 +1,4 @@
-/** Structural operations on normal form that the methods share. None of them calls the CAS. */
+/** Structural operations on normal form that sums and products share. None of them calls the CAS. */
 import type Fraction from 'fraction.js';
 
 import { createNumber, createProduct, createSum, NEGATIVE_ONE, ONE, ZERO } from '@/engine/expression/create';

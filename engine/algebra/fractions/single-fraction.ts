@@ -1,15 +1,19 @@
 /** Adds and cancels fractions as a textbook does: by factoring, with the lowest common denominator. */
 import { replaceGenerators } from '@/engine/cas/generators';
 import { mayHaveCommonFactor } from '@/engine/cas/sample-point';
-import { getFactors } from '@/engine/expression/inspect';
+import { getFactors, getInteger, splitPower } from '@/engine/expression/inspect';
 import { multiplyExpressions } from '@/engine/expression/normal-form';
 import { splitQuotient } from '@/engine/expression/split';
 import { getStructuralKey } from '@/engine/expression/traverse';
 import type { Expression, SumNode } from '@/engine/expression/types';
+import { hasFreeVariables } from '@/engine/expression/variables';
 
-import { extractCommonFactor, factorEachSum, factorOutCommonFactor } from './common-factor';
-import { expandExpression, factorOverRationals, isExpanded } from './polynomial';
-import { listSumFactors, mapSumFactors } from './product-form';
+import { extractCommonFactor, factorEachSum, factorOutCommonFactor } from '../common-factor';
+import { isRationalIn } from '../polynomial/degree-bound';
+import { expandExpression, isExpanded } from '../polynomial/expand';
+import { factorOverRationals } from '../polynomial/factor';
+import { listSumFactors, mapSumFactors, splitIntegerQuotient } from '../product-form';
+import { partitionFactors } from '../terms';
 
 /** Factors each of `sums` that has a factor in common with another, wherever it occurs in `products`. */
 function exposeSharedFactors(products: readonly Expression[], sums: readonly SumNode[]): readonly Expression[] {
@@ -68,4 +72,27 @@ export function writeAsSingleFraction(expression: Expression): Expression {
   const sums = listSumFactors(product);
   if (sums.length < 2 || listDenominatorSums(product).length === 0) return product;
   return exposeSharedFactors([product], sums)[0];
+}
+
+/**
+ * Writes `expression` as one fraction in lowest terms. `numerator` is expanded; `denominator` is a product of powers of
+ * expanded polynomials. Calls, radicals and constants act as further variables.
+ */
+export function combineFractions(expression: Expression): { numerator: Expression; denominator: Expression } {
+  const { numerator, denominator } = splitIntegerQuotient(writeAsSingleFraction(expression));
+  return { numerator: expandExpression(numerator), denominator };
+}
+
+export function hasNestedFraction(term: Expression): boolean {
+  return getFactors(term).some((factor) => {
+    const { base, exponent } = splitPower(factor);
+    if (base.kind !== 'sum' || getInteger(exponent) === null) return false;
+    return base.terms.some((inner) => hasFreeVariables(splitQuotient(inner).denominator) || hasNestedFraction(inner));
+  });
+}
+
+/** Writes the rational factors of `term` as one cancelled fraction, and keeps the other factors. */
+export function flattenRationalFunction(term: Expression, variable: string): Expression {
+  const [rationalPart, rest] = partitionFactors(term, (factor) => isRationalIn(factor, variable));
+  return multiplyExpressions(writeAsSingleFraction(rationalPart), rest);
 }

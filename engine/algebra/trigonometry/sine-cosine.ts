@@ -14,9 +14,9 @@ import type { Expression } from '@/engine/expression/types';
 import { containsVariable } from '@/engine/expression/variables';
 
 import { evaluateExact } from '../exact-value';
-import { CIRCULAR_FAMILY, HYPERBOLIC_FAMILY, type RatioFamily } from '../trigonometric-ratios';
+import { listDistinct, multiplyEachTerm, raiseToInteger, splitConstantTerm } from '../terms';
 
-import { listDistinct, multiplyEachTerm, raiseToInteger, splitConstantTerm } from './terms';
+import { CIRCULAR_FAMILY, HYPERBOLIC_FAMILY, type RatioFamily } from './ratios';
 
 type RatioKey = keyof RatioFamily;
 

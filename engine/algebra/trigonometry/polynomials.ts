@@ -11,7 +11,10 @@ import {
 import type { CallNode, Expression } from '@/engine/expression/types';
 
 import { hasNegativeLeadingTerm } from '../common-factor';
-import { expandExpression } from '../polynomial';
+import { expandIfSmall } from '../forms/rational-forms';
+import { expandExpression } from '../polynomial/expand';
+import { evaluateKnownValues } from '../values/known-values';
+
 import {
   CIRCULAR_FAMILY,
   COFUNCTIONS,
@@ -21,11 +24,8 @@ import {
   type RatioCall,
   type RatioFamily,
   type RatioName,
-} from '../trigonometric-ratios';
-import { evaluateKnownValues } from '../values/known-values';
-import { reflectAngle } from '../values/trigonometry';
-
-import { expandIfSmall } from './rational-forms';
+  reflectAngle,
+} from './ratios';
 
 const MAX_EXPONENT = 40n;
 /** Each further factor of a product doubles the number of terms in its sum. */

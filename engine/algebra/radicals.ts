@@ -6,10 +6,9 @@ import { areIdentical, listSubexpressions } from '@/engine/expression/traverse';
 import type { Expression } from '@/engine/expression/types';
 import { containsVariable, hasFreeVariables } from '@/engine/expression/variables';
 
-import { extractCommonFactor, factorOutCommonFactor } from '../common-factor';
-import { isNonNegative } from '../non-negative';
-import { factorToProduct } from '../polynomial';
-
+import { extractCommonFactor, factorOutCommonFactor } from './common-factor';
+import { isNonNegative } from './non-negative';
+import { factorToProduct } from './polynomial/factor';
 import { invertExpression, listDistinct, multiplyEachTerm, partitionFactors, splitRationalPower } from './terms';
 
 export interface Radical {

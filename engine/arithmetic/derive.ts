@@ -1,8 +1,8 @@
 /** Works out a raw scalar one operation at a time. */
-import { applyRule } from '@/engine/algebra/derivation-steps';
 import { isDecimal } from '@/engine/algebra/expression-kinds';
 import { selectSimplest } from '@/engine/algebra/forms/complexity';
-import { createRewrite, type Rewrite } from '@/engine/algebra/rewrite';
+import { applyRule } from '@/engine/algebra/steps/derivation';
+import { createRewrite, type Rewrite } from '@/engine/algebra/steps/rewrite';
 import type { Evaluator } from '@/engine/algebra/values/types';
 import { createStep } from '@/engine/derivation/create';
 import type { Derivation, DerivationStep } from '@/engine/derivation/types';
@@ -70,7 +70,7 @@ function applyRewrites(tree: Expression, rewritesByNode: ReadonlyMap<Expression,
 }
 
 /** Returns the value that `evaluate` gives `raw`, with its steps, or with none when they would be too long to read. */
-export function deriveWorking(raw: Expression, evaluate: Evaluator): Derivation {
+export function deriveStepByStep(raw: Expression, evaluate: Evaluator): Derivation {
   const value = evaluate(raw);
   const steps: DerivationStep[] = [];
   let expression = raw;
