@@ -1,6 +1,9 @@
 import Fraction from 'fraction.js';
 
+import { createCall, createDifference, createQuotient, ONE, ONE_HALF } from '@/engine/expression/create';
+import { listSubexpressions } from '@/engine/expression/traverse';
 import type { ApproximationNode, Expression } from '@/engine/expression/types';
+import { hasFreeVariables } from '@/engine/expression/variables';
 
 import { convertBallToApproximation } from './approximate';
 import {
@@ -18,16 +21,32 @@ import {
 import { isProvenReal } from './complex-ball';
 import { evaluateBall } from './evaluate';
 import { measureLongestLiteral } from './refine';
+import { compileRealFunction } from './sample';
+
+export interface NumericSeries {
+  term: Expression;
+  index: string;
+  firstIndex: bigint;
+  digitCount: number;
+}
 
 const MAX_HEAD_TERM_COUNT = 5000;
+/** The methods other than Levin's gain digits in proportion to the index at which they start. */
+const HEAD_TERMS_PER_DIGIT = 12;
 
-function listTerms(
-  term: Expression,
-  index: string,
-  firstIndex: bigint,
-  count: number,
-  precision: number,
-): Ball[] | null {
+/** The terms may peak near the largest constant in `term`, so this many of them are added one by one. */
+function countHeadTerms(term: Expression): number {
+  const constants = listSubexpressions(term)
+    .filter((node) => !hasFreeVariables(node))
+    .map((node) => Math.abs(compileRealFunction(node, [])()) || 0);
+  return Math.ceil(2 * Math.max(10 ** measureLongestLiteral(term), ...constants));
+}
+
+function addAll(terms: readonly Ball[], precision: number): Ball {
+  return terms.reduce((sum, term) => addBalls(sum, term, precision), ZERO_BALL);
+}
+
+function listTerms({ term, index, firstIndex }: NumericSeries, count: number, precision: number): Ball[] | null {
   const terms: Ball[] = [];
   for (let offset = 0n; offset < count; offset += 1n) {
     const value = evaluateBall(term, { precision, bindings: new Map([[index, new Fraction(firstIndex + offset)]]) });
@@ -40,7 +59,7 @@ function listTerms(
 /** Levin's u-transform of the last `order + 1` partial sums of `terms`. */
 function accelerateSum(terms: readonly Ball[], order: number, precision: number): Ball | null {
   const headCount = terms.length - order - 1;
-  let partialSum = terms.slice(0, headCount).reduce((sum, term) => addBalls(sum, term, precision), ZERO_BALL);
+  let partialSum = addAll(terms.slice(0, headCount), precision);
   let [numerator, denominator] = [ZERO_BALL, ZERO_BALL];
   let signedBinomial = 1n;
   for (const [offset, term] of terms.slice(headCount).entries()) {
@@ -58,25 +77,60 @@ function accelerateSum(terms: readonly Ball[], order: number, precision: number)
   return containsZero(denominator) ? null : divideBalls(numerator, denominator, precision);
 }
 
+/** Each pass of S + (second difference of S)/(2 - 2*cos(frequency)) removes the leading oscillation of the partial sums S. */
+function filterOscillation(
+  terms: readonly Ball[],
+  frequency: Expression,
+  passCount: number,
+  precision: number,
+): Ball | null {
+  const gain = evaluateBall(createQuotient(ONE_HALF, createDifference(ONE, createCall('cos', frequency))), {
+    precision,
+  });
+  if (typeof gain === 'string') return null;
+  let sums = [addAll(terms.slice(0, -2 * passCount), precision)];
+  for (const term of terms.slice(-2 * passCount)) sums.push(addBalls(sums[sums.length - 1], term, precision));
+  while (sums.length > 1) {
+    const secondDifferences = listDifferences(listDifferences(sums, precision), precision);
+    sums = sums
+      .slice(1, -1)
+      .map((sum, offset) => addBalls(sum, multiplyBalls(gain.real, secondDifferences[offset], precision), precision));
+  }
+  return sums[0];
+}
+
+function listDifferences(values: readonly Ball[], precision: number): Ball[] {
+  return values.slice(1).map((value, offset) => subtractBalls(value, values[offset], precision));
+}
+
+/** Adds the terms before `nextIndex`, from which on they vary slowly. */
+export function addLeadingTerms(series: NumericSeries): { sum: ApproximationNode; nextIndex: bigint } | null {
+  const count = Math.max(countHeadTerms(series.term), HEAD_TERMS_PER_DIGIT * series.digitCount);
+  const precision = 2 * series.digitCount;
+  const terms = count > MAX_HEAD_TERM_COUNT ? null : listTerms(series, count, precision);
+  const sum = terms && convertBallToApproximation(addAll(terms, precision));
+  return sum && { sum, nextIndex: series.firstIndex + BigInt(count) };
+}
+
 /**
- * Estimates the sum of a convergent series twice, from disjoint runs of its terms. Returns null unless the estimates
- * agree to `digitCount` digits.
+ * Estimates the sum of a convergent series twice, from different runs of its terms. Returns null unless the estimates
+ * agree to `digitCount` digits. `frequency` is that of a sine or cosine among the factors of the term.
  */
-export function approximateSeries(
-  term: Expression,
-  index: string,
-  firstIndex: bigint,
-  digitCount: number,
-): ApproximationNode | null {
-  // The terms may peak near the largest number in `term`, so the extrapolation starts beyond it.
-  const headCount = Math.ceil(2 * 10 ** measureLongestLiteral(term));
+export function approximateSeries(series: NumericSeries, frequency?: Expression): ApproximationNode | null {
+  const { digitCount } = series;
+  const headCount = Math.max(
+    countHeadTerms(series.term),
+    frequency === undefined ? 0 : HEAD_TERMS_PER_DIGIT * digitCount,
+  );
   if (headCount > MAX_HEAD_TERM_COUNT) return null;
   const order = digitCount + 4;
   const precision = digitCount + Math.ceil(order * (1 + Math.log10(headCount + order)));
-  const terms = listTerms(term, index, firstIndex, headCount + 2 * (order + 1), precision);
+  const terms = listTerms(series, headCount + 2 * (order + 1), precision);
   if (terms === null) return null;
   const [firstEstimate, secondEstimate] = [terms.slice(0, -order - 1), terms].map((run) =>
-    accelerateSum(run, order, precision),
+    frequency === undefined
+      ? accelerateSum(run, order, precision)
+      : filterOscillation(run, frequency, order, precision),
   );
   if (firstEstimate === null || secondEstimate === null) return null;
   const logError = getUpperMagnitude(subtractBalls(firstEstimate, secondEstimate, precision));

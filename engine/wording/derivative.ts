@@ -5,6 +5,7 @@ const latex = String.raw;
 export const DERIVATIVE_RULES = {
   derivativeOfConstant: { title: 'Derivative of a constant', formula: latex`c'=0` },
   derivativeOfVariable: { title: 'Derivative of the variable', formula: latex`x'=1` },
+  derivativeOfLinearTerm: { title: 'Derivative of a linear term', formula: latex`(cx)'=c` },
   derivativeSumRule: { title: 'Sum and difference rule', formula: latex`(u\pm v)'=u'\pm v'` },
   derivativeConstantMultipleRule: { title: 'Constant multiple rule', formula: latex`(cu)'=cu'` },
   derivativePowerRule: { title: 'Power rule', formula: latex`(x^{n})'=nx^{n-1}` },
@@ -88,8 +89,13 @@ export const DERIVATIVE_RULES = {
     title: 'Definition of the derivative',
     formula: latex`f'(a)=\lim_{x\to a}\frac{f(x)-f(a)}{x-a}`,
   },
-  taylorDerivatives: { title: 'Evaluate the function and its derivatives' },
+  derivativeOfIntegral: {
+    title: 'Fundamental theorem of calculus',
+    formula: latex`\frac{d}{dx}\int_{a}^{u}f(t)\,dt=f(u)\cdot\frac{du}{dx}`,
+  },
+  taylorDerivatives: { title: 'Evaluate the function and its derivatives at {point}' },
   taylorFunctionValue: { title: 'Value of the function' },
+  taylorWorkOutCoefficients: { title: 'Work out the coefficients' },
   taylorFormula: { title: "Taylor's formula", formula: latex`\sum_{k=0}^{n}\frac{f^{(k)}(a)}{k!}(x-a)^{k}` },
 } satisfies RuleTable;
 

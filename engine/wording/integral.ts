@@ -150,7 +150,7 @@ const DEFINITE_RULES = {
   fundamentalTheorem: { title: 'Fundamental theorem of calculus', formula: latex`\int_{a}^{b}f(x)\,dx=F(b)-F(a)` },
   definiteFindAntiderivative: { title: 'Find an antiderivative' },
   definiteLimitAtBound: {
-    title: "Take a limit where the bound can't be substituted",
+    title: 'Take the limit at this bound',
     formula: latex`\int_{a}^{b}f(x)\,dx=\lim_{t\to b}\int_{a}^{t}f(x)\,dx`,
   },
   integralDiverges: { title: 'The integral has no finite value' },

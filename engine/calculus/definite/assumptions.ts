@@ -1,15 +1,15 @@
 /** Keeps an enclosing operation from using the formula of an integral outside the conditions that its note states. */
-import { invertExpression } from '@/engine/algebra/patterns/terms';
+import { invertExpression } from '@/engine/algebra/terms';
 import { createAssumptionNotes } from '@/engine/calculus/integral/conditions';
 import { UnsolvedError } from '@/engine/derivation/errors';
-import type { Answer, Note } from '@/engine/derivation/types';
+import type { Answer, Note, RealInterval } from '@/engine/derivation/types';
 import { createRational, ZERO } from '@/engine/expression/create';
 import { equalsNumber, getInfinitySign } from '@/engine/expression/inspect';
 import { addExpressions, negateExpression, subtractExpressions } from '@/engine/expression/normal-form';
 import { replaceVariable } from '@/engine/expression/substitute';
 import { listSubexpressions } from '@/engine/expression/traverse';
 import type { CallNode, Expression, RelationNode } from '@/engine/expression/types';
-import { containsVariable, getBoundVariable } from '@/engine/expression/variables';
+import { containsVariable, getBoundVariable, hasFreeVariables } from '@/engine/expression/variables';
 import { compareValues, computeSign, isRealValue } from '@/engine/numeric/sign';
 import { findRealZeros } from '@/engine/solve/real-zeros';
 
@@ -18,7 +18,7 @@ import type { Bounds } from './types';
 
 const LIMIT_NEIGHBORHOOD = createRational(1, 10n ** 12n);
 
-function listConditions({ code, parameters }: Note): RelationNode[] {
+export function listConditions({ code, parameters }: Note): RelationNode[] {
   const conditions = parameters?.conditions;
   if (code !== 'integralAssumes' || typeof conditions !== 'object') return [];
   return listSubexpressions(conditions).filter((node) => node.kind === 'relation');
@@ -79,6 +79,14 @@ export function dischargeAssumptions(
   });
 }
 
+/** Returns the part of `interval` in which a condition of the form `variable > constant` holds. */
+function clipInterval(interval: RealInterval, { left, operator, right }: RelationNode): RealInterval[] {
+  if (left.kind !== 'symbol' || operator !== '>' || hasFreeVariables(right)) return [interval];
+  if ((compareValues(interval.upperBound, right) ?? 1) <= 0) return [];
+  const isClipped = (compareValues(interval.lowerBound, right) ?? 1) <= 0;
+  return [isClipped ? { ...interval, lowerBound: right, includesLowerBound: false } : interval];
+}
+
 /** Drops each solution of an equation at which the formula of an integral in that equation does not hold. */
 export function restrictToAssumptions(answer: Answer, notes: readonly Note[]): Answer {
   const inequalities = notes.flatMap(listConditions).filter(({ operator }) => operator !== '≠');
@@ -95,11 +103,16 @@ export function restrictToAssumptions(answer: Answer, notes: readonly Note[]): A
     );
     if (solutions.length > 0) return { ...answer, solutions };
   }
-  const isInside =
-    answer.kind === 'intervals' &&
-    answer.intervals.every((interval) =>
+  if (answer.kind === 'intervals') {
+    const intervals = inequalities.reduce(
+      (remaining, inequality) => remaining.flatMap((interval) => clipInterval(interval, inequality)),
+      answer.intervals,
+    );
+    const isInside = intervals.every((interval) =>
       inequalities.every((inequality) => isSatisfiedInside(inequality, answer.variable, interval)),
     );
-  if (isInside || answer.kind === 'value' || answer.kind === 'antiderivative') return answer;
+    if (isInside && intervals.length > 0) return { ...answer, intervals };
+  }
+  if (answer.kind === 'value' || answer.kind === 'antiderivative') return answer;
   throw new UnsolvedError('innerIntegralHasCases');
 }

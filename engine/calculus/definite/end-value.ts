@@ -1,8 +1,9 @@
 import { extractCommonFactor } from '@/engine/algebra/common-factor';
 import { evaluateExact } from '@/engine/algebra/exact-value';
-import { factorToProduct } from '@/engine/algebra/polynomial';
+import { factorToProduct } from '@/engine/algebra/polynomial/factor';
 import { findLimit } from '@/engine/calculus/limit/find-limit';
-import { createCall, createNumber, createSum, createSymbol } from '@/engine/expression/create';
+import { createLimit } from '@/engine/calculus/limit/steps';
+import { createSum } from '@/engine/expression/create';
 import {
   containsConstant,
   equalsNumber,
@@ -40,20 +41,6 @@ export function listEnds({ lowerBound, upperBound }: Bounds): IntervalEnd[] {
     { point: upperBound, direction: -1 },
     { point: lowerBound, direction: 1 },
   ];
-}
-
-export function createEndLimit(
-  expression: Expression,
-  variable: string,
-  { point, direction }: IntervalEnd,
-): Expression {
-  return createCall(
-    'limit',
-    expression,
-    createSymbol(variable),
-    point,
-    createNumber(getInfinitySign(point) === 0 ? direction : 0),
-  );
 }
 
 /** Finds the limit term by term, at the sample of the parameters where it depends on their signs. */
@@ -101,9 +88,12 @@ export function evaluateAtEnd(antiderivative: Expression, end: IntervalEnd, prob
   const terms = getTerms(antiderivative);
   const values = terms.map((term) => evaluateDirectly(term, end.point, problem));
   const regularValue = addExpressions(...values.filter((value) => value !== null));
-  if (!values.includes(null)) return { value: regularValue, limit: null };
+  const limit = createLimit(antiderivative, { variable, ...end });
+  if (!values.includes(null)) {
+    const isImproper = evaluateExact(replaceVariable(problem.integrand, variable, end.point)).kind === 'undefined';
+    return { value: regularValue, limit: isImproper ? limit : null };
+  }
   const singularPart = createSum(...terms.filter((_, index) => values[index] === null));
-  const limit = createEndLimit(antiderivative, variable, end);
   const singularValue =
     findLimit(factorOutLogarithm(singularPart), variable, end.point, end.direction) ??
     (hasFreeVariables(limit) ? findLimitAtSample(singularPart, end, problem) : null);

@@ -1,12 +1,14 @@
 import { evaluateExact } from '@/engine/algebra/exact-value';
 import { simplifyExpression } from '@/engine/algebra/simplify';
+import { isNameIn, TRIGONOMETRY_FUNCTIONS } from '@/engine/builtins/functions';
 import { createStep } from '@/engine/derivation/create';
 import { MathError, UnsolvedError } from '@/engine/derivation/errors';
-import type { Derivation, DerivationStep } from '@/engine/derivation/types';
+import type { Derivation } from '@/engine/derivation/types';
 import { createCall, createEquation, createNumber, createSymbol, markChanged } from '@/engine/expression/create';
-import { equalsNumber, getInteger } from '@/engine/expression/inspect';
-import { getChildren, getStructuralKey, mapChildren } from '@/engine/expression/traverse';
+import { equalsNumber, getInteger, getTerms, isCallTo } from '@/engine/expression/inspect';
+import { containsNode, getChildren, getStructuralKey, mapChildren } from '@/engine/expression/traverse';
 import type { Expression } from '@/engine/expression/types';
+import { containsVariable } from '@/engine/expression/variables';
 import { formatText } from '@/engine/format/text';
 import { verifyDerivative } from '@/engine/verify/derivative';
 
@@ -23,6 +25,11 @@ export interface DerivativeProblem {
   order: Expression;
 }
 
+function hasSameTerms(left: Expression, right: Expression): boolean {
+  const [leftTerms, rightTerms] = [left, right].map((sum) => getTerms(sum).map(formatText).sort().join());
+  return leftTerms === rightTerms;
+}
+
 function deriveFirstDerivative(expression: Expression, variable: string): Derivation {
   const tree = buildRuleTree(expression, variable);
   const { steps, lastShown } = listDerivativeSteps(tree);
@@ -30,7 +37,7 @@ function deriveFirstDerivative(expression: Expression, variable: string): Deriva
   if (verifyDerivative(result, expression, variable) === 'refuted') throw new UnsolvedError('unsolved');
   return {
     result,
-    steps: formatText(result) === formatText(lastShown) ? steps : [...steps, createStep('simplify', result)],
+    steps: hasSameTerms(result, lastShown) ? steps : [...steps, createStep('simplify', result)],
   };
 }
 
@@ -44,13 +51,30 @@ function restoreWrittenOrder(normalForm: Expression, written: Expression): Expre
   return writtenKeys === normalKeys ? reordered : normalForm;
 }
 
+/** True when an identity has removed a logarithm or a trigonometric function, as in ln(e^x) = x. */
+function losesFunction(written: Expression, normalForm: Expression, variable: string): boolean {
+  return containsNode(
+    written,
+    (node) =>
+      node.kind === 'call' &&
+      (node.name === 'ln' || isNameIn(TRIGONOMETRY_FUNCTIONS, node.name)) &&
+      containsVariable(node, variable) &&
+      !containsNode(normalForm, (other) => isCallTo(other, node.name)),
+  );
+}
+
 export function deriveDerivative({ expression, variable, order }: DerivativeProblem): Derivation {
   const finalOrder = Number(getInteger(order) ?? -1);
   if (finalOrder < 0 || finalOrder > MAX_ORDER) throw new MathError('invalidDerivativeOrder', { maximum: MAX_ORDER });
   let result = evaluateExact(expression);
-  if (finalOrder === 1) return deriveFirstDerivative(restoreWrittenOrder(result, expression), variable);
+  const steps = losesFunction(expression, result, variable)
+    ? [createStep('rewriteBeforeDifferentiating', createEquation(expression, markChanged(result)))]
+    : [];
+  if (finalOrder === 1) {
+    const derivation = deriveFirstDerivative(restoreWrittenOrder(result, expression), variable);
+    return { ...derivation, steps: [...steps, ...derivation.steps] };
+  }
 
-  const steps: DerivationStep[] = [];
   for (let currentOrder = 1; currentOrder <= finalOrder; currentOrder += 1) {
     const derivation = deriveFirstDerivative(evaluateExact(result), variable);
     const isShown = currentOrder === finalOrder || (currentOrder < MAX_SHOWN_ORDER_COUNT && !equalsNumber(result, 0));

@@ -74,6 +74,8 @@ function matchSumRule(expression: Expression): RuleMatch | null {
 function matchConstantMultipleRule(expression: Expression, variable: string): RuleMatch | null {
   if (getFactors(expression).every((factor) => containsVariable(factor, variable))) return null;
   const { constant, dependent } = splitConstantFactor(expression, variable);
+  if (dependent.kind === 'symbol')
+    return { ruleId: 'derivativeOfLinearTerm', parts: [], combineDerivatives: () => constant };
   return {
     ruleId: 'derivativeConstantMultipleRule',
     parts: [dependent],

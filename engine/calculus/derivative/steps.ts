@@ -1,9 +1,9 @@
+import { isRearrangement } from '@/engine/algebra/steps/repeated-lines';
 import { createStep } from '@/engine/derivation/create';
 import type { DerivationStep } from '@/engine/derivation/types';
 import { createCall, createEquation, createSymbol, markChanged } from '@/engine/expression/create';
 import type { Expression } from '@/engine/expression/types';
 import { findUnusedName } from '@/engine/expression/variables';
-import { formatText } from '@/engine/format/text';
 import type { RuleId } from '@/engine/wording';
 
 import type { RuleTree } from './differentiate';
@@ -38,7 +38,7 @@ function nestSteps(tree: RuleTree): DerivationStep {
   const { expression, variable, match, children, derivative } = tree;
   const result = markChanged(derivative);
   const working = match.combineDerivatives(children.map((child) => child.derivative));
-  const showsWorking = children.length > 0 && formatText(working) !== formatText(derivative);
+  const showsWorking = children.length > 0 && !isRearrangement(working, derivative);
   const substeps = [...listOuterFunctionSteps(tree), ...children.map(nestSteps)];
   return createStep(
     match.ruleId,

@@ -1,11 +1,22 @@
 import { evaluateExact } from '@/engine/algebra/exact-value';
-import { getPolynomialCoefficients } from '@/engine/algebra/polynomial';
+import { getPolynomialCoefficients } from '@/engine/algebra/polynomial/coefficients';
+import { isRearrangement } from '@/engine/algebra/steps/repeated-lines';
 import { evaluateFiniteValue, isFreeOfJumps } from '@/engine/calculus/limit/continuity';
 import { findMaclaurinPolynomialWithCas } from '@/engine/cas/series';
 import { createStep } from '@/engine/derivation/create';
 import { MathError, UnsolvedError } from '@/engine/derivation/errors';
 import type { Derivation, DerivationStep } from '@/engine/derivation/types';
-import { createCall, createEquation, createSum, createSymbol, markChanged } from '@/engine/expression/create';
+import {
+  createCall,
+  createEquation,
+  createNumber,
+  createProduct,
+  createQuotient,
+  createSum,
+  createSymbol,
+  markChanged,
+  ONE,
+} from '@/engine/expression/create';
 import { equalsNumber, getInteger } from '@/engine/expression/inspect';
 import { addExpressions } from '@/engine/expression/normal-form';
 import { substituteVariable } from '@/engine/expression/substitute';
@@ -30,8 +41,22 @@ function createDerivativesStep(terms: readonly TaylorTerm[], { variable, point }
     return createStep(order === 0 ? 'taylorFunctionValue' : 'derivativeOfOrder', line, { parameters: { order } });
   });
   return createStep('taylorDerivatives', terms.flatMap(({ derivativeValue }) => [',', derivativeValue]).slice(1), {
+    parameters: { point },
     substeps,
   });
+}
+
+function writeTaylorFormula(terms: readonly TaylorTerm[], problem: TaylorProblem): Expression {
+  return joinTerms(
+    terms.map(({ derivativeValue }, order) => {
+      if (order === 0 || equalsNumber(derivativeValue, 0)) return markChanged(derivativeValue);
+      const power = createTaylorTerm(ONE, order, problem);
+      return createProduct(
+        markChanged(derivativeValue),
+        order === 1 ? power : createQuotient(power, createCall('factorial', createNumber(order))),
+      );
+    }),
+  );
 }
 
 /** The CAS also expands a function with a removable singularity, such as sin(x)/x, and needs no large derivatives. */
@@ -60,7 +85,12 @@ export function deriveTaylorPolynomial(
   const terms = isOrdinaryPoint ? [...generateTaylorTerms(problem)] : [];
   if (terms.length > degree) {
     const result = joinTerms(terms.map(({ term }) => term));
-    return { result, steps: [createDerivativesStep(terms, problem), createStep('taylorFormula', result)] };
+    const formula = writeTaylorFormula(terms, problem);
+    const steps = [createDerivativesStep(terms, problem), createStep('taylorFormula', formula)];
+    return {
+      result,
+      steps: isRearrangement(formula, result) ? steps : [...steps, createStep('taylorWorkOutCoefficients', result)],
+    };
   }
   const result = isOrdinaryPoint ? expandWithCas(problem) : null;
   if (result === null) throw new UnsolvedError('noTaylorPolynomial', { variable, point });

@@ -1,6 +1,6 @@
-import { listNonNegativeOperands, simplifySigns } from '@/engine/algebra/patterns/signs';
-import { listDistinct } from '@/engine/algebra/patterns/terms';
-import { isRadical } from '@/engine/algebra/values/conjugate';
+import { isRadical } from '@/engine/algebra/expression-kinds';
+import { listNonNegativeOperands, simplifySigns } from '@/engine/algebra/signs';
+import { listDistinct } from '@/engine/algebra/terms';
 import { integrateWithCas } from '@/engine/cas/integral';
 import { attemptWithinLimits, findFirstResult } from '@/engine/derivation/attempt';
 import type { Derivation } from '@/engine/derivation/types';

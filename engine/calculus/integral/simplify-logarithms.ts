@@ -1,7 +1,7 @@
+import { factorEachSum } from '@/engine/algebra/common-factor';
 import { selectSimplest } from '@/engine/algebra/forms/complexity';
-import { createRealLogarithm, isNonNegativeOnDomain } from '@/engine/algebra/patterns/signs';
-import { factorEachSum } from '@/engine/algebra/patterns/terms';
-import { writeAsSingleFraction } from '@/engine/algebra/single-fraction';
+import { writeAsSingleFraction } from '@/engine/algebra/fractions/single-fraction';
+import { createRealLogarithm, isNonNegativeOnDomain } from '@/engine/algebra/signs';
 import { createCall, ONE } from '@/engine/expression/create';
 import {
   equalsNumber,

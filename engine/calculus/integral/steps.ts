@@ -1,4 +1,4 @@
-import { isRearrangement } from '@/engine/algebra/derivation-steps';
+import { isRearrangement } from '@/engine/algebra/steps/repeated-lines';
 import { createStep } from '@/engine/derivation/create';
 import type { Derivation, DerivationStep } from '@/engine/derivation/types';
 import {
@@ -98,7 +98,7 @@ export function continueWithReduction(
     steps: [
       createStep(ruleId, markChanged(createSum(integratedPart, remainingIntegral))),
       createStep('integrateRemainingPart', createSum(integratedPart, ...getTerms(remainingPart).map(markChanged)), {
-        substeps: remaining.steps,
+        substeps: equalsNumber(dependent, 1) ? [] : remaining.steps,
       }),
     ],
   };

@@ -6,12 +6,14 @@ import { containsConstant, getInfinitySign } from '@/engine/expression/inspect';
 import { replaceVariable } from '@/engine/expression/substitute';
 import { listSubexpressions } from '@/engine/expression/traverse';
 import type { CallNode, Expression } from '@/engine/expression/types';
-import { containsVariable } from '@/engine/expression/variables';
+import { containsVariable, hasFreeVariables } from '@/engine/expression/variables';
 
 const CONTINUOUS_FUNCTIONS = ['ln', 'log', 'abs', 'min', 'max', 're', 'im', 'conj'];
 
 function isProvenNonInteger(value: Expression): boolean {
-  return decideZero(evaluateExact(createDifference(value, createCall('floor', value)))) === false;
+  return (
+    !hasFreeVariables(value) && decideZero(evaluateExact(createDifference(value, createCall('floor', value)))) === false
+  );
 }
 
 /** True when the function of `call` has no jump at the finite values in `call.args`. It may have a pole there. */

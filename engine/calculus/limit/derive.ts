@@ -1,14 +1,16 @@
 import { evaluateExact } from '@/engine/algebra/exact-value';
 import { simplifyExpression } from '@/engine/algebra/simplify';
+import { listSimplifySteps } from '@/engine/calculus/display';
+import { rewriteHalfTurns } from '@/engine/calculus/integer-variable';
 import { createStep, createValueAnswer, createVerdictAnswer } from '@/engine/derivation/create';
 import { MathError, UnsolvedError } from '@/engine/derivation/errors';
-import type { Answer, Derivation, DerivationStep } from '@/engine/derivation/types';
+import type { Answer, Derivation, DerivationStep, Note } from '@/engine/derivation/types';
 import { createRelation } from '@/engine/expression/create';
 import { getInfinitySign } from '@/engine/expression/inspect';
 import { subtractExpressions } from '@/engine/expression/normal-form';
+import { areIdentical } from '@/engine/expression/traverse';
 import type { Expression } from '@/engine/expression/types';
 import { containsVariable } from '@/engine/expression/variables';
-import { formatText } from '@/engine/format/text';
 import { collectDomainConditions } from '@/engine/verify/domain';
 import { verifyLimit } from '@/engine/verify/limit';
 
@@ -42,11 +44,17 @@ function finishLimit(
   if (derivation === null || sides.some((side) => verifyLimit(expression, side, derivation.result) === 'refuted'))
     throw new UnsolvedError('limitUnsolved');
   const result = getInfinitySign(derivation.result) === 0 ? simplifyExpression(derivation.result) : derivation.result;
-  const isRewritten = derivation.steps.length > 0 && formatText(result) !== formatText(derivation.result);
-  return createValueAnswer({
-    result,
-    steps: isRewritten ? [...derivation.steps, createStep('simplify', result)] : derivation.steps,
-  });
+  return createValueAnswer({ result, steps: [...derivation.steps, ...listSimplifySteps(derivation.steps, result)] });
+}
+
+/** A student may mean sin(pi*n) as a sequence, which has a limit although the function has none. */
+function listSequenceNotes(expression: Expression, approach: Approach): Note[] {
+  const { variable, point } = approach;
+  const sequence = getInfinitySign(point) === 0 ? expression : rewriteHalfTurns(expression, variable);
+  const value = areIdentical(sequence, expression) ? undefined : deriveOneSidedLimit(sequence, approach)?.result;
+  return value === undefined || value.kind === 'undefined'
+    ? []
+    : [{ code: 'limitOverIntegers', parameters: { variable, value } }];
 }
 
 function createSideStep(expression: Expression, side: Approach, { result, steps }: Derivation): DerivationStep {
@@ -97,9 +105,15 @@ export function deriveLimit(rawExpression: Expression, requestedApproach: Approa
       steps: [createStep('limitOfConstant', createLimitEquation(rawExpression, approach, expression))],
     });
   }
+  if (expression.kind === 'symbol' && getInfinitySign(point) !== 0) {
+    const step = createStep('limitOfVariable', createLimitEquation(rawExpression, approach, point));
+    return createValueAnswer({ result: point, steps: [step] });
+  }
 
   if (sides.length === 1) {
     const derivation = finishLimit(expression, sides, deriveOneSidedLimit(expression, sides[0]));
+    if (derivation.result.kind === 'verdict' && requestedSides.length === 1)
+      return { ...derivation, notes: listSequenceNotes(expression, approach) };
     const code = sides[0].direction > 0 ? 'limitFromRightOnly' : 'limitFromLeftOnly';
     return requestedSides.length === 1 ? derivation : { ...derivation, notes: [{ code, parameters: { point } }] };
   }

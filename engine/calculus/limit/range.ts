@@ -11,7 +11,7 @@ export interface Range {
   maximum: number;
 }
 
-/** A lower bound below this may be a rounded 0, so it does not prove that a base is positive. */
+/** A lower bound below this may be a rounded 0, so it does not prove that a value is positive. */
 const POSITIVITY_MARGIN = 1e-9;
 const UNIT_RANGE: Range = { minimum: -1, maximum: 1 };
 const FUNCTION_RANGES: Partial<Record<BuiltinName, Range>> = {
@@ -21,6 +21,10 @@ const FUNCTION_RANGES: Partial<Record<BuiltinName, Range>> = {
   sign: UNIT_RANGE,
   atan: { minimum: -Math.PI / 2, maximum: Math.PI / 2 },
 };
+
+export function isPositiveRange({ minimum }: Range): boolean {
+  return minimum > POSITIVITY_MARGIN;
+}
 
 /** Returns the chain `a<=expression<=b` with integer bounds. */
 export function createBounds(expression: Expression, { minimum, maximum }: Range): Expression {
@@ -52,7 +56,7 @@ function combineChildRanges(expression: Expression, ranges: readonly Range[]): R
   if (expression.kind !== 'power') return null;
   const [base, exponent] = ranges;
   const { minimum, maximum } = combineRanges(base, exponent, Math.pow);
-  if (base.minimum > POSITIVITY_MARGIN) return { minimum, maximum };
+  if (isPositiveRange(base)) return { minimum, maximum };
   return expression.exponent.kind === 'number' && exponent.minimum > 0 ? encloseValues([0, minimum, maximum]) : null;
 }
 

@@ -20,7 +20,7 @@ import { combineSquareRoots } from './methods/radicals';
 import { substituteReciprocal } from './methods/reciprocal-substitution';
 import { evaluateRegularParts } from './methods/regular-parts';
 import { keepLeadingSeriesTerms } from './methods/series-expansion';
-import { applySqueezeTheorem, distributeOverOscillatingSum } from './methods/squeeze';
+import { applySqueezeTheorem, distributeOverOscillatingSum, factorOscillatingDifference } from './methods/squeeze';
 import { applyStandardLimits } from './methods/standard-limits';
 import { applyDirectSubstitution } from './methods/substitution';
 import type { Approach, LimitMethod, LimitSearch } from './types';
@@ -31,6 +31,7 @@ const DIRECT_METHODS = [
   selectPieces,
   applySqueezeTheorem,
   distributeOverOscillatingSum,
+  factorOscillatingDifference,
   applyFunctionDefinitions,
   removeFactorials,
 ];

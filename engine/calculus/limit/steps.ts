@@ -1,10 +1,12 @@
+import { writePowersAsDivisors } from '@/engine/calculus/display';
 import { createStep } from '@/engine/derivation/create';
 import type { Derivation, DerivationStep } from '@/engine/derivation/types';
 import { createCall, createEquation, createNumber, createSymbol, markChanged } from '@/engine/expression/create';
-import { getInfinitySign } from '@/engine/expression/inspect';
+import { getFactors, getInfinitySign, hasNegativeCoefficient, splitPower } from '@/engine/expression/inspect';
 import { normalizeExpression } from '@/engine/expression/normal-form';
 import { areIdentical, countNodes } from '@/engine/expression/traverse';
 import type { Expression } from '@/engine/expression/types';
+import { containsVariable } from '@/engine/expression/variables';
 import type { RuleId } from '@/engine/wording';
 
 import type { Approach, LimitSearch } from './types';
@@ -15,7 +17,7 @@ const NODE_GROWTH_PER_COST = 16;
 export function createLimit(expression: Expression, { variable, point, direction }: Approach): Expression {
   return createCall(
     'limit',
-    expression,
+    writePowersAsDivisors(expression),
     createSymbol(variable),
     point,
     createNumber(getInfinitySign(point) === 0 ? direction : 0),
@@ -34,6 +36,18 @@ export function summarizeLimit(
 ): readonly DerivationStep[] {
   if (steps.length <= 1) return steps;
   return [createStep('limitOfPart', createLimitEquation(expression, approach, result), { substeps: steps })];
+}
+
+/** True when the unsimplified `quotient` shows the same function of `variable` above and below its fraction bar. */
+function hasCommonFactor(quotient: Expression, variable: string): boolean {
+  const powers = getFactors(quotient)
+    .flatMap((factor) => getFactors(normalizeExpression(factor)))
+    .map(splitPower)
+    .filter(({ base }) => containsVariable(base, variable));
+  const divisors = powers.filter(({ exponent }) => hasNegativeCoefficient(exponent));
+  return powers.some(
+    (power) => !divisors.includes(power) && divisors.some(({ base }) => areIdentical(base, power.base)),
+  );
 }
 
 interface Rewrite {
@@ -58,5 +72,12 @@ export function continueWithRewrite(
     remainder.steps.length === 0
       ? createLimitEquation(rewritten, search.approach, remainder.result)
       : createLimit(rewritten, search.approach);
-  return { result: remainder.result, steps: [createStep(ruleId, line, { substeps }), ...remainder.steps] };
+  const cancellingSteps =
+    remainder.steps.length > 0 && hasCommonFactor(rewritten, search.approach.variable)
+      ? [createStep('limitCancelFactor', createLimit(markChanged(normalForm), search.approach))]
+      : [];
+  return {
+    result: remainder.result,
+    steps: [createStep(ruleId, line, { substeps }), ...cancellingSteps, ...remainder.steps],
+  };
 }

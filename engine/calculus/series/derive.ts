@@ -1,26 +1,27 @@
 import { deriveFactored } from '@/engine/algebra/derive';
 import { simplifyExpression } from '@/engine/algebra/simplify';
+import { listSimplifySteps, writePowersAsDivisors } from '@/engine/calculus/display';
+import { computeValue } from '@/engine/compute/compute';
 import { createStep, createValueAnswer } from '@/engine/derivation/create';
 import { MathError, recoverFromMathError, UndefinedValueError, UnsolvedError } from '@/engine/derivation/errors';
 import type { Answer, Derivation } from '@/engine/derivation/types';
-import { createNumber } from '@/engine/expression/create';
+import { createEquation, createNumber, INFINITY, markChanged, ZERO } from '@/engine/expression/create';
 import { containsKind, getInfinitySign, getInteger, isCallTo } from '@/engine/expression/inspect';
 import { addExpressions } from '@/engine/expression/normal-form';
-import { containsNode } from '@/engine/expression/traverse';
+import { containsNode, countNodes } from '@/engine/expression/traverse';
 import type { Expression } from '@/engine/expression/types';
 import { containsVariable, hasFreeVariables } from '@/engine/expression/variables';
-import { formatText } from '@/engine/format/text';
 import { verifyEquivalence } from '@/engine/verify/equivalence';
 
 import { applyBinomialTheorem } from './binomial-theorem';
 import { deriveInfiniteSum } from './infinite-sum';
 import { sumPowersAndGeometricTerms } from './power-sums';
 import { deriveFiniteProduct, deriveInfiniteProduct } from './product';
-import { countTerms, isInfiniteRange } from './range';
+import { countTerms, createIteration, isInfiniteRange } from './range';
 import { sumTelescopingTerms } from './telescoping';
 import { evaluateTermByTerm } from './term-by-term';
 import type { IndexRange, IteratedOperation, TermEvaluator } from './types';
-import { hasUndefinedTerm } from './undefined-terms';
+import { hasUndefinedTerm, hasZeroFactor } from './undefined-terms';
 
 /** Up to this many terms, a student writes them out. */
 const MAX_SHORT_TERM_COUNT = 6n;
@@ -71,6 +72,19 @@ function deriveByFormula(problem: IteratedOperation, evaluator: TermEvaluator): 
   const term = evaluator.evaluateOperand(problem.term);
   if (hasUndefinedTerm(problem, evaluator)) throw new UndefinedValueError();
   if (term.kind === 'list' || term.kind === 'set') throw new MathError('scalarExpected');
+  if (problem.operation === 'product' && hasZeroFactor(problem, evaluator))
+    return createValueAnswer({
+      result: ZERO,
+      steps: [
+        createStep(
+          'productWithZeroFactor',
+          createEquation(createIteration('product', term, problem), markChanged(ZERO)),
+        ),
+      ],
+    });
+  // A formula in the upper bound would be wrong from the first undefined term on.
+  if (hasFreeVariables(problem.upperBound) && hasUndefinedTerm({ ...problem, upperBound: INFINITY }, evaluator))
+    throw new UnsolvedError('laterTermUndefined');
   if (isInfiniteRange(problem))
     return (problem.operation === 'sum' ? deriveInfiniteSum : deriveInfiniteProduct)(term, problem, evaluator.context);
   const derivation = findVerifiedClosedForm(term, problem, evaluator);
@@ -89,21 +103,18 @@ function isRationalFunction(value: Expression): boolean {
   );
 }
 
+function selectShorterForm(value: Expression): Expression {
+  const simplified = simplifyExpression(value);
+  const isLonger = hasFreeVariables(value) && countNodes(simplified) + 1 >= countNodes(value);
+  return writePowersAsDivisors(isLonger ? value : simplified);
+}
+
 function simplifyAnswer(derivation: Derivation<Answer>, { computeValue }: TermEvaluator): Derivation<Answer> {
   const { result: answer, steps } = derivation;
   if (answer.kind !== 'value' || containsKind(answer.value, 'approximation')) return derivation;
   const value = computeValue(answer.value);
-  const result = isRationalFunction(value) ? deriveFactored(value).result : simplifyExpression(value);
-  const lastShown = steps.at(-1)?.line.at(-1);
-  const isShown =
-    typeof lastShown !== 'object' ||
-    !('kind' in lastShown) ||
-    formatText(lastShown).split('=').at(-1) === formatText(result);
-  return createValueAnswer({
-    ...derivation,
-    result,
-    steps: isShown ? steps : [...steps, createStep('simplify', result)],
-  });
+  const result = isRationalFunction(value) ? deriveFactored(value).result : selectShorterForm(value);
+  return createValueAnswer({ ...derivation, result, steps: [...steps, ...listSimplifySteps(steps, result)] });
 }
 
 export function deriveIteratedOperation(problem: IteratedOperation, evaluator: TermEvaluator): Derivation<Answer> {

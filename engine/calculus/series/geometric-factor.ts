@@ -1,17 +1,26 @@
 import { evaluateExact } from '@/engine/algebra/exact-value';
-import { getPolynomialCoefficients } from '@/engine/algebra/polynomial';
+import { getPolynomialCoefficients } from '@/engine/algebra/polynomial/coefficients';
 import { createCall, createProduct, ONE } from '@/engine/expression/create';
 import { getFactors } from '@/engine/expression/inspect';
 import { multiplyExpressions, raiseToPower } from '@/engine/expression/normal-form';
 import type { Expression } from '@/engine/expression/types';
 import { containsVariable, hasFreeVariables } from '@/engine/expression/variables';
-import { compareValues } from '@/engine/numeric/sign';
+import { compareValues, computeSign } from '@/engine/numeric/sign';
 
 /** The term `scale * ratio^index * remainder`. */
 export interface GeometricSplit {
   scale: Expression;
   ratio: Expression;
   remainder: Expression;
+}
+
+/** A negative base has real odd roots and principal even roots, so (-1)^(k/6) is not a power of (-1)^(1/6). */
+function obeysPowerLaws(base: Expression, exponents: readonly Expression[]): boolean {
+  return (
+    exponents.every((exponent) => exponent.kind === 'number' && exponent.value.d <= 2n) ||
+    hasFreeVariables(base) ||
+    computeSign(base) !== -1
+  );
 }
 
 export function splitGeometricFactor(term: Expression, index: string): GeometricSplit {
@@ -21,7 +30,7 @@ export function splitGeometricFactor(term: Expression, index: string): Geometric
   for (const factor of getFactors(term)) {
     const isExponential = factor.kind === 'power' && !containsVariable(factor.base, index);
     const coefficients = isExponential ? getPolynomialCoefficients(factor.exponent, index) : null;
-    if (isExponential && coefficients?.length === 2) {
+    if (isExponential && coefficients?.length === 2 && obeysPowerLaws(factor.base, coefficients)) {
       scales.push(raiseToPower(factor.base, coefficients[0]));
       ratios.push(raiseToPower(factor.base, coefficients[1]));
     } else {

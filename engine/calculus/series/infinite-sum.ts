@@ -1,18 +1,22 @@
-import { evaluateExact } from '@/engine/algebra/exact-value';
-import { getPolynomialCoefficients } from '@/engine/algebra/polynomial';
+import { listConditions } from '@/engine/calculus/definite/assumptions';
+import { extractConstantSigns, rewriteHalfTurns } from '@/engine/calculus/integer-variable';
 import { findIterationWithCas } from '@/engine/cas/series';
+import { findFirstResult } from '@/engine/derivation/attempt';
 import { createStep, createValueAnswer, createVerdictAnswer } from '@/engine/derivation/create';
-import { UnsolvedError } from '@/engine/derivation/errors';
-import type { Answer, ComputeContext, Derivation } from '@/engine/derivation/types';
-import { createCall, createSymbol, NEGATIVE_ONE, PI } from '@/engine/expression/create';
-import { getInfinitySign, getInteger, isCallTo } from '@/engine/expression/inspect';
-import { divideExpressions, multiplyExpressions, raiseToPower } from '@/engine/expression/normal-form';
-import { rewriteBottomUp } from '@/engine/expression/substitute';
+import { recoverFromMathError, UnsolvedError } from '@/engine/derivation/errors';
+import type { Answer, ComputeContext, Derivation, DerivationStep } from '@/engine/derivation/types';
+import { createEquation, createList, markChanged } from '@/engine/expression/create';
+import { getInfinitySign } from '@/engine/expression/inspect';
+import { areIdentical } from '@/engine/expression/traverse';
 import type { Expression } from '@/engine/expression/types';
-import { approximateSeries } from '@/engine/numeric/series-sum';
+import { getFreeVariables } from '@/engine/expression/variables';
 import { compareValues } from '@/engine/numeric/sign';
+import { deriveInequalitySolutions } from '@/engine/solve/derive';
 
 import { testConvergence } from './convergence';
+import { absorbIntoFactorials } from './factorial-terms';
+import { splitIntoParts, sumEachPart } from './linearity';
+import { estimateSum, extrapolateSum } from './numeric-sum';
 import { sumPowerSeries } from './power-series';
 import { sumPowersAndGeometricTerms } from './power-sums';
 import { createSumEquation } from './range';
@@ -20,28 +24,39 @@ import { sumRationalSeries } from './rational-series';
 import { sumTelescopingTerms } from './telescoping';
 import type { IndexRange, SummationMethod } from './types';
 
-const SERIES_METHODS: readonly SummationMethod[] = [sumPowersAndGeometricTerms, sumPowerSeries, sumTelescopingTerms];
+/** The series converges, as `steps` show, but its value is unknown. */
+export class UnsummedSeriesError extends UnsolvedError {
+  readonly steps: readonly DerivationStep[];
+
+  constructor(steps: readonly DerivationStep[]) {
+    super('convergentSumUnsolved');
+    this.steps = steps;
+  }
+}
+
+const WHOLE_TERM_METHODS: readonly SummationMethod[] = [
+  sumPowersAndGeometricTerms,
+  sumPowerSeries,
+  sumTelescopingTerms,
+];
 const CHECK_DIGIT_COUNT = 8;
 const GUARD_DIGIT_COUNT = 6;
 
-/** For an integer k, sin(m*pi*k + b) is (-1)^(m*k)*sin(b), and likewise for the cosine. */
-function rewriteHalfTurns(term: Expression, index: string): Expression {
-  const rewritten = rewriteBottomUp(term, (node) => {
-    if (!isCallTo(node, 'sin', 'cos')) return null;
-    const coefficients = getPolynomialCoefficients(node.args[0], index);
-    const halfTurnCount = coefficients?.length === 2 ? divideExpressions(coefficients[1], PI) : null;
-    if (coefficients === null || halfTurnCount === null || getInteger(halfTurnCount) === null) return null;
-    return multiplyExpressions(
-      raiseToPower(NEGATIVE_ONE, multiplyExpressions(halfTurnCount, createSymbol(index))),
-      createCall(node.name, coefficients[0]),
-    );
-  });
-  return evaluateExact(rewritten);
-}
-
-function estimateSum(term: Expression, { index, lowerBound }: IndexRange, digitCount: number): Expression | null {
-  const firstIndex = getInteger(lowerBound);
-  return firstIndex === null ? null : approximateSeries(term, index, firstIndex, digitCount);
+/** Sums a combination of standard series, such as 1/k^2+1/2^k or k^2/k!. */
+function sumStandardParts(term: Expression, range: IndexRange): Derivation | null {
+  const rewritten = absorbIntoFactorials(term, range.index);
+  const parts = splitIntoParts(rewritten ?? term, range.index);
+  if (rewritten === null && term.kind !== 'sum') return null;
+  const derivation = sumEachPart(parts, range, (part) =>
+    findFirstResult([...WHOLE_TERM_METHODS, sumRationalSeries], (applyMethod) => applyMethod(part, range)),
+  );
+  if (derivation === null || rewritten === null) return derivation;
+  // The line that splits the sum is left out, because its parts start at different indexes.
+  const steps = [
+    createStep('sumAsFactorials', createEquation(term, markChanged(rewritten))),
+    ...derivation.steps.slice(-1),
+  ];
+  return { ...derivation, steps };
 }
 
 /** The CAS's closed form counts only when the numeric sum confirms it. Otherwise the numeric sum is the result. */
@@ -54,9 +69,21 @@ function sumNumerically(term: Expression, range: IndexRange, { precision }: Comp
 }
 
 function checkClosedForm(term: Expression, range: IndexRange, derivation: Derivation): Derivation {
-  const estimate = estimateSum(term, range, CHECK_DIGIT_COUNT);
+  const estimate = extrapolateSum(term, range, CHECK_DIGIT_COUNT);
   if (estimate !== null && compareValues(derivation.result, estimate)) throw new UnsolvedError('sumUnsolved');
   return derivation;
+}
+
+/** True when no value of the unknown meets the conditions for convergence, as for the ratio x^2+2. */
+function hasImpossibleConditions({ notes = [] }: Derivation, context: ComputeContext): boolean {
+  const conditions = notes.flatMap(listConditions);
+  const variables = getFreeVariables(createList(conditions));
+  if (variables.length !== 1) return false;
+  const answer = recoverFromMathError(
+    () =>
+      deriveInequalitySolutions({ kind: 'logic', operator: 'and', operands: conditions }, variables[0], context).result,
+  );
+  return answer?.kind === 'verdict' && answer.verdict === 'noSolution';
 }
 
 export function deriveInfiniteSum(
@@ -64,21 +91,31 @@ export function deriveInfiniteSum(
   range: IndexRange,
   context: ComputeContext,
 ): Derivation<Answer> {
-  const term = rewriteHalfTurns(writtenTerm, range.index);
-  for (const applyMethod of SERIES_METHODS) {
-    const derivation = applyMethod(term, range);
-    if (derivation === null) continue;
-    return getInfinitySign(derivation.result) === 0
-      ? createValueAnswer(checkClosedForm(term, range, derivation))
-      : createVerdictAnswer('diverges', derivation.steps);
+  const term = extractConstantSigns(rewriteHalfTurns(writtenTerm, range.index), range.index);
+  const derivation = deriveSeries(term, range, context);
+  if (areIdentical(term, writtenTerm)) return derivation;
+  const step = createStep('rewriteForIntegers', createEquation(writtenTerm, markChanged(term)), {
+    parameters: { variable: range.index },
+  });
+  return { ...derivation, steps: [step, ...derivation.steps] };
+}
+
+function deriveSeries(term: Expression, range: IndexRange, context: ComputeContext): Derivation<Answer> {
+  const closedForm = findFirstResult([...WHOLE_TERM_METHODS, sumStandardParts], (applyMethod) =>
+    applyMethod(term, range),
+  );
+  if (closedForm !== null && !hasImpossibleConditions(closedForm, context)) {
+    return getInfinitySign(closedForm.result) === 0
+      ? createValueAnswer(checkClosedForm(term, range, closedForm))
+      : createVerdictAnswer('diverges', closedForm.steps);
   }
 
-  const convergence = testConvergence(term, range.index);
+  const convergence = testConvergence(term, range);
   if (convergence === null) throw new UnsolvedError('convergenceUnknown');
   if (!convergence.result) return createVerdictAnswer('diverges', convergence.steps);
   const rationalSum = sumRationalSeries(term, range);
   const derivation =
     rationalSum === null ? sumNumerically(term, range, context) : checkClosedForm(term, range, rationalSum);
-  if (derivation === null) throw new UnsolvedError('convergentSumUnsolved');
+  if (derivation === null) throw new UnsummedSeriesError(convergence.steps);
   return createValueAnswer({ result: derivation.result, steps: [...convergence.steps, ...derivation.steps] });
 }

@@ -1,4 +1,5 @@
 import { evaluateExact } from '@/engine/algebra/exact-value';
+import { reduceFactorials } from '@/engine/calculus/factorials';
 import { createStep } from '@/engine/derivation/create';
 import type { Derivation } from '@/engine/derivation/types';
 import { createCall, createNumber, createSymbol, E, ONE, ZERO } from '@/engine/expression/create';
@@ -21,10 +22,17 @@ import { compareModulusToOne, splitGeometricFactor } from './geometric-factor';
 import { createSumEquation, listConsecutiveValues, listConvergenceAssumptions } from './range';
 import type { IndexRange } from './types';
 
+interface SeriesValue {
+  ruleId: RuleId;
+  /** The x of the rule's formula. */
+  argument: Expression;
+  value: Expression;
+}
+
 /** The series of r^j/d(j) over j ≥ 0. */
 interface PowerSeries {
   getDivisor(j: Expression): Expression;
-  sumSeries(ratio: Expression): { ruleId: RuleId; value: Expression };
+  sumSeries(ratio: Expression): SeriesValue;
   hasUnitRadius: boolean;
 }
 
@@ -47,11 +55,12 @@ const SERIES_RULES = {
   atanh: 'hyperbolicArctangentSeries',
 } as const;
 
-function sumInSquares(name: 'sin' | 'cos' | 'atan', ratio: Expression): { ruleId: RuleId; value: Expression } {
+function sumInSquares(name: 'sin' | 'cos' | 'atan', ratio: Expression): SeriesValue {
   const functionName = hasNegativeCoefficient(ratio) ? name : (`${name}h` as const);
   const x = findSquareRoot(ratio);
   return {
     ruleId: SERIES_RULES[functionName],
+    argument: x,
     value: divideExpressions(createCall(functionName, x), name === 'cos' ? ONE : x),
   };
 }
@@ -59,7 +68,7 @@ function sumInSquares(name: 'sin' | 'cos' | 'atan', ratio: Expression): { ruleId
 const POWER_SERIES: readonly PowerSeries[] = [
   {
     getDivisor: (j) => createCall('factorial', j),
-    sumSeries: (r) => ({ ruleId: 'exponentialSeries', value: raiseToPower(E, r) }),
+    sumSeries: (r) => ({ ruleId: 'exponentialSeries', argument: r, value: raiseToPower(E, r) }),
     hasUnitRadius: false,
   },
   {
@@ -77,6 +86,7 @@ const POWER_SERIES: readonly PowerSeries[] = [
     getDivisor: (j) => addExpressions(j, ONE),
     sumSeries: (r) => ({
       ruleId: 'logarithmSeries',
+      argument: r,
       value: divideExpressions(createCall('ln', subtractExpressions(ONE, r)), negateExpression(r)),
     }),
     hasUnitRadius: true,
@@ -93,23 +103,27 @@ export function sumPowerSeries(term: Expression, range: IndexRange): Derivation 
     const shift = shifts.find((candidate) =>
       areIdentical(series.getDivisor(addExpressions(createSymbol(range.index), candidate)), divisor),
     );
-    const skippedCount = Number((shift && getInteger(addExpressions(range.lowerBound, shift))) ?? -1);
-    if (shift === undefined || skippedCount < 0 || skippedCount > MAX_SKIPPED_TERM_COUNT) continue;
+    const firstPower = shift === undefined ? null : getInteger(addExpressions(range.lowerBound, shift));
+    if (shift === undefined || firstPower === null || firstPower > MAX_SKIPPED_TERM_COUNT) continue;
+    if (firstPower < 0n && series.hasUnitRadius) continue;
+    // `absorbIntoFactorials` can leave 1/j! with j < 0, which stands for a term that is 0.
+    const skippedCount = Math.max(0, Number(firstPower));
+    const lowerBound = subtractExpressions(createNumber(skippedCount), shift);
 
-    const { ruleId, value } = series.sumSeries(ratio);
+    const { ruleId, argument, value } = series.sumSeries(ratio);
     const skippedTerms = listConsecutiveValues(ZERO, skippedCount).map((j) =>
       divideExpressions(raiseToPower(ratio, j), series.getDivisor(j)),
     );
-    const result = evaluateExact(
-      divideExpressions(
-        multiplyExpressions(scale, subtractExpressions(value, addExpressions(...skippedTerms))),
-        raiseToPower(ratio, shift),
-      ),
+    const total = divideExpressions(
+      multiplyExpressions(scale, subtractExpressions(value, evaluateExact(addExpressions(...skippedTerms)))),
+      raiseToPower(ratio, shift),
     );
+    const result = evaluateExact(reduceFactorials(total));
+    const step = createStep(ruleId, createSumEquation(term, { ...range, lowerBound }, reduceFactorials(total)), {
+      parameters: { argument },
+    });
     const notes = series.hasUnitRadius ? listConvergenceAssumptions(ratio) : [];
-    return result.kind === 'undefined'
-      ? null
-      : { result, steps: [createStep(ruleId, createSumEquation(term, range, result))], notes };
+    return result.kind === 'undefined' ? null : { result, steps: [step], notes };
   }
   return null;
 }

@@ -1,11 +1,15 @@
 /** Sums of k^m*r^k, which include the sums of powers and the geometric series. */
-import { buildPolynomial, expandExpression } from '@/engine/algebra/polynomial';
+import { expandExpression } from '@/engine/algebra/polynomial/expand';
+import { simplifyExpression } from '@/engine/algebra/simplify';
+import { writePowersAsDivisors } from '@/engine/calculus/display';
 import { createAssumptionNotes } from '@/engine/calculus/integral/conditions';
-import { collectByDependentPart } from '@/engine/calculus/like-terms';
+import { prependStep } from '@/engine/calculus/integral/steps';
+import { buildPolynomial } from '@/engine/cas/coefficients';
 import { createStep } from '@/engine/derivation/create';
-import type { Derivation } from '@/engine/derivation/types';
+import type { Derivation, DerivationStep } from '@/engine/derivation/types';
 import {
   createDifference,
+  createEquation,
   createNumber,
   createPower,
   createProduct,
@@ -18,7 +22,7 @@ import {
   TWO,
   ZERO,
 } from '@/engine/expression/create';
-import { equalsNumber, getInteger, splitPower } from '@/engine/expression/inspect';
+import { equalsNumber, getInteger, getTerms, splitPower } from '@/engine/expression/inspect';
 import {
   addExpressions,
   divideExpressions,
@@ -29,11 +33,13 @@ import {
 } from '@/engine/expression/normal-form';
 import { substituteVariable } from '@/engine/expression/substitute';
 import type { Expression } from '@/engine/expression/types';
-import { hasFreeVariables } from '@/engine/expression/variables';
+import { findUnusedName, hasFreeVariables } from '@/engine/expression/variables';
 import type { RuleId } from '@/engine/wording';
 
 import { compareModulusToOne, splitGeometricFactor } from './geometric-factor';
-import { countTerms, createIteration, createSumEquation, isInfiniteRange, listConvergenceAssumptions } from './range';
+import { splitIntoParts, sumEachPart } from './linearity';
+import { countTerms, createSumEquation, isInfiniteRange, listConvergenceAssumptions } from './range';
+import { sumSinusoid } from './sinusoid';
 import type { IndexRange } from './types';
 
 const MAX_DEGREE = 40;
@@ -94,7 +100,7 @@ function applyFormula(term: Expression, degree: number, range: IndexRange): { ru
       return { ruleId: 'sumOfConstant', value: multiplyExpressions(scale, countTerms(range)) };
     const firstTerm = substituteVariable(term, index, lowerBound);
     if (isInfiniteRange(range))
-      return { ruleId: 'geometricSeries', value: createQuotient(firstTerm, createDifference(ONE, ratio)) };
+      return { ruleId: 'geometricSeries', value: createQuotient(markChanged(firstTerm), createDifference(ONE, ratio)) };
     return {
       ruleId: 'geometricSum',
       value: createProduct(
@@ -117,6 +123,21 @@ function applyFormula(term: Expression, degree: number, range: IndexRange): { ru
     : { ruleId: 'arithmeticGeometricSum', value };
 }
 
+/** States the first term and the ratio, or else the general formula that the next step evaluates at the ratio. */
+function listPreparingSteps(term: Expression, degree: number, range: IndexRange): DerivationStep[] {
+  const { ratio, remainder } = splitGeometricFactor(term, range.index);
+  if (equalsNumber(ratio, 1)) return [];
+  if (degree === 0) {
+    const firstTerm = substituteVariable(term, range.index, range.lowerBound);
+    return [createStep('geometricTermAndRatio', ['first term', firstTerm, 'and ratio', ratio])];
+  }
+  if (!isInfiniteRange(range) || hasFreeVariables(createSum(ratio, range.lowerBound))) return [];
+  const x = createSymbol(findUnusedName(term, ['x', 'r']));
+  const generalTerm = multiplyExpressions(remainder, raiseToPower(x, createSymbol(range.index)));
+  const formula = simplifyExpression(applyFormula(generalTerm, degree, range).value);
+  return [createStep('differentiatedGeometricSeries', createSumEquation(generalTerm, range, formula))];
+}
+
 function sumOneTerm(term: Expression, range: IndexRange): Derivation | null {
   const { ratio, remainder } = splitGeometricFactor(term, range.index);
   const { base, exponent } = splitPower(remainder);
@@ -129,35 +150,21 @@ function sumOneTerm(term: Expression, range: IndexRange): Derivation | null {
     : createAssumptionNotes(hasFreeVariables(ratio) ? [createRelation(ratio, '≠', ONE)] : []);
   return {
     result: normalizeExpression(value),
-    steps: [createStep(ruleId, createSumEquation(term, range, value))],
+    steps: [
+      ...listPreparingSteps(term, degree, range),
+      createStep(ruleId, createSumEquation(term, range, value), { parameters: { ratio } }),
+    ],
     notes,
   };
-}
-
-function attachConstant(constant: Expression, factor: Expression): Expression {
-  return equalsNumber(constant, 1) ? factor : createProduct(constant, factor);
 }
 
 export function sumPowersAndGeometricTerms(term: Expression, range: IndexRange): Derivation | null {
   const wholeSum = equalsNumber(splitGeometricFactor(term, range.index).remainder, 1) ? sumOneTerm(term, range) : null;
   if (wholeSum !== null) return wholeSum;
-  const parts = collectByDependentPart(expandExpression(term), range.index);
-  const sums = parts.map(({ dependent }) => sumOneTerm(dependent, range));
-  if (!sums.every((sum) => sum !== null)) return null;
-  if (parts.length === 1 && equalsNumber(parts[0].constant, 1)) return sums[0];
-
-  const splitSum = createSum(
-    ...parts.map(({ constant, dependent }) => attachConstant(constant, createIteration('sum', dependent, range))),
-  );
-  const total = createSum(
-    ...parts.map(({ constant }, partIndex) => attachConstant(constant, markChanged(sums[partIndex].result))),
-  );
-  return {
-    result: normalizeExpression(total),
-    steps: [
-      createStep('sumLinearity', splitSum),
-      createStep('sumEachPart', total, { substeps: sums.flatMap((sum) => sum.steps) }),
-    ],
-    notes: sums.flatMap((sum) => sum.notes ?? []),
-  };
+  const parts = splitIntoParts(term, range.index);
+  const derivation = sumEachPart(parts, range, (part) => sumOneTerm(part, range) ?? sumSinusoid(part, range));
+  if (derivation === null || parts.length <= getTerms(term).length) return derivation;
+  const expanded = createSum(...parts.map(({ constant, dependent }) => multiplyExpressions(constant, dependent)));
+  const line = writePowersAsDivisors(createEquation(term, markChanged(expanded)));
+  return prependStep(createStep('sumExpandTerm', line), derivation);
 }

@@ -1,8 +1,12 @@
 import { evaluateExact } from '@/engine/algebra/exact-value';
-import { getPolynomialCoefficients } from '@/engine/algebra/polynomial';
+import { getPolynomialCoefficients } from '@/engine/algebra/polynomial/coefficients';
 import { reduceFactorials } from '@/engine/calculus/factorials';
+import { findEventualSign } from '@/engine/calculus/limit/eventual-sign';
 import { findLimit } from '@/engine/calculus/limit/find-limit';
+import { runLimitSearch } from '@/engine/calculus/limit/search';
+import type { Approach } from '@/engine/calculus/limit/types';
 import { findIterationWithCas } from '@/engine/cas/series';
+import { attemptWithinLimits } from '@/engine/derivation/attempt';
 import { createStep, createValueAnswer, createVerdictAnswer } from '@/engine/derivation/create';
 import { UnsolvedError } from '@/engine/derivation/errors';
 import type { Answer, ComputeContext, Derivation } from '@/engine/derivation/types';
@@ -10,6 +14,7 @@ import {
   createCall,
   createEquation,
   createNumber,
+  createProduct,
   createSymbol,
   E,
   INFINITY,
@@ -18,7 +23,14 @@ import {
   TWO,
   ZERO,
 } from '@/engine/expression/create';
-import { equalsNumber, getFactors, getInfinitySign, getInteger, splitPower } from '@/engine/expression/inspect';
+import {
+  equalsNumber,
+  getFactors,
+  getInfinitySign,
+  getInteger,
+  getTerms,
+  splitPower,
+} from '@/engine/expression/inspect';
 import {
   addExpressions,
   divideExpressions,
@@ -36,6 +48,7 @@ import { deriveInfiniteSum } from './infinite-sum';
 import { sumPowersAndGeometricTerms } from './power-sums';
 import { createIteration } from './range';
 import { factorQuotient } from './rational-terms';
+import { findTelescopingForm } from './telescoping';
 import type { IndexRange } from './types';
 
 /** Returns the product of the positive integers, or of the odd ones when `stride` is 2, up to `last`. */
@@ -58,7 +71,24 @@ function multiplyLinearFactors(factor: Expression, { index, lowerBound, upperBou
   return divideExpressions(multiplyUpTo(last, stride), multiplyUpTo(subtractExpressions(first, stride), stride));
 }
 
+/** A product telescopes when the sum of the logarithms of its factors does. */
+function cancelShiftedFactors(term: Expression, { index, lowerBound, upperBound }: IndexRange): Expression | null {
+  const logarithms = getFactors(term)
+    .map(splitPower)
+    .map(({ base, exponent }) => multiplyExpressions(exponent, createCall('ln', base)));
+  const antidifference = findTelescopingForm(addExpressions(...logarithms), index);
+  if (antidifference === null) return null;
+  const uncancelled = multiplyExpressions(
+    ...getTerms(antidifference).map((part) => evaluateExact(raiseToPower(E, part))),
+  );
+  return divideExpressions(
+    substituteVariable(uncancelled, index, addExpressions(upperBound, ONE)),
+    substituteVariable(uncancelled, index, lowerBound),
+  );
+}
+
 function multiplyOneFactor(factor: Expression, range: IndexRange): Expression | null {
+  if (factor.kind === 'product') return cancelShiftedFactors(factor, range);
   const { base, exponent } = splitPower(factor);
   if (!containsVariable(base, range.index)) {
     const exponentSum = sumPowersAndGeometricTerms(exponent, range);
@@ -72,13 +102,15 @@ export function deriveFiniteProduct(term: Expression, range: IndexRange): Deriva
   const factored = multiplyExpressions(
     ...factorQuotient(term).map(({ factor, multiplicity }) => raiseToPower(factor, createNumber(multiplicity))),
   );
-  const factors = getFactors(factored);
+  const separateFactors = getFactors(factored).filter((factor) => multiplyOneFactor(factor, range) !== null);
+  const otherFactors = getFactors(factored).filter((factor) => !separateFactors.includes(factor));
+  const factors = otherFactors.length === 0 ? separateFactors : [...separateFactors, createProduct(...otherFactors)];
   const products = factors.map((factor) => multiplyOneFactor(factor, range));
   if (!products.every((product) => product !== null)) return null;
   const result = reduceFactorials(multiplyExpressions(...products));
   const substeps = factors.map((factor, index) =>
     createStep(
-      'productOfFactor',
+      factor.kind === 'product' ? 'telescopingProduct' : 'productOfFactor',
       createEquation(createIteration('product', factor, range), markChanged(reduceFactorials(products[index]))),
     ),
   );
@@ -95,14 +127,28 @@ export function deriveFiniteProduct(term: Expression, range: IndexRange): Deriva
 
 /** A product is the exponential of the series of its logarithms. */
 function multiplyThroughLogarithms(term: Expression, range: IndexRange, context: ComputeContext): Derivation<Answer> {
-  const logarithmSum = deriveInfiniteSum(evaluateExact(createCall('ln', term)), range, context).result;
-  if (logarithmSum.kind !== 'value') throw new UnsolvedError('productUnsolved');
-  const value = raiseToPower(E, logarithmSum.value);
-  const closedForm = logarithmSum.value.kind === 'approximation' ? findIterationWithCas('Product', term, range) : null;
-  return createValueAnswer({
-    result: closedForm === null || compareValues(closedForm, value) ? value : closedForm,
-    steps: [],
-  });
+  const logarithm = evaluateExact(createCall('ln', term));
+  const series = attemptWithinLimits(() => deriveInfiniteSum(logarithm, range, context));
+  if (series === null) throw new UnsolvedError('productUnsolved');
+  const product = createIteration('product', term, range);
+  const steps = [
+    createStep('productThroughLogarithms', createIteration('sum', markChanged(logarithm), range)),
+    ...series.steps,
+  ];
+  if (series.result.kind !== 'value') {
+    const approach: Approach = { variable: range.index, point: INFINITY, direction: -1 };
+    const sign = runLimitSearch(approach, (search) => findEventualSign(logarithm, search));
+    if (!sign) throw new UnsolvedError('productUnsolved');
+    if (sign > 0) return createVerdictAnswer('diverges', steps);
+    const step = createStep('productTendsToZero', createEquation(product, markChanged(ZERO)));
+    return createValueAnswer({ result: ZERO, steps: [...steps, step] });
+  }
+  const value = raiseToPower(E, series.result.value);
+  const closedForm = series.result.value.kind === 'approximation' ? findIterationWithCas('Product', term, range) : null;
+  if (closedForm === null || compareValues(closedForm, value))
+    return createValueAnswer({ ...series, result: value, steps });
+  const step = createStep('knownProduct', createEquation(product, markChanged(closedForm)));
+  return createValueAnswer({ result: closedForm, steps: [...steps, step] });
 }
 
 export function deriveInfiniteProduct(

@@ -1,4 +1,5 @@
 import { evaluateExact } from '@/engine/algebra/exact-value';
+import { writePowersAsDivisors } from '@/engine/calculus/display';
 import { createAssumptionNotes } from '@/engine/calculus/integral/conditions';
 import type { Note } from '@/engine/derivation/types';
 import {
@@ -42,11 +43,11 @@ export function createIteration(
   term: Expression,
   { index, lowerBound, upperBound }: IndexRange,
 ): Expression {
-  return createCall(operation, term, createSymbol(index), lowerBound, upperBound);
+  return createCall(operation, writePowersAsDivisors(term), createSymbol(index), lowerBound, upperBound);
 }
 
 export function createSumEquation(term: Expression, range: IndexRange, value: Expression): Expression {
-  return createEquation(createIteration('sum', term, range), markChanged(value));
+  return createEquation(createIteration('sum', term, range), markChanged(writePowersAsDivisors(value)));
 }
 
 /** The formula for a sum or product up to an unknown holds only when its range is not empty. */

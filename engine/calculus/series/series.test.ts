@@ -65,3 +65,51 @@ it('states the condition on a symbolic ratio', () => {
 it('refuses a bound that is not an integer', () => {
   expect(evaluateInput('Σ(k,k,1,2.5)').errorMessage).toContain('must be integers');
 });
+
+it.each([
+  ['Σ(k*k!,k,1,n)', '(n+1)!-1'],
+  ['Σ(k/(k+1)!,k,1,inf)', '1'],
+  ['Σ(k^3/k!,k,0,inf)', '5*e'],
+  ['Σ(k*nCr(n,k),k,0,n)', 'n*2^(n-1)'],
+])('sums a polynomial times factorials: %s is %s', expectExact);
+
+it.each([
+  ['Σ(k/(k^4+k^2+1),k,1,inf)', '1/2'],
+  ['Π((k^3-1)/(k^3+1),k,2,inf)', '2/3'],
+])('telescopes through a shifted quadratic: %s is %s', expectExact);
+
+it.each([
+  ['Σ(sin(k),k,1,inf)', 'Diverges'],
+  ['Σ(sin(k)^2/k,k,1,inf)', 'Diverges'],
+  ['Σ(sin(k)/2^k,k,1,inf)', '2*sin(1)/(5-4*cos(1))'],
+  ['Σ(sin(k)/k,k,1,inf)', '(pi-1)/2'],
+  ['Σ(sin(pi*k/180)^2,k,1,89)', '89/2'],
+])('handles a sinusoidal factor: %s is %s', expectExact);
+
+it.each([
+  ['ln(k)/k^2', '0.9375482543'],
+  ['sin(k)/k^2', '1.013959132'],
+])('approximates the slowly convergent series of %s as %s', (term, expected) => {
+  expect(evaluateInput(`Σ(${term},k,1,inf)`).approx).toBe(expected);
+});
+
+it.each([
+  ['Π(1-4/k^2,k,1,inf)', '0'],
+  ['Π(1+1/sqrt(k),k,1,inf)', 'Diverges'],
+  ['Π((-1)^(2k),k,1,inf)', '1'],
+])('decides the infinite product %s, which is %s', expectExact);
+
+it.each(['Σ((x^2+2)^k,k,0,inf)', 'Σ(x^k+x^(-k),k,0,inf)'])(
+  'gives no value for %s, which converges for no x',
+  (input) => {
+    expect(evaluateInput(input).errorCategory).toBe('unsolved');
+  },
+);
+
+it('gives no formula in n when a later term is undefined', () => {
+  expect(evaluateInput('Σ(1/((k-5)(k-6)),k,1,n)').errorMessage).toContain('undefined');
+});
+
+it('restricts an inequality in the upper bound to a non-empty range', () => {
+  expect(evaluateInput('Σ(k,k,1,n)>55').exact).toBe('n>10');
+});

@@ -1,7 +1,9 @@
 import { evaluateExact } from '@/engine/algebra/exact-value';
-import { expandExpression } from '@/engine/algebra/polynomial';
-import { findLimit } from '@/engine/calculus/limit/find-limit';
+import { isPolynomialIn } from '@/engine/algebra/polynomial/degree-bound';
+import { expandExpression } from '@/engine/algebra/polynomial/expand';
+import { reduceFactorials } from '@/engine/calculus/factorials';
 import { collectByDependentPart } from '@/engine/calculus/like-terms';
+import { findLimit } from '@/engine/calculus/limit/find-limit';
 import { createStep } from '@/engine/derivation/create';
 import type { Derivation } from '@/engine/derivation/types';
 import {
@@ -9,13 +11,14 @@ import {
   createDifference,
   createEquation,
   createNumber,
+  createSum,
   createSymbol,
   INFINITY,
   markChanged,
   ONE,
   ZERO,
 } from '@/engine/expression/create';
-import { equalsNumber, isCallTo } from '@/engine/expression/inspect';
+import { equalsNumber, getTerms, isCallTo } from '@/engine/expression/inspect';
 import {
   addExpressions,
   divideExpressions,
@@ -26,20 +29,31 @@ import { rewriteBottomUp, substituteVariable } from '@/engine/expression/substit
 import { areIdentical } from '@/engine/expression/traverse';
 import type { Expression } from '@/engine/expression/types';
 import { findUnusedName } from '@/engine/expression/variables';
+import { formatMathText } from '@/engine/format/latex';
+import { leadWithPositiveTerm } from '@/engine/format/layout';
+import type { MathText } from '@/engine/protocol';
 import type { RuleId } from '@/engine/wording';
 
-import { createIteration, createSumEquation, isInfiniteRange, shiftIndex } from './range';
+import { absorbIntoFactorials } from './factorial-terms';
+import { createSumEquation, isInfiniteRange, shiftIndex } from './range';
 import { factorQuotient, findPartialFractions } from './rational-terms';
 import type { IndexRange } from './types';
 
 const MAX_SHIFT = 12;
 
+/** Makes the shift (k+1)^2-k identical to k^2+k+1. */
+function expandPolynomials(expression: Expression, index: string): Expression {
+  return rewriteBottomUp(expression, (node) =>
+    node.kind === 'sum' && isPolynomialIn(node, index) ? expandExpression(node) : null,
+  );
+}
+
 /** Returns F with `term` = F(k+1) - F(k), when the parts of `term` are shifts of each other that cancel. */
 export function findTelescopingForm(term: Expression, index: string): Expression | null {
-  const parts = collectByDependentPart(evaluateExact(term), index);
+  const parts = collectByDependentPart(expandPolynomials(evaluateExact(term), index), index);
   for (let shift = 1; shift <= MAX_SHIFT && parts.length > 1; shift += 1) {
     for (const earlierPart of parts) {
-      const shifted = shiftIndex(earlierPart.dependent, index, shift);
+      const shifted = expandPolynomials(shiftIndex(earlierPart.dependent, index, shift), index);
       const laterPart = parts.find((part) => part !== earlierPart && areIdentical(part.dependent, shifted));
       if (laterPart === undefined) continue;
       // c*f(k+s) is c*f(k) plus the difference of c*(f(k) + … + f(k+s-1)), which leaves one part fewer.
@@ -91,26 +105,43 @@ function rationalizeDenominators(term: Expression): Expression {
 const REWRITES: readonly { ruleId: RuleId; rewriteTerm(term: Expression, index: string): Expression | null }[] = [
   { ruleId: 'sumSplitLogarithms', rewriteTerm: splitLogarithms },
   { ruleId: 'sumPartialFractions', rewriteTerm: findPartialFractions },
+  { ruleId: 'sumAsFactorials', rewriteTerm: absorbIntoFactorials },
   { ruleId: 'sumRationalize', rewriteTerm: rationalizeDenominators },
 ];
+
+function writeBracketedTerms(term: Expression, { index, lowerBound, upperBound }: IndexRange): MathText {
+  const [first, second, last] = [lowerBound, addExpressions(lowerBound, ONE), upperBound].map((value) =>
+    formatMathText(createSum(...getTerms(term).map((part) => substituteVariable(part, index, value)))),
+  );
+  return {
+    text: `(${first.text})+(${second.text})+…+(${last.text})`,
+    latex: String.raw`\left(${first.latex}\right)+\left(${second.latex}\right)+\cdots+\left(${last.latex}\right)`,
+  };
+}
 
 function cancelInnerTerms(term: Expression, range: IndexRange): Derivation | null {
   const antidifference = findTelescopingForm(term, range.index);
   if (antidifference === null) return null;
-  const lastIndex = createSymbol(findUnusedName(addExpressions(term, range.lowerBound), ['n', 'N', 'm']));
+  const lastIndex = createSymbol(
+    findUnusedName(createSum(term, range.lowerBound, createSymbol(range.index)), ['n', 'N', 'm']),
+  );
   const upperBound = isInfiniteRange(range) ? lastIndex : range.upperBound;
   const [lowerValue, upperValue] = [range.lowerBound, addExpressions(upperBound, ONE)].map((value) =>
     substituteVariable(antidifference, range.index, value),
   );
-  const partialSum = evaluateExact(createDifference(upperValue, lowerValue));
-  const step = createStep('telescopingSum', createSumEquation(term, { ...range, upperBound }, partialSum));
-  if (!isInfiniteRange(range)) return { result: partialSum, steps: [step] };
+  const partialSum = evaluateExact(createDifference(upperValue, reduceFactorials(lowerValue)));
+  if (partialSum.kind === 'undefined') return null;
+  const steps = [
+    createStep('writeOutTerms', [writeBracketedTerms(term, { ...range, upperBound })]),
+    createStep('telescopingSum', createSumEquation(term, { ...range, upperBound }, leadWithPositiveTerm(partialSum))),
+  ];
+  if (!isInfiniteRange(range)) return { result: partialSum, steps };
   const result = findLimit(partialSum, lastIndex.name, INFINITY, -1);
   if (result === null || result.kind === 'undefined') return null;
   return {
     result,
     steps: [
-      step,
+      ...steps,
       createStep(
         'limitOfPartialSums',
         createEquation(createCall('limit', partialSum, lastIndex, INFINITY, ZERO), markChanged(result)),

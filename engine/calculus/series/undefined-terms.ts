@@ -1,6 +1,8 @@
 import { evaluateExact } from '@/engine/algebra/exact-value';
-import { getPolynomialCoefficients } from '@/engine/algebra/polynomial';
-import { createDifference, createNumber } from '@/engine/expression/create';
+import { combineFractions } from '@/engine/algebra/fractions/single-fraction';
+import { getPolynomialCoefficients } from '@/engine/algebra/polynomial/coefficients';
+import { computeValue } from '@/engine/compute/compute';
+import { createDifference, createNumber, createQuotient, ONE } from '@/engine/expression/create';
 import { getFactors, getInteger, splitPower } from '@/engine/expression/inspect';
 import { replaceVariable } from '@/engine/expression/substitute';
 import type { Expression } from '@/engine/expression/types';
@@ -41,4 +43,9 @@ export function hasUndefinedTerm(problem: IteratedOperation, { computeValue }: T
   return [...endIndexes, ...candidates].some(
     (value) => computeValue(replaceVariable(term, index, value)).kind === 'undefined',
   );
+}
+
+export function hasZeroFactor(problem: IteratedOperation, evaluator: TermEvaluator): boolean {
+  const { numerator } = combineFractions(evaluator.computeValue(problem.term));
+  return hasUndefinedTerm({ ...problem, term: createQuotient(ONE, numerator) }, evaluator);
 }

@@ -1,6 +1,7 @@
 import { evaluateExact } from '@/engine/algebra/exact-value';
-import { invertExpression } from '@/engine/algebra/patterns/terms';
+import { invertExpression } from '@/engine/algebra/terms';
 import { findLimit } from '@/engine/calculus/limit/find-limit';
+import { createLimit } from '@/engine/calculus/limit/steps';
 import { findFirstResult } from '@/engine/derivation/attempt';
 import { createStep } from '@/engine/derivation/create';
 import type { Derivation } from '@/engine/derivation/types';
@@ -13,7 +14,7 @@ import { hasFreeVariables } from '@/engine/expression/variables';
 import { compileRealFunction } from '@/engine/numeric/sample';
 import { computeSign } from '@/engine/numeric/sign';
 
-import { createEndLimit, type IntervalEnd, listEnds } from '../end-value';
+import { type IntervalEnd, listEnds } from '../end-value';
 import { convertToDouble } from '../scan';
 import { concludeDivergence, createDefiniteIntegral } from '../steps';
 import type { DefiniteProblem } from '../types';
@@ -44,7 +45,7 @@ export function applyComparisonTest(problem: DefiniteProblem): Derivation | null
       ? null
       : findLimit(ratio, variable, end.point, end.direction);
     if (limit === null || (computeSign(limit) ?? 0) === 0) return null;
-    const line = createEquation(createEndLimit(ratio, variable, end), markChanged(limit));
+    const line = createEquation(createLimit(ratio, { variable, ...end }), markChanged(limit));
     const parameters = { comparison: invertExpression(distance) };
     return concludeDivergence(problem, [createStep('definiteComparisonTest', line, { parameters })]);
   });

@@ -1,4 +1,4 @@
-import { isRearrangement } from '@/engine/algebra/derivation-steps';
+import { isRearrangement } from '@/engine/algebra/steps/repeated-lines';
 import { createIntegral } from '@/engine/calculus/integral/steps';
 import { createStep } from '@/engine/derivation/create';
 import type { Derivation, DerivationStep } from '@/engine/derivation/types';
@@ -76,7 +76,9 @@ export function applyFundamentalTheorem(problem: DefiniteProblem): Derivation | 
     ]),
     createStep(
       'simplify',
-      isRearrangement(difference, result) ? markChanged(result) : createEquation(difference, markChanged(result)),
+      isRearrangement(difference, result) || isRearrangement(difference, createDifference(upperTerm, lowerTerm))
+        ? markChanged(result)
+        : createEquation(difference, markChanged(result)),
     ),
   ];
   return { result, steps };

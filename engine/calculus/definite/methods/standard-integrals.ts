@@ -1,8 +1,10 @@
 /** Families of definite integrals with a known value and no elementary antiderivative. */
-import { isExponential, takeLogarithm } from '@/engine/algebra/patterns/compositions';
-import { readQuadratic } from '@/engine/algebra/patterns/polynomials';
-import { factorEachSum, invertExpression, partitionFactors, splitConstantTerm } from '@/engine/algebra/patterns/terms';
-import { CIRCULAR_RATIOS, readRatio } from '@/engine/algebra/patterns/trigonometry';
+import { factorEachSum } from '@/engine/algebra/common-factor';
+import { isExponential } from '@/engine/algebra/compositions';
+import { takeLogarithm } from '@/engine/algebra/logarithms';
+import { readQuadratic } from '@/engine/algebra/polynomial/coefficients';
+import { invertExpression, partitionFactors, splitConstantTerm } from '@/engine/algebra/terms';
+import { CIRCULAR_RATIOS, readRatio } from '@/engine/algebra/trigonometry/sine-cosine';
 import { findFirstResult } from '@/engine/derivation/attempt';
 import type { Derivation } from '@/engine/derivation/types';
 import {

@@ -1,6 +1,6 @@
 import { factorOutCommonFactor } from '@/engine/algebra/common-factor';
-import { isExponential } from '@/engine/algebra/patterns/compositions';
-import { estimateDegree } from '@/engine/algebra/patterns/polynomials';
+import { isExponential } from '@/engine/algebra/compositions';
+import { estimateDegree } from '@/engine/algebra/polynomial/degree-bound';
 import { createStep } from '@/engine/derivation/create';
 import type { Derivation, DerivationStep } from '@/engine/derivation/types';
 import { createEquation, createSum, markChanged, NEGATIVE_ONE, ONE } from '@/engine/expression/create';
@@ -11,6 +11,7 @@ import {
   negateExpression,
   subtractExpressions,
 } from '@/engine/expression/normal-form';
+import { splitConstantFactor } from '@/engine/expression/split';
 import type { Expression } from '@/engine/expression/types';
 import { containsVariable } from '@/engine/expression/variables';
 
@@ -30,20 +31,23 @@ export function integrateByCyclicParts(problem: IntegrationProblem): Derivation 
   const factors = getFactors(integrand);
   if (factors.length !== 2 || !factors.every((factor) => isSelfReproducing(factor, variable))) return null;
   const first = chooseParts(problem, factors[1], factors[0]);
-  const second = first && chooseParts(problem, first.uDerivative, first.v);
-  if (first === null || second === null) return null;
+  if (first === null) return null;
+  const [u, vDerivative] = [first.uDerivative, first.v].map((factor) => splitConstantFactor(factor, variable));
+  const second = chooseParts(problem, u.dependent, vDerivative.dependent);
+  if (second === null) return null;
 
   const firstRemainder = multiplyExpressions(NEGATIVE_ONE, first.uDerivative, first.v);
-  const secondRemainder = multiplyExpressions(second.uDerivative, second.v);
+  const secondPart = multiplyExpressions(u.constant, vDerivative.constant, second.integratedPart);
+  const secondRemainder = multiplyExpressions(u.constant, vDerivative.constant, second.uDerivative, second.v);
   const divisor = factorOutCommonFactor(subtractExpressions(ONE, divideExpressions(secondRemainder, integrand)));
   if (equalsNumber(divisor, 0) || containsVariable(divisor, variable)) return null;
-  const integratedPart = factorOutCommonFactor(subtractExpressions(first.integratedPart, second.integratedPart));
+  const integratedPart = factorOutCommonFactor(subtractExpressions(first.integratedPart, secondPart));
   const solution = applyFormula(problem, 'integralSolveForIntegral', divideExpressions(integratedPart, divisor));
 
   function createPartsStep(...terms: Expression[]): DerivationStep {
     return createStep('integrationByParts', createEquation(createIntegral(integrand, variable), createSum(...terms)));
   }
-  const secondTerms = [negateExpression(second.integratedPart), createScaledIntegral(secondRemainder, variable)];
+  const secondTerms = [negateExpression(secondPart), createScaledIntegral(secondRemainder, variable)];
   return {
     result: solution.result,
     steps: [

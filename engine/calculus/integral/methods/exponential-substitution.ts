@@ -1,6 +1,7 @@
-import { isExponential } from '@/engine/algebra/patterns/compositions';
-import { isolateFromConstant } from '@/engine/algebra/patterns/replace';
-import { findCommonUnit, splitConstantTerm } from '@/engine/algebra/patterns/terms';
+import { findCommonUnit } from '@/engine/algebra/common-factor';
+import { isExponential } from '@/engine/algebra/compositions';
+import { isolateFromConstant } from '@/engine/algebra/replace';
+import { splitConstantTerm } from '@/engine/algebra/terms';
 import type { Derivation } from '@/engine/derivation/types';
 import { getFactors, getTerms } from '@/engine/expression/inspect';
 import { raiseToPower } from '@/engine/expression/normal-form';

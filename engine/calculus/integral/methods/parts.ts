@@ -1,8 +1,8 @@
-import { isExponential, isInverseFunctionCall } from '@/engine/algebra/patterns/compositions';
-import { estimateDegree, isPolynomialIn } from '@/engine/algebra/patterns/polynomials';
-import { listNonNegativeOperands, simplifySigns } from '@/engine/algebra/patterns/signs';
-import { partitionFactors, splitRationalPower } from '@/engine/algebra/patterns/terms';
-import { expandExpression } from '@/engine/algebra/polynomial';
+import { isExponential, isInverseFunctionCall } from '@/engine/algebra/compositions';
+import { estimateDegree, isPolynomialIn } from '@/engine/algebra/polynomial/degree-bound';
+import { expandExpression } from '@/engine/algebra/polynomial/expand';
+import { listNonNegativeOperands, simplifySigns } from '@/engine/algebra/signs';
+import { partitionFactors, splitRationalPower } from '@/engine/algebra/terms';
 import { findFirstResult } from '@/engine/derivation/attempt';
 import { createStep } from '@/engine/derivation/create';
 import type { Derivation, DerivationStep } from '@/engine/derivation/types';
@@ -52,9 +52,12 @@ export function chooseParts(problem: IntegrationProblem, u: Expression, vDerivat
     'and',
     createEquation(vSymbol, v),
   ];
+  const isTableForm =
+    (vDerivative.kind === 'call' || isExponential(vDerivative, variable)) &&
+    isFunctionOfLinearArguments(vDerivative, variable);
   const step = createStep('integralChooseParts', line, {
     parameters: { u: uSymbol.name, v: vSymbol.name },
-    substeps: derivation.steps.length > 1 ? derivation.steps : [],
+    substeps: derivation.steps.length > 1 && !isTableForm ? derivation.steps : [],
   });
   return { integratedPart: multiplyExpressions(u, v), uDerivative, v, step };
 }

@@ -1,16 +1,12 @@
 import type Fraction from 'fraction.js';
 
-import {
-  computeDiscriminant,
-  estimateDegree,
-  type Quadratic,
-  readQuadratic,
-} from '@/engine/algebra/patterns/polynomials';
-import { takeUnsignedRoot } from '@/engine/algebra/patterns/radicals';
-import { isAssumedNegative } from '@/engine/algebra/patterns/signs';
-import { partitionFactors, splitRationalPower } from '@/engine/algebra/patterns/terms';
-import { expandExpression } from '@/engine/algebra/polynomial';
-import { isRadical } from '@/engine/algebra/values/conjugate';
+import { isRadical } from '@/engine/algebra/expression-kinds';
+import { computeDiscriminant, type Quadratic, readQuadratic } from '@/engine/algebra/polynomial/coefficients';
+import { estimateDegree } from '@/engine/algebra/polynomial/degree-bound';
+import { expandExpression } from '@/engine/algebra/polynomial/expand';
+import { takeUnsignedRoot } from '@/engine/algebra/radicals';
+import { isAssumedNegative } from '@/engine/algebra/signs';
+import { partitionFactors, splitRationalPower } from '@/engine/algebra/terms';
 import { differentiateExpression } from '@/engine/calculus/derivative/differentiate';
 import { createStep } from '@/engine/derivation/create';
 import type { Derivation } from '@/engine/derivation/types';

@@ -1,9 +1,11 @@
 import Fraction from 'fraction.js';
 
-import { flattenRationalFunction, isRationalIn } from '@/engine/algebra/patterns/polynomials';
-import { createRoot, listRadicals, type Radical } from '@/engine/algebra/patterns/radicals';
-import { isolateFromLinearQuotient, replaceSubexpression } from '@/engine/algebra/patterns/replace';
-import { factorEachSum, raiseToInteger, splitConstantTerm, splitRationalPower } from '@/engine/algebra/patterns/terms';
+import { factorEachSum } from '@/engine/algebra/common-factor';
+import { flattenRationalFunction } from '@/engine/algebra/fractions/single-fraction';
+import { isRationalIn } from '@/engine/algebra/polynomial/degree-bound';
+import { createRoot, listRadicals, type Radical } from '@/engine/algebra/radicals';
+import { isolateFromLinearQuotient, replaceSubexpression } from '@/engine/algebra/replace';
+import { raiseToInteger, splitConstantTerm, splitRationalPower } from '@/engine/algebra/terms';
 import { differentiateExpression } from '@/engine/calculus/derivative/differentiate';
 import { findFirstResult } from '@/engine/derivation/attempt';
 import type { Derivation } from '@/engine/derivation/types';

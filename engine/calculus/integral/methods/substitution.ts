@@ -1,7 +1,8 @@
-import { countPartialProducts } from '@/engine/algebra/distribute';
-import { estimateDegree, isRationalIn } from '@/engine/algebra/patterns/polynomials';
-import { isolateFromConstant } from '@/engine/algebra/patterns/replace';
-import { factorEachSum, findCommonUnit, listDistinct, splitRationalPower } from '@/engine/algebra/patterns/terms';
+import { factorEachSum, findCommonUnit } from '@/engine/algebra/common-factor';
+import { estimateDegree, isRationalIn } from '@/engine/algebra/polynomial/degree-bound';
+import { countPartialProducts } from '@/engine/algebra/polynomial/distribute';
+import { isolateFromConstant } from '@/engine/algebra/replace';
+import { listDistinct, splitRationalPower } from '@/engine/algebra/terms';
 import { findFirstResult } from '@/engine/derivation/attempt';
 import type { Derivation } from '@/engine/derivation/types';
 import { createSymbol, ONE } from '@/engine/expression/create';
@@ -71,7 +72,8 @@ function substituteBestCandidate(problem: IntegrationProblem, candidates: readon
       const isSimpler = isShortPowerSum
         ? !containsKind(dependent, 'sum')
         : difficulty < currentDifficulty - MIN_DIFFICULTY_GAIN;
-      return isSimpler ? { substitution, difficulty } : [];
+      // For e^(2x) a textbook takes u = 2x, although u = e^(2x) leaves only a constant.
+      return isSimpler ? { substitution, difficulty: difficulty || currentDifficulty } : [];
     })
     .sort((left, right) => left.difficulty - right.difficulty)
     .slice(0, MAX_ATTEMPT_COUNT);

@@ -1,13 +1,8 @@
-import { extractCommonFactor } from '@/engine/algebra/common-factor';
-import { estimateDegree, flattenRationalFunction } from '@/engine/algebra/patterns/polynomials';
-import { replaceSubexpression } from '@/engine/algebra/patterns/replace';
-import {
-  findCommonUnit,
-  getExponentOf,
-  invertExpression,
-  multiplyEachTerm,
-  splitConstantTerm,
-} from '@/engine/algebra/patterns/terms';
+import { extractCommonFactor, findCommonUnit } from '@/engine/algebra/common-factor';
+import { flattenRationalFunction } from '@/engine/algebra/fractions/single-fraction';
+import { estimateDegree } from '@/engine/algebra/polynomial/degree-bound';
+import { replaceSubexpression } from '@/engine/algebra/replace';
+import { getExponentOf, invertExpression, multiplyEachTerm, splitConstantTerm } from '@/engine/algebra/terms';
 import {
   CIRCULAR_RATIOS,
   createSineCosine,
@@ -15,7 +10,7 @@ import {
   FUNCTION_FAMILIES,
   type FunctionFamily,
   listAngles,
-} from '@/engine/algebra/patterns/trigonometry';
+} from '@/engine/algebra/trigonometry/sine-cosine';
 import { differentiateExpression } from '@/engine/calculus/derivative/differentiate';
 import { findFirstResult } from '@/engine/derivation/attempt';
 import { createStep } from '@/engine/derivation/create';

@@ -1,7 +1,7 @@
-import { isPolynomialIn } from '@/engine/algebra/patterns/polynomials';
+import { isRadical } from '@/engine/algebra/expression-kinds';
+import { isPolynomialIn } from '@/engine/algebra/polynomial/degree-bound';
 import { listSumFactors } from '@/engine/algebra/product-form';
-import { isRatioCall } from '@/engine/algebra/trigonometric-ratios';
-import { isRadical } from '@/engine/algebra/values/conjugate';
+import { isRatioCall } from '@/engine/algebra/trigonometry/ratios';
 import type { Derivation } from '@/engine/derivation/types';
 import { createSymbol } from '@/engine/expression/create';
 import { splitPower } from '@/engine/expression/inspect';

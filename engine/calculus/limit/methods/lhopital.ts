@@ -2,8 +2,21 @@ import { differentiateExpression } from '@/engine/calculus/derivative/differenti
 import { createDerivative } from '@/engine/calculus/derivative/steps';
 import { createStep } from '@/engine/derivation/create';
 import type { Derivation } from '@/engine/derivation/types';
-import { createEquation, createProduct, createQuotient, markChanged, ONE } from '@/engine/expression/create';
-import { equalsNumber, getInfinitySign, hasNegativeCoefficient, splitPower } from '@/engine/expression/inspect';
+import {
+  createEquation,
+  createNumber,
+  createProduct,
+  createQuotient,
+  markChanged,
+  ONE,
+} from '@/engine/expression/create';
+import {
+  equalsNumber,
+  getInfinitySign,
+  hasNegativeCoefficient,
+  splitCoefficient,
+  splitPower,
+} from '@/engine/expression/inspect';
 import { divideExpressions, multiplyExpressions } from '@/engine/expression/normal-form';
 import { countNodes } from '@/engine/expression/traverse';
 import type { Expression, ProductNode } from '@/engine/expression/types';
@@ -40,10 +53,10 @@ function readIndeterminateQuotient(
 }
 
 /** The normal form of x/e^x is x*e^(-x), so any negative exponent marks a divisor. */
-function getWrittenDenominator({ factors }: ProductNode): Expression {
+function getWrittenDenominator(product: ProductNode): Expression {
   return divideExpressions(
-    ONE,
-    createProduct(...factors.filter((factor) => hasNegativeCoefficient(splitPower(factor).exponent))),
+    createNumber(splitCoefficient(product).coefficient.d),
+    createProduct(...product.factors.filter((factor) => hasNegativeCoefficient(splitPower(factor).exponent))),
   );
 }
 

@@ -1,3 +1,4 @@
+import { readLinear } from '@/engine/algebra/polynomial/coefficients';
 import type { BuiltinName } from '@/engine/builtins/functions';
 import { createStep } from '@/engine/derivation/create';
 import type { Derivation } from '@/engine/derivation/types';
@@ -11,7 +12,7 @@ import {
   TWO,
   ZERO,
 } from '@/engine/expression/create';
-import { containsConstant, equalsNumber, getInfinitySign } from '@/engine/expression/inspect';
+import { containsConstant, equalsNumber, getFactors, getInfinitySign } from '@/engine/expression/inspect';
 import {
   divideExpressions,
   multiplyExpressions,
@@ -21,6 +22,7 @@ import {
 import { splitQuotient } from '@/engine/expression/split';
 import { getChildren, mapChildren } from '@/engine/expression/traverse';
 import type { Expression, PowerNode } from '@/engine/expression/types';
+import { containsVariable } from '@/engine/expression/variables';
 import type { RuleId } from '@/engine/wording';
 
 import { evaluateFiniteValue, hasNoJumpAtArguments } from '../continuity';
@@ -99,10 +101,19 @@ function combineValues(expression: Expression, values: readonly Expression[], se
   return expression.kind === 'sum' ? addInfiniteValues(values) : multiplyInfiniteValues(values);
 }
 
+function selectProductRule(product: Expression, variable: string): RuleId {
+  if (getFactors(product).filter((factor) => containsVariable(factor, variable)).length === 1)
+    return 'limitOfConstantMultiple';
+  const { numerator, denominator } = splitQuotient(product);
+  return [numerator, denominator].every((part) => containsVariable(part, variable))
+    ? 'limitOfQuotient'
+    : 'limitOfProduct';
+}
+
 function selectRule(expression: Expression, [firstValue]: readonly Expression[], result: Expression): RuleId {
   if (expression.kind === 'sum') return 'limitOfSum';
-  if (expression.kind === 'product') return 'limitOfProduct';
   if (expression.kind !== 'power') return 'limitOfFunction';
+  if (isInfinite(firstValue) && equalsNumber(result, 0)) return 'limitOverUnbounded';
   if (!equalsNumber(firstValue, 0) || !isInfinite(result)) return 'limitOfPower';
   return getInfinitySign(result) > 0 ? 'limitOverSmallPositive' : 'limitOverSmallNegative';
 }
@@ -126,15 +137,17 @@ export function applyLimitLaws(expression: Expression, search: LimitSearch): Der
   const values = derivations.map((derivation) => derivation.result);
   const result = combineValues(expression, values, search);
   if (result === null) return null;
+  const { variable } = search.approach;
+  // That a linear function is unbounded at an infinity needs no step.
   const substeps = parts.flatMap((part, index) =>
-    part.kind === 'symbol' ? [] : summarizeLimit(part, search.approach, derivations[index]),
+    part.kind === 'symbol' || (isInfinite(values[index]) && readLinear(part, variable) !== null)
+      ? []
+      : summarizeLimit(part, search.approach, derivations[index]),
   );
+  const ruleId =
+    expression.kind === 'product' ? selectProductRule(expression, variable) : selectRule(expression, values, result);
   return {
     result,
-    steps: [
-      createStep(selectRule(expression, values, result), createLimitEquation(expression, search.approach, result), {
-        substeps,
-      }),
-    ],
+    steps: [createStep(ruleId, createLimitEquation(expression, search.approach, result), { substeps })],
   };
 }

@@ -43,7 +43,9 @@ interface Oscillator {
   evaluateAt(phase: Expression): Expression;
 }
 
-const SAMPLE_ANGLES = [0, 2, 4, 1, 3].map((quarterCount) => multiplyExpressions(createRational(quarterCount, 4), PI));
+const SAMPLE_ANGLES = [0, 2, 4, 6, 1, 3].map((quarterCount) =>
+  multiplyExpressions(createRational(quarterCount, 4), PI),
+);
 
 function readPeriodicNode(node: Expression): Oscillator | null {
   if (isCallTo(node, 'sin', 'cos', 'tan', 'cot', 'sec', 'csc')) {

@@ -1,5 +1,6 @@
-import type { Derivation } from '@/engine/derivation/types';
-import { createCall, createNumber, markChanged, ONE, ONE_HALF } from '@/engine/expression/create';
+import { createStep } from '@/engine/derivation/create';
+import type { Derivation, DerivationStep } from '@/engine/derivation/types';
+import { createCall, createEquation, createNumber, markChanged, ONE, ONE_HALF } from '@/engine/expression/create';
 import { getInfinitySign, getInteger, isCallTo } from '@/engine/expression/inspect';
 import {
   addExpressions,
@@ -10,7 +11,7 @@ import {
 } from '@/engine/expression/normal-form';
 import { replaceOutermost } from '@/engine/expression/substitute';
 import type { Expression } from '@/engine/expression/types';
-import { containsVariable } from '@/engine/expression/variables';
+import { containsVariable, hasFreeVariables } from '@/engine/expression/variables';
 
 import { evaluateFiniteValue } from '../continuity';
 import { findEventualSign } from '../eventual-sign';
@@ -20,7 +21,8 @@ import type { LimitSearch } from '../types';
 /** Returns what `floor(argument)` equals near the limit point: a constant, or `argument` less a bounded part. */
 function resolveFloor(argument: Expression, search: LimitSearch): Expression | null {
   const value = search.findValue(argument);
-  if (value === null) return null;
+  // A parameter may be an integer, where the floor jumps.
+  if (value === null || hasFreeVariables(value)) return null;
   if (getInfinitySign(value) !== 0) return subtractExpressions(argument, createCall('mod', argument, ONE));
   if (getInteger(value) === null) return evaluateFiniteValue(createCall('floor', value));
   const sign = findEventualSign(subtractExpressions(argument, value), search);
@@ -63,9 +65,12 @@ function resolveCall(call: Expression, search: LimitSearch): Expression | null {
 
 /** Replaces each piecewise function with the piece that applies near the limit point. */
 export function selectPieces(expression: Expression, search: LimitSearch): Derivation | null {
+  const substeps: DerivationStep[] = [];
   const rewritten = replaceOutermost(expression, (node) => {
     const piece = resolveCall(node, search);
-    return piece && markChanged(piece);
+    if (piece === null) return null;
+    substeps.push(createStep('limitPiece', createEquation(node, markChanged(piece))));
+    return markChanged(piece);
   });
-  return continueWithRewrite(expression, search, { ruleId: 'limitSelectPiece', rewritten });
+  return continueWithRewrite(expression, search, { ruleId: 'limitSelectPiece', rewritten, substeps });
 }

@@ -1,3 +1,5 @@
+import { applySumToProduct } from '@/engine/algebra/trigonometry/polynomials';
+import { isPositiveRange } from '@/engine/calculus/limit/range';
 import { createStep } from '@/engine/derivation/create';
 import type { Derivation } from '@/engine/derivation/types';
 import { createProduct, createSum, INFINITY, markChanged } from '@/engine/expression/create';
@@ -28,7 +30,7 @@ export function applySqueezeTheorem(expression: Expression, search: LimitSearch)
   const isForced =
     getInfinitySign(result) === 0
       ? expression.kind === 'product' && equalsNumber(result, 0)
-      : expression.kind === 'sum' || range.minimum > 0;
+      : expression.kind === 'sum' || isPositiveRange(range);
   if (!isForced) return null;
 
   return {
@@ -54,4 +56,15 @@ export function distributeOverOscillatingSum(expression: Expression, search: Lim
     (term) => getInfinitySign(search.findValue(normalizeExpression(term)) ?? INFINITY) === 0,
   );
   return hasTermLimits ? continueWithRewrite(expression, search, { ruleId: 'limitExpand', rewritten }) : null;
+}
+
+/** Writes sin(u)-sin(v) as a product, in which the factor sin((u-v)/2) can squeeze the other. */
+export function factorOscillatingDifference(expression: Expression, search: LimitSearch): Derivation | null {
+  const product = applySumToProduct(expression);
+  if (product === null || listOscillators(expression, search).length === 0) return null;
+  const derivation = continueWithRewrite(expression, search, {
+    ruleId: 'limitSumToProduct',
+    rewritten: markChanged(product),
+  });
+  return derivation?.result.kind === 'undefined' ? null : derivation;
 }

@@ -1,0 +1,33 @@
+import type { TermEvaluator } from '@/engine/calculus/series/types';
+import type { OperationHandler } from '@/engine/compute/types';
+import { createValueAnswer } from '@/engine/derivation/create';
+import { UnsolvedError } from '@/engine/derivation/errors';
+import type { Derivation } from '@/engine/derivation/types';
+import { ONE } from '@/engine/expression/create';
+import type { CallNode } from '@/engine/expression/types';
+import { computeSign } from '@/engine/numeric/sign';
+
+import { deriveIntegralDerivative, deriveIntegralLimit } from './integral-function';
+import { deriveRiemannSumLimit } from './riemann-sum';
+
+function deriveWithoutInnerValue({ name, args }: CallNode, evaluator: TermEvaluator): Derivation | null {
+  const [expression, symbol, ...otherArguments] = args;
+  if (symbol.kind !== 'symbol') return null;
+  const values = otherArguments.map(evaluator.computeValue);
+  if (name === 'diff') return deriveIntegralDerivative({ expression, variable: symbol.name, order: values[0] ?? ONE });
+  const approach = { variable: symbol.name, point: values[0], direction: computeSign(values[1]) ?? 0 };
+  return deriveIntegralLimit(expression, approach) ?? deriveRiemannSumLimit(expression, approach, evaluator.context);
+}
+
+/** Extends the handler of `diff` or `limit` to an operand with an integral or a sum that has no closed form. */
+export function addNestedOperatorRules(handleOperation: OperationHandler): OperationHandler {
+  return (call, evaluator) => {
+    try {
+      return handleOperation(call, evaluator);
+    } catch (error) {
+      const derivation = error instanceof UnsolvedError ? deriveWithoutInnerValue(call, evaluator) : null;
+      if (derivation === null) throw error;
+      return createValueAnswer(derivation);
+    }
+  };
+}
