@@ -12,7 +12,7 @@ it.each([
   { text: '1.5e-7', notation: 'engineering', expected: '150 × 10⁻⁹' },
   { text: '0.5', notation: 'engineering', expected: '500 × 10⁻³' },
   { text: '4.28e369693100', notation: 'engineering', expected: '42.8 × 10³⁶⁹⁶⁹³⁰⁹⁹' },
-  { text: '1200-0.05i', notation: 'engineering', expected: '1.2 × 10³−50 × 10⁻³i' },
+  { text: '1200-0.05i', notation: 'engineering', expected: '1.2 × 10³ − 50 × 10⁻³i' },
   { text: '[x12=45]', notation: 'scientific', expected: '[x12=4.5 × 10¹]' },
 ])('shows the text $text in $notation notation as $expected', ({ text, notation, expected }) => {
   expect(formatDecimalText(text, notation).replaceAll('\u00a0', ' ')).toBe(expected);
@@ -31,6 +31,9 @@ it('groups the long integers of an exact result', () => {
   expect(groupLatexDigits('\\frac{1048576}{1001}')).toBe('\\frac{1\\,048\\,576}{1001}');
 });
 
-it.each(['x_{12345}', 'v_{\\mathrm{12345}}', '\\text{a_b12345}', '0.123456'])('groups no digits in %s', (latex) => {
-  expect(groupLatexDigits(latex)).toBe(latex);
-});
+it.each(['x_{12345}', 'v_{\\mathrm{12345}}', '\\text{a_b12345}', '0.123456', '0.\\overline{142857}'])(
+  'groups no digits in %s',
+  (latex) => {
+    expect(groupLatexDigits(latex)).toBe(latex);
+  },
+);

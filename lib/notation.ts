@@ -13,10 +13,11 @@ interface ScaledDecimal {
 const MIN_GROUPED_DIGIT_COUNT = 5;
 const NO_BREAK_SPACE = '\u00a0';
 const SUPERSCRIPT_DIGITS = '⁰¹²³⁴⁵⁶⁷⁸⁹';
+const BINARY_SIGN_PATTERN = new RegExp(`([0-9${SUPERSCRIPT_DIGITS}])([+-])`, 'g');
 
 // In each pattern the first alternative consumes the digits that stay as they are: those of names and exponents.
 const TEXT_DECIMAL_PATTERN = /[A-Za-z]\w*|(\d+(?:\.\d+)?)(?:e([+-]?\d+))?/g;
-const LATEX_LABEL_SOURCE = String.raw`(?:[_^]|\\(?:text|mathrm|operatorname|unicode|class))\{[^}]*\}`;
+const LATEX_LABEL_SOURCE = String.raw`(?:[_^]|\\(?:text|mathrm|operatorname|unicode|class|overline))\{[^}]*\}`;
 const LATEX_DECIMAL_PATTERN = new RegExp(
   String.raw`${LATEX_LABEL_SOURCE}|\[\d+pt\]|(\d+(?:\.\d+)?)(?:\\times ?10\^\{(-?\d+)\})?`,
   'g',
@@ -30,7 +31,9 @@ export function formatDecimalText(text: string, notation: Notation): string {
     const groupedMantissa = mantissa.replace(/^\d+/, (digits) => groupDigits(digits, NO_BREAK_SPACE));
     if (exponent === 0n) return groupedMantissa;
     return [groupedMantissa, '×', `10${formatSuperscript(exponent)}`].join(NO_BREAK_SPACE);
-  }).replaceAll('-', '−');
+  })
+    .replace(BINARY_SIGN_PATTERN, `$1 $2${NO_BREAK_SPACE}`)
+    .replaceAll('-', '−');
 }
 
 /** Applies `notation` and digit grouping to each decimal in `latex`, such as `EvalResult.approxLatex`. */

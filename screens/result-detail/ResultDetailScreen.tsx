@@ -7,6 +7,7 @@ import { EmptyView } from '@/components/EmptyView';
 import { ErrorBanner } from '@/components/ErrorBanner';
 import { ScreenFrame } from '@/components/ScreenFrame';
 import { ScreenScrollView } from '@/components/ScreenScrollView';
+import { StepList } from '@/components/step-list/StepList';
 import { useTheme } from '@/components/theme/use-theme';
 import { useOpenResultDetail } from '@/components/use-open-result-detail';
 import type { ResultAction } from '@/engine/protocol';
@@ -26,6 +27,7 @@ function CalculationDetail({ initialCalculation }: { initialCalculation: Calcula
   // A follow-up opens another of these screens, so each keeps the calculation that it was opened with.
   const [calculation, setCalculation] = useState(initialCalculation);
   const { result, hasDetails } = useDetailedResult(calculation);
+  const showSteps = useSettingsStore((state) => state.settings.showSteps);
   const patchSettings = useSettingsStore((state) => state.patchSettings);
   const openResultDetail = useOpenResultDetail();
   const { color } = useTheme();
@@ -50,7 +52,8 @@ function CalculationDetail({ initialCalculation }: { initialCalculation: Calcula
         {result?.errorMessage ? (
           <>
             <ErrorBanner title={result.errorMessage} message="Go back to try something else." />
-            {result.errorCategory !== 'math' && (
+            {showSteps && result.steps.length > 0 && <StepList result={result} />}
+            {result.errorCategory !== 'math' && result.steps.length === 0 && (
               <Button variant="tinted" label="Try again" onPress={() => setCalculation(request)} />
             )}
           </>

@@ -1,13 +1,11 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import type { IconName } from '@/components/Icon';
 import { ListRow } from '@/components/ListRow';
 import { useThemedStyles } from '@/components/theme/use-theme';
+import { useWindowClass } from '@/components/use-window-class';
 import type { Theme } from '@/constants/theme';
-
-/** The narrowest window, at the default text size, in which a title and its control fit side by side. */
-const MIN_INLINE_WIDTH = 340;
 
 interface SettingRowProps {
   icon: IconName;
@@ -19,8 +17,8 @@ interface SettingRowProps {
 /** A list row whose control moves under the title when the text is large or the window is narrow. */
 export function SettingRow({ children, ...rowProps }: SettingRowProps) {
   const styles = useThemedStyles(buildStyles);
-  const { width, fontScale } = useWindowDimensions();
-  if (width / fontScale >= MIN_INLINE_WIDTH) return <ListRow {...rowProps} trailing={children} />;
+  const { isNarrow } = useWindowClass();
+  if (!isNarrow) return <ListRow {...rowProps} trailing={children} />;
   return (
     <View>
       <ListRow {...rowProps} />

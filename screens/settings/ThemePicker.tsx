@@ -4,7 +4,7 @@ import { ControlText } from '@/components/AppText';
 import { Icon } from '@/components/Icon';
 import { useThemedStyles } from '@/components/theme/use-theme';
 import { Touchable } from '@/components/Touchable';
-import type { Theme } from '@/constants/theme';
+import { MAX_FLEXIBLE_CONTROL_FONT_SCALE, type Theme } from '@/constants/theme';
 import { useServices } from '@/lib/services';
 import type { Settings } from '@/lib/storage/settings-format';
 
@@ -43,7 +43,7 @@ export function ThemePicker({ value, onChange }: ThemePickerProps) {
             style={[styles.option, isSelected && styles.selectedOption]}
           >
             <Icon name={option.icon} size={19} color={color} />
-            <ControlText variant="labelMedium" color={color}>
+            <ControlText maxFontSizeMultiplier={MAX_FLEXIBLE_CONTROL_FONT_SCALE} variant="labelMedium" color={color}>
               {option.label}
             </ControlText>
           </Touchable>

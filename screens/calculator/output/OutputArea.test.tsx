@@ -93,6 +93,14 @@ describe('an error', () => {
     expect(getInput()).toBe('2+5*3');
   });
 
+  it('opens the steps that led to it', async () => {
+    const steps = [{ rule: 'Comparison test', expression: '1', latex: '1', formulaLatex: null, substeps: [] }];
+    const result = { status: 'error', errorCategory: 'unsolved', errorMessage: 'No value found', steps };
+    await renderCalculator('x', { engine: createFakeEngine({ results: { x: result } }) });
+    await pressControls('No value found');
+    expect(screen.getByText('Comparison test')).toBeOnTheScreen();
+  });
+
   it('offers to solve for each of several unknowns', async () => {
     await renderCalculator('y-2x=0');
     await pressControls('Solve for y');

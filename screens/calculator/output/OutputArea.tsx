@@ -38,7 +38,7 @@ function OutputContent(props: OutputAreaProps) {
   }
   if (result.status === 'idle') return <IdleOutput size={props.size} />;
   if (result.status === 'ok') return <ResultOutput {...props} evaluation={evaluation} />;
-  if (hasVisibleError(evaluation)) return <ErrorOutput result={result} isLive={isLive} />;
+  if (hasVisibleError(evaluation)) return <ErrorOutput evaluation={evaluation} />;
   const hint = getActiveHint(editor, definitions);
   if (hint !== null) return <TemplateHint hint={hint} />;
   return result.status === 'evaluating' && <WorkingIndicator key={input} isLive={isLive} />;
