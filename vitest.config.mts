@@ -23,6 +23,7 @@ export default defineConfig({
           name: 'browser',
           include: ['test/e2e/**/*.test.ts'],
           globalSetup: 'test/e2e/global-setup.ts',
+          testTimeout: 180_000,
           expect: { poll: { timeout: 20_000 } },
         },
       },

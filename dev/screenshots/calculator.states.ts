@@ -94,9 +94,10 @@ export const STATES: ScreenshotState[] = [
   {
     name: 'storage-failure',
     async prepare(page) {
-      await page.evaluate("Storage.prototype.setItem = () => { throw new Error('quota exceeded'); }; undefined");
       await enterInput(page, 'det([[1,2],[3,4]])');
-      await page.getByTestId('result').waitFor();
+      await waitForOutput(page);
+      await page.evaluate("Storage.prototype.setItem = () => { throw new Error('quota exceeded'); }; undefined");
+      await pressControls(page, 'Calculate');
     },
   },
 ];

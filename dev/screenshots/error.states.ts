@@ -4,10 +4,11 @@ import type { ScreenshotState } from './types';
 export const STATES: ScreenshotState[] = [
   {
     name: 'render-error',
+    route: '/settings',
     async prepare(page) {
       // The steppers in Settings call this method while they render.
       await page.evaluate('delete Array.prototype.findLast');
-      await pressControls(page, 'Settings');
+      await pressControls(page, 'Increase decimal precision');
       await page.getByText('Something went wrong').waitFor();
     },
   },

@@ -10,7 +10,7 @@ function createCaretState(name: string, input: string, leftMoveCount: number, aw
     await page.reload();
     await typeInput(page, input);
     await pressControls(page, 'Keypad', ...Array.from({ length: leftMoveCount }, () => 'Move left'));
-    if (awaitedText !== undefined) await page.getByText(awaitedText).waitFor();
+    await (awaitedText === undefined ? page.getByTestId('result') : page.getByText(awaitedText)).waitFor();
   }
   return { name, prepare };
 }
@@ -21,7 +21,7 @@ export const STATES: ScreenshotState[] = [
   createCaretState('root', '√(b^2-4a)+root(x,5)', 7),
   createCaretState('integral-bound', '∫(x^2,x,0,12)', 2),
   createCaretState('matrix-cell', 'det([[1,25],[3,4]])', 10),
-  createCaretState('empty-boxes', '∫(x^2,x,,)', 2),
+  createCaretState('empty-boxes', '∫(x^2,x,,)', 2, 'Enter the lower bound'),
   createCaretState('open-brackets', '2(1/2+sin(x', 0),
   createCaretState('marked-error', 'sin(30)+*3', 0, 'Something is missing'),
   createCaretState('scrolled', Array.from({ length: 30 }, (_, index) => `x^${index + 2}`).join('+'), 0),

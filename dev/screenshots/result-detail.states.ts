@@ -2,6 +2,7 @@ import type { Page } from 'playwright-core';
 
 import { openResultDetail, pressControls } from '../browser/actions';
 import { ALL_DEVICES } from '../browser/app-page';
+import { createSampleEntries } from '../sample-data';
 import type { ScreenshotState } from './types';
 
 /** Returns a `prepare` function that opens the result of `input` and then presses `controlNames`. */
@@ -21,6 +22,8 @@ export const STATES: ScreenshotState[] = [
   { name: 'solutions', prepare: showResult('x^3-8=0') },
   { name: 'approximate-solutions', prepare: showResult('cos(x)=x') },
   { name: 'matrix', prepare: showResult('inverse([[1,2],[3,4]])') },
+  { name: 'used-definitions', entries: createSampleEntries(), prepare: showResult('h(2)*det(A)') },
+  { name: 'many-solutions', prepare: showResult('x^5-x-1=0') },
   { name: 'large-matrix', prepare: showResult('identity(10)/3') },
   { name: 'forms', prepare: showResult('22/7+1') },
   { name: 'follow-ups', prepare: showResult('expand((x+2)^8)') },
