@@ -6,6 +6,7 @@ import { MathView } from '@/components/MathView';
 import { useTheme, useThemedStyles } from '@/components/theme/use-theme';
 import { MAX_CONTROL_FONT_SCALE, type Theme } from '@/constants/theme';
 import { formatInputLatex } from '@/engine/syntax/input-latex';
+import { summarizeLargeMatrices } from '@/lib/matrix-summary';
 
 import type { MathInputProps } from './MathInput';
 
@@ -23,7 +24,10 @@ export function PlainTextInput({ value: { text, cursor }, definitions, onCommand
   const [range, setRange] = useState({ text, start: cursor, end: cursor });
   const selectionStart = range.text === text && range.end === cursor ? range.start : cursor;
   const previewText = useDeferredValue(text);
-  const latex = useMemo(() => formatInputLatex(previewText, definitions), [previewText, definitions]);
+  const latex = useMemo(
+    () => summarizeLargeMatrices(formatInputLatex(previewText, definitions)),
+    [previewText, definitions],
+  );
 
   /** The text and the selection must change in one render, so the cursor is derived from the unchanged suffix. */
   function changeText(newText: string): void {
