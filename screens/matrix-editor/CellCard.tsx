@@ -23,7 +23,7 @@ interface CellCardProps {
 export function CellCard({ store, isKeyboardMode }: CellCardProps) {
   const styles = useThemedStyles(buildStyles);
   const definitions = useDefinitionsStore((state) => state.definitions);
-  const { draft, activeCell, editor, runCommand, activateCell, activateNextCell } = useStore(store);
+  const { draft, activeCell, editor, isOvertyping, runCommand, activateCell, activateNextCell } = useStore(store);
   const cellName = activeCell && formatCellName(activeCell);
   const { error } = parseInput(editor.text, { definitions });
   useAnnouncement(cellName);
@@ -34,7 +34,7 @@ export function CellCard({ store, isKeyboardMode }: CellCardProps) {
           {draft.name} · {cellName}
         </ControlText>
         <ExpressionField
-          hasCaret
+          hasCaret={!isOvertyping}
           accessibilityLabel="Cell input"
           placeholder="0"
           editor={editor}

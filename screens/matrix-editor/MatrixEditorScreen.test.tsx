@@ -41,7 +41,7 @@ describe('operations', () => {
 
   it('uses the cells on the screen, not the saved ones', async () => {
     const { getHistory } = await openEditor([MATRIX_A]);
-    await pressControls(FIRST_CELL, '0', 'Done', 'Determinant');
+    await pressControls(FIRST_CELL, '1', '0', 'Done', 'Determinant');
     expect(getHistory()).toMatchObject([{ input: 'det([[10,2],[3,4]])', exactResult: '34' }]);
   });
 
@@ -85,6 +85,17 @@ describe('cells', () => {
     const { listDefinitions } = await openEditor([MATRIX_A]);
     await pressControls('Matrix options', label, 'Save as A');
     expect(listDefinitions()).toEqual([expected]);
+  });
+
+  it.each([
+    { labels: ['5', '6'], expected: '56' },
+    { labels: ['Minus', '5'], expected: '-5' },
+    { labels: ['Divide', '5'], expected: '1/5' },
+    { labels: ['Move right', '5'], expected: '15' },
+  ])('are replaced by a value and extended by an operator: $expected', async ({ labels, expected }) => {
+    const { listDefinitions } = await openEditor([MATRIX_A]);
+    await pressControls(FIRST_CELL, ...labels, 'Done', 'Save as A');
+    expect(listDefinitions()).toEqual([`A=[[${expected},2],[3,4]]`]);
   });
 
   it('take the value of Ans and not its name', async () => {

@@ -7,6 +7,7 @@ import type { Engine } from '@/lib/engine/types';
 import type { Calculation } from '@/lib/history/entry';
 import { createValueCommand } from '@/lib/insertion/commands';
 import { ANSWER_NAME } from '@/stores/calculator/answer';
+import { needsLeftOperand } from '@/stores/calculator/continuation';
 import { type ContextStores, readEvaluationContext } from '@/stores/calculator/evaluation-context';
 
 import { type CellPosition, createCells, getNextCell, isSameCell, type MatrixDraft } from './matrix-draft';
@@ -26,6 +27,8 @@ interface MatrixState {
   activeCell: CellPosition | null;
   /** The input of `activeCell`. */
   editor: EditorState;
+  /** True from the activation of a filled cell to the first command, which replaces its text if it enters a value. */
+  isOvertyping: boolean;
   exponent: number;
   /** The chosen second operand of plus, minus and multiply. */
   otherName: string | null;
@@ -50,6 +53,10 @@ export const UNSAVED_CELLS_MESSAGE = "The cells you changed aren't saved.";
 
 export function hasUnsavedCells({ draft, baseline }: MatrixState): boolean {
   return JSON.stringify(draft.cells) !== JSON.stringify(baseline.cells);
+}
+
+function entersValue(command: EditorCommand): boolean {
+  return command.type === 'insertValue' || (command.type === 'insert' && !needsLeftOperand(command));
 }
 
 interface MatrixStoreOptions {
@@ -78,6 +85,7 @@ export function createMatrixStore({ engine, stores, initialDraft }: MatrixStoreO
       baseline: initialDraft,
       activeCell: null,
       editor: createEditorState(),
+      isOvertyping: false,
       exponent: 2,
       otherName: null,
       error: null,
@@ -88,20 +96,27 @@ export function createMatrixStore({ engine, stores, initialDraft }: MatrixStoreO
       setError: (error) => set({ error }),
       activateCell(position) {
         const text = position === null ? '' : get().draft.cells[position.rowIndex][position.columnIndex];
-        set({ activeCell: position, editor: createEditorState(text === '0' ? '' : text) });
+        const editor = createEditorState(text === '0' ? '' : text);
+        set({ activeCell: position, editor, isOvertyping: editor.text !== '' });
       },
       activateNextCell() {
         const { activeCell, draft, activateCell } = get();
         activateCell(activeCell && getNextCell(activeCell, draft));
       },
       runCommand(command) {
-        const { activeCell, draft, editor: previousEditor } = get();
-        const editor = applyCommand(previousEditor, resolveAnswer(command), stores.definitions.getState().definitions);
-        if (editor.text === previousEditor.text) return set({ editor });
+        const { activeCell, draft, editor: previousEditor, isOvertyping } = get();
+        const { definitions } = stores.definitions.getState();
+        const baseEditor =
+          isOvertyping && entersValue(command)
+            ? applyCommand(previousEditor, { type: 'clear' }, definitions)
+            : previousEditor;
+        const editor = applyCommand(baseEditor, resolveAnswer(command), definitions);
+        set({ editor, isOvertyping: false });
+        if (editor.text === previousEditor.text) return;
         const cells = createCells((position) =>
           isSameCell(position, activeCell) ? editor.text : draft.cells[position.rowIndex][position.columnIndex],
         );
-        set({ editor, draft: { ...draft, cells }, error: null });
+        set({ draft: { ...draft, cells }, error: null });
       },
       evaluateInput,
       finishInput: evaluateInput,

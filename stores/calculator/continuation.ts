@@ -27,7 +27,7 @@ export function resolveContinuation(command: EditorCommand, finishedInput: Finis
   return { type: 'replace', text, cursor };
 }
 
-/** Whether `command` is an operator that cannot start an input, so that on an empty one it continues from `Ans`. */
+/** Whether `command` is an operator that cannot start an input. Minus can, as a sign. */
 export function needsLeftOperand(command: EditorCommand): boolean {
   return command.type === 'insert' && command.text !== '-' && isOperatorKey(command.text);
 }
