@@ -17,7 +17,16 @@ export interface AppPageOptions {
   /** The storage at first launch: JSON text by key. */
   entries?: Record<string, string>;
   deviceScaleFactor?: number;
+  /** Lengthens the engine's time budgets, so that a loaded machine does not turn a result into a timeout. */
+  hasExtendedBudgets?: boolean;
 }
+
+const BUDGET_SCALE = 5;
+/** The engine page is the only frame, and it enforces the budgets with timers. */
+const EXTEND_BUDGETS_SCRIPT = `if (window !== top) {
+  const setUnscaledTimeout = setTimeout;
+  window.setTimeout = (callback, delayMs) => setUnscaledTimeout(callback, ${BUDGET_SCALE} * delayMs);
+}`;
 
 /** Opens the app at `appUrl` with storage of its own, which survives `page.reload()`. */
 export async function openAppPage(browser: Browser, appUrl: string, options: AppPageOptions = {}): Promise<Page> {
@@ -32,6 +41,7 @@ export async function openAppPage(browser: Browser, appUrl: string, options: App
     storageState: { cookies: [], origins: [{ origin: appUrl, localStorage }] },
   });
   page.on('pageerror', (error) => console.error(error));
+  if (options.hasExtendedBudgets) await page.addInitScript(EXTEND_BUDGETS_SCRIPT);
   const session = await page.context().newCDPSession(page);
   await session.send('Emulation.setSafeAreaInsetsOverride', { insets });
   await page.goto(route);

@@ -29,7 +29,12 @@ const server = await serveWebBuild(buildDirectory);
 const browser = await launchChromium();
 
 async function captureState(name: string, state: ScreenshotState, device: DeviceName): Promise<void> {
-  const page = await openAppPage(browser, server.url, { ...state, device, deviceScaleFactor: 2 });
+  const page = await openAppPage(browser, server.url, {
+    ...state,
+    device,
+    deviceScaleFactor: 2,
+    hasExtendedBudgets: true,
+  });
   try {
     await state.prepare?.(page);
   } finally {

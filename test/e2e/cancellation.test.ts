@@ -5,7 +5,7 @@ import { openApp } from './open-app';
 import { readResultLabel } from './page-queries';
 
 async function startNonTerminatingEvaluation() {
-  const page = await openApp();
+  const page = await openApp({ hasExtendedBudgets: false });
   await typeInput(page, NON_TERMINATING_INPUT);
   await pressControls(page, 'Keypad');
   return page;

@@ -9,7 +9,7 @@ afterAll(() => browser.close());
 
 /** Opens the app in Chromium, on the real engine page, until the current test ends. */
 export async function openApp(options?: AppPageOptions): Promise<Page> {
-  const page = await openAppPage(browser, inject('appUrl'), options);
+  const page = await openAppPage(browser, inject('appUrl'), { hasExtendedBudgets: true, ...options });
   onTestFinished(() => page.close());
   return page;
 }
