@@ -9,12 +9,12 @@ import {
   negateExpression,
   raiseToPower,
 } from '@/engine/expression/normal-form';
+import { multiplyEachTerm } from '@/engine/expression/operations';
 import { compareTerms } from '@/engine/expression/order';
 import { areIdentical, getStructuralKey } from '@/engine/expression/traverse';
 import type { Expression, NumberNode, PowerNode } from '@/engine/expression/types';
 
 import { mapSumFactors } from './product-form';
-import { multiplyEachTerm } from './terms';
 
 /** Returns the non-negative greatest common divisor of the rational coefficients of `terms`. */
 export function getRationalContent(terms: readonly Expression[]): Fraction {

@@ -1,8 +1,7 @@
+/** Floating-point estimates. They only propose a value, which the caller then proves. */
 import { createRational } from '@/engine/expression/create';
 import type { Expression, NumberNode } from '@/engine/expression/types';
 import { compileRealFunction } from '@/engine/numeric/sample';
-
-/** Floating-point estimates. They only propose a value, which the caller then proves. */
 
 export function estimateValue(constant: Expression): number {
   return compileRealFunction(constant, [])();

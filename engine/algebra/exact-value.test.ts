@@ -51,7 +51,7 @@ it.each([
   ['cos(-375)', '(sqrt(2)+sqrt(6))/4'],
   ['csc(210)', '-2'],
   ['sec(36)', 'sqrt(5)-1'],
-])('knows the multiples of 15° and 18°: %s is %s', (input, expected) => {
+])('has exact values at the multiples of 15° and 18°: %s is %s', (input, expected) => {
   expect(evaluateInput(input, { angleMode: 'DEG' }).exact).toBe(expected);
 });
 
@@ -122,11 +122,11 @@ it.each([
   expect(evaluateInput(input).errorMessage).toBe(expectedMessage);
 });
 
-it('does not take a root of an unknown for real', () => {
+it('does not assume that a root of an unknown is real', () => {
   expect(evaluateInput('im(sqrt(x))').exact).not.toBe('0');
 });
 
-it('does not take a logarithm of a physical constant for real', () => {
+it('does not assume that a logarithm of a physical constant is real', () => {
   expect(evaluateInput('im(ln(1-g))').approx).toBe('3.141592654');
 });
 

@@ -6,11 +6,10 @@ import {
   negateExpression,
   subtractExpressions,
 } from '@/engine/expression/normal-form';
+import { multiplyEachTerm } from '@/engine/expression/operations';
 import { rewriteBottomUp } from '@/engine/expression/substitute';
 import type { Expression } from '@/engine/expression/types';
 import { containsVariable } from '@/engine/expression/variables';
-
-import { multiplyEachTerm } from './terms';
 
 /** Writes the other piecewise functions in `abs` and `floor`, exactly except at their jumps. */
 export function convertToAbsAndFloor(expression: Expression, variable: string): Expression {

@@ -1,15 +1,15 @@
 import { createNumber, createRational, ONE } from '@/engine/expression/create';
 import { getFactors, splitCoefficient } from '@/engine/expression/inspect';
 import { multiplyExpressions, negateExpression, raiseToPower } from '@/engine/expression/normal-form';
-import { splitConstantFactor } from '@/engine/expression/split';
-import { areIdentical, listSubexpressions } from '@/engine/expression/traverse';
+import { invertExpression, multiplyEachTerm } from '@/engine/expression/operations';
+import { partitionFactors, splitConstantFactor, splitRationalPower } from '@/engine/expression/split';
+import { areIdentical, listDistinct, listSubexpressions } from '@/engine/expression/traverse';
 import type { Expression } from '@/engine/expression/types';
 import { containsVariable, hasFreeVariables } from '@/engine/expression/variables';
 
 import { extractCommonFactor, factorOutCommonFactor } from './common-factor';
 import { isNonNegative } from './non-negative';
 import { factorToProduct } from './polynomial/factor';
-import { invertExpression, listDistinct, multiplyEachTerm, partitionFactors, splitRationalPower } from './terms';
 
 export interface Radical {
   radicand: Expression;

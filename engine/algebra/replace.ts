@@ -9,14 +9,14 @@ import {
   raiseToPower,
   subtractExpressions,
 } from '@/engine/expression/normal-form';
-import { splitConstantFactor, splitQuotient } from '@/engine/expression/split';
+import { invertExpression, multiplyEachTerm } from '@/engine/expression/operations';
+import { splitConstantFactor, splitConstantTerm, splitQuotient } from '@/engine/expression/split';
 import { areIdentical, mapChildren } from '@/engine/expression/traverse';
 import type { Expression } from '@/engine/expression/types';
 import { containsVariable } from '@/engine/expression/variables';
 
 import { takeLogarithm } from './logarithms';
 import { readLinear } from './polynomial/coefficients';
-import { invertExpression, multiplyEachTerm, splitConstantTerm } from './terms';
 import { FORWARD_FUNCTIONS } from './trigonometry/ratios';
 
 /** The equation `target = value`, where only `target` contains the old variable. */

@@ -16,6 +16,8 @@ import {
   raiseToPower,
   subtractExpressions,
 } from '@/engine/expression/normal-form';
+import { invertExpression, raiseToInteger } from '@/engine/expression/operations';
+import { splitRationalPower } from '@/engine/expression/split';
 import { rewriteBottomUp } from '@/engine/expression/substitute';
 import { areIdentical, getChildren, listSubexpressions } from '@/engine/expression/traverse';
 import type { Expression } from '@/engine/expression/types';
@@ -24,7 +26,6 @@ import { computeSign } from '@/engine/numeric/sign';
 
 import { isNonNegative } from './non-negative';
 import { expandExpression } from './polynomial/expand';
-import { invertExpression, raiseToInteger, splitRationalPower } from './terms';
 
 /** True for `p+m+q` with `p, q >= 0` and `m^2 <= 4*p*q`, such as `x^2-x+1`. */
 function isDefiniteTrinomial(terms: readonly Expression[]): boolean {

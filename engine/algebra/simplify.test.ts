@@ -74,12 +74,9 @@ it.each([
   expect(simplifyText(input)).toBe(expected);
 });
 
-it.each([['5(x+1)^4x^30+30(x+1)^5x^29', '5*x^29*(x+1)^4*(7*x+6)']])(
-  'takes out shared powers without expanding them: %s is %s',
-  (input, expected) => {
-    expect(simplifyText(input)).toBe(expected);
-  },
-);
+it('takes out shared powers without expanding them', () => {
+  expect(simplifyText('5(x+1)^4x^30+30(x+1)^5x^29')).toBe('5*x^29*(x+1)^4*(7*x+6)');
+});
 
 it.each(['(x+1)^1000+1', '(x^100-1)/(x-1)', 'x/2-sin(2*x)/4', 'x*cos(x)+sin(x)'])(
   'keeps the short form %s',

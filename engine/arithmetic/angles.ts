@@ -1,6 +1,5 @@
 /** The lines of the circular functions at angles that a textbook does not tabulate. */
 import { createRewrite, type Rewrite } from '@/engine/algebra/steps/rewrite';
-import { listDistinct } from '@/engine/algebra/terms';
 import { applyAngleAddition } from '@/engine/algebra/trigonometry/addition-formulas';
 import { createSideRatio, isRatioCall, type RatioName, reflectAngle } from '@/engine/algebra/trigonometry/ratios';
 import { createPiMultiple, getPiCoefficient } from '@/engine/algebra/trigonometry/special-angles';
@@ -20,11 +19,11 @@ import {
 import { equalsNumber, hasNegativeCoefficient, isCallTo } from '@/engine/expression/inspect';
 import { addExpressions, negateExpression, normalizeExpression } from '@/engine/expression/normal-form';
 import { replaceOutermost } from '@/engine/expression/substitute';
-import { areIdentical, listSubexpressions } from '@/engine/expression/traverse';
+import { areIdentical, listDistinct, listSubexpressions } from '@/engine/expression/traverse';
 import type { Expression } from '@/engine/expression/types';
 
-const EIGHTH_TURN = createPiMultiple(createRational(1, 4).value);
-const TWELFTH_TURN = createPiMultiple(createRational(1, 6).value);
+const QUARTER_PI = createPiMultiple(createRational(1, 4).value);
+const SIXTH_PI = createPiMultiple(createRational(1, 6).value);
 
 /** Returns the raw form of `name(45°+30°)` or, for a negative `sign`, of `name(45°-30°)`. */
 function expandSpecialSum(
@@ -34,11 +33,11 @@ function expandSpecialSum(
 ): Expression {
   const [combine, combineOppositely] = sign < 0 ? [createDifference, createSum] : [createSum, createDifference];
   const multiplyRatios = (first: RatioName, second: RatioName) =>
-    createProduct(getRatio(first, EIGHTH_TURN), getRatio(second, TWELFTH_TURN));
+    createProduct(getRatio(first, QUARTER_PI), getRatio(second, SIXTH_PI));
   if (name === 'sin') return combine(multiplyRatios('sin', 'cos'), multiplyRatios('cos', 'sin'));
   if (name === 'cos') return combineOppositely(multiplyRatios('cos', 'cos'), multiplyRatios('sin', 'sin'));
   return createQuotient(
-    combine(getRatio(name, EIGHTH_TURN), getRatio(name, TWELFTH_TURN)),
+    combine(getRatio(name, QUARTER_PI), getRatio(name, SIXTH_PI)),
     combineOppositely(ONE, multiplyRatios(name, name)),
   );
 }
@@ -63,7 +62,7 @@ export function explainDerivedAngle(node: Expression, value: Expression, evaluat
   }
   if (piCoefficient.d !== 12n) return null;
   const sign = piCoefficient.n === 1n ? -1 : 1;
-  const angle = (sign < 0 ? createDifference : createSum)(EIGHTH_TURN, TWELFTH_TURN);
+  const angle = (sign < 0 ? createDifference : createSum)(QUARTER_PI, SIXTH_PI);
   return [
     createRewrite('splitIntoSpecialAngles', createCall(node.name, angle)),
     createRewrite(

@@ -79,6 +79,6 @@ it('shows the square under a nested root', () => {
 it.each([
   ['200+10%', ['200+20', '220']],
   ['80-25%', ['80-20', '60']],
-])('finds the share before it changes the amount in %s', (input, expected) => {
+])('computes the percentage before it changes the amount in %s', (input, expected) => {
   expect(listLines(input)).toEqual(expected);
 });

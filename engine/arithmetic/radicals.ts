@@ -3,7 +3,6 @@ import type Fraction from 'fraction.js';
 
 import { isRadical, isRadicalNumber, type RadicalNode } from '@/engine/algebra/expression-kinds';
 import { createRewrite, type Rewrite } from '@/engine/algebra/steps/rewrite';
-import { invertExpression } from '@/engine/algebra/terms';
 import { findConjugate } from '@/engine/algebra/values/conjugate';
 import type { Evaluator } from '@/engine/algebra/values/types';
 import {
@@ -18,6 +17,7 @@ import {
 } from '@/engine/expression/create';
 import { equalsNumber, getFactors, isConstantNamed, splitCoefficient } from '@/engine/expression/inspect';
 import { multiplyExpressions, raiseToPower, subtractExpressions } from '@/engine/expression/normal-form';
+import { invertExpression } from '@/engine/expression/operations';
 import { getNumerator } from '@/engine/expression/rational';
 import { areIdentical, countNodes } from '@/engine/expression/traverse';
 import type { Expression, NumberNode, PowerNode } from '@/engine/expression/types';

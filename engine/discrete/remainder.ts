@@ -1,6 +1,5 @@
 import { evaluateExact } from '@/engine/algebra/exact-value';
 import { simplifyExpression } from '@/engine/algebra/simplify';
-import { listDistinct } from '@/engine/algebra/terms';
 import { computeModularPower } from '@/engine/cas/integers';
 import { createStep } from '@/engine/derivation/create';
 import { MathError, UnsolvedError } from '@/engine/derivation/errors';
@@ -21,6 +20,7 @@ import {
 import { containsConstant, getInteger, isCallTo, isStructurallyPositive } from '@/engine/expression/inspect';
 import { divideExpressions, normalizeExpression } from '@/engine/expression/normal-form';
 import { getNumerator } from '@/engine/expression/rational';
+import { listDistinct } from '@/engine/expression/traverse';
 import type { CallNode, Expression, PowerNode } from '@/engine/expression/types';
 import { compareValues, computeFloor, isRealValue, isZeroValue } from '@/engine/numeric/sign';
 

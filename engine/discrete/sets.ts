@@ -1,11 +1,10 @@
 /** Finite sets whose elements are compared by value, so that `{1/2, 0.5, sin(pi/6)}` has one element. */
-import { listDistinct } from '@/engine/algebra/terms';
 import { decideZero } from '@/engine/algebra/zero-test';
 import { UnsolvedError } from '@/engine/derivation/errors';
 import { createSet } from '@/engine/expression/create';
 import { containsConstant } from '@/engine/expression/inspect';
 import { subtractExpressions } from '@/engine/expression/normal-form';
-import { areIdentical, countNodes, getStructuralKey } from '@/engine/expression/traverse';
+import { areIdentical, countNodes, getStructuralKey, listDistinct } from '@/engine/expression/traverse';
 import type { Expression, SetNode } from '@/engine/expression/types';
 import { compareValues } from '@/engine/numeric/sign';
 import { compareSolutionValues } from '@/engine/solve/ordering';

@@ -103,3 +103,7 @@ function joinChildKeys(expression: Expression): string {
 export function areIdentical(left: Expression, right: Expression): boolean {
   return left === right || (left.kind === right.kind && getStructuralKey(left) === getStructuralKey(right));
 }
+
+export function listDistinct<Item extends Expression>(expressions: readonly Item[]): Item[] {
+  return [...new Map(expressions.map((expression) => [getStructuralKey(expression), expression])).values()];
+}

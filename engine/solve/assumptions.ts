@@ -1,5 +1,4 @@
 import { factorOutCommonFactor } from '@/engine/algebra/common-factor';
-import { listDistinct, partitionFactors } from '@/engine/algebra/terms';
 import { createLogic, createRelation, ZERO } from '@/engine/expression/create';
 import {
   equalsNumber,
@@ -11,8 +10,8 @@ import {
   splitPower,
 } from '@/engine/expression/inspect';
 import { subtractExpressions } from '@/engine/expression/normal-form';
-import { splitQuotient } from '@/engine/expression/split';
-import { areIdentical } from '@/engine/expression/traverse';
+import { partitionFactors, splitQuotient } from '@/engine/expression/split';
+import { areIdentical, listDistinct } from '@/engine/expression/traverse';
 import type { Expression, RelationNode, RelationOperator } from '@/engine/expression/types';
 import { hasFreeVariables } from '@/engine/expression/variables';
 

@@ -1,11 +1,11 @@
 /** The points at which an expression can leave its domain, jump or change its formula. */
 import { evaluateExact } from '@/engine/algebra/exact-value';
-import { listDistinct } from '@/engine/algebra/terms';
 import { UnsolvedError } from '@/engine/derivation/errors';
+import { listPairs } from '@/engine/expression/arrays';
 import { createDifference, createEquation, ZERO } from '@/engine/expression/create';
 import { getInteger, isCallTo } from '@/engine/expression/inspect';
 import { normalizeExpression } from '@/engine/expression/normal-form';
-import { listSubexpressions } from '@/engine/expression/traverse';
+import { listDistinct, listSubexpressions } from '@/engine/expression/traverse';
 import type { Expression } from '@/engine/expression/types';
 import { containsVariable, hasFreeVariables } from '@/engine/expression/variables';
 import { compileRealFunction } from '@/engine/numeric/sample';
@@ -21,9 +21,7 @@ function listSwitchingFunctions(node: Expression): Expression[] {
   if (isCallTo(node, 'abs', 'sign', 'acot', 'cbrt', 'root')) return [node.args[0]];
   if (node.kind === 'power') return getInteger(normalizeExpression(node.exponent)) === null ? [node.base] : [];
   if (!isCallTo(node, 'min', 'max')) return [];
-  return node.args.flatMap((first, index) =>
-    node.args.slice(index + 1).map((second) => createDifference(first, second)),
-  );
+  return listPairs(node.args).map((pair) => createDifference(...pair));
 }
 
 function solveBoundaryEquations(raw: Expression, context: SolveContext): (Candidates | null)[] {

@@ -1,7 +1,7 @@
 import { evaluateInput } from '@/test/engine-helpers';
 
 it.each(['x+tanh(500)=x+1', 'x+cos(e^(-200))=x+1', 'sqrt(x)=tanh(500)-1', 'sin(x)=coth(500)', 'x^2<=tanh(500)-1'])(
-  'does not take a tiny constant for zero: %s has no solution',
+  'distinguishes a tiny constant from zero: %s has no solution',
   (input) => {
     expect(evaluateInput(input).exact).toBe('No solution');
   },
@@ -14,7 +14,7 @@ it.each([
   expect(evaluateInput(input).solutions).toEqual(expected);
 });
 
-it.each(['x+tanh(50000)=x+1', 'x^2-2x+tanh(50000)=0'])('admits that it cannot decide %s', (input) => {
+it.each(['x+tanh(50000)=x+1', 'x^2-2x+tanh(50000)=0'])('reports %s as undecidable', (input) => {
   expect(evaluateInput(input).errorMessage).toContain('too close together');
 });
 

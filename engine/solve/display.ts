@@ -1,7 +1,6 @@
 /** Writes solutions as textbooks do. The results are not in normal form. */
 import { isRadicalNumber } from '@/engine/algebra/expression-kinds';
 import { gatherOverDenominator } from '@/engine/algebra/forms/display-layout';
-import { splitRationalPower } from '@/engine/algebra/terms';
 import type { Answer, DerivationStep } from '@/engine/derivation/types';
 import { createPower, createProduct, createRational, markChanged, NEGATIVE_ONE } from '@/engine/expression/create';
 import {
@@ -10,6 +9,7 @@ import {
   hasNegativeCoefficient,
   isStructurallyPositive,
 } from '@/engine/expression/inspect';
+import { splitRationalPower } from '@/engine/expression/split';
 import { replaceOutermost } from '@/engine/expression/substitute';
 import { containsNode, mapChildren } from '@/engine/expression/traverse';
 import type { Expression, ProductNode, SumNode } from '@/engine/expression/types';

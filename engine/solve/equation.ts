@@ -1,7 +1,7 @@
-import { listDistinct } from '@/engine/algebra/terms';
 import { createStep } from '@/engine/derivation/create';
 import { UnsolvedError } from '@/engine/derivation/errors';
 import type { Answer, Derivation, DerivationStep, Solution } from '@/engine/derivation/types';
+import { listDistinct } from '@/engine/expression/traverse';
 import type { Expression, RelationNode } from '@/engine/expression/types';
 import { containsVariable, getFreeVariables, hasFreeVariables } from '@/engine/expression/variables';
 

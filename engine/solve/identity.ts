@@ -1,10 +1,9 @@
 /** Answers for equations that hold on whole intervals. */
 import { evaluateExact } from '@/engine/algebra/exact-value';
-import { listDistinct } from '@/engine/algebra/terms';
 import { createVerdictAnswer } from '@/engine/derivation/create';
 import type { Answer, Derivation, DerivationStep, Note, RealInterval } from '@/engine/derivation/types';
 import { createLogic, createRelation, createSymbol } from '@/engine/expression/create';
-import { containsNode } from '@/engine/expression/traverse';
+import { containsNode, listDistinct } from '@/engine/expression/traverse';
 import type { RelationNode } from '@/engine/expression/types';
 import { containsVariable, getFreeVariables } from '@/engine/expression/variables';
 import { collectDomainConditions } from '@/engine/verify/domain';

@@ -2,7 +2,6 @@
 import { getCommonDenominator } from '@/engine/algebra/common-factor';
 import { readLinear } from '@/engine/algebra/polynomial/coefficients';
 import { expandExpression } from '@/engine/algebra/polynomial/expand';
-import { invertExpression, listDistinct, splitConstantTerm } from '@/engine/algebra/terms';
 import { BUILTIN_FUNCTIONS } from '@/engine/builtins/functions';
 import type { Derivation } from '@/engine/derivation/types';
 import { DEGREES_PER_RADIAN } from '@/engine/expression/angle-units';
@@ -15,8 +14,9 @@ import {
   negateExpression,
   subtractExpressions,
 } from '@/engine/expression/normal-form';
-import { splitConstantFactor, splitQuotient } from '@/engine/expression/split';
-import { getChildren } from '@/engine/expression/traverse';
+import { invertExpression } from '@/engine/expression/operations';
+import { splitConstantFactor, splitConstantTerm, splitQuotient } from '@/engine/expression/split';
+import { getChildren, listDistinct } from '@/engine/expression/traverse';
 import type { Expression, RelationNode } from '@/engine/expression/types';
 import { containsVariable } from '@/engine/expression/variables';
 import { computeSign } from '@/engine/numeric/sign';

@@ -1,9 +1,8 @@
-import { listDistinct } from '@/engine/algebra/terms';
 import { UnsolvedError } from '@/engine/derivation/errors';
 import { createDifference } from '@/engine/expression/create';
 import { memoizeByNode } from '@/engine/expression/memoize';
 import { subtractExpressions } from '@/engine/expression/normal-form';
-import { areIdentical, countNodes } from '@/engine/expression/traverse';
+import { areIdentical, countNodes, listDistinct } from '@/engine/expression/traverse';
 import type { Expression } from '@/engine/expression/types';
 import { type Ball, getBallSign, type Sign, subtractBalls, takeAbsoluteValue } from '@/engine/numeric/ball';
 import { isProvenNonReal } from '@/engine/numeric/complex-ball';

@@ -1,9 +1,9 @@
 import type Fraction from 'fraction.js';
 
 import { estimateValue, findNearbyRational } from '@/engine/algebra/estimate';
-import { invertExpression, multiplyEachTerm } from '@/engine/algebra/terms';
 import { attemptWithinLimits } from '@/engine/derivation/attempt';
 import { createDifference } from '@/engine/expression/create';
+import { invertExpression, multiplyEachTerm } from '@/engine/expression/operations';
 import type { Expression } from '@/engine/expression/types';
 import { hasFreeVariables } from '@/engine/expression/variables';
 

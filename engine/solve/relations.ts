@@ -1,4 +1,3 @@
-import { multiplyEachTerm } from '@/engine/algebra/terms';
 import {
   createDifference,
   createEquation,
@@ -7,6 +6,7 @@ import {
   createSymbol,
 } from '@/engine/expression/create';
 import { subtractExpressions } from '@/engine/expression/normal-form';
+import { multiplyEachTerm } from '@/engine/expression/operations';
 import { replaceOutermost } from '@/engine/expression/substitute';
 import type { Expression, RelationNode, RelationOperator } from '@/engine/expression/types';
 import type { Sign } from '@/engine/numeric/ball';

@@ -1,9 +1,8 @@
-import { listDistinct } from '@/engine/algebra/terms';
 import { createStep } from '@/engine/derivation/create';
 import type { Derivation, DerivationStep, LinePart, WordingParameters } from '@/engine/derivation/types';
 import { createLogic, createRelation, createSum, createSymbol, markChanged } from '@/engine/expression/create';
 import { equalsNumber, getTerms } from '@/engine/expression/inspect';
-import { areIdentical } from '@/engine/expression/traverse';
+import { areIdentical, listDistinct } from '@/engine/expression/traverse';
 import type { Expression, RelationNode } from '@/engine/expression/types';
 import type { RuleId } from '@/engine/wording';
 import { SOLVE_WORDS } from '@/engine/wording/solve';

@@ -1,6 +1,6 @@
 import { createCall, createRelation, NEGATIVE_ONE, ONE, ZERO } from '@/engine/expression/create';
 import { normalizeExpression } from '@/engine/expression/normal-form';
-import { getStructuralKey, listSubexpressions } from '@/engine/expression/traverse';
+import { listDistinct, listSubexpressions } from '@/engine/expression/traverse';
 import type { CallNode, Expression, PowerNode, RelationNode } from '@/engine/expression/types';
 import { hasFreeVariables } from '@/engine/expression/variables';
 import { expandDefinition } from '@/engine/numeric/definitions';
@@ -76,5 +76,5 @@ export function collectDomainConditions(expression: Expression): RelationNode[] 
     .flatMap(listNodeConditions)
     .filter(hasFreeVariables)
     .map((condition) => ({ ...condition, left: normalizeExpression(condition.left) }));
-  return [...new Map(conditions.map((condition) => [getStructuralKey(condition), condition])).values()];
+  return listDistinct(conditions);
 }

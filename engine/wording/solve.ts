@@ -99,7 +99,6 @@ const FUNCTION_RULES = {
   solveChangeOfBase: { title: 'Change of base', formula: String.raw`\log_b u=\frac{\log_a u}{\log_a b}` },
   solveEquateArguments: { title: 'Equate the arguments', formula: String.raw`\log_b u=\log_b v\implies u=v` },
   solveExponentialForm: { title: 'Write in exponential form', formula: String.raw`\log_b u=a\iff u=b^a` },
-  solveEvaluatePower: { title: 'Work out the power' },
   solveHyperbolicDefinition: {
     title: 'Write the hyperbolic functions as exponentials',
     formula: String.raw`\sinh u=\frac{e^u-e^{-u}}{2},\ \allowbreak\cosh u=\frac{e^u+e^{-u}}{2}`,

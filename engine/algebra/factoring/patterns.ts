@@ -1,6 +1,6 @@
 /** The standard factoring patterns. Each takes a sum with no common factor, and returns its rewrites or null. */
 import { findFirstResult } from '@/engine/derivation/attempt';
-import { removeItem } from '@/engine/expression/arrays';
+import { listPairs, removeItem } from '@/engine/expression/arrays';
 import {
   createDifference,
   createNumber,
@@ -8,6 +8,7 @@ import {
   createProduct,
   createSum,
   NEGATIVE_ONE,
+  THREE,
   TWO,
 } from '@/engine/expression/create';
 import {
@@ -34,8 +35,6 @@ import type { Expression, SumNode } from '@/engine/expression/types';
 import { extractCommonFactor } from '../common-factor';
 import { expandExpression, isExpanded } from '../polynomial/expand';
 import { createRewrite, type Rewrite } from '../steps/rewrite';
-
-const THREE = createNumber(3);
 
 /** Returns the term whose `index`-th power is `term`, or null when it would need a radical. */
 function findTermRoot(term: Expression, index: bigint): Expression | null {
@@ -99,9 +98,7 @@ function factorCubes({ terms }: SumNode): Rewrite[] | null {
 function findBinomialPower(terms: readonly Expression[], exponent: bigint): Expression | null {
   if (terms.length !== Number(exponent) + 1) return null;
   const roots = terms.map((term) => findTermRoot(term, exponent)).filter((root) => root !== null);
-  const binomials = roots.flatMap((first, index) =>
-    roots.slice(index + 1).flatMap((second) => [addExpressions(first, second), subtractExpressions(first, second)]),
-  );
+  const binomials = listPairs(roots).flatMap((pair) => [addExpressions(...pair), subtractExpressions(...pair)]);
   const expansion = expandExpression(addExpressions(...terms));
   const powers = binomials.map((binomial) => raiseToPower(binomial, createNumber(exponent)));
   return powers.find((power) => areIdentical(expandExpression(power), expansion)) ?? null;

@@ -15,9 +15,10 @@ import { isExpanded } from '../polynomial/expand';
 import { estimateExpansionSize } from '../polynomial/expansion-size';
 import { createFraction, listSumFactors, mapSumFactors } from '../product-form';
 import { applyRule } from '../steps/derivation';
-import { applySumToProduct, eliminateSquares, linearizeProducts, readSinusoidPower } from '../trigonometry/polynomials';
+import { eliminateSquares, linearizeProducts, readSinusoidPower } from '../trigonometry/polynomials';
 import { contractDoubleAngles, restoreRatios } from '../trigonometry/products';
 import { getRatioFamily, isRatioCall, type RatioCall, writeWithSineAndCosine } from '../trigonometry/ratios';
+import { applySumToProduct } from '../trigonometry/sum-to-product';
 import { evaluateKnownValues } from '../values/known-values';
 
 import { createCommonAngleCounter, expandAngles, hasRelatedAngles, reducePhase } from './angle-expansion';

@@ -3,7 +3,7 @@ import { replaceGenerators } from '@/engine/cas/generators';
 import { mayHaveCommonFactor } from '@/engine/cas/sample-point';
 import { getFactors, getInteger, splitPower } from '@/engine/expression/inspect';
 import { multiplyExpressions } from '@/engine/expression/normal-form';
-import { splitQuotient } from '@/engine/expression/split';
+import { partitionFactors, splitQuotient } from '@/engine/expression/split';
 import { getStructuralKey } from '@/engine/expression/traverse';
 import type { Expression, SumNode } from '@/engine/expression/types';
 import { hasFreeVariables } from '@/engine/expression/variables';
@@ -13,7 +13,6 @@ import { isRationalIn } from '../polynomial/degree-bound';
 import { expandExpression, isExpanded } from '../polynomial/expand';
 import { factorOverRationals } from '../polynomial/factor';
 import { listSumFactors, mapSumFactors, splitIntegerQuotient } from '../product-form';
-import { partitionFactors } from '../terms';
 
 /** Factors each of `sums` that has a factor in common with another, wherever it occurs in `products`. */
 function exposeSharedFactors(products: readonly Expression[], sums: readonly SumNode[]): readonly Expression[] {

@@ -11,10 +11,9 @@ import {
   multiplyExpressions,
   subtractExpressions,
 } from '@/engine/expression/normal-form';
+import { invertExpression } from '@/engine/expression/operations';
 import type { Expression } from '@/engine/expression/types';
 import { containsVariable } from '@/engine/expression/variables';
-
-import { invertExpression } from '../terms';
 
 import { getPolynomialCoefficients, getPolynomialDegree } from './coefficients';
 import { expandExpression } from './expand';

@@ -1,6 +1,6 @@
+/** Factors normal forms over the rationals. Calls, radicals and constants act as further variables. */
 import type Fraction from 'fraction.js';
 
-/** Factors normal forms over the rationals. Calls, radicals and constants act as further variables. */
 import { MAX_GENERATOR_DEGREE, replaceGenerators } from '@/engine/cas/generators';
 import { factorWithCas, isIrreducible } from '@/engine/cas/polynomial';
 import { createProduct } from '@/engine/expression/create';

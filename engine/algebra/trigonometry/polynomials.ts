@@ -1,6 +1,6 @@
 /** Identities on polynomials in the circular or hyperbolic sines and cosines. */
 import { createCall, createNumber, NEGATIVE_ONE, ONE, ONE_HALF, TWO } from '@/engine/expression/create';
-import { getFactors, getInteger, getTerms, isCallTo, splitCoefficient, splitPower } from '@/engine/expression/inspect';
+import { getFactors, getInteger, getTerms, isCallTo, splitPower } from '@/engine/expression/inspect';
 import {
   addExpressions,
   divideExpressions,
@@ -17,7 +17,6 @@ import { evaluateKnownValues } from '../values/known-values';
 
 import {
   CIRCULAR_FAMILY,
-  COFUNCTIONS,
   getRatioFamily,
   HYPERBOLIC_FAMILY,
   isRatioCall,
@@ -87,7 +86,7 @@ export function eliminateSquares(polynomial: Expression, role: keyof RatioFamily
 }
 
 /** Gives equal and opposite angles one form, so that their terms are collected. */
-function createSinusoid(name: RatioName, angle: Expression): Expression {
+export function createSinusoid(name: RatioName, angle: Expression): Expression {
   const expandedAngle = expandIfSmall(angle);
   const call = { ...createCall(name, expandedAngle), name };
   return evaluateKnownValues(hasNegativeLeadingTerm(getTerms(expandedAngle)) ? reflectAngle(call) : call);
@@ -133,22 +132,5 @@ export function linearizeProducts(polynomial: Expression): Expression {
   return [CIRCULAR_FAMILY, HYPERBOLIC_FAMILY].reduce(
     (sum, family) => addExpressions(...getTerms(sum).map((term) => linearizeTerm(term, family))),
     polynomial,
-  );
-}
-
-/** Writes the sum or difference of two sines, or of two cosines, as a product. Returns null for any other node. */
-export function applySumToProduct(node: Expression): Expression | null {
-  if (node.kind !== 'sum' || node.terms.length !== 2) return null;
-  const [{ coefficient, rest: first }, { coefficient: secondCoefficient, rest: second }] =
-    node.terms.map(splitCoefficient);
-  if (!isCallTo(first, 'sin', 'cos') || !isCallTo(second, first.name)) return null;
-  const isSum = coefficient.equals(secondCoefficient);
-  if (!isSum && !coefficient.equals(secondCoefficient.neg())) return null;
-  const halfSum = divideExpressions(addExpressions(first.args[0], second.args[0]), TWO);
-  const halfDifference = divideExpressions(subtractExpressions(first.args[0], second.args[0]), TWO);
-  return multiplyExpressions(
-    createNumber(coefficient.mul(first.name === 'cos' && !isSum ? -2 : 2)),
-    createSinusoid(isSum ? first.name : COFUNCTIONS[first.name], halfSum),
-    createSinusoid(isSum ? 'cos' : 'sin', halfDifference),
   );
 }

@@ -8,13 +8,14 @@ import {
   negateExpression,
   subtractExpressions,
 } from '@/engine/expression/normal-form';
+import { multiplyEachTerm, raiseToInteger } from '@/engine/expression/operations';
+import { splitConstantTerm } from '@/engine/expression/split';
 import { rewriteBottomUp } from '@/engine/expression/substitute';
-import { areIdentical, listSubexpressions } from '@/engine/expression/traverse';
+import { areIdentical, listDistinct, listSubexpressions } from '@/engine/expression/traverse';
 import type { Expression } from '@/engine/expression/types';
 import { containsVariable } from '@/engine/expression/variables';
 
 import { evaluateExact } from '../exact-value';
-import { listDistinct, multiplyEachTerm, raiseToInteger, splitConstantTerm } from '../terms';
 
 import { CIRCULAR_FAMILY, HYPERBOLIC_FAMILY, type RatioFamily } from './ratios';
 

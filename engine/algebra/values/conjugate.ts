@@ -1,4 +1,5 @@
 /** Multipliers that remove radicals and `i` from a sum. */
+import { listPairs } from '@/engine/expression/arrays';
 import { createDifference, createPower, createProduct, createSum, TWO } from '@/engine/expression/create';
 import { containsConstant, equalsNumber, getFactors, isConstantNamed } from '@/engine/expression/inspect';
 import { negateExpression } from '@/engine/expression/normal-form';
@@ -45,9 +46,7 @@ export function findConjugate(sum: SumNode): Expression | null {
 /** Applies (a+b+c)*(a^2+b^2+c^2-a*b-a*c-b*c) = a^3+b^3+c^3-3*a*b*c. */
 function findCubicCofactor({ terms }: SumNode, evaluate: Evaluator): Expression | null {
   if (terms.length > 3) return null;
-  const crossProducts = terms.flatMap((term, index) =>
-    terms.slice(index + 1).map((other) => createProduct(term, other)),
-  );
+  const crossProducts = listPairs(terms).map((pair) => createProduct(...pair));
   return evaluate(
     createDifference(createSum(...terms.map((term) => createPower(term, TWO))), createSum(...crossProducts)),
   );

@@ -1,4 +1,5 @@
 /** Known values of the inverse circular and inverse hyperbolic functions. `acot(x)` is `atan(1/x)`. */
+import { HALF_PI } from '@/engine/expression/angle-units';
 import {
   createCall,
   createDifference,
@@ -35,11 +36,9 @@ import { estimateValue, findNearbyRational } from '../estimate';
 import { isNumericConstant, isRadicalNumber } from '../expression-kinds';
 import { createRewrite, type Rewrite } from '../steps/rewrite';
 import { COFUNCTIONS, FORWARD_FUNCTIONS, RECIPROCAL_FUNCTIONS } from '../trigonometry/ratios';
-import { createPiMultiple } from '../trigonometry/special-angles';
 
 import type { Evaluator } from './types';
 
-const HALF_PI = createPiMultiple(ONE_HALF.value);
 const RECIPROCAL_INVERSES = { asec: 'acos', acsc: 'asin', acot: 'atan' } as const;
 const PRINCIPAL_ANGLE_RULES = { asin: 'findArcsine', acos: 'findArccosine', atan: 'findArctangent' } as const;
 /** Every angle with a listed value is a multiple of π divided by this. */

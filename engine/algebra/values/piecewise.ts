@@ -28,6 +28,7 @@ import {
   raiseToPower,
   subtractExpressions,
 } from '@/engine/expression/normal-form';
+import { partitionFactors } from '@/engine/expression/split';
 import { areIdentical } from '@/engine/expression/traverse';
 import type { CallNode, Expression } from '@/engine/expression/types';
 import { hasFreeVariables } from '@/engine/expression/variables';
@@ -36,7 +37,6 @@ import { compareValues, computeFloor, computeSign } from '@/engine/numeric/sign'
 import { isTooLongToSplit, readPolarForm, splitComplexParts } from '../complex-parts';
 import { isNonNegative } from '../non-negative';
 import { createRewrite, type Rewrite } from '../steps/rewrite';
-import { partitionFactors } from '../terms';
 
 function rewriteSymbolicAbsoluteValue(argument: Expression): Rewrite | null {
   if (isNonNegative(argument)) return createRewrite('takeAbsoluteValue', argument);

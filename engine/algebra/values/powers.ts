@@ -11,6 +11,7 @@ import {
   INFINITY,
   NEGATIVE_ONE,
   ONE,
+  ONE_THIRD,
   UNDEFINED,
   ZERO,
 } from '@/engine/expression/create';
@@ -52,7 +53,6 @@ const MAX_NESTED_ROOT_INDEX = 6n;
 const MAX_RADICAL_TERM_COUNT = 4;
 const MAX_POWER_TERM_COUNT = 40;
 const MAX_POWER_DIGIT_COUNT = 20_000;
-const ONE_THIRD = createRational(1, 3);
 
 function raiseByRepeatedSquaring(base: Expression, exponent: bigint): Expression {
   if (exponent === 1n) return base;

@@ -1,11 +1,11 @@
 /** Keeps an enclosing operation from using the formula of an integral outside the conditions that its note states. */
-import { invertExpression } from '@/engine/algebra/terms';
 import { createAssumptionNotes } from '@/engine/calculus/integral/conditions';
 import { UnsolvedError } from '@/engine/derivation/errors';
 import type { Answer, Note, RealInterval } from '@/engine/derivation/types';
 import { createRational, ZERO } from '@/engine/expression/create';
 import { equalsNumber, getInfinitySign } from '@/engine/expression/inspect';
 import { addExpressions, negateExpression, subtractExpressions } from '@/engine/expression/normal-form';
+import { invertExpression } from '@/engine/expression/operations';
 import { replaceVariable } from '@/engine/expression/substitute';
 import { listSubexpressions } from '@/engine/expression/traverse';
 import type { CallNode, Expression, RelationNode } from '@/engine/expression/types';

@@ -1,7 +1,6 @@
 import { evaluateExact } from '@/engine/algebra/exact-value';
 import { findLinearZero } from '@/engine/algebra/polynomial/coefficients';
 import { estimateDegree } from '@/engine/algebra/polynomial/degree-bound';
-import { listDistinct } from '@/engine/algebra/terms';
 import { differentiateExpression } from '@/engine/calculus/derivative/differentiate';
 import { listVanishingFactors } from '@/engine/calculus/integral/conditions';
 import { isSmooth } from '@/engine/calculus/limit/smoothness';
@@ -10,7 +9,7 @@ import { createNumber, INFINITY } from '@/engine/expression/create';
 import { containsConstant, containsKind, getInfinitySign, isCallTo } from '@/engine/expression/inspect';
 import { addExpressions, subtractExpressions } from '@/engine/expression/normal-form';
 import { replaceVariable } from '@/engine/expression/substitute';
-import { listSubexpressions } from '@/engine/expression/traverse';
+import { listDistinct, listSubexpressions } from '@/engine/expression/traverse';
 import type { Expression } from '@/engine/expression/types';
 import { containsVariable, getFreeVariables, hasFreeVariables } from '@/engine/expression/variables';
 import { compileRealFunction } from '@/engine/numeric/sample';

@@ -1,4 +1,3 @@
-import { listDistinct } from '@/engine/algebra/terms';
 import { createRational, ONE } from '@/engine/expression/create';
 import { getInfinitySign } from '@/engine/expression/inspect';
 import {
@@ -8,7 +7,7 @@ import {
   subtractExpressions,
 } from '@/engine/expression/normal-form';
 import { replaceVariable } from '@/engine/expression/substitute';
-import { areIdentical } from '@/engine/expression/traverse';
+import { areIdentical, listDistinct } from '@/engine/expression/traverse';
 import type { Expression } from '@/engine/expression/types';
 import { compareValues, computeSign } from '@/engine/numeric/sign';
 

@@ -1,6 +1,5 @@
 import { evaluateExact } from '@/engine/algebra/exact-value';
 import { readLinear } from '@/engine/algebra/polynomial/coefficients';
-import { partitionFactors } from '@/engine/algebra/terms';
 import { CIRCULAR_RATIOS, listAngles } from '@/engine/algebra/trigonometry/sine-cosine';
 import type { Integral } from '@/engine/calculus/integral/types';
 import { findLimit } from '@/engine/calculus/limit/find-limit';
@@ -8,6 +7,7 @@ import { isSmooth } from '@/engine/calculus/limit/smoothness';
 import { createCall, createNumber, INFINITY, PI } from '@/engine/expression/create';
 import { equalsNumber, isCallTo } from '@/engine/expression/inspect';
 import { addExpressions, divideExpressions, multiplyExpressions } from '@/engine/expression/normal-form';
+import { partitionFactors } from '@/engine/expression/split';
 import type { Expression } from '@/engine/expression/types';
 import {
   addBalls,

@@ -1,6 +1,6 @@
+import { estimateValue } from '@/engine/algebra/estimate';
 import { convertToAbsAndFloor } from '@/engine/algebra/piecewise';
 import { isPolynomialIn } from '@/engine/algebra/polynomial/degree-bound';
-import { listDistinct } from '@/engine/algebra/terms';
 import { differentiateExpression } from '@/engine/calculus/derivative/differentiate';
 import { isSmooth } from '@/engine/calculus/limit/smoothness';
 import { createNumber, ZERO } from '@/engine/expression/create';
@@ -8,14 +8,14 @@ import { getFactors, getInteger } from '@/engine/expression/inspect';
 import { addExpressions, divideExpressions } from '@/engine/expression/normal-form';
 import { parseDecimalLiteral } from '@/engine/expression/rational';
 import { splitConstantFactor } from '@/engine/expression/split';
-import { getChildren, listSubexpressions } from '@/engine/expression/traverse';
+import { getChildren, listDistinct, listSubexpressions } from '@/engine/expression/traverse';
 import type { Expression } from '@/engine/expression/types';
 import { containsVariable } from '@/engine/expression/variables';
 
 import { listKnownCriticalPoints } from './critical-points';
 import { isBoundedInterval, sortInteriorPoints } from './interval';
 import { listInnermostPiecewiseCalls, listSwitchExpressions } from './piecewise';
-import { convertToDouble, createScanGrid, findSignChanges } from './scan';
+import { createScanGrid, findSignChanges } from './scan';
 import type { DefiniteIntegral } from './types';
 
 /** Scanned points within this relative distance of another point are the same point. */
@@ -73,7 +73,7 @@ function locateFeatures(integral: DefiniteIntegral): number[] {
 export function listPanelEnds(integral: DefiniteIntegral): Expression[] {
   const { lowerBound, upperBound } = integral;
   const points = [...listKnownCriticalPoints(integral), ...(isBoundedInterval(integral) ? [] : [ZERO])];
-  const positions = [lowerBound, upperBound, ...points].map(convertToDouble);
+  const positions = [lowerBound, upperBound, ...points].map(estimateValue);
   for (const feature of locateFeatures(integral)) {
     if (positions.some((position) => Math.abs(position - feature) <= POINT_TOLERANCE * Math.abs(feature))) continue;
     positions.push(feature);

@@ -10,7 +10,6 @@ import { isNonNegative } from '@/engine/algebra/non-negative';
 import { getPolynomialCoefficients } from '@/engine/algebra/polynomial/coefficients';
 import { estimateDegree } from '@/engine/algebra/polynomial/degree-bound';
 import { simplifySigns } from '@/engine/algebra/signs';
-import { listDistinct } from '@/engine/algebra/terms';
 import { createAssumptionNotes, createCondition, listVanishingFactors } from '@/engine/calculus/integral/conditions';
 import { appendResult } from '@/engine/calculus/integral/steps';
 import { findFirstResult } from '@/engine/derivation/attempt';
@@ -20,7 +19,7 @@ import { createList, createRational, createSymbol, ONE, UNDEFINED } from '@/engi
 import { isCallTo } from '@/engine/expression/inspect';
 import { multiplyExpressions } from '@/engine/expression/normal-form';
 import { substituteVariable } from '@/engine/expression/substitute';
-import { listSubexpressions } from '@/engine/expression/traverse';
+import { listDistinct, listSubexpressions } from '@/engine/expression/traverse';
 import type { Expression } from '@/engine/expression/types';
 import { getFreeVariables } from '@/engine/expression/variables';
 import { computeSign, isRealValue } from '@/engine/numeric/sign';

@@ -1,9 +1,9 @@
-import { multiplyEachTerm } from '@/engine/algebra/terms';
 import { listVanishingFactors } from '@/engine/calculus/integral/conditions';
 import { isSmooth } from '@/engine/calculus/limit/smoothness';
 import { createNumber, ONE, UNDEFINED } from '@/engine/expression/create';
 import { containsKind, isCallTo } from '@/engine/expression/inspect';
 import { normalizeExpression, subtractExpressions } from '@/engine/expression/normal-form';
+import { multiplyEachTerm } from '@/engine/expression/operations';
 import { replaceOutermost } from '@/engine/expression/substitute';
 import { areIdentical, listSubexpressions } from '@/engine/expression/traverse';
 import type { CallNode, Expression } from '@/engine/expression/types';

@@ -1,10 +1,9 @@
 import type Fraction from 'fraction.js';
 
 import { factorOutCommonFactor } from '@/engine/algebra/common-factor';
-import { getExponentOf, splitRationalPower } from '@/engine/algebra/terms';
 import { createNumber, createSymbol } from '@/engine/expression/create';
 import { divideExpressions, raiseToPower } from '@/engine/expression/normal-form';
-import { splitConstantFactor } from '@/engine/expression/split';
+import { getExponentOf, splitConstantFactor, splitRationalPower } from '@/engine/expression/split';
 import type { Expression } from '@/engine/expression/types';
 
 /** Reads `coefficient*x^exponent`, with a rational exponent other than 0. */

@@ -1,12 +1,11 @@
 import { factorOutCommonFactor } from '@/engine/algebra/common-factor';
 import { isNonNegative } from '@/engine/algebra/non-negative';
 import { readLinear } from '@/engine/algebra/polynomial/coefficients';
-import { listDistinct } from '@/engine/algebra/terms';
 import type { Note } from '@/engine/derivation/types';
 import { createLogic, createRelation, createSymbol, ZERO } from '@/engine/expression/create';
 import { equalsNumber, isCallTo } from '@/engine/expression/inspect';
 import { divideExpressions, negateExpression } from '@/engine/expression/normal-form';
-import { areIdentical } from '@/engine/expression/traverse';
+import { areIdentical, listDistinct } from '@/engine/expression/traverse';
 import type { Expression, RelationNode } from '@/engine/expression/types';
 import { containsVariable, getFreeVariables, hasFreeVariables } from '@/engine/expression/variables';
 import { compareValues, computeSign } from '@/engine/numeric/sign';

@@ -1,6 +1,5 @@
 import { isRadical } from '@/engine/algebra/expression-kinds';
 import { listNonNegativeOperands, simplifySigns } from '@/engine/algebra/signs';
-import { listDistinct } from '@/engine/algebra/terms';
 import { integrateWithCas } from '@/engine/cas/integral';
 import { attemptWithinLimits, findFirstResult } from '@/engine/derivation/attempt';
 import type { Derivation } from '@/engine/derivation/types';
@@ -8,7 +7,7 @@ import { createCall, ONE_HALF, TWO } from '@/engine/expression/create';
 import { isCallTo } from '@/engine/expression/inspect';
 import { multiplyExpressions, raiseToPower } from '@/engine/expression/normal-form';
 import { rewriteBottomUp } from '@/engine/expression/substitute';
-import { containsNode } from '@/engine/expression/traverse';
+import { containsNode, listDistinct } from '@/engine/expression/traverse';
 import type { Expression } from '@/engine/expression/types';
 import { verifyAntiderivative } from '@/engine/verify/antiderivative';
 

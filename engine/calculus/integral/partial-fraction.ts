@@ -1,7 +1,7 @@
 import { isPolynomialIn } from '@/engine/algebra/polynomial/degree-bound';
 import { reduceFractionModulo } from '@/engine/algebra/polynomial/divide';
-import { partitionFactors, splitRationalPower } from '@/engine/algebra/terms';
 import { differentiateExpression } from '@/engine/calculus/derivative/differentiate';
+import { partitionFactors, splitRationalPower } from '@/engine/expression/split';
 import type { Expression } from '@/engine/expression/types';
 
 /** The fraction `numerator/factor^multiplicity` of two polynomials. */

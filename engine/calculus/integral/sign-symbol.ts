@@ -1,11 +1,12 @@
 import { factorToProduct } from '@/engine/algebra/polynomial/factor';
 import { simplifySigns } from '@/engine/algebra/signs';
-import { getExponentOf, raiseToInteger, splitRationalPower } from '@/engine/algebra/terms';
 import { createStep } from '@/engine/derivation/create';
 import type { Derivation, DerivationStep } from '@/engine/derivation/types';
 import { createCall, createEquation, markChanged } from '@/engine/expression/create';
 import { getFactors, isCallTo } from '@/engine/expression/inspect';
 import { divideExpressions, multiplyExpressions } from '@/engine/expression/normal-form';
+import { raiseToInteger } from '@/engine/expression/operations';
+import { getExponentOf, splitRationalPower } from '@/engine/expression/split';
 import { rewriteBottomUp, substituteVariable } from '@/engine/expression/substitute';
 import { areIdentical } from '@/engine/expression/traverse';
 import type { Expression, SymbolNode } from '@/engine/expression/types';

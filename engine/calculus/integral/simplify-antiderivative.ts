@@ -7,15 +7,6 @@ import { writeAsSingleFraction } from '@/engine/algebra/fractions/single-fractio
 import { isPolynomialIn, isRationalIn } from '@/engine/algebra/polynomial/degree-bound';
 import { expandExpression } from '@/engine/algebra/polynomial/expand';
 import { simplifyExpression } from '@/engine/algebra/simplify';
-import {
-  getExponentOf,
-  invertExpression,
-  listDistinct,
-  multiplyEachTerm,
-  raiseToInteger,
-  splitConstantTerm,
-  splitRationalPower,
-} from '@/engine/algebra/terms';
 import { restoreRatios } from '@/engine/algebra/trigonometry/products';
 import { convertToSineCosine } from '@/engine/algebra/trigonometry/sine-cosine';
 import { createCall, createNumber, createSum } from '@/engine/expression/create';
@@ -27,9 +18,10 @@ import {
   negateExpression,
   raiseToPower,
 } from '@/engine/expression/normal-form';
-import { splitConstantFactor } from '@/engine/expression/split';
+import { invertExpression, multiplyEachTerm, raiseToInteger } from '@/engine/expression/operations';
+import { getExponentOf, splitConstantFactor, splitConstantTerm, splitRationalPower } from '@/engine/expression/split';
 import { rewriteBottomUp } from '@/engine/expression/substitute';
-import { areIdentical, countNodes, listSubexpressions } from '@/engine/expression/traverse';
+import { areIdentical, countNodes, listDistinct, listSubexpressions } from '@/engine/expression/traverse';
 import type { Expression } from '@/engine/expression/types';
 import { containsVariable, hasFreeVariables } from '@/engine/expression/variables';
 

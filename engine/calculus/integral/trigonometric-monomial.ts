@@ -1,8 +1,9 @@
-import { raiseToInteger, splitRationalPower } from '@/engine/algebra/terms';
 import { restoreRatios } from '@/engine/algebra/trigonometry/products';
 import { createSineCosine, type FunctionFamily, readRatio } from '@/engine/algebra/trigonometry/sine-cosine';
 import { getFactors } from '@/engine/expression/inspect';
 import { multiplyExpressions } from '@/engine/expression/normal-form';
+import { raiseToInteger } from '@/engine/expression/operations';
+import { splitRationalPower } from '@/engine/expression/split';
 import { areIdentical } from '@/engine/expression/traverse';
 import type { Expression } from '@/engine/expression/types';
 

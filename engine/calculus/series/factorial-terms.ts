@@ -1,10 +1,10 @@
 import { readLinear } from '@/engine/algebra/polynomial/coefficients';
 import { isPolynomialIn } from '@/engine/algebra/polynomial/degree-bound';
 import { dividePolynomials } from '@/engine/algebra/polynomial/divide';
-import { multiplyEachTerm } from '@/engine/algebra/terms';
 import { createCall, ONE } from '@/engine/expression/create';
 import { equalsNumber, getFactors, isCallTo, splitPower } from '@/engine/expression/inspect';
 import { addExpressions, divideExpressions, multiplyExpressions, raiseToPower } from '@/engine/expression/normal-form';
+import { multiplyEachTerm } from '@/engine/expression/operations';
 import { getChildren } from '@/engine/expression/traverse';
 import type { Expression } from '@/engine/expression/types';
 import { containsVariable } from '@/engine/expression/variables';

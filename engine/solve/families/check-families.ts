@@ -1,13 +1,13 @@
 import { findCommonUnit } from '@/engine/algebra/common-factor';
 import { evaluateExact } from '@/engine/algebra/exact-value';
 import { expandExpression } from '@/engine/algebra/polynomial/expand';
-import { splitConstantTerm } from '@/engine/algebra/terms';
 import { createStep } from '@/engine/derivation/create';
 import { UnsolvedError } from '@/engine/derivation/errors';
 import type { Derivation, DerivationStep, Note } from '@/engine/derivation/types';
 import { joinWithCommas } from '@/engine/derivation/worked-line';
 import { createLogic, createNumber, createRelation, createSymbol, ONE } from '@/engine/expression/create';
 import { addExpressions, multiplyExpressions, subtractExpressions } from '@/engine/expression/normal-form';
+import { splitConstantTerm } from '@/engine/expression/split';
 import { containsNode } from '@/engine/expression/traverse';
 import type { Expression, RelationNode } from '@/engine/expression/types';
 import { containsVariable } from '@/engine/expression/variables';

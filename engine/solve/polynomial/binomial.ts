@@ -5,7 +5,7 @@ import { isNumericConstant, isRadicalNumber } from '@/engine/algebra/expression-
 import { expandExpression } from '@/engine/algebra/polynomial/expand';
 import { factorToProduct } from '@/engine/algebra/polynomial/factor';
 import { splitPerfectPowers } from '@/engine/algebra/radicals';
-import { multiplyEachTerm, raiseToInteger } from '@/engine/algebra/terms';
+import { TWO_PI } from '@/engine/expression/angle-units';
 import { createCall, createNumber, createRational, ONE, ZERO } from '@/engine/expression/create';
 import { containsKind, splitCoefficient } from '@/engine/expression/inspect';
 import {
@@ -15,11 +15,11 @@ import {
   negateExpression,
   raiseToPower,
 } from '@/engine/expression/normal-form';
+import { multiplyEachTerm, raiseToInteger } from '@/engine/expression/operations';
 import { splitQuotient } from '@/engine/expression/split';
 import type { Expression } from '@/engine/expression/types';
 
 import { simplifyValue } from '../simplify-value';
-import { FULL_TURN } from '../trigonometry/angles';
 
 /** Returns one value whose `degree`-th power is `value`. Its sign is arbitrary, so `a^2` has the root `a`. */
 export function takeAnyRoot(value: Expression, degree: number): Expression {
@@ -56,7 +56,7 @@ export function listComplexRoots(value: Expression, degree: number): Expression[
   const argument = hasPolarForm ? evaluateExact(createCall('arg', value)) : ZERO;
   return Array.from({ length: degree }, (_, index) => {
     const angle = multiplyEachTerm(
-      addExpressions(argument, multiplyExpressions(createNumber(index), FULL_TURN)),
+      addExpressions(argument, multiplyExpressions(createNumber(index), TWO_PI)),
       createRational(1, degree),
     );
     const root = expandExpression(multiplyExpressions(magnitude, evaluateExact(createPolarProduct(ONE, angle))));

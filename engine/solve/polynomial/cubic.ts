@@ -1,7 +1,7 @@
 /** Solves the depressed cubic `t^3 + p*t + q`, where `p` is `linear` and `q` is `constant`. */
 import { evaluateExact } from '@/engine/algebra/exact-value';
 import { expandExpression } from '@/engine/algebra/polynomial/expand';
-import { multiplyEachTerm } from '@/engine/algebra/terms';
+import { TWO_PI } from '@/engine/expression/angle-units';
 import {
   createCall,
   createNumber,
@@ -11,6 +11,8 @@ import {
   NEGATIVE_ONE,
   ONE,
   ONE_HALF,
+  ONE_THIRD,
+  THREE,
   TWO,
   ZERO,
 } from '@/engine/expression/create';
@@ -24,6 +26,7 @@ import {
   subtractExpressions,
   takeSquareRoot,
 } from '@/engine/expression/normal-form';
+import { multiplyEachTerm } from '@/engine/expression/operations';
 import type { Expression } from '@/engine/expression/types';
 import { isRealValue } from '@/engine/numeric/sign';
 import type { RuleId } from '@/engine/wording';
@@ -31,14 +34,10 @@ import type { RuleId } from '@/engine/wording';
 import { listAssumptions } from '../assumptions';
 import { decideSign } from '../decisions';
 import { prependSteps, reduceToValues } from '../reductions';
-import { FULL_TURN } from '../trigonometry/angles';
 import type { Reduction, SolveContext } from '../types';
 
 import { listComplexRoots } from './binomial';
 import { depressPolynomial } from './depress';
-
-const THREE = createNumber(3);
-const ONE_THIRD = createRational(1, 3);
 
 /** Three real roots have no form in real radicals: `t = 2*sqrt(-p/3)*cos((acos(-q/2*(-p/3)^(-3/2)) + 2*pi*k)/3)`. */
 function listTrigonometricRoots(linear: Expression, constant: Expression): Expression[] {
@@ -47,7 +46,7 @@ function listTrigonometricRoots(linear: Expression, constant: Expression): Expre
     createCall('acos', divideExpressions(constant, multiplyExpressions(createNumber(-2), raiseToPower(radius, THREE)))),
   );
   return [NEGATIVE_ONE, ZERO, ONE].map((turnCount) => {
-    const third = multiplyEachTerm(addExpressions(angle, multiplyExpressions(turnCount, FULL_TURN)), ONE_THIRD);
+    const third = multiplyEachTerm(addExpressions(angle, multiplyExpressions(turnCount, TWO_PI)), ONE_THIRD);
     return multiplyExpressions(
       TWO,
       radius,

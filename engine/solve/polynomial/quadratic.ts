@@ -3,7 +3,6 @@ import { evaluateExact } from '@/engine/algebra/exact-value';
 import { isNumericConstant, isRadicalNumber } from '@/engine/algebra/expression-kinds';
 import { computeDiscriminant } from '@/engine/algebra/polynomial/coefficients';
 import { isRearrangement } from '@/engine/algebra/steps/repeated-lines';
-import { invertExpression, multiplyEachTerm } from '@/engine/algebra/terms';
 import { createStep } from '@/engine/derivation/create';
 import type { DerivationStep } from '@/engine/derivation/types';
 import { joinWithCommas } from '@/engine/derivation/worked-line';
@@ -27,6 +26,7 @@ import {
   negateExpression,
   subtractExpressions,
 } from '@/engine/expression/normal-form';
+import { invertExpression, multiplyEachTerm } from '@/engine/expression/operations';
 import type { Expression } from '@/engine/expression/types';
 import { formatMathText } from '@/engine/format/latex';
 import { formatText } from '@/engine/format/text';

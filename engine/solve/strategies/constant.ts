@@ -1,10 +1,9 @@
 import { startDerivation } from '@/engine/algebra/steps/derivation';
-import { splitConstantTerm } from '@/engine/algebra/terms';
 import { createStep } from '@/engine/derivation/create';
 import { createEquation, ZERO } from '@/engine/expression/create';
 import { getTerms } from '@/engine/expression/inspect';
 import { addExpressions } from '@/engine/expression/normal-form';
-import { splitConstantFactor } from '@/engine/expression/split';
+import { splitConstantFactor, splitConstantTerm } from '@/engine/expression/split';
 import { areIdentical } from '@/engine/expression/traverse';
 import { containsVariable } from '@/engine/expression/variables';
 import { SOLVE_WORDS } from '@/engine/wording/solve';

@@ -1,4 +1,4 @@
-import { createEquation, createNumber } from '@/engine/expression/create';
+import { createEquation, THREE } from '@/engine/expression/create';
 import { getTerms } from '@/engine/expression/inspect';
 import { addExpressions, multiplyExpressions, raiseToPower } from '@/engine/expression/normal-form';
 import { containsNode } from '@/engine/expression/traverse';
@@ -8,8 +8,6 @@ import { reduceToEquation } from '../reductions';
 import type { EquationProblem, Reduction } from '../types';
 
 import { isRadicalIn } from './radical';
-
-const THREE = createNumber(3);
 
 /** Applies `a+b+c = 0 ⇒ a^3+b^3+c^3 = 3*a*b*c`, which leaves the cube roots of three terms in a single product. */
 export function cubeThreeTerms(problem: EquationProblem): Reduction | null {

@@ -1,4 +1,4 @@
-import { splitRationalPower } from '@/engine/algebra/terms';
+import { splitRationalPower } from '@/engine/expression/split';
 import { containsNode } from '@/engine/expression/traverse';
 import type { Expression } from '@/engine/expression/types';
 import { hasFreeVariables } from '@/engine/expression/variables';

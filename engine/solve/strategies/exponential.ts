@@ -3,7 +3,6 @@ import { createLogarithm, getLogarithmBase, isLogarithm } from '@/engine/algebra
 import { readAsPerfectPower } from '@/engine/algebra/perfect-power';
 import { readLinear } from '@/engine/algebra/polynomial/coefficients';
 import { startDerivation } from '@/engine/algebra/steps/derivation';
-import { invertExpression, listDistinct, multiplyEachTerm, splitConstantTerm } from '@/engine/algebra/terms';
 import { createStep } from '@/engine/derivation/create';
 import {
   createEquation,
@@ -16,9 +15,10 @@ import {
 } from '@/engine/expression/create';
 import { equalsNumber, getFactors, getTerms, splitPower } from '@/engine/expression/inspect';
 import { addExpressions, multiplyExpressions, negateExpression, raiseToPower } from '@/engine/expression/normal-form';
-import { splitConstantFactor } from '@/engine/expression/split';
+import { invertExpression, multiplyEachTerm } from '@/engine/expression/operations';
+import { splitConstantFactor, splitConstantTerm } from '@/engine/expression/split';
 import { rewriteBottomUp } from '@/engine/expression/substitute';
-import { areIdentical, getChildren, listSubexpressions, mapChildren } from '@/engine/expression/traverse';
+import { areIdentical, getChildren, listDistinct, listSubexpressions, mapChildren } from '@/engine/expression/traverse';
 import type { Expression, PowerNode, RelationNode } from '@/engine/expression/types';
 import { containsVariable, hasFreeVariables } from '@/engine/expression/variables';
 

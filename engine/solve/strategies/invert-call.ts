@@ -1,8 +1,8 @@
 import { getLogarithmBase, isLogarithm, type LogarithmCall } from '@/engine/algebra/logarithms';
 import { startDerivation } from '@/engine/algebra/steps/derivation';
-import { listDistinct } from '@/engine/algebra/terms';
 import { isCircularCall } from '@/engine/algebra/trigonometry/ratios';
 import type { BuiltinName } from '@/engine/builtins/functions';
+import { HALF_PI } from '@/engine/expression/angle-units';
 import {
   createCall,
   createEquation,
@@ -14,7 +14,7 @@ import {
   ZERO,
 } from '@/engine/expression/create';
 import { negateExpression, raiseToPower } from '@/engine/expression/normal-form';
-import { areIdentical } from '@/engine/expression/traverse';
+import { areIdentical, listDistinct } from '@/engine/expression/traverse';
 import type { CallNode, Expression, RelationOperator } from '@/engine/expression/types';
 import { containsVariable, hasFreeVariables } from '@/engine/expression/variables';
 
@@ -25,7 +25,6 @@ import { convertToReduction, reduceToCases, reduceToContradiction, reduceToValue
 import { decideRelation } from '../relations';
 import { simplifyValue } from '../simplify-value';
 import { appendRewrite } from '../steps';
-import { QUARTER_TURN } from '../trigonometry/angles';
 import { invertCircularFunction } from '../trigonometry/general-solution';
 import type { Reduction, SolveContext } from '../types';
 
@@ -33,10 +32,10 @@ import { invertFactorial } from './counting';
 
 type RangeCondition = readonly [operator: RelationOperator, bound: Expression];
 
-const NEGATIVE_QUARTER_TURN = negateExpression(QUARTER_TURN);
+const NEGATIVE_HALF_PI = negateExpression(HALF_PI);
 const ARCSINE_RANGE: readonly RangeCondition[] = [
-  ['>=', NEGATIVE_QUARTER_TURN],
-  ['<=', QUARTER_TURN],
+  ['>=', NEGATIVE_HALF_PI],
+  ['<=', HALF_PI],
 ];
 const ARCCOSINE_RANGE: readonly RangeCondition[] = [
   ['>=', ZERO],
@@ -50,17 +49,17 @@ const INVERSES: Partial<Record<BuiltinName, { name: BuiltinName; range: readonly
   atan: {
     name: 'tan',
     range: [
-      ['>', NEGATIVE_QUARTER_TURN],
-      ['<', QUARTER_TURN],
+      ['>', NEGATIVE_HALF_PI],
+      ['<', HALF_PI],
     ],
   },
   acsc: { name: 'csc', range: [...ARCSINE_RANGE, ['≠', ZERO]] },
-  asec: { name: 'sec', range: [...ARCCOSINE_RANGE, ['≠', QUARTER_TURN]] },
+  asec: { name: 'sec', range: [...ARCCOSINE_RANGE, ['≠', HALF_PI]] },
   acot: {
     name: 'cot',
     range: [
-      ['>', NEGATIVE_QUARTER_TURN],
-      ['<=', QUARTER_TURN],
+      ['>', NEGATIVE_HALF_PI],
+      ['<=', HALF_PI],
       ['≠', ZERO],
     ],
   },
@@ -112,7 +111,7 @@ function invertLogarithm(call: LogarithmCall, value: Expression, variable: strin
     'solveExponentialForm',
     createEquation(call.args[0], createPower(base, value)),
   );
-  return convertToReduction(appendRewrite(derivation, 'solveEvaluatePower', simplified));
+  return convertToReduction(appendRewrite(derivation, 'evaluatePower', simplified));
 }
 
 function invertRemainder(call: CallNode, value: Expression, { integerName }: SolveContext): Reduction | null {

@@ -3,7 +3,6 @@ import type Fraction from 'fraction.js';
 import { evaluateExact } from '@/engine/algebra/exact-value';
 import { createLogarithm } from '@/engine/algebra/logarithms';
 import { startDerivation } from '@/engine/algebra/steps/derivation';
-import { invertExpression, listDistinct } from '@/engine/algebra/terms';
 import { createStep } from '@/engine/derivation/create';
 import {
   createCall,
@@ -22,8 +21,9 @@ import {
   raiseToPower,
   subtractExpressions,
 } from '@/engine/expression/normal-form';
+import { invertExpression } from '@/engine/expression/operations';
 import { findRationalRoot } from '@/engine/expression/rational';
-import { areIdentical } from '@/engine/expression/traverse';
+import { areIdentical, listDistinct } from '@/engine/expression/traverse';
 import type { Expression, NumberNode, PowerNode } from '@/engine/expression/types';
 import { containsVariable, hasFreeVariables } from '@/engine/expression/variables';
 import { computeSign } from '@/engine/numeric/sign';

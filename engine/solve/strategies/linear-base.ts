@@ -3,12 +3,12 @@ import type Fraction from 'fraction.js';
 
 import { readLinear } from '@/engine/algebra/polynomial/coefficients';
 import { replaceSubexpression } from '@/engine/algebra/replace';
-import { listDistinct, splitRationalPower } from '@/engine/algebra/terms';
 import { findFirstResult } from '@/engine/derivation/attempt';
 import { createNumber, createRational, createSymbol } from '@/engine/expression/create';
 import { divideExpressions, raiseToPower, subtractExpressions } from '@/engine/expression/normal-form';
+import { splitRationalPower } from '@/engine/expression/split';
 import { substituteVariable } from '@/engine/expression/substitute';
-import { listSubexpressions } from '@/engine/expression/traverse';
+import { listDistinct, listSubexpressions } from '@/engine/expression/traverse';
 import { containsVariable } from '@/engine/expression/variables';
 
 import { mapSides } from '../relations';

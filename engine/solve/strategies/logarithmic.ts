@@ -2,7 +2,6 @@ import { findCommonUnit } from '@/engine/algebra/common-factor';
 import { isNumericConstant } from '@/engine/algebra/expression-kinds';
 import { createLogarithm, getLogarithmBase, isLogarithm, type LogarithmCall } from '@/engine/algebra/logarithms';
 import { startDerivation } from '@/engine/algebra/steps/derivation';
-import { invertExpression, listDistinct, splitConstantTerm, splitRationalPower } from '@/engine/algebra/terms';
 import { collectByDependentPart } from '@/engine/calculus/like-terms';
 import { createEquation, createSum, E } from '@/engine/expression/create';
 import { equalsNumber, getFactors, getTerms, hasNegativeCoefficient, splitPower } from '@/engine/expression/inspect';
@@ -12,9 +11,10 @@ import {
   raiseToPower,
   subtractExpressions,
 } from '@/engine/expression/normal-form';
-import { splitConstantFactor } from '@/engine/expression/split';
+import { invertExpression } from '@/engine/expression/operations';
+import { splitConstantFactor, splitConstantTerm, splitRationalPower } from '@/engine/expression/split';
 import { rewriteBottomUp } from '@/engine/expression/substitute';
-import { areIdentical, getChildren, listSubexpressions } from '@/engine/expression/traverse';
+import { areIdentical, getChildren, listDistinct, listSubexpressions } from '@/engine/expression/traverse';
 import type { Expression } from '@/engine/expression/types';
 import { containsVariable } from '@/engine/expression/variables';
 

@@ -1,9 +1,9 @@
 import { expandExpression } from '@/engine/algebra/polynomial/expand';
 import { startDerivation } from '@/engine/algebra/steps/derivation';
-import { getExponentOf, splitRationalPower } from '@/engine/algebra/terms';
 import { createEquation, createNumber, createSum, NEGATIVE_ONE, ONE, ZERO } from '@/engine/expression/create';
 import { equalsNumber, getFactors, getTerms, hasNegativeCoefficient } from '@/engine/expression/inspect';
 import { raiseToPower, subtractExpressions } from '@/engine/expression/normal-form';
+import { getExponentOf, splitRationalPower } from '@/engine/expression/split';
 import { areIdentical, countNodes } from '@/engine/expression/traverse';
 import type { Expression } from '@/engine/expression/types';
 import { containsVariable } from '@/engine/expression/variables';

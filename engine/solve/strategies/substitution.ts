@@ -2,13 +2,12 @@ import { findCommonUnit } from '@/engine/algebra/common-factor';
 import { readLinear } from '@/engine/algebra/polynomial/coefficients';
 import { replaceSubexpression } from '@/engine/algebra/replace';
 import { startDerivation } from '@/engine/algebra/steps/derivation';
-import { listDistinct, splitConstantTerm, splitRationalPower } from '@/engine/algebra/terms';
 import { createStep } from '@/engine/derivation/create';
 import { createSymbol, ONE } from '@/engine/expression/create';
 import { getTerms } from '@/engine/expression/inspect';
 import { raiseToPower } from '@/engine/expression/normal-form';
-import { splitConstantFactor } from '@/engine/expression/split';
-import { areIdentical, countNodes, getChildren, listSubexpressions } from '@/engine/expression/traverse';
+import { splitConstantFactor, splitConstantTerm, splitRationalPower } from '@/engine/expression/split';
+import { areIdentical, countNodes, getChildren, listDistinct, listSubexpressions } from '@/engine/expression/traverse';
 import type { Expression, RelationNode } from '@/engine/expression/types';
 import { containsVariable, findUnusedName } from '@/engine/expression/variables';
 

@@ -1,10 +1,9 @@
 import { findLinearZero } from '@/engine/algebra/polynomial/coefficients';
 import { isExpanded } from '@/engine/algebra/polynomial/expand';
-import { splitRationalPower } from '@/engine/algebra/terms';
 import { createStep } from '@/engine/derivation/create';
 import { createEquation, ZERO } from '@/engine/expression/create';
 import { equalsNumber, getFactors } from '@/engine/expression/inspect';
-import { splitConstantFactor } from '@/engine/expression/split';
+import { splitConstantFactor, splitRationalPower } from '@/engine/expression/split';
 import type { Expression } from '@/engine/expression/types';
 
 import { listAssumptions } from '../assumptions';

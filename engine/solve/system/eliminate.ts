@@ -5,6 +5,7 @@ import { startDerivation } from '@/engine/algebra/steps/derivation';
 import { findFirstResult } from '@/engine/derivation/attempt';
 import { createStep } from '@/engine/derivation/create';
 import type { Derivation } from '@/engine/derivation/types';
+import { listPairs } from '@/engine/expression/arrays';
 import { createEquation, createNumber } from '@/engine/expression/create';
 import { equalsNumber, getTerms } from '@/engine/expression/inspect';
 import { addExpressions, divideExpressions, subtractExpressions } from '@/engine/expression/normal-form';
@@ -55,8 +56,7 @@ function combineEquations(
 export function eliminateByAddition({ equations, unknowns }: SystemProblem): SystemReduction | null {
   const isLinear = (equation: RelationNode) => readAugmentedRow(equation, unknowns) !== null;
   const measureComplexity = (equation: RelationNode) => (isLinear(equation) ? 0 : countNodes(equation));
-  const pairs = equations.flatMap((first, index) => equations.slice(index + 1).map((second) => [first, second]));
-  return findFirstResult(pairs, ([first, second]) => {
+  return findFirstResult(listPairs(equations), ([first, second]) => {
     const differences = [first, second].map((equation) => expandExpression(subtractSides(equation)));
     const unknownCount = Math.min(
       ...differences.map((difference) => listContainedUnknowns(difference, unknowns).length),

@@ -1,10 +1,10 @@
 import { factorToProduct } from '@/engine/algebra/polynomial/factor';
 import { startDerivation } from '@/engine/algebra/steps/derivation';
-import { splitRationalPower } from '@/engine/algebra/terms';
 import { findFirstResult } from '@/engine/derivation/attempt';
 import { createStep } from '@/engine/derivation/create';
 import { createEquation, createLogic, ZERO } from '@/engine/expression/create';
 import { getFactors } from '@/engine/expression/inspect';
+import { splitRationalPower } from '@/engine/expression/split';
 
 import { subtractSides } from '../relations';
 import { appendRewrite } from '../steps';

@@ -1,21 +1,15 @@
 import { expandExpression } from '@/engine/algebra/polynomial/expand';
-import { listDistinct } from '@/engine/algebra/terms';
 import { type CircularCall, isCircularCall } from '@/engine/algebra/trigonometry/ratios';
 import { DEGREES_PER_RADIAN } from '@/engine/expression/angle-units';
-import { PI, TWO } from '@/engine/expression/create';
-import { getTerms, isCallTo } from '@/engine/expression/inspect';
-import { divideExpressions, multiplyExpressions } from '@/engine/expression/normal-form';
-import { splitConstantFactor } from '@/engine/expression/split';
-import { listSubexpressions } from '@/engine/expression/traverse';
+import { isCallTo } from '@/engine/expression/inspect';
+import { multiplyExpressions } from '@/engine/expression/normal-form';
+import { listDistinct, listSubexpressions } from '@/engine/expression/traverse';
 import type { Expression, RelationNode } from '@/engine/expression/types';
 import { containsVariable } from '@/engine/expression/variables';
 
 import { createFamilyEquation, type Family } from '../families/family';
 import { mapSides } from '../relations';
 import type { SolveContext } from '../types';
-
-export const FULL_TURN = multiplyExpressions(TWO, PI);
-export const QUARTER_TURN = divideExpressions(PI, TWO);
 
 export function listCircularCalls(expression: Expression, variable: string): CircularCall[] {
   return listSubexpressions(expression)
@@ -33,22 +27,6 @@ export function createAngleEquation(angle: Expression, family: Family, context: 
   return mapSides(createFamilyEquation(angle, family, context.integerName), (side) =>
     convertToAngleUnit(side, context),
   );
-}
-
-/** A term `coefficient*f(angle)`. */
-export interface CircularTerm {
-  readonly coefficient: Expression;
-  readonly name: CircularCall['name'];
-  readonly angle: Expression;
-}
-
-/** Returns null unless each term of `sum` is a constant multiple of one circular function. */
-export function readCircularTerms(sum: Expression, variable: string): CircularTerm[] | null {
-  const terms = getTerms(sum).flatMap((term) => {
-    const { constant, dependent } = splitConstantFactor(term, variable);
-    return isCircularCall(dependent) ? { coefficient: constant, name: dependent.name, angle: dependent.args[0] } : [];
-  });
-  return terms.length === getTerms(sum).length ? terms : null;
 }
 
 /** Returns the angle of which all circular functions in `expression` are the sine or the cosine, or null. */

@@ -1,5 +1,5 @@
 import { evaluateExact } from '@/engine/algebra/exact-value';
-import { splitConstantTerm } from '@/engine/algebra/terms';
+import { readCircularTerms } from '@/engine/algebra/trigonometry/circular-terms';
 import { createCall, createEquation, TWO } from '@/engine/expression/create';
 import {
   addExpressions,
@@ -9,14 +9,13 @@ import {
   raiseToPower,
   takeSquareRoot,
 } from '@/engine/expression/normal-form';
+import { splitConstantTerm } from '@/engine/expression/split';
 import { areIdentical } from '@/engine/expression/traverse';
 
 import { listAssumptions } from '../assumptions';
 import { reduceToEquation } from '../reductions';
 import { simplifyValue } from '../simplify-value';
 import type { EquationProblem, Reduction } from '../types';
-
-import { readCircularTerms } from './angles';
 
 /** Applies `a*sin(x)+b*cos(x) = R*sin(x+atan(b/a))`, where `R` has the magnitude `sqrt(a^2+b^2)` and the sign of `a`. */
 export function applyAuxiliaryAngle(problem: EquationProblem): Reduction | null {

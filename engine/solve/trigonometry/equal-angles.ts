@@ -1,6 +1,8 @@
 import { expandExpression } from '@/engine/algebra/polynomial/expand';
 import { startDerivation } from '@/engine/algebra/steps/derivation';
+import { type CircularTerm, readCircularTerms } from '@/engine/algebra/trigonometry/circular-terms';
 import { COFUNCTIONS, isOddRatio } from '@/engine/algebra/trigonometry/ratios';
+import { HALF_PI, TWO_PI } from '@/engine/expression/angle-units';
 import { createCall, createEquation, PI, ZERO } from '@/engine/expression/create';
 import { equalsNumber } from '@/engine/expression/inspect';
 import { divideExpressions, subtractExpressions } from '@/engine/expression/normal-form';
@@ -15,7 +17,7 @@ import { subtractSides } from '../relations';
 import { appendRewrite } from '../steps';
 import type { EquationProblem, Reduction } from '../types';
 
-import { type CircularTerm, createAngleEquation, FULL_TURN, QUARTER_TURN, readCircularTerms } from './angles';
+import { createAngleEquation } from './angles';
 
 function listEqualAngleFamilies(name: CircularTerm['name'], angle: Expression): { ruleId: RuleId; families: Family[] } {
   if (name === 'tan' || name === 'cot')
@@ -23,7 +25,7 @@ function listEqualAngleFamilies(name: CircularTerm['name'], angle: Expression): 
   const mirroredAngle = subtractExpressions(isOddRatio(name) ? PI : ZERO, angle);
   return {
     ruleId: isOddRatio(name) ? 'solveEqualSines' : 'solveEqualCosines',
-    families: [angle, mirroredAngle].map((offset) => ({ offset, period: FULL_TURN })),
+    families: [angle, mirroredAngle].map((offset) => ({ offset, period: TWO_PI })),
   };
 }
 
@@ -38,7 +40,7 @@ export function equateAngles(problem: EquationProblem): Reduction | null {
   if (!equalsNumber(ratio, 1) && !equalsNumber(ratio, -1)) return null;
   if (second.name !== first.name && second.name !== COFUNCTIONS[first.name]) return null;
 
-  const convertedAngle = second.name === first.name ? second.angle : subtractExpressions(QUARTER_TURN, second.angle);
+  const convertedAngle = second.name === first.name ? second.angle : subtractExpressions(HALF_PI, second.angle);
   const angle = equalsNumber(ratio, -1)
     ? convertedAngle
     : subtractExpressions(isOddRatio(first.name) ? ZERO : PI, convertedAngle);

@@ -1,6 +1,5 @@
 import { findCommonUnit } from '@/engine/algebra/common-factor';
 import { expandExpression } from '@/engine/algebra/polynomial/expand';
-import { splitConstantTerm } from '@/engine/algebra/terms';
 import { isCircularCall } from '@/engine/algebra/trigonometry/ratios';
 import {
   CIRCULAR_RATIOS,
@@ -10,6 +9,7 @@ import {
 } from '@/engine/algebra/trigonometry/sine-cosine';
 import { getInteger } from '@/engine/expression/inspect';
 import { divideExpressions } from '@/engine/expression/normal-form';
+import { splitConstantTerm } from '@/engine/expression/split';
 import { rewriteBottomUp } from '@/engine/expression/substitute';
 import { countNodes, mapChildren } from '@/engine/expression/traverse';
 import type { Expression } from '@/engine/expression/types';

@@ -1,11 +1,12 @@
 import { evaluateExact } from '@/engine/algebra/exact-value';
-import { invertExpression } from '@/engine/algebra/terms';
 import { type CircularCall, RECIPROCAL_FUNCTIONS } from '@/engine/algebra/trigonometry/ratios';
 import { isNameIn } from '@/engine/builtins/functions';
 import { createStep } from '@/engine/derivation/create';
+import { TWO_PI } from '@/engine/expression/angle-units';
 import { createCall, createEquation, ONE, PI, ZERO } from '@/engine/expression/create';
 import { containsKind, equalsNumber } from '@/engine/expression/inspect';
 import { subtractExpressions } from '@/engine/expression/normal-form';
+import { invertExpression } from '@/engine/expression/operations';
 import { areIdentical } from '@/engine/expression/traverse';
 import type { Expression } from '@/engine/expression/types';
 
@@ -18,7 +19,7 @@ import { mapSides } from '../relations';
 import { simplifyValue } from '../simplify-value';
 import type { Reduction, SolveContext } from '../types';
 
-import { convertToAngleUnit, createAngleEquation, FULL_TURN } from './angles';
+import { convertToAngleUnit, createAngleEquation } from './angles';
 
 const PRIMARY_FUNCTIONS = {
   sin: { inverseName: 'asin', ruleId: 'solveSine' },
@@ -29,7 +30,7 @@ const PRIMARY_FUNCTIONS = {
 function listFamilies(name: keyof typeof PRIMARY_FUNCTIONS, value: Expression, principalAngle: Expression): Family[] {
   if (name === 'tan' || equalsNumber(value, 0)) return [{ offset: principalAngle, period: PI }];
   const mirroredAngle = subtractExpressions(name === 'sin' ? PI : ZERO, principalAngle);
-  return [principalAngle, mirroredAngle].map((offset) => ({ offset, period: FULL_TURN }));
+  return [principalAngle, mirroredAngle].map((offset) => ({ offset, period: TWO_PI }));
 }
 
 /** Solves `call = value` for the angle, as periodic families. */

@@ -1,6 +1,6 @@
 import { evaluateExact } from '@/engine/algebra/exact-value';
-import { multiplyEachTerm, splitRationalPower } from '@/engine/algebra/terms';
 import { CIRCULAR_RATIOS, replaceRatios, type SineCosine } from '@/engine/algebra/trigonometry/sine-cosine';
+import { TWO_PI } from '@/engine/expression/angle-units';
 import { createCall, createSymbol, NEGATIVE_ONE, ONE, ONE_HALF, PI, TWO, ZERO } from '@/engine/expression/create';
 import { getFactors, getTerms } from '@/engine/expression/inspect';
 import {
@@ -10,6 +10,8 @@ import {
   raiseToPower,
   subtractExpressions,
 } from '@/engine/expression/normal-form';
+import { multiplyEachTerm } from '@/engine/expression/operations';
+import { splitRationalPower } from '@/engine/expression/split';
 import { areIdentical } from '@/engine/expression/traverse';
 import type { Expression } from '@/engine/expression/types';
 import { containsVariable, hasFreeVariables } from '@/engine/expression/variables';
@@ -20,7 +22,7 @@ import { mapSides } from '../relations';
 import { chooseSubstitutionName, reduceBySubstitution } from '../strategies/substitution';
 import type { EquationProblem, Reduction } from '../types';
 
-import { createAngleEquation, findSharedAngle, FULL_TURN } from './angles';
+import { createAngleEquation, findSharedAngle } from './angles';
 
 /** The substitution doubles the degree. Above this limit a numeric search of one period is faster. */
 const MAX_DEGREE = 6;
@@ -56,7 +58,7 @@ export function substituteHalfAngleTangent(problem: EquationProblem): Reduction 
   const valueAtHalfTurn = evaluateExact(replaceAngle(difference, { sine: ZERO, cosine: NEGATIVE_ONE }));
   if (!isZeroConstant(valueAtHalfTurn)) return reduction;
   const halfTurn = reduceToCases('solveHalfTurn', [
-    createAngleEquation(angle, { offset: PI, period: FULL_TURN }, problem),
+    createAngleEquation(angle, { offset: PI, period: TWO_PI }, problem),
   ]);
   return { steps: [...reduction.steps, ...halfTurn.steps], cases: [...reduction.cases, ...halfTurn.cases] };
 }

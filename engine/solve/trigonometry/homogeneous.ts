@@ -1,9 +1,10 @@
 import { replaceSubexpression } from '@/engine/algebra/replace';
-import { getExponentOf, invertExpression, multiplyEachTerm } from '@/engine/algebra/terms';
 import { collectByDependentPart } from '@/engine/calculus/like-terms';
 import { createCall, createNumber } from '@/engine/expression/create';
 import { getTerms } from '@/engine/expression/inspect';
 import { multiplyExpressions, raiseToPower } from '@/engine/expression/normal-form';
+import { invertExpression, multiplyEachTerm } from '@/engine/expression/operations';
+import { getExponentOf } from '@/engine/expression/split';
 import { areIdentical } from '@/engine/expression/traverse';
 
 import { listAssumptions } from '../assumptions';

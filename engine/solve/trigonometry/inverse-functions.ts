@@ -1,14 +1,14 @@
 import { evaluateExact } from '@/engine/algebra/exact-value';
 import { writeAsSingleFraction } from '@/engine/algebra/fractions/single-fraction';
 import { startDerivation } from '@/engine/algebra/steps/derivation';
-import { invertExpression, multiplyEachTerm, splitConstantTerm } from '@/engine/algebra/terms';
 import { applyAngleAddition } from '@/engine/algebra/trigonometry/addition-formulas';
 import { FORWARD_FUNCTIONS } from '@/engine/algebra/trigonometry/ratios';
 import { findFirstResult } from '@/engine/derivation/attempt';
 import { createCall, createEquation, createNumber, createSum } from '@/engine/expression/create';
 import { getTerms, isCallTo, splitCoefficient } from '@/engine/expression/inspect';
 import { divideExpressions, multiplyExpressions, subtractExpressions } from '@/engine/expression/normal-form';
-import { splitConstantFactor } from '@/engine/expression/split';
+import { invertExpression, multiplyEachTerm } from '@/engine/expression/operations';
+import { splitConstantFactor, splitConstantTerm } from '@/engine/expression/split';
 import { replaceOutermost } from '@/engine/expression/substitute';
 import type { Expression } from '@/engine/expression/types';
 

@@ -1,15 +1,14 @@
-import { listDistinct, splitConstantTerm } from '@/engine/algebra/terms';
+import { readCircularTerms } from '@/engine/algebra/trigonometry/circular-terms';
 import { linearizeProducts } from '@/engine/algebra/trigonometry/polynomials';
 import { TWO } from '@/engine/expression/create';
 import { equalsNumber } from '@/engine/expression/inspect';
 import { raiseToPower } from '@/engine/expression/normal-form';
-import { areIdentical } from '@/engine/expression/traverse';
+import { splitConstantTerm } from '@/engine/expression/split';
+import { areIdentical, listDistinct } from '@/engine/expression/traverse';
 
 import { reduceToEquation } from '../reductions';
 import { mapSides, subtractSides } from '../relations';
 import type { EquationProblem, Reduction } from '../types';
-
-import { readCircularTerms } from './angles';
 
 /** Converts products and powers of sines and cosines to sums, where that leaves one function or two equal ones. */
 export function linearizeSides(problem: EquationProblem): Reduction | null {

@@ -1,8 +1,8 @@
-import { splitRationalPower } from '@/engine/algebra/terms';
 import { listPythagoreanTerms } from '@/engine/algebra/trigonometry/polynomials';
 import { findFirstResult } from '@/engine/derivation/attempt';
 import { createNumber, createPower, createSum } from '@/engine/expression/create';
 import { isCallTo } from '@/engine/expression/inspect';
+import { splitRationalPower } from '@/engine/expression/split';
 import { replaceOutermost } from '@/engine/expression/substitute';
 import type { Expression } from '@/engine/expression/types';
 

@@ -1,5 +1,4 @@
 /** Two values of the Beta function, for exponents at which the antiderivative is too long to be of use. */
-import { invertExpression } from '@/engine/algebra/terms';
 import { CIRCULAR_RATIOS } from '@/engine/algebra/trigonometry/sine-cosine';
 import { readMonomial } from '@/engine/calculus/integral/trigonometric-monomial';
 import type { Derivation } from '@/engine/derivation/types';
@@ -16,6 +15,7 @@ import {
 } from '@/engine/expression/create';
 import { equalsNumber, getInteger } from '@/engine/expression/inspect';
 import { divideExpressions, multiplyExpressions, subtractExpressions } from '@/engine/expression/normal-form';
+import { invertExpression } from '@/engine/expression/operations';
 import { splitConstantFactor } from '@/engine/expression/split';
 import { multiplyIntegerRange } from '@/engine/numeric/factorial';
 

@@ -1,5 +1,5 @@
+import { estimateValue } from '@/engine/algebra/estimate';
 import { evaluateExact } from '@/engine/algebra/exact-value';
-import { invertExpression } from '@/engine/algebra/terms';
 import { findLimit } from '@/engine/calculus/limit/find-limit';
 import { createLimit } from '@/engine/calculus/limit/steps';
 import { findFirstResult } from '@/engine/derivation/attempt';
@@ -8,6 +8,7 @@ import type { Derivation } from '@/engine/derivation/types';
 import { createEquation, createSymbol, markChanged, ZERO } from '@/engine/expression/create';
 import { getInfinitySign } from '@/engine/expression/inspect';
 import { multiplyExpressions, subtractExpressions } from '@/engine/expression/normal-form';
+import { invertExpression } from '@/engine/expression/operations';
 import { replaceVariable } from '@/engine/expression/substitute';
 import type { Expression } from '@/engine/expression/types';
 import { hasFreeVariables } from '@/engine/expression/variables';
@@ -15,7 +16,6 @@ import { compileRealFunction } from '@/engine/numeric/sample';
 import { computeSign } from '@/engine/numeric/sign';
 
 import { type IntervalEnd, listEnds } from '../end-value';
-import { convertToDouble } from '../scan';
 import { concludeDivergence, createDefiniteIntegral } from '../steps';
 import type { DefiniteProblem } from '../types';
 
@@ -25,7 +25,7 @@ const MIN_SCREENING_DECAY = 100;
 /** A floating-point screen that spares most convergent integrals the search for a limit. */
 function isNumericallyVanishing(expression: Expression, variable: string, { point, direction }: IntervalEnd): boolean {
   const computeValue = compileRealFunction(expression, [variable]);
-  const position = convertToDouble(point);
+  const position = estimateValue(point);
   const [farValue, nearValue] = SCREENING_DISTANCES.map((distance) =>
     Math.abs(computeValue(Number.isFinite(position) ? position + direction * distance : -direction / distance)),
   );

@@ -1,7 +1,6 @@
 import { evaluateExact } from '@/engine/algebra/exact-value';
 import { estimateDegree } from '@/engine/algebra/polynomial/degree-bound';
 import { expandExpression } from '@/engine/algebra/polynomial/expand';
-import { partitionFactors, raiseToInteger } from '@/engine/algebra/terms';
 import { linearizeProducts } from '@/engine/algebra/trigonometry/polynomials';
 import { differentiateExpression } from '@/engine/calculus/derivative/differentiate';
 import { createStep } from '@/engine/derivation/create';
@@ -28,7 +27,8 @@ import {
   negateExpression,
   raiseToPower,
 } from '@/engine/expression/normal-form';
-import { splitConstantFactor } from '@/engine/expression/split';
+import { raiseToInteger } from '@/engine/expression/operations';
+import { partitionFactors, splitConstantFactor } from '@/engine/expression/split';
 import { replaceVariable } from '@/engine/expression/substitute';
 import { areIdentical, containsNode } from '@/engine/expression/traverse';
 import type { Expression } from '@/engine/expression/types';

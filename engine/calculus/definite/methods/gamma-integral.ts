@@ -2,11 +2,10 @@ import type Fraction from 'fraction.js';
 
 import { isExponential } from '@/engine/algebra/compositions';
 import { takeLogarithm } from '@/engine/algebra/logarithms';
-import { splitConstantTerm } from '@/engine/algebra/terms';
 import type { Derivation } from '@/engine/derivation/types';
 import { createNumber, INFINITY, NEGATIVE_ONE, ONE, PI, ZERO } from '@/engine/expression/create';
 import { divideExpressions, multiplyExpressions, raiseToPower, takeSquareRoot } from '@/engine/expression/normal-form';
-import { splitConstantFactor } from '@/engine/expression/split';
+import { splitConstantFactor, splitConstantTerm } from '@/engine/expression/split';
 import type { Expression } from '@/engine/expression/types';
 
 import { hasBounds, isPositiveAtSample } from '../interval';

@@ -3,7 +3,6 @@ import { factorEachSum } from '@/engine/algebra/common-factor';
 import { isExponential } from '@/engine/algebra/compositions';
 import { takeLogarithm } from '@/engine/algebra/logarithms';
 import { readQuadratic } from '@/engine/algebra/polynomial/coefficients';
-import { invertExpression, partitionFactors, splitConstantTerm } from '@/engine/algebra/terms';
 import { CIRCULAR_RATIOS, readRatio } from '@/engine/algebra/trigonometry/sine-cosine';
 import { findFirstResult } from '@/engine/derivation/attempt';
 import type { Derivation } from '@/engine/derivation/types';
@@ -29,7 +28,8 @@ import {
   subtractExpressions,
   takeSquareRoot,
 } from '@/engine/expression/normal-form';
-import { splitConstantFactor, splitQuotient } from '@/engine/expression/split';
+import { invertExpression } from '@/engine/expression/operations';
+import { partitionFactors, splitConstantFactor, splitConstantTerm, splitQuotient } from '@/engine/expression/split';
 import type { Expression } from '@/engine/expression/types';
 import { multiplyIntegerRange } from '@/engine/numeric/factorial';
 import type { RuleId } from '@/engine/wording';

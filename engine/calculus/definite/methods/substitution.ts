@@ -3,7 +3,6 @@ import { isExponential, simplifyCompositions } from '@/engine/algebra/compositio
 import { evaluateExact } from '@/engine/algebra/exact-value';
 import { readQuadratic } from '@/engine/algebra/polynomial/coefficients';
 import { expandExpression } from '@/engine/algebra/polynomial/expand';
-import { getExponentOf } from '@/engine/algebra/terms';
 import { CIRCULAR_RATIOS, listAngles } from '@/engine/algebra/trigonometry/sine-cosine';
 import { findFirstResult } from '@/engine/derivation/attempt';
 import type { Derivation } from '@/engine/derivation/types';
@@ -30,6 +29,7 @@ import {
   raiseToPower,
   subtractExpressions,
 } from '@/engine/expression/normal-form';
+import { getExponentOf } from '@/engine/expression/split';
 import { rewriteBottomUp, substituteVariable } from '@/engine/expression/substitute';
 import { containsNode } from '@/engine/expression/traverse';
 import type { Expression, SymbolNode } from '@/engine/expression/types';

@@ -1,5 +1,4 @@
 import { evaluateExact } from '@/engine/algebra/exact-value';
-import { listDistinct, partitionFactors } from '@/engine/algebra/terms';
 import { HYPERBOLIC_RATIOS, readRatio } from '@/engine/algebra/trigonometry/sine-cosine';
 import { findFirstResult } from '@/engine/derivation/attempt';
 import type { Derivation } from '@/engine/derivation/types';
@@ -20,8 +19,9 @@ import {
   multiplyExpressions,
   subtractExpressions,
 } from '@/engine/expression/normal-form';
+import { partitionFactors } from '@/engine/expression/split';
 import { replaceVariable } from '@/engine/expression/substitute';
-import { areIdentical, containsNode } from '@/engine/expression/traverse';
+import { areIdentical, containsNode, listDistinct } from '@/engine/expression/traverse';
 import type { Expression } from '@/engine/expression/types';
 import { containsVariable, hasFreeVariables } from '@/engine/expression/variables';
 import { measureLongestLiteral } from '@/engine/numeric/refine';

@@ -1,13 +1,13 @@
 import { factorOutCommonFactor } from '@/engine/algebra/common-factor';
 import { expandExpression } from '@/engine/algebra/polynomial/expand';
 import { listRadicals } from '@/engine/algebra/radicals';
-import { splitRationalPower } from '@/engine/algebra/terms';
 import { findConjugate } from '@/engine/algebra/values/conjugate';
 import { findFirstResult } from '@/engine/derivation/attempt';
 import type { Derivation } from '@/engine/derivation/types';
 import { createNumber } from '@/engine/expression/create';
 import { getFactors } from '@/engine/expression/inspect';
 import { divideExpressions, multiplyExpressions, normalizeNode, raiseToPower } from '@/engine/expression/normal-form';
+import { splitRationalPower } from '@/engine/expression/split';
 import type { Expression } from '@/engine/expression/types';
 
 import { continueWithRewrite } from '../steps';

@@ -1,10 +1,10 @@
 import { isRationalIn } from '@/engine/algebra/polynomial/degree-bound';
-import { multiplyEachTerm, splitRationalPower } from '@/engine/algebra/terms';
 import type { Derivation } from '@/engine/derivation/types';
 import { createProduct } from '@/engine/expression/create';
 import { containsKind, getFactors, getTerms } from '@/engine/expression/inspect';
 import { addExpressions } from '@/engine/expression/normal-form';
-import { splitQuotient } from '@/engine/expression/split';
+import { multiplyEachTerm } from '@/engine/expression/operations';
+import { splitQuotient, splitRationalPower } from '@/engine/expression/split';
 import type { Expression } from '@/engine/expression/types';
 import { containsVariable } from '@/engine/expression/variables';
 

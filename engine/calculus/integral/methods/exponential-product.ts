@@ -1,12 +1,12 @@
 import { isExponential } from '@/engine/algebra/compositions';
 import { takeLogarithm } from '@/engine/algebra/logarithms';
-import { multiplyEachTerm } from '@/engine/algebra/terms';
 import { differentiateExpression } from '@/engine/calculus/derivative/differentiate';
 import { createStep } from '@/engine/derivation/create';
 import type { Derivation } from '@/engine/derivation/types';
 import { createPower, createSymbol, E, markChanged, ONE, ZERO } from '@/engine/expression/create';
 import { getFactors } from '@/engine/expression/inspect';
 import { addExpressions, divideExpressions, multiplyExpressions, raiseToPower } from '@/engine/expression/normal-form';
+import { multiplyEachTerm } from '@/engine/expression/operations';
 import { substituteVariable } from '@/engine/expression/substitute';
 import { containsVariable } from '@/engine/expression/variables';
 

@@ -1,10 +1,10 @@
 import { findCommonUnit } from '@/engine/algebra/common-factor';
 import { isExponential } from '@/engine/algebra/compositions';
 import { isolateFromConstant } from '@/engine/algebra/replace';
-import { splitConstantTerm } from '@/engine/algebra/terms';
 import type { Derivation } from '@/engine/derivation/types';
 import { getFactors, getTerms } from '@/engine/expression/inspect';
 import { raiseToPower } from '@/engine/expression/normal-form';
+import { splitConstantTerm } from '@/engine/expression/split';
 import { containsNode, listSubexpressions } from '@/engine/expression/traverse';
 import { containsVariable } from '@/engine/expression/variables';
 

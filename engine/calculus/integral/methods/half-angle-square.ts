@@ -1,4 +1,3 @@
-import { multiplyEachTerm, splitConstantTerm } from '@/engine/algebra/terms';
 import {
   CIRCULAR_RATIOS,
   FUNCTION_FAMILIES,
@@ -15,7 +14,8 @@ import {
   raiseToPower,
   subtractExpressions,
 } from '@/engine/expression/normal-form';
-import { splitConstantFactor } from '@/engine/expression/split';
+import { multiplyEachTerm } from '@/engine/expression/operations';
+import { splitConstantFactor, splitConstantTerm } from '@/engine/expression/split';
 import { rewriteBottomUp } from '@/engine/expression/substitute';
 import { areIdentical } from '@/engine/expression/traverse';
 import type { Expression } from '@/engine/expression/types';

@@ -2,11 +2,11 @@ import { factorOutCommonFactor } from '@/engine/algebra/common-factor';
 import { writeAsSingleFraction } from '@/engine/algebra/fractions/single-fraction';
 import { estimateDegree } from '@/engine/algebra/polynomial/degree-bound';
 import { reduceFractionModulo } from '@/engine/algebra/polynomial/divide';
-import { raiseToInteger } from '@/engine/algebra/terms';
 import { differentiateExpression } from '@/engine/calculus/derivative/differentiate';
 import type { Derivation } from '@/engine/derivation/types';
 import { createNumber } from '@/engine/expression/create';
 import { multiplyExpressions, subtractExpressions } from '@/engine/expression/normal-form';
+import { raiseToInteger } from '@/engine/expression/operations';
 
 import { readPartialFraction } from '../partial-fraction';
 import { continueWithReduction } from '../steps';

@@ -1,5 +1,4 @@
 /** Guesses the shape of an antiderivative from the factors of the integrand, and fits its coefficients. */
-import { listDistinct } from '@/engine/algebra/terms';
 import { FUNCTION_FAMILIES, listAngles } from '@/engine/algebra/trigonometry/sine-cosine';
 import { decideZero } from '@/engine/algebra/zero-test';
 import { differentiateExpression } from '@/engine/calculus/derivative/differentiate';
@@ -15,7 +14,7 @@ import {
   subtractExpressions,
 } from '@/engine/expression/normal-form';
 import { splitConstantFactor } from '@/engine/expression/split';
-import { countNodes } from '@/engine/expression/traverse';
+import { countNodes, listDistinct } from '@/engine/expression/traverse';
 import type { Expression } from '@/engine/expression/types';
 import { containsVariable, getFreeVariables } from '@/engine/expression/variables';
 

@@ -1,9 +1,9 @@
-import { multiplyEachTerm } from '@/engine/algebra/terms';
 import { createStep } from '@/engine/derivation/create';
 import type { Derivation, DerivationStep } from '@/engine/derivation/types';
 import { createEquation, createSum, markChanged } from '@/engine/expression/create';
 import { equalsNumber, getTerms } from '@/engine/expression/inspect';
 import { addExpressions } from '@/engine/expression/normal-form';
+import { multiplyEachTerm } from '@/engine/expression/operations';
 import { splitConstantFactor } from '@/engine/expression/split';
 import type { Expression } from '@/engine/expression/types';
 import { containsVariable } from '@/engine/expression/variables';

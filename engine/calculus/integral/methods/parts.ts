@@ -2,7 +2,6 @@ import { isExponential, isInverseFunctionCall } from '@/engine/algebra/compositi
 import { estimateDegree, isPolynomialIn } from '@/engine/algebra/polynomial/degree-bound';
 import { expandExpression } from '@/engine/algebra/polynomial/expand';
 import { listNonNegativeOperands, simplifySigns } from '@/engine/algebra/signs';
-import { partitionFactors, splitRationalPower } from '@/engine/algebra/terms';
 import { findFirstResult } from '@/engine/derivation/attempt';
 import { createStep } from '@/engine/derivation/create';
 import type { Derivation, DerivationStep } from '@/engine/derivation/types';
@@ -14,6 +13,7 @@ import {
   multiplyExpressions,
   negateExpression,
 } from '@/engine/expression/normal-form';
+import { partitionFactors, splitRationalPower } from '@/engine/expression/split';
 import { getChildren } from '@/engine/expression/traverse';
 import type { Expression } from '@/engine/expression/types';
 import { containsVariable } from '@/engine/expression/variables';

@@ -6,7 +6,6 @@ import { estimateDegree } from '@/engine/algebra/polynomial/degree-bound';
 import { expandExpression } from '@/engine/algebra/polynomial/expand';
 import { takeUnsignedRoot } from '@/engine/algebra/radicals';
 import { isAssumedNegative } from '@/engine/algebra/signs';
-import { partitionFactors, splitRationalPower } from '@/engine/algebra/terms';
 import { differentiateExpression } from '@/engine/calculus/derivative/differentiate';
 import { createStep } from '@/engine/derivation/create';
 import type { Derivation } from '@/engine/derivation/types';
@@ -19,6 +18,7 @@ import {
   raiseToPower,
   subtractExpressions,
 } from '@/engine/expression/normal-form';
+import { partitionFactors, splitRationalPower } from '@/engine/expression/split';
 import { substituteVariable } from '@/engine/expression/substitute';
 import { areIdentical, containsNode } from '@/engine/expression/traverse';
 import type { Expression } from '@/engine/expression/types';

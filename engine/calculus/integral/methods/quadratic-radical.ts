@@ -6,7 +6,6 @@ import { readQuadratic } from '@/engine/algebra/polynomial/coefficients';
 import { estimateDegree, isPolynomialIn, isRationalIn } from '@/engine/algebra/polynomial/degree-bound';
 import { dividePolynomials, reduceFractionModulo } from '@/engine/algebra/polynomial/divide';
 import { createRoot, listRadicals } from '@/engine/algebra/radicals';
-import { raiseToInteger } from '@/engine/algebra/terms';
 import { differentiateExpression } from '@/engine/calculus/derivative/differentiate';
 import type { Derivation } from '@/engine/derivation/types';
 import { createNumber, createRational, createSum, createSymbol, ONE_HALF, ZERO } from '@/engine/expression/create';
@@ -18,6 +17,7 @@ import {
   subtractExpressions,
   takeSquareRoot,
 } from '@/engine/expression/normal-form';
+import { raiseToInteger } from '@/engine/expression/operations';
 import type { Expression } from '@/engine/expression/types';
 
 import { type PartialFraction, readPartialFraction } from '../partial-fraction';

@@ -4,7 +4,6 @@ import { computeDiscriminant, getPolynomialCoefficients } from '@/engine/algebra
 import { dividePolynomials } from '@/engine/algebra/polynomial/divide';
 import { takeUnsignedRoot } from '@/engine/algebra/radicals';
 import { isAssumedNegative } from '@/engine/algebra/signs';
-import { multiplyEachTerm } from '@/engine/algebra/terms';
 import { differentiateExpression } from '@/engine/calculus/derivative/differentiate';
 import { buildPolynomial } from '@/engine/cas/coefficients';
 import type { Derivation } from '@/engine/derivation/types';
@@ -19,6 +18,7 @@ import {
   subtractExpressions,
   takeSquareRoot,
 } from '@/engine/expression/normal-form';
+import { multiplyEachTerm } from '@/engine/expression/operations';
 import { areIdentical } from '@/engine/expression/traverse';
 import type { Expression } from '@/engine/expression/types';
 

@@ -3,7 +3,6 @@ import { estimateDegree, isRationalIn } from '@/engine/algebra/polynomial/degree
 import { dividePolynomials } from '@/engine/algebra/polynomial/divide';
 import { expandExpression } from '@/engine/algebra/polynomial/expand';
 import { createRoot, listRadicals } from '@/engine/algebra/radicals';
-import { splitRationalPower } from '@/engine/algebra/terms';
 import { decideZero } from '@/engine/algebra/zero-test';
 import { differentiateExpression } from '@/engine/calculus/derivative/differentiate';
 import { buildPolynomial } from '@/engine/cas/coefficients';
@@ -28,6 +27,7 @@ import {
   takeSquareRoot,
 } from '@/engine/expression/normal-form';
 import { getNumerator } from '@/engine/expression/rational';
+import { splitRationalPower } from '@/engine/expression/split';
 import { substituteVariable } from '@/engine/expression/substitute';
 import { areIdentical } from '@/engine/expression/traverse';
 import type { Expression } from '@/engine/expression/types';

@@ -5,7 +5,6 @@ import { flattenRationalFunction } from '@/engine/algebra/fractions/single-fract
 import { isRationalIn } from '@/engine/algebra/polynomial/degree-bound';
 import { createRoot, listRadicals, type Radical } from '@/engine/algebra/radicals';
 import { isolateFromLinearQuotient, replaceSubexpression } from '@/engine/algebra/replace';
-import { raiseToInteger, splitConstantTerm, splitRationalPower } from '@/engine/algebra/terms';
 import { differentiateExpression } from '@/engine/calculus/derivative/differentiate';
 import { findFirstResult } from '@/engine/derivation/attempt';
 import type { Derivation } from '@/engine/derivation/types';
@@ -17,7 +16,8 @@ import {
   raiseToPower,
   subtractExpressions,
 } from '@/engine/expression/normal-form';
-import { splitConstantFactor } from '@/engine/expression/split';
+import { raiseToInteger } from '@/engine/expression/operations';
+import { splitConstantFactor, splitConstantTerm, splitRationalPower } from '@/engine/expression/split';
 import { rewriteBottomUp, substituteVariable } from '@/engine/expression/substitute';
 import { areIdentical } from '@/engine/expression/traverse';
 import type { Expression } from '@/engine/expression/types';

@@ -3,13 +3,13 @@ import { takeLogarithm } from '@/engine/algebra/logarithms';
 import { findPerfectPower } from '@/engine/algebra/perfect-power';
 import { convertToAbsAndFloor } from '@/engine/algebra/piecewise';
 import { listNonNegativeOperands, simplifySigns } from '@/engine/algebra/signs';
-import { listDistinct, multiplyEachTerm } from '@/engine/algebra/terms';
 import type { Derivation } from '@/engine/derivation/types';
 import { createNumber } from '@/engine/expression/create';
 import { isCallTo } from '@/engine/expression/inspect';
 import { divideExpressions, raiseToPower } from '@/engine/expression/normal-form';
+import { multiplyEachTerm } from '@/engine/expression/operations';
 import { rewriteBottomUp } from '@/engine/expression/substitute';
-import { listSubexpressions } from '@/engine/expression/traverse';
+import { listDistinct, listSubexpressions } from '@/engine/expression/traverse';
 import type { Expression } from '@/engine/expression/types';
 import { containsVariable } from '@/engine/expression/variables';
 

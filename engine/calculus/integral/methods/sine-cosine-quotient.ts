@@ -1,4 +1,3 @@
-import { invertExpression } from '@/engine/algebra/terms';
 import { CIRCULAR_RATIOS, createSineCosine } from '@/engine/algebra/trigonometry/sine-cosine';
 import { differentiateExpression } from '@/engine/calculus/derivative/differentiate';
 import type { Derivation } from '@/engine/derivation/types';
@@ -11,6 +10,7 @@ import {
   raiseToPower,
   subtractExpressions,
 } from '@/engine/expression/normal-form';
+import { invertExpression } from '@/engine/expression/operations';
 import { splitConstantFactor, splitQuotient } from '@/engine/expression/split';
 import { areIdentical } from '@/engine/expression/traverse';
 import type { Expression } from '@/engine/expression/types';

@@ -3,7 +3,6 @@ import { type Quadratic, readQuadratic } from '@/engine/algebra/polynomial/coeff
 import { expandExpression } from '@/engine/algebra/polynomial/expand';
 import { takeUnsignedRoot } from '@/engine/algebra/radicals';
 import { createRealLogarithm, isAssumedNegative } from '@/engine/algebra/signs';
-import { invertExpression, splitRationalPower } from '@/engine/algebra/terms';
 import type { Derivation } from '@/engine/derivation/types';
 import { createCall, createSymbol, NEGATIVE_ONE, ONE, TWO } from '@/engine/expression/create';
 import { equalsNumber, getTerms } from '@/engine/expression/inspect';
@@ -15,6 +14,8 @@ import {
   subtractExpressions,
   takeSquareRoot,
 } from '@/engine/expression/normal-form';
+import { invertExpression } from '@/engine/expression/operations';
+import { splitRationalPower } from '@/engine/expression/split';
 
 import { applyFormula } from '../steps';
 import type { IntegrationProblem } from '../types';

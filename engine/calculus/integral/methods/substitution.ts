@@ -2,15 +2,14 @@ import { factorEachSum, findCommonUnit } from '@/engine/algebra/common-factor';
 import { estimateDegree, isRationalIn } from '@/engine/algebra/polynomial/degree-bound';
 import { countPartialProducts } from '@/engine/algebra/polynomial/distribute';
 import { isolateFromConstant } from '@/engine/algebra/replace';
-import { listDistinct, splitRationalPower } from '@/engine/algebra/terms';
 import { findFirstResult } from '@/engine/derivation/attempt';
 import type { Derivation } from '@/engine/derivation/types';
 import { createSymbol, ONE } from '@/engine/expression/create';
 import { containsKind, isCallTo, splitPower } from '@/engine/expression/inspect';
 import { multiplyExpressions, raiseToPower } from '@/engine/expression/normal-form';
-import { splitConstantFactor } from '@/engine/expression/split';
+import { splitConstantFactor, splitRationalPower } from '@/engine/expression/split';
 import { replaceOutermost } from '@/engine/expression/substitute';
-import { areIdentical, getChildren, listSubexpressions } from '@/engine/expression/traverse';
+import { areIdentical, getChildren, listDistinct, listSubexpressions } from '@/engine/expression/traverse';
 import type { Expression } from '@/engine/expression/types';
 import { containsVariable } from '@/engine/expression/variables';
 

@@ -1,8 +1,8 @@
 import { mapSumFactors } from '@/engine/algebra/product-form';
+import { readCircularTerms } from '@/engine/algebra/trigonometry/circular-terms';
 import { CIRCULAR_RATIOS, listAngles } from '@/engine/algebra/trigonometry/sine-cosine';
+import { convertPairToProduct } from '@/engine/algebra/trigonometry/sum-to-product';
 import type { Derivation } from '@/engine/derivation/types';
-import { readCircularTerms } from '@/engine/solve/trigonometry/angles';
-import { convertPairToProduct } from '@/engine/solve/trigonometry/sum-to-product';
 
 import { continueWithRewrite } from '../steps';
 import type { IntegrationProblem } from '../types';

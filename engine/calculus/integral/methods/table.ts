@@ -1,5 +1,4 @@
 import { takeLogarithm } from '@/engine/algebra/logarithms';
-import { invertExpression } from '@/engine/algebra/terms';
 import type { BuiltinName } from '@/engine/builtins/functions';
 import { createStep } from '@/engine/derivation/create';
 import type { Derivation } from '@/engine/derivation/types';
@@ -21,6 +20,7 @@ import {
   negateExpression,
   raiseToPower,
 } from '@/engine/expression/normal-form';
+import { invertExpression } from '@/engine/expression/operations';
 import { replaceVariable } from '@/engine/expression/substitute';
 import { areIdentical } from '@/engine/expression/traverse';
 import type { Expression } from '@/engine/expression/types';

@@ -2,7 +2,6 @@ import { extractCommonFactor, findCommonUnit } from '@/engine/algebra/common-fac
 import { flattenRationalFunction } from '@/engine/algebra/fractions/single-fraction';
 import { estimateDegree } from '@/engine/algebra/polynomial/degree-bound';
 import { replaceSubexpression } from '@/engine/algebra/replace';
-import { getExponentOf, invertExpression, multiplyEachTerm, splitConstantTerm } from '@/engine/algebra/terms';
 import {
   CIRCULAR_RATIOS,
   createSineCosine,
@@ -31,6 +30,8 @@ import {
   raiseToPower,
   subtractExpressions,
 } from '@/engine/expression/normal-form';
+import { invertExpression, multiplyEachTerm } from '@/engine/expression/operations';
+import { getExponentOf, splitConstantTerm } from '@/engine/expression/split';
 import { rewriteBottomUp, substituteVariable } from '@/engine/expression/substitute';
 import { areIdentical, containsNode, countNodes } from '@/engine/expression/traverse';
 import type { Expression, SymbolNode } from '@/engine/expression/types';

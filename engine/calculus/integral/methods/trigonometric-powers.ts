@@ -1,4 +1,3 @@
-import { raiseToInteger } from '@/engine/algebra/terms';
 import { FUNCTION_FAMILIES, HYPERBOLIC_RATIOS } from '@/engine/algebra/trigonometry/sine-cosine';
 import { differentiateExpression } from '@/engine/calculus/derivative/differentiate';
 import { findFirstResult } from '@/engine/derivation/attempt';
@@ -21,6 +20,7 @@ import {
   raiseToPower,
   subtractExpressions,
 } from '@/engine/expression/normal-form';
+import { raiseToInteger } from '@/engine/expression/operations';
 import { replaceVariable } from '@/engine/expression/substitute';
 import { areIdentical } from '@/engine/expression/traverse';
 import type { Expression } from '@/engine/expression/types';

@@ -1,7 +1,6 @@
 import { type Quadratic, readQuadratic } from '@/engine/algebra/polynomial/coefficients';
 import { takeUnsignedRoot } from '@/engine/algebra/radicals';
 import { isAssumedNegative } from '@/engine/algebra/signs';
-import { getExponentOf, invertExpression, splitRationalPower } from '@/engine/algebra/terms';
 import { CIRCULAR_RATIOS, expandMultipleAngles, type SineCosine } from '@/engine/algebra/trigonometry/sine-cosine';
 import type { BuiltinName } from '@/engine/builtins/functions';
 import { differentiateExpression } from '@/engine/calculus/derivative/differentiate';
@@ -16,7 +15,9 @@ import {
   raiseToPower,
   takeSquareRoot,
 } from '@/engine/expression/normal-form';
+import { invertExpression } from '@/engine/expression/operations';
 import { getNumerator } from '@/engine/expression/rational';
+import { getExponentOf, splitRationalPower } from '@/engine/expression/split';
 import { substituteVariable } from '@/engine/expression/substitute';
 import type { Expression } from '@/engine/expression/types';
 import type { RuleId } from '@/engine/wording';
