@@ -14,7 +14,7 @@ import type { Evaluation } from '@/stores/calculator/live-evaluator';
 import { useCalculatorStore, useSettingsStore } from '@/stores/hooks';
 
 import type { DisplayMode } from '../use-display-mode';
-import { NOTE_HEIGHT, NoteRow } from './NoteRow';
+import { NOTE_HEIGHT, NotePill } from './NotePill';
 import { listDisplayNotes, summarizeResult } from './result-summary';
 import { ResultLines } from './ResultLines';
 
@@ -67,7 +67,7 @@ export function ResultOutput({ evaluation, size, displayMode, hasLiveSteps, isSa
         />
       </Touchable>
       <View style={styles.bottomRow}>
-        <View style={styles.notes}>{notes.length > 0 && <NoteRow notes={notes} />}</View>
+        <View style={styles.notes}>{notes.length > 0 && <NotePill notes={notes} />}</View>
         <DisplayButton isPrimary label={hasStepsToOpen ? 'Steps' : 'Details'} onPress={openDetail}>
           <View style={styles.chevron}>
             <Icon name="chevron-forward" size={16} color="onDisplayPrimary" />

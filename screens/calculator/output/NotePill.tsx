@@ -13,7 +13,7 @@ export const NOTE_HEIGHT = 30;
  * The notes of a result in one pill, which ends in an ellipsis when they are long: Result Detail has them in full.
  * When a note has an action, such as "Switch to RAD", its label stays visible and a tap applies it.
  */
-export function NoteRow({ notes }: { notes: readonly ResultNote[] }) {
+export function NotePill({ notes }: { notes: readonly ResultNote[] }) {
   const styles = useThemedStyles(buildStyles);
   const runResultAction = useCalculatorStore((state) => state.runResultAction);
   const action = notes.find((note) => note.action !== null)?.action;
