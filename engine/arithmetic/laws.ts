@@ -21,7 +21,7 @@ import {
   isCallTo,
   splitPower,
 } from '@/engine/expression/inspect';
-import { addExpressions, multiplyExpressions } from '@/engine/expression/normal-form';
+import { multiplyExpressions } from '@/engine/expression/normal-form';
 import { areIdentical, containsNode } from '@/engine/expression/traverse';
 import type { Expression } from '@/engine/expression/types';
 import { hasFreeVariables } from '@/engine/expression/variables';
@@ -50,7 +50,7 @@ function addLikeFractions(node: Expression): Rewrite[] | null {
   const [{ denominator }] = fractions;
   if ((getInteger(denominator) ?? 0n) < 2n || containsNode(node, isDecimal)) return null;
   if (!fractions.every((fraction) => areIdentical(fraction.denominator, denominator))) return null;
-  const numerator = addExpressions(...fractions.map((fraction) => fraction.numerator));
+  const numerator = createSum(...fractions.map((fraction) => fraction.numerator));
   return [createRewrite('combineNumerators', createQuotient(numerator, denominator))];
 }
 
