@@ -5,7 +5,7 @@ import { listPairs } from '@/engine/expression/arrays';
 import { createDifference, createEquation, ZERO } from '@/engine/expression/create';
 import { getInteger, isCallTo } from '@/engine/expression/inspect';
 import { normalizeExpression } from '@/engine/expression/normal-form';
-import { listDistinct, listSubexpressions } from '@/engine/expression/traverse';
+import { containsNode, listDistinct, listSubexpressions } from '@/engine/expression/traverse';
 import type { Expression } from '@/engine/expression/types';
 import { containsVariable, hasFreeVariables } from '@/engine/expression/variables';
 import { compileRealFunction } from '@/engine/numeric/sample';
@@ -49,6 +49,9 @@ function requireAllValues(candidates: Candidates | null): Expression[] {
 /** Lists the breakpoints that are not members of a periodic family. */
 export function findIsolatedBreakpoints(raw: Expression, context: SolveContext): Expression[] {
   const values = solveBoundaryEquations(raw, context).flatMap(requireAllValues);
+  // Families are split by the periods of circular functions only, which leaves the breakpoints of `mod` unchecked.
+  if (values.some(hasFreeVariables) && containsNode(raw, (node) => isCallTo(node, 'mod')))
+    throw new UnsolvedError('solveUnsolved');
   return values.filter((value) => !hasFreeVariables(value));
 }
 

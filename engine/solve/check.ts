@@ -3,7 +3,7 @@ import { findFirstResult } from '@/engine/derivation/attempt';
 import { createStep } from '@/engine/derivation/create';
 import { recoverFromMathError, UnsolvedError } from '@/engine/derivation/errors';
 import type { Derivation, DerivationStep, Note } from '@/engine/derivation/types';
-import { createList, createLogic, createNumber } from '@/engine/expression/create';
+import { createList, createLogic } from '@/engine/expression/create';
 import { containsKind } from '@/engine/expression/inspect';
 import { countNodes, getChildren } from '@/engine/expression/traverse';
 import type { Expression, RelationNode } from '@/engine/expression/types';
@@ -12,11 +12,11 @@ import { convertToNumericOnly } from '@/engine/numeric/approximate';
 import { evaluateBall } from '@/engine/numeric/evaluate';
 import { isRealValue } from '@/engine/numeric/sign';
 import { collectDomainConditions } from '@/engine/verify/domain';
-import { bindVariables, listSamplePoints } from '@/engine/verify/sample-points';
 import { SOLVE_WORDS } from '@/engine/wording/solve';
 
 import { listCandidateAssumptionNotes } from './notes';
 import { applyAssignment, applyToRelation, createAssignmentCondition, decideRelation, mapSides } from './relations';
+import { listBreakpointSamples, listFixedSamples } from './samples';
 import type { Assignment, CandidateSolution, Root, SolveContext } from './types';
 
 /** A substituted equation above this size is too long to read as a step. */
@@ -82,28 +82,26 @@ function listSampleRejections(
   ]);
   const parameters = getFreeVariables(substituted);
   if (parameters.length === 0) return [findRejection(original, assignment)];
-  const { domain, integerName } = original.context;
+  const { context } = original;
   const parameterConditions = original.conditions.filter((condition) =>
     getFreeVariables(condition).every((name) => parameters.includes(name)),
   );
   const sampleConditions = [...parameterConditions, ...assumptions];
-  const rejections: (Rejection | null)[] = [];
-  for (const point of listSamplePoints(substituted, parameters.length)) {
-    const sample = new Map(
-      [...bindVariables(parameters, point)].map(([name, value]) => [
-        name,
-        createNumber(name === integerName ? value.round() : value),
-      ]),
-    );
-    const sampleAssignment = new Map([
-      ...sample,
-      ...[...assignment].map(([name, value]) => [name, applyAssignment(value, sample)] as const),
-    ]);
-    if (!sampleConditions.every((condition) => decideRelation(applyToRelation(condition, sampleAssignment)))) continue;
-    rejections.push(...(recoverFromMathError(() => [findRejection(original, sampleAssignment)]) ?? []));
-    if (rejections.length === SAMPLE_COUNTS[domain]) break;
+  function checkSample(sample: Assignment): (Rejection | null)[] {
+    const values = [...assignment].map(([name, value]) => [name, applyAssignment(value, sample)] as const);
+    const sampleAssignment = new Map([...sample, ...values]);
+    if (!sampleConditions.every((condition) => decideRelation(applyToRelation(condition, sampleAssignment)))) return [];
+    return recoverFromMathError(() => [findRejection(original, sampleAssignment)]) ?? [];
   }
-  return rejections;
+
+  const fixedSamples = listFixedSamples(substituted, context);
+  const rejections: (Rejection | null)[] = [];
+  for (const sample of fixedSamples) {
+    rejections.push(...checkSample(sample));
+    if (rejections.length === SAMPLE_COUNTS[context.domain]) break;
+  }
+  if (context.domain === 'complex') return rejections;
+  return [...rejections, ...listBreakpointSamples(substituted, fixedSamples[0], context).flatMap(checkSample)];
 }
 
 function createRejectionStep(rejection: Rejection, assignment: Assignment): DerivationStep {

@@ -100,6 +100,13 @@ describe('literal equations', () => {
   ])('isolates the variable in %s', (input, expected) => {
     expect(evaluateInput(input).solutions).toEqual(expected);
   });
+
+  it.each([
+    ['solve(ln(x-1000)=ln(a-x),x)', ['a/2+500']],
+    ['solve(|x-1000|+|x+1000|=a,x)', ['-a/2', 'a/2']],
+  ])('keeps the roots of %s, which need a large parameter', (input, expected) => {
+    expect(evaluateInput(input).solutions).toEqual(expected);
+  });
 });
 
 describe('notes', () => {
@@ -111,6 +118,7 @@ describe('notes', () => {
     ['solve(a*x=1,x)', 'a ≠ 0'],
     ['solve(sqrt(x)=a,x)', 'a ≥ 0'],
     ['solve((x-a)/(x-b)=0,x)', 'a ≠ b'],
+    ['solve(sqrt(x^2+a)=x+1000,x)', 'only for some values'],
     ['x^1000=1', 'Only the real solutions'],
   ])('%s says "%s"', (input, expected) => {
     expect(
