@@ -29,9 +29,7 @@ function evaluateTree(text: string, tree: SyntaxNode, options: EvaluateOptions):
   const definition = tree.kind === 'assignment' ? readDefinition(text, tree) : null;
   try {
     const resolved =
-      definition === null
-        ? resolveInput(tree, resolveOptions)
-        : { expression: resolveNewDefinition(definition, resolveOptions), variableValues: new Map() };
+      definition === null ? resolveInput(tree, resolveOptions) : resolveNewDefinition(definition, resolveOptions);
     return {
       ...formatResult({ text, tree, ...resolved }, computeAnswer(resolved.expression, options), options),
       definition,

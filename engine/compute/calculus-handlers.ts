@@ -77,8 +77,10 @@ export const CALCULUS_HANDLERS: Record<keyof typeof CALCULUS_FUNCTIONS, Operatio
       createValueAnswer(deriveDerivative({ expression, variable, order })),
     ),
   ),
-  taylor: createCalculusHandler(({ expression, variable, values: [point, degree] }) =>
-    createValueAnswer(deriveTaylorPolynomial({ expression, variable, point }, degree)),
+  taylor: addNestedOperatorRules(
+    createCalculusHandler(({ expression, variable, values: [point, degree] }) =>
+      createValueAnswer(deriveTaylorPolynomial({ expression, variable, point }, degree)),
+    ),
   ),
   integrate: createCalculusHandler(computeIntegral),
   limit: addNestedOperatorRules(createCalculusHandler(computeLimit)),

@@ -33,6 +33,7 @@ function convertPostfix(node: PostfixSyntax, scope: Scope): Expression {
     case 'transpose':
       return createCall(node.operator, operand);
     case '%':
+      scope.resolver.hasDecimalInput = true;
       return convertPercentage(operand);
     case '°':
     case 'rad':

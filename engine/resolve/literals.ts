@@ -15,6 +15,7 @@ import type { Scope } from './types';
 /** In a stored numeric-only result, a decimal is known to one unit of its last digit. Elsewhere it is exact. */
 export function convertNumberLiteral(literal: string, scope: Scope): Expression {
   if (/^\d+$/.test(literal)) return createNumber(BigInt(literal));
+  scope.resolver.hasDecimalInput = true;
   const [mantissa, exponent = '0'] = literal.split('e');
   if (Math.abs(Number(exponent)) >= MAX_EXACT_DIGIT_COUNT) {
     return createProduct(

@@ -16,6 +16,13 @@ describe('definitions', () => {
     expect(evaluateWith(['f(x)=x^2+1'], 'f(3)').exact).toBe('10');
   });
 
+  it('starts the steps with the substituted body', () => {
+    expect(evaluateWith(['f(x)=x^2+1'], 'f(3)').steps[0]).toMatchObject({
+      rule: 'Use the definition of f',
+      expression: '3^2+1',
+    });
+  });
+
   it('substitutes all arguments at once', () => {
     expect(evaluateWith(['f(x,y)=x-2y'], 'f(y,x)').exact).toBe('-2*x+y');
   });
@@ -111,6 +118,14 @@ describe('definitions', () => {
 describe('stored values', () => {
   it('reads a stored value in its own angle mode', () => {
     expect(evaluateWithAns({ body: 'sin(20)', angleMode: 'DEG' }, 'Ans').approx).toBe('0.3420201433');
+  });
+
+  it('stores the result of decimal input as a decimal', () => {
+    expect(evaluateInput('19.99*3').storedValue).toEqual({ text: '59.97', angleMode: 'RAD' });
+  });
+
+  it('prefers the decimal when a stored value is one', () => {
+    expect(evaluateWithAns({ body: '0.045' }, '100Ans').prefersDecimal).toBe(true);
   });
 
   it('lets a bound c hide the constant in a stored value', () => {

@@ -19,10 +19,18 @@ export interface ResolvedInput {
   expression: Expression;
   /** The value of each defined variable or constant that the input names. */
   variableValues: ReadonlyMap<string, Expression>;
+  /** True when the input, or a definition that it uses, has a decimal or a percentage. */
+  hasDecimalInput: boolean;
 }
 
 function createRootScope(options: ResolveOptions): Scope {
-  const resolver = { ...options, convertSyntax, variableValues: new Map<string, Expression>(), callCount: 0 };
+  const resolver = {
+    ...options,
+    convertSyntax,
+    variableValues: new Map<string, Expression>(),
+    callCount: 0,
+    hasDecimalInput: false,
+  };
   return { resolver, definitionStack: [], boundNames: new Map(), reservedNames: [], hiddenNames: [] };
 }
 
@@ -58,12 +66,15 @@ export function resolveInput(tree: SyntaxNode, options: ResolveOptions): Resolve
   }
   return {
     expression,
+    hasDecimalInput: scope.resolver.hasDecimalInput,
     variableValues: new Map([...scope.resolver.variableValues].filter(([name]) => writtenNames.has(name))),
   };
 }
 
 /** Converts the body of `definition` as if it were saved, in place of any definition of the same name. */
-export function resolveNewDefinition(definition: EngineDefinition, options: ResolveOptions): Expression {
+export function resolveNewDefinition(definition: EngineDefinition, options: ResolveOptions): ResolvedInput {
   const definitions = [definition, ...options.definitions.filter(({ name }) => name !== definition.name)];
-  return convertDefinitionBody(definition, createRootScope({ ...options, definitions }));
+  const scope = createRootScope({ ...options, definitions });
+  const expression = convertDefinitionBody(definition, scope);
+  return { expression, hasDecimalInput: scope.resolver.hasDecimalInput, variableValues: new Map() };
 }

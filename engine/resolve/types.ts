@@ -9,6 +9,7 @@ export interface Resolver {
   /** A key is a variable's name, followed by the names that were hidden in it. */
   readonly variableValues: Map<string, Expression>;
   callCount: number;
+  hasDecimalInput: boolean;
   convertSyntax(node: SyntaxNode, scope: Scope): Expression;
   computeValue(expression: Expression): Expression;
 }

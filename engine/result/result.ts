@@ -7,8 +7,10 @@ import type { Answer, Derivation } from '@/engine/derivation/types';
 import { markChanged } from '@/engine/expression/create';
 import { normalizeExpression } from '@/engine/expression/normal-form';
 import { replaceOutermost } from '@/engine/expression/substitute';
+import { countNodes } from '@/engine/expression/traverse';
 import type { Expression } from '@/engine/expression/types';
 import { getFreeVariables } from '@/engine/expression/variables';
+import { formatRationalAsDecimal } from '@/engine/format/decimal';
 import {
   type AngleMode,
   type EngineDefinition,
@@ -16,6 +18,7 @@ import {
   type EvaluateOptions,
   IDLE_RESULT,
   type Step,
+  type StoredValue,
 } from '@/engine/protocol';
 import { formatInputLatex } from '@/engine/syntax/input-latex';
 import { listNodes } from '@/engine/syntax/traverse';
@@ -23,6 +26,7 @@ import { MESSAGES } from '@/engine/wording';
 
 import { formatAnswer } from './answer';
 import { listNameCorrections } from './corrections';
+import { hasExactDecimal } from './decimals';
 import { convertToDegreeMode, getAngleConversion } from './degrees';
 import { formatDetails } from './details';
 import { classifyInput } from './kind';
@@ -37,6 +41,8 @@ import { type AngleConverter, fillTemplate, formatNotes, formatStep } from './wo
 
 /** Past this many characters in one value, its decimal is easier to read. */
 const MAX_READABLE_LENGTH = 48;
+const MAX_STORED_DECIMAL_DIGIT_COUNT = 30;
+const MAX_DEFINITION_STEP_NODE_COUNT = 200;
 
 function keepRadians(expression: Expression): Expression {
   return expression;
@@ -70,12 +76,9 @@ function formatSteps(
       ];
 }
 
-function prefersDecimal({ tree }: ParsedInput, fields: EvalResult): boolean {
+function prefersDecimal({ hasDecimalInput }: ParsedInput, fields: EvalResult): boolean {
   const { exact, approx, solutions } = fields;
   if (approx === null) return false;
-  const hasDecimalInput = listNodes(tree).some(
-    (node) => (node.kind === 'number' && /\D/.test(node.literal)) || (node.kind === 'postfix' && node.operator === '%'),
-  );
   const values = (solutions.length > 0 ? solutions : [exact]).flatMap((text) =>
     /^[[{]/.test(text) ? text.split(',') : [text],
   );
@@ -84,9 +87,26 @@ function prefersDecimal({ tree }: ParsedInput, fields: EvalResult): boolean {
   );
 }
 
-/** The text of `d/di(i^3)` would be read back with the imaginary unit for its unknown. */
-function hasUnknownNamedAsConstant(answer: Answer): boolean {
-  return 'value' in answer && getFreeVariables(answer.value).some((name) => isNameIn(MATH_CONSTANTS, name));
+function selectStoredValue(input: ParsedInput, answer: Answer, { storedValue }: EvalResult): StoredValue | null {
+  if (storedValue === null || !('value' in answer)) return storedValue;
+  const { value } = answer;
+  // The text of `d/di(i^3)` would be read back with the imaginary unit for its unknown.
+  if (getFreeVariables(value).some((name) => isNameIn(MATH_CONSTANTS, name))) return null;
+  if (!input.hasDecimalInput || value.kind !== 'number' || value.value.d === 1n) return storedValue;
+  return hasExactDecimal(value, MAX_STORED_DECIMAL_DIGIT_COUNT)
+    ? { ...storedValue, text: formatRationalAsDecimal(value.value, MAX_STORED_DECIMAL_DIGIT_COUNT) }
+    : storedValue;
+}
+
+/** Shows the input with the body of each defined function in place of its call. */
+function listDefinitionSteps({ tree, expression }: ParsedInput, convertAngles: AngleConverter): Step[] {
+  const names = listNodes(tree).flatMap((node) =>
+    node.kind === 'call' && node.callee.role === 'definition' ? [node.callee.name] : [],
+  );
+  if (names.length === 0 || tree.kind === 'assignment' || countNodes(expression) > MAX_DEFINITION_STEP_NODE_COUNT)
+    return [];
+  const parameters = { names: [...new Set(names)].join(' and ') };
+  return [formatStep(createStep('useDefinition', expression, { parameters }), convertAngles)];
 }
 
 export function formatResult(
@@ -107,10 +127,13 @@ export function formatResult(
     ...fields,
     ...(includeDetails && answer.kind === 'value' && !fields.isVerbal ? formatDetails(answer.value, options) : {}),
     status: 'ok',
-    storedValue: hasUnknownNamedAsConstant(answer) ? null : fields.storedValue,
+    storedValue: selectStoredValue(input, answer, fields),
     kind: classifyInput(input.expression),
     prefersDecimal: prefersDecimal(input, fields),
-    steps: formatSteps(input.expression, derivation, fields, angleMode),
+    steps: [
+      ...listDefinitionSteps(input, options.convertAngles),
+      ...formatSteps(input.expression, derivation, fields, angleMode),
+    ],
     notes: formatNotes(notes, options.convertAngles),
   };
 }

@@ -11,6 +11,13 @@ const AMBIGUOUS_PATTERNS: readonly (readonly [pattern: RegExp, message: string])
   [/10(?<=\b\d\.\d+\s?×\s?10)[−–]\d+/, SYNTAX_MESSAGES.flattenedExponent],
   [/[-−–](?<=(?:sin|cos|tan|sec|csc|cot)h?.)1(?=\s*\(|\s+[\w.]|[a-zθ])/i, SYNTAX_MESSAGES.flattenedInverse],
   [/∫\s*(?:[01]\^|0\d)/, SYNTAX_MESSAGES.flattenedBounds],
+  [/[234](?<=(?:sin|cos|tan|sec|csc|cot)h?.)(?= +(?:\(|[a-zθ](?![a-z])))/, SYNTAX_MESSAGES.flattenedPower],
+  [/log(?:(?!2 |10 )[\d./]+(?= +(?:\(|[a-z]\b))| [\d.]+(?= ?\()|\d+[./]\d+(?=\())/, SYNTAX_MESSAGES.flattenedBase],
+  [/[²³](?<=[ˣʸᶻᵗⁿ].)/, SYNTAX_MESSAGES.nestedSuperscript],
+  // It also copies an exercise's number, and joins the lines of a system or the cells of a row.
+  [/^\d+\.(?= +[a-z(√∫])/i, SYNTAX_MESSAGES.exerciseNumber],
+  [/ (?!and\b|or\b|mod\b|rad|deg)(?=-?\w[^=,;\n]*=)(?<== ?-?[\d.]+ +)/, SYNTAX_MESSAGES.joinedEquations],
+  [/\t(?<=\d\t)(?=-?[\d.])/, SYNTAX_MESSAGES.missingCommas],
   // Grouped digits inside brackets: `log(1,000)`, `[1,250, 2,500]`.
   [/,(?=0\d\d(?!\d)|\d{3}, \d{1,3},\d{3}(?!\d))(?<=[([{][^)\]}]*\d,)/, SYNTAX_MESSAGES.ambiguousComma],
   [/\.(?<=\d\.)\(\d+\)/, SYNTAX_MESSAGES.repeatingDecimal],
@@ -19,7 +26,7 @@ const AMBIGUOUS_PATTERNS: readonly (readonly [pattern: RegExp, message: string])
   [/\[\s*-?[\d.]+(?: +-?[\d.]+)+\s*[\];]/, SYNTAX_MESSAGES.missingCommas],
   // In the Wolfram Language `Log` is the natural logarithm, and the brackets hold arguments and not a vector.
   [/\b(?:Log|[Ii]ntegrate)\[(?!\[)/, SYNTAX_MESSAGES.squareCallBrackets],
-  [/\b(?<=[\w)\]}²³] )(?:as|at|by|for|if|in|is|to)(?= [\w{√π∞])/, SYNTAX_MESSAGES.sentence],
+  [/\b(?<=[\w)\]}²³] )(?:as|at|by|div|for|if|in|is|off|per|rem|to)(?= [\w{√π∞])/, SYNTAX_MESSAGES.sentence],
   [/\barc(?= +(?:sin|cos|tan|sec|csc|cot))/, SYNTAX_MESSAGES.sentence],
 ];
 

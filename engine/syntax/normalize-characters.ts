@@ -2,9 +2,9 @@
 export const SUPERSCRIPT_START = '\u0002';
 export const SUPERSCRIPT_END = '\u0003';
 
-const SUPERSCRIPTS = new Set('⁰¹²³⁴⁵⁶⁷⁸⁹⁺⁻ⁿⁱˣʸᶻᵃᵇᵏᵐᵗ');
+const SUPERSCRIPTS = new Set('⁰¹²³⁴⁵⁶⁷⁸⁹⁺⁻⁽⁾ⁿⁱˣʸᶻᵃᵇᵏᵐᵗ');
 const SUBSCRIPTS = new Set('₀₁₂₃₄₅₆₇₈₉ₐₑₖₘₙₚₓ');
-const INVISIBLE_CHARACTERS = `${SUPERSCRIPT_START}${SUPERSCRIPT_END}\u00ad\u200b\u200c\u200d\u200e\u200f\u2060\ufe0f\ufeff`;
+const INVISIBLE_CHARACTERS = `${SUPERSCRIPT_START}${SUPERSCRIPT_END}\u00ad\u200b\u200c\u200d\u200e\u200f\u202a\u202c\u202d\u2060\u2066\u2069\ufe0f\ufeff`;
 
 /** Full-width forms, and the styled letters and digits that equation editors put on the clipboard. */
 const COMPATIBILITY_FORM = /[\uff01-\uff5e\u{1d400}-\u{1d7ff}ℎℯⅆⅇⅈµϑϵ\u2126]/u;
@@ -12,6 +12,7 @@ const COMPATIBILITY_FORM = /[\uff01-\uff5e\u{1d400}-\u{1d7ff}ℎℯⅆⅇⅈµϑ
 const VARIANTS_BY_CLEAN_FORM = {
   '': INVISIBLE_CHARACTERS,
   ' ': '\u2061\u2062',
+  '\n': '\r\u2028\u2029',
   '-': '−–—‐‑‒➖',
   '+': '➕',
   '*': '×·⋅∙∗•✕✖',

@@ -51,7 +51,7 @@ export function parseBracketed<Content>(
 
 export function reportMisplacedComma(stream: TokenStream, { span }: Token): void {
   const isBetweenDigits = /^\d,\d$/.test(stream.getSource({ start: span.start - 1, end: span.end + 1 }));
-  if (stream.getSource(span) === '\n') stream.reportError(SYNTAX_MESSAGES.severalLines, span);
+  if (/\s/.test(stream.getSource(span))) stream.reportError(SYNTAX_MESSAGES.severalLines, span);
   else stream.reportError(isBetweenDigits ? SYNTAX_MESSAGES.ambiguousComma : SYNTAX_MESSAGES.misplacedComma, span);
 }
 

@@ -84,6 +84,8 @@ it.each([
   ['sin x(1+cos x)', 'sin(x)*(1+cos(x))'],
   ['cos 2π/3', 'cos((2pi)/3)'],
   ['2sin 1 rad', '2*sin(1 rad)'],
+  ['n2^n+x3^(2x)', 'n*2^n+x*3^(2x)'],
+  ['x1^2-x', '(x1)^2-x'],
   ['n^2 2^n', 'n^2*2^n'],
   ['e^x(2x)', 'e^x*(2x)'],
   ['sin^2(x)', 'sin(x)^2'],
@@ -136,7 +138,7 @@ it.each([
   ['det([[2,1],[1,3', 'det([[2,1],[1,3]])'],
 ])('reads %j as its clean form %s', expectSameReading);
 
-it.each(['x+y=3, -x+y=1', 'x+y=3; -x+y=1', 'x+y=3\r\n-x+y=1'])('reads %j as a system', (input) => {
+it.each(['x+y=3, -x+y=1', 'x+y=3; -x+y=1', 'x+y=3\r\n-x+y=1', 'x+y=3\r-x+y=1'])('reads %j as a system', (input) => {
   expectSameReading(input, '[x+y=3,-x+y=1]');
 });
 

@@ -1,12 +1,15 @@
 /** Splits a run of letters into the longest known names, then single letters: `xsinx` is `x`, `sin`, `x`. */
 import { isNameIn, TRIGONOMETRY_FUNCTIONS } from '@/engine/builtins/functions';
 
+import { SUPERSCRIPT_START } from './normalize-characters';
 import { matchAt, type Scanner } from './scanner';
 import { createToken, type Token } from './tokens';
 import { findName, LETTER_PATTERN, MAX_NAME_LENGTH, type NameContent } from './vocabulary';
 
 const LETTER = new RegExp(LETTER_PATTERN, 'y');
 const SUBSCRIPT = /_?\d+|_[A-Za-z][A-Za-z\d]*/y;
+/** The digits of `n2^n` and `x3^(2x)` are a base and not a subscript. */
+const LETTER_BEFORE_POWER = new RegExp(`([a-z])\\d+[\\^${SUPERSCRIPT_START}](?:-?|[({][-+\\d]*)\\1(?![\\d_])`, 'y');
 const ARGUMENT_START = /\s*[([{|]|\s+[\w.√π]/y;
 
 /** With the trigonometric functions, these are written directly before their argument, as in `lnx`. */
@@ -44,7 +47,8 @@ export function splitWord(scanner: Scanner, word: string): Token[] | null {
   while (matchAt(LETTER, word, offset)) {
     const { content, length } = findLongestName(scanner, word, offset);
     const isFunctionName = content.type === 'function' && length > 1;
-    const subscript = isFunctionName ? '' : (matchAt(SUBSCRIPT, word, offset + length)?.[0] ?? '');
+    const startsPower = matchAt(LETTER_BEFORE_POWER, scanner.text, scanner.index + offset) !== null;
+    const subscript = isFunctionName || startsPower ? '' : (matchAt(SUBSCRIPT, word, offset + length)?.[0] ?? '');
     if (subscript === '') {
       tokens.push(createToken(content, scanner.index + offset, length));
     } else {

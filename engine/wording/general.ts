@@ -2,6 +2,7 @@ import type { MessageTable, RuleTable } from './types';
 
 export const GENERAL_RULES = {
   simplify: { title: 'Simplify' },
+  useDefinition: { title: 'Use the definition of {names}' },
   workOutPart: { title: 'Work out this part first' },
   substituteParts: { title: 'Put the parts back' },
   substituteValue: { title: 'Substitute {substitution}' },

@@ -2,6 +2,7 @@
 import { MAX_INPUT_LENGTH } from '@/engine/builtins/limits';
 
 import { parseInput } from '../parse';
+import { findClosingIndex } from '../scanner';
 import type { DefinitionSignature } from '../types';
 import { convertForeignCalls } from './calls';
 import { convertLatex } from './latex';
@@ -9,7 +10,8 @@ import { applyRules, type RewriteRule, splitOutsideBrackets } from './rewrite';
 
 const PUNCTUATION_RULES: readonly RewriteRule[] = [
   [/[$€£¥₹]/g, ''],
-  [/^\s*=|\s*=?\s*\?\s*$|\.(?<=[a-z)}²³]\.)\s*$/g, ''],
+  [/^["“`](.*)["”`]$/, '$1'],
+  [/^=|(?:= *)?\?$|\.(?<=[a-z)}²³]\.)$/g, ''],
   [/[_'’](?<=(?<![\w.])[\d_'’]*\d.)(?=\d{3}(?!\d))/g, ''],
   [/\s(?<=\.\d{3}(?:\s\d{3})*\s)(?=\d{1,3}(?![\d./]))/g, ''],
   [/;(?<=^[^,]*\([^,[]*;)(?=[^,]*\)[^,]*$)/g, ','],
@@ -82,6 +84,20 @@ function convertMatrix(source: string, content: string): string {
   return rows.length === 1 ? `[${rows[0]}]` : `[[${rows.join('],[')}]]`;
 }
 
+/** Converts numbers copied from a spreadsheet: a row or a column to a list, and a range to a matrix. */
+function convertCells(text: string): string {
+  const rows = text.split(/\r?\n/).map((row) => row.split('\t'));
+  const cells = rows.flat();
+  if (cells.length < 2 || !cells.every((cell) => /^-?[\d.]+(e[+-]?\d+)?%?$/i.test(cell))) return text;
+  return rows.length === 1 || rows.length === cells.length ? `[${cells.join()}]` : `[[${rows.join('],[')}]]`;
+}
+
+function removeOuterBrackets(text: string): string {
+  return text.startsWith('(') && findClosingIndex(text, 0) === text.length - 1 && !text.includes(',')
+    ? text.slice(1, -1)
+    : text;
+}
+
 function collapseSpaces(text: string): string {
   return text
     .replace(/ +/g, ' ')
@@ -92,7 +108,7 @@ function collapseSpaces(text: string): string {
 /** Returns `text` in Surd's input language, or null when the rules change nothing or leave it incomplete or as invalid. */
 export function translateInput(text: string, definitions: readonly DefinitionSignature[] = []): string | null {
   if (text.length > MAX_INPUT_LENGTH) return null;
-  const plainText = applyRules(convertLatex(text), PUNCTUATION_RULES);
+  const plainText = applyRules(convertLatex(convertCells(text.trim())).trim(), PUNCTUATION_RULES);
   const definedNames = definitions.map(({ name }) => name);
   const symbolicText = collapseSpaces(applyRules(convertForeignCalls(plainText, definedNames), SYMBOL_RULES));
   const translation = collapseSpaces(
@@ -104,7 +120,7 @@ export function translateInput(text: string, definitions: readonly DefinitionSig
   // An unknown LaTeX command would be read as a set difference.
   if (translation === collapseSpaces(text) || /\\[a-z]{2}/i.test(translation)) return null;
   const { error } = parseInput(translation, { definitions });
-  if (error === null) return translation;
+  if (error === null) return removeOuterBrackets(translation);
   return error.category === 'syntax' && error.message !== parseInput(text, { definitions }).error?.message
     ? translation
     : null;
