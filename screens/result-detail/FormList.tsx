@@ -8,6 +8,7 @@ import { MathView } from '@/components/MathView';
 import { Panel } from '@/components/Panel';
 import { useTheme, useThemedStyles } from '@/components/theme/use-theme';
 import { useCopyText } from '@/components/use-copy-text';
+import { useIncrementalItems } from '@/components/use-incremental-items';
 import type { Theme } from '@/constants/theme';
 
 import type { LabelledForm } from './result-forms';
@@ -21,7 +22,7 @@ export function FormList({ forms }: { forms: LabelledForm[] }) {
   const copyText = useCopyText();
   return (
     <Panel>
-      {forms.map((form, index) => (
+      {useIncrementalItems(forms).map((form, index) => (
         <Fragment key={form.label}>
           {index > 0 && <Divider />}
           <View style={styles.row}>

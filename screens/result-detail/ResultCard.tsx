@@ -4,6 +4,7 @@ import { AppText } from '@/components/AppText';
 import { DisplayCard } from '@/components/DisplayCard';
 import { MathView } from '@/components/MathView';
 import { useTheme, useThemedStyles } from '@/components/theme/use-theme';
+import { useIncrementalItems } from '@/components/use-incremental-items';
 import type { Theme } from '@/constants/theme';
 import type { EvalResult } from '@/engine/protocol';
 import { formatInputLatex } from '@/engine/syntax/input-latex';
@@ -25,11 +26,12 @@ interface ResultCardProps {
 export function ResultCard({ calculation: { input, definitions, angleMode }, output }: ResultCardProps) {
   const { color } = useTheme();
   const styles = useThemedStyles(buildStyles);
+  const inputLine = useIncrementalItems([{ latex: formatInputLatex(input, definitions) }]).at(0);
   return (
     <DisplayCard style={styles.card}>
       <View style={styles.inputRow}>
         <MathView
-          latex={formatInputLatex(input, definitions)}
+          latex={inputLine?.latex ?? ''}
           accessibilityLabel={`Input: ${formatSpeech(input, definitions)}`}
           size={MATH_SIZE.input}
           minSize={MATH_SIZE.minimumInput}
