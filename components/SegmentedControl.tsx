@@ -28,7 +28,7 @@ export function SegmentedControl<Value extends string>({
       textColor={isOnDisplay ? 'displaySecondary' : 'foregroundSecondary'}
       selectedTextColor={isOnDisplay ? 'onDisplayPrimary' : 'onSolid'}
       style={styles.row}
-      optionStyle={[styles.option, isNarrow && styles.narrowOption]}
+      optionStyle={[styles.option, isNarrow && variant !== 'inline' && styles.narrowOption]}
       indicatorStyle={styles.indicator}
       background={<View style={styles.track} />}
     />

@@ -15,7 +15,7 @@ import { MatrixGrid } from './MatrixGrid';
 import { getSummaryLabel, type LabelledForm } from './result-forms';
 import { UsedDefinitions } from './UsedDefinitions';
 
-const MATH_SIZE = { input: 19, minimumInput: 16, result: 28, minimumResult: 20 };
+const MATH_SIZE = { input: 19, minimumInput: 16, result: 28, minimumResult: 20, minimumApproximation: 16 };
 
 interface ResultCardProps {
   calculation: Calculation;
@@ -74,7 +74,7 @@ function LeadingForm({ result, form }: { result: EvalResult; form: LabelledForm 
       latex={form.latex}
       accessibilityLabel={form.speech}
       size={MATH_SIZE.result}
-      minSize={MATH_SIZE.minimumResult}
+      minSize={result.exact === '' ? MATH_SIZE.minimumApproximation : MATH_SIZE.minimumResult}
       color={color.displayPrimary}
       overflow="wrap"
       style={styles.result}

@@ -10,6 +10,7 @@ import { MathView } from '@/components/MathView';
 import { useTheme, useThemedStyles } from '@/components/theme/use-theme';
 import { useCopyText } from '@/components/use-copy-text';
 import { useIncrementalItems } from '@/components/use-incremental-items';
+import { useWindowClass } from '@/components/use-window-class';
 import type { Theme } from '@/constants/theme';
 import type { EvalResult, SolutionDetail } from '@/engine/protocol';
 import { formatDecimalLatex, formatDecimalText, groupLatexDigits, type Notation } from '@/lib/notation';
@@ -64,32 +65,32 @@ function SolutionRow({ text, detail, solutionNumber, decimalSign }: SolutionRowP
   const { color } = useTheme();
   const styles = useThemedStyles(buildStyles);
   const notation = useSettingsStore((state) => state.settings.notation);
+  const { isNarrow } = useWindowClass();
   const copyText = useCopyText();
   const { variableLatex, latex, isApproximate, domain } = detail;
   const nameLatex = variableLatex === null ? String(solutionNumber) : `{${variableLatex}}_{${solutionNumber}}`;
   const caption = formatCaption(detail, notation, decimalSign);
+  const badge = domain !== null && <Badge label={DOMAIN_LABELS[domain]} />;
 
   return (
     <View style={styles.row}>
       <IconTile icon={<MathIcon latex={nameLatex} />} />
       <View style={styles.content}>
-        <View style={styles.valueLine}>
-          <MathView
-            latex={isApproximate ? formatDecimalLatex(latex, notation) : groupLatexDigits(latex)}
-            accessibilityLabel={`Solution ${solutionNumber}: ${describeValues([text])}`}
-            {...MATH_SIZE}
-            color={color.foregroundPrimary}
-            overflow="wrap"
-            style={styles.value}
-          />
-          {domain !== null && <Badge label={DOMAIN_LABELS[domain]} />}
-        </View>
+        <MathView
+          latex={isApproximate ? formatDecimalLatex(latex, notation) : groupLatexDigits(latex)}
+          accessibilityLabel={`Solution ${solutionNumber}: ${describeValues([text])}`}
+          {...MATH_SIZE}
+          color={color.foregroundPrimary}
+          overflow="wrap"
+        />
         {caption !== '' && (
           <AppText variant="bodySmall" color="foregroundTertiary">
             {caption}
           </AppText>
         )}
+        {isNarrow && badge}
       </View>
+      {!isNarrow && badge}
       <IconButton
         variant="plain"
         icon="copy-outline"
@@ -110,8 +111,12 @@ function buildStyles({ spacing }: Theme) {
       paddingRight: spacing.tiny,
       paddingVertical: spacing.small,
     },
-    content: { flex: 1, gap: spacing.tiny, marginLeft: spacing.medium },
-    valueLine: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.small },
-    value: { flexGrow: 1, minWidth: '55%', justifyContent: 'center' },
+    content: {
+      flex: 1,
+      alignItems: 'flex-start',
+      gap: spacing.tiny,
+      marginLeft: spacing.medium,
+      marginRight: spacing.small,
+    },
   });
 }
