@@ -39,6 +39,11 @@ it('shows invalid LaTeX as its source', () => {
   expect(typesetLatex('x^').layers).toEqual(typesetLatex(String.raw`\text{x}\unicode{94}`).layers);
 });
 
+it('shows dots for LaTeX that overflows the call stack', () => {
+  const latex = `${'{'.repeat(5000)}x${'}'.repeat(5000)}`;
+  expect(typesetLatex(latex).layers).toEqual(typesetLatex(String.raw`\cdots`).layers);
+});
+
 describe('line breaking', () => {
   it.each([
     { name: 'a polynomial', latex: POLYNOMIAL },

@@ -12,7 +12,7 @@ const LONG_NUMBER_PATTERN = /(?:\d(?:\\,)?){16,}/g;
 /** In least-recently-used order. */
 const cache = new Map<string, TypesetMath>();
 
-/** Typesets `latex` synchronously. Invalid LaTeX is shown as its source text. */
+/** Typesets `latex` synchronously. Invalid LaTeX is shown as its source text, and too deeply nested LaTeX as dots. */
 export function typesetLatex(latex: string, options: TypesetOptions = {}): TypesetMath {
   const key = `${options.bold ?? false} ${options.maxWidthEm} ${latex}`;
   const math = cache.get(key) ?? flattenSvg(convertWithOptions(latex, options));
@@ -30,6 +30,8 @@ function convertWithOptions(latex: string, { bold, maxWidthEm }: TypesetOptions)
   try {
     return convertLatexToSvg(bold ? `\\boldsymbol{${source}}` : source, maxWidthEm);
   } catch (error) {
+    // MathJax recurses through array callbacks, which in Hermes use the thread's native stack of about 1 MB.
+    if (error instanceof RangeError) return convertLatexToSvg('\\cdots');
     if (!(error instanceof SyntaxError)) throw error;
     return convertLatexToSvg(formatLatexText(latex), maxWidthEm);
   }
