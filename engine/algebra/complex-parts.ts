@@ -67,7 +67,7 @@ export function readPolarForm(value: Expression): PolarForm | null {
   return null;
 }
 
-/** The form a+bi of a function repeats its non-real `operand`, so without a limit nested calls would grow exponentially. */
+/** The form a+bi of a function repeats its non-real `operand`, so nested calls would grow exponentially. */
 export function isTooLongToSplit(operand: Expression): boolean {
   return countNodes(operand) > MAX_OPERAND_NODE_COUNT && containsConstant(operand, 'i');
 }

@@ -24,7 +24,10 @@ export function findPerfectPower(value: Fraction): RationalPower {
   return { base, exponent };
 }
 
-/** Reads a positive product of rationals and their radicals as one power, such as `2*sqrt(2)` as 2^(3/2), or returns null. */
+/**
+ * Reads a positive product of rationals and their radicals as one power, such as `2*sqrt(2)` as 2^(3/2), or returns
+ * null.
+ */
 export function readAsPerfectPower(value: Expression): RationalPower | null {
   let rootIndex = ONE.value;
   for (const { base, exponent } of getFactors(value).map(splitPower)) {

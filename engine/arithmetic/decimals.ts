@@ -53,7 +53,9 @@ function getOperationRule(node: Expression): RuleId | null {
   }
 }
 
-/** Explains an operation that has a decimal operand: in decimals when all its numbers are, and otherwise in fractions. */
+/**
+ * Explains an operation that has a decimal operand: in decimals when all its numbers are, and otherwise in fractions.
+ */
 export function explainDecimalOperation({ node, value }: Operation): Rewrite[] {
   const ruleId = getOperationRule(node);
   const decimal = convertToDecimal(value);

@@ -79,7 +79,9 @@ function reduceModulo(node: Expression, modulus: bigint): bigint {
   }
 }
 
-/** Shows a power of integers modulo the positive `modulus` by repeated squaring. Has no steps for any other `dividend`. */
+/**
+ * Shows a power of integers modulo the positive `modulus` by repeated squaring. Has no steps for any other `dividend`.
+ */
 function listSquaringSteps(dividend: Expression, modulus: bigint): DerivationStep[] {
   if (dividend.kind !== 'power' || dividend.base.kind !== 'number') return [];
   const exponent = getInteger(dividend.exponent);

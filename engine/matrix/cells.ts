@@ -1,4 +1,4 @@
-/** Arithmetic on cells. Results are expanded and cancelled, so that they do not grow from one operation to the next. */
+/** Arithmetic on cells. Results are expanded and cancelled, so that they do not grow with each operation. */
 import { combineFractions } from '@/engine/algebra/fractions/single-fraction';
 import { expandExpression } from '@/engine/algebra/polynomial/expand';
 import { simplifyExpression } from '@/engine/algebra/simplify';
@@ -70,7 +70,9 @@ export function multiplyCells(left: Expression, right: Expression): Expression {
   return addProducts([left], [right]);
 }
 
-/** Makes the denominator rational where that keeps the reciprocal short, so that products with it need no cancelling. */
+/**
+ * Makes the denominator rational where that keeps the reciprocal short, so that products with it need no cancelling.
+ */
 export function invertCell(cell: Expression): Expression {
   const divisor = addExpressions(cell);
   const conjugate = divisor.kind === 'sum' && areInSmallNumberField([divisor]) ? findConjugate(divisor) : null;
@@ -78,7 +80,9 @@ export function invertCell(cell: Expression): Expression {
   return multiplyCells(conjugate, invertCell(multiplyCells(divisor, conjugate)));
 }
 
-/** Returns the raw product of `cells` for a step. A sum of one term keeps a negative first cell, even -1, in brackets. */
+/**
+ * Returns the raw product of `cells` for a step. A sum of one term keeps a negative first cell, even -1, in brackets.
+ */
 export function createCellProduct(...[firstCell, ...otherCells]: Vector): Expression {
   return createProduct(
     hasNegativeCoefficient(firstCell) ? { kind: 'sum', terms: [firstCell] } : firstCell,

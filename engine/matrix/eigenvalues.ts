@@ -53,7 +53,10 @@ export function createEigenvalueSymbol(matrix: Matrix): SymbolNode {
   return createSymbol(findUnusedName(createMatrixNode(matrix), ['λ', 'μ']));
 }
 
-/** Returns the ascending coefficients of `det(λI-A)` by the Faddeev-LeVerrier recurrence, which divides only by integers. */
+/**
+ * Returns the ascending coefficients of `det(λI-A)` by the Faddeev-LeVerrier recurrence, which divides only by
+ * integers.
+ */
 function computeCharacteristicCoefficients(matrix: Matrix): Expression[] {
   const coefficients: Expression[] = [ONE];
   let adjugateTerm = createIdentityMatrix(matrix.length);

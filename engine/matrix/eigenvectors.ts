@@ -89,9 +89,10 @@ function scaleNumerically(vector: Vector): Vector | null {
 }
 
 /**
- * Finds the eigenvector of a simple root λ of the factor `p`, where elimination would have to decide whether a numeric cell
- * is zero. With `q(x) = p(x)/(x-λ)` and `p(A)*w = 0`, the vector `q(A)*w` satisfies `(A-λI)*q(A)*w = 0`. The partial sums
- * of Horner's scheme for `p(A)` are the coefficients of `q(A)` as a polynomial in λ, so only the last step is numeric.
+ * Finds the eigenvector of a simple root λ of the factor `p`, where elimination would have to decide whether a numeric
+ * cell is zero. With `q(x) = p(x)/(x-λ)` and `p(A)*w = 0`, the vector `q(A)*w` satisfies `(A-λI)*q(A)*w = 0`. The
+ * partial sums of Horner's scheme for `p(A)` are the coefficients of `q(A)` as a polynomial in λ, so only the last step
+ * is numeric.
  */
 function findNumericEigenvector(matrix: Matrix, { value, factorCoefficients }: Eigenvalue): Vector | null {
   let hornerSum = mapCells(matrix, () => ZERO);

@@ -1,4 +1,6 @@
-/** Factors polynomials whose coefficients hold `i` or square roots, where the library factors only over the rationals. */
+/**
+ * Factors polynomials whose coefficients hold `i` or square roots, where the library factors only over the rationals.
+ */
 import { getPolynomialCoefficients, getPolynomialDegree } from '@/engine/algebra/polynomial/coefficients';
 import { dividePolynomials } from '@/engine/algebra/polynomial/divide';
 import { factorPolynomial } from '@/engine/algebra/polynomial/factor';

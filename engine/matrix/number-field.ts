@@ -17,8 +17,8 @@ function listGenerators(factor: Expression): bigint[] | null {
 }
 
 /**
- * True when `cells` are built from rationals, `i` and a few square roots of integers. Their quotients have the same short
- * form, so elimination suits them better than cofactor expansion.
+ * True when `cells` are built from rationals, `i` and a few square roots of integers. Their quotients have the same
+ * short form, so elimination suits them better than cofactor expansion.
  */
 export function areInSmallNumberField(cells: readonly Expression[]): boolean {
   const generators = new Set(cells.flatMap(getTerms).flatMap(getFactors).flatMap(listGenerators));

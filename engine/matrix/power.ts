@@ -15,7 +15,9 @@ import { listCellSteps, multiplyMatrices } from './product';
 const MAX_EXPONENT = 10n ** 30n;
 /** Powers with more digits than this, in all their cells together, have no steps. */
 const MAX_STEP_DIGIT_COUNT = 600;
-/** Squaring doubles the digits of cells that grow exponentially, and adds only a few to cells that grow polynomially. */
+/**
+ * Squaring doubles the digits of cells that grow exponentially, and adds only a few to cells that grow polynomially.
+ */
 const EXPONENTIAL_GROWTH_RATIO = 1.9;
 /** From this exponent on, the growth of the cells no longer depends on where the first zeros were. */
 const MIN_EXTRAPOLATED_EXPONENT = 64n;
@@ -26,7 +28,10 @@ function countDigits(node: Expression): number {
   return getChildren(node).reduce((digitCount, child) => digitCount + countDigits(child), 0);
 }
 
-/** Refuses as soon as the growth from `root` to its `square`, which is the power `exponent`, predicts an oversized result. */
+/**
+ * Refuses as soon as the growth from `root` to its `square`, which is the power `exponent`, predicts an oversized
+ * result.
+ */
 function assertResultFits(root: Matrix, square: Matrix, exponent: bigint, finalExponent: bigint): void {
   const [rootDigitCount, digitCount] = [root, square].map(createMatrixNode).map(countDigits);
   const isExponential = exponent >= MIN_EXTRAPOLATED_EXPONENT && digitCount > EXPONENTIAL_GROWTH_RATIO * rootDigitCount;

@@ -17,8 +17,8 @@ function createRankLine(rank: Expression): Expression {
 }
 
 /**
- * Proves that a square matrix is invertible by its determinant, where elimination would divide by long expressions. Returns
- * null for any other matrix.
+ * Proves that a square matrix is invertible by its determinant, where elimination would divide by long expressions.
+ * Returns null for any other matrix.
  */
 function proveFullRank(matrix: Matrix): Omit<Derivation, 'result'> | null {
   if (matrix.length !== matrix[0].length || areInSmallNumberField(matrix.flat())) return null;

@@ -112,8 +112,8 @@ export function deriveEchelonForm(matrix: Matrix): Derivation<EchelonForm> {
 }
 
 /**
- * Gauss-Jordan elimination, with pivots only in the first `coefficientColumnCount` columns. Cells are in normal form, but
- * not simplified or tested for zero outside those columns. Throws `UnsolvedError` when a pivot is undecided.
+ * Gauss-Jordan elimination, with pivots only in the first `coefficientColumnCount` columns. Cells are in normal form,
+ * but not simplified or tested for zero outside those columns. Throws `UnsolvedError` when a pivot is undecided.
  */
 export function deriveReducedEchelonForm(
   matrix: Matrix,

@@ -5,9 +5,9 @@ import { listPairs } from '@/engine/expression/arrays';
 import { createDifference, createEquation, ZERO } from '@/engine/expression/create';
 import { getInteger, isCallTo } from '@/engine/expression/inspect';
 import { normalizeExpression } from '@/engine/expression/normal-form';
-import { containsNode, listDistinct, listSubexpressions } from '@/engine/expression/traverse';
+import { listDistinct, listSubexpressions } from '@/engine/expression/traverse';
 import type { Expression } from '@/engine/expression/types';
-import { containsVariable, hasFreeVariables } from '@/engine/expression/variables';
+import { containsVariable } from '@/engine/expression/variables';
 import { compileRealFunction } from '@/engine/numeric/sample';
 import { collectDomainConditions } from '@/engine/verify/domain';
 
@@ -46,13 +46,9 @@ function requireAllValues(candidates: Candidates | null): Expression[] {
   return candidates.roots.map(({ value }) => value);
 }
 
-/** Lists the breakpoints that are not members of a periodic family. */
-export function findIsolatedBreakpoints(raw: Expression, context: SolveContext): Expression[] {
-  const values = solveBoundaryEquations(raw, context).flatMap(requireAllValues);
-  // Families are split by the periods of circular functions only, which leaves the breakpoints of `mod` unchecked.
-  if (values.some(hasFreeVariables) && containsNode(raw, (node) => isCallTo(node, 'mod')))
-    throw new UnsolvedError('solveUnsolved');
-  return values.filter((value) => !hasFreeVariables(value));
+/** Lists the breakpoints on the whole real line, as constants and as periodic families. */
+export function findAllBreakpoints(raw: Expression, context: SolveContext): Expression[] {
+  return solveBoundaryEquations(raw, context).flatMap(requireAllValues);
 }
 
 /** Lists the nearest indexes at which `familyValue` has a breakpoint of its own or equals one of `breakpoints`. */

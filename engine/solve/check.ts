@@ -51,7 +51,7 @@ export function isUndefinedValue(value: Expression): boolean {
 }
 
 /** Returns null when the constants of `assignment` are a solution. Throws `UnsolvedError` when that is undecided. */
-export function findRejection(original: OriginalProblem, assignment: Assignment): Rejection | null {
+function findRejection(original: OriginalProblem, assignment: Assignment): Rejection | null {
   const isExcluded = (value: Expression) =>
     isUndefinedValue(value) || (original.context.domain === 'real' && isRealValue(value) === false);
   if ([...assignment.values()].some(isExcluded)) return { reason: 'nonReal' };
@@ -101,7 +101,12 @@ function listSampleRejections(
     if (rejections.length === SAMPLE_COUNTS[context.domain]) break;
   }
   if (context.domain === 'complex') return rejections;
-  return [...rejections, ...listBreakpointSamples(substituted, fixedSamples[0], context).flatMap(checkSample)];
+  const varyParameters = (sample: Assignment) => listBreakpointSamples(substituted, sample, context);
+  const variedSamples = varyParameters(fixedSamples[0]);
+  rejections.push(...variedSamples.flatMap(checkSample));
+  // The candidate may need two parameters beyond their breakpoints at once.
+  if (!rejections.includes(null)) rejections.push(...variedSamples.flatMap(varyParameters).flatMap(checkSample));
+  return rejections;
 }
 
 function createRejectionStep(rejection: Rejection, assignment: Assignment): DerivationStep {

@@ -104,6 +104,7 @@ describe('literal equations', () => {
   it.each([
     ['solve(ln(x-1000)=ln(a-x),x)', ['a/2+500']],
     ['solve(|x-1000|+|x+1000|=a,x)', ['-a/2', 'a/2']],
+    ['solve((x-a)*sqrt(x-100)*sqrt(b-100)=0,x)', ['100', 'a']],
   ])('keeps the roots of %s, which need a large parameter', (input, expected) => {
     expect(evaluateInput(input).solutions).toEqual(expected);
   });
@@ -119,6 +120,7 @@ describe('notes', () => {
     ['solve(sqrt(x)=a,x)', 'a ≥ 0'],
     ['solve((x-a)/(x-b)=0,x)', 'a ≠ b'],
     ['solve(sqrt(x^2+a)=x+1000,x)', 'only for some values'],
+    ['solve(cot(x)=a,x)', 'a ≠ 0'],
     ['x^1000=1', 'Only the real solutions'],
   ])('%s says "%s"', (input, expected) => {
     expect(

@@ -27,7 +27,9 @@ function reduceValue(value: Expression): Expression {
   return evaluateKnownValues(writeAsSingleFraction(evaluateKnownValues(value)));
 }
 
-/** At the zero of one linear factor, every other term vanishes. Returns null unless all factors are linear and simple. */
+/**
+ * At the zero of one linear factor, every other term vanishes. Returns null unless all factors are linear and simple.
+ */
 function substituteZeros({
   numerator,
   denominator,

@@ -98,8 +98,8 @@ export function deriveDecomposition(expression: Expression, variable: string): D
 }
 
 /**
- * Returns the polynomial part plus the partial fractions, whose denominators are irreducible over the rationals. Returns
- * null when `expression` is not a rational function of `variable`.
+ * Returns the polynomial part plus the partial fractions, whose denominators are irreducible over the rationals.
+ * Returns null when `expression` is not a rational function of `variable`.
  */
 export function decomposePartialFractions(expression: Expression, variable: string): Expression | null {
   return deriveDecomposition(expression, variable)?.result ?? null;

@@ -28,7 +28,9 @@ const PATTERN_RULES: readonly { ruleId: RuleId; isPattern: (node: Expression) =>
   { ruleId: 'cancelSharedFactors', isPattern: hasCancellingFactors },
 ];
 
-/** Names each `simplify` step after the pattern that it removes from the line before it. The first line follows `start`. */
+/**
+ * Names each `simplify` step after the pattern that it removes from the line before it. The first line follows `start`.
+ */
 export function nameSimplifySteps(start: Expression, steps: readonly DerivationStep[]): DerivationStep[] {
   const lines = [start, ...steps.map(getLineExpression)];
   return steps.map((step, index) => {

@@ -66,7 +66,9 @@ export function createPiMultiple(coefficient: Fraction): Expression {
   return multiplyExpressions(createNumber(coefficient), PI);
 }
 
-/** Returns the raw value of the circular function `name` at `piCoefficient*pi` in [0, π/2], or null if none is listed. */
+/**
+ * Returns the raw value of the circular function `name` at `piCoefficient*pi` in [0, π/2], or null if none is listed.
+ */
 export function findSpecialValue(name: RatioName, piCoefficient: Fraction): Expression | null {
   const halfDegrees = piCoefficient.mul(360);
   if (halfDegrees.d !== 1n) return null;

@@ -14,7 +14,7 @@ import type { CircularTerm } from './circular-terms';
 import { createSinusoid } from './polynomials';
 import { COFUNCTIONS, isCircularCall } from './ratios';
 
-/** Returns `first + second` as a product, or null unless they are sines or cosines with equal or opposite coefficients. */
+/** Writes the sum of two sines or two cosines with equal or opposite coefficients as a product, or returns null. */
 export function convertPairToProduct(first: CircularTerm, second: CircularTerm): Expression | null {
   if (first.name !== second.name || (first.name !== 'sin' && first.name !== 'cos')) return null;
   const ratio = divideExpressions(second.coefficient, first.coefficient);

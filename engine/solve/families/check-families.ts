@@ -1,18 +1,20 @@
 import { findCommonUnit } from '@/engine/algebra/common-factor';
 import { evaluateExact } from '@/engine/algebra/exact-value';
+import { readLinear } from '@/engine/algebra/polynomial/coefficients';
 import { expandExpression } from '@/engine/algebra/polynomial/expand';
 import { createStep } from '@/engine/derivation/create';
 import { UnsolvedError } from '@/engine/derivation/errors';
 import type { Derivation, DerivationStep, Note } from '@/engine/derivation/types';
 import { joinWithCommas } from '@/engine/derivation/worked-line';
 import { createLogic, createNumber, createRelation, createSymbol, ONE } from '@/engine/expression/create';
+import { isCallTo } from '@/engine/expression/inspect';
 import { addExpressions, multiplyExpressions, subtractExpressions } from '@/engine/expression/normal-form';
 import { splitConstantTerm } from '@/engine/expression/split';
-import { containsNode } from '@/engine/expression/traverse';
+import { containsNode, listDistinct } from '@/engine/expression/traverse';
 import type { Expression, RelationNode } from '@/engine/expression/types';
-import { containsVariable } from '@/engine/expression/variables';
+import { containsVariable, hasFreeVariables } from '@/engine/expression/variables';
 
-import { findIsolatedBreakpoints } from '../breakpoints';
+import { findAllBreakpoints } from '../breakpoints';
 import { createOriginalProblem, isSolutionOf } from '../check';
 import { isMeromorphic } from '../context';
 import { arrangeSolutionValue } from '../display';
@@ -47,15 +49,23 @@ function splitFamily({ offset, period }: Family, periods: readonly Expression[])
   }));
 }
 
-/** True when `equation` may leave its domain or change its formula with a period that its solutions do not share. */
-function hasIncommensurableBranches(equation: RelationNode, variable: string): boolean {
-  const hasOscillatingBranch = containsNode(
-    equation,
-    (node) => !isMeromorphic(node) && listCircularCalls(node, variable).length > 0,
-  );
-  if (!hasOscillatingBranch) return false;
-  const angles = listCircularCalls(equation, variable).map(({ args }) => expandExpression(evaluateExact(args[0])));
-  return findCommonUnit(angles.map((angle) => splitConstantTerm(angle, variable).dependent)) === null;
+/** True when periodic breakpoints may exclude members in a pattern that `splitFamily` does not separate. */
+function hasUnseparatedPeriods(equation: RelationNode, variable: string): boolean {
+  if (containsNode(equation, (node) => isCallTo(node, 'mod'))) return true;
+  const angles = listCircularCalls(equation, variable)
+    .map(({ args }) => expandExpression(evaluateExact(args[0])))
+    .map((angle) => splitConstantTerm(angle, variable).dependent);
+  const commonAngle = findCommonUnit(angles);
+  if (commonAngle !== null) return listDistinct(angles).length > 1 && readLinear(commonAngle, variable) === null;
+  // With incommensurable periods, only a root, a logarithm or a piecewise function excludes whole ranges of members.
+  return containsNode(equation, (node) => !isMeromorphic(node) && listCircularCalls(node, variable).length > 0);
+}
+
+function findIsolatedBreakpoints(equation: RelationNode, context: SolveContext): Expression[] {
+  const breakpoints = findAllBreakpoints(equation, context);
+  if (breakpoints.some(hasFreeVariables) && hasUnseparatedPeriods(equation, context.variable))
+    throw new UnsolvedError('solveUnsolved');
+  return breakpoints.filter((point) => !hasFreeVariables(point));
 }
 
 /** Applies `transform` to the linear families among `values`, and keeps the others. */
@@ -94,7 +104,6 @@ export function checkFamilies(
 ): Derivation<CheckedFamily[]> {
   if (values.length === 0) return { result: [], steps: [] };
   const { variable, integerName } = context;
-  if (hasIncommensurableBranches(equation, variable)) throw new UnsolvedError('solveUnsolved');
   const original = createOriginalProblem([equation], context);
   const isPeriodic = findPeriod(equation, variable) !== null;
   const breakpoints = isPeriodic ? [] : findIsolatedBreakpoints(equation, context);

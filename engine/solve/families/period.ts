@@ -21,7 +21,7 @@ export function listCallPeriods(expression: Expression, variable: string): Expre
   });
 }
 
-/** Returns a period of `expression` in `variable`, not always the smallest, or null when it has none that is evident. */
+/** Returns a period of `expression` in `variable`, not always the smallest, or null when none is evident. */
 export function findPeriod(expression: Expression, variable: string): Expression | null {
   const periods = listCallPeriods(expression, variable);
   const remainder = replaceOutermost(expression, (node) =>

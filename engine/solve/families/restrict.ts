@@ -50,7 +50,7 @@ function listRunIndexes(runs: readonly Run[], isValid: boolean): number[] {
   return selectedRuns.flatMap(({ first, last }) => listIntegers(first, last));
 }
 
-/** The validity of the members of `value` can change only at its own breakpoints and at the equation's `breakpoints`. */
+/** The validity of the members of `value` can change only at its own breakpoints and at `breakpoints`. */
 export function restrictFamily(
   value: Expression,
   original: OriginalProblem,

@@ -80,7 +80,10 @@ function approximateBound(bound: Expression, direction: -1 | 1): Fraction | null
   return midpoint.add(radius.mul(direction));
 }
 
-/** Returns the single point, or else the decimal inside the open interval that has the fewest digits and is nearest to 0. */
+/**
+ * Returns the single point, or else the decimal inside the open interval that has the fewest digits and is nearest to
+ * 0.
+ */
 export function chooseTestPoint(bounds: Bounds): Expression {
   if (isSinglePoint(bounds)) return bounds.lowerBound;
   const [lower, upper] = [approximateBound(bounds.lowerBound, 1), approximateBound(bounds.upperBound, -1)];

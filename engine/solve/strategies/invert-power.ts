@@ -79,7 +79,9 @@ function invertRationalPower(power: PowerNode, exponent: Fraction, value: Expres
   };
 }
 
-/** Solves `base^exponent = value` for a base that an irrational or unknown exponent restricts to non-negative values. */
+/**
+ * Solves `base^exponent = value` for a base that an irrational or unknown exponent restricts to non-negative values.
+ */
 function invertRealPower(power: PowerNode, value: Expression): Reduction {
   if (decideSign(value) === -1) return reduceToContradiction('solveExponentialPositive', createEquation(power, value));
   const exponent = invertExpression(power.exponent);

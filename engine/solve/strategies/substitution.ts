@@ -53,7 +53,9 @@ function listTargets(expression: Expression, variable: string): Expression[] {
   );
 }
 
-/** Substitutes a new unknown for a part that holds every occurrence of the variable, such as `x^2`, `e^x` or `sin(x)`. */
+/**
+ * Substitutes a new unknown for a part that holds every occurrence of the variable, such as `x^2`, `e^x` or `sin(x)`.
+ */
 export function substituteRepeatedPart(problem: EquationProblem): Reduction | null {
   const { variable, difference } = problem;
   if (countOccurrences(difference, variable) < 2) return null;

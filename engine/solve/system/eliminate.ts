@@ -19,7 +19,9 @@ import { readAugmentedRow } from './linear-system';
 import { listContainedUnknowns } from './system-steps';
 import type { SystemProblem, SystemReduction } from './types';
 
-/** Lists the pairs of smallest integers by which two sums are multiplied to give one of their terms equal coefficients. */
+/**
+ * Lists the pairs of smallest integers by which two sums are multiplied to give one of their terms equal coefficients.
+ */
 function listMultipliers(first: Expression, second: Expression, unknowns: readonly string[]): [Fraction, Fraction][] {
   const multipliers = getTerms(first)
     .filter((term) => listContainedUnknowns(term, unknowns).length > 0)

@@ -17,7 +17,9 @@ import { reduceToEquation } from '../reductions';
 import { simplifyValue } from '../simplify-value';
 import type { EquationProblem, Reduction } from '../types';
 
-/** Applies `a*sin(x)+b*cos(x) = R*sin(x+atan(b/a))`, where `R` has the magnitude `sqrt(a^2+b^2)` and the sign of `a`. */
+/**
+ * Applies `a*sin(x)+b*cos(x) = R*sin(x+atan(b/a))`, where `R` has the magnitude `sqrt(a^2+b^2)` and the sign of `a`.
+ */
 export function applyAuxiliaryAngle(problem: EquationProblem): Reduction | null {
   const { constant, dependent } = splitConstantTerm(problem.difference, problem.variable);
   const terms = readCircularTerms(dependent, problem.variable) ?? [];

@@ -57,9 +57,11 @@ it('keeps the isolated members that lie outside the range of a family', () => {
   expect(evaluateInput('sin(pi*x)*sqrt((x-3)(x+1)(x+3))=0').solutions).toEqual(['-3', '-2', '-1', 'n']);
 });
 
-it.each(['sin(x^2)*sqrt(100-x)=0', 'sin(x)*sqrt(cos(pi*x/1000))=0', 'mod(x,2)*sqrt(500-mod(x,1000))=0'])(
-  'reports %s as unsolved, because distant members leave the domain',
-  (input) => {
-    expect(evaluateInput(input).errorCategory).toBe('unsolved');
-  },
-);
+it.each([
+  'sin(x^2)*sqrt(100-x)=0',
+  'sin(x)*sqrt(cos(pi*x/1000))=0',
+  'sin(x^2)/cos(x^2/20)=0',
+  'mod(x,2)*sqrt(500-mod(x,1000))=0',
+])('reports %s as unsolved, because distant members leave the domain', (input) => {
+  expect(evaluateInput(input).errorCategory).toBe('unsolved');
+});

@@ -41,11 +41,13 @@ export function invertCircularFunction(call: CircularCall, value: Expression, co
   } = call;
   const contradiction = reduceToContradiction('solveOutsideRange', createEquation(call, value), { name });
   if (!isNameIn(PRIMARY_FUNCTIONS, name)) {
-    if (!equalsNumber(value, 0))
-      return reduceToValues('solveTakeReciprocals', createCall(RECIPROCAL_FUNCTIONS[name], angle), [
-        simplifyValue(invertExpression(value)),
-      ]);
-    return name === 'cot' ? reduceToValues('solveZeroCotangent', createCall('cos', angle), [ZERO]) : contradiction;
+    if (equalsNumber(value, 0))
+      return name === 'cot' ? reduceToValues('solveZeroCotangent', createCall('cos', angle), [ZERO]) : contradiction;
+    const reciprocal = simplifyValue(invertExpression(value));
+    return {
+      ...reduceToValues('solveTakeReciprocals', createCall(RECIPROCAL_FUNCTIONS[name], angle), [reciprocal]),
+      assumptions: name === 'cot' ? listAssumptions(value, '≠') : [],
+    };
   }
   const magnitude = createCall('abs', value);
   if (name !== 'tan' && decideSign(subtractExpressions(magnitude, ONE)) === 1) return contradiction;
