@@ -106,7 +106,11 @@ function reduceOperand(operand: Expression, sheet: Worksheet): Expression {
   if (outcome.steps.length > 0 && !sheet.shownParts.some((part) => areIdentical(part, operand))) {
     sheet.shownParts.push(operand);
     sheet.steps.push(
-      createStep('workOutPart', createEquation(operand, markChanged(value)), { substeps: outcome.steps }),
+      createStep(
+        isCallTo(operand, 'diff') ? 'findDerivativeFirst' : 'workOutPart',
+        createEquation(operand, markChanged(value)),
+        { substeps: outcome.steps },
+      ),
     );
   }
   return value;

@@ -2,10 +2,18 @@
 import { BUILTIN_FUNCTIONS } from '@/engine/builtins/functions';
 import { DEGREES_PER_RADIAN, RADIANS_PER_DEGREE } from '@/engine/expression/angle-units';
 import { createProduct, markChanged, ONE } from '@/engine/expression/create';
-import { containsConstant, equalsNumber, getFactors, isConstantNamed, splitPower } from '@/engine/expression/inspect';
+import {
+  containsConstant,
+  equalsNumber,
+  getFactors,
+  isCallTo,
+  isConstantNamed,
+  splitPower,
+} from '@/engine/expression/inspect';
 import { multiplyExpressions, normalizeExpression, raiseToPower } from '@/engine/expression/normal-form';
-import { areIdentical, containsNode, mapChildren } from '@/engine/expression/traverse';
+import { areIdentical, containsNode, getChildren, mapChildren } from '@/engine/expression/traverse';
 import type { Expression } from '@/engine/expression/types';
+import { containsVariable } from '@/engine/expression/variables';
 
 export function getAngleConversion(expression: Expression): 'argument' | 'result' | undefined {
   return expression.kind === 'call' ? BUILTIN_FUNCTIONS[expression.name].angleConversion : undefined;
@@ -13,6 +21,20 @@ export function getAngleConversion(expression: Expression): 'argument' | 'result
 
 export function dependsOnAngleMode(expression: Expression): boolean {
   return containsNode(expression, (node) => getAngleConversion(node) !== undefined);
+}
+
+/** True when, apart from its bounds, `variable` occurs only linearly in trigonometric arguments. */
+export function isAngleVariable(expression: Expression, variable: string): boolean {
+  const isBound = expression.kind === 'relation' && expression.operator !== '=';
+  if (isBound || !containsVariable(expression, variable)) return true;
+  if (isCallTo(expression, 'solve')) return isAngleVariable(expression.args[0], variable);
+  const children = getChildren(expression);
+  if (getAngleConversion(expression) !== 'argument')
+    return expression.kind !== 'symbol' && children.every((child) => isAngleVariable(child, variable));
+  return !containsNode(
+    children[0],
+    (node) => (node.kind === 'power' || node.kind === 'call') && containsVariable(node, variable),
+  );
 }
 
 /** True for a rational multiple of an integer power of π. */

@@ -118,3 +118,13 @@ describe('details', () => {
 it('does not merge a difference and a product into one ± root', () => {
   expect(evaluateInput('(x-2+sqrt(3))(x-2sqrt(3))=0').exactLatex).not.toContain('\\pm');
 });
+
+it.each([
+  ['2sin(x)=1', true],
+  ['solve(cos(θ+10)=1,θ)', true],
+  ['cos(x)=1/2, -90<x<90', true],
+  ['x*sin(30)=1', false],
+  ['asin(x)=90', false],
+])('typesets the roots of %s in DEG with degree signs: %s', (input, expected) => {
+  expect(evaluateInput(input, { angleMode: 'DEG' }).exactLatex.includes('\\circ')).toBe(expected);
+});

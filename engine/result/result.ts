@@ -27,7 +27,7 @@ import { MESSAGES } from '@/engine/wording';
 import { formatAnswer } from './answer';
 import { listNameCorrections } from './corrections';
 import { hasExactDecimal } from './decimals';
-import { convertToDegreeMode, getAngleConversion } from './degrees';
+import { convertToDegreeMode, dependsOnAngleMode, getAngleConversion, isAngleVariable } from './degrees';
 import { formatDetails } from './details';
 import { classifyInput } from './kind';
 import {
@@ -115,7 +115,13 @@ export function formatResult(
   { angleMode, precision, includeDetails }: EvaluateOptions,
 ): EvalResult {
   const answer = derivation.result;
-  const options = { angleMode, precision, convertAngles: selectAngleConverter(angleMode) };
+  // In sin(120t)=1, t is a time and not an angle.
+  const areRootsInDegrees =
+    angleMode === 'DEG' &&
+    answer.kind === 'solutions' &&
+    dependsOnAngleMode(input.expression) &&
+    answer.variables.every((variable) => variable !== 't' && isAngleVariable(input.expression, variable));
+  const options = { angleMode, precision, convertAngles: selectAngleConverter(angleMode), areRootsInDegrees };
   const fields: EvalResult = { ...IDLE_RESULT, ...formatAnswer(answer, options) };
   const usesConstantValues = fields.approx !== null || fields.isVerbal;
   const notes = [

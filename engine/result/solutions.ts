@@ -7,7 +7,7 @@ import { isRealValue } from '@/engine/numeric/sign';
 import type { EvalResult, MathText, SolutionDetail } from '@/engine/protocol';
 
 import { hasExactDecimal } from './decimals';
-import { createStoredValue, type DisplayOptions, formatValue, listResultLines } from './values';
+import { createStoredValue, type DisplayOptions, type FormattedValue, formatValue, listResultLines } from './values';
 
 const SOLUTION_SEPARATOR = ',\\ \\ \\allowbreak ';
 const SYSTEM_SEPARATOR = '\\;\\text{ or }\\;\\allowbreak ';
@@ -25,13 +25,26 @@ function classifyDomain(values: readonly Expression[]): SolutionDetail['domain']
   return areReal.includes(null) ? null : 'real';
 }
 
+/** Typesets `30+360*n` as 30°+360°n. Any other shape of root has no single place for the sign. */
+function addDegreeSigns({ text, latex }: MathText): MathText {
+  const isPlainAngle = /^(-?[\d.]+\+)?-?[\d.]+(\*[nk])?$/.test(text);
+  return { text, latex: isPlainAngle ? latex.replace(/\d(?=\s*([+nk]|$))/g, '$&^{\\circ}') : latex };
+}
+
+function formatRoot(value: Expression, options: DisplayOptions): FormattedValue {
+  const formatted = formatValue(value, options);
+  if (!options.areRootsInDegrees) return formatted;
+  const best = addDegreeSigns(formatted.best);
+  return { best, exact: formatted.exact && best, approx: formatted.approx && addDegreeSigns(formatted.approx) };
+}
+
 function formatSolution(
   variables: readonly string[],
   { values, multiplicity }: Solution,
   options: DisplayOptions,
 ): FormattedSolution {
   const isSystem = variables.length > 1;
-  const formattedValues = values.map((value) => formatValue(value, options));
+  const formattedValues = values.map((value) => formatRoot(value, options));
 
   function joinAssignments(shownValues: readonly MathText[]): MathText {
     const latexParts = shownValues.map((shown, index) => {

@@ -14,6 +14,7 @@ export interface DisplayOptions {
   angleMode: AngleMode;
   precision: number;
   convertAngles: AngleConverter;
+  areRootsInDegrees?: boolean;
 }
 
 export interface FormattedValue {

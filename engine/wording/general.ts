@@ -4,6 +4,7 @@ export const GENERAL_RULES = {
   simplify: { title: 'Simplify' },
   useDefinition: { title: 'Use the definition of {names}' },
   workOutPart: { title: 'Work out this part first' },
+  findDerivativeFirst: { title: 'Find the derivative' },
   substituteParts: { title: 'Put the parts back' },
   substituteValue: { title: 'Substitute {substitution}' },
   convertToRadians: { title: 'Convert degrees to radians', formula: String.raw`1^{\circ}=\frac{\pi}{180}\text{ rad}` },
