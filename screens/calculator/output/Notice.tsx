@@ -11,7 +11,7 @@ import { useWindowClass } from '@/components/use-window-class';
 import type { Theme } from '@/constants/theme';
 
 /** The display cannot grow, and larger text would leave most of a message outside it. */
-const MAX_FONT_SCALE = 1.4;
+const MAX_FONT_SCALE = { regular: 1.4, compact: 1.2 };
 
 const TONE_ICONS = {
   error: { name: 'alert-circle', color: 'displayDanger' },
@@ -30,6 +30,7 @@ export function Notice({ tone, title, hint, shouldShake, onPress }: NoticeProps)
   const styles = useThemedStyles(buildStyles);
   const { isCompact } = useWindowClass();
   useAnnouncement(useIsFocused() ? title : null);
+  const maxFontScale = MAX_FONT_SCALE[isCompact ? 'compact' : 'regular'];
   const cardStyle = [styles.card, isCompact && styles.compactCard];
   const content = (
     <>
@@ -38,12 +39,12 @@ export function Notice({ tone, title, hint, shouldShake, onPress }: NoticeProps)
         <AppText
           variant={isCompact ? 'labelLarge' : 'titleSmall'}
           color="displayPrimary"
-          maxFontSizeMultiplier={MAX_FONT_SCALE}
+          maxFontSizeMultiplier={maxFontScale}
         >
           {title}
         </AppText>
         {hint !== undefined && (
-          <AppText variant="bodySmall" color="displaySecondary" maxFontSizeMultiplier={MAX_FONT_SCALE}>
+          <AppText variant="bodySmall" color="displaySecondary" maxFontSizeMultiplier={maxFontScale}>
             {hint}
           </AppText>
         )}
