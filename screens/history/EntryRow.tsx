@@ -1,4 +1,5 @@
-import { memo, useMemo } from 'react';
+import { useFlashListContext } from '@shopify/flash-list';
+import { memo, useDeferredValue, useLayoutEffect, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Divider } from '@/components/Divider';
@@ -23,7 +24,8 @@ interface EntryRowProps {
 
 /** A virtualized list has no view around a section, so each row draws its own part of the section's panel. */
 export const EntryRow = memo(function EntryRow(props: EntryRowProps) {
-  const { entry, searchTerm, isFirst, isLast, isInDayGroup, onPress, onLongPress } = props;
+  const { isFirst, isLast, isInDayGroup, onPress, onLongPress } = props;
+  const { entry, searchTerm } = useDeferredSearch(props);
   const styles = useThemedStyles(buildStyles);
   const speech = useMemo(() => formatEntrySpeech(entry), [entry]);
   const timeLabel = isInDayGroup ? formatTime(entry.createdAt) : formatTimeOrDay(entry.createdAt);
@@ -43,6 +45,15 @@ export const EntryRow = memo(function EntryRow(props: EntryRowProps) {
     </View>
   );
 });
+
+/** A new search term typesets every row, so it renders in the background. A row that scrolls into view does not. */
+function useDeferredSearch(props: EntryRowProps): Pick<EntryRowProps, 'entry' | 'searchTerm'> {
+  const deferredProps = useDeferredValue(props);
+  const list = useFlashListContext();
+  // The list does not take part in the background render, which can change the row's height.
+  useLayoutEffect(() => list?.layout(), [list, deferredProps.searchTerm]);
+  return deferredProps.searchTerm === props.searchTerm ? props : deferredProps;
+}
 
 function buildStyles({ color, radius, spacing }: Theme) {
   return StyleSheet.create({
