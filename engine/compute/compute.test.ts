@@ -63,3 +63,7 @@ it('works out a repeated part once', () => {
 it('takes the largest element of a list', () => {
   expect(evaluateInput('max([1,5,2])').exact).toBe('5');
 });
+
+it('gives each cell of a vector antiderivative its own constant', () => {
+  expect(evaluateInput('∫([2x,1],x)').exact).toBe('[x^2+C,x+C_1]');
+});

@@ -5,7 +5,7 @@ import { listRangeAssumptions } from '@/engine/calculus/series/range';
 import { createStep, createValueAnswer } from '@/engine/derivation/create';
 import { MathError, UndefinedValueError } from '@/engine/derivation/errors';
 import type { Answer, ComputeContext, Derivation, DerivationStep, Note } from '@/engine/derivation/types';
-import { createEquation, createSet, createSum, markChanged, UNDEFINED } from '@/engine/expression/create';
+import { createEquation, createSet, createSum, createSymbol, markChanged, UNDEFINED } from '@/engine/expression/create';
 import { containsKind, isCallTo } from '@/engine/expression/inspect';
 import { areIdentical, getChildren, mapChildren } from '@/engine/expression/traverse';
 import type { CallNode, Expression } from '@/engine/expression/types';
@@ -27,14 +27,20 @@ interface Worksheet {
   shownParts: Expression[];
   /** True when one `+C` on the final result stands for the constants of all nested antiderivatives. */
   sharesIntegrationConstant: boolean;
+  /** The unknowns of the input and the constants of integration so far. */
+  usedSymbols: Expression[];
+}
+
+function addIntegrationConstant(antiderivative: Expression, sheet: Worksheet): Expression {
+  if (sheet.sharesIntegrationConstant) return antiderivative;
+  const constant = createIntegrationConstant(createSum(antiderivative, ...sheet.usedSymbols));
+  sheet.usedSymbols.push(constant);
+  return createSum(antiderivative, constant);
 }
 
 function convertAnswerToValue(answer: Answer, operand: Expression, sheet: Worksheet): Expression {
   if (answer.kind === 'value') return answer.value;
-  if (answer.kind === 'antiderivative')
-    return sheet.sharesIntegrationConstant
-      ? answer.value
-      : createSum(answer.value, createIntegrationConstant(answer.value));
+  if (answer.kind === 'antiderivative') return addIntegrationConstant(answer.value, sheet);
   if (answer.kind === 'solutions' && answer.variables.length === 1) {
     const roots = createSet(answer.solutions.map(({ values }) => values[0]));
     const isFamily = getFreeVariables(roots).some((name) => !containsVariable(operand, name));
@@ -140,6 +146,7 @@ function createWorksheet(expression: Expression, context: ComputeContext): Works
     notes: [],
     shownParts: [],
     sharesIntegrationConstant: isSumOfAntiderivatives(expression),
+    usedSymbols: getFreeVariables(expression).map(createSymbol),
   };
 }
 

@@ -1,11 +1,11 @@
 import { MAX_DEFINITION_BODY_LENGTH } from '@/engine/builtins/limits';
 import { MathError } from '@/engine/derivation/errors';
-import { createCall, createNumber, createSymbol } from '@/engine/expression/create';
+import { createCall, createNumber, createSymbol, UNDEFINED } from '@/engine/expression/create';
 import { containsKind } from '@/engine/expression/inspect';
 import { hasOversizedNumber } from '@/engine/expression/size';
 import { areIdentical, countNodes } from '@/engine/expression/traverse';
 import type { Expression } from '@/engine/expression/types';
-import { getFreeVariables, hasFreeVariables } from '@/engine/expression/variables';
+import { containsVariable, getFreeVariables, hasFreeVariables } from '@/engine/expression/variables';
 import type { EngineDefinition } from '@/engine/protocol';
 import { parseInput } from '@/engine/syntax/parse';
 
@@ -85,6 +85,8 @@ export function applyDefinedFunction(
     const derivative = createCall('diff', body, parameter, createNumber(primeCount));
     return areIdentical(args[0], parameter) ? derivative : createCall('subs', derivative, parameter, args[0]);
   }
+  const unusedArguments = args.filter((_, index) => !containsVariable(body, params[index]));
+  if (unusedArguments.some((argument) => scope.resolver.computeValue(argument).kind === 'undefined')) return UNDEFINED;
   const values = new Map(params.map((param, index) => [param, args[index]]));
   return checkExpandedSize(substituteParameters(body, values, scope.resolver));
 }

@@ -23,6 +23,10 @@ describe('definitions', () => {
     });
   });
 
+  it('is Undefined for an undefined argument that the body does not use', () => {
+    expect(evaluateWith(['f(x)=1'], 'f(1/0)').exact).toBe('Undefined');
+  });
+
   it('substitutes all arguments at once', () => {
     expect(evaluateWith(['f(x,y)=x-2y'], 'f(y,x)').exact).toBe('-2*x+y');
   });
