@@ -29,6 +29,7 @@ it.each([
   ['x/(x-2)=2/(x-2)', 'Reject the extraneous solution x = 2, which is outside the domain'],
   ['ln(x)+ln(x-3)=ln(4)', 'Equate the arguments'],
   ['-3x>6', 'Divide both sides by −3, which reverses the inequality'],
+  ['(x-1)/(x+2)>=0', 'Critical points: where a denominator is zero'],
   ['x+2y=5,3x-2y=-1', 'Add the two equations'],
 ])('%s has the step "%s"', (input, expected) => {
   expect(evaluateInput(input).steps.map((step) => step.rule)).toContain(expected);

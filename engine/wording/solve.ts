@@ -187,6 +187,7 @@ const INEQUALITY_RULES = {
   solveUndoRounding: { title: 'Find the values that round this way' },
   solveSingleFraction: { title: 'Write as one factored fraction' },
   solveCriticalZeros: { title: 'Critical points: where the left side is zero' },
+  solveCriticalPoles: { title: 'Critical points: where a denominator is zero' },
   solveCriticalBreakpoints: { title: 'Critical points: where the domain ends or the formula changes' },
   solveSignChart: { title: 'Find the sign on each interval' },
   solveTestPoint: { title: 'For {condition}, test {point}' },

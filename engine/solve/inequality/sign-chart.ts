@@ -1,6 +1,7 @@
 /** Between its zeros and its breakpoints a function keeps its sign, so one test point decides each interval. */
-import { isRationalFunction } from '@/engine/algebra/expression-kinds';
+import { hasSymbolicDenominator, isRationalFunction } from '@/engine/algebra/expression-kinds';
 import { writeAsSingleFraction } from '@/engine/algebra/fractions/single-fraction';
+import { isRationalIn } from '@/engine/algebra/polynomial/degree-bound';
 import { factorToProduct } from '@/engine/algebra/polynomial/factor';
 import { continueDerivation, startDerivation } from '@/engine/algebra/steps/derivation';
 import { ELEMENTARY_FUNCTIONS, isNameIn, TRIGONOMETRY_FUNCTIONS } from '@/engine/builtins/functions';
@@ -112,6 +113,8 @@ function listChartSteps(
   const listPoints = (hasSign: (sign: Sign | null) => boolean) =>
     entries.filter(({ interval, sign }) => isSinglePoint(interval) && hasSign(sign)).map(({ testPoint }) => testPoint);
   const breakpoints = listPoints((sign) => sign !== 0);
+  const isFraction = isRationalIn(chartedSide, variable) && hasSymbolicDenominator(chartedSide);
+  const breakpointRuleId = isFraction ? 'solveCriticalPoles' : 'solveCriticalBreakpoints';
   const gaps = entries.filter(({ interval }) => !isSinglePoint(interval));
   return [
     createStep(
@@ -122,9 +125,7 @@ function listChartSteps(
       ),
       { substeps: zeroSteps },
     ),
-    ...(breakpoints.length === 0
-      ? []
-      : [createStep('solveCriticalBreakpoints', listValuesAsLine(variable, breakpoints))]),
+    ...(breakpoints.length === 0 ? [] : [createStep(breakpointRuleId, listValuesAsLine(variable, breakpoints))]),
     createStep('solveSignChart', summarizeSigns(gaps, variable), {
       substeps: gaps.map((entry) => createSignStep(entry, chartedSide, variable)),
     }),
