@@ -1,3 +1,4 @@
+import { listFactorialArguments, splitFactorial } from '@/engine/algebra/factorials';
 import { createCall, createNumber } from '@/engine/expression/create';
 import { getInteger, isCallTo } from '@/engine/expression/inspect';
 import {
@@ -7,11 +8,9 @@ import {
   subtractExpressions,
 } from '@/engine/expression/normal-form';
 import { rewriteBottomUp } from '@/engine/expression/substitute';
-import { listSubexpressions } from '@/engine/expression/traverse';
 import type { Expression } from '@/engine/expression/types';
 import { multiplyIntegerRange } from '@/engine/numeric/factorial';
 
-const MAX_ARGUMENT_DIFFERENCE = 20n;
 const MAX_EVALUATED_ARGUMENT = 100n;
 
 function createFactorial(argument: Expression): Expression {
@@ -32,23 +31,10 @@ function rewriteAsFactorials(node: Expression): Expression | null {
 /** Writes factorials whose arguments differ by an integer in terms of the smallest, so that (k+1)!/k! is k+1. */
 export function reduceFactorials(expression: Expression): Expression {
   const rewritten = rewriteBottomUp(expression, rewriteAsFactorials);
-  const factorialArguments = listSubexpressions(rewritten).flatMap((node) =>
-    isCallTo(node, 'factorial') ? node.args : [],
-  );
+  const factorialArguments = listFactorialArguments(rewritten);
   return rewriteBottomUp(rewritten, (node) => {
     if (!isCallTo(node, 'factorial')) return null;
-    const [argument] = node.args;
-    const differences = factorialArguments.map((other) => getInteger(subtractExpressions(argument, other)) ?? 0n);
-    const factorCount = Math.max(
-      0,
-      ...differences.filter((difference) => difference <= MAX_ARGUMENT_DIFFERENCE).map(Number),
-    );
-    const leadingFactors = Array.from({ length: factorCount }, (_, index) =>
-      subtractExpressions(argument, createNumber(index)),
-    );
-    return multiplyExpressions(
-      ...leadingFactors,
-      createFactorial(subtractExpressions(argument, createNumber(factorCount))),
-    );
+    const { leadingFactors, remainingArgument } = splitFactorial(node.args[0], factorialArguments);
+    return multiplyExpressions(...leadingFactors, createFactorial(remainingArgument));
   });
 }

@@ -49,6 +49,7 @@ const LATEX_NOTATION: Notation = {
     return node.kind === 'constant' ? BUILTIN_CONSTANTS[node.name].latex : formatLatexName(node.name);
   },
   printFraction: (numerator, denominator) => `\\frac{${numerator.source}}{${denominator.source}}`,
+  appendImaginaryUnit: (fraction) => `${fraction}\\,${BUILTIN_CONSTANTS.i.latex}`,
   printProduct(factors) {
     const sources = factors.map((factor, index) => {
       if (index === 0) return factor.source;

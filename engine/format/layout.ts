@@ -7,7 +7,7 @@ import {
   NEGATIVE_ONE,
   ONE_HALF,
 } from '@/engine/expression/create';
-import { equalsNumber, getFactors, isConstantNamed } from '@/engine/expression/inspect';
+import { containsConstant, containsKind, equalsNumber, getFactors, isConstantNamed } from '@/engine/expression/inspect';
 import { areIdentical, containsNode } from '@/engine/expression/traverse';
 import type { Expression, LogicNode, PowerNode } from '@/engine/expression/types';
 
@@ -90,8 +90,29 @@ export function splitFraction(term: Expression): { numerator: Expression; denomi
   return { numerator: createProduct(...numeratorFactors), denominator: createProduct(...denominatorFactors) };
 }
 
+/** Writes `(sin(x)+cos(x))*e^x` as `e^x*(sin(x)+cos(x))`. */
+function leadWithExponential(factors: Expression[]): Expression[] {
+  const [bracket, power] = factors.slice(-2);
+  const isExponentialLast = power?.kind === 'power' && containsKind(power.exponent, 'symbol');
+  return isExponentialLast &&
+    bracket.kind === 'sum' &&
+    containsKind(bracket, 'call') &&
+    !bracket.isChanged &&
+    !power.isChanged
+    ? [...factors.slice(0, -2), power, bracket]
+    : factors;
+}
+
+/** Returns the b of a constant product b*i, or null for any other `term`. */
+export function removeImaginaryUnit(term: Expression): Expression | null {
+  const realFactors = getFactors(term).filter((factor) => !isConstantNamed(factor, 'i'));
+  const coefficient = createProduct(...realFactors);
+  const isRealConstant = !containsKind(coefficient, 'symbol') && !containsConstant(coefficient, 'i');
+  return isRealConstant && realFactors.length === getFactors(term).length - 1 ? coefficient : null;
+}
+
 export function arrangeFactors(factors: readonly Expression[]): Expression[] {
-  return mergeSquareRoots([...factors]);
+  return leadWithExponential(mergeSquareRoots([...factors]));
 }
 
 const OPERATOR_NAMES = ['diff', 'integrate', 'limit', 'sum', 'product'];

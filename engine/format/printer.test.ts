@@ -1,5 +1,5 @@
 import { createSum, createSymbol, markChanged, ONE } from '@/engine/expression/create';
-import { parseRaw } from '@/test/engine-helpers';
+import { parseNormal, parseRaw } from '@/test/engine-helpers';
 
 import { formatLatex } from './latex';
 import { formatLatexText } from './latex-names';
@@ -26,4 +26,12 @@ it('wraps a changed part in the highlight macro', () => {
 
 it('keeps TeX control characters in text inert', () => {
   expect(formatLatexText('a\\b')).toBe('\\text{a}\\unicode{92}\\text{b}');
+});
+
+it('writes an exponential before a bracket of functions', () => {
+  expect(formatText(parseRaw('(sin(x)+cos(x))*e^x'))).toBe('e^x*(sin(x)+cos(x))');
+});
+
+it('typesets i after a fraction', () => {
+  expect(formatLatex(parseNormal('2i/5'))).toBe('\\frac{2}{5}\\,i');
 });

@@ -20,6 +20,7 @@ import {
   convertPowerToRoot,
   convertToChain,
   leadWithPositiveTerm,
+  removeImaginaryUnit,
   removeLeadingMinus,
   splitFraction,
 } from './layout';
@@ -39,6 +40,8 @@ export interface Notation {
   printDecimal(literal: string): Printed;
   printName(node: SymbolNode | ConstantNode | UndefinedNode): string;
   printFraction(numerator: Printed, denominator: Printed): string;
+  /** Puts i after a fraction, so that the form a+bi is visible. Without it, i stays in the numerator. */
+  appendImaginaryUnit?(fraction: string): string;
   /** Each of `factors` is already bracketed where precedence needs it. */
   printProduct(factors: readonly Printed[]): string;
   printPower(node: PowerNode): string;
@@ -69,6 +72,12 @@ export function printExpression(expression: Expression, notation: Notation): Pri
   if (magnitude !== null) return { source: printNegation(magnitude, notation), precedence: PRECEDENCE.negation };
   const fraction = splitFraction(expression);
   if (fraction !== null) {
+    const coefficient = notation.appendImaginaryUnit && removeImaginaryUnit(expression);
+    if (notation.appendImaginaryUnit && coefficient)
+      return {
+        source: notation.appendImaginaryUnit(printExpression(coefficient, notation).source),
+        precedence: PRECEDENCE.fraction,
+      };
     const source = notation.printFraction(
       printOperand(fraction.numerator, notation),
       printOperand(fraction.denominator, notation),

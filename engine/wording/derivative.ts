@@ -96,6 +96,7 @@ export const DERIVATIVE_RULES = {
   taylorDerivatives: { title: 'Evaluate the function and its derivatives at {point}' },
   taylorFunctionValue: { title: 'Value of the function' },
   taylorWorkOutCoefficients: { title: 'Work out the coefficients' },
+  taylorIntegrateTerms: { title: 'Integrate term by term' },
   taylorFormula: { title: "Taylor's formula", formula: latex`\sum_{k=0}^{n}\frac{f^{(k)}(a)}{k!}(x-a)^{k}` },
 } satisfies RuleTable;
 

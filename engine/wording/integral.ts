@@ -42,6 +42,7 @@ const FORMULA_RULES = {
 const METHOD_RULES = {
   integralSumRule: { title: 'Sum and difference rule', formula: latex`\int(f\pm g)\,dx=\int f\,dx\pm\int g\,dx` },
   integralConstantMultiple: { title: 'Constant multiple rule', formula: latex`\int kf\,dx=k\int f\,dx` },
+  addIntegrationConstant: { title: 'Add the constant of integration' },
   integrateEachTerm: { title: 'Integrate each term' },
   integrateTerm: { title: 'Work out the integral' },
   integrateRemainingPart: { title: 'Work out the remaining integral' },
@@ -157,7 +158,7 @@ const DEFINITE_RULES = {
   definiteComparisonTest: { title: 'Limit comparison with {comparison}, whose integral diverges' },
   definiteEqualBounds: { title: 'Equal bounds', formula: latex`\int_{a}^{a}f(x)\,dx=0` },
   definiteSwapBounds: { title: 'Swap the bounds', formula: latex`\int_{b}^{a}f(x)\,dx=-\int_{a}^{b}f(x)\,dx` },
-  definiteSplitAtSingularity: { title: 'Split where the integrand is undefined or a root is zero' },
+  definiteSplitAtSingularity: { title: 'Split where the integrand is undefined or not smooth' },
   definiteSplitPiecewise: { title: 'Split where the integrand changes its formula' },
   definiteSplitAtJump: { title: 'Split where the antiderivative may jump' },
   definiteSplitRealLine: { title: 'Split the real line at 0' },

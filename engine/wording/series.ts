@@ -108,6 +108,7 @@ export const SERIES_RULES = {
     formula: latex`\lim a_{k}\ne 0\ \Rightarrow\ \sum a_{k}\text{ diverges}`,
   },
   alternatingSeriesTest: { title: 'Alternating series test: the terms decrease to 0, so it converges' },
+  ratioOfTerms: { title: 'Divide the next term by this one, ignoring signs' },
   ratioTestConverges: { title: 'Ratio test: the series converges', formula: RATIO_FORMULA },
   ratioTestDiverges: { title: 'Ratio test: the series diverges', formula: RATIO_FORMULA },
   rootTestConverges: { title: 'Root test: the series converges', formula: ROOT_FORMULA },

@@ -1,5 +1,7 @@
 import { evaluateExact } from '@/engine/algebra/exact-value';
+import { gatherOverDenominator } from '@/engine/algebra/forms/display-layout';
 import { normalizeIntegrand } from '@/engine/calculus/integral/derive';
+import { appendResult } from '@/engine/calculus/integral/steps';
 import { createValueAnswer, createVerdictAnswer } from '@/engine/derivation/create';
 import { MathError, UnsolvedError } from '@/engine/derivation/errors';
 import type { Answer, ComputeContext, Derivation } from '@/engine/derivation/types';
@@ -56,5 +58,9 @@ export function deriveDefiniteIntegral(raw: DefiniteIntegral, context: ComputeCo
   const derivation = searchDefiniteIntegral(integral);
   if (derivation !== null && isDivergent(derivation)) return createVerdictAnswer('diverges', derivation.steps);
   const isExact = derivation !== null && verifyDefiniteIntegral(integral, derivation.result) !== 'refuted';
-  return createValueAnswer(isExact ? derivation : deriveNumericValue(integral, context));
+  return createValueAnswer(
+    isExact
+      ? { ...derivation, ...appendResult(derivation, 'integralOneFraction', gatherOverDenominator(derivation.result)) }
+      : deriveNumericValue(integral, context),
+  );
 }

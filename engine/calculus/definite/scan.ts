@@ -1,4 +1,5 @@
 /** Locates features of a function in doubles. They guide the exact and the high-precision work, and are never shown. */
+import { estimateValue } from '@/engine/algebra/estimate';
 import type { Expression } from '@/engine/expression/types';
 import { compileRealFunction } from '@/engine/numeric/sample';
 
@@ -10,13 +11,9 @@ const MIN_DECADE = -9;
 const MAX_DECADE = 18;
 const BISECTION_COUNT = 120;
 
-export function convertToDouble(constant: Expression): number {
-  return compileRealFunction(constant, [])();
-}
-
 /** Lists ascending interior points: evenly spaced ones, and geometrically spaced ones around 0 and each bound. */
 export function createScanGrid(bounds: Bounds): number[] {
-  const [lowerBound, upperBound] = [bounds.lowerBound, bounds.upperBound].map(convertToDouble);
+  const [lowerBound, upperBound] = [bounds.lowerBound, bounds.upperBound].map(estimateValue);
   const offsets = Array.from(
     { length: (MAX_DECADE - MIN_DECADE) * POINTS_PER_DECADE },
     (_, index) => 10 ** (MIN_DECADE + (index + 0.5) / POINTS_PER_DECADE),

@@ -5,7 +5,7 @@ import { createStep } from '@/engine/derivation/create';
 import { MathError, UnsolvedError } from '@/engine/derivation/errors';
 import type { Derivation } from '@/engine/derivation/types';
 import { createCall, createEquation, createNumber, createSymbol, markChanged } from '@/engine/expression/create';
-import { equalsNumber, getInteger, getTerms, isCallTo } from '@/engine/expression/inspect';
+import { equalsNumber, getFactors, getInteger, getTerms, isCallTo } from '@/engine/expression/inspect';
 import { containsNode, getChildren, getStructuralKey, mapChildren } from '@/engine/expression/traverse';
 import type { Expression } from '@/engine/expression/types';
 import { containsVariable } from '@/engine/expression/variables';
@@ -26,7 +26,12 @@ export interface DerivativeProblem {
 }
 
 function hasSameTerms(left: Expression, right: Expression): boolean {
-  const [leftTerms, rightTerms] = [left, right].map((sum) => getTerms(sum).map(formatText).sort().join());
+  const [leftTerms, rightTerms] = [left, right].map((sum) =>
+    getTerms(sum)
+      .map((term) => getFactors(term).map(formatText).sort().join('*'))
+      .sort()
+      .join(),
+  );
   return leftTerms === rightTerms;
 }
 

@@ -105,3 +105,11 @@ describe('conditions and failures', () => {
     },
   );
 });
+
+it('adds the constant of integration in the last step', () => {
+  expect(integrateText('2x').steps.at(-1)?.expression).toBe('x^2+C');
+});
+
+it('substitutes the exponent of an exponential', () => {
+  expect(integrateText('e^(2x)').steps[0].expression).toContain('u=2*x');
+});

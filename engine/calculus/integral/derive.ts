@@ -1,8 +1,11 @@
 import { evaluateExact } from '@/engine/algebra/exact-value';
+import { createStep } from '@/engine/derivation/create';
 import { MathError, UnsolvedError } from '@/engine/derivation/errors';
 import type { Derivation } from '@/engine/derivation/types';
-import { containsConstant } from '@/engine/expression/inspect';
+import { createSum, createSymbol, markChanged } from '@/engine/expression/create';
+import { containsConstant, getTerms } from '@/engine/expression/inspect';
 import type { Expression } from '@/engine/expression/types';
+import { findUnusedName } from '@/engine/expression/variables';
 
 import { createAssumptionNotes, listParameterConditions } from './conditions';
 import { findAntiderivative, findLibraryAntiderivative } from './find-antiderivative';
@@ -14,10 +17,20 @@ export function normalizeIntegrand(raw: Expression): Expression {
   return integrand;
 }
 
-/** Returns a verified antiderivative without the constant of integration. */
+export function createIntegrationConstant(antiderivative: Expression): Expression {
+  return createSymbol(findUnusedName(antiderivative, ['C']));
+}
+
+/** Returns a verified antiderivative. Only its last step has the constant of integration. */
 export function deriveAntiderivative(raw: Expression, variable: string): Derivation {
   const integral = { integrand: normalizeIntegrand(raw), variable };
   const derivation = findAntiderivative(integral) ?? findLibraryAntiderivative(integral);
   if (derivation === null) throw new UnsolvedError('antiderivativeNotFound');
-  return { ...derivation, notes: createAssumptionNotes(listParameterConditions(derivation.result, integral)) };
+  const { result, steps } = derivation;
+  const family = createSum(...getTerms(result), markChanged(createIntegrationConstant(result)));
+  return {
+    result,
+    steps: steps.length === 0 ? [] : [...steps, createStep('addIntegrationConstant', family)],
+    notes: createAssumptionNotes(listParameterConditions(derivation.result, integral)),
+  };
 }

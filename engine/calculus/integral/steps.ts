@@ -1,3 +1,4 @@
+import { estimateDegree } from '@/engine/algebra/polynomial/degree-bound';
 import { isRearrangement } from '@/engine/algebra/steps/repeated-lines';
 import { createStep } from '@/engine/derivation/create';
 import type { Derivation, DerivationStep } from '@/engine/derivation/types';
@@ -13,7 +14,7 @@ import {
 import { equalsNumber, getTerms, hasNegativeCoefficient } from '@/engine/expression/inspect';
 import { addExpressions, multiplyExpressions, negateExpression } from '@/engine/expression/normal-form';
 import { splitConstantFactor } from '@/engine/expression/split';
-import { areIdentical } from '@/engine/expression/traverse';
+import { areIdentical, getChildren } from '@/engine/expression/traverse';
 import type { Expression } from '@/engine/expression/types';
 import { containsVariable } from '@/engine/expression/variables';
 import { formatMathText } from '@/engine/format/latex';
@@ -82,6 +83,18 @@ interface Reduction {
   remainingIntegrand: Expression;
 }
 
+/** A linear substitution into a table form takes one step here, so that its `u` is not confused with that of parts. */
+function listRemainingSteps(integral: Integral, { result, steps }: Derivation): readonly DerivationStep[] {
+  const { integrand, variable } = integral;
+  if (equalsNumber(integrand, 1)) return [];
+  const isLinearSubstitution =
+    steps.length === 3 &&
+    steps[0].ruleId === 'integralSubstitution' &&
+    integrand.kind !== 'product' &&
+    getChildren(integrand).every((operand) => estimateDegree(operand, variable) <= 1);
+  return isLinearSubstitution ? applyFormula(integral, 'integralLinearArgument', result).steps : steps;
+}
+
 /** Continues from `∫f = integratedPart + ∫remainingIntegrand`, and nests the steps of the remaining integral. */
 export function continueWithReduction(
   problem: IntegrationProblem,
@@ -98,7 +111,7 @@ export function continueWithReduction(
     steps: [
       createStep(ruleId, markChanged(createSum(integratedPart, remainingIntegral))),
       createStep('integrateRemainingPart', createSum(integratedPart, ...getTerms(remainingPart).map(markChanged)), {
-        substeps: equalsNumber(dependent, 1) ? [] : remaining.steps,
+        substeps: listRemainingSteps({ integrand: dependent, variable: problem.variable }, remaining),
       }),
     ],
   };

@@ -18,7 +18,7 @@ import { decideEqualValues } from './continuity';
 import { findEventualSign } from './eventual-sign';
 import { deriveOneSidedLimit, orientApproach } from './find-limit';
 import { runLimitSearch } from './search';
-import { createLimit, createLimitEquation } from './steps';
+import { createLimit, createLimitEquation, listLimitSubsteps } from './steps';
 import type { Approach } from './types';
 
 /** A limit that needs a deeper search is found for each side separately. */
@@ -62,7 +62,9 @@ function createSideStep(expression: Expression, side: Approach, { result, steps 
     result.kind === 'undefined'
       ? [createLimit(expression, side), 'does not exist']
       : createLimitEquation(expression, side, result);
-  return createStep(side.direction < 0 ? 'leftHandLimit' : 'rightHandLimit', line, { substeps: steps });
+  return createStep(side.direction < 0 ? 'leftHandLimit' : 'rightHandLimit', line, {
+    substeps: listLimitSubsteps(expression, side, { result, steps }),
+  });
 }
 
 function compareSides(expression: Expression, approach: Approach, sides: readonly Approach[]): Derivation<Answer> {

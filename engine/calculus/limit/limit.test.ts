@@ -96,3 +96,7 @@ it('notes the limit over the integers when the limit over the reals does not exi
 it('shows the cancellation that follows a conjugate', () => {
   expect(listRules('lim((sqrt(9+h)-3)/h,h,0)')).toContain('Cancel the common factor');
 });
+
+it('squeezes an alternating sequence by its absolute value', () => {
+  expect(evaluateInput('lim((-3)^n/n!,n,inf)').exact).toBe('0');
+});

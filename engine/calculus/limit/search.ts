@@ -20,7 +20,12 @@ import { combineSquareRoots } from './methods/radicals';
 import { substituteReciprocal } from './methods/reciprocal-substitution';
 import { evaluateRegularParts } from './methods/regular-parts';
 import { keepLeadingSeriesTerms } from './methods/series-expansion';
-import { applySqueezeTheorem, distributeOverOscillatingSum, factorOscillatingDifference } from './methods/squeeze';
+import {
+  applySqueezeTheorem,
+  distributeOverOscillatingSum,
+  factorOscillatingDifference,
+  squeezeByMagnitude,
+} from './methods/squeeze';
 import { applyStandardLimits } from './methods/standard-limits';
 import { applyDirectSubstitution } from './methods/substitution';
 import type { Approach, LimitMethod, LimitSearch } from './types';
@@ -30,6 +35,7 @@ const DIRECT_METHODS = [
   applyLimitLaws,
   selectPieces,
   applySqueezeTheorem,
+  squeezeByMagnitude,
   distributeOverOscillatingSum,
   factorOscillatingDifference,
   applyFunctionDefinitions,

@@ -7,6 +7,7 @@ import { normalizeExpression } from '@/engine/expression/normal-form';
 import { areIdentical, countNodes } from '@/engine/expression/traverse';
 import type { Expression } from '@/engine/expression/types';
 import { containsVariable } from '@/engine/expression/variables';
+import { formatText } from '@/engine/format/text';
 import type { RuleId } from '@/engine/wording';
 
 import type { Approach, LimitSearch } from './types';
@@ -36,6 +37,20 @@ export function summarizeLimit(
 ): readonly DerivationStep[] {
   if (steps.length <= 1) return steps;
   return [createStep('limitOfPart', createLimitEquation(expression, approach, result), { substeps: steps })];
+}
+
+/** Returns the substeps for a step that states the limit of `expression`, without one that only repeats that line. */
+export function listLimitSubsteps(
+  expression: Expression,
+  approach: Approach,
+  { result, steps }: Derivation,
+): readonly DerivationStep[] {
+  const [line] = steps.length === 1 ? steps[0].line : [];
+  const isRepeated =
+    typeof line === 'object' &&
+    'kind' in line &&
+    formatText(line) === formatText(createLimitEquation(expression, approach, result));
+  return isRepeated ? steps[0].substeps : steps;
 }
 
 /** True when the unsimplified `quotient` shows the same function of `variable` above and below its fraction bar. */

@@ -1,26 +1,32 @@
+import type { Evaluator } from '@/engine/algebra/values/types';
 import type { TermEvaluator } from '@/engine/calculus/series/types';
-import type { OperationHandler } from '@/engine/compute/types';
 import { createValueAnswer } from '@/engine/derivation/create';
 import { UnsolvedError } from '@/engine/derivation/errors';
-import type { Derivation } from '@/engine/derivation/types';
+import type { Answer, Derivation } from '@/engine/derivation/types';
 import { ONE } from '@/engine/expression/create';
 import type { CallNode } from '@/engine/expression/types';
 import { computeSign } from '@/engine/numeric/sign';
 
-import { deriveIntegralDerivative, deriveIntegralLimit } from './integral-function';
+import { deriveIntegralDerivative, deriveIntegralLimit, deriveIntegralTaylorPolynomial } from './integral-function';
 import { deriveRiemannSumLimit } from './riemann-sum';
+
+type CallHandler<Evaluator> = (call: CallNode, evaluator: Evaluator) => Derivation<Answer>;
 
 function deriveWithoutInnerValue({ name, args }: CallNode, evaluator: TermEvaluator): Derivation | null {
   const [expression, symbol, ...otherArguments] = args;
   if (symbol.kind !== 'symbol') return null;
   const values = otherArguments.map(evaluator.computeValue);
   if (name === 'diff') return deriveIntegralDerivative({ expression, variable: symbol.name, order: values[0] ?? ONE });
+  if (name === 'taylor')
+    return deriveIntegralTaylorPolynomial({ expression, variable: symbol.name, point: values[0] }, values[1]);
   const approach = { variable: symbol.name, point: values[0], direction: computeSign(values[1]) ?? 0 };
   return deriveIntegralLimit(expression, approach) ?? deriveRiemannSumLimit(expression, approach, evaluator.context);
 }
 
-/** Extends the handler of `diff` or `limit` to an operand with an integral or a sum that has no closed form. */
-export function addNestedOperatorRules(handleOperation: OperationHandler): OperationHandler {
+/** Extends the handler of `diff`, `taylor` or `limit` to an operand with an integral or a sum that has no closed form. */
+export function addNestedOperatorRules<Evaluator extends TermEvaluator>(
+  handleOperation: CallHandler<Evaluator>,
+): CallHandler<Evaluator> {
   return (call, evaluator) => {
     try {
       return handleOperation(call, evaluator);

@@ -2,13 +2,11 @@ import { evaluateExact } from '@/engine/algebra/exact-value';
 import { readLinear } from '@/engine/algebra/polynomial/coefficients';
 import { deriveDefiniteIntegral } from '@/engine/calculus/definite/derive';
 import { createDefiniteIntegral } from '@/engine/calculus/definite/steps';
-import type { DefiniteIntegral } from '@/engine/calculus/definite/types';
 import type { Approach } from '@/engine/calculus/limit/types';
 import { createStep } from '@/engine/derivation/create';
 import type { ComputeContext, Derivation } from '@/engine/derivation/types';
 import {
   createCall,
-  createDifference,
   createEquation,
   createQuotient,
   createSum,
@@ -23,18 +21,9 @@ import { replaceOutermost, replaceVariable, substituteVariable } from '@/engine/
 import { listSubexpressions } from '@/engine/expression/traverse';
 import type { Expression } from '@/engine/expression/types';
 import { containsVariable, findUnusedName, getBoundVariable } from '@/engine/expression/variables';
-import { findRealZeros } from '@/engine/solve/real-zeros';
-import { collectDomainConditions } from '@/engine/verify/domain';
 import { verifyEquivalence } from '@/engine/verify/equivalence';
 
-function hasNoSingularity({ integrand, variable, lowerBound, upperBound }: DefiniteIntegral): boolean {
-  return collectDomainConditions(integrand)
-    .filter(({ operator }) => operator === '≠' || operator === '>' || operator === '<')
-    .every(
-      ({ left, right }) =>
-        findRealZeros(evaluateExact(createDifference(left, right)), variable, lowerBound, upperBound)?.length === 0,
-    );
-}
+import { listSingularPoints } from './singular-points';
 
 /** The sum of f(k/n)/n for k up to m*n tends to the integral of f from 0 to m. */
 export function deriveRiemannSumLimit(
@@ -61,7 +50,8 @@ export function deriveRiemannSumLimit(
   const integrand = evaluateExact(replaceVariable(height, count.name, ONE));
   const integral = { integrand, variable: x.name, lowerBound: ZERO, upperBound };
   const heightForPositiveCount = replaceVariable(height, count.name, createCall('abs', count));
-  if (verifyEquivalence(heightForPositiveCount, integrand) !== 'verified' || !hasNoSingularity(integral)) return null;
+  if (verifyEquivalence(heightForPositiveCount, integrand) !== 'verified' || listSingularPoints(integral)?.length !== 0)
+    return null;
   const derivation = deriveDefiniteIntegral(integral, context);
   if (derivation.result.kind !== 'value') return null;
   const step = createStep('limitOfRiemannSums', [

@@ -3,7 +3,7 @@ import { getValueSign } from '@/engine/calculus/limit/eventual-sign';
 import { listOscillators } from '@/engine/calculus/limit/methods/oscillation';
 import { createBounds, findRange, isPositiveRange } from '@/engine/calculus/limit/range';
 import { runLimitSearch } from '@/engine/calculus/limit/search';
-import { createLimit, createLimitEquation } from '@/engine/calculus/limit/steps';
+import { createLimit, createLimitEquation, listLimitSubsteps } from '@/engine/calculus/limit/steps';
 import type { Approach } from '@/engine/calculus/limit/types';
 import { createStep } from '@/engine/derivation/create';
 import {
@@ -59,7 +59,12 @@ function testSinusoidalSeries(term: Expression, approach: Approach): Convergence
   const line = createLimitEquation(sinusoid.amplitude, approach, ZERO);
   return {
     result: true,
-    steps: [createStep('dirichletTest', line, { parameters: { wave: sinusoid.wave }, substeps: limit.steps })],
+    steps: [
+      createStep('dirichletTest', line, {
+        parameters: { wave: sinusoid.wave },
+        substeps: listLimitSubsteps(sinusoid.amplitude, approach, limit),
+      }),
+    ],
   };
 }
 

@@ -1,7 +1,6 @@
 import { deriveFactored } from '@/engine/algebra/derive';
 import { simplifyExpression } from '@/engine/algebra/simplify';
 import { listSimplifySteps, writePowersAsDivisors } from '@/engine/calculus/display';
-import { computeValue } from '@/engine/compute/compute';
 import { createStep, createValueAnswer } from '@/engine/derivation/create';
 import { MathError, recoverFromMathError, UndefinedValueError, UnsolvedError } from '@/engine/derivation/errors';
 import type { Answer, Derivation } from '@/engine/derivation/types';
@@ -105,7 +104,9 @@ function isRationalFunction(value: Expression): boolean {
 
 function selectShorterForm(value: Expression): Expression {
   const simplified = simplifyExpression(value);
-  const isLonger = hasFreeVariables(value) && countNodes(simplified) + 1 >= countNodes(value);
+  // Simplifying turns 2^(n+1) into 2*2^n, which saves one node and reads worse.
+  const hasExponential = containsNode(value, (node) => node.kind === 'power' && hasFreeVariables(node.exponent));
+  const isLonger = hasExponential && countNodes(simplified) + 1 >= countNodes(value);
   return writePowersAsDivisors(isLonger ? value : simplified);
 }
 

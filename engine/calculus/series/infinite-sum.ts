@@ -1,4 +1,5 @@
 import { listConditions } from '@/engine/calculus/definite/assumptions';
+import { writePowersAsDivisors } from '@/engine/calculus/display';
 import { extractConstantSigns, rewriteHalfTurns } from '@/engine/calculus/integer-variable';
 import { findIterationWithCas } from '@/engine/cas/series';
 import { findFirstResult } from '@/engine/derivation/attempt';
@@ -7,6 +8,8 @@ import { recoverFromMathError, UnsolvedError } from '@/engine/derivation/errors'
 import type { Answer, ComputeContext, Derivation, DerivationStep } from '@/engine/derivation/types';
 import { createEquation, createList, markChanged } from '@/engine/expression/create';
 import { getInfinitySign } from '@/engine/expression/inspect';
+import { divideExpressions } from '@/engine/expression/normal-form';
+import { multiplyEachTerm } from '@/engine/expression/operations';
 import { areIdentical } from '@/engine/expression/traverse';
 import type { Expression } from '@/engine/expression/types';
 import { getFreeVariables } from '@/engine/expression/variables';
@@ -15,12 +18,14 @@ import { deriveInequalitySolutions } from '@/engine/solve/derive';
 
 import { testConvergence } from './convergence';
 import { absorbIntoFactorials } from './factorial-terms';
+import { compareModulusToOne, splitGeometricFactor } from './geometric-factor';
 import { splitIntoParts, sumEachPart } from './linearity';
 import { estimateSum, extrapolateSum } from './numeric-sum';
 import { sumPowerSeries } from './power-series';
 import { sumPowersAndGeometricTerms } from './power-sums';
 import { createSumEquation } from './range';
 import { sumRationalSeries } from './rational-series';
+import { findPartialFractions } from './rational-terms';
 import { sumTelescopingTerms } from './telescoping';
 import type { IndexRange, SummationMethod } from './types';
 
@@ -42,18 +47,29 @@ const WHOLE_TERM_METHODS: readonly SummationMethod[] = [
 const CHECK_DIGIT_COUNT = 8;
 const GUARD_DIGIT_COUNT = 6;
 
-/** Sums a combination of standard series, such as 1/k^2+1/2^k or k^2/k!. */
 function sumStandardParts(term: Expression, range: IndexRange): Derivation | null {
-  const rewritten = absorbIntoFactorials(term, range.index);
-  const parts = splitIntoParts(rewritten ?? term, range.index);
-  if (rewritten === null && term.kind !== 'sum') return null;
-  const derivation = sumEachPart(parts, range, (part) =>
+  return sumEachPart(splitIntoParts(term, range.index), range, (part) =>
     findFirstResult([...WHOLE_TERM_METHODS, sumRationalSeries], (applyMethod) => applyMethod(part, range)),
   );
-  if (derivation === null || rewritten === null) return derivation;
-  // The line that splits the sum is left out, because its parts start at different indexes.
+}
+
+function splitRationalFactor(term: Expression, index: string): Expression | null {
+  const { ratio, remainder } = splitGeometricFactor(term, index);
+  const fractions = compareModulusToOne(ratio) === 0 ? null : findPartialFractions(remainder, index);
+  return fractions?.kind === 'sum' ? multiplyEachTerm(fractions, divideExpressions(term, remainder)) : null;
+}
+
+/** Sums a combination of standard series, such as 1/k^2+1/2^k, k^2/k! or x^k/(k*(k+1)). */
+function sumCombination(term: Expression, range: IndexRange): Derivation | null {
+  if (term.kind === 'sum') return sumStandardParts(term, range);
+  const factorialForm = absorbIntoFactorials(term, range.index);
+  const rewritten = factorialForm ?? splitRationalFactor(term, range.index);
+  const derivation = rewritten && sumStandardParts(rewritten, range);
+  if (rewritten === null || derivation === null) return null;
+  const line = writePowersAsDivisors(createEquation(term, markChanged(rewritten)));
+  // The line that splits the sum is left out, because its parts may start at different indexes.
   const steps = [
-    createStep('sumAsFactorials', createEquation(term, markChanged(rewritten))),
+    createStep(factorialForm === null ? 'sumPartialFractions' : 'sumAsFactorials', line),
     ...derivation.steps.slice(-1),
   ];
   return { ...derivation, steps };
@@ -101,7 +117,7 @@ export function deriveInfiniteSum(
 }
 
 function deriveSeries(term: Expression, range: IndexRange, context: ComputeContext): Derivation<Answer> {
-  const closedForm = findFirstResult([...WHOLE_TERM_METHODS, sumStandardParts], (applyMethod) =>
+  const closedForm = findFirstResult([...WHOLE_TERM_METHODS, sumCombination], (applyMethod) =>
     applyMethod(term, range),
   );
   if (closedForm !== null && !hasImpossibleConditions(closedForm, context)) {

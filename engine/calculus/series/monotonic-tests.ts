@@ -1,9 +1,10 @@
 import { differentiateExpression } from '@/engine/calculus/derivative/differentiate';
+import { writePowersAsDivisors } from '@/engine/calculus/display';
 import { reduceFactorials } from '@/engine/calculus/factorials';
 import { findEventualSign, getValueSign } from '@/engine/calculus/limit/eventual-sign';
 import { runLimitSearch } from '@/engine/calculus/limit/search';
 import { isSmooth } from '@/engine/calculus/limit/smoothness';
-import { createLimit } from '@/engine/calculus/limit/steps';
+import { createLimit, listLimitSubsteps } from '@/engine/calculus/limit/steps';
 import type { Approach } from '@/engine/calculus/limit/types';
 import { createStep } from '@/engine/derivation/create';
 import type { Derivation, DerivationStep } from '@/engine/derivation/types';
@@ -65,7 +66,7 @@ function compareLimit(
   return {
     sign,
     step: createStep(ruleIds[sign > 0 ? 1 : 0], createEquation(createLimit(expression, approach), value), {
-      substeps: limit.steps,
+      substeps: listLimitSubsteps(expression, approach, limit),
     }),
   };
 }
@@ -81,11 +82,14 @@ function applyRatioTest(magnitude: Expression, approach: Approach): Convergence 
     (node) => node.kind === 'power' && containsVariable(node.exponent, variable),
   );
   if (!isExponential && isSmooth(magnitude, variable)) return null;
-  const comparison = compareLimit(getTermRatio(magnitude, variable), approach, {
+  const ratio = getTermRatio(magnitude, variable);
+  const comparison = compareLimit(ratio, approach, {
     threshold: ONE,
     ruleIds: ['ratioTestConverges', 'ratioTestDiverges'],
   });
-  return comparison?.sign ? { result: comparison.sign < 0, steps: [comparison.step] } : null;
+  const quotient = createQuotient(shiftIndex(magnitude, variable, 1), magnitude);
+  const ratioStep = createStep('ratioOfTerms', writePowersAsDivisors(createEquation(quotient, markChanged(ratio))));
+  return comparison?.sign ? { result: comparison.sign < 0, steps: [ratioStep, comparison.step] } : null;
 }
 
 function applyRootTest(magnitude: Expression, approach: Approach): Convergence | null {
@@ -145,7 +149,9 @@ function compareWithScale(
       steps: equalsNumber(quotient, 1)
         ? [referenceStep]
         : [
-            createStep('limitComparisonTest', comparisonLine, { substeps: limit.steps.length > 1 ? limit.steps : [] }),
+            createStep('limitComparisonTest', comparisonLine, {
+              substeps: listLimitSubsteps(createQuotient(magnitude, reference), approach, limit),
+            }),
             referenceStep,
           ],
     };

@@ -100,7 +100,10 @@ function applyFormula(term: Expression, degree: number, range: IndexRange): { ru
       return { ruleId: 'sumOfConstant', value: multiplyExpressions(scale, countTerms(range)) };
     const firstTerm = substituteVariable(term, index, lowerBound);
     if (isInfiniteRange(range))
-      return { ruleId: 'geometricSeries', value: createQuotient(markChanged(firstTerm), createDifference(ONE, ratio)) };
+      return {
+        ruleId: 'geometricSeries',
+        value: createQuotient(markChanged(firstTerm), createDifference(ONE, markChanged(ratio))),
+      };
     return {
       ruleId: 'geometricSum',
       value: createProduct(

@@ -42,6 +42,7 @@ import { substituteVariable } from '@/engine/expression/substitute';
 import { areIdentical } from '@/engine/expression/traverse';
 import type { Expression } from '@/engine/expression/types';
 import { containsVariable, findUnusedName } from '@/engine/expression/variables';
+import { leadWithPositiveTerm } from '@/engine/format/layout';
 import { compareValues } from '@/engine/numeric/sign';
 
 import { deriveInfiniteSum } from './infinite-sum';
@@ -116,10 +117,10 @@ export function deriveFiniteProduct(term: Expression, range: IndexRange): Deriva
   );
   const factoringSteps = areIdentical(factored, term)
     ? []
-    : [createStep('productFactorTerm', createEquation(term, markChanged(factored)))];
+    : [createStep('productFactorTerm', createEquation(leadWithPositiveTerm(term), markChanged(factored)))];
   const combiningStep = createStep(
     'productCombineFactors',
-    createEquation(createIteration('product', factored, range), markChanged(result)),
+    createEquation(createProduct(...products.map(reduceFactorials)), markChanged(result)),
     { substeps },
   );
   return { result, steps: [...factoringSteps, ...(factors.length === 1 ? substeps : [combiningStep])] };

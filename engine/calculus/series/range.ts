@@ -15,7 +15,7 @@ import {
 import { getInfinitySign, isCallTo } from '@/engine/expression/inspect';
 import { addExpressions, subtractExpressions } from '@/engine/expression/normal-form';
 import { substituteVariable } from '@/engine/expression/substitute';
-import { listSubexpressions } from '@/engine/expression/traverse';
+import { containsNode, listSubexpressions } from '@/engine/expression/traverse';
 import type { Expression } from '@/engine/expression/types';
 import { containsVariable, getFreeVariables, hasFreeVariables } from '@/engine/expression/variables';
 
@@ -47,7 +47,9 @@ export function createIteration(
 }
 
 export function createSumEquation(term: Expression, range: IndexRange, value: Expression): Expression {
-  return createEquation(createIteration('sum', term, range), markChanged(writePowersAsDivisors(value)));
+  const written = writePowersAsDivisors(value);
+  const hasMarkedPart = containsNode(written, (node) => node.isChanged === true);
+  return createEquation(createIteration('sum', term, range), hasMarkedPart ? written : markChanged(written));
 }
 
 /** The formula for a sum or product up to an unknown holds only when its range is not empty. */

@@ -27,6 +27,7 @@ it.each([
   ['Σ((-1)^k/(2k+1),k,0,inf)', 'pi/4'],
   ['Σ(cos(pi*k)/k,k,1,inf)', '-ln(2)'],
   ['Σ(x^k/k!,k,0,inf)', 'e^x'],
+  ['Σ(1/(k(k+1)*2^k),k,1,inf)', '1-ln(2)'],
   ['Π(4k^2/(4k^2-1),k,1,inf)', 'pi/2'],
 ])('finds the value of %s, which is %s', expectExact);
 
@@ -112,4 +113,8 @@ it('gives no formula in n when a later term is undefined', () => {
 
 it('restricts an inequality in the upper bound to a non-empty range', () => {
   expect(evaluateInput('Σ(k,k,1,n)>55').exact).toBe('n>10');
+});
+
+it('keeps the convergence test as steps when the value is unknown', () => {
+  expect(evaluateInput('Σ(mod(k,2)/k^2,k,1,inf)').steps[0].rule).toContain('Comparison test');
 });

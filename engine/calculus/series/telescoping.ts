@@ -18,19 +18,19 @@ import {
   ONE,
   ZERO,
 } from '@/engine/expression/create';
-import { equalsNumber, getTerms, isCallTo } from '@/engine/expression/inspect';
+import { equalsNumber, getTerms, hasNegativeCoefficient, isCallTo } from '@/engine/expression/inspect';
 import {
   addExpressions,
   divideExpressions,
   multiplyExpressions,
   subtractExpressions,
 } from '@/engine/expression/normal-form';
+import { splitConstantTerm } from '@/engine/expression/split';
 import { rewriteBottomUp, substituteVariable } from '@/engine/expression/substitute';
 import { areIdentical } from '@/engine/expression/traverse';
 import type { Expression } from '@/engine/expression/types';
-import { findUnusedName } from '@/engine/expression/variables';
+import { findUnusedName, getFreeVariables } from '@/engine/expression/variables';
 import { formatMathText } from '@/engine/format/latex';
-import { leadWithPositiveTerm } from '@/engine/format/layout';
 import type { MathText } from '@/engine/protocol';
 import type { RuleId } from '@/engine/wording';
 
@@ -131,9 +131,14 @@ function cancelInnerTerms(term: Expression, range: IndexRange): Derivation | nul
   );
   const partialSum = evaluateExact(createDifference(upperValue, reduceFactorials(lowerValue)));
   if (partialSum.kind === 'undefined') return null;
+  const { constant, dependent } = splitConstantTerm(partialSum, getFreeVariables(upperBound)[0] ?? range.index);
+  const writtenSum =
+    equalsNumber(constant, 0) || equalsNumber(dependent, 0) || hasNegativeCoefficient(constant)
+      ? partialSum
+      : createSum(...getTerms(constant), ...getTerms(dependent));
   const steps = [
     createStep('writeOutTerms', [writeBracketedTerms(term, { ...range, upperBound })]),
-    createStep('telescopingSum', createSumEquation(term, { ...range, upperBound }, leadWithPositiveTerm(partialSum))),
+    createStep('telescopingSum', createSumEquation(term, { ...range, upperBound }, writtenSum)),
   ];
   if (!isInfiniteRange(range)) return { result: partialSum, steps };
   const result = findLimit(partialSum, lastIndex.name, INFINITY, -1);
@@ -144,7 +149,7 @@ function cancelInnerTerms(term: Expression, range: IndexRange): Derivation | nul
       ...steps,
       createStep(
         'limitOfPartialSums',
-        createEquation(createCall('limit', partialSum, lastIndex, INFINITY, ZERO), markChanged(result)),
+        createEquation(createCall('limit', writtenSum, lastIndex, INFINITY, ZERO), markChanged(result)),
       ),
     ],
   };

@@ -1,7 +1,6 @@
 import { evaluateExact } from '@/engine/algebra/exact-value';
 import { combineFractions } from '@/engine/algebra/fractions/single-fraction';
 import { getPolynomialCoefficients } from '@/engine/algebra/polynomial/coefficients';
-import { computeValue } from '@/engine/compute/compute';
 import { createDifference, createNumber, createQuotient, ONE } from '@/engine/expression/create';
 import { getFactors, getInteger, splitPower } from '@/engine/expression/inspect';
 import { replaceVariable } from '@/engine/expression/substitute';

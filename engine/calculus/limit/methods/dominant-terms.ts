@@ -1,12 +1,15 @@
-import type { Derivation } from '@/engine/derivation/types';
-import { createCall, createSum, ONE } from '@/engine/expression/create';
-import { equalsNumber, getInfinitySign, isCallTo } from '@/engine/expression/inspect';
+import { createLimitEquation, continueWithRewrite } from '@/engine/calculus/limit/steps';
+import { createStep } from '@/engine/derivation/create';
+import type { Derivation, DerivationStep } from '@/engine/derivation/types';
+import { createCall, createQuotient, createSum, ONE, ZERO } from '@/engine/expression/create';
+import { equalsNumber, getInfinitySign, getTerms, isCallTo } from '@/engine/expression/inspect';
 import { divideExpressions, multiplyExpressions } from '@/engine/expression/normal-form';
+import { splitConstantFactor } from '@/engine/expression/split';
 import type { Expression } from '@/engine/expression/types';
+import { containsVariable } from '@/engine/expression/variables';
 
 import { evaluateFiniteValue } from '../continuity';
 import { replaceEquivalentFactors } from '../equivalent-factors';
-import { continueWithRewrite } from '../steps';
 import type { LimitSearch } from '../types';
 
 /** At a finite point textbooks prefer L'Hôpital's rule, so this method must cost more than one use of it. */
@@ -40,15 +43,30 @@ function findDominantLogarithm(factor: Expression, search: LimitSearch): Express
   return dominantTerm && createCall('ln', dominantTerm);
 }
 
+/** Shows the terms of `sum` that are as large as `dominantTerm`, such as sqrt(x^2+1) beside x. */
+function listComparableTermSteps(sum: Expression, dominantTerm: Expression, search: LimitSearch): DerivationStep[] {
+  const { dependent } = splitConstantFactor(dominantTerm, search.approach.variable);
+  return getTerms(sum).flatMap((term) => {
+    const ratio = divideExpressions(term, dependent);
+    const value = (containsVariable(ratio, search.approach.variable) ? search.findValue(ratio) : null) ?? ZERO;
+    return equalsNumber(value, 0)
+      ? []
+      : createStep('limitComparableTerm', createLimitEquation(createQuotient(term, dependent), search.approach, value));
+  });
+}
+
 /** Replaces each factor that is a sum with its dominant term. */
 export function keepDominantTerms(expression: Expression, search: LimitSearch): Derivation | null {
+  const substeps: DerivationStep[] = [];
+  const rewritten = replaceEquivalentFactors(expression, search, (factor) => {
+    const dominantTerm = findDominantTerm(factor, search);
+    if (dominantTerm !== null) substeps.push(...listComparableTermSteps(factor, dominantTerm, search));
+    return dominantTerm ?? findDominantLogarithm(factor, search);
+  });
   return continueWithRewrite(expression, search, {
     ruleId: 'limitDominantTerms',
-    rewritten: replaceEquivalentFactors(
-      expression,
-      search,
-      (factor) => findDominantTerm(factor, search) ?? findDominantLogarithm(factor, search),
-    ),
+    rewritten,
+    substeps,
     cost: getInfinitySign(search.approach.point) === 0 ? FINITE_POINT_COST : 0,
   });
 }

@@ -1,4 +1,5 @@
 import { evaluateExact } from '@/engine/algebra/exact-value';
+import { isCircularCall } from '@/engine/algebra/trigonometry/ratios';
 import { differentiateExpression } from '@/engine/calculus/derivative/differentiate';
 import { createStep } from '@/engine/derivation/create';
 import type { Derivation, DerivationStep } from '@/engine/derivation/types';
@@ -48,7 +49,7 @@ const SAMPLE_ANGLES = [0, 2, 4, 6, 1, 3].map((quarterCount) =>
 );
 
 function readPeriodicNode(node: Expression): Oscillator | null {
-  if (isCallTo(node, 'sin', 'cos', 'tan', 'cot', 'sec', 'csc')) {
+  if (isCircularCall(node)) {
     return {
       phase: node.args[0],
       period: multiplyExpressions(TWO, PI),

@@ -1,17 +1,52 @@
-import { applySumToProduct } from '@/engine/algebra/trigonometry/polynomials';
-import { isPositiveRange } from '@/engine/calculus/limit/range';
+import { evaluateExact } from '@/engine/algebra/exact-value';
+import { applySumToProduct } from '@/engine/algebra/trigonometry/sum-to-product';
+import { writePowersAsDivisors } from '@/engine/calculus/display';
+import { getValueSign } from '@/engine/calculus/limit/eventual-sign';
+import { isPositiveRange, type Range } from '@/engine/calculus/limit/range';
 import { createStep } from '@/engine/derivation/create';
-import type { Derivation } from '@/engine/derivation/types';
-import { createProduct, createSum, INFINITY, markChanged } from '@/engine/expression/create';
-import { equalsNumber, getInfinitySign } from '@/engine/expression/inspect';
-import { divideExpressions, multiplyExpressions, normalizeExpression } from '@/engine/expression/normal-form';
+import type { Derivation, DerivationStep } from '@/engine/derivation/types';
+import {
+  createCall,
+  createNumber,
+  createPower,
+  createProduct,
+  createRelation,
+  createSum,
+  INFINITY,
+  markChanged,
+  ZERO,
+} from '@/engine/expression/create';
+import { equalsNumber, getFactors, getInfinitySign } from '@/engine/expression/inspect';
+import {
+  divideExpressions,
+  multiplyExpressions,
+  negateExpression,
+  normalizeExpression,
+} from '@/engine/expression/normal-form';
 import { getChildren, mapChildren } from '@/engine/expression/traverse';
 import type { Expression } from '@/engine/expression/types';
+import { containsVariable } from '@/engine/expression/variables';
 
 import { createBounds, findRange } from '../range';
 import { continueWithRewrite, createLimitEquation, summarizeLimit } from '../steps';
 import type { LimitSearch } from '../types';
 import { listOscillators } from './oscillation';
+
+function createEnclosingStep(
+  product: Expression,
+  vanishingFactor: Expression,
+  { minimum, maximum }: Range,
+): DerivationStep {
+  const bound = evaluateExact(
+    createProduct(createNumber(Math.ceil(Math.max(-minimum, maximum))), createCall('abs', vanishingFactor)),
+  );
+  const chain = createRelation(
+    markChanged(negateExpression(bound)),
+    '<=',
+    createRelation(product, '<=', markChanged(bound)),
+  );
+  return createStep('limitEnclose', writePowersAsDivisors(chain));
+}
 
 /** bounded · 0 is 0, bounded + ∞ is ∞, and so is (bounded and above a positive constant) · ∞. */
 export function applySqueezeTheorem(expression: Expression, search: LimitSearch): Derivation | null {
@@ -37,6 +72,7 @@ export function applySqueezeTheorem(expression: Expression, search: LimitSearch)
     result,
     steps: [
       createStep('limitBoundedPart', createBounds(bounded, range)),
+      ...(equalsNumber(result, 0) ? [createEnclosingStep(expression, remainder, range)] : []),
       ...summarizeLimit(remainder, search.approach, remainderLimit),
       createStep('squeezeTheorem', createLimitEquation(expression, search.approach, result)),
     ],
@@ -67,4 +103,22 @@ export function factorOscillatingDifference(expression: Expression, search: Limi
     rewritten: markChanged(product),
   });
   return derivation?.result.kind === 'undefined' ? null : derivation;
+}
+
+/** A sequence with a factor such as (-3)^n tends to 0 when its absolute value does. */
+export function squeezeByMagnitude(expression: Expression, search: LimitSearch): Derivation | null {
+  const factors = getFactors(expression).map((factor) =>
+    factor.kind === 'power' &&
+    !containsVariable(factor.base, search.approach.variable) &&
+    getValueSign(factor.base) === -1
+      ? markChanged(createPower(negateExpression(factor.base), factor.exponent))
+      : factor,
+  );
+  const derivation = continueWithRewrite(expression, search, {
+    ruleId: 'limitOfMagnitude',
+    rewritten: createProduct(...factors),
+  });
+  if (derivation === null || !equalsNumber(derivation.result, 0)) return null;
+  const conclusion = createStep('squeezeTheorem', createLimitEquation(expression, search.approach, ZERO));
+  return { result: ZERO, steps: [...derivation.steps, conclusion] };
 }

@@ -11,7 +11,7 @@ import {
   raiseToPower,
   subtractExpressions,
 } from '@/engine/expression/normal-form';
-import type { Expression } from '@/engine/expression/types';
+import type { Expression, NumberNode } from '@/engine/expression/types';
 import { containsVariable } from '@/engine/expression/variables';
 import type { RuleId } from '@/engine/wording';
 
@@ -65,21 +65,27 @@ function matchStandardForm(factor: Expression, variable: string): StandardForm |
   return { ruleId: 'standardLimitOfLogarithm', smallQuantity: distanceFromOne, equivalent: distanceFromOne };
 }
 
+function getStandardValue(ruleId: RuleId): NumberNode {
+  return ruleId === 'standardLimitOfCosine' ? ONE_HALF : ONE;
+}
+
 /** Replaces factors such as sin(u) with u, because sin(u)/u tends to 1 as u tends to 0. */
 export function applyStandardLimits(expression: Expression, search: LimitSearch): Derivation | null {
   const standardSteps: DerivationStep[] = [];
   const rewritten = replaceEquivalentFactors(expression, search, (factor) => {
     const form = matchStandardForm(factor, search.approach.variable);
     if (form === null || !equalsNumber(search.findValue(form.smallQuantity) ?? ONE, 0)) return null;
-    standardSteps.push(
-      createStep(form.ruleId, createLimitEquation(createQuotient(factor, form.equivalent), search.approach, ONE)),
-    );
+    const value = getStandardValue(form.ruleId);
+    const quotient = createQuotient(factor, divideExpressions(form.equivalent, value));
+    standardSteps.push(createStep(form.ruleId, createLimitEquation(quotient, search.approach, value)));
     return form.equivalent;
   });
   if (standardSteps.length === 0) return null;
   const remainder = continueWithRewrite(expression, search, { ruleId: 'limitReplaceEquivalent', rewritten });
   if (remainder === null) return null;
   const isStandardLimitItself =
-    standardSteps.length === 1 && remainder.steps.length === 1 && equalsNumber(remainder.result, 1);
+    standardSteps.length === 1 &&
+    remainder.steps.length === 1 &&
+    equalsNumber(remainder.result, getStandardValue(standardSteps[0].ruleId).value);
   return { ...remainder, steps: isStandardLimitItself ? standardSteps : [...standardSteps, ...remainder.steps] };
 }
