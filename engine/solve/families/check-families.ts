@@ -7,7 +7,7 @@ import { UnsolvedError } from '@/engine/derivation/errors';
 import type { Derivation, DerivationStep, Note } from '@/engine/derivation/types';
 import { joinWithCommas } from '@/engine/derivation/worked-line';
 import { createLogic, createNumber, createRelation, createSymbol, ONE } from '@/engine/expression/create';
-import { isCallTo } from '@/engine/expression/inspect';
+import { equalsNumber, isCallTo } from '@/engine/expression/inspect';
 import { addExpressions, multiplyExpressions, subtractExpressions } from '@/engine/expression/normal-form';
 import { splitConstantTerm } from '@/engine/expression/split';
 import { containsNode, listDistinct } from '@/engine/expression/traverse';
@@ -52,11 +52,14 @@ function splitFamily({ offset, period }: Family, periods: readonly Expression[])
 /** True when periodic breakpoints may exclude members in a pattern that `splitFamily` does not separate. */
 function hasUnseparatedPeriods(equation: RelationNode, variable: string): boolean {
   if (containsNode(equation, (node) => isCallTo(node, 'mod'))) return true;
-  const angles = listCircularCalls(equation, variable)
+  const splitAngles = listCircularCalls(equation, variable)
     .map(({ args }) => expandExpression(evaluateExact(args[0])))
-    .map((angle) => splitConstantTerm(angle, variable).dependent);
+    .map((angle) => splitConstantTerm(angle, variable));
+  const angles = splitAngles.map(({ dependent }) => dependent);
   const commonAngle = findCommonUnit(angles);
   if (commonAngle !== null) return listDistinct(angles).length > 1 && readLinear(commonAngle, variable) === null;
+  // A phase can move the one member that incommensurable families share arbitrarily far from 0.
+  if (splitAngles.some(({ constant }) => !equalsNumber(constant, 0))) return true;
   // With incommensurable periods, only a root, a logarithm or a piecewise function excludes whole ranges of members.
   return containsNode(equation, (node) => !isMeromorphic(node) && listCircularCalls(node, variable).length > 0);
 }

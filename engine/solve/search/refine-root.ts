@@ -2,7 +2,6 @@ import type Fraction from 'fraction.js';
 
 import { differentiateExpression } from '@/engine/calculus/derivative/differentiate';
 import { convertDecimalToFraction } from '@/engine/cas/big-decimal';
-import { findFirstResult } from '@/engine/derivation/attempt';
 import { createApproximation } from '@/engine/expression/create';
 import type { ApproximationNode, Expression } from '@/engine/expression/types';
 import {
@@ -30,22 +29,25 @@ export function differentiateFunction({ expression, variable }: RealFunction): R
   return { expression: differentiateExpression(expression, variable), variable };
 }
 
-/** Returns null outside the real domain. */
-function evaluateAt({ expression, variable }: RealFunction, point: Fraction, precision: number): Ball | null {
-  const value = evaluateBall(expression, {
-    precision,
-    bindings: new Map([[variable, point]]),
-    realDomainVariables: [variable],
-  });
-  return typeof value === 'string' ? null : value.real;
+/** Raises the precision until the sign is decided. Returns null outside the real domain. */
+function evaluateAt({ expression, variable }: RealFunction, point: Fraction): Ball | null {
+  let ball: Ball | null = null;
+  for (const precision of [WORKING_PRECISION, MULTIPLE_ROOT_PRECISION]) {
+    const value = evaluateBall(expression, {
+      precision,
+      bindings: new Map([[variable, point]]),
+      realDomainVariables: [variable],
+    });
+    ball = typeof value === 'string' ? null : value.real;
+    if (value === 'undefined' || (ball !== null && getBallSign(ball) !== null)) break;
+  }
+  return ball;
 }
 
 /** Returns null outside the real domain and where the sign is undecided. */
 export function computeSignAt(realFunction: RealFunction, point: Fraction): Sign | null {
-  return findFirstResult([WORKING_PRECISION, MULTIPLE_ROOT_PRECISION], (precision) => {
-    const value = evaluateAt(realFunction, point, precision);
-    return value && getBallSign(value);
-  });
+  const value = evaluateAt(realFunction, point);
+  return value && getBallSign(value);
 }
 
 function roundFraction(value: Fraction): Fraction {
@@ -62,7 +64,7 @@ export function refineRoot(realFunction: RealFunction, start: Fraction, end: Fra
   const getRadius = (center: Fraction) => center.abs().div(10n ** BigInt(ESTABLISHED_DIGIT_COUNT));
   let point = start.add(end).div(2);
   for (let iteration = 0; iteration < MAX_ITERATION_COUNT; iteration += 1) {
-    const [value, slope] = [realFunction, derivative].map((operand) => evaluateAt(operand, point, WORKING_PRECISION));
+    const [value, slope] = [realFunction, derivative].map((operand) => evaluateAt(operand, point));
     if (value !== null && containsZero(value)) break;
     [start, end] = value !== null && getBallSign(value) === startSign ? [point, end] : [start, point];
     const newtonPoint =

@@ -4,6 +4,8 @@ import type Fraction from 'fraction.js';
 import { estimateValue } from '@/engine/algebra/estimate';
 import { evaluateExact } from '@/engine/algebra/exact-value';
 import { decideZero } from '@/engine/algebra/zero-test';
+import { findEventualSign } from '@/engine/calculus/limit/eventual-sign';
+import { runLimitSearch } from '@/engine/calculus/limit/search';
 import { convertDecimalToFraction, createDecimal } from '@/engine/cas/big-decimal';
 import type { DoubleInterval } from '@/engine/cas/interval';
 import {
@@ -31,8 +33,8 @@ import type { SignProver } from './sign-prover';
 
 /** The coarse denominator finds a multiple root, whose region is wide. */
 const GUESS_DENOMINATORS = [12, 3600];
-/** The distance from an exact root beyond which its region is searched for a second root. */
-const EXACT_ROOT_MARGIN = createRational(1, 10n ** 20n).value;
+/** The distances from an exact root at which the search for a second root in its region may start. */
+const EXACT_ROOT_MARGINS = [20n, 60n].map((digitCount) => createRational(1, 10n ** digitCount).value);
 
 /** Lists the simple closed forms that are nearest to `estimate`. */
 function listClosedFormGuesses(estimate: number): Expression[] {
@@ -106,17 +108,35 @@ function approachSingularity(realFunction: RealFunction, start: Fraction, end: F
   return root && [root];
 }
 
+/** Starts where the function still has the sign that it has next to `root`, so that no root lies in between. */
+function searchBesideRoot(realFunction: RealFunction, root: Expression, end: Fraction): Expression[] | null {
+  const center = approximateExpression(root, 80)?.real.midpoint;
+  if (center === undefined) return null;
+  const direction = end.gt(center) ? 1 : -1;
+  const starts = EXACT_ROOT_MARGINS.filter((margin) => margin.lt(end.sub(center).abs())).map((margin) =>
+    center.add(margin.mul(direction)),
+  );
+  if (starts.length === 0) return [];
+  const { expression, variable } = realFunction;
+  const sign = runLimitSearch(
+    { variable, point: root, direction },
+    (search) => findEventualSign(expression, search),
+    1,
+  );
+  const start = starts.find((point) => sign === null || (computeSignAt(realFunction, point) ?? sign) === sign);
+  return start === undefined ? null : refineSignChange(realFunction, start, end);
+}
+
 /** Returns null when `region` may hold a root that could not be established. */
 export function resolveRegion(realFunction: RealFunction, prover: SignProver, region: RootRegion): Expression[] | null {
   const [lower, upper] = [region.lo, region.hi].map(convertDoubleToFraction);
   const exactRoot = findExactRoot(realFunction, region.lo <= 0 && region.hi >= 0 ? { lo: 0, hi: 0 } : region);
-  const center = exactRoot && approximateExpression(exactRoot, 40)?.real.midpoint;
-  if (exactRoot && center) {
-    const [below, above] = [center.sub(EXACT_ROOT_MARGIN), center.add(EXACT_ROOT_MARGIN)];
+  if (exactRoot !== null && region.isIsolating) return [exactRoot];
+  if (exactRoot !== null) {
     return joinRootLists([
-      lower.lt(below) ? refineSignChange(realFunction, lower, below) : [],
+      searchBesideRoot(realFunction, exactRoot, lower),
       [exactRoot],
-      upper.gt(above) ? refineSignChange(realFunction, above, upper) : [],
+      searchBesideRoot(realFunction, exactRoot, upper),
     ]);
   }
   if (!prover.enclose(region)?.isContinuous)

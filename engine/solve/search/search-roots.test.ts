@@ -8,6 +8,7 @@ it.each([
   ['a root far from zero', 'x+ln(x)=5000', ['4991.484511']],
   ['a root near the end of the domain', 'ln(x)=x-5', ['0.006783811352', '6.936847407']],
   ['two close roots', 'e^x=1+1.00000001x', ['0', '1.999999987e-8']],
+  ['a root very close to an exact one', '(e^x-1-x)*10^30=x', ['0', '2e-30']],
   ['an exact double root', 'ln(x)=x-1', ['1']],
   ['an exact fourfold root', 'cos(x)=1-x^2/2', ['0']],
   ['a numeric double root', 'cosh(cos(x)-x)+(cos(x)-x)^2=1', ['0.7390851332']],

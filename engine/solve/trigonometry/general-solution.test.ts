@@ -65,3 +65,7 @@ it.each([
 ])('reports %s as unsolved, because distant members leave the domain', (input) => {
   expect(evaluateInput(input).errorCategory).toBe('unsolved');
 });
+
+it('gives no family of which a shifted, incommensurable denominator may exclude one member', () => {
+  expect(evaluateInput('x*sin(x)/sin(sqrt(2)*(x-20pi))=0').errorCategory).toBe('unsolved');
+});
