@@ -62,6 +62,7 @@ it('keeps the cursor from the keypad to the system keyboard and back', async () 
 it('replaces a selected range with what is typed', async () => {
   const page = await openApp();
   await typeInput(page, '1234');
+  await page.getByTestId('result').waitFor();
   await page.keyboard.press('Shift+ArrowLeft');
   await page.keyboard.press('Shift+ArrowLeft');
   await page.keyboard.type('xy');
