@@ -6,6 +6,7 @@ import {
   buildEntry,
   createSeededStorage,
   loadTestStores,
+  readStoredData,
   waitForWrites,
 } from '@/test/store-helpers';
 
@@ -71,4 +72,15 @@ it('keeps an entry in memory, and shows the toast, when its write fails', async 
   await waitForWrites();
   expect(listInputs(history)).toEqual(['1']);
   expect(toast.getState().toast.title).toBe("Couldn't save to this device");
+});
+
+it('stores a pin when a merge has passed the size limit', async () => {
+  const storage = createSeededStorage({
+    history: buildEntries(300, { input: LONG_INPUT }),
+    'history.recovery': buildEntries(300, { input: LONG_INPUT }),
+  });
+  const { entries, togglePin } = (await loadTestStores({ storage })).history.getState();
+  togglePin(entries[599].id);
+  await waitForWrites();
+  expect(readStoredData(storage, 'history').at(-1)).toEqual({ ...entries[599], pinned: true });
 });

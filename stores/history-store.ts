@@ -28,7 +28,9 @@ interface HistoryStoreOptions {
 
 export function createHistoryStore({ record, createId, getHistoryLimit, showToast }: HistoryStoreOptions) {
   return createStore<HistoryState>()((set, get) => {
-    function saveEntries(entries: readonly HistoryEntry[]) {
+    function saveEntries(changedEntries: readonly HistoryEntry[]) {
+      // A merge of two stored values can pass the size limit, which would make the write of a pin or a deletion fail.
+      const entries = evictEntries(changedEntries, Infinity);
       record.saveData(entries);
       set({ entries });
     }

@@ -18,6 +18,18 @@ it('abbreviates and marks a very long result, and offers no value for it', () =>
   expect(entry).toMatchObject({ exactResult: '1000000000…0000000007', isAbbreviated: true, storedValue: null });
 });
 
+it('omits a very long value whose displayed result is short', () => {
+  const storedValue = { text: '9'.repeat(150_000), angleMode: 'RAD' };
+  const calculation = buildCalculation('10^75000*10^75000-1', { exact: '', approx: '1e150000', storedValue });
+  expect(createHistoryEntry(calculation, IDENTITY)).toMatchObject({ approxResult: '1e150000', storedValue: null });
+});
+
+it('omits a very long decimal beside a short exact result', () => {
+  const [exact, approx] = ['1/3', '0.3333333333'].map((item) => `[${Array(400).fill(item)}]`);
+  const entry = createHistoryEntry(buildCalculation(exact, { approx }), IDENTITY);
+  expect(entry).toMatchObject({ exactResult: exact, approxResult: null });
+});
+
 it('keeps the definitions that the input uses, directly or not, and no others', () => {
   const definitions = ['f(x)=a*x', 'a=2', 'b=3'].map((source) => buildDefinition(source));
   expect(createHistoryEntry({ ...buildCalculation('f(5)'), definitions }, IDENTITY).definitions).toEqual([

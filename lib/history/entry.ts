@@ -21,11 +21,12 @@ export function createHistoryEntry(
   identity: Pick<HistoryEntry, 'id' | 'createdAt'>,
 ): HistoryEntry {
   const { input, result, angleMode } = calculation;
+  const approxResult = captureDecimal(result);
   const entry: HistoryEntry = {
     ...identity,
     input,
     exactResult: abbreviateText(result.exact),
-    approxResult: result.approx === null ? null : abbreviateText(result.approx),
+    approxResult,
     kind: result.kind,
     pinned: false,
     angleMode,
@@ -34,15 +35,13 @@ export function createHistoryEntry(
   if ((result.exact || (result.approx ?? '')).length > MAX_RESULT_LENGTH)
     return { ...entry, storedValue: null, isAbbreviated: true };
 
-  const { storedValue } = result;
   const latex = result.exactLatex || (result.approxLatex ?? '');
-  const isValueImplied = storedValue?.text === result.exact && storedValue.angleMode === angleMode;
   return {
     ...entry,
     latex: latex === result.exact ? undefined : latex,
-    storedValue: isValueImplied && !storedValue.isApproximate ? undefined : storedValue,
-    isApproxExact: (result.exact !== '' && result.approx !== null && !result.isApproxRounded) || undefined,
-    prefersDecimal: result.prefersDecimal || undefined,
+    storedValue: captureStoredValue(calculation),
+    isApproxExact: (result.exact !== '' && approxResult !== null && !result.isApproxRounded) || undefined,
+    prefersDecimal: (result.prefersDecimal && approxResult !== null) || undefined,
     isVerbal: result.isVerbal || undefined,
   };
 }
@@ -55,6 +54,19 @@ export function getEntryValue({ storedValue, exactResult, angleMode }: HistoryEn
 function abbreviateText(text: string): string {
   if (text.length <= MAX_RESULT_LENGTH) return text;
   return `${text.slice(0, ABBREVIATION_END_LENGTH)}…${text.slice(-ABBREVIATION_END_LENGTH)}`;
+}
+
+/** Beside an exact result, a decimal that is too long is omitted, because the exact result determines it. */
+function captureDecimal({ exact, approx }: EvalResult): string | null {
+  if (approx === null || approx.length <= MAX_RESULT_LENGTH) return approx;
+  return exact === '' ? abbreviateText(approx) : null;
+}
+
+function captureStoredValue({ result: { exact, storedValue }, angleMode }: Calculation): HistoryEntry['storedValue'] {
+  // The value of `20000!*20000!` is shown with 10 digits and has over 150,000, which would evict hundreds of entries.
+  if (storedValue === null || storedValue.text.length > MAX_RESULT_LENGTH) return null;
+  const isExactResult = storedValue.text === exact && storedValue.angleMode === angleMode && !storedValue.isApproximate;
+  return isExactResult ? undefined : storedValue;
 }
 
 function captureDefinitions({ input, definitions }: Calculation): HistoryEntry['definitions'] {

@@ -115,10 +115,15 @@ describe('after a session that could not read at launch', () => {
     expect(await readInNewSession(storage, 'history')).toEqual([entry, ...fixture.history.data]);
   });
 
-  it('has the latest definition of each name', async () => {
+  it('keeps the older of two definitions with one name under another name', async () => {
     const definition = buildDefinition('f(t)=2t', { updatedAt: '2026-03-05T00:00:00.000Z' });
     const storage = await saveAfterFailedLaunch('definitions', [definition]);
-    expect(await readInNewSession(storage, 'definitions')).toEqual([definition, fixture.definitions.data[1]]);
+    const [olderDefinition, otherDefinition] = fixture.definitions.data;
+    expect(await readInNewSession(storage, 'definitions')).toEqual([
+      definition,
+      { ...olderDefinition, name: 'f_old' },
+      otherDefinition,
+    ]);
   });
 
   it('has the memory values of both sessions', async () => {
@@ -145,7 +150,56 @@ describe('after a session that could not read at launch', () => {
   });
 });
 
+describe('merging', () => {
+  const createMemory = (text) => ({ ...MEMORY_FORMAT.defaultData, main: { text, angleMode: 'RAD' } });
+
+  function createStorageWithBothKeys(key, primaryData, recoveryData) {
+    return createFakeStorage({
+      entries: {
+        [key]: JSON.stringify({ version: 1, savedAt: 1, data: primaryData }),
+        [`${key}.recovery`]: JSON.stringify({ version: 1, savedAt: 2, data: recoveryData }),
+      },
+    });
+  }
+
+  it('keeps a value that was written while the recovery key was unreadable', async () => {
+    const storage = createStorageWithBothKeys('memory', createMemory('1'), createMemory('2'));
+    const getItem = (key) =>
+      key === 'memory.recovery' ? Promise.reject(new Error('read failed')) : storage.getItem(key);
+    await saveInNewSession({ ...storage, getItem }, 'memory', createMemory('3'));
+    expect(await readInNewSession(storage, 'memory')).toEqual(createMemory('3'));
+  });
+
+  it('keeps a value when the app closes before the recovery key is removed', async () => {
+    const storage = createStorageWithBothKeys('memory', createMemory('1'), createMemory('2'));
+    await saveInNewSession({ ...storage, multiRemove: () => new Promise(() => {}) }, 'memory', createMemory('3'));
+    expect(await readInNewSession(storage, 'memory')).toEqual(createMemory('3'));
+  });
+
+  it('renames a duplicate definition to a valid, unused name', async () => {
+    const olderDefinitions = ['abcdefghijklmnop=1', 'abcdefghijkl_old=2'].map((source) =>
+      buildDefinition(source, { updatedAt: '2026-01-01T00:00:00.000Z' }),
+    );
+    const newerDefinition = buildDefinition('abcdefghijklmnop=3', {
+      id: 'newer',
+      updatedAt: '2026-01-02T00:00:00.000Z',
+    });
+    const storage = createStorageWithBothKeys('definitions', olderDefinitions, [newerDefinition]);
+    expect((await readInNewSession(storage, 'definitions'))[1]).toMatchObject({ name: 'abcdefghijk_old2', body: '1' });
+  });
+});
+
 describe('writing', () => {
+  it('writes records in the order of their last changes', async () => {
+    const storage = createFakeStorage();
+    const { records } = await openTestDatabase(storage);
+    records.draft.saveData({ input: '1', answer: null });
+    records.history.saveData([buildEntry('1')]);
+    records.draft.saveData({ input: '', answer: null });
+    await waitForWrites();
+    expect([...storage.values.keys()]).toEqual(['history', 'draft']);
+  });
+
   it('changes no stored value while reads fail', async () => {
     const storage = createFakeStorage({ entries: FIXTURE_ENTRIES, rejectReads: true });
     await saveInNewSession(storage, 'history', [buildEntry('1')]);
@@ -198,6 +252,26 @@ describe('deleting', () => {
     await saveInNewSession(storage, 'memory', MEMORY_FORMAT.defaultData);
     await (await openTestDatabase(storage)).deleteDatabase();
     expect(storage.values.size).toBe(0);
+  });
+
+  it('removes the value of a write that is still in progress', async () => {
+    const storage = createFakeStorage();
+    const setItem = (key, json) => waitForWrites().then(() => storage.setItem(key, json));
+    const { records, deleteDatabase } = await openTestDatabase({ ...storage, setItem });
+    records.history.saveData([buildEntry('1')]);
+    await deleteDatabase();
+    await waitForWrites();
+    expect(storage.values.size).toBe(0);
+  });
+
+  it('keeps writing after the removal fails', async () => {
+    const storage = createFakeStorage();
+    const multiRemove = () => Promise.reject(new Error('removal failed'));
+    const { records, deleteDatabase } = await openTestDatabase({ ...storage, multiRemove });
+    await expect(deleteDatabase()).rejects.toThrow('removal failed');
+    records.draft.saveData({ input: '1', answer: null });
+    await waitForWrites();
+    expect(readStoredData(storage, 'draft').input).toBe('1');
   });
 
   it('discards a write that arrives afterwards', async () => {

@@ -15,8 +15,8 @@ export const DRAFT_FORMAT: RecordFormat<Draft> = {
   schema: draftSchema,
   defaultData: draftSchema.parse({}),
   maxByteCount: 125_000,
-  mergeData: (primaryDraft, recoveryDraft) => ({
-    input: recoveryDraft.input || primaryDraft.input,
-    answer: recoveryDraft.answer ?? primaryDraft.answer,
+  mergeData: (olderDraft, newerDraft) => ({
+    input: newerDraft.input || olderDraft.input,
+    answer: newerDraft.answer ?? olderDraft.answer,
   }),
 };

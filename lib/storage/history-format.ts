@@ -44,8 +44,8 @@ export const HISTORY_FORMAT: RecordFormat<readonly HistoryEntry[]> = {
   schema: createListSchema(historyEntrySchema),
   defaultData: [],
   maxByteCount: 1_750_000,
-  mergeData: (primaryEntries, recoveryEntries) =>
-    removeDuplicates([...primaryEntries, ...recoveryEntries], (entry) => entry.id).sort(
+  mergeData: (olderEntries, newerEntries) =>
+    removeDuplicates([...newerEntries, ...olderEntries], (entry) => entry.id).sort(
       (left, right) => Date.parse(right.createdAt) - Date.parse(left.createdAt),
     ),
 };

@@ -21,11 +21,11 @@ export const MEMORY_FORMAT: RecordFormat<Memory> = {
   schema: memorySchema,
   defaultData: memorySchema.parse({ slots: {} }),
   maxByteCount: 220_000,
-  mergeData(primaryMemory, recoveryMemory) {
-    const filledSlots = Object.entries(recoveryMemory.slots).filter(([, value]) => value !== null);
+  mergeData(olderMemory, newerMemory) {
+    const filledSlots = Object.entries(newerMemory.slots).filter(([, value]) => value !== null);
     return {
-      main: recoveryMemory.main.text === ZERO_VALUE.text ? primaryMemory.main : recoveryMemory.main,
-      slots: { ...primaryMemory.slots, ...Object.fromEntries(filledSlots) },
+      main: newerMemory.main.text === ZERO_VALUE.text ? olderMemory.main : newerMemory.main,
+      slots: { ...olderMemory.slots, ...Object.fromEntries(filledSlots) },
     };
   },
 };

@@ -11,9 +11,21 @@ export interface RecordFormat<Data> {
   defaultData: Data;
   /** The largest serialized size, in UTF-8 bytes. */
   maxByteCount: number;
-  /** Combines `primaryData` with the `recoveryData` that was written while the primary key was unreadable. */
-  mergeData(primaryData: Data, recoveryData: Data): Data;
+  /** Combines the values of the primary key and the recovery key. */
+  mergeData(olderData: Data, newerData: Data): Data;
 }
+
+export interface ParsedRecord<Data> {
+  data: Data;
+  /** The time of the write in milliseconds since the Unix epoch, or 0 when the value has none. */
+  savedAt: number;
+}
+
+const envelopeSchema = z.object({
+  version: z.literal(FORMAT_VERSION),
+  savedAt: z.number().catch(0),
+  data: z.unknown(),
+});
 
 export const angleModeSchema = z.enum(['DEG', 'RAD']);
 
@@ -38,13 +50,13 @@ export function removeDuplicates<Item>(items: readonly Item[], getKey: (item: It
 }
 
 export function serializeRecord(data: unknown): string {
-  return JSON.stringify({ version: FORMAT_VERSION, data });
+  return JSON.stringify({ version: FORMAT_VERSION, savedAt: Date.now(), data });
 }
 
 /** Throws when `json` is malformed, has another format version, or does not match the schema of `format`. */
-export function parseRecord<Data>(format: RecordFormat<Data>, json: string): Data {
-  const envelope = z.object({ version: z.literal(FORMAT_VERSION), data: z.unknown() }).parse(JSON.parse(json));
-  return format.schema.parse(envelope.data);
+export function parseRecord<Data>(format: RecordFormat<Data>, json: string): ParsedRecord<Data> {
+  const { data, savedAt } = envelopeSchema.parse(JSON.parse(json));
+  return { data: format.schema.parse(data), savedAt };
 }
 
 export function countUtf8Bytes(text: string): number {

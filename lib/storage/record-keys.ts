@@ -1,7 +1,7 @@
 /** A record has a primary key, and a recovery key that takes the writes while the primary value is unreadable. */
 import type { KeyValueStorage } from '@/lib/services';
 
-import { countUtf8Bytes, parseRecord, type RecordFormat } from './record-format';
+import { countUtf8Bytes, type ParsedRecord, parseRecord, type RecordFormat } from './record-format';
 
 /** Stores a serialized record without overwriting a value that could not be read. Rejects when it cannot. */
 export type RecordWriter = (json: string) => Promise<void>;
@@ -13,7 +13,8 @@ interface LoadedRecord<Data> {
   writeRecord: RecordWriter;
 }
 
-type ReadOutcome<Data> = { key: string } & ({ status: 'valid'; data: Data } | { status: 'missing' | 'unreadable' });
+type ReadOutcome<Data> =
+  { key: string; status: 'valid'; record: ParsedRecord<Data> } | { key: string; status: 'missing' | 'unreadable' };
 
 export function getStorageKeys(key: string): [primaryKey: string, recoveryKey: string] {
   return [key, `${key}.recovery`];
@@ -39,20 +40,20 @@ export async function loadRecord<Data>(
     if (mergedKeys.length > 0) await storage.multiRemove(mergedKeys);
   }
 
-  if (validOutcomes.length === 0)
-    return {
-      data: format.defaultData,
-      isUnreadable: outcomes.some(({ status }) => status === 'unreadable'),
-      writeRecord,
-    };
-  return { data: validOutcomes.map(({ data }) => data).reduce(format.mergeData), isUnreadable: false, writeRecord };
+  if (validOutcomes.length === 0) {
+    const isUnreadable = outcomes.some(({ status }) => status === 'unreadable');
+    return { data: format.defaultData, isUnreadable, writeRecord };
+  }
+  // The recovery value is the older one when it was unreadable, or not yet removed, at the last primary write.
+  const oldestFirst = validOutcomes.map(({ record }) => record).sort((left, right) => left.savedAt - right.savedAt);
+  return { data: oldestFirst.map(({ data }) => data).reduce(format.mergeData), isUnreadable: false, writeRecord };
 }
 
 function readKeys<Data>(storage: KeyValueStorage, format: RecordFormat<Data>): Promise<ReadOutcome<Data>[]> {
   async function readKey(key: string): Promise<ReadOutcome<Data>> {
     try {
       const json = await storage.getItem(key);
-      return json === null ? { key, status: 'missing' } : { key, status: 'valid', data: parseRecord(format, json) };
+      return json === null ? { key, status: 'missing' } : { key, status: 'valid', record: parseRecord(format, json) };
     } catch {
       return { key, status: 'unreadable' };
     }

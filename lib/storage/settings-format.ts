@@ -25,10 +25,10 @@ export const SETTINGS_FORMAT: RecordFormat<Settings> = {
   schema: settingsSchema,
   defaultData: DEFAULT_SETTINGS,
   maxByteCount: 1000,
-  mergeData(primarySettings, recoverySettings) {
+  mergeData(olderSettings, newerSettings) {
     const changedNames = settingsSchema
       .keyof()
-      .options.filter((name) => recoverySettings[name] !== DEFAULT_SETTINGS[name]);
-    return { ...primarySettings, ...Object.fromEntries(changedNames.map((name) => [name, recoverySettings[name]])) };
+      .options.filter((name) => newerSettings[name] !== DEFAULT_SETTINGS[name]);
+    return { ...olderSettings, ...Object.fromEntries(changedNames.map((name) => [name, newerSettings[name]])) };
   },
 };

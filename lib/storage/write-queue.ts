@@ -25,6 +25,8 @@ export function createWriteQueue() {
   return {
     /** Resolves to false when the write fails. The next write of any record then retries it. */
     enqueueWrite(writeRecord: RecordWriter, json: string): Promise<boolean> {
+      // Reinserting orders the records by their last change: a commit stores its history entry, then clears the draft.
+      pendingValues.delete(writeRecord);
       pendingValues.set(writeRecord, json);
       return enqueueTask(async () => isClosed || !(await flushPendingValues()).includes(writeRecord));
     },
