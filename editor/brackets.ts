@@ -1,9 +1,9 @@
 /** The bracket and comma keys, which must not break the template that the cursor is in. */
 import { BUILTIN_FUNCTIONS } from '@/engine/builtins/functions';
+import { type BracketedNode, CLOSING_BRACKETS, getClosingBracket } from '@/engine/syntax/brackets';
 import { getChildNodes } from '@/engine/syntax/traverse';
 
 import {
-  type BracketedNode,
   type EditorDocument,
   endsAtCursor,
   hasVisibleClosingBracket,
@@ -13,23 +13,17 @@ import {
 import { insertText, spliceText } from './splice';
 import type { EditorValue } from './types';
 
-export const CLOSING_BRACKETS: ReadonlyMap<string, string> = new Map([
-  ['(', ')'],
-  ['[', ']'],
-  ['{', '}'],
-]);
-
-export function getClosingBracket({ text }: EditorDocument, { brackets }: BracketedNode): string {
-  return CLOSING_BRACKETS.get(text[brackets.open.start].normalize('NFKC')) ?? '|';
-}
-
 /** Returns the index of the first empty box after `cursor` among the items of `node`. */
 export function findNextEmptyBox(node: BracketedNode, cursor: number): number | undefined {
   return getChildNodes(node).find((item) => item.kind === 'placeholder' && item.span.start > cursor)?.span.start;
 }
 
 /** Inside closed brackets, the new bracket closes at the end of the current box, so that it takes none of theirs. */
-export function insertOpeningBracket(document: EditorDocument, cursor: number, bracket: string): EditorValue {
+export function insertOpeningBracket(
+  document: EditorDocument,
+  cursor: number,
+  bracket: keyof typeof CLOSING_BRACKETS,
+): EditorValue {
   const { text } = document;
   const parent = listEnclosingNodes(document, cursor).at(0);
   const isNextRow =
@@ -40,14 +34,14 @@ export function insertOpeningBracket(document: EditorDocument, cursor: number, b
   if (!parent?.brackets.close) return insertText(text, cursor, opening);
   const item = getChildNodes(parent).findLast(({ span }) => span.start <= cursor && cursor <= span.end);
   const end = item?.span.end ?? cursor;
-  return spliceText(text, { start: cursor, end }, opening, text.slice(cursor, end) + CLOSING_BRACKETS.get(bracket));
+  return spliceText(text, { start: cursor, end }, opening, text.slice(cursor, end) + CLOSING_BRACKETS[bracket]);
 }
 
 /** Closes an open bracket, leaves a template, or moves the closing bracket of a group to the cursor. */
 export function insertClosingBracket(document: EditorDocument, cursor: number, bracket: string): EditorValue {
   const { text, stops } = document;
   const enclosingNodes = listEnclosingNodes(document, cursor);
-  const closingBrackets = enclosingNodes.map((node) => getClosingBracket(document, node));
+  const closingBrackets = enclosingNodes.map((node) => getClosingBracket(node, text));
   const depth = closingBrackets.indexOf(bracket);
   if (depth === -1) return insertText(text, cursor, bracket);
 

@@ -1,15 +1,14 @@
 import type { SourceSpan } from '@/engine/protocol';
+import { type BracketedNode, isBracketed } from '@/engine/syntax/brackets';
 import { tokenizeInput } from '@/engine/syntax/tokenize';
 import { getChildNodes } from '@/engine/syntax/traverse';
 import type { GroupSyntax, ProductSyntax, SyntaxNode } from '@/engine/syntax/types';
 
 import { listRows } from './cursor-stops';
 import {
-  type BracketedNode,
   type EditorDocument,
   endsAtCursor,
   hasVisibleClosingBracket,
-  isBracketed,
   listEnclosingNodes,
   listTypedBoxes,
 } from './document';

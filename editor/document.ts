@@ -1,11 +1,12 @@
-import { BUILTIN_FUNCTIONS } from '@/engine/builtins/functions';
 import { MAX_DEFINITION_BODY_LENGTH } from '@/engine/builtins/limits';
 import type { SourceSpan } from '@/engine/protocol';
+import { type BracketedNode, isBracketed } from '@/engine/syntax/brackets';
+import { findVariableArgument } from '@/engine/syntax/inspect';
 import { layOutTree } from '@/engine/syntax/layout/lay-out';
 import type { CursorStop, Row } from '@/engine/syntax/layout/types';
 import { parseInput } from '@/engine/syntax/parse';
 import { getChildNodes, listNodes } from '@/engine/syntax/traverse';
-import type { Brackets, DefinitionSignature, SyntaxNode } from '@/engine/syntax/types';
+import type { DefinitionSignature, SyntaxNode } from '@/engine/syntax/types';
 
 import { listCursorStops, listRows } from './cursor-stops';
 
@@ -20,8 +21,6 @@ export interface EditorDocument {
   readonly stops: readonly CursorStop[];
 }
 
-export type BracketedNode = Extract<SyntaxNode, { brackets: unknown }> & { readonly brackets: Brackets };
-
 /** After a key press, the input, its hint, the chips and the next command all need the same document. */
 const latestDocuments = new WeakMap<readonly DefinitionSignature[], EditorDocument>();
 
@@ -34,10 +33,6 @@ export function createDocument(text: string, definitions: readonly DefinitionSig
   const document = { text, definitions, tree, nodes: listNodes(tree), layout, stops: listCursorStops(layout) };
   latestDocuments.set(definitions, document);
   return document;
-}
-
-export function isBracketed(node: SyntaxNode): node is BracketedNode {
-  return 'brackets' in node && node.brackets !== null;
 }
 
 /** Lists the nodes whose brackets contain `index`, the innermost first. */
@@ -60,11 +55,8 @@ export function endsAtCursor({ text }: EditorDocument, span: SourceSpan, cursor:
 
 /** Lists the boxes of `node` without the variable that its key fills in. */
 export function listTypedBoxes(node: SyntaxNode): readonly SyntaxNode[] {
-  if (node.kind !== 'call' || node.callee.role !== 'builtin') return getChildNodes(node);
-  const { parameterNames } = BUILTIN_FUNCTIONS[node.callee.name];
-  return node.args.filter(
-    (argument, index) => argument.kind !== 'name' || !['variable', 'index'].includes(parameterNames[index]),
-  );
+  const variable = findVariableArgument(node);
+  return getChildNodes(node).filter((child) => child !== variable || child.kind !== 'name');
 }
 
 /** Whether `node` is closed and `cursor` follows the content of its last typed box. */

@@ -1,16 +1,12 @@
+import { isNameIn } from '@/engine/builtins/functions';
 import { MAX_DEFINITION_BODY_LENGTH } from '@/engine/builtins/limits';
 import type { SourceSpan } from '@/engine/protocol';
+import { CLOSING_BRACKETS } from '@/engine/syntax/brackets';
 import { groupFactors } from '@/engine/syntax/layout/products';
 import { parseInput } from '@/engine/syntax/parse';
 import type { SyntaxNode } from '@/engine/syntax/types';
 
-import {
-  CLOSING_BRACKETS,
-  findRelationIndex,
-  insertClosingBracket,
-  insertComma,
-  insertOpeningBracket,
-} from './brackets';
+import { findRelationIndex, insertClosingBracket, insertComma, insertOpeningBracket } from './brackets';
 import { findActiveStop } from './cursor-stops';
 import { type EditorDocument, endsAtCursor } from './document';
 import { BOX_MARK, isPostfixKey } from './keys';
@@ -20,6 +16,9 @@ import type { EditorValue } from './types';
 const FRACTION_KEY = `(${BOX_MARK})/(${BOX_MARK})`;
 const COMBINATION_KEYS = ['nCr', 'nPr'].map((name) => `${name}(${BOX_MARK},${BOX_MARK})`);
 const POWER_OF_TEN_KEY = `*10^(${BOX_MARK})`;
+const RELATION_KEY = /^[=≠<>≤≥]$/;
+/** An operator or a function name that takes only the next factor, with any signs after it. */
+const SINGLE_FACTOR_PREFIX = /([\^/÷∠√∛a-z]|\*\*)[\s+-]*$/i;
 
 /** The values that keep their meaning next to any operator, and the statements that cannot be an operand. */
 const UNBRACKETED_KINDS = new Set<SyntaxNode['kind']>([
@@ -73,7 +72,7 @@ function insertPostfix(document: EditorDocument, cursor: number, keyText: string
 function insertFraction(document: EditorDocument, cursor: number): EditorValue {
   const { text } = document;
   if (isAfterOperand(document, cursor)) return insertTemplate(text, cursor, `/(${BOX_MARK})`);
-  const takesOneFactor = /([\^/÷∠√∛a-z]|\*\*)[\s+-]*$/i.test(text.slice(0, cursor));
+  const takesOneFactor = SINGLE_FACTOR_PREFIX.test(text.slice(0, cursor));
   return insertTemplate(text, cursor, takesOneFactor ? `(${FRACTION_KEY})` : FRACTION_KEY);
 }
 
@@ -114,12 +113,12 @@ export function insertKey(document: EditorDocument, cursor: number, keyText: str
   const { text } = document;
   if (keyText === ',') return insertComma(document, cursor);
   if (keyText === "'") return insertPrime(document, cursor);
-  if (CLOSING_BRACKETS.has(keyText)) return insertOpeningBracket(document, cursor, keyText);
-  if ([...CLOSING_BRACKETS.values()].includes(keyText)) return insertClosingBracket(document, cursor, keyText);
+  if (isNameIn(CLOSING_BRACKETS, keyText)) return insertOpeningBracket(document, cursor, keyText);
+  if (Object.values<string>(CLOSING_BRACKETS).includes(keyText)) return insertClosingBracket(document, cursor, keyText);
   if (keyText === FRACTION_KEY) return insertFraction(document, cursor);
   if (keyText === POWER_OF_TEN_KEY) return insertPowerOfTen(document, cursor);
   if (COMBINATION_KEYS.includes(keyText)) return insertCombination(document, cursor, keyText);
-  if (/^[=≠<>≤≥]$/.test(keyText)) return insertText(text, findRelationIndex(document, cursor), keyText);
+  if (RELATION_KEY.test(keyText)) return insertText(text, findRelationIndex(document, cursor), keyText);
   if (isPostfixKey(keyText)) return insertPostfix(document, cursor, keyText);
   // `2e` followed by `-3` would be scientific notation.
   const isEulerAfterDigit = /^e\b/.test(keyText) && /[\d.]/.test(text.charAt(cursor - 1));

@@ -1,6 +1,7 @@
+import { getClosingBracket } from '@/engine/syntax/brackets';
 import { getChildNodes } from '@/engine/syntax/traverse';
 
-import { findNextEmptyBox, getClosingBracket } from './brackets';
+import { findNextEmptyBox } from './brackets';
 import { findActiveStop } from './cursor-stops';
 import { type EditorDocument, endsAtCursor, isAtTemplateEnd, listEnclosingNodes } from './document';
 import { insertText, spliceText } from './splice';
@@ -38,5 +39,5 @@ export function moveRight(document: EditorDocument, cursor: number): EditorValue
   if (nextIndex !== undefined) return { text, cursor: nextIndex };
   if (activeStop.kind === 'box') return { text, cursor };
   const canClose = isAtBoxEnd && parent.brackets.close === null;
-  return canClose ? insertText(text, cursor, getClosingBracket(document, parent)) : leaveBareOperand(document, cursor);
+  return canClose ? insertText(text, cursor, getClosingBracket(parent, text)) : leaveBareOperand(document, cursor);
 }

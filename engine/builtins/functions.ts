@@ -100,7 +100,7 @@ export const CALCULUS_FUNCTIONS = {
   taylor: { parameterNames: ['expression', 'variable', 'point', 'degree'], description: 'Taylor polynomial' },
 } satisfies BuiltinTable;
 
-export const COMPLEX_FUNCTIONS = {
+const COMPLEX_FUNCTIONS = {
   re: { parameterNames: ['z'], description: 'Real part' },
   im: { parameterNames: ['z'], description: 'Imaginary part' },
   conj: { parameterNames: ['z'], description: 'Complex conjugate' },

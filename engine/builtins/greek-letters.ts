@@ -28,3 +28,7 @@ export const GREEK_LETTERS = {
   Psi: 'Ψ',
   Omega: 'Ω',
 } as const;
+
+export const GREEK_LETTER_NAMES: ReadonlyMap<string, string> = new Map(
+  Object.entries(GREEK_LETTERS).map(([name, letter]) => [letter, name]),
+);

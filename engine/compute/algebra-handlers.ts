@@ -17,9 +17,10 @@ import type { CallNode, Expression } from '@/engine/expression/types';
 import { getBoundVariable, hasFreeVariables } from '@/engine/expression/variables';
 import { derivePrimeFactors } from '@/engine/discrete/factorization';
 
-import { isCollection, requireScalar } from './collections';
+import { requireScalar } from './collections';
 import { createCellwiseHandler, getSymbolName } from './operands';
-import { computeStatement, isStatement } from './statements';
+import { isCollection, isStatement } from './predicates';
+import { computeStatement } from './statements';
 import type { OperandEvaluator, OperationHandler } from './types';
 
 function computeFactors(operand: Expression, { evaluateOperand }: OperandEvaluator): Derivation {

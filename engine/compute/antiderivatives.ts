@@ -1,8 +1,7 @@
-import { createSymbol } from '@/engine/expression/create';
 import { containsKind, isCallTo } from '@/engine/expression/inspect';
 import { containsNode, getChildren } from '@/engine/expression/traverse';
 import type { Expression } from '@/engine/expression/types';
-import { findUnusedName, hasFreeVariables } from '@/engine/expression/variables';
+import { hasFreeVariables } from '@/engine/expression/variables';
 
 function isIndefiniteIntegral(expression: Expression): boolean {
   return isCallTo(expression, 'integrate') && expression.args.length === 2;
@@ -16,8 +15,4 @@ export function isSumOfAntiderivatives(expression: Expression): boolean {
     expression.kind === 'sum' ||
     (expression.kind === 'product' && expression.factors.filter(hasFreeVariables).length === 1);
   return isLinear && integralParts.every(isSumOfAntiderivatives);
-}
-
-export function createIntegrationConstant(antiderivative: Expression): Expression {
-  return createSymbol(findUnusedName(antiderivative, ['C']));
 }

@@ -1,3 +1,4 @@
+import { createIntegrationConstant } from '@/engine/calculus/integral/derive';
 import { deriveValue } from '@/engine/algebra/derive';
 import { evaluateExact } from '@/engine/algebra/exact-value';
 import { dischargeAssumptions, restrictToAssumptions } from '@/engine/calculus/definite/assumptions';
@@ -6,41 +7,41 @@ import { createStep, createValueAnswer } from '@/engine/derivation/create';
 import { MathError, UndefinedValueError } from '@/engine/derivation/errors';
 import type { Answer, ComputeContext, Derivation, DerivationStep, Note } from '@/engine/derivation/types';
 import { createEquation, createSet, createSum, createSymbol, markChanged, UNDEFINED } from '@/engine/expression/create';
-import { containsKind, isCallTo } from '@/engine/expression/inspect';
+import { isCallTo } from '@/engine/expression/inspect';
 import { areIdentical, getChildren, mapChildren } from '@/engine/expression/traverse';
 import type { CallNode, Expression } from '@/engine/expression/types';
 import { containsVariable, getFreeVariables } from '@/engine/expression/variables';
 import { deriveMatrixArithmetic } from '@/engine/matrix/derive';
 
-import { createIntegrationConstant, isSumOfAntiderivatives } from './antiderivatives';
-import { finishCollection, isCollection, requireScalar } from './collections';
+import { isSumOfAntiderivatives } from './antiderivatives';
+import { evaluateElements, requireDefined, requireScalar } from './collections';
 import { findOperationHandler } from './handlers';
-import { computeStatement, isStatement } from './statements';
+import { isCollection, isCondition, isStatement } from './predicates';
+import { computeStatement } from './statements';
 import type { OperandEvaluator, OperationHandler } from './types';
 
-/** The working that the operands of one input have produced so far. */
-interface Worksheet {
+/** The mutable state of one computation, which accumulates the steps and notes of its operands. */
+interface ComputeState {
   context: ComputeContext;
   steps: DerivationStep[];
   notes: Note[];
-  /** The operands that already have a step. */
-  shownParts: Expression[];
+  operandsWithStep: Expression[];
   /** True when one `+C` on the final result stands for the constants of all nested antiderivatives. */
   sharesIntegrationConstant: boolean;
   /** The unknowns of the input and the constants of integration so far. */
   usedSymbols: Expression[];
 }
 
-function addIntegrationConstant(antiderivative: Expression, sheet: Worksheet): Expression {
-  if (sheet.sharesIntegrationConstant) return antiderivative;
-  const constant = createIntegrationConstant(createSum(antiderivative, ...sheet.usedSymbols));
-  sheet.usedSymbols.push(constant);
+function addIntegrationConstant(antiderivative: Expression, state: ComputeState): Expression {
+  if (state.sharesIntegrationConstant) return antiderivative;
+  const constant = createIntegrationConstant(createSum(antiderivative, ...state.usedSymbols));
+  state.usedSymbols.push(constant);
   return createSum(antiderivative, constant);
 }
 
-function convertAnswerToValue(answer: Answer, operand: Expression, sheet: Worksheet): Expression {
+function convertAnswerToValue(answer: Answer, operand: Expression, state: ComputeState): Expression {
   if (answer.kind === 'value') return answer.value;
-  if (answer.kind === 'antiderivative') return addIntegrationConstant(answer.value, sheet);
+  if (answer.kind === 'antiderivative') return addIntegrationConstant(answer.value, state);
   if (answer.kind === 'solutions' && answer.variables.length === 1) {
     const roots = createSet(answer.solutions.map(({ values }) => values[0]));
     const isFamily = getFreeVariables(roots).some((name) => !containsVariable(operand, name));
@@ -53,46 +54,28 @@ function convertAnswerToValue(answer: Answer, operand: Expression, sheet: Worksh
   throw new MathError('valueExpected');
 }
 
-function requireDefined(value: Expression): Expression {
-  if (containsKind(value, 'undefined')) throw new UndefinedValueError();
-  return value;
-}
-
-/** Applies `evaluateScalar` to a reduced scalar, or to each element of a reduced collection. */
-function evaluateElements(reduced: Expression, evaluateScalar: (scalar: Expression) => Expression): Expression {
-  if (!isCollection(reduced)) return requireDefined(evaluateScalar(reduced));
-  return finishCollection({ ...reduced, items: reduced.items.map((item) => evaluateElements(item, evaluateScalar)) });
-}
-
-function createEvaluator(sheet: Worksheet): OperandEvaluator {
+function createEvaluator(state: ComputeState): OperandEvaluator {
   return {
-    context: sheet.context,
-    reduceOperand: (operand) => reduceOperand(operand, sheet),
-    reduceScalar: (operand) => requireScalar(reduceOperand(operand, sheet)),
-    evaluateOperand: (operand) => evaluateElements(reduceOperand(operand, sheet), evaluateExact),
-    computeValue: (expression) => computeValue(expression, sheet.context),
+    context: state.context,
+    reduceOperand: (operand) => reduceOperand(operand, state),
+    reduceScalar: (operand) => requireScalar(reduceOperand(operand, state)),
+    evaluateOperand: (operand) => evaluateElements(reduceOperand(operand, state), evaluateExact),
+    computeValue: (expression) => computeValue(expression, state.context),
   };
 }
 
 /** The formula of an operand may hold only under a condition, which must then hold wherever `call` uses it. */
-function runOperation(handleOperation: OperationHandler, call: CallNode, sheet: Worksheet): Derivation<Answer> {
-  const noteCount = sheet.notes.length;
-  const evaluator = createEvaluator(sheet);
+function runOperation(handleOperation: OperationHandler, call: CallNode, state: ComputeState): Derivation<Answer> {
+  const noteCount = state.notes.length;
+  const evaluator = createEvaluator(state);
   const derivation = handleOperation(call, evaluator);
-  sheet.notes.push(...dischargeAssumptions(sheet.notes.splice(noteCount), call, evaluator.computeValue));
+  state.notes.push(...dischargeAssumptions(state.notes.splice(noteCount), call, evaluator.computeValue));
   return derivation;
 }
 
-/** Computes `expression` when it is an operation. Otherwise returns it with its operands reduced. */
-function reduceNode(expression: Expression, sheet: Worksheet): Derivation<Answer> | Expression {
-  if (expression.kind === 'relation' || expression.kind === 'logic') throw new MathError('valueExpected');
-  if (expression.kind === 'call') {
-    const handleOperation = findOperationHandler(expression.name);
-    if (handleOperation !== null) return runOperation(handleOperation, expression, sheet);
-  }
-  const reduced = mapChildren(expression, (operand) => reduceOperand(operand, sheet));
+/** Computes arithmetic or a scalar function that has a vector, a matrix or a set among its reduced operands. */
+function applyToCollections(reduced: Expression): Derivation<Answer> | Expression {
   const operands = getChildren(reduced);
-  if (isCollection(reduced) || !operands.some(isCollection)) return reduced;
   if (isCallTo(reduced, 'min', 'max')) {
     const elements = operands.flatMap((operand) => (isCollection(operand) ? operand.items : [operand]));
     if (elements.length > 0) return { ...reduced, args: elements.map(requireScalar) };
@@ -104,47 +87,54 @@ function reduceNode(expression: Expression, sheet: Worksheet): Derivation<Answer
   return isArithmetic ? createValueAnswer(deriveMatrixArithmetic(evaluated)) : reduced;
 }
 
-function reduceOperand(operand: Expression, sheet: Worksheet): Expression {
-  const outcome = reduceNode(operand, sheet);
+/** Computes `expression` when it is an operation. Otherwise returns it with its operands reduced. */
+function reduceNode(expression: Expression, state: ComputeState): Derivation<Answer> | Expression {
+  if (isCondition(expression)) throw new MathError('valueExpected');
+  if (expression.kind === 'call') {
+    const handleOperation = findOperationHandler(expression.name);
+    if (handleOperation !== null) return runOperation(handleOperation, expression, state);
+  }
+  const reduced = mapChildren(expression, (operand) => reduceOperand(operand, state));
+  const hasCollectionOperand = !isCollection(reduced) && getChildren(reduced).some(isCollection);
+  return hasCollectionOperand ? applyToCollections(reduced) : reduced;
+}
+
+function reduceOperand(operand: Expression, state: ComputeState): Expression {
+  const outcome = reduceNode(operand, state);
   if ('kind' in outcome) return outcome;
-  const value = requireDefined(convertAnswerToValue(outcome.result, operand, sheet));
-  sheet.notes.push(...(outcome.notes ?? []));
-  if (outcome.steps.length > 0 && !sheet.shownParts.some((part) => areIdentical(part, operand))) {
-    sheet.shownParts.push(operand);
-    sheet.steps.push(
-      createStep(
-        isCallTo(operand, 'diff') ? 'findDerivativeFirst' : 'workOutPart',
-        createEquation(operand, markChanged(value)),
-        { substeps: outcome.steps },
-      ),
-    );
+  const value = requireDefined(convertAnswerToValue(outcome.result, operand, state));
+  state.notes.push(...(outcome.notes ?? []));
+  if (outcome.steps.length > 0 && !state.operandsWithStep.some((part) => areIdentical(part, operand))) {
+    state.operandsWithStep.push(operand);
+    const ruleId = isCallTo(operand, 'diff') ? 'findDerivativeFirst' : 'workOutPart';
+    state.steps.push(createStep(ruleId, createEquation(operand, markChanged(value)), { substeps: outcome.steps }));
   }
   return value;
 }
 
-function computeRoot(expression: Expression, sheet: Worksheet): Derivation<Answer> {
-  if (isStatement(expression)) return computeStatement(expression, [], createEvaluator(sheet));
-  const outcome = reduceNode(expression, sheet);
+function computeRoot(expression: Expression, state: ComputeState): Derivation<Answer> {
+  if (isStatement(expression)) return computeStatement(expression, [], createEvaluator(state));
+  const outcome = reduceNode(expression, state);
   if (!('kind' in outcome)) return outcome;
   if (isCollection(outcome))
     return createValueAnswer({
       result: evaluateElements(outcome, (item) => deriveValue(item).result),
       steps: [],
     });
-  if (sheet.steps.length > 0) sheet.steps.push(createStep('substituteParts', outcome));
+  if (state.steps.length > 0) state.steps.push(createStep('substituteParts', outcome));
   const derivation = deriveValue(outcome);
   return {
     ...derivation,
-    result: { kind: sheet.sharesIntegrationConstant ? 'antiderivative' : 'value', value: derivation.result },
+    result: { kind: state.sharesIntegrationConstant ? 'antiderivative' : 'value', value: derivation.result },
   };
 }
 
-function createWorksheet(expression: Expression, context: ComputeContext): Worksheet {
+function createComputeState(expression: Expression, context: ComputeContext): ComputeState {
   return {
     context,
     steps: [],
     notes: [],
-    shownParts: [],
+    operandsWithStep: [],
     sharesIntegrationConstant: isSumOfAntiderivatives(expression),
     usedSymbols: getFreeVariables(expression).map(createSymbol),
   };
@@ -152,16 +142,16 @@ function createWorksheet(expression: Expression, context: ComputeContext): Works
 
 /** Computes a resolved input, nested operations first. */
 export function computeAnswer(expression: Expression, context: ComputeContext): Derivation<Answer> {
-  const sheet = createWorksheet(expression, context);
+  const state = createComputeState(expression, context);
   try {
-    const { result, steps, notes = [] } = computeRoot(expression, sheet);
+    const { result, steps, notes = [] } = computeRoot(expression, state);
     const operandNotes = [
-      ...sheet.notes,
+      ...state.notes,
       ...(result.kind === 'solutions' || result.kind === 'intervals' ? listRangeAssumptions(expression) : []),
     ];
     return {
       result: restrictToAssumptions(result, operandNotes),
-      steps: [...sheet.steps, ...steps],
+      steps: [...state.steps, ...steps],
       notes: [...operandNotes, ...notes],
     };
   } catch (error) {
@@ -172,7 +162,7 @@ export function computeAnswer(expression: Expression, context: ComputeContext): 
 
 export function computeValue(expression: Expression, context: ComputeContext): Expression {
   try {
-    return createEvaluator(createWorksheet(expression, context)).evaluateOperand(expression);
+    return createEvaluator(createComputeState(expression, context)).evaluateOperand(expression);
   } catch (error) {
     if (error instanceof UndefinedValueError) return UNDEFINED;
     throw error;

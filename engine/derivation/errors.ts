@@ -1,3 +1,4 @@
+import { selectMainUnknown } from '@/engine/builtins/unknowns';
 import type { MessageCode } from '@/engine/wording';
 
 import type { WordingParameters } from './types';
@@ -25,7 +26,7 @@ export class SeveralUnknownsError extends MathError {
   readonly unknowns: readonly string[];
 
   constructor(unknowns: readonly string[]) {
-    super('severalUnknowns', { variable: unknowns.includes('x') ? 'x' : unknowns[0] });
+    super('severalUnknowns', { variable: selectMainUnknown(unknowns) });
     this.unknowns = unknowns;
   }
 }

@@ -1,19 +1,17 @@
 import { BUILTIN_FUNCTIONS, type BuiltinName, CALCULUS_FUNCTIONS, isNameIn } from '@/engine/builtins/functions';
+import { COMMON_UNKNOWN_NAMES, selectMainUnknown } from '@/engine/builtins/unknowns';
 import { MathError } from '@/engine/derivation/errors';
 import { createCall, createList, createNumber, createSymbol } from '@/engine/expression/create';
 import type { Expression } from '@/engine/expression/types';
 import { findUnusedName, getFreeVariables } from '@/engine/expression/variables';
-import { FREE_UNKNOWN_NAMES } from '@/engine/syntax/references';
-import { listNodes } from '@/engine/syntax/traverse';
+import { listValueNames } from '@/engine/syntax/inspect';
 import type { CallSyntax, DerivativeSyntax, SyntaxNode } from '@/engine/syntax/types';
 
 import { createCallInAngleMode } from './angles';
 import { applyDefinedFunction } from './definitions';
+import { bindName } from './scope';
 import type { Scope } from './types';
 
-/** The physical constants whose names are also common unknowns. */
-export const SINGLE_LETTER_CONSTANTS = ['c', 'g'];
-const COMMON_UNKNOWN_NAMES = [...FREE_UNKNOWN_NAMES, ...SINGLE_LETTER_CONSTANTS];
 const LIMIT_DIRECTIONS = { '+': 1, '-': -1, both: 0 };
 
 function formatSignature(name: BuiltinName): string {
@@ -34,20 +32,13 @@ function readVariableName(node: SyntaxNode, operator: BuiltinName): string {
   return node.name;
 }
 
-/** Makes `name` the unknown `symbolName`, which hides a constant or a definition of the same name. */
-export function bindName(scope: Scope, name: string, symbolName = scope.boundNames.get(name) ?? name): Scope {
-  const isHiddenInDefinitions = scope.definitionStack.length === 0 && COMMON_UNKNOWN_NAMES.includes(name);
-  const hiddenNames = isHiddenInDefinitions ? [...scope.hiddenNames, name] : scope.hiddenNames;
-  return { ...scope, boundNames: new Map([...scope.boundNames, [name, symbolName]]), hiddenNames };
-}
-
 /** Returns the only unknown of `operand`. With none, returns a written `c` or `g`, or else `x`. */
 function findDefaultVariable(operator: BuiltinName, operand: SyntaxNode, scope: Scope): string {
   const unknowns = getFreeVariables(scope.resolver.convertSyntax(operand, scope));
   if (unknowns.length > 1)
-    throw new MathError('variableAmbiguous', { operator, variable: unknowns.includes('x') ? 'x' : unknowns[0] });
-  const letters = listNodes(operand).flatMap((node) => (node.kind === 'name' ? [node.name] : []));
-  return unknowns[0] ?? COMMON_UNKNOWN_NAMES.find((letter) => letters.includes(letter)) ?? 'x';
+    throw new MathError('variableAmbiguous', { operator, variable: selectMainUnknown(unknowns) });
+  const writtenNames = listValueNames(operand);
+  return unknowns[0] ?? COMMON_UNKNOWN_NAMES.find((name) => writtenNames.includes(name)) ?? 'x';
 }
 
 /** Converts an operator whose second argument names a variable of its first. */

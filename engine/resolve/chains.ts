@@ -46,13 +46,12 @@ function buildProduct({ links }: ProductSyntax, [firstOperand, ...operands]: rea
     if (operator === '*') {
       if (node.kind !== 'differential') factors.push(operand);
     } else if (operator === '/' && factors.length > 0) {
-      [fractions, factors] = [[...fractions, createQuotient(createProduct(...factors), operand)], []];
+      fractions.push(createQuotient(createProduct(...factors), operand));
+      factors = [];
     } else {
-      const left = createProduct(...fractions, ...factors);
-      [fractions, factors] = [
-        [operator === '/' ? createQuotient(left, operand) : createCall('mod', left, operand)],
-        [],
-      ];
+      const dividend = createProduct(...fractions, ...factors);
+      fractions = [operator === '/' ? createQuotient(dividend, operand) : createCall('mod', dividend, operand)];
+      factors = [];
     }
   });
   return createProduct(...fractions, ...factors);

@@ -1,7 +1,7 @@
+import { FREE_UNKNOWN_NAMES } from '@/engine/builtins/unknowns';
 import { MathError } from '@/engine/derivation/errors';
 import { createCall, createConstant, createPower, createRational, createSymbol, ONE } from '@/engine/expression/create';
 import type { Expression } from '@/engine/expression/types';
-import { FREE_UNKNOWN_NAMES } from '@/engine/syntax/references';
 import type { NameSyntax, PostfixSyntax, SyntaxNode } from '@/engine/syntax/types';
 
 import { convertAngleUnit, convertPolarForm } from './angles';

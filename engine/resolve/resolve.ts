@@ -1,3 +1,5 @@
+import { SINGLE_LETTER_CONSTANTS } from '@/engine/builtins/unknowns';
+import { isCollection, isCondition } from '@/engine/compute/predicates';
 import { ZERO } from '@/engine/expression/create';
 import { isCallTo } from '@/engine/expression/inspect';
 import { replaceOutermost } from '@/engine/expression/substitute';
@@ -5,12 +7,12 @@ import { getChildren } from '@/engine/expression/traverse';
 import type { Expression } from '@/engine/expression/types';
 import { getFreeVariables } from '@/engine/expression/variables';
 import type { EngineDefinition } from '@/engine/protocol';
-import { listNodes } from '@/engine/syntax/traverse';
+import { listValueNames } from '@/engine/syntax/inspect';
 import type { SyntaxNode } from '@/engine/syntax/types';
 
-import { bindName, SINGLE_LETTER_CONSTANTS } from './calls';
 import { convertSyntax } from './convert-syntax';
 import { convertDefinitionBody } from './definitions';
+import { bindName } from './scope';
 import type { Resolver, Scope } from './types';
 
 export type ResolveOptions = Pick<Resolver, 'angleMode' | 'definitions' | 'computeValue'>;
@@ -40,8 +42,8 @@ function countEquations(expression: Expression): number {
     const [equations, variables] = expression.args.map(getChildren);
     return variables.length === 0 ? equations.length : 0;
   }
-  const items = expression.kind === 'list' || expression.kind === 'set' ? expression.items : [expression];
-  return items.filter((item) => item.kind === 'relation' || item.kind === 'logic').length;
+  const items = isCollection(expression) ? expression.items : [expression];
+  return items.filter(isCondition).length;
 }
 
 function listRemainingUnknowns(expression: Expression): readonly string[] {
@@ -49,16 +51,16 @@ function listRemainingUnknowns(expression: Expression): readonly string[] {
 }
 
 export function resolveInput(tree: SyntaxNode, options: ResolveOptions): ResolvedInput {
-  const writtenNames = new Set(listNodes(tree).flatMap((node) => (node.kind === 'name' ? [node.name] : [])));
+  const writtenNames = new Set(listValueNames(tree));
   let scope = createRootScope(options);
   let expression = convertSyntax(tree, scope);
   // A letter has one meaning: in d/dx(x^2)+x, the x that the derivative leaves unknown hides its definition throughout.
-  for (const name of listRemainingUnknowns(expression).filter((unknown) =>
-    scope.resolver.variableValues.has(unknown),
-  )) {
+  const definedUnknowns = listRemainingUnknowns(expression).filter((name) => scope.resolver.variableValues.has(name));
+  for (const name of definedUnknowns) {
     scope = bindName(scope, name);
     expression = convertSyntax(tree, scope);
   }
+  // `c` and `g` are unknowns while there are fewer other unknowns than equations.
   for (const name of SINGLE_LETTER_CONSTANTS.filter((letter) => writtenNames.has(letter))) {
     if (getFreeVariables(expression).length >= countEquations(expression)) break;
     scope = bindName(scope, name);

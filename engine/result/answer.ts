@@ -1,4 +1,4 @@
-import { createIntegrationConstant } from '@/engine/compute/antiderivatives';
+import { createIntegrationConstant } from '@/engine/calculus/integral/derive';
 import type { Answer, Verdict } from '@/engine/derivation/types';
 import { createSum } from '@/engine/expression/create';
 import { containsKind, equalsNumber, getTerms } from '@/engine/expression/inspect';

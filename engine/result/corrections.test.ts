@@ -17,3 +17,11 @@ it('says how an input in another notation was read', () => {
 it('reports the error that remains after the translation', () => {
   expect(evaluateInput('=1,5*2').errorMessage).toContain('comma is unclear');
 });
+
+it.each([
+  ['x+y=2[3+(4', 'solve(x+y=2[3+(4)],x)'],
+  ['x+y=∣3', 'solve(x+y=∣3|,x)'],
+  ['x+y=2［3', 'solve(x+y=2［3],x)'],
+])('closes the open brackets of %s in the action that solves it', (input, expected) => {
+  expect(evaluateInput(input).followUps[0].input).toBe(expected);
+});

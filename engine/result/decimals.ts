@@ -1,4 +1,5 @@
 import { INTEGER_FUNCTIONS, isNameIn } from '@/engine/builtins/functions';
+import { isCollection, isCondition } from '@/engine/compute/predicates';
 import { createNumber, createProduct, createSum, IMAGINARY_UNIT, ONE } from '@/engine/expression/create';
 import { containsConstant } from '@/engine/expression/inspect';
 import { distributeCoefficient, normalizeExpression } from '@/engine/expression/normal-form';
@@ -57,10 +58,8 @@ function convertDecimalText(text: string): Expression {
 export function roundForDisplay(value: Expression, precision: number): Expression | null {
   let isEstablished = true;
   const rounded = replaceOutermost(value, (node) => {
-    if (node.kind !== 'relation' && node.kind !== 'logic' && hasFreeVariables(node) && !isNumericOnly(node))
-      return node;
-    const isScalarConstant =
-      node.kind !== 'list' && node.kind !== 'set' && !hasFreeVariables(node) && !containsConstant(node, 'inf');
+    if (!isCondition(node) && hasFreeVariables(node) && !isNumericOnly(node)) return node;
+    const isScalarConstant = !isCollection(node) && !hasFreeVariables(node) && !containsConstant(node, 'inf');
     if (!isScalarConstant) return null;
     const text = computeDecimalText(node, precision);
     isEstablished &&= text !== null;
@@ -97,7 +96,7 @@ function formatStoredApproximation({ midpoint, radius }: ApproximationNode): str
 }
 
 /** Writes each approximation in `value` with all its established digits. */
-export function spellOutApproximations(value: Expression): Expression {
+export function replaceApproximationsWithLiterals(value: Expression): Expression {
   return replaceOutermost(value, (node) =>
     node.kind === 'approximation' ? createLiteral(formatStoredApproximation(node)) : null,
   );

@@ -1,41 +1,16 @@
 /** Rewrites a tree in radians as the tree that has the same value when it is read in DEG. Its layout is kept. */
-import { BUILTIN_FUNCTIONS } from '@/engine/builtins/functions';
 import { DEGREES_PER_RADIAN, RADIANS_PER_DEGREE } from '@/engine/expression/angle-units';
 import { createProduct, markChanged, ONE } from '@/engine/expression/create';
-import {
-  containsConstant,
-  equalsNumber,
-  getFactors,
-  isCallTo,
-  isConstantNamed,
-  splitPower,
-} from '@/engine/expression/inspect';
+import { containsConstant, equalsNumber, getFactors, isConstantNamed, splitPower } from '@/engine/expression/inspect';
 import { multiplyExpressions, normalizeExpression, raiseToPower } from '@/engine/expression/normal-form';
-import { areIdentical, containsNode, getChildren, mapChildren } from '@/engine/expression/traverse';
+import { areIdentical, containsNode, mapChildren } from '@/engine/expression/traverse';
 import type { Expression } from '@/engine/expression/types';
-import { containsVariable } from '@/engine/expression/variables';
+import type { AngleMode } from '@/engine/protocol';
 
-export function getAngleConversion(expression: Expression): 'argument' | 'result' | undefined {
-  return expression.kind === 'call' ? BUILTIN_FUNCTIONS[expression.name].angleConversion : undefined;
-}
+import { dependsOnAngleMode, getAngleConversion } from './angle-usage';
 
-export function dependsOnAngleMode(expression: Expression): boolean {
-  return containsNode(expression, (node) => getAngleConversion(node) !== undefined);
-}
-
-/** True when, apart from its bounds, `variable` occurs only linearly in trigonometric arguments. */
-export function isAngleVariable(expression: Expression, variable: string): boolean {
-  const isBound = expression.kind === 'relation' && expression.operator !== '=';
-  if (isBound || !containsVariable(expression, variable)) return true;
-  if (isCallTo(expression, 'solve')) return isAngleVariable(expression.args[0], variable);
-  const children = getChildren(expression);
-  if (getAngleConversion(expression) !== 'argument')
-    return expression.kind !== 'symbol' && children.every((child) => isAngleVariable(child, variable));
-  return !containsNode(
-    children[0],
-    (node) => (node.kind === 'power' || node.kind === 'call') && containsVariable(node, variable),
-  );
-}
+/** Converts a tree in radians to the angle mode in which it is shown. */
+export type AngleConverter = (expression: Expression) => Expression;
 
 /** True for a rational multiple of an integer power of π. */
 function isScaleFactor(factor: Expression): boolean {
@@ -63,7 +38,7 @@ function scaleTerms(expression: Expression, scale: Expression): Expression {
 }
 
 /** Converts an angle in radians to its number of degrees. */
-export function convertAngleToDegrees(angle: Expression): Expression {
+function convertAngleToDegrees(angle: Expression): Expression {
   const factors = getFactors(angle);
   const isAsWritten = factors.length === 2 && areIdentical(factors[1], RADIANS_PER_DEGREE);
   return isAsWritten ? convertToDegreeMode(factors[0]) : scaleTerms(convertToDegreeMode(angle), DEGREES_PER_RADIAN);
@@ -81,7 +56,7 @@ function convertInverseFactor(factor: Expression): Expression {
     : mapChildren(factor, convertToDegreeMode);
 }
 
-export function convertToDegreeMode(expression: Expression): Expression {
+function convertToDegreeMode(expression: Expression): Expression {
   if (!dependsOnAngleMode(expression)) return expression;
   if (getAngleConversion(expression) === 'argument') return mapChildren(expression, convertAngleToDegrees);
   const hasInverseFunction = containsNode(expression, (node) => getAngleConversion(node) === 'result');
@@ -102,4 +77,8 @@ export function convertToDegreeMode(expression: Expression): Expression {
   );
   const marked = expression.isChanged ? markChanged(converted) : converted;
   return equalsNumber(scale, 1) && !containsConstant(converted, 'pi') ? marked : scaleTerms(marked, scale);
+}
+
+export function selectAngleConverter(angleMode: AngleMode): AngleConverter {
+  return angleMode === 'DEG' ? convertToDegreeMode : (expression) => expression;
 }

@@ -1,6 +1,8 @@
 /** The other forms and the follow-up actions that only Result Detail shows. */
 import { deriveExpanded, deriveFactored, derivePolar, deriveSimplified } from '@/engine/algebra/derive';
 import { MAX_INPUT_LENGTH } from '@/engine/builtins/limits';
+import { selectMainUnknown } from '@/engine/builtins/unknowns';
+import { isCollection } from '@/engine/compute/predicates';
 import { recoverFromMathError } from '@/engine/derivation/errors';
 import { derivePrimeFactors } from '@/engine/discrete/factorization';
 import { containsConstant, containsKind, getMatrixRows } from '@/engine/expression/inspect';
@@ -40,13 +42,7 @@ function formatPolarForm(value: Expression, options: DisplayOptions): MathText |
 }
 
 function listFormBuilders(value: Expression, options: DisplayOptions): FormBuilders {
-  if (
-    value.kind === 'list' ||
-    value.kind === 'set' ||
-    containsConstant(value, 'inf') ||
-    countNodes(value) > MAX_REWRITTEN_NODE_COUNT
-  )
-    return {};
+  if (isCollection(value) || containsConstant(value, 'inf') || countNodes(value) > MAX_REWRITTEN_NODE_COUNT) return {};
   const polarForm: FormBuilders =
     containsConstant(value, 'i') && !hasFreeVariables(value) ? { polar: () => formatPolarForm(value, options) } : {};
   if (isNumericOnly(value)) return polarForm;
@@ -94,9 +90,9 @@ function listFollowUps(value: Expression, forms: readonly ResultForm[], options:
       .set('Determinant', `det(${text})`)
       .set('Inverse', `inverse(${text})`)
       .set('Eigenvalues', `eigenvalues(${text})`);
-  } else if (value.kind !== 'list' && value.kind !== 'set' && hasFreeVariables(value)) {
+  } else if (!isCollection(value) && hasFreeVariables(value)) {
     const unknowns = getFreeVariables(value);
-    const variable = unknowns.includes('x') ? 'x' : unknowns[0];
+    const variable = selectMainUnknown(unknowns);
     const suffix = unknowns.length > 1 ? ` in ${variable}` : '';
     if (forms.some(({ type }) => type === 'factored')) inputsByLabel.set('Factor', `factor(${text})`);
     if (forms.some(({ type }) => type === 'expanded')) inputsByLabel.set('Expand', `expand(${text})`);

@@ -5,7 +5,7 @@ import { convertIntervalToCondition } from '@/engine/solve/inequality/convert-in
 import { isSinglePoint } from '@/engine/solve/inequality/intervals';
 
 import { hasExactDecimal } from './decimals';
-import { type DisplayOptions, formatDecimal, formatValue, listResultLines } from './values';
+import { type DisplayOptions, formatDecimal, formatValue, createTextFields } from './values';
 
 function formatIntervalNotation(interval: RealInterval, options: DisplayOptions): MathText {
   const [lower, upper] = [interval.lowerBound, interval.upperBound].map((bound) => formatValue(bound, options).best);
@@ -30,7 +30,7 @@ export function formatIntervals(
   const approx = formatDecimal(condition, options);
   const notations = intervals.map((interval) => formatIntervalNotation(interval, options));
   return {
-    ...listResultLines({ exact, approx: approx?.text === exact?.text ? null : approx }),
+    ...createTextFields({ exact, approx: approx?.text === exact?.text ? null : approx }),
     isApproxRounded: !hasExactDecimal(condition, options.precision),
     forms: [
       {

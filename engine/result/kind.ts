@@ -1,4 +1,5 @@
 import { isNameIn, SET_FUNCTIONS, STATISTICS_FUNCTIONS } from '@/engine/builtins/functions';
+import { isCondition } from '@/engine/compute/predicates';
 import { listSubexpressions } from '@/engine/expression/traverse';
 import type { Expression } from '@/engine/expression/types';
 import { hasFreeVariables } from '@/engine/expression/variables';
@@ -21,7 +22,7 @@ function getNodeKind(node: Expression): ResultKind | null {
       return 'equation';
     case 'list':
     case 'set': {
-      if (node.items.some((item) => item.kind === 'relation' || item.kind === 'logic')) return 'equation';
+      if (node.items.some(isCondition)) return 'equation';
       return node.kind === 'list' ? 'matrix' : 'set';
     }
     case 'call':

@@ -6,7 +6,7 @@ import type { Expression } from '@/engine/expression/types';
 import type { EvalResult, MathText } from '@/engine/protocol';
 
 import { hasExactDecimal } from './decimals';
-import { createStoredValue, type DisplayOptions, type FormattedValue, formatValue, listResultLines } from './values';
+import { createStoredValue, type DisplayOptions, type FormattedValue, formatValue, createTextFields } from './values';
 
 function joinPolarText(parts: readonly { text: string }[]): string {
   return parts.map(({ text }) => (/^([\w.]+|\w+\([^()]*\))$/.test(text) ? text : `(${text})`)).join('∠');
@@ -47,7 +47,7 @@ export function formatPolarAnswer(
 ): Partial<EvalResult> {
   const values = [modulus, convertToAngleUnit(angle, options)];
   return {
-    ...listResultLines(formatPolarValue(modulus, angle, options)),
+    ...createTextFields(formatPolarValue(modulus, angle, options)),
     prefersDecimal: containsKind(angle, 'call'),
     isApproxRounded: !hasExactDecimal(createList(values), options.precision),
     storedValue: {

@@ -7,7 +7,7 @@ import { isRealValue } from '@/engine/numeric/sign';
 import type { EvalResult, MathText, SolutionDetail } from '@/engine/protocol';
 
 import { hasExactDecimal } from './decimals';
-import { createStoredValue, type DisplayOptions, type FormattedValue, formatValue, listResultLines } from './values';
+import { createStoredValue, type DisplayOptions, type FormattedValue, formatValue, createTextFields } from './values';
 
 const SOLUTION_SEPARATOR = ',\\ \\ \\allowbreak ';
 const SYSTEM_SEPARATOR = '\\;\\text{ or }\\;\\allowbreak ';
@@ -114,20 +114,14 @@ export function formatSolutions(
   const formatted = solutions.map((solution) => formatSolution(variables, solution, options));
   const solutionDetails = formatted.map(({ detail }) => detail);
   const points = solutions.map(({ values }) => (variables.length > 1 ? createList(values) : values[0]));
+  const bestLines = formatted.map(({ bestLine }) => bestLine);
+  const decimalLines = formatted.map(({ decimalLine }) => decimalLine);
+  const isExact = solutionDetails.every((detail) => !detail.isApproximate);
+  const hasDecimal = solutionDetails.some((detail) => detail.approx !== null);
   return {
-    ...listResultLines({
-      exact: solutionDetails.some((detail) => detail.isApproximate)
-        ? null
-        : joinLines(
-            formatted.map(({ bestLine }) => bestLine),
-            variables.length,
-          ),
-      approx: solutionDetails.some((detail) => detail.approx !== null)
-        ? joinLines(
-            formatted.map(({ decimalLine }) => decimalLine),
-            variables.length,
-          )
-        : null,
+    ...createTextFields({
+      exact: isExact ? joinLines(bestLines, variables.length) : null,
+      approx: hasDecimal ? joinLines(decimalLines, variables.length) : null,
     }),
     isApproxRounded: !hasExactDecimal(createList(points), options.precision),
     solutions: formatted.map(({ bestLine }) => bestLine.text),

@@ -1,3 +1,4 @@
+import { isCollection } from '@/engine/compute/predicates';
 import { MathError, UnsolvedError } from '@/engine/derivation/errors';
 import { containsConstant, containsKind, getInfinitySign, getMatrixRows, isCallTo } from '@/engine/expression/inspect';
 import { listSubexpressions } from '@/engine/expression/traverse';
@@ -7,8 +8,8 @@ import { formatMathText } from '@/engine/format/latex';
 import { formatText } from '@/engine/format/text';
 import type { AngleMode, EvalResult, MathText, StoredValue } from '@/engine/protocol';
 
-import { hasExactDecimal, isNumericOnly, roundForDisplay, spellOutApproximations } from './decimals';
-import type { AngleConverter } from './wording';
+import { hasExactDecimal, isNumericOnly, roundForDisplay, replaceApproximationsWithLiterals } from './decimals';
+import type { AngleConverter } from './degrees';
 
 export interface DisplayOptions {
   angleMode: AngleMode;
@@ -43,11 +44,11 @@ export function formatValue(value: Expression, options: DisplayOptions): Formatt
 }
 
 export function createStoredValue(value: Expression, { angleMode, convertAngles }: DisplayOptions): StoredValue {
-  const text = formatText(spellOutApproximations(convertAngles(value)));
+  const text = formatText(replaceApproximationsWithLiterals(convertAngles(value)));
   return containsKind(value, 'approximation') ? { text, angleMode, isApproximate: true } : { text, angleMode };
 }
 
-export function listResultLines({ exact, approx }: Omit<FormattedValue, 'best'>): Partial<EvalResult> {
+export function createTextFields({ exact, approx }: Omit<FormattedValue, 'best'>): Partial<EvalResult> {
   return {
     exact: exact?.text ?? '',
     exactLatex: exact?.latex ?? '',
@@ -57,12 +58,12 @@ export function listResultLines({ exact, approx }: Omit<FormattedValue, 'best'>)
 }
 
 export function formatValueAnswer(value: Expression, options: DisplayOptions): Partial<EvalResult> {
-  const isScalar = value.kind !== 'list' && value.kind !== 'set';
-  if (isScalar && containsConstant(value, 'inf') && getInfinitySign(value) === 0) throw new UnsolvedError('unsolved');
+  if (!isCollection(value) && containsConstant(value, 'inf') && getInfinitySign(value) === 0)
+    throw new UnsolvedError('unsolved');
   const unevaluatedCall = listSubexpressions(value).find((node) => isCallTo(node, 'gcd', 'lcm', 'median'));
   if (unevaluatedCall !== undefined) throw new MathError('numericArgumentsExpected', { name: unevaluatedCall.name });
   return {
-    ...listResultLines(formatValue(value, options)),
+    ...createTextFields(formatValue(value, options)),
     isApproxRounded: !hasExactDecimal(value, options.precision),
     matrixCells:
       getMatrixRows(value)?.map((row) =>

@@ -1,38 +1,14 @@
 import type { DerivationStep, LinePart, Note, WordingParameters } from '@/engine/derivation/types';
-import type { Expression } from '@/engine/expression/types';
 import { formatMathText } from '@/engine/format/latex';
 import { formatLatexText } from '@/engine/format/latex-names';
-import { formatText } from '@/engine/format/text';
 import type { MathText, ResultNote, Step } from '@/engine/protocol';
 import { MESSAGES, RULES } from '@/engine/wording';
 import type { RuleWording } from '@/engine/wording/types';
 
-/** Converts a tree in radians to the angle mode in which it is shown. */
-export type AngleConverter = (expression: Expression) => Expression;
+import type { AngleConverter } from './degrees';
+import { formatInlineMath } from './inline-math';
 
-const MAX_PARAMETER_LENGTH = 60;
 const WORD_SPACE = '\\;\\ ';
-const SUPERSCRIPT_DIGITS = '⁰¹²³⁴⁵⁶⁷⁸⁹';
-
-/** Writes math inside a sentence as on paper, as far as plain text allows: `3*x^2-pi` is `3x² − π`. */
-function formatInlineMath(expression: Expression): string {
-  const text = formatText(expression)
-    .replace(/\bpi\b/g, 'π')
-    .replace(/\binf\b/g, '∞')
-    .replace(/\babs\(([^()]*)\)/g, '|$1|')
-    .replace(/\bsqrt(?:\((\w+)\))?/g, '√$1')
-    .replace(/(?<![\w√/^.])([\d.]+)\*(?=[a-df-zπθ√(])/gi, '$1')
-    .replace(/\^(\d+)(?![\d.])/g, (_, digits: string) =>
-      [...digits].map((digit) => SUPERSCRIPT_DIGITS[Number(digit)]).join(''),
-    )
-    .replace(/(?<=[^(,=<>≠[{])(?<!\de)([+-])|(<=|>=|[=<>≠])/g, ' $1$2 ')
-    .replaceAll('<=', '≤')
-    .replaceAll('>=', '≥')
-    .replaceAll('*', '·')
-    .replaceAll('-', '−')
-    .replaceAll(',', ', ');
-  return text.length > MAX_PARAMETER_LENGTH ? `${text.slice(0, MAX_PARAMETER_LENGTH)}…` : text;
-}
 
 export function fillTemplate(template: string, parameters: WordingParameters, convertAngles: AngleConverter): string {
   return template.replace(/\{(\w+)\}/g, (placeholder, name: string) => {

@@ -1,6 +1,6 @@
 import type { TokenStream } from './token-stream';
-import type { TokenType } from './tokens';
-import type { ChainLink, ChainOperator, PlaceholderSyntax, SyntaxNode } from './types';
+import type { TokenOfType, TokenType } from './tokens';
+import type { ChainLink, ChainOperator, PlaceholderSyntax, PostfixOperator, SyntaxNode } from './types';
 
 export type ParseRule = (stream: TokenStream) => SyntaxNode;
 
@@ -72,5 +72,20 @@ export function convertOperands<Operator extends ChainOperator>(
     first: convertToOperand(first),
     links: links.map((link) => ({ ...link, operand: convertToOperand(link.operand) })),
     span: stream.getSpanFrom(first),
+  };
+}
+
+/** Builds the node for the postfix `token`, which is the last consumed one. */
+export function createPostfix(
+  stream: TokenStream,
+  operand: SyntaxNode,
+  token: TokenOfType<PostfixOperator>,
+): SyntaxNode {
+  return {
+    kind: 'postfix',
+    operator: token.type,
+    operatorSpan: token.span,
+    operand,
+    span: stream.getSpanFrom(operand),
   };
 }

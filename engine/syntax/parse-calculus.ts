@@ -1,7 +1,7 @@
 import { convertToOperand, createPlaceholder, type Grammar } from './grammar';
 import { HINTS, SYNTAX_MESSAGES } from './messages';
-import { isAtItemEnd, parseGroup, parseSuperscript } from './parse-brackets';
-import { createBuiltinCall, parseScript } from './parse-calls';
+import { isAtItemEnd, parseGroup } from './parse-brackets';
+import { createBuiltinCall, parseScript, parseUpperScript } from './parse-calls';
 import { parseImplicitProduct } from './parse-implicit-product';
 import type { TokenStream } from './token-stream';
 import type { CallSyntax, DerivativeSyntax, DifferentialSyntax, SyntaxNode } from './types';
@@ -37,8 +37,7 @@ export function parseDerivative(stream: TokenStream, grammar: Grammar, order: nu
 function parseBounds(stream: TokenStream, grammar: Grammar): SyntaxNode[] {
   if (stream.acceptToken('_') === null) return [];
   const lowerBound = parseScript(stream, grammar);
-  const upperBound =
-    stream.acceptToken('^') === null ? parseSuperscript(stream, grammar) : parseScript(stream, grammar);
+  const upperBound = parseUpperScript(stream, grammar);
   return [lowerBound, upperBound ?? createPlaceholder(stream, HINTS.upperBound)];
 }
 
@@ -46,12 +45,12 @@ export function parseDifferentialFactor(stream: TokenStream): DifferentialSyntax
   const letter = stream.consumeToken();
   const variable = parseVariable(stream);
   const differential: DifferentialSyntax = { kind: 'differential', variable, span: stream.getSpanFrom(letter) };
-  stream.unclaimedDifferentials.push(differential);
+  stream.pendingDifferentials.push(differential);
   return differential;
 }
 
 function parseIntegrationVariable(stream: TokenStream, isRequired: boolean): SyntaxNode[] {
-  const differential = stream.unclaimedDifferentials.pop();
+  const differential = stream.pendingDifferentials.pop();
   if (differential !== undefined) return [differential.variable];
   return stream.acceptToken('differential') !== null || isRequired ? [parseVariable(stream)] : [];
 }
@@ -60,9 +59,9 @@ function parseIntegrationVariable(stream: TokenStream, isRequired: boolean): Syn
 export function parseIntegral(stream: TokenStream, grammar: Grammar): CallSyntax {
   const sign = stream.consumeToken();
   const bounds = parseBounds(stream, grammar);
-  const outerDifferentials = stream.unclaimedDifferentials.splice(0);
+  const outerDifferentials = stream.pendingDifferentials.splice(0);
   const integrand = isAtItemEnd(stream) ? createPlaceholder(stream, HINTS.integrand) : grammar.parseIntegrand(stream);
   const args = [convertToOperand(integrand), ...parseIntegrationVariable(stream, bounds.length > 0), ...bounds];
-  stream.unclaimedDifferentials.push(...outerDifferentials);
+  stream.pendingDifferentials.push(...outerDifferentials);
   return createBuiltinCall('integrate', { nameSpan: sign.span, args, span: stream.getSpanFrom(sign) });
 }

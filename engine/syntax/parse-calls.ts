@@ -1,11 +1,11 @@
 import { type BuiltinName, isNameIn, TRIGONOMETRY_FUNCTIONS } from '@/engine/builtins/functions';
 
-import { convertToOperand, createPlaceholder, createProduct, type Grammar } from './grammar';
+import { convertToOperand, createPlaceholder, createPostfix, createProduct, type Grammar } from './grammar';
 import { getArgumentHint, SYNTAX_MESSAGES } from './messages';
 import { isAtItemEnd, parseBracketed, parseItem, parseItems, parseSuperscript } from './parse-brackets';
 import { parseImplicitProduct } from './parse-implicit-product';
 import type { TokenStream } from './token-stream';
-import { isOpeningBracket } from './tokens';
+import { isOpeningBracket, isPiToken } from './tokens';
 import type { CallSyntax, FunctionReference, SyntaxNode } from './types';
 
 /** Without brackets of their own, these take the rest of the expression: `factor x^2-4`, `diff (x+1)^2`. */
@@ -27,6 +27,11 @@ export function parseScript(stream: TokenStream, grammar: Grammar): SyntaxNode {
   return sign === null ? operand : { kind: 'sign', operator: sign.type, operand, span: stream.getSpanFrom(sign) };
 }
 
+/** Parses the `^2` or `²` on a function name or an integral sign. Returns null when there is none. */
+export function parseUpperScript(stream: TokenStream, grammar: Grammar): SyntaxNode | null {
+  return stream.acceptToken('^') === null ? parseSuperscript(stream, grammar) : parseScript(stream, grammar);
+}
+
 function isMinusOne(node: SyntaxNode): boolean {
   if (node.kind === 'group') return isMinusOne(node.content);
   return (
@@ -45,15 +50,12 @@ function parseBracketedArguments(stream: TokenStream, grammar: Grammar, callee: 
 
 /** A fraction of π and a unit belong to the angle: `sin π/6` and `sin 1 rad`, unlike `sin x/2`. */
 function continueAngle(stream: TokenStream, grammar: Grammar, first: SyntaxNode): SyntaxNode {
-  const previous = stream.peekToken(-1);
-  const endsInPi = previous.type === 'name' && previous.reference.name === 'pi';
+  const endsInPi = isPiToken(stream.peekToken(-1));
   const slash = endsInPi && stream.peekToken(1).type === 'number' ? stream.acceptToken('/') : null;
   const links = slash ? [{ operator: slash.type, operatorSpan: slash.span, operand: grammar.parseFactor(stream) }] : [];
   const operand = createProduct(stream, first, links);
   const unit = stream.acceptToken('rad');
-  return unit === null
-    ? operand
-    : { kind: 'postfix', operator: 'rad', operatorSpan: unit.span, operand, span: stream.getSpanFrom(operand) };
+  return unit === null ? operand : createPostfix(stream, operand, unit);
 }
 
 /** `sin 2x` takes the numbers and names that follow, up to the next function. `√2x` takes one factor. */
@@ -102,7 +104,7 @@ export function parseCall(stream: TokenStream, grammar: Grammar, callee: Functio
   let primeCount = 0;
   while (callee.role !== 'builtin' && stream.acceptToken('prime') !== null) primeCount++;
   const base = callee.name === 'log' && stream.acceptToken('_') !== null ? [parseScript(stream, grammar)] : [];
-  const exponent = stream.acceptToken('^') === null ? parseSuperscript(stream, grammar) : parseScript(stream, grammar);
+  const exponent = parseUpperScript(stream, grammar);
   const headSpan = stream.getSpanFrom(name);
   const { args, brackets, direction } = parseArguments(stream, grammar, callee);
   const span = stream.getSpanFrom(name);

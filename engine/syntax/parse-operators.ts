@@ -2,6 +2,7 @@
 import {
   convertOperands,
   convertToOperand,
+  createPostfix,
   createProduct,
   type Grammar,
   isAtImplicitFactor,
@@ -13,7 +14,7 @@ import { parseImplicitLink, parseImplicitProduct } from './parse-implicit-produc
 import { parseSuperscript } from './parse-brackets';
 import { parsePrimary } from './parse-primary';
 import type { TokenStream } from './token-stream';
-import type { Token, TokenType } from './tokens';
+import { isPiToken, type Token, type TokenType } from './tokens';
 import type { Chain, ChainLink, ChainOperator, SyntaxNode } from './types';
 
 const RELATION_OPERATORS = ['=', '≠', '<', '<=', '>', '>='] as const;
@@ -70,7 +71,7 @@ function parseSum(stream: TokenStream): SyntaxNode {
 /** A first term that holds the differential is the whole integrand, as in `∫dx/x+1`. */
 function parseIntegrand(stream: TokenStream): SyntaxNode {
   const first = parseProduct(stream);
-  return stream.unclaimedDifferentials.length > 0 ? first : continueSum(stream, first);
+  return stream.pendingDifferentials.length > 0 ? first : continueSum(stream, first);
 }
 
 function continueSum(stream: TokenStream, first: SyntaxNode): SyntaxNode {
@@ -105,9 +106,7 @@ function continueProduct(stream: TokenStream, first: SyntaxNode): SyntaxNode {
 
 function parseRadianUnit(stream: TokenStream, operand: SyntaxNode): SyntaxNode | null {
   const unit = stream.acceptToken('rad');
-  if (unit === null) return null;
-  const span = stream.getSpanFrom(operand);
-  return continuePower(stream, { kind: 'postfix', operator: 'rad', operatorSpan: unit.span, operand, span });
+  return unit && continuePower(stream, createPostfix(stream, operand, unit));
 }
 
 /** After one polar number, each factor may be another: `10∠30/2∠15`. */
@@ -131,8 +130,7 @@ function parseAngle(stream: TokenStream): SyntaxNode {
     termTokens.push(token);
     if (token.type === '∠') break;
   }
-  if (!termTokens.some((token) => token.type === 'name' && token.reference.name === 'pi'))
-    return parseImplicitProduct(stream, parseFactor);
+  if (!termTokens.some(isPiToken)) return parseImplicitProduct(stream, parseFactor);
   const operators = termTokens.filter(({ type }) => type === '*' || type === '/');
   const endToken = termTokens.at(-1)?.type === '∠' ? operators.at(-1) : undefined;
   return createProduct(stream, parseFactor(stream), parseProductLinks(stream, parseFactor, endToken));
@@ -173,11 +171,5 @@ function parsePostfix(stream: TokenStream, operand: SyntaxNode): SyntaxNode | nu
   if (token === null) return null;
   if (token.type === 'factorial' && stream.peekToken(-2).type === 'factorial')
     stream.reportError(SYNTAX_MESSAGES.doubleFactorial, token.span);
-  return {
-    kind: 'postfix',
-    operator: token.type,
-    operatorSpan: token.span,
-    operand,
-    span: stream.getSpanFrom(operand),
-  };
+  return createPostfix(stream, operand, token);
 }

@@ -1,4 +1,4 @@
-import { GREEK_LETTERS } from '@/engine/builtins/greek-letters';
+import { GREEK_LETTER_NAMES } from '@/engine/builtins/greek-letters';
 import { MAX_INPUT_LENGTH } from '@/engine/builtins/limits';
 import type { SourceSpan } from '@/engine/protocol';
 
@@ -19,10 +19,11 @@ const ASSIGNMENT_HEAD = /^\s*([^\s()+\-*/^=,:]+)\s*(?:\(([^()]*)\)\s*)?:=/;
 function readAssignmentHead(text: string): DefinitionSignature | null {
   const match = /[:：≔]/.test(text) ? ASSIGNMENT_HEAD.exec(normalizeCharacters(text).text) : null;
   if (match === null) return null;
-  const name = Object.entries(GREEK_LETTERS).find(([, letter]) => letter === match[1])?.[0] ?? match[1];
-  return match[2] === undefined
+  const [, writtenName, parameterList] = match;
+  const name = GREEK_LETTER_NAMES.get(writtenName) ?? writtenName;
+  return parameterList === undefined
     ? { type: 'variable', name, params: [] }
-    : { type: 'function', name, params: match[2].split(',').map((parameter) => parameter.trim()) };
+    : { type: 'function', name, params: parameterList.split(',').map((parameter) => parameter.trim()) };
 }
 
 /** Parses one expression, or a system of relations that commas separate. */
@@ -56,12 +57,12 @@ function rejectText(text: string, message: string, span: SourceSpan): ParseResul
 function parseTokens(text: string, tokens: readonly Token[], startIndex = 0): ParseResult {
   const stream = new TokenStream(text, tokens, startIndex);
   const tree = parseStatement(stream);
-  for (const { span } of stream.unclaimedDifferentials)
+  for (const { span } of stream.pendingDifferentials)
     stream.reportError(SYNTAX_MESSAGES.misplacedSymbol(stream.getSource(span)), span);
-  const strayToken = stream.peekToken();
-  if (strayToken.type === 'end') return { tree, error: selectError(stream.errors) };
+  const unconsumedToken = stream.peekToken();
+  if (unconsumedToken.type === 'end') return { tree, error: selectError(stream.errors) };
   // No rule takes the `d` of `∫x=1 dx`. As an invalid operand it lets the rest be parsed.
-  const { span } = strayToken;
+  const { span } = unconsumedToken;
   const invalidToken: Token = {
     type: 'invalid',
     message: SYNTAX_MESSAGES.misplacedSymbol(stream.getSource(span)),
@@ -69,7 +70,7 @@ function parseTokens(text: string, tokens: readonly Token[], startIndex = 0): Pa
   };
   return parseTokens(
     text,
-    tokens.map((token) => (token === strayToken ? invalidToken : token)),
+    tokens.map((token) => (token === unconsumedToken ? invalidToken : token)),
     startIndex,
   );
 }

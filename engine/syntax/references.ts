@@ -1,10 +1,11 @@
-import { BUILTIN_FUNCTIONS } from '@/engine/builtins/functions';
 import { MAX_DEFINITION_BODY_LENGTH } from '@/engine/builtins/limits';
+import { FREE_UNKNOWN_NAMES } from '@/engine/builtins/unknowns';
 import type { EngineDefinition, SourceSpan } from '@/engine/protocol';
 
+import { findVariableArgument, listValueNames } from './inspect';
 import { parseInput } from './parse';
 import { tokenizeInput } from './tokenize';
-import { getChildNodes, listNodes } from './traverse';
+import { getChildNodes } from './traverse';
 import type { DefinitionSignature, ParseOptions, SyntaxNode } from './types';
 
 /** Without `params`, `body` is read as an input and not as a definition. */
@@ -15,15 +16,9 @@ interface Reference {
   span: SourceSpan;
 }
 
-/** The unknowns that a definition may leave free. */
-export const FREE_UNKNOWN_NAMES = new Set(['x', 'y', 'z', 't']);
-
 function listBoundNames(node: SyntaxNode): string[] {
-  if (node.kind === 'derivative') return node.variable.kind === 'name' ? [node.variable.name] : [];
-  if (node.kind !== 'call' || node.callee.role !== 'builtin' || node.args.length < 2) return [];
-  const secondParameterName = BUILTIN_FUNCTIONS[node.callee.name].parameterNames[1];
-  if (secondParameterName !== 'variable' && secondParameterName !== 'index') return [];
-  return listNodes(node.args[1]).flatMap((variable) => (variable.kind === 'name' ? [variable.name] : []));
+  const variable = node.kind === 'derivative' ? node.variable : findVariableArgument(node);
+  return variable === undefined ? [] : listValueNames(variable);
 }
 
 function listReferences(node: SyntaxNode): Reference[] {

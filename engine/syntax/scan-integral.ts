@@ -1,7 +1,8 @@
 /** Scans the sign and the differential of an integral that is written as on paper. */
+import { readBracketContent } from './bracket-text';
 import { SUPERSCRIPT_END, SUPERSCRIPT_START } from './normalize-characters';
 import { scanVariable } from './scan-calculus';
-import { type BracketScope, matchAt, readBracketContent, type Scanner } from './scanner';
+import { type BracketScope, matchAt, type Scanner } from './scanner';
 import { createToken, type Token } from './tokens';
 import { containsUnknown, LETTER_PATTERN, VARIABLE_PATTERN } from './vocabulary';
 
@@ -16,7 +17,7 @@ const SIGN_WITHOUT_INTEGRAND = new RegExp(`∫(?:_${BOUND_PATTERN}${UPPER_BOUND_
 const DENOMINATOR = /\s*\/([^∫]*)/y;
 
 /** Counts the differentials in `text` that no integral sign in `text` needs. */
-function countSpareDifferentials(text: string): number {
+function countUnmatchedDifferentials(text: string): number {
   return (text.match(ALL_DIFFERENTIALS) ?? []).length - (text.match(/∫/g) ?? []).length;
 }
 
@@ -34,7 +35,8 @@ export function scanIntegralSign({ text, index }: Scanner): Token[] | null {
   const bracketContent = readBracketContent(remainingText, 0);
   const isCall =
     bracketContent !== null &&
-    (bracketContent.includes(',') || (remainingText.startsWith('(') && countSpareDifferentials(remainingText) <= 0));
+    (bracketContent.includes(',') ||
+      (remainingText.startsWith('(') && countUnmatchedDifferentials(remainingText) <= 0));
   return isCall ? null : [createToken({ type: 'integralSign' }, index, sign.length)];
 }
 
@@ -48,7 +50,7 @@ export function classifyDifferential({ text, scope }: Scanner, index: number) {
   const end = index + source.length;
   if (integralScope !== scope) {
     const isInLaterTerm = /[^(][+-][^()]*$/.test(precedingText);
-    const isNeeded = countSpareDifferentials(text.slice(end)) < integralScope.openIntegralCount;
+    const isNeeded = countUnmatchedDifferentials(text.slice(end)) < integralScope.openIntegralCount;
     return isNeeded && !isInLaterTerm ? 'differentialFactor' : null;
   }
   const isInNumerator = containsUnknown(matchAt(DENOMINATOR, text, end)?.[1] ?? '', variable);

@@ -6,9 +6,20 @@ import { matchAt, type Scanner } from './scanner';
 import { createToken, isClosingBracket, isOperandEnd, type SymbolType, type Token, type TokenContent } from './tokens';
 import { findBuiltinName } from './vocabulary';
 
-/** `x != 3` is an inequality, but `x!=6` is an equation with a factorial. */
-const SYMBOL =
-  /\*\*|\.\.|(?<=\d)\/\/(?=\d)|(?<= )!=|[<>:=]=|<>|->|\\(?:[dt]?frac|sqrt|left|begin|cdot|times|div|pi|pm|int|sum|lim|sin|cos|tan|ln|log)(?![a-z])|[^]/uy;
+const SYMBOL_PATTERNS = {
+  twoCharacterOperator: /\*\*|\.\.|[<>:=]=|<>|->/,
+  floorDivision: /(?<=\d)\/\/(?=\d)/,
+  // `x != 3` is an inequality, but `x!=6` is an equation with a factorial.
+  spacedNotEqual: /(?<= )!=/,
+  latexCommand: /\\(?:[dt]?frac|sqrt|left|begin|cdot|times|div|pi|pm|int|sum|lim|sin|cos|tan|ln|log)(?![a-z])/,
+  anyCharacter: /[^]/,
+};
+const SYMBOL = new RegExp(
+  Object.values(SYMBOL_PATTERNS)
+    .map(({ source }) => source)
+    .join('|'),
+  'uy',
+);
 
 // prettier-ignore
 const LITERAL_SYMBOLS = [

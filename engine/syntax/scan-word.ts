@@ -1,8 +1,9 @@
 import { findSuggestedName } from '@/engine/builtins/suggestions';
 
+import { findClosingIndex, readBracketContent } from './bracket-text';
 import { SYNTAX_MESSAGES } from './messages';
 import { classifyDifferential } from './scan-integral';
-import { findClosingIndex, matchAt, readBracketContent, type Scanner } from './scanner';
+import { matchAt, type Scanner } from './scanner';
 import { splitWord } from './split-word';
 import { createToken, isOperandEnd, type SymbolType, type Token } from './tokens';
 import { containsUnknown, findName, KEYWORDS, LETTER_PATTERN, VARIABLE_PATTERN } from './vocabulary';
@@ -68,6 +69,8 @@ function isUndefinedCall(text: string, tokens: readonly Token[]): boolean {
   const isLetterConstant = last.reference.role === 'constant' && last.reference.name.length === 1;
   if (isLetterConstant ? tokens.every(isKnownValue) : isKnownValue(last)) return false;
   if (/[fgh\d]/.test(text[last.span.end - 1])) return true;
+  // A name that is an argument by itself, as the index is in `Σ(n(1/2)^n,n,1,9)`, is a variable.
+  if (text.replace(/\s/g, '').includes(`,${text.slice(last.span.start, last.span.end)},`)) return false;
   // A function is not its own argument, so `x(2x)` is a product.
   const bracketText = text.slice(last.span.end, findClosingIndex(text, last.span.end));
   return (

@@ -28,31 +28,3 @@ export function matchAt(pattern: RegExp, text: string, index: number): RegExpExe
   pattern.lastIndex = index;
   return pattern.exec(text);
 }
-
-/** Returns the index of the bracket that closes the first one from `index` on, or the length of `text`. */
-export function findClosingIndex(text: string, index: number): number {
-  let depth = 0;
-  for (let position = index; position < text.length; position++) {
-    if ('([{'.includes(text[position])) depth++;
-    if (')]}'.includes(text[position]) && --depth === 0) return position;
-  }
-  return text.length;
-}
-
-/**
- * Returns the content of the round bracket that opens at `index`, with nested brackets emptied: `(a+(b,c))` gives
- * `a+()`. Returns null when no round bracket opens there.
- */
-export function readBracketContent(text: string, index: number): string | null {
-  const opening = matchAt(/\s*\(/y, text, index);
-  if (opening === null) return null;
-  let content = '';
-  let depth = 0;
-  for (let position = index + opening[0].length; position < text.length; position++) {
-    if (')]}'.includes(text[position])) depth--;
-    if (depth < 0) break;
-    if (depth === 0) content += text[position];
-    if ('([{'.includes(text[position])) depth++;
-  }
-  return content;
-}

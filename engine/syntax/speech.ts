@@ -1,9 +1,9 @@
 import { PHYSICAL_CONSTANTS } from '@/engine/builtins/constants';
 import { isNameIn } from '@/engine/builtins/functions';
-import { GREEK_LETTERS } from '@/engine/builtins/greek-letters';
+import { GREEK_LETTER_NAMES } from '@/engine/builtins/greek-letters';
 import { MAX_DEFINITION_BODY_LENGTH } from '@/engine/builtins/limits';
 
-import { isMatrixSyntax } from './layout/collections';
+import { isImplicitLink, isMatrixSyntax } from './inspect';
 import { parseInput } from './parse';
 import { FUNCTION_WORDS, OPERATOR_WORDS, VERB_NAMES } from './speech-words';
 import type { CallSyntax, ChainSyntax, CollectionSyntax, DefinitionSignature, PowerSyntax, SyntaxNode } from './types';
@@ -11,7 +11,6 @@ import type { CallSyntax, ChainSyntax, CollectionSyntax, DefinitionSignature, Po
 const MAX_INVALID_LENGTH = 200;
 /** The words that join the math in a step, such as `[x^2] from 0 to 3`. */
 const PROSE_WORD = /(?:^| )(as|at|by|for|from|gives?|has|if|in|is|not|on|so|to|where|with)(?= )/;
-const GREEK_NAMES = new Map<string, string>(Object.entries(GREEK_LETTERS).map(([name, letter]) => [letter, name]));
 const EXPONENT_WORDS = new Map([
   ['2', 'squared'],
   ['3', 'cubed'],
@@ -20,7 +19,7 @@ const EXPONENT_WORDS = new Map([
 function speakName(name: string): string {
   if (name === 'inf') return 'infinity';
   if (name.length > 1 && isNameIn(PHYSICAL_CONSTANTS, name)) return PHYSICAL_CONSTANTS[name].description;
-  return (GREEK_NAMES.get(name[0]) ?? name[0]) + name.slice(1).replace(/_|^(?=\d)/, ' sub ');
+  return (GREEK_LETTER_NAMES.get(name[0]) ?? name[0]) + name.slice(1).replace(/_|^(?=\d)/, ' sub ');
 }
 
 /** Whether a listener can tell where `node` ends without spoken brackets. */
@@ -61,14 +60,14 @@ function speakChain({ first, links }: ChainSyntax, text: string): string {
       ? speakOperand(operand, text)
       : speakNode(operand, text);
   }
-  const words = links.flatMap(({ operator, operatorSpan, operand }, index) => {
+  const words = links.flatMap((link, index) => {
     // "5 x" needs no "times", but "1 over 2 x" and "e to the power x y" would be misheard.
     const previous = links[index - 1]?.operand ?? first;
-    const isSilent =
-      operatorSpan.start === operatorSpan.end &&
+    const omitsOperator =
+      isImplicitLink(link) &&
       links[index - 1]?.operator !== '/' &&
       ['number', 'name', 'sign', 'invalid'].includes(previous.kind);
-    return [...(isSilent ? [] : [OPERATOR_WORDS[operator]]), speakChainOperand(operand, index + 1)];
+    return [...(omitsOperator ? [] : [OPERATOR_WORDS[link.operator]]), speakChainOperand(link.operand, index + 1)];
   });
   return [speakChainOperand(first, 0), ...words].join(' ');
 }

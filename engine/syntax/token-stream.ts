@@ -23,7 +23,7 @@ export class TokenStream {
   /** True when the innermost open bracket is a `|`, so that the next `|` after an operand closes it. */
   isInsideBars = false;
   /** The differential factors whose integral is still being parsed. */
-  readonly unclaimedDifferentials: DifferentialSyntax[] = [];
+  readonly pendingDifferentials: DifferentialSyntax[] = [];
   private depth = 0;
   private readonly endToken: Token;
 

@@ -5,7 +5,7 @@ import { scanNumber, scanVulgarFraction } from './scan-number';
 import { scanLineBreak, scanSymbol } from './scan-symbol';
 import { scanWord } from './scan-word';
 import type { Scanner } from './scanner';
-import { CLOSING_BRACKETS, isOpeningBracket, type Token } from './tokens';
+import { CLOSING_TOKEN_TYPES, isOpeningBracket, type Token } from './tokens';
 import type { ParseOptions } from './types';
 import { createVocabulary } from './vocabulary';
 
@@ -36,7 +36,7 @@ function appendToken(scanner: Scanner, token: Token): void {
   if (isOpeningBracket(token)) {
     const previous = tokens.at(-1);
     const isLimitCall = previous?.type === 'function' && previous.callee.name === 'limit';
-    const closingType = CLOSING_BRACKETS[token.type];
+    const closingType = CLOSING_TOKEN_TYPES[token.type];
     const isFactor = previous?.type !== 'function' && previous?.type !== '/' && previous?.type !== '^';
     scanner.scope = { parent: scope, closingType, isLimitCall, isFactor, commaCount: 0, openIntegralCount: 0 };
   } else if (token.type === scope.closingType) scanner.scope = scope.parent ?? scope;

@@ -1,15 +1,16 @@
 import type { SourceSpan } from '@/engine/protocol';
 
+import { CLOSING_BRACKETS } from './brackets';
 import type { ChainOperator, FunctionReference, ParseError, PostfixOperator, ValueReference } from './types';
 
-export const CLOSING_BRACKETS = { '(': ')', '[': ']', '{': '}', superscriptStart: 'superscriptEnd' } as const;
-type OpeningBracket = keyof typeof CLOSING_BRACKETS;
+export const CLOSING_TOKEN_TYPES = { ...CLOSING_BRACKETS, superscriptStart: 'superscriptEnd' } as const;
+type OpeningBracket = keyof typeof CLOSING_TOKEN_TYPES;
 
 export type SymbolType =
   | ChainOperator
   | PostfixOperator
   | OpeningBracket
-  | (typeof CLOSING_BRACKETS)[OpeningBracket]
+  | (typeof CLOSING_TOKEN_TYPES)[OpeningBracket]
   | '^'
   | '_'
   | '∠'
@@ -42,7 +43,7 @@ export type Token = TokenContent & { span: SourceSpan };
 export type TokenType = Token['type'];
 export type TokenOfType<Type extends TokenType> = Token & { type: Type };
 
-const CLOSING_BRACKET_TYPES = new Set<TokenType>(Object.values(CLOSING_BRACKETS));
+const CLOSING_BRACKET_TYPES = new Set<TokenType>(Object.values(CLOSING_TOKEN_TYPES));
 const OPERAND_END_TYPES = new Set<TokenType>([
   ...CLOSING_BRACKET_TYPES,
   'number',
@@ -61,7 +62,7 @@ export function createToken(content: TokenContent, start: number, length: number
 }
 
 export function isOpeningBracket(token: Token): token is TokenOfType<OpeningBracket> {
-  return token.type in CLOSING_BRACKETS;
+  return token.type in CLOSING_TOKEN_TYPES;
 }
 
 export function isClosingBracket(token: Token): boolean {
@@ -70,4 +71,8 @@ export function isClosingBracket(token: Token): boolean {
 
 export function isOperandEnd(token: Token | undefined): boolean {
   return token !== undefined && OPERAND_END_TYPES.has(token.type);
+}
+
+export function isPiToken(token: Token): boolean {
+  return token.type === 'name' && token.reference.name === 'pi';
 }

@@ -1,6 +1,6 @@
-import { BUILTIN_FUNCTIONS } from '@/engine/builtins/functions';
 import { MAX_DEFINITION_BODY_LENGTH } from '@/engine/builtins/limits';
 import type { AngleMode, SourceSpan, StoredValue } from '@/engine/protocol';
+import { findAngleArgument, findBuiltinMetadata } from '@/engine/syntax/inspect';
 import { parseInput } from '@/engine/syntax/parse';
 import { getChildNodes } from '@/engine/syntax/traverse';
 import type { SyntaxNode } from '@/engine/syntax/types';
@@ -15,11 +15,12 @@ export function convertAngleMode(value: StoredValue, angleMode: AngleMode): stri
   if (value.angleMode === angleMode) return text;
 
   function convertNode(node: SyntaxNode): string {
-    const angle = findAngleOperand(node);
+    const angle = node.kind === 'polar' ? node.angle : findAngleArgument(node);
     const converted = replaceSpans(text, node.span, getChildNodes(node), (child) =>
       child === angle ? markUnit(child) : convertNode(child),
     );
-    return getAngleConversion(node) === 'result' ? `(${RESULT_FACTORS[value.angleMode]}*${converted})` : converted;
+    const returnsAngle = findBuiltinMetadata(node)?.angleConversion === 'result';
+    return returnsAngle ? `(${RESULT_FACTORS[value.angleMode]}*${converted})` : converted;
   }
 
   function markUnit(angle: SyntaxNode): string {
@@ -28,16 +29,6 @@ export function convertAngleMode(value: StoredValue, angleMode: AngleMode): stri
   }
 
   return convertNode(parseInput(text, { maxLength: MAX_DEFINITION_BODY_LENGTH }).tree);
-}
-
-function getAngleConversion(node: SyntaxNode) {
-  if (node.kind !== 'call' || node.callee.role !== 'builtin') return undefined;
-  return BUILTIN_FUNCTIONS[node.callee.name].angleConversion;
-}
-
-function findAngleOperand(node: SyntaxNode): SyntaxNode | undefined {
-  if (node.kind === 'polar') return node.angle;
-  return node.kind === 'call' && getAngleConversion(node) === 'argument' ? node.args[0] : undefined;
 }
 
 /** Returns the part of `text` in `span`, with the span of each of `nodes` replaced by `formatNode(node)`. */

@@ -1,6 +1,5 @@
 /** The spreadsheet and Python functions that are operators here. */
-import { findClosingIndex } from '../scanner';
-import { bracketOperand, splitOutsideBrackets } from './rewrite';
+import { bracketOperand, findClosingIndex, splitOutsideBrackets } from '../bracket-text';
 
 const FOREIGN_CALL = /\b(?:(?:math|np|numpy|sympy|sp)\.log|sum|product|power|pow|radians)\(/gi;
 

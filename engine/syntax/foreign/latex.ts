@@ -1,8 +1,9 @@
 import { GREEK_LETTERS } from '@/engine/builtins/greek-letters';
 
-import { findClosingIndex, matchAt } from '../scanner';
+import { bracketOperand, findClosingIndex } from '../bracket-text';
+import { matchAt } from '../scanner';
+import { applyTextRules, type TextRules } from '../text-rules';
 import { findBuiltinName } from '../vocabulary';
-import { applyRules, bracketOperand, type RewriteRule } from './rewrite';
 
 const COMMANDS_BY_TEXT = {
   '': ['left', 'right', 'big', 'bigl', 'bigr', 'Big', 'Bigl', 'Bigr', 'displaystyle', 'textstyle', 'limits'],
@@ -35,30 +36,32 @@ const COMMAND_TEXTS = new Map<string, string>([
   ...Object.entries(COMMANDS_BY_TEXT).flatMap(([text, names]) => names.map((name) => [name, text] as const)),
 ]);
 
-const MARKUP_RULES: readonly RewriteRule[] = [
-  [/^\s*\{\\(?:display|text)style([^]*)\}\s*$/, '$1'],
-  [/\\(?:mathrm|operatorname)\s*\{\s*(\w+)\s*\}/g, ' $1'],
-  [/\^\s*(?:\\circ|\{\\circ\s*\})/g, '°'],
-  [/\\[()[\],;:! ]|~/g, ' '],
-  [/\\%/g, '%'],
-  [/\{,\}/g, ','],
+const MARKUP_RULES: TextRules = {
+  styleWrapper: [/^\s*\{\\(?:display|text)style([^]*)\}\s*$/, '$1'],
+  uprightName: [/\\(?:mathrm|operatorname)\s*\{\s*(\w+)\s*\}/g, ' $1'],
+  degreeSign: [/\^\s*(?:\\circ|\{\\circ\s*\})/g, '°'],
+  spacingAndMathDelimiters: [/\\[()[\],;:! ]|~/g, ' '],
+  percentSign: [/\\%/g, '%'],
+  bracedComma: [/\{,\}/g, ','],
   // A script without braces is one character.
-  [/([_^]\d)(?=\d)/g, '$1 '],
-  [/\\[dt]frac/g, '\\frac'],
-  [
+  singleCharacterScript: [/([_^]\d)(?=\d)/g, '$1 '],
+  sizedFraction: [/\\[dt]frac/g, '\\frac'],
+  derivativeOperator: [
     /\\frac\s*\{\s*(?:d|\\partial)(?:(\^)\{?(\d)\}?)?\s*\}\s*\{\s*(?:d|\\partial)\s*(\w|\\[a-z]+)(?:\^\{\d\}|\^\d)?\s*\}/g,
     ' d$1$2/d$3$1$2 ',
   ],
-];
+};
 
 /** Plain braces group, and escaped ones enclose a set. */
-const BRACE_RULES: readonly RewriteRule[] = [
-  [/_\{(\w+)\}/g, '_$1 '],
-  [/(?<!\\)\{/g, '('],
-  [/(?<!\\)\}/g, ')'],
-  [/\\([{}])/g, '$1'],
-];
+const BRACE_RULES: TextRules = {
+  subscript: [/_\{(\w+)\}/g, '_$1 '],
+  groupStart: [/(?<!\\)\{/g, '('],
+  groupEnd: [/(?<!\\)\}/g, ')'],
+  setBrace: [/\\([{}])/g, '$1'],
+};
 
+/** A command or an escape that no set difference `A\B` resembles. */
+const LATEX_MARKER = /\\(?:[a-z]{2}|[,[}])|\\\(.*\\\)/i;
 const MATRIX = /\\begin\{([bpv])matrix\}([^]*?)(?:\\\\\s*)?\\end\{\1matrix\}/g;
 /** `2\frac{1}{2}` may be a mixed number, so it is left for the parser to reject. */
 const COMMAND_WITH_ARGUMENTS =
@@ -83,11 +86,21 @@ function convertCommandArguments(source: string): string {
   if (name === 'sqrt') return prefix + (degree ? ` root(${first.text},${degree})` : `√(${first.text})`) + suffix;
   if (name === 'binom') return `${prefix} nCr(${first.text},${last.text})${suffix}`;
   const quotient = `${bracketOperand(first.text)}/${bracketOperand(last.text)}`;
-  const isWholeTerm = /[=+({,]\s*$/.test(prefix) && /^\s*([-+=)},]|$)/.test(suffix);
-  if (isWholeTerm) return prefix + quotient + suffix;
-  // In `\sin\frac{1}{2}x` the x may be in the argument. In `x\frac{1}{2}` the bracket must not make a call.
-  if (/[a-z]{2} +$/i.test(prefix) && /^\s*[a-zθπ](?![a-z])/i.test(suffix)) return source;
-  return `${prefix.replace(/(?<![a-z])([a-z])\s*$/i, '$1*')}(${quotient})${suffix}`;
+  return insertQuotient(prefix, quotient, suffix) ?? source;
+}
+
+/** Puts `quotient` between `prefix` and `suffix`, bracketed unless it is a whole term. Returns null when ambiguous. */
+function insertQuotient(prefix: string, quotient: string, suffix: string): string | null {
+  const startsTerm = /[=+({,]\s*$/.test(prefix);
+  const endsTerm = /^\s*([-+=)},]|$)/.test(suffix);
+  if (startsTerm && endsTerm) return prefix + quotient + suffix;
+  // In `\sin\frac{1}{2}x` the x may be in the argument.
+  const followsFunctionName = /[a-z]{2} +$/i.test(prefix);
+  const precedesLetter = /^\s*[a-zθπ](?![a-z])/i.test(suffix);
+  if (followsFunctionName && precedesLetter) return null;
+  // In `x\frac{1}{2}` the bracket must not make a call.
+  const prefixWithOperator = prefix.replace(/(?<![a-z])([a-z])\s*$/i, '$1*');
+  return `${prefixWithOperator}(${quotient})${suffix}`;
 }
 
 function convertMatrix(_: string, kind: string, cells: string): string {
@@ -96,14 +109,13 @@ function convertMatrix(_: string, kind: string, cells: string): string {
 }
 
 function convertCommand(command: string, name: string): string {
-  return (
-    COMMAND_TEXTS.get(name) ?? (name.length > 1 && name !== 'sqrt' && findBuiltinName(name) ? ` ${name} ` : command)
-  );
+  const isBuiltinName = name.length > 1 && name !== 'sqrt' && findBuiltinName(name) !== undefined;
+  return COMMAND_TEXTS.get(name) ?? (isBuiltinName ? ` ${name} ` : command);
 }
 
 /** Converts the commands of school mathematics. Any other command keeps its backslash. */
 export function convertLatex(source: string): string {
-  if (!/\\(?:[a-z]{2}|[,[}])|\\\(.*\\\)/i.test(source)) return source;
-  const plainSource = applyRules(source.replace(MATRIX, convertMatrix), MARKUP_RULES);
-  return applyRules(convertCommandArguments(plainSource.replace(/\\([a-z]+)/gi, convertCommand)), BRACE_RULES);
+  if (!LATEX_MARKER.test(source)) return source;
+  const plainSource = applyTextRules(source.replace(MATRIX, convertMatrix), MARKUP_RULES);
+  return applyTextRules(convertCommandArguments(plainSource.replace(/\\([a-z]+)/gi, convertCommand)), BRACE_RULES);
 }

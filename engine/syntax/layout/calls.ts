@@ -1,8 +1,8 @@
 import { formatLatexFunctionName } from '@/engine/format/latex-names';
 
+import { isMatrixSyntax } from '../inspect';
 import type { CallSyntax, DerivativeSyntax, SyntaxNode } from '../types';
 import { formatUserName } from './atoms';
-import { isMatrixSyntax } from './collections';
 import {
   addImpliedBrackets,
   addStops,

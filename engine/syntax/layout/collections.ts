@@ -1,12 +1,7 @@
+import { isMatrixSyntax } from '../inspect';
 import type { CollectionSyntax, SyntaxNode } from '../types';
 import { createStop, createTemplateFence, layOutBrackets, layOutItems, THIN_SPACE } from './create';
 import type { LayoutContext, Row } from './types';
-
-/** Whether `node` is a list of rows. Any row but the first may still be an empty box. */
-export function isMatrixSyntax(node: SyntaxNode): boolean {
-  if (node.kind !== 'list' || node.brackets === null || node.items[0].kind !== 'list') return false;
-  return node.items.every((item) => item.kind === 'list' || item.kind === 'placeholder');
-}
 
 function layOutMatrixRow(row: SyntaxNode, context: LayoutContext): Row[] {
   if (row.kind !== 'list') return [context.layOutNode(row)];

@@ -1,8 +1,16 @@
-import type { ChainSyntax, PostfixOperator, PowerSyntax, ProductSyntax, SyntaxNode } from '../types';
+import type { ChainSyntax, PostfixOperator, PostfixSyntax, PowerSyntax, ProductSyntax, SyntaxNode } from '../types';
 import { layOutInvalid, layOutName, layOutNumber } from './atoms';
 import { layOutCall, layOutDerivative, layOutNamedCall } from './calls';
 import { layOutCollection } from './collections';
-import { addImpliedBrackets, createStop, createSuperscript, layOutBrackets, layOutSlot, layOutToken } from './create';
+import {
+  addImpliedBrackets,
+  createStop,
+  createSuperscript,
+  createTemplateSymbol,
+  layOutBrackets,
+  layOutSlot,
+  layOutToken,
+} from './create';
 import { groupFactors, isOpenEnded, layOutFactors } from './products';
 import type { LayoutContext, Row } from './types';
 
@@ -61,6 +69,17 @@ function layOutPower({ base, exponent, notation, span }: PowerSyntax, context: L
   return [...layOutBase(base, context), createSuperscript(exponentRow), createStop(span.end)];
 }
 
+function layOutPostfix({ operator, operatorSpan, operand }: PostfixSyntax, context: LayoutContext): Row {
+  if (operator === '=') return [...context.layOutNode(operand), ...layOutToken('=', operatorSpan, 'relation')];
+  const symbol = { ...createTemplateSymbol(POSTFIX_LATEX[operator]), span: operatorSpan };
+  const isSuperscript = operator === 'transpose' || operator === '°';
+  return [
+    ...layOutBase(operand, context),
+    isSuperscript ? createSuperscript([symbol]) : symbol,
+    createStop(operatorSpan.end),
+  ];
+}
+
 function layOutNode(node: SyntaxNode, context: LayoutContext): Row {
   switch (node.kind) {
     case 'number':
@@ -85,22 +104,8 @@ function layOutNode(node: SyntaxNode, context: LayoutContext): Row {
       const signSpan = { start: node.span.start, end: node.span.start + 1 };
       return [...layOutToken(node.operator, signSpan), ...context.layOutNode(node.operand)];
     }
-    case 'postfix': {
-      const { operator, operatorSpan, operand } = node;
-      if (operator === '=') return [...context.layOutNode(operand), ...layOutToken('=', operatorSpan, 'relation')];
-      const symbol = {
-        kind: 'symbol',
-        latex: POSTFIX_LATEX[operator],
-        atomClass: 'ordinary',
-        span: operatorSpan,
-      } as const;
-      const isRaised = operator === 'transpose' || operator === '°';
-      return [
-        ...layOutBase(operand, context),
-        isRaised ? createSuperscript([symbol]) : symbol,
-        createStop(operatorSpan.end),
-      ];
-    }
+    case 'postfix':
+      return layOutPostfix(node, context);
     case 'power':
       return layOutPower(node, context);
     case 'polar':

@@ -1,5 +1,6 @@
 import type { SourceSpan } from '@/engine/protocol';
 
+import { isImplicitLink } from '../inspect';
 import type { ChainLink, ProductSyntax, SyntaxNode } from '../types';
 import { addImpliedBrackets, addStops, createTemplateSymbol, layOutSlot, layOutToken, THIN_SPACE } from './create';
 import type { LayoutContext, Row } from './types';
@@ -23,10 +24,6 @@ const MAX_STACKED_QUOTIENT_COUNT = 3;
 const OPEN_ENDED_CALL_NAMES = new Set(['diff', 'limit', 'sum', 'product']);
 const RADICAL_NAMES = new Set(['sqrt', 'cbrt', 'root']);
 
-function isImplicit({ operatorSpan }: ChainLink<string>): boolean {
-  return operatorSpan.start === operatorSpan.end;
-}
-
 /** Groups a product into what is drawn: a numerator reaches back to the last `×`, so `2*3x/4` is 2 times 3x over 4. */
 export function groupFactors({ first, links }: ProductSyntax): Factors {
   const factors: Factor[] = [{ link: null, node: first }];
@@ -40,7 +37,10 @@ export function groupFactors({ first, links }: ProductSyntax): Factors {
       factors.push({ link: head.link, node: { kind: 'quotient', numerator, denominator: link.operand, span } });
     } else {
       if (link.operator === 'mod') numeratorIndex = 0;
-      if (link.operator === '*' && !isImplicit(link)) [numeratorIndex, quotientCount] = [factors.length, 0];
+      if (link.operator === '*' && !isImplicitLink(link)) {
+        numeratorIndex = factors.length;
+        quotientCount = 0;
+      }
       factors.push({ link, node: link.operand });
     }
   }
@@ -77,7 +77,7 @@ function layOutOperator(left: Factor['node'], { link, node: right }: Factor, { i
   const { operatorSpan } = link;
   if (link.operator === '/') return layOutToken('\\div ', operatorSpan, 'binary');
   if (link.operator === 'mod') return layOutToken('\\mathbin{\\mathrm{mod}}', operatorSpan, 'binary');
-  if (!isImplicit(link)) {
+  if (!isImplicitLink(link)) {
     // Beside a letter, × is easily taken for x.
     const isBesideLetter = getBase(left).kind === 'name' || getBase(right).kind === 'name';
     if (startsLikeNumber(right) || (isEditable && !isBesideLetter))
