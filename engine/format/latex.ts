@@ -11,6 +11,7 @@ import { formatText } from './text';
 
 const OPERATORS = {
   '=': '=',
+  '≈': '\\approx ',
   '≠': '\\ne ',
   '<': '<',
   '<=': '\\le ',

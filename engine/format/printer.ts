@@ -30,6 +30,9 @@ export const PRECEDENCE = { relation: 0, sum: 1, negation: 2, fraction: 3, produ
 /** Digits of an approximation inside a step or a message. */
 const APPROXIMATION_DIGIT_COUNT = 10;
 
+/** `≈` is an equation whose right side is known only numerically. */
+type InfixOperator = RelationOperator | LogicNode['operator'] | '≈';
+
 export interface Printed {
   source: string;
   /** The precedence of the outermost operation in `source`. */
@@ -47,7 +50,7 @@ export interface Notation {
   printPower(node: PowerNode): string;
   printCall(node: CallNode): Printed;
   printCollection(node: ListNode | SetNode): string;
-  joinOperands(sources: readonly string[], operator: RelationOperator | LogicNode['operator']): string;
+  joinOperands(sources: readonly string[], operator: InfixOperator): string;
   addBrackets(source: string): string;
   addHighlight(source: string): string;
 }
@@ -114,8 +117,10 @@ function printUnsignedNode(node: Expression, notation: Notation): Printed {
     case 'list':
     case 'set':
       return { source: notation.printCollection(node), precedence: PRECEDENCE.atom };
-    case 'relation':
-      return printInfix([node.left, node.right], node.operator, notation);
+    case 'relation': {
+      const isApproximate = node.operator === '=' && node.right.kind === 'approximation';
+      return printInfix([node.left, node.right], isApproximate ? '≈' : node.operator, notation);
+    }
     case 'logic': {
       const chain = convertToChain(node);
       return chain === null ? printInfix(node.operands, node.operator, notation) : printExpression(chain, notation);
@@ -150,11 +155,7 @@ function printFactors(factors: readonly Expression[], notation: Notation): Print
     : { source: notation.printProduct(printedFactors), precedence: PRECEDENCE.product };
 }
 
-function printInfix(
-  operands: readonly Expression[],
-  operator: RelationOperator | LogicNode['operator'],
-  notation: Notation,
-): Printed {
+function printInfix(operands: readonly Expression[], operator: InfixOperator, notation: Notation): Printed {
   const sources = operands.map((operand) => printExpression(operand, notation).source);
   return { source: notation.joinOperands(sources, operator), precedence: PRECEDENCE.relation };
 }

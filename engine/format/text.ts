@@ -48,8 +48,9 @@ const TEXT_NOTATION: Notation = {
     const content = items.map(formatText).join(',');
     return kind === 'set' ? `{${content}}` : `[${content}]`;
   },
+  // Text must be valid input, which has no ≈.
   joinOperands: (sources, operator) =>
-    sources.join(operator === 'and' || operator === 'or' ? ` ${operator} ` : operator),
+    sources.join(operator === 'and' || operator === 'or' ? ` ${operator} ` : operator.replace('≈', '=')),
   addBrackets: (source) => `(${source})`,
   addHighlight: (source) => source,
 };

@@ -103,13 +103,39 @@ function listDifferences(values: readonly Ball[], precision: number): Ball[] {
   return values.slice(1).map((value, offset) => subtractBalls(value, values[offset], precision));
 }
 
-/** Adds the terms before `nextIndex`, from which on they vary slowly. */
-export function addLeadingTerms(series: NumericSeries): { sum: ApproximationNode; nextIndex: bigint } | null {
-  const count = Math.max(countHeadTerms(series.term), HEAD_TERMS_PER_DIGIT * series.digitCount);
-  const precision = 2 * series.digitCount;
-  const terms = count > MAX_HEAD_TERM_COUNT ? null : listTerms(series, count, precision);
-  const sum = terms && convertBallToApproximation(addAll(terms, precision));
-  return sum && { sum, nextIndex: series.firstIndex + BigInt(count) };
+/** Lists 1/2, -1/12, 1/24, …, the coefficients of x/ln(1+x) after the constant. */
+function listGregoryCoefficients(count: number): Fraction[] {
+  const coefficients = [new Fraction(1)];
+  for (let order = 1; order <= count; order += 1) {
+    const terms = coefficients.map((value, index) => value.div((order - index + 1) * (-1) ** (order - index + 1)));
+    coefficients.push(terms.reduce((sum, term) => sum.add(term)));
+  }
+  return coefficients.slice(1);
+}
+
+/**
+ * Returns the sum of a series less the integral of its term from `tailStart` on. Gregory's formula gives that from the
+ * differences of the terms at `tailStart`, and its last correction bounds the error.
+ */
+export function approximateSumLessTailIntegral(
+  series: NumericSeries,
+): { value: ApproximationNode; tailStart: bigint } | null {
+  const { digitCount } = series;
+  const headCount = Math.max(countHeadTerms(series.term), HEAD_TERMS_PER_DIGIT * digitCount);
+  const precision = 2 * digitCount;
+  const terms = headCount > MAX_HEAD_TERM_COUNT ? null : listTerms(series, headCount + digitCount, precision);
+  if (terms === null) return null;
+  let differences = terms.slice(headCount);
+  const corrections = listGregoryCoefficients(digitCount).map(({ s, n, d }) => {
+    const [numerator, denominator] = [s * n, d].map((integer) => convertIntegerToBall(integer, precision));
+    const correction = divideBalls(multiplyBalls(differences[0], numerator, precision), denominator, precision);
+    differences = listDifferences(differences, precision);
+    return correction;
+  });
+  const sum = addAll([...terms.slice(0, headCount), ...corrections], precision);
+  const logRadius = Math.max(sum.logRadius, getUpperMagnitude(corrections[digitCount - 1])) + 1;
+  const value = convertBallToApproximation({ ...sum, logRadius });
+  return value && { value, tailStart: series.firstIndex + BigInt(headCount) };
 }
 
 /**
@@ -118,9 +144,12 @@ export function addLeadingTerms(series: NumericSeries): { sum: ApproximationNode
  */
 export function approximateSeries(series: NumericSeries, frequency?: Expression): ApproximationNode | null {
   const { digitCount } = series;
+  // A slow oscillation needs proportionally more terms.
+  const oscillationRate =
+    frequency === undefined ? Infinity : 2 * Math.abs(Math.sin(compileRealFunction(frequency, [])() / 2));
   const headCount = Math.max(
     countHeadTerms(series.term),
-    frequency === undefined ? 0 : HEAD_TERMS_PER_DIGIT * digitCount,
+    Math.ceil((HEAD_TERMS_PER_DIGIT * digitCount) / oscillationRate),
   );
   if (headCount > MAX_HEAD_TERM_COUNT) return null;
   const order = digitCount + 4;

@@ -2,6 +2,7 @@ import { evaluateInput } from '@/test/engine-helpers';
 
 it.each([
   { input: '∫(x^2,x,0,a)', expected: 'a^3/3' },
+  { input: '∫(sqrt(t),t,0,x^2)', expected: '2*abs(x)^3/3' },
   { input: '∫(x^2,x,0,x)', expected: 'x^3/3' },
   { input: '∫(pi*(r^2-x^2),x,-r,r)', expected: '4*pi*r^3/3' },
 ])('gives $expected for $input without conditions', ({ input, expected }) => {

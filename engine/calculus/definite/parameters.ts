@@ -135,10 +135,17 @@ function deriveAtSample(integral: DefiniteIntegral, binder: ParameterBinder): De
   });
   if (derivation === null || isDivergent(derivation)) return null;
   const isPositive = (boundary: Expression) => computeSign(binder(boundary)) === 1;
-  // A textbook states `r>0` rather than write `abs(r)` in the formula.
   const absoluteValues = listSubexpressions(createList([derivation.result, ...assumed])).filter((node) =>
     isCallTo(node, 'abs'),
   );
+  const generalFormula = { value: derivation.result, binder, assumedBoundaries: [] };
+  const needsNoCondition =
+    absoluteValues.length > 0 &&
+    assumed.every(isNonNegative) &&
+    !hasMovingSingularity(integral) &&
+    completeBoundaries(integral, generalFormula)?.length === 0;
+  if (needsNoCondition) return derivation;
+  // Where a condition is needed anyway, a textbook states `r>0` rather than write `abs(r)` in the formula.
   const positiveOperands = listBoundaryFactors(absoluteValues).filter(isPositive);
   const assumedBoundaries = listBoundaryFactors([
     ...positiveOperands,

@@ -6,6 +6,7 @@ function expectExact(input, expected) {
 
 it.each([
   ['d/dx(∫(sqrt(1+t^3),t,1,x^2))', '2*x*sqrt(x^6+1)'],
+  ['d/dx(∫(1/(1+t^4),t,0,x))', '1/(x^4+1)'],
   ['d/dx(∫(sin(t)/t,t,x,0))', '-sin(x)/x'],
   ['diff(∫(e^(t^2),t,0,x),x,2)', '2*x*e^(x^2)'],
 ])('differentiates an integral with a variable bound: %s is %s', expectExact);

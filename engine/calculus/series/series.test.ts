@@ -27,6 +27,7 @@ it.each([
   ['Σ((-1)^k/(2k+1),k,0,inf)', 'pi/4'],
   ['Σ(cos(pi*k)/k,k,1,inf)', '-ln(2)'],
   ['Σ(x^k/k!,k,0,inf)', 'e^x'],
+  ['Σ(n(1/2)^n,n,1,inf)', '2'],
   ['Σ(1/(k(k+1)*2^k),k,1,inf)', '1-ln(2)'],
   ['Π(4k^2/(4k^2-1),k,1,inf)', 'pi/2'],
 ])('finds the value of %s, which is %s', expectExact);
