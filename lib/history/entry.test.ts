@@ -13,9 +13,14 @@ it.each([
   expect(getEntryValue(createHistoryEntry(buildCalculation('1/2', { storedValue }), IDENTITY))).toEqual(storedValue);
 });
 
-it('abbreviates and marks a very long result, and offers no value for it', () => {
+describe('a very long result', () => {
   const entry = createHistoryEntry(buildCalculation('10^9999+7', { exact: `${10n ** 9999n + 7n}` }), IDENTITY);
-  expect(entry).toMatchObject({ exactResult: '1000000000…0000000007', isAbbreviated: true, storedValue: null });
+
+  it('is stored abbreviated', () => {
+    expect(entry).toMatchObject({ exactResult: '1000000000…0000000007', isAbbreviated: true });
+  });
+
+  it('has no value to reuse', () => expect(entry.storedValue).toBeNull());
 });
 
 it('omits a very long value whose displayed result is short', () => {
