@@ -1,5 +1,7 @@
 /** Formats results for display only. Copied and inserted text is the engine's own, which has no separators. */
 
+import { formatSuperscript, SUPERSCRIPT_DIGITS } from '@/engine/syntax/superscripts';
+
 import type { Settings } from './storage/settings-format';
 
 export type Notation = Settings['notation'];
@@ -12,7 +14,6 @@ interface ScaledDecimal {
 
 const MIN_GROUPED_DIGIT_COUNT = 5;
 const NO_BREAK_SPACE = '\u00a0';
-const SUPERSCRIPT_DIGITS = '⁰¹²³⁴⁵⁶⁷⁸⁹';
 const BINARY_SIGN_PATTERN = new RegExp(`([0-9${SUPERSCRIPT_DIGITS}])([+-])`, 'g');
 
 // In each pattern the first alternative consumes the digits that stay as they are: those of names and exponents.
@@ -30,7 +31,7 @@ export function formatDecimalText(text: string, notation: Notation): string {
     const { mantissa, exponent } = applyNotation(decimal, notation);
     const groupedMantissa = mantissa.replace(/^\d+/, (digits) => groupDigits(digits, NO_BREAK_SPACE));
     if (exponent === 0n) return groupedMantissa;
-    return [groupedMantissa, '×', `10${formatSuperscript(exponent)}`].join(NO_BREAK_SPACE);
+    return [groupedMantissa, '×', `10${formatSuperscript(String(exponent))}`].join(NO_BREAK_SPACE);
   })
     .replace(BINARY_SIGN_PATTERN, `$1 $2${NO_BREAK_SPACE}`)
     .replaceAll('-', '−');
@@ -76,8 +77,4 @@ function groupDigits(digits: string, separator: string): string {
   if (digits.length < MIN_GROUPED_DIGIT_COUNT) return digits;
   const firstGroupLength = digits.length % 3 || 3;
   return digits.slice(0, firstGroupLength) + digits.slice(firstGroupLength).replace(/\d{3}/g, `${separator}$&`);
-}
-
-function formatSuperscript(exponent: bigint): string {
-  return [...exponent.toString()].map((digit) => (digit === '-' ? '⁻' : SUPERSCRIPT_DIGITS[Number(digit)])).join('');
 }

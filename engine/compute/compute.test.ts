@@ -56,7 +56,7 @@ it('explains that an unknown is not a matrix', () => {
   expect(evaluateInput('[[1,2],[3,4]]*X=[[1,0],[0,1]]').errorMessage).toContain('inverse(A)*B');
 });
 
-it('works out a repeated part once', () => {
+it('gives a repeated operand one step', () => {
   expect(evaluateInput('4!*4!').steps.filter((step) => step.expression === '4!=24')).toHaveLength(1);
 });
 

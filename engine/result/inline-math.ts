@@ -1,9 +1,9 @@
 import type { Expression } from '@/engine/expression/types';
 import { formatText } from '@/engine/format/text';
+import { formatSuperscript } from '@/engine/syntax/superscripts';
 import { applyTextRules, type TextRules } from '@/engine/syntax/text-rules';
 
 const MAX_INLINE_LENGTH = 60;
-const SUPERSCRIPT_DIGITS = '⁰¹²³⁴⁵⁶⁷⁸⁹';
 const INTEGER_EXPONENT = /\^(\d+)(?![\d.])/g;
 
 const OPERAND_RULES: TextRules = {
@@ -25,10 +25,6 @@ const OPERATOR_RULES: TextRules = {
   commaSpacing: [/,/g, ', '],
 };
 
-function convertToSuperscript(digits: string): string {
-  return Array.from(digits, (digit) => SUPERSCRIPT_DIGITS[Number(digit)]).join('');
-}
-
 export function truncateInlineText(text: string): string {
   return text.length > MAX_INLINE_LENGTH ? `${text.slice(0, MAX_INLINE_LENGTH)}…` : text;
 }
@@ -36,6 +32,6 @@ export function truncateInlineText(text: string): string {
 /** Writes math inside a sentence as on paper, as far as plain text allows: `3*x^2-pi` is `3x² − π`. */
 export function formatInlineMath(expression: Expression): string {
   const text = applyTextRules(formatText(expression), OPERAND_RULES);
-  const textWithSuperscripts = text.replace(INTEGER_EXPONENT, (_, digits: string) => convertToSuperscript(digits));
+  const textWithSuperscripts = text.replace(INTEGER_EXPONENT, (_, digits: string) => formatSuperscript(digits));
   return truncateInlineText(applyTextRules(textWithSuperscripts, OPERATOR_RULES));
 }

@@ -1,5 +1,6 @@
 import { isNameIn, SET_FUNCTIONS, STATISTICS_FUNCTIONS } from '@/engine/builtins/functions';
 import { isCondition } from '@/engine/compute/predicates';
+import { findFirstResult } from '@/engine/derivation/attempt';
 import { listSubexpressions } from '@/engine/expression/traverse';
 import type { Expression } from '@/engine/expression/types';
 import { hasFreeVariables } from '@/engine/expression/variables';
@@ -36,9 +37,6 @@ function getNodeKind(node: Expression): ResultKind | null {
 
 /** Classifies an input by its outermost operation that is not plain arithmetic. */
 export function classifyInput(expression: Expression): ResultKind {
-  return (
-    listSubexpressions(expression)
-      .map(getNodeKind)
-      .find((kind) => kind !== null) ?? (hasFreeVariables(expression) ? 'other' : 'arithmetic')
-  );
+  const outermostKind = findFirstResult(listSubexpressions(expression), getNodeKind);
+  return outermostKind ?? (hasFreeVariables(expression) ? 'other' : 'arithmetic');
 }

@@ -59,6 +59,16 @@ describe('angle mode', () => {
     expect(evaluateInput(input, { angleMode }).notes[0].action.angleMode).toBe(expected);
   });
 
+  it.each([
+    ['2sin(x)=1', true],
+    ['solve(cos(θ+10)=1,θ)', true],
+    ['cos(x)=1/2, -90<x<90', true],
+    ['x*sin(30)=1', false],
+    ['asin(x)=90', false],
+  ])('typesets the roots of %s in DEG with degree signs: %s', (input, expected) => {
+    expect(evaluateInput(input, { angleMode: 'DEG' }).exactLatex.includes('\\circ')).toBe(expected);
+  });
+
   it('offers no other mode for an angle with a unit', () => {
     expect(evaluateInput('sin(30°)').notes).toEqual([]);
   });
@@ -80,6 +90,10 @@ describe('presentation', () => {
 
   it('joins two opposite roots with ±', () => {
     expect(evaluateInput('x^2=4').exactLatex).toBe('{x=\\pm 2}');
+  });
+
+  it('does not merge a difference and a product into one ± root', () => {
+    expect(evaluateInput('(x-2+sqrt(3))(x-2sqrt(3))=0').exactLatex).not.toContain('\\pm');
   });
 
   it('stores an antiderivative without its constant', () => {
@@ -113,18 +127,4 @@ describe('details', () => {
   ])('offers only the follow-ups that apply to %s', (input, expected) => {
     expect(evaluateInput(input, { includeDetails: true }).followUps.map((action) => action.label)).toEqual(expected);
   });
-});
-
-it('does not merge a difference and a product into one ± root', () => {
-  expect(evaluateInput('(x-2+sqrt(3))(x-2sqrt(3))=0').exactLatex).not.toContain('\\pm');
-});
-
-it.each([
-  ['2sin(x)=1', true],
-  ['solve(cos(θ+10)=1,θ)', true],
-  ['cos(x)=1/2, -90<x<90', true],
-  ['x*sin(30)=1', false],
-  ['asin(x)=90', false],
-])('typesets the roots of %s in DEG with degree signs: %s', (input, expected) => {
-  expect(evaluateInput(input, { angleMode: 'DEG' }).exactLatex.includes('\\circ')).toBe(expected);
 });

@@ -40,7 +40,8 @@ function printNode(node: LayoutNode): string {
       return printFence(node);
     case 'table': {
       const rows = node.rows.map((cells) => cells.map((cell) => `{${printRow(cell)}}`).join('&'));
-      return `\\begin{matrix}${rows.join(rows.some((row) => TALL_CONTENT.test(row)) ? '\\\\[3pt]' : '\\\\')}\\end{matrix}`;
+      const rowSeparator = rows.some((row) => TALL_CONTENT.test(row)) ? '\\\\[3pt]' : '\\\\';
+      return `\\begin{matrix}${rows.join(rowSeparator)}\\end{matrix}`;
     }
   }
 }

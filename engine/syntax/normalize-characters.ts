@@ -1,8 +1,10 @@
+import { SUPERSCRIPT_DIGITS } from './superscripts';
+
 /** Control characters that enclose a run of superscripts. Any that the input itself contains are dropped. */
 export const SUPERSCRIPT_START = '\u0002';
 export const SUPERSCRIPT_END = '\u0003';
 
-const SUPERSCRIPTS = new Set('⁰¹²³⁴⁵⁶⁷⁸⁹⁺⁻⁽⁾ⁿⁱˣʸᶻᵃᵇᵏᵐᵗ');
+const SUPERSCRIPTS = new Set(`${SUPERSCRIPT_DIGITS}⁺⁻⁽⁾ⁿⁱˣʸᶻᵃᵇᵏᵐᵗ`);
 const SUBSCRIPTS = new Set('₀₁₂₃₄₅₆₇₈₉ₐₑₖₘₙₚₓ');
 const INVISIBLE_CHARACTERS = `${SUPERSCRIPT_START}${SUPERSCRIPT_END}\u00ad\u200b\u200c\u200d\u200e\u200f\u202a\u202c\u202d\u2060\u2066\u2069\ufe0f\ufeff`;
 

@@ -76,6 +76,8 @@ export function scanLineBreak({ text, index, tokens }: Scanner): Token[] | null 
   if (nextLine === undefined || !isOperandEnd(tokens.at(-1))) return null;
   const previousLine = text.slice(text.lastIndexOf('\n', index - 1) + 1, index);
   const areBothRelations = /[=<>]/.test(previousLine) && /[=<>]/.test(nextLine);
-  const isContinuation = /^[*/^=<>,)\]}]/.test(nextLine) || (/^[+-]/.test(nextLine) && !areBothRelations);
+  const cannotStartItem = /^[*/^=<>,)\]}]/.test(nextLine);
+  const startsWithSign = /^[+-]/.test(nextLine);
+  const isContinuation = cannotStartItem || (startsWithSign && !areBothRelations);
   return isContinuation ? null : [createToken({ type: ',' }, index, 1)];
 }

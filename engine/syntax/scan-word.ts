@@ -10,6 +10,8 @@ import { containsUnknown, findName, KEYWORDS, LETTER_PATTERN, VARIABLE_PATTERN }
 
 const WORD = new RegExp(`${LETTER_PATTERN}(?:${LETTER_PATTERN}|[\\d_])*`, 'y');
 const TRAILING_DIFFERENTIALS = new RegExp(`(?:d${VARIABLE_PATTERN})+$`);
+const BINARY_SIGN = /[^\s*/^+\-,=<>∠]\s*[+-]/;
+const SIGNED_DECIMAL_EXPONENT = /[\d.]e[+-]\d/gi;
 const INFIX_FUNCTION_NAMES = ['mod', 'nCr', 'nPr', 'union', 'intersection'] as const;
 const MIN_WORD_LETTER_COUNT = 4;
 
@@ -54,7 +56,7 @@ function mayNameDefinition(tokens: readonly Token[]): boolean {
 }
 
 function containsSum(bracketContent: string): boolean {
-  return /[^\s*/^+\-,=<>∠]\s*[+-]/.test(bracketContent.replace(/[\d.]e[+-]\d/gi, '0'));
+  return BINARY_SIGN.test(bracketContent.replace(SIGNED_DECIMAL_EXPONENT, '0'));
 }
 
 /** Decides whether the names in `tokens`, followed by a bracket, are a call and not a product. */
@@ -73,10 +75,8 @@ function isUndefinedCall(text: string, tokens: readonly Token[]): boolean {
   if (text.replace(/\s/g, '').includes(`,${text.slice(last.span.start, last.span.end)},`)) return false;
   // A function is not its own argument, so `x(2x)` is a product.
   const bracketText = text.slice(last.span.end, findClosingIndex(text, last.span.end));
-  return (
-    !containsSum(bracketContent) &&
-    !(tokens.length <= 2 && containsUnknown(bracketText, text.slice(last.span.start, last.span.end)))
-  );
+  const isOwnArgument = tokens.length <= 2 && containsUnknown(bracketText, text.slice(last.span.start, last.span.end));
+  return !containsSum(bracketContent) && !isOwnArgument;
 }
 
 function splitIntoNames(scanner: Scanner, word: string): Token[] {

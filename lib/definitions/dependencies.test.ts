@@ -8,7 +8,11 @@ it('lists direct dependants before indirect ones', () => {
   expect(collectDependants(DEFINITIONS[2], DEFINITIONS).map(({ name }) => name)).toEqual(['h', 'total']);
 });
 
-it('passes an undefined name on to every dependant, and ignores free unknowns', () => {
+it('propagates an undefined name to every dependant', () => {
   const entries = [...mapUndefinedNames(DEFINITIONS)].map(([{ name }, undefinedName]) => [name, undefinedName]);
   expect(Object.fromEntries(entries)).toEqual({ a: 'rate', h: 'rate', total: 'rate' });
+});
+
+it('does not report a free unknown as undefined', () => {
+  expect(mapUndefinedNames([buildDefinition('p=x^2+y')]).size).toBe(0);
 });

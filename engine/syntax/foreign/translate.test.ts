@@ -67,7 +67,7 @@ it("keeps a call of the user's own function", () => {
   expect(translateInput('pow(2,3)', [{ type: 'function', name: 'pow', params: ['a', 'b'] }])).toBeNull();
 });
 
-it('throws for no text', () => {
+it('does not throw for any text', () => {
   const property = fc.property(PASTED_TEXT_ARBITRARY, fc.constantFrom('', '\\frac', '\\sqrt['), (text, prefix) => {
     expect(() => translateInput(prefix + text)).not.toThrow();
   });
