@@ -9,7 +9,7 @@ import { useColorScheme } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
 import { ColorSchemeContext } from '@/components/theme/contexts';
-import type { Haptics } from '@/lib/haptics';
+import type { Haptics } from '@/lib/device/haptics';
 import { type Services, ServicesContext, useServices } from '@/lib/services';
 import { useSettingsStore } from '@/stores/hooks';
 import { StoresProvider } from '@/stores/StoresProvider';

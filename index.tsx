@@ -1,6 +1,6 @@
 import { registerRootComponent } from 'expo';
 
-import { createDeviceServices } from '@/lib/device-services';
+import { createDeviceServices } from '@/lib/device/device-services';
 
 import { AppRoot } from './AppRoot';
 

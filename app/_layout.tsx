@@ -4,10 +4,10 @@ import { setBackgroundColorAsync } from 'expo-system-ui';
 import { useEffect } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
 
-import { ModalHost } from '@/components/ModalHost';
+import { ToastHost } from '@/components/feedback/ToastHost';
+import { ModalHost } from '@/components/modal/ModalHost';
 import { RouteAccent } from '@/components/theme/RouteAccent';
 import { useTheme } from '@/components/theme/use-theme';
-import { ToastHost } from '@/components/ToastHost';
 
 export { ErrorScreen as ErrorBoundary } from '@/screens/error/ErrorScreen';
 

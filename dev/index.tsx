@@ -4,7 +4,7 @@ import { registerRootComponent } from 'expo';
 import { Platform } from 'react-native';
 
 import { AppRoot } from '@/AppRoot';
-import { createDeviceServices } from '@/lib/device-services';
+import { createDeviceServices } from '@/lib/device/device-services';
 import { createHostedEngine } from '@/lib/engine/create-hosted-engine';
 
 import { IframePage } from './IframePage';

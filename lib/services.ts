@@ -1,9 +1,10 @@
 import type { AsyncStorageStatic } from '@react-native-async-storage/async-storage';
 import { type ComponentType, createContext, useContext } from 'react';
 
-import type { Clipboard } from './clipboard';
+import type { Clipboard } from '@/lib/device/clipboard';
+import type { Haptics } from '@/lib/device/haptics';
+
 import type { Engine } from './engine/types';
-import type { Haptics } from './haptics';
 
 export type KeyValueStorage = Pick<AsyncStorageStatic, 'getItem' | 'setItem' | 'multiRemove'>;
 

@@ -1,4 +1,4 @@
-import { buildDefinition, createSeededStorage, loadTestStores, waitForWrites } from '@/test/store-helpers';
+import { buildDefinition, createSeededStorage, loadTestStores, waitForWrites } from '@/test/app/store-helpers';
 
 async function loadWithDefinitions(sources) {
   const storage = createSeededStorage({ definitions: sources.map((source) => buildDefinition(source)) });

@@ -1,5 +1,5 @@
+import { loadTestStores, readStoredData, waitForWrites } from '@/test/app/store-helpers';
 import { createFakeStorage } from '@/test/fakes/storage';
-import { loadTestStores, readStoredData, waitForWrites } from '@/test/store-helpers';
 
 const ANSWER = { text: 'sin(1)', angleMode: 'DEG' };
 

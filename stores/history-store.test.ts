@@ -1,5 +1,4 @@
 import { countUtf8Bytes } from '@/lib/storage/record-format';
-import { createFakeStorage } from '@/test/fakes/storage';
 import {
   buildCalculation,
   buildEntries,
@@ -8,7 +7,8 @@ import {
   loadTestStores,
   readStoredData,
   waitForWrites,
-} from '@/test/store-helpers';
+} from '@/test/app/store-helpers';
+import { createFakeStorage } from '@/test/fakes/storage';
 
 const LONG_INPUT = 'π'.repeat(2000);
 

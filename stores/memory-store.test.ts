@@ -1,6 +1,6 @@
+import { loadTestStores, waitForWrites } from '@/test/app/store-helpers';
 import { evaluateInput } from '@/test/engine-helpers';
 import { createFakeStorage } from '@/test/fakes/storage';
-import { loadTestStores, waitForWrites } from '@/test/store-helpers';
 
 const engine = { evaluate: async (input, options) => evaluateInput(input, options) };
 

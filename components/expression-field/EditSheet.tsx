@@ -1,11 +1,10 @@
+import { useCopyText } from '@/components/hooks/use-copy-text';
+import { ListGroup } from '@/components/list/ListGroup';
+import { ListRow } from '@/components/list/ListRow';
+import { Sheet } from '@/components/modal/Sheet';
 import type { EditorCommand, EditorState } from '@/editor/types';
 import { useServices } from '@/lib/services';
 import { useToastStore } from '@/stores/hooks';
-
-import { ListGroup } from '../ListGroup';
-import { ListRow } from '../ListRow';
-import { Sheet } from '../Sheet';
-import { useCopyText } from '../use-copy-text';
 
 interface EditSheetProps {
   editor: EditorState;

@@ -1,21 +1,21 @@
 import { Fragment, memo, useDeferredValue, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { ChipRow } from '@/components/controls/ChipRow';
+import { SearchField } from '@/components/controls/SearchField';
+import { EmptyView } from '@/components/feedback/EmptyView';
+import { ListGroup } from '@/components/list/ListGroup';
+import { ListRow } from '@/components/list/ListRow';
+import { SectionLabel } from '@/components/list/SectionLabel';
+import { TemplateGlyph } from '@/components/math/TemplateGlyph';
+import { Sheet } from '@/components/modal/Sheet';
 import { CATALOGUE_LETTERS } from '@/constants/catalogue/basic-sections';
 import { CATALOGUE } from '@/constants/catalogue/catalogue';
 import type { CatalogueEntry } from '@/constants/catalogue/entries';
 import type { MathTab } from '@/constants/keypad/tabs';
 
-import { ChipRow } from '../ChipRow';
-import { EmptyView } from '../EmptyView';
-import { ListGroup } from '../ListGroup';
-import { ListRow } from '../ListRow';
-import { SearchField } from '../SearchField';
-import { SectionLabel } from '../SectionLabel';
-import { Sheet } from '../Sheet';
 import { NameChip } from './NameChip';
 import { searchCatalogue } from './search-catalogue';
-import { TemplateGlyph } from './TemplateGlyph';
 
 interface CatalogueSheetProps {
   tab: MathTab;

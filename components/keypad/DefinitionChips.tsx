@@ -4,12 +4,12 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 
+import { Chip } from '@/components/controls/Chip';
 import { applyOpacity } from '@/constants/theme';
 import { listUnknownNames } from '@/editor/inspect';
 import { createDefinitionCommand } from '@/lib/insertion/commands';
 import { useDefinitionsStore } from '@/stores/hooks';
 
-import { Chip } from '../Chip';
 import { useTheme } from '../theme/use-theme';
 import { useKeyMetrics } from './key-metrics';
 import type { KeypadTarget } from './keypad-target';

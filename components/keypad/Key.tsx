@@ -2,13 +2,13 @@ import type { ReactNode } from 'react';
 import { Pressable, StyleSheet } from 'react-native';
 import Animated, { useReducedMotion } from 'react-native-reanimated';
 
+import { useLongPress } from '@/components/controls/use-long-press';
+import { usePressRepeat } from '@/components/controls/use-press-repeat';
 import type { KeyFace } from '@/constants/keypad/keys';
 import { applyOpacity, type Theme } from '@/constants/theme';
 import { useServices } from '@/lib/services';
 
 import { useTheme, useThemedStyles } from '../theme/use-theme';
-import { useLongPress } from '../use-long-press';
-import { usePressRepeat } from '../use-press-repeat';
 import { useKeyMetrics } from './key-metrics';
 import { KeyGlyph } from './KeyGlyph';
 

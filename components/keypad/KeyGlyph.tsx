@@ -1,11 +1,10 @@
 import { StyleSheet, View } from 'react-native';
 
+import { TemplateGlyph } from '@/components/math/TemplateGlyph';
+import { ControlText } from '@/components/primitives/AppText';
+import { Icon } from '@/components/primitives/Icon';
 import type { KeyFace, KeyVariant } from '@/constants/keypad/keys';
 import type { ColorName, TextVariant } from '@/constants/theme';
-
-import { ControlText } from '../AppText';
-import { Icon } from '../Icon';
-import { TemplateGlyph } from './TemplateGlyph';
 
 const FOREGROUND_COLORS: Record<KeyVariant, ColorName> = {
   numeric: 'foregroundPrimary',

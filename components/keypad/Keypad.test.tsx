@@ -1,9 +1,9 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { advanceTime } from '@/test/render-app';
-import { renderCalculator } from '@/test/render-calculator';
-import { buildDefinition } from '@/test/store-helpers';
-import { pressControls } from '@/test/user-actions';
+import { advanceTime } from '@/test/app/render-app';
+import { renderCalculator } from '@/test/app/render-calculator';
+import { buildDefinition } from '@/test/app/store-helpers';
+import { pressControls } from '@/test/app/user-actions';
 
 import { KeyGlyph } from './KeyGlyph';
 

@@ -1,11 +1,11 @@
 import { memo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { Entrance } from '@/components/primitives/Entrance';
 import { BOTTOM_KEYS, DIGIT_ROWS, EDITING_KEYS } from '@/constants/keypad/fixed-rows';
 import type { KeyAction, KeyDefinition } from '@/constants/keypad/keys';
 import { type KeypadTab, SECOND_FUNCTION_ROWS, TAB_ROWS } from '@/constants/keypad/tabs';
 
-import { Entrance } from '../Entrance';
 import { CatalogueSheet } from './CatalogueSheet';
 import { DefinitionChips } from './DefinitionChips';
 import { useKeyMetrics } from './key-metrics';

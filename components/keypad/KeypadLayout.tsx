@@ -2,10 +2,10 @@ import type { ReactNode } from 'react';
 import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { type Edge, useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useWindowClass } from '@/components/hooks/use-window-class';
 import type { Theme } from '@/constants/theme';
 
 import { useThemedStyles } from '../theme/use-theme';
-import { useWindowClass } from '../use-window-class';
 import { useKeyMetrics } from './key-metrics';
 
 interface KeypadLayoutProps {

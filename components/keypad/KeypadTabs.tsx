@@ -1,9 +1,9 @@
 import { StyleSheet } from 'react-native';
 
+import { type SelectionProps, SelectionRow } from '@/components/controls/SelectionRow';
 import { KEYPAD_TABS, type KeypadTab } from '@/constants/keypad/tabs';
 import type { Theme } from '@/constants/theme';
 
-import { type SelectionProps, SelectionRow } from '../SelectionRow';
 import { useThemedStyles } from '../theme/use-theme';
 import { useKeyMetrics } from './key-metrics';
 

@@ -1,9 +1,9 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { advanceTime } from '@/test/render-app';
-import { renderCalculator } from '@/test/render-calculator';
-import { readStoredData } from '@/test/store-helpers';
-import { pressControls } from '@/test/user-actions';
+import { advanceTime } from '@/test/app/render-app';
+import { renderCalculator } from '@/test/app/render-calculator';
+import { readStoredData } from '@/test/app/store-helpers';
+import { pressControls } from '@/test/app/user-actions';
 
 it('keeps the main memory exact', async () => {
   await renderCalculator('1/2');

@@ -1,15 +1,15 @@
 import { useEffect, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { describeValue, ValueView } from '@/components/math/ValueView';
+import { ControlText } from '@/components/primitives/AppText';
+import { Icon } from '@/components/primitives/Icon';
 import { MORE_KEY } from '@/constants/keypad/tabs';
 import type { StoredValue } from '@/engine/protocol';
 import { MEMORY_SLOTS, type MemorySlot } from '@/lib/storage/memory-format';
 import { useMemoryStore } from '@/stores/hooks';
 
-import { ControlText } from '../AppText';
-import { Icon } from '../Icon';
 import { MemorySheet } from '../memory-sheet/MemorySheet';
-import { describeValue, ValueView } from '../ValueView';
 import { Key } from './Key';
 import type { KeypadTarget } from './keypad-target';
 import { KeyRow } from './KeyRow';

@@ -1,8 +1,8 @@
+import { Chip } from '@/components/controls/Chip';
+import { MathView } from '@/components/math/MathView';
 import { formatSignatureLatex } from '@/lib/definitions/display';
 import { useServices } from '@/lib/services';
 
-import { Chip } from '../Chip';
-import { MathView } from '../MathView';
 import { useTheme } from '../theme/use-theme';
 
 interface NameChipProps {

@@ -1,4 +1,4 @@
-import { useWindowClass } from '../use-window-class';
+import { useWindowClass } from '@/components/hooks/use-window-class';
 
 /** A pitch is a key's height plus the gap, which is also the height of its touch area. */
 const REGULAR_METRICS = { gap: 6, margin: 12, shortPitch: 50, tallPitch: 54 };

@@ -1,7 +1,7 @@
 import { memo } from 'react';
 import { Path, Text } from 'react-native-svg';
 
-import { GLYPH_STROKE_WIDTH } from '@/components/MathDrawing';
+import { GLYPH_STROKE_WIDTH } from '@/components/math/MathDrawing';
 import { PATH_UNITS_PER_EM, type TypesetMath } from '@/lib/typesetting/types';
 
 const DIMMED_OPACITY = 0.55;

@@ -1,7 +1,7 @@
 import { memo } from 'react';
 import { G, Rect } from 'react-native-svg';
 
-import { convertToPathUnits, MathCanvas } from '@/components/MathCanvas';
+import { convertToPathUnits, MathCanvas } from '@/components/math/MathCanvas';
 import { useTheme } from '@/components/theme/use-theme';
 import type { SourceSpan } from '@/engine/protocol';
 import type { GlyphShape, StopShape } from '@/lib/input-geometry/box';

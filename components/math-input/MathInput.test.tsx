@@ -1,9 +1,9 @@
 import { screen } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
 
+import { advanceTime, renderApp } from '@/test/app/render-app';
+import { pressControls } from '@/test/app/user-actions';
 import { createFakeEngine } from '@/test/fakes/engine';
-import { advanceTime, renderApp } from '@/test/render-app';
-import { pressControls } from '@/test/user-actions';
 
 function queryCaret() {
   return screen.queryByTestId('caret', { includeHiddenElements: true });

@@ -1,10 +1,10 @@
 import { useMemo, useRef, useState } from 'react';
 import { type GestureResponderEvent, Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { ControlText } from '@/components/AppText';
+import { useLongPress } from '@/components/controls/use-long-press';
+import { useLayoutSize } from '@/components/hooks/use-layout-size';
+import { ControlText } from '@/components/primitives/AppText';
 import { useThemedStyles } from '@/components/theme/use-theme';
-import { useLayoutSize } from '@/components/use-layout-size';
-import { useLongPress } from '@/components/use-long-press';
 import { MAX_CONTROL_FONT_SCALE, type Theme } from '@/constants/theme';
 import { createDocument } from '@/editor/document';
 import type { EditorCommand, EditorValue } from '@/editor/types';

@@ -1,12 +1,12 @@
 import { useDeferredValue, useMemo, useState } from 'react';
 import { StyleSheet, type TextInputSelectionChangeEvent, View } from 'react-native';
 
-import { AppTextInput } from '@/components/AppTextInput';
-import { MathView } from '@/components/MathView';
+import { AppTextInput } from '@/components/controls/AppTextInput';
+import { MathView } from '@/components/math/MathView';
 import { useTheme, useThemedStyles } from '@/components/theme/use-theme';
 import { MAX_CONTROL_FONT_SCALE, type Theme } from '@/constants/theme';
 import { formatInputLatex } from '@/engine/syntax/input-latex';
-import { summarizeLargeMatrices } from '@/lib/matrix-summary';
+import { summarizeLargeMatrices } from '@/lib/formatting/matrix-summary';
 
 import type { MathInputProps } from './MathInput';
 

@@ -1,4 +1,4 @@
-import type { Size } from '@/components/use-layout-size';
+import type { Size } from '@/components/hooks/use-layout-size';
 import type { MathBox } from '@/lib/typesetting/types';
 
 export const DEFAULT_MAX_SIZE = 30;

@@ -1,16 +1,16 @@
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
+import { ListGroup } from '@/components/list/ListGroup';
+import { describeValue, ValueView } from '@/components/math/ValueView';
+import { Sheet } from '@/components/modal/Sheet';
+import { AppText } from '@/components/primitives/AppText';
 import type { StoredValue } from '@/engine/protocol';
 import { useServices } from '@/lib/services';
 import { MEMORY_SLOTS } from '@/lib/storage/memory-format';
 import { useMemoryStore, useToastStore } from '@/stores/hooks';
 import type { MemoryRegister } from '@/stores/memory-store';
 
-import { AppText } from '../AppText';
-import { ListGroup } from '../ListGroup';
-import { Sheet } from '../Sheet';
 import { RegisterRow } from './RegisterRow';
-import { describeValue, ValueView } from '../ValueView';
 
 interface MemorySheetProps {
   /** What Set stores. Null disables Set. */

@@ -1,15 +1,15 @@
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
+import { IconButton } from '@/components/controls/IconButton';
+import { Touchable } from '@/components/controls/Touchable';
+import { useLayoutSize } from '@/components/hooks/use-layout-size';
+import { IconTile } from '@/components/list/IconTile';
+import { describeValue, ValueView } from '@/components/math/ValueView';
+import { AppText, ControlText } from '@/components/primitives/AppText';
 import type { Theme } from '@/constants/theme';
 import type { StoredValue } from '@/engine/protocol';
 
-import { AppText, ControlText } from '../AppText';
-import { IconButton } from '../IconButton';
-import { IconTile } from '../IconTile';
 import { useThemedStyles } from '../theme/use-theme';
-import { Touchable } from '../Touchable';
-import { useLayoutSize } from '../use-layout-size';
-import { describeValue, ValueView } from '../ValueView';
 
 interface RegisterRowProps {
   name: string;

@@ -1,14 +1,14 @@
 import { useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Button } from '@/components/Button';
-import { MathView } from '@/components/MathView';
+import { Button } from '@/components/controls/Button';
+import { useIncrementalItems } from '@/components/hooks/use-incremental-items';
+import { MathView } from '@/components/math/MathView';
 import { useTheme, useThemedStyles } from '@/components/theme/use-theme';
-import { useIncrementalItems } from '@/components/use-incremental-items';
 import type { Theme } from '@/constants/theme';
 import type { Step } from '@/engine/protocol';
-import { groupLatexDigits } from '@/lib/notation';
-import { describeValues } from '@/lib/result-display';
+import { groupLatexDigits } from '@/lib/formatting/notation';
+import { describeValues } from '@/lib/formatting/result-display';
 
 import { AnimatedHeight } from './AnimatedHeight';
 import { StepHeader, STEP_INDENT } from './StepHeader';

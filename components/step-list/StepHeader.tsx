@@ -1,13 +1,13 @@
 import { StyleSheet, View } from 'react-native';
 import Animated from 'react-native-reanimated';
 
-import { AppText, ControlText } from '@/components/AppText';
-import { Icon } from '@/components/Icon';
+import { Touchable } from '@/components/controls/Touchable';
+import { AppText, ControlText } from '@/components/primitives/AppText';
+import { Icon } from '@/components/primitives/Icon';
 import { useThemedStyles } from '@/components/theme/use-theme';
-import { Touchable } from '@/components/Touchable';
 import type { Theme } from '@/constants/theme';
 import type { Step } from '@/engine/protocol';
-import { formatCount } from '@/lib/pluralize';
+import { formatCount } from '@/lib/formatting/pluralize';
 
 import { useExpandTransition } from './use-expand-transition';
 

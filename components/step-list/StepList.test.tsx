@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
+import { renderApp } from '@/test/app/render-app';
+import { openResultDetail, pressControls } from '@/test/app/user-actions';
 import { createFakeEngine } from '@/test/fakes/engine';
-import { renderApp } from '@/test/render-app';
-import { openResultDetail, pressControls } from '@/test/user-actions';
 
 function createStep(rule, substeps = []) {
   return { rule, expression: 'x^2', latex: 'x^{2}', formulaLatex: null, substeps };

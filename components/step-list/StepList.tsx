@@ -1,10 +1,10 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Button } from '@/components/Button';
-import { EmptyView } from '@/components/EmptyView';
-import { Panel } from '@/components/Panel';
-import { SectionLabel } from '@/components/SectionLabel';
+import { Button } from '@/components/controls/Button';
+import { EmptyView } from '@/components/feedback/EmptyView';
+import { SectionLabel } from '@/components/list/SectionLabel';
+import { Panel } from '@/components/primitives/Panel';
 import { useThemedStyles } from '@/components/theme/use-theme';
 import type { Theme } from '@/constants/theme';
 import type { EvalResult } from '@/engine/protocol';

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
-import { advanceTime, renderApp } from '@/test/render-app';
-import { pressControls, typeInput } from '@/test/user-actions';
+import { advanceTime, renderApp } from '@/test/app/render-app';
+import { pressControls, typeInput } from '@/test/app/user-actions';
 
 import { EngineClient, START_TIMEOUT_MS } from './client';
 

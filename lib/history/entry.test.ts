@@ -1,4 +1,4 @@
-import { buildCalculation, buildDefinition } from '@/test/store-helpers';
+import { buildCalculation, buildDefinition } from '@/test/app/store-helpers';
 
 import { createHistoryEntry, getEntryValue } from './entry';
 

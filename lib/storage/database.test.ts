@@ -1,6 +1,12 @@
+import {
+  buildDefinition,
+  buildEntry,
+  createSeededStorage,
+  readStoredData,
+  waitForWrites,
+} from '@/test/app/store-helpers';
 import { createFakeStorage } from '@/test/fakes/storage';
 import fixture from '@/test/fixtures/storage-v1.json';
-import { buildDefinition, buildEntry, createSeededStorage, readStoredData, waitForWrites } from '@/test/store-helpers';
 
 import { openDatabase } from './database';
 import { DEFINITIONS_FORMAT } from './definitions-format';

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 
+import { buildCalculation, buildDefinition, loadTestStores, waitForWrites } from '@/test/app/store-helpers';
 import { createFakeStorage } from '@/test/fakes/storage';
-import { buildCalculation, buildDefinition, loadTestStores, waitForWrites } from '@/test/store-helpers';
 
 /** A session is the outcome of each of its storage calls. A call that `hangs` stands for the app closing during it. */
 const SESSION_ARBITRARY = fc.array(

@@ -4,10 +4,10 @@ import { Keyboard, StyleSheet } from 'react-native';
 import type { Edge } from 'react-native-safe-area-context';
 import Svg, { Path } from 'react-native-svg';
 
-import { AppBar } from '@/components/AppBar';
-import { ControlText } from '@/components/AppText';
-import { IconButton } from '@/components/IconButton';
-import { MathView } from '@/components/MathView';
+import { IconButton } from '@/components/controls/IconButton';
+import { MathView } from '@/components/math/MathView';
+import { ControlText } from '@/components/primitives/AppText';
+import { AppBar } from '@/components/screen/AppBar';
 import { useTheme } from '@/components/theme/use-theme';
 import { LOGO_GRADIENT } from '@/constants/colors';
 import { LOGO_PATH, LOGO_STROKE_WIDTH } from '@/constants/logo';

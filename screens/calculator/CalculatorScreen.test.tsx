@@ -1,9 +1,9 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { advanceTime, renderApp } from '@/test/render-app';
-import { buildDefinition, readStoredData } from '@/test/store-helpers';
-import { pressControls } from '@/test/user-actions';
-import { renderCalculator } from '@/test/render-calculator';
+import { advanceTime, renderApp } from '@/test/app/render-app';
+import { renderCalculator } from '@/test/app/render-calculator';
+import { buildDefinition, readStoredData } from '@/test/app/store-helpers';
+import { pressControls } from '@/test/app/user-actions';
 
 it.each([
   { label: 'History', expected: '/history' },

@@ -1,10 +1,10 @@
 import { router } from 'expo-router';
 
+import { useWindowClass } from '@/components/hooks/use-window-class';
 import { KeyboardAccessory } from '@/components/keypad/KeyboardAccessory';
 import { Keypad } from '@/components/keypad/Keypad';
 import { KeypadLayout } from '@/components/keypad/KeypadLayout';
 import { useInputMode } from '@/components/keypad/use-input-mode';
-import { useWindowClass } from '@/components/use-window-class';
 import { COMMIT_KEY } from '@/constants/keypad/fixed-rows';
 import { useSettingsStore } from '@/stores/hooks';
 import { useStoresContext } from '@/stores/StoresProvider';

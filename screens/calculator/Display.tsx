@@ -1,8 +1,8 @@
 import { StyleSheet, View } from 'react-native';
 
-import { DisplayCard } from '@/components/DisplayCard';
+import { DisplayCard } from '@/components/display/DisplayCard';
+import { useLayoutSize } from '@/components/hooks/use-layout-size';
 import { useThemedStyles } from '@/components/theme/use-theme';
-import { useLayoutSize } from '@/components/use-layout-size';
 import type { Theme } from '@/constants/theme';
 
 import { DisplayControls } from './DisplayControls';

@@ -1,9 +1,9 @@
 import { StyleSheet, View } from 'react-native';
 
-import { DisplayButton } from '@/components/DisplayButton';
-import { SegmentedControl } from '@/components/SegmentedControl';
+import { SegmentedControl } from '@/components/controls/SegmentedControl';
+import { DisplayButton } from '@/components/display/DisplayButton';
+import { useWindowClass } from '@/components/hooks/use-window-class';
 import { useThemedStyles } from '@/components/theme/use-theme';
-import { useWindowClass } from '@/components/use-window-class';
 import { ANGLE_MODE_OPTIONS, DISPLAY_MODE_OPTIONS } from '@/constants/mode-options';
 import type { Theme } from '@/constants/theme';
 import { useServices } from '@/lib/services';

@@ -1,6 +1,6 @@
 import { ScrollView, StyleSheet } from 'react-native';
 
-import { EmptyView } from '@/components/EmptyView';
+import { EmptyView } from '@/components/feedback/EmptyView';
 import { StepList } from '@/components/step-list/StepList';
 import { useCalculatorStore } from '@/stores/hooks';
 

@@ -1,4 +1,4 @@
-import { ReplaceDefinitionConfirmation } from '@/components/ReplaceDefinitionConfirmation';
+import { ReplaceDefinitionConfirmation } from '@/components/modal/ReplaceDefinitionConfirmation';
 import { useCalculatorStore } from '@/stores/hooks';
 
 /** Asks before a `:=` input overwrites a definition. */

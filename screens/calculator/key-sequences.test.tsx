@@ -1,7 +1,7 @@
-import { KEY_SEQUENCES } from '@/test/key-sequences';
-import { renderCalculator } from '@/test/render-calculator';
-import { buildDefinition } from '@/test/store-helpers';
-import { pressControls } from '@/test/user-actions';
+import { KEY_SEQUENCES } from '@/test/app/key-sequences';
+import { renderCalculator } from '@/test/app/render-calculator';
+import { buildDefinition } from '@/test/app/store-helpers';
+import { pressControls } from '@/test/app/user-actions';
 
 it.each(Object.entries(KEY_SEQUENCES))('enters %s with its key sequence', async (input, labels) => {
   const { getInput } = await renderCalculator('', { data: { definitions: [buildDefinition('f(x)=x^2+1')] } });

@@ -1,6 +1,6 @@
 import { useCallback } from 'react';
 
-import { useTransientFlag } from '@/components/use-transient-flag';
+import { useTransientFlag } from '@/components/hooks/use-transient-flag';
 import { useServices } from '@/lib/services';
 import type { CommitOutcome } from '@/stores/calculator/calculator-state';
 import { useStoresContext } from '@/stores/StoresProvider';

@@ -1,14 +1,14 @@
 import { useEffect, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Button } from '@/components/Button';
+import { Button } from '@/components/controls/Button';
+import { SegmentedControl } from '@/components/controls/SegmentedControl';
 import { SymbolRow } from '@/components/keypad/SymbolRow';
-import { navigateBack, ScreenFrame } from '@/components/ScreenFrame';
-import { ScreenScrollView } from '@/components/ScreenScrollView';
-import { SectionLabel } from '@/components/SectionLabel';
-import { SegmentedControl } from '@/components/SegmentedControl';
+import { SectionLabel } from '@/components/list/SectionLabel';
+import { UnsavedChangesGuard } from '@/components/navigation/UnsavedChangesGuard';
+import { navigateBack, ScreenFrame } from '@/components/screen/ScreenFrame';
+import { ScreenScrollView } from '@/components/screen/ScreenScrollView';
 import { useThemedStyles } from '@/components/theme/use-theme';
-import { UnsavedChangesGuard } from '@/components/UnsavedChangesGuard';
 import type { Theme } from '@/constants/theme';
 import { collectDependants } from '@/lib/definitions/dependencies';
 import { describeDependants } from '@/lib/definitions/display';

@@ -1,10 +1,10 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
-import { openDefinitionForm } from '@/components/definition-form/route';
+import { openDefinitionForm } from '@/components/navigation/definition-form-route';
+import { advanceTime, renderApp } from '@/test/app/render-app';
+import { buildDefinition, createSeededStorage, readStoredData } from '@/test/app/store-helpers';
+import { pressControls } from '@/test/app/user-actions';
 import { createFakeEngine } from '@/test/fakes/engine';
-import { advanceTime, renderApp } from '@/test/render-app';
-import { buildDefinition, createSeededStorage, readStoredData } from '@/test/store-helpers';
-import { pressControls } from '@/test/user-actions';
 
 const ERROR_DELAY_MS = 600;
 

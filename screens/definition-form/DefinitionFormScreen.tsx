@@ -1,6 +1,6 @@
 import { useState } from 'react';
 
-import { useDefinitionFormParams } from '@/components/definition-form/route';
+import { useDefinitionFormParams } from '@/components/navigation/definition-form-route';
 import type { DefinitionCandidate } from '@/lib/definitions/validate';
 import { useDefinitionsStore } from '@/stores/hooks';
 

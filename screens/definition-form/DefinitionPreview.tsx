@@ -1,14 +1,14 @@
 import { useDeferredValue } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { AppText } from '@/components/AppText';
-import { MathView } from '@/components/MathView';
-import { Panel } from '@/components/Panel';
+import { MathView } from '@/components/math/MathView';
+import { AppText } from '@/components/primitives/AppText';
+import { Panel } from '@/components/primitives/Panel';
 import { useTheme, useThemedStyles } from '@/components/theme/use-theme';
 import type { Theme } from '@/constants/theme';
 import type { EngineDefinition } from '@/engine/protocol';
 import { formatDefinitionLatex, formatDefinitionSpeech } from '@/lib/definitions/display';
-import { groupLatexDigits } from '@/lib/notation';
+import { groupLatexDigits } from '@/lib/formatting/notation';
 import { useDefinitionsStore } from '@/stores/hooks';
 
 export function DefinitionPreview({ definition }: { definition: EngineDefinition }) {

@@ -2,10 +2,10 @@ import { useEffect, useState } from 'react';
 import { type Control, useController } from 'react-hook-form';
 import { type LayoutRectangle, StyleSheet, type TextInputProps, View } from 'react-native';
 
-import { AppText } from '@/components/AppText';
-import { AppTextInput } from '@/components/AppTextInput';
-import { ErrorBanner } from '@/components/ErrorBanner';
-import { SectionLabel } from '@/components/SectionLabel';
+import { AppTextInput } from '@/components/controls/AppTextInput';
+import { ErrorBanner } from '@/components/feedback/ErrorBanner';
+import { SectionLabel } from '@/components/list/SectionLabel';
+import { AppText } from '@/components/primitives/AppText';
 import { useThemedStyles } from '@/components/theme/use-theme';
 import type { Theme } from '@/constants/theme';
 import type { DefinitionError } from '@/lib/definitions/validate';

@@ -1,7 +1,7 @@
 import { useMemo, useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 
-import { useDebouncedValue } from '@/components/use-debounced-value';
+import { useDebouncedValue } from '@/components/hooks/use-debounced-value';
 import { type DefinitionCandidate, type DefinitionError, validateDefinition } from '@/lib/definitions/validate';
 import { useServices } from '@/lib/services';
 import { useDefinitionsStore, useToastStore } from '@/stores/hooks';

@@ -1,8 +1,8 @@
 import { useEffect, useRef, useState } from 'react';
 import type { LayoutRectangle, ScrollView } from 'react-native';
 
+import { useLayoutSize } from '@/components/hooks/use-layout-size';
 import { useTheme } from '@/components/theme/use-theme';
-import { useLayoutSize } from '@/components/use-layout-size';
 
 /** Keeps the focused field, with its error, in the part of the form that the keyboard leaves visible. */
 export function useFieldScroll() {

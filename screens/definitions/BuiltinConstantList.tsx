@@ -1,12 +1,12 @@
 import { router } from 'expo-router';
 import { StyleSheet, View } from 'react-native';
 
-import { AppText, ControlText } from '@/components/AppText';
-import { Icon } from '@/components/Icon';
-import { ListGroup } from '@/components/ListGroup';
-import { ListRow } from '@/components/ListRow';
-import { MathIcon } from '@/components/MathIcon';
-import { SectionLabel } from '@/components/SectionLabel';
+import { ListGroup } from '@/components/list/ListGroup';
+import { ListRow } from '@/components/list/ListRow';
+import { SectionLabel } from '@/components/list/SectionLabel';
+import { MathIcon } from '@/components/math/MathIcon';
+import { AppText, ControlText } from '@/components/primitives/AppText';
+import { Icon } from '@/components/primitives/Icon';
 import { useThemedStyles } from '@/components/theme/use-theme';
 import type { Theme } from '@/constants/theme';
 import { useCalculatorStore } from '@/stores/hooks';

@@ -1,13 +1,13 @@
 import { Fragment, useMemo, useState } from 'react';
 
-import { Button } from '@/components/Button';
-import { openDefinitionForm } from '@/components/definition-form/route';
-import { Divider } from '@/components/Divider';
-import { EmptyView } from '@/components/EmptyView';
-import { ListRow } from '@/components/ListRow';
-import { MathIcon } from '@/components/MathIcon';
-import { Panel } from '@/components/Panel';
-import { SectionLabel } from '@/components/SectionLabel';
+import { Button } from '@/components/controls/Button';
+import { EmptyView } from '@/components/feedback/EmptyView';
+import { Divider } from '@/components/list/Divider';
+import { ListRow } from '@/components/list/ListRow';
+import { SectionLabel } from '@/components/list/SectionLabel';
+import { MathIcon } from '@/components/math/MathIcon';
+import { openDefinitionForm } from '@/components/navigation/definition-form-route';
+import { Panel } from '@/components/primitives/Panel';
 import { mapUndefinedNames } from '@/lib/definitions/dependencies';
 import type { Definition, DefinitionType } from '@/lib/storage/definitions-format';
 import { useDefinitionsStore } from '@/stores/hooks';

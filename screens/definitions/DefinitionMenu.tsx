@@ -1,11 +1,11 @@
 import { router } from 'expo-router';
 import { useState } from 'react';
 
-import { openDefinitionForm } from '@/components/definition-form/route';
-import { DeleteDefinitionConfirmation } from '@/components/DeleteDefinitionConfirmation';
-import { ListGroup } from '@/components/ListGroup';
-import { ListRow } from '@/components/ListRow';
-import { Sheet } from '@/components/Sheet';
+import { ListGroup } from '@/components/list/ListGroup';
+import { ListRow } from '@/components/list/ListRow';
+import { DeleteDefinitionConfirmation } from '@/components/modal/DeleteDefinitionConfirmation';
+import { Sheet } from '@/components/modal/Sheet';
+import { openDefinitionForm } from '@/components/navigation/definition-form-route';
 import { formatSignature } from '@/lib/definitions/display';
 import type { Definition } from '@/lib/storage/definitions-format';
 import { useCalculatorStore } from '@/stores/hooks';

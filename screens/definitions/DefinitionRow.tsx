@@ -1,18 +1,18 @@
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { AppText } from '@/components/AppText';
-import { Badge } from '@/components/Badge';
-import { openDefinitionForm } from '@/components/definition-form/route';
-import { IconButton } from '@/components/IconButton';
-import { MIN_ROW_MATH_WIDTH, RowMath } from '@/components/RowMath';
+import { IconButton } from '@/components/controls/IconButton';
+import { Touchable } from '@/components/controls/Touchable';
+import { MIN_ROW_MATH_WIDTH, RowMath } from '@/components/math/RowMath';
+import { openDefinitionForm } from '@/components/navigation/definition-form-route';
+import { AppText } from '@/components/primitives/AppText';
+import { Badge } from '@/components/primitives/Badge';
 import { useThemedStyles } from '@/components/theme/use-theme';
-import { Touchable } from '@/components/Touchable';
 import type { Theme } from '@/constants/theme';
-import { formatRelativeTime } from '@/lib/dates';
 import { findDependencies } from '@/lib/definitions/dependencies';
 import { formatDefinitionLatex, formatDefinitionSpeech } from '@/lib/definitions/display';
-import { groupLatexDigits } from '@/lib/notation';
+import { formatRelativeTime } from '@/lib/formatting/dates';
+import { groupLatexDigits } from '@/lib/formatting/notation';
 import type { Definition } from '@/lib/storage/definitions-format';
 import { useDefinitionsStore } from '@/stores/hooks';
 

@@ -1,9 +1,9 @@
 import { screen } from '@testing-library/react-native';
 
+import { renderApp } from '@/test/app/render-app';
+import { buildDefinition, createSeededStorage, readStoredData } from '@/test/app/store-helpers';
+import { pressControls } from '@/test/app/user-actions';
 import { createFakeEngine } from '@/test/fakes/engine';
-import { renderApp } from '@/test/render-app';
-import { buildDefinition, createSeededStorage, readStoredData } from '@/test/store-helpers';
-import { pressControls } from '@/test/user-actions';
 
 function renderDefinitions(...sources) {
   const storage = createSeededStorage({ definitions: sources.map((source) => buildDefinition(source)) });

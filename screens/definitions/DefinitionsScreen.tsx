@@ -1,11 +1,11 @@
 import { useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { openDefinitionForm } from '@/components/definition-form/route';
-import { IconButton } from '@/components/IconButton';
-import { ScreenFrame } from '@/components/ScreenFrame';
-import { ScreenScrollView } from '@/components/ScreenScrollView';
-import { SegmentedControl } from '@/components/SegmentedControl';
+import { IconButton } from '@/components/controls/IconButton';
+import { SegmentedControl } from '@/components/controls/SegmentedControl';
+import { openDefinitionForm } from '@/components/navigation/definition-form-route';
+import { ScreenFrame } from '@/components/screen/ScreenFrame';
+import { ScreenScrollView } from '@/components/screen/ScreenScrollView';
 import { useThemedStyles } from '@/components/theme/use-theme';
 import type { Theme } from '@/constants/theme';
 import { useStoresContext } from '@/stores/StoresProvider';

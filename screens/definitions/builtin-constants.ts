@@ -4,7 +4,7 @@ import {
   PHYSICAL_CONSTANTS,
   type PhysicalConstantMetadata,
 } from '@/engine/builtins/constants';
-import { formatDecimalText } from '@/lib/notation';
+import { formatDecimalText } from '@/lib/formatting/notation';
 
 const MATH_CONSTANT_VALUES: Record<keyof typeof MATH_CONSTANTS, string> = {
   pi: '≈ 3.141592654',

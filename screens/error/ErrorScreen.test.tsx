@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
-import { renderCalculator } from '@/test/render-calculator';
-import { pressControls } from '@/test/user-actions';
+import { renderCalculator } from '@/test/app/render-calculator';
+import { pressControls } from '@/test/app/user-actions';
 
 jest.mock('@/components/math-input/MathInput', () => ({
   MathInput({ value }) {

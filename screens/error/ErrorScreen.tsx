@@ -1,8 +1,8 @@
 import type { ErrorBoundaryProps } from 'expo-router';
 import { ScrollView, StyleSheet } from 'react-native';
 
-import { Button } from '@/components/Button';
-import { EmptyView } from '@/components/EmptyView';
+import { Button } from '@/components/controls/Button';
+import { EmptyView } from '@/components/feedback/EmptyView';
 import { useThemedStyles } from '@/components/theme/use-theme';
 import type { Theme } from '@/constants/theme';
 import { useCalculatorStore } from '@/stores/hooks';

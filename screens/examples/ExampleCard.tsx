@@ -1,12 +1,12 @@
 import { router } from 'expo-router';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { AppText } from '@/components/AppText';
-import { Icon } from '@/components/Icon';
-import { MathView } from '@/components/MathView';
-import { Panel } from '@/components/Panel';
+import { Touchable } from '@/components/controls/Touchable';
+import { MathView } from '@/components/math/MathView';
+import { AppText } from '@/components/primitives/AppText';
+import { Icon } from '@/components/primitives/Icon';
+import { Panel } from '@/components/primitives/Panel';
 import { useTheme, useThemedStyles } from '@/components/theme/use-theme';
-import { Touchable } from '@/components/Touchable';
 import type { Theme } from '@/constants/theme';
 import { formatInputLatex } from '@/engine/syntax/input-latex';
 import { formatSpeech } from '@/engine/syntax/speech';

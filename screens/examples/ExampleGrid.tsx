@@ -2,9 +2,9 @@ import { FlashList, type ListRenderItemInfo } from '@shopify/flash-list';
 import { useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { Button } from '@/components/Button';
-import { useScreenContentPadding } from '@/components/ScreenScrollView';
-import { SectionLabel } from '@/components/SectionLabel';
+import { Button } from '@/components/controls/Button';
+import { SectionLabel } from '@/components/list/SectionLabel';
+import { useScreenContentPadding } from '@/components/screen/ScreenScrollView';
 import { useTheme, useThemedStyles } from '@/components/theme/use-theme';
 import type { Theme } from '@/constants/theme';
 

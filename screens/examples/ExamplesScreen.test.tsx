@@ -1,9 +1,9 @@
 import { screen } from '@testing-library/react-native';
 
+import { advanceTime, renderApp } from '@/test/app/render-app';
+import { createSeededStorage } from '@/test/app/store-helpers';
+import { pressControls } from '@/test/app/user-actions';
 import { createFakeEngine } from '@/test/fakes/engine';
-import { advanceTime, renderApp } from '@/test/render-app';
-import { createSeededStorage } from '@/test/store-helpers';
-import { pressControls } from '@/test/user-actions';
 
 async function openQuadraticExample() {
   const engine = createFakeEngine({ results: { 'x^2-5x+6=0': { exact: '{2,3}' } } });

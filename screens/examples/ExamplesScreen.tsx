@@ -1,9 +1,9 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Chip } from '@/components/Chip';
-import { ChipRow } from '@/components/ChipRow';
-import { ScreenFrame } from '@/components/ScreenFrame';
+import { Chip } from '@/components/controls/Chip';
+import { ChipRow } from '@/components/controls/ChipRow';
+import { ScreenFrame } from '@/components/screen/ScreenFrame';
 import { useThemedStyles } from '@/components/theme/use-theme';
 import type { Theme } from '@/constants/theme';
 import { useServices } from '@/lib/services';

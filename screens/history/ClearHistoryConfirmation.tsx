@@ -1,5 +1,5 @@
-import { Confirmation } from '@/components/Confirmation';
-import { formatCount } from '@/lib/pluralize';
+import { Confirmation } from '@/components/modal/Confirmation';
+import { formatCount } from '@/lib/formatting/pluralize';
 import { useHistoryStore } from '@/stores/hooks';
 
 export function ClearHistoryConfirmation({ onClose }: { onClose: () => void }) {

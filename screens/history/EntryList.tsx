@@ -1,9 +1,9 @@
 import { FlashList, type FlashListRef, type ListRenderItemInfo } from '@shopify/flash-list';
 import { memo, useEffect, useRef, useState } from 'react';
 
-import { useScreenContentPadding } from '@/components/ScreenScrollView';
-import { SectionLabel } from '@/components/SectionLabel';
-import { formatDay } from '@/lib/dates';
+import { SectionLabel } from '@/components/list/SectionLabel';
+import { useScreenContentPadding } from '@/components/screen/ScreenScrollView';
+import { formatDay } from '@/lib/formatting/dates';
 import type { HistoryEntry } from '@/lib/storage/history-format';
 
 import { EntryRow } from './EntryRow';

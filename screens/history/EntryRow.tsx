@@ -2,11 +2,11 @@ import { useFlashListContext } from '@shopify/flash-list';
 import { memo, useDeferredValue, useLayoutEffect, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Divider } from '@/components/Divider';
+import { Touchable } from '@/components/controls/Touchable';
+import { Divider } from '@/components/list/Divider';
 import { useThemedStyles } from '@/components/theme/use-theme';
-import { Touchable } from '@/components/Touchable';
 import type { Theme } from '@/constants/theme';
-import { formatTime, formatTimeOrDay } from '@/lib/dates';
+import { formatTime, formatTimeOrDay } from '@/lib/formatting/dates';
 import type { HistoryEntry } from '@/lib/storage/history-format';
 
 import { formatEntrySpeech } from './entry-display';

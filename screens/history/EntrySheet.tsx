@@ -1,13 +1,13 @@
 import { router } from 'expo-router';
 
-import { ListGroup } from '@/components/ListGroup';
-import { ListRow } from '@/components/ListRow';
-import { Panel } from '@/components/Panel';
-import { Sheet } from '@/components/Sheet';
-import { useCopyText } from '@/components/use-copy-text';
-import { useOpenResultDetail } from '@/components/use-open-result-detail';
+import { useCopyText } from '@/components/hooks/use-copy-text';
+import { ListGroup } from '@/components/list/ListGroup';
+import { ListRow } from '@/components/list/ListRow';
+import { Sheet } from '@/components/modal/Sheet';
+import { useOpenResultDetail } from '@/components/navigation/use-open-result-detail';
+import { Panel } from '@/components/primitives/Panel';
 import type { StoredValue } from '@/engine/protocol';
-import { formatTimeOrDay } from '@/lib/dates';
+import { formatTimeOrDay } from '@/lib/formatting/dates';
 import { getEntryValue } from '@/lib/history/entry';
 import type { HistoryEntry } from '@/lib/storage/history-format';
 import { useCalculatorStore, useHistoryStore } from '@/stores/hooks';

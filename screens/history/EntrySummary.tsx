@@ -1,9 +1,9 @@
 import { useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { AppText } from '@/components/AppText';
-import { Icon } from '@/components/Icon';
-import { MIN_ROW_MATH_WIDTH, RowMath } from '@/components/RowMath';
+import { MIN_ROW_MATH_WIDTH, RowMath } from '@/components/math/RowMath';
+import { AppText } from '@/components/primitives/AppText';
+import { Icon } from '@/components/primitives/Icon';
 import { useThemedStyles } from '@/components/theme/use-theme';
 import type { Theme } from '@/constants/theme';
 import { convertAngleMode } from '@/lib/insertion/angle-mode';

@@ -1,10 +1,16 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import dayjs from 'dayjs';
 
+import { advanceTime, renderApp } from '@/test/app/render-app';
+import {
+  buildDefinition,
+  buildEntries,
+  buildEntry,
+  createSeededStorage,
+  readStoredData,
+} from '@/test/app/store-helpers';
+import { pressControls } from '@/test/app/user-actions';
 import { createFakeEngine } from '@/test/fakes/engine';
-import { advanceTime, renderApp } from '@/test/render-app';
-import { buildDefinition, buildEntries, buildEntry, createSeededStorage, readStoredData } from '@/test/store-helpers';
-import { pressControls } from '@/test/user-actions';
 
 const FIRST_PAINT_MS = 50;
 const SEARCH_DELAY_MS = 80;

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 
-import type { IconName } from '@/components/Icon';
-import { IconTile } from '@/components/IconTile';
-import { MathIcon } from '@/components/MathIcon';
+import { IconTile } from '@/components/list/IconTile';
+import { MathIcon } from '@/components/math/MathIcon';
+import type { IconName } from '@/components/primitives/Icon';
 import type { ResultKind } from '@/engine/protocol';
 
 const KIND_ICONS: Record<ResultKind, IconName | ReactElement> = {

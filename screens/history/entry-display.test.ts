@@ -1,5 +1,5 @@
 import { DEFAULT_SETTINGS } from '@/lib/storage/settings-format';
-import { buildEntry } from '@/test/store-helpers';
+import { buildEntry } from '@/test/app/store-helpers';
 
 import { formatEntryResult } from './entry-display';
 

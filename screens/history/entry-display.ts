@@ -2,8 +2,8 @@ import { formatLatexText } from '@/engine/format/latex-names';
 import { IDLE_RESULT } from '@/engine/protocol';
 import { formatInputLatex } from '@/engine/syntax/input-latex';
 import { formatSpeech } from '@/engine/syntax/speech';
-import { formatDecimalText, groupLatexDigits, type Notation } from '@/lib/notation';
-import { getResultLines, type ResultLine } from '@/lib/result-display';
+import { formatDecimalText, groupLatexDigits, type Notation } from '@/lib/formatting/notation';
+import { getResultLines, type ResultLine } from '@/lib/formatting/result-display';
 import type { HistoryEntry } from '@/lib/storage/history-format';
 import type { Settings } from '@/lib/storage/settings-format';
 

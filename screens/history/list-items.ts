@@ -1,6 +1,6 @@
 import dayjs from 'dayjs';
 
-import { formatCount } from '@/lib/pluralize';
+import { formatCount } from '@/lib/formatting/pluralize';
 import type { HistoryEntry } from '@/lib/storage/history-format';
 
 import { filterEntries } from './search';

@@ -1,4 +1,4 @@
-import { buildEntry } from '@/test/store-helpers';
+import { buildEntry } from '@/test/app/store-helpers';
 
 import { filterEntries, normalizeSearchText } from './search';
 

@@ -1,12 +1,12 @@
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
-import { ControlText } from '@/components/AppText';
-import { DisplayButton } from '@/components/DisplayButton';
-import { DisplayCard } from '@/components/DisplayCard';
+import { DisplayButton } from '@/components/display/DisplayButton';
+import { DisplayCard } from '@/components/display/DisplayCard';
 import { ExpressionField } from '@/components/expression-field/ExpressionField';
+import { useAnnouncement } from '@/components/hooks/use-announcement';
+import { ControlText } from '@/components/primitives/AppText';
 import { useThemedStyles } from '@/components/theme/use-theme';
-import { useAnnouncement } from '@/components/use-announcement';
 import type { Theme } from '@/constants/theme';
 import { parseInput } from '@/engine/syntax/parse';
 import { useDefinitionsStore } from '@/stores/hooks';

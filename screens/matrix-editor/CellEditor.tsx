@@ -2,13 +2,13 @@ import { useIsFocused } from 'expo-router';
 import { type ReactNode, useCallback } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useLayoutSize } from '@/components/hooks/use-layout-size';
 import { KeyboardAccessory } from '@/components/keypad/KeyboardAccessory';
 import { Keypad } from '@/components/keypad/Keypad';
 import { KeypadLayout } from '@/components/keypad/KeypadLayout';
 import { useInputMode } from '@/components/keypad/use-input-mode';
-import { TitleBar } from '@/components/TitleBar';
-import { useAndroidBack } from '@/components/use-android-back';
-import { useLayoutSize } from '@/components/use-layout-size';
+import { useAndroidBack } from '@/components/navigation/use-android-back';
+import { TitleBar } from '@/components/screen/TitleBar';
 import { NEXT_CELL_KEY } from '@/constants/keypad/fixed-rows';
 
 import { CellCard } from './CellCard';

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { SectionLabel } from '@/components/SectionLabel';
+import { SectionLabel } from '@/components/list/SectionLabel';
 
 interface LabeledFieldProps {
   label: string;

@@ -1,8 +1,8 @@
 import { useStore } from 'zustand';
 
-import { ControlText } from '@/components/AppText';
-import { Chip } from '@/components/Chip';
-import { ChipRow } from '@/components/ChipRow';
+import { Chip } from '@/components/controls/Chip';
+import { ChipRow } from '@/components/controls/ChipRow';
+import { ControlText } from '@/components/primitives/AppText';
 import { useDefinitionsStore } from '@/stores/hooks';
 
 import { createEmptyDraft, formatSize, type MatrixDraft } from './matrix-draft';

@@ -1,9 +1,9 @@
 import { screen } from '@testing-library/react-native';
 
+import { advanceTime, renderApp } from '@/test/app/render-app';
+import { buildDefinition, createSeededStorage, readStoredData } from '@/test/app/store-helpers';
+import { pressControls } from '@/test/app/user-actions';
 import { createFakeEngine } from '@/test/fakes/engine';
-import { advanceTime, renderApp } from '@/test/render-app';
-import { buildDefinition, createSeededStorage, readStoredData } from '@/test/store-helpers';
-import { pressControls } from '@/test/user-actions';
 
 const FIRST_CELL = 'Row 1, column 1';
 const MATRIX_A = 'A=[[1,2],[3,4]]';

@@ -1,9 +1,9 @@
 import { useMemo, useState } from 'react';
 import { useStore } from 'zustand';
 
-import { IconButton } from '@/components/IconButton';
-import { ScreenFrame } from '@/components/ScreenFrame';
-import { UnsavedChangesGuard } from '@/components/UnsavedChangesGuard';
+import { IconButton } from '@/components/controls/IconButton';
+import { UnsavedChangesGuard } from '@/components/navigation/UnsavedChangesGuard';
+import { ScreenFrame } from '@/components/screen/ScreenFrame';
 import { useServices } from '@/lib/services';
 import { useDefinitionsStore, useSettingsStore } from '@/stores/hooks';
 import { useStoresContext } from '@/stores/StoresProvider';

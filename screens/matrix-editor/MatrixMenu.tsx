@@ -1,11 +1,11 @@
 import { useState } from 'react';
 import { useStore } from 'zustand';
 
-import { DeleteDefinitionConfirmation } from '@/components/DeleteDefinitionConfirmation';
-import { ListGroup } from '@/components/ListGroup';
-import { ListRow } from '@/components/ListRow';
-import { MathIcon } from '@/components/MathIcon';
-import { Sheet } from '@/components/Sheet';
+import { ListGroup } from '@/components/list/ListGroup';
+import { ListRow } from '@/components/list/ListRow';
+import { MathIcon } from '@/components/math/MathIcon';
+import { DeleteDefinitionConfirmation } from '@/components/modal/DeleteDefinitionConfirmation';
+import { Sheet } from '@/components/modal/Sheet';
 import { useDefinitionsStore } from '@/stores/hooks';
 
 import { type CellPosition, createCells, createEmptyDraft } from './matrix-draft';

@@ -1,8 +1,8 @@
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
-import { SectionLabel } from '@/components/SectionLabel';
-import { Stepper } from '@/components/Stepper';
+import { Stepper } from '@/components/controls/Stepper';
+import { SectionLabel } from '@/components/list/SectionLabel';
 import { useThemedStyles } from '@/components/theme/use-theme';
 import type { Theme } from '@/constants/theme';
 import { formatLatexName } from '@/engine/format/latex-names';

@@ -2,8 +2,8 @@ import { useRef } from 'react';
 import { type LayoutChangeEvent, type ScrollView, useWindowDimensions, View } from 'react-native';
 import { useStore } from 'zustand';
 
-import { ErrorBanner } from '@/components/ErrorBanner';
-import { ScreenScrollView } from '@/components/ScreenScrollView';
+import { ErrorBanner } from '@/components/feedback/ErrorBanner';
+import { ScreenScrollView } from '@/components/screen/ScreenScrollView';
 import { useTheme } from '@/components/theme/use-theme';
 
 import { CellGrid } from './grid/CellGrid';

@@ -1,14 +1,14 @@
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { ControlText } from '@/components/AppText';
-import { Icon } from '@/components/Icon';
-import { ListGroup } from '@/components/ListGroup';
-import { ListRow } from '@/components/ListRow';
-import { MathIcon } from '@/components/MathIcon';
-import { Sheet } from '@/components/Sheet';
+import { Touchable } from '@/components/controls/Touchable';
+import { ListGroup } from '@/components/list/ListGroup';
+import { ListRow } from '@/components/list/ListRow';
+import { MathIcon } from '@/components/math/MathIcon';
+import { Sheet } from '@/components/modal/Sheet';
+import { ControlText } from '@/components/primitives/AppText';
+import { Icon } from '@/components/primitives/Icon';
 import { useThemedStyles } from '@/components/theme/use-theme';
-import { Touchable } from '@/components/Touchable';
 import type { Theme } from '@/constants/theme';
 
 interface NameOption {

@@ -1,9 +1,9 @@
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
-import { ControlText } from '@/components/AppText';
-import { TemplateGlyph } from '@/components/keypad/TemplateGlyph';
+import { Touchable } from '@/components/controls/Touchable';
+import { TemplateGlyph } from '@/components/math/TemplateGlyph';
+import { ControlText } from '@/components/primitives/AppText';
 import { useTheme, useThemedStyles } from '@/components/theme/use-theme';
-import { Touchable } from '@/components/Touchable';
 import type { Theme } from '@/constants/theme';
 
 import type { MatrixOperation } from './operations';

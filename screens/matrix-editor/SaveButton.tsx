@@ -1,7 +1,7 @@
 import { useState } from 'react';
 
-import { Button } from '@/components/Button';
-import { ReplaceDefinitionConfirmation } from '@/components/ReplaceDefinitionConfirmation';
+import { Button } from '@/components/controls/Button';
+import { ReplaceDefinitionConfirmation } from '@/components/modal/ReplaceDefinitionConfirmation';
 import { useServices } from '@/lib/services';
 import { useDefinitionsStore } from '@/stores/hooks';
 

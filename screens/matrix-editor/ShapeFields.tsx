@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 import { useStore } from 'zustand';
 
-import { Stepper } from '@/components/Stepper';
+import { Stepper } from '@/components/controls/Stepper';
 import { useTheme } from '@/components/theme/use-theme';
 import { MAX_MATRIX_DIMENSION } from '@/engine/builtins/limits';
 import { createRange } from '@/lib/range';

@@ -1,4 +1,4 @@
-import { buildDefinition } from '@/test/store-helpers';
+import { buildDefinition } from '@/test/app/store-helpers';
 
 import { createEmptyDraft, getVisibleRows, listSavedMatrices } from './matrix-draft';
 

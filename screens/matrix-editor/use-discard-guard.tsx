@@ -1,6 +1,6 @@
 import { useState } from 'react';
 
-import { DiscardConfirmation } from '@/components/UnsavedChangesGuard';
+import { DiscardConfirmation } from '@/components/navigation/UnsavedChangesGuard';
 
 import { hasUnsavedCells, type MatrixStore, UNSAVED_CELLS_MESSAGE } from './matrix-store';
 

@@ -1,6 +1,6 @@
 import { useEffect, useRef, useState } from 'react';
 
-import { useOpenResultDetail } from '@/components/use-open-result-detail';
+import { useOpenResultDetail } from '@/components/navigation/use-open-result-detail';
 import { MAX_INPUT_LENGTH } from '@/engine/builtins/limits';
 import { COMMIT_BUDGET_MS } from '@/lib/engine/budgets';
 import { useServices } from '@/lib/services';

@@ -1,9 +1,9 @@
 import { router } from 'expo-router';
 
-import { Button } from '@/components/Button';
-import { EmptyView } from '@/components/EmptyView';
-import { ScreenFrame } from '@/components/ScreenFrame';
-import { ScreenScrollView } from '@/components/ScreenScrollView';
+import { Button } from '@/components/controls/Button';
+import { EmptyView } from '@/components/feedback/EmptyView';
+import { ScreenFrame } from '@/components/screen/ScreenFrame';
+import { ScreenScrollView } from '@/components/screen/ScreenScrollView';
 
 export function NotFoundScreen() {
   return (

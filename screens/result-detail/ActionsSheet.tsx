@@ -1,8 +1,8 @@
-import { openDefinitionForm } from '@/components/definition-form/route';
-import { ListGroup } from '@/components/ListGroup';
-import { ListRow } from '@/components/ListRow';
-import { Sheet } from '@/components/Sheet';
-import { useCopyText } from '@/components/use-copy-text';
+import { useCopyText } from '@/components/hooks/use-copy-text';
+import { ListGroup } from '@/components/list/ListGroup';
+import { ListRow } from '@/components/list/ListRow';
+import { Sheet } from '@/components/modal/Sheet';
+import { openDefinitionForm } from '@/components/navigation/definition-form-route';
 import type { EvalResult, StoredValue } from '@/engine/protocol';
 import type { Calculation } from '@/stores/result-detail-store';
 

@@ -1,14 +1,14 @@
 import { Fragment } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { AppText } from '@/components/AppText';
-import { Divider } from '@/components/Divider';
-import { IconButton } from '@/components/IconButton';
-import { MathView } from '@/components/MathView';
-import { Panel } from '@/components/Panel';
+import { IconButton } from '@/components/controls/IconButton';
+import { useCopyText } from '@/components/hooks/use-copy-text';
+import { useIncrementalItems } from '@/components/hooks/use-incremental-items';
+import { Divider } from '@/components/list/Divider';
+import { MathView } from '@/components/math/MathView';
+import { AppText } from '@/components/primitives/AppText';
+import { Panel } from '@/components/primitives/Panel';
 import { useTheme, useThemedStyles } from '@/components/theme/use-theme';
-import { useCopyText } from '@/components/use-copy-text';
-import { useIncrementalItems } from '@/components/use-incremental-items';
 import type { Theme } from '@/constants/theme';
 
 import type { LabelledForm } from './result-forms';

@@ -1,13 +1,13 @@
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { MathView } from '@/components/MathView';
-import { MatrixBracket } from '@/components/MatrixBracket';
+import { useIncrementalItems } from '@/components/hooks/use-incremental-items';
+import { MathView } from '@/components/math/MathView';
+import { MatrixBracket } from '@/components/math/MatrixBracket';
 import { useTheme, useThemedStyles } from '@/components/theme/use-theme';
-import { useIncrementalItems } from '@/components/use-incremental-items';
 import type { Theme } from '@/constants/theme';
 import type { MathText } from '@/engine/protocol';
-import { groupLatexDigits } from '@/lib/notation';
-import { describeValues } from '@/lib/result-display';
+import { groupLatexDigits } from '@/lib/formatting/notation';
+import { describeValues } from '@/lib/formatting/result-display';
 
 const MIN_MATH_SIZE = 10;
 const MAX_REGULAR_DIMENSION = 3;

@@ -1,9 +1,9 @@
 import { StyleSheet, View } from 'react-native';
 
-import { AppText } from '@/components/AppText';
-import { Button } from '@/components/Button';
-import { Icon } from '@/components/Icon';
-import { Panel } from '@/components/Panel';
+import { Button } from '@/components/controls/Button';
+import { AppText } from '@/components/primitives/AppText';
+import { Icon } from '@/components/primitives/Icon';
+import { Panel } from '@/components/primitives/Panel';
 import { useThemedStyles } from '@/components/theme/use-theme';
 import type { Theme } from '@/constants/theme';
 import type { ResultAction, ResultNote } from '@/engine/protocol';

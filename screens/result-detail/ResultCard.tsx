@@ -1,10 +1,10 @@
 import { StyleSheet, View } from 'react-native';
 
-import { AppText } from '@/components/AppText';
-import { DisplayCard } from '@/components/DisplayCard';
-import { MathView } from '@/components/MathView';
+import { DisplayCard } from '@/components/display/DisplayCard';
+import { useIncrementalItems } from '@/components/hooks/use-incremental-items';
+import { MathView } from '@/components/math/MathView';
+import { AppText } from '@/components/primitives/AppText';
 import { useTheme, useThemedStyles } from '@/components/theme/use-theme';
-import { useIncrementalItems } from '@/components/use-incremental-items';
 import type { Theme } from '@/constants/theme';
 import type { EvalResult } from '@/engine/protocol';
 import { formatInputLatex } from '@/engine/syntax/input-latex';

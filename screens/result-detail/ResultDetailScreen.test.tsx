@@ -1,10 +1,10 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
+import { advanceTime, renderApp } from '@/test/app/render-app';
+import { renderCalculator } from '@/test/app/render-calculator';
+import { buildDefinition, buildEntry, createSeededStorage, readStoredData } from '@/test/app/store-helpers';
+import { openResultDetail, pressControls } from '@/test/app/user-actions';
 import { createFakeEngine } from '@/test/fakes/engine';
-import { advanceTime, renderApp } from '@/test/render-app';
-import { renderCalculator } from '@/test/render-calculator';
-import { buildDefinition, buildEntry, createSeededStorage, readStoredData } from '@/test/store-helpers';
-import { openResultDetail, pressControls } from '@/test/user-actions';
 
 async function showResult(input, options = {}) {
   const app = await renderApp(options);

@@ -1,13 +1,13 @@
 import { router } from 'expo-router';
 import { useState } from 'react';
 
-import { Button } from '@/components/Button';
-import { IconButton } from '@/components/IconButton';
+import { Button } from '@/components/controls/Button';
+import { IconButton } from '@/components/controls/IconButton';
+import { useCopyText } from '@/components/hooks/use-copy-text';
 import { MemorySheet } from '@/components/memory-sheet/MemorySheet';
-import { ScreenFrame } from '@/components/ScreenFrame';
-import { ScreenScrollView } from '@/components/ScreenScrollView';
+import { ScreenFrame } from '@/components/screen/ScreenFrame';
+import { ScreenScrollView } from '@/components/screen/ScreenScrollView';
 import { StepList } from '@/components/step-list/StepList';
-import { useCopyText } from '@/components/use-copy-text';
 import type { EvalResult, ResultAction, StoredValue } from '@/engine/protocol';
 import { useCalculatorStore, useSettingsStore } from '@/stores/hooks';
 import type { Calculation } from '@/stores/result-detail-store';

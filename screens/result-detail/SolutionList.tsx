@@ -1,20 +1,20 @@
 import { StyleSheet, View } from 'react-native';
 
-import { AppText } from '@/components/AppText';
-import { Badge } from '@/components/Badge';
-import { IconButton } from '@/components/IconButton';
-import { IconTile } from '@/components/IconTile';
-import { ListGroup } from '@/components/ListGroup';
-import { MathIcon } from '@/components/MathIcon';
-import { MathView } from '@/components/MathView';
+import { IconButton } from '@/components/controls/IconButton';
+import { useCopyText } from '@/components/hooks/use-copy-text';
+import { useIncrementalItems } from '@/components/hooks/use-incremental-items';
+import { useWindowClass } from '@/components/hooks/use-window-class';
+import { IconTile } from '@/components/list/IconTile';
+import { ListGroup } from '@/components/list/ListGroup';
+import { MathIcon } from '@/components/math/MathIcon';
+import { MathView } from '@/components/math/MathView';
+import { AppText } from '@/components/primitives/AppText';
+import { Badge } from '@/components/primitives/Badge';
 import { useTheme, useThemedStyles } from '@/components/theme/use-theme';
-import { useCopyText } from '@/components/use-copy-text';
-import { useIncrementalItems } from '@/components/use-incremental-items';
-import { useWindowClass } from '@/components/use-window-class';
 import type { Theme } from '@/constants/theme';
 import type { EvalResult, SolutionDetail } from '@/engine/protocol';
-import { formatDecimalLatex, formatDecimalText, groupLatexDigits, type Notation } from '@/lib/notation';
-import { describeValues } from '@/lib/result-display';
+import { formatDecimalLatex, formatDecimalText, groupLatexDigits, type Notation } from '@/lib/formatting/notation';
+import { describeValues } from '@/lib/formatting/result-display';
 import { useSettingsStore } from '@/stores/hooks';
 
 const MATH_SIZE = { size: 21, minSize: 16 };

@@ -1,11 +1,11 @@
 import { useMemo } from 'react';
 import { View } from 'react-native';
 
-import { AppText } from '@/components/AppText';
-import { RowMath } from '@/components/RowMath';
+import { RowMath } from '@/components/math/RowMath';
+import { AppText } from '@/components/primitives/AppText';
 import { collectUsedDefinitions } from '@/lib/definitions/dependencies';
 import { formatDefinitionLatex, formatDefinitionSpeech } from '@/lib/definitions/display';
-import { groupLatexDigits } from '@/lib/notation';
+import { groupLatexDigits } from '@/lib/formatting/notation';
 import type { Calculation } from '@/stores/result-detail-store';
 
 const MAX_LISTED_COUNT = 4;

@@ -1,7 +1,7 @@
 import type { EvalResult, ResultForm, ResultFormType } from '@/engine/protocol';
-import { groupLatexDigits } from '@/lib/notation';
-import { formatCount } from '@/lib/pluralize';
-import { describeValues, getResultLines, type ResultLine } from '@/lib/result-display';
+import { groupLatexDigits } from '@/lib/formatting/notation';
+import { formatCount } from '@/lib/formatting/pluralize';
+import { describeValues, getResultLines, type ResultLine } from '@/lib/formatting/result-display';
 import type { Settings } from '@/lib/storage/settings-format';
 
 const FORM_LABELS: Record<ResultFormType, string> = {

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 
-import { Confirmation } from '@/components/Confirmation';
-import { ListRow } from '@/components/ListRow';
+import { ListRow } from '@/components/list/ListRow';
+import { Confirmation } from '@/components/modal/Confirmation';
 import { useStoresContext } from '@/stores/StoresProvider';
 
 export function ClearDataRow() {

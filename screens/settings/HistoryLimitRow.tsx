@@ -1,7 +1,7 @@
 import { useState } from 'react';
 
-import { Confirmation } from '@/components/Confirmation';
-import { Stepper } from '@/components/Stepper';
+import { Stepper } from '@/components/controls/Stepper';
+import { Confirmation } from '@/components/modal/Confirmation';
 import { evictEntries } from '@/lib/history/eviction';
 import { useHistoryStore, useSettingsStore } from '@/stores/hooks';
 

@@ -1,11 +1,11 @@
 import Fraction from 'fraction.js';
 
-import { ListGroup } from '@/components/ListGroup';
-import { SegmentedControl } from '@/components/SegmentedControl';
-import { Stepper } from '@/components/Stepper';
+import { SegmentedControl } from '@/components/controls/SegmentedControl';
+import { Stepper } from '@/components/controls/Stepper';
+import { ListGroup } from '@/components/list/ListGroup';
 import { ANGLE_MODE_OPTIONS, DISPLAY_MODE_OPTIONS } from '@/constants/mode-options';
 import { formatRationalAsDecimal } from '@/engine/format/decimal';
-import { formatDecimalText } from '@/lib/notation';
+import { formatDecimalText } from '@/lib/formatting/notation';
 import { createRange } from '@/lib/range';
 import { MAX_PRECISION, MIN_PRECISION } from '@/lib/storage/settings-format';
 import { useSettingsStore } from '@/stores/hooks';

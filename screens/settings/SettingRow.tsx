@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import type { IconName } from '@/components/Icon';
-import { ListRow } from '@/components/ListRow';
+import { useWindowClass } from '@/components/hooks/use-window-class';
+import { ListRow } from '@/components/list/ListRow';
+import type { IconName } from '@/components/primitives/Icon';
 import { useThemedStyles } from '@/components/theme/use-theme';
-import { useWindowClass } from '@/components/use-window-class';
 import type { Theme } from '@/constants/theme';
 
 interface SettingRowProps {

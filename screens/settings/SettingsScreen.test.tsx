@@ -1,9 +1,15 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
+import { advanceTime, renderApp } from '@/test/app/render-app';
+import {
+  buildDefinition,
+  buildEntries,
+  buildEntry,
+  createSeededStorage,
+  readStoredData,
+} from '@/test/app/store-helpers';
+import { pressControls } from '@/test/app/user-actions';
 import { createFakeEngine } from '@/test/fakes/engine';
-import { advanceTime, renderApp } from '@/test/render-app';
-import { buildDefinition, buildEntries, buildEntry, createSeededStorage, readStoredData } from '@/test/store-helpers';
-import { pressControls } from '@/test/user-actions';
 
 function renderSettings(dataByKey = {}) {
   return renderApp({ route: '/settings', engine: createFakeEngine(), storage: createSeededStorage(dataByKey) });

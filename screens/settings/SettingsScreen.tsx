@@ -1,12 +1,12 @@
 import Constants from 'expo-constants';
 import { StyleSheet, View } from 'react-native';
 
-import { AppText } from '@/components/AppText';
-import { Icon } from '@/components/Icon';
-import { ListGroup } from '@/components/ListGroup';
-import { ScreenFrame } from '@/components/ScreenFrame';
-import { ScreenScrollView } from '@/components/ScreenScrollView';
-import { SectionLabel } from '@/components/SectionLabel';
+import { ListGroup } from '@/components/list/ListGroup';
+import { SectionLabel } from '@/components/list/SectionLabel';
+import { AppText } from '@/components/primitives/AppText';
+import { Icon } from '@/components/primitives/Icon';
+import { ScreenFrame } from '@/components/screen/ScreenFrame';
+import { ScreenScrollView } from '@/components/screen/ScreenScrollView';
 import { useThemedStyles } from '@/components/theme/use-theme';
 import type { Theme } from '@/constants/theme';
 import { useSettingsStore } from '@/stores/hooks';

@@ -1,10 +1,10 @@
 import { StyleSheet, View } from 'react-native';
 import Animated, { useReducedMotion } from 'react-native-reanimated';
 
-import type { IconName } from '@/components/Icon';
-import { ListRow } from '@/components/ListRow';
+import { Touchable } from '@/components/controls/Touchable';
+import { ListRow } from '@/components/list/ListRow';
+import type { IconName } from '@/components/primitives/Icon';
 import { useTheme, useThemedStyles } from '@/components/theme/use-theme';
-import { Touchable } from '@/components/Touchable';
 import type { Theme } from '@/constants/theme';
 import { useServices } from '@/lib/services';
 

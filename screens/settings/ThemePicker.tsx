@@ -1,9 +1,9 @@
 import { StyleSheet, View } from 'react-native';
 
-import { ControlText } from '@/components/AppText';
-import { Icon } from '@/components/Icon';
+import { Touchable } from '@/components/controls/Touchable';
+import { ControlText } from '@/components/primitives/AppText';
+import { Icon } from '@/components/primitives/Icon';
 import { useThemedStyles } from '@/components/theme/use-theme';
-import { Touchable } from '@/components/Touchable';
 import { MAX_FLEXIBLE_CONTROL_FONT_SCALE, type Theme } from '@/constants/theme';
 import { useServices } from '@/lib/services';
 import type { Settings } from '@/lib/storage/settings-format';

@@ -1,5 +1,5 @@
+import { buildDefinition, createSeededStorage, loadTestStores } from '@/test/app/store-helpers';
 import { createFakeEngine } from '@/test/fakes/engine';
-import { buildDefinition, createSeededStorage, loadTestStores } from '@/test/store-helpers';
 
 function createValueResult(text) {
   return { exact: text, exactLatex: text, storedValue: { text, angleMode: 'RAD' } };

@@ -1,4 +1,5 @@
-import { KEY_SEQUENCES } from '../key-sequences';
+import { KEY_SEQUENCES } from '@/test/app/key-sequences';
+
 import type { AppDriver } from './app-driver';
 
 /** Declares the acceptance checks. `launchApp` starts a fresh install on the real engine. */

@@ -1,8 +1,9 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
-import { renderApp } from '../render-app';
-import { readStoredData } from '../store-helpers';
-import { pressControls } from '../user-actions';
+import { renderApp } from '@/test/app/render-app';
+import { readStoredData } from '@/test/app/store-helpers';
+import { pressControls } from '@/test/app/user-actions';
+
 import { testAcceptanceChecks } from './acceptance-suite';
 import type { AppDriver } from './app-driver';
 

@@ -1,6 +1,6 @@
 import { longPressControl, pressControls } from '@/dev/browser/actions';
+import { KEY_SEQUENCES } from '@/test/app/key-sequences';
 
-import { KEY_SEQUENCES } from '../key-sequences';
 import { openApp } from './open-app';
 import { readResultLabel } from './page-queries';
 

@@ -1,4 +1,4 @@
-import type { Clipboard } from '@/lib/clipboard';
+import type { Clipboard } from '@/lib/device/clipboard';
 
 export function createFakeClipboard(): Clipboard & { text: string } {
   const clipboard = {

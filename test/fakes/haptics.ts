@@ -1,4 +1,4 @@
-import type { HapticEffect, Haptics } from '@/lib/haptics';
+import type { HapticEffect, Haptics } from '@/lib/device/haptics';
 
 export function createFakeHaptics(): Haptics & { effects: HapticEffect[] } {
   const effects: HapticEffect[] = [];

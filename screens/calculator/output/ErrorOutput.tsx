@@ -1,5 +1,5 @@
-import { DisplayButton } from '@/components/DisplayButton';
-import { useOpenResultDetail } from '@/components/use-open-result-detail';
+import { DisplayButton } from '@/components/display/DisplayButton';
+import { useOpenResultDetail } from '@/components/navigation/use-open-result-detail';
 import { COMMIT_BUDGET_MS } from '@/lib/engine/budgets';
 import type { Evaluation } from '@/stores/calculator/live-evaluator';
 import { useCalculatorStore, useSettingsStore } from '@/stores/hooks';

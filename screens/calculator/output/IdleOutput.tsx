@@ -1,11 +1,11 @@
 import { StyleSheet, View } from 'react-native';
 
-import { ControlText } from '@/components/AppText';
-import { DisplayButton } from '@/components/DisplayButton';
-import { MathView } from '@/components/MathView';
-import { describeValue, ValueView } from '@/components/ValueView';
+import { DisplayButton } from '@/components/display/DisplayButton';
+import type { Size } from '@/components/hooks/use-layout-size';
+import { MathView } from '@/components/math/MathView';
+import { describeValue, ValueView } from '@/components/math/ValueView';
+import { ControlText } from '@/components/primitives/AppText';
 import { useTheme } from '@/components/theme/use-theme';
-import type { Size } from '@/components/use-layout-size';
 import { formatSpeech } from '@/engine/syntax/speech';
 import { useCalculatorStore, useDraftStore } from '@/stores/hooks';
 

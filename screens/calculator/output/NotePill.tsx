@@ -1,8 +1,8 @@
 import { StyleSheet, View } from 'react-native';
 
-import { ControlText } from '@/components/AppText';
+import { Touchable } from '@/components/controls/Touchable';
+import { ControlText } from '@/components/primitives/AppText';
 import { useThemedStyles } from '@/components/theme/use-theme';
-import { Touchable } from '@/components/Touchable';
 import type { Theme } from '@/constants/theme';
 import type { ResultNote } from '@/engine/protocol';
 import { useCalculatorStore } from '@/stores/hooks';

@@ -1,13 +1,13 @@
 import { useIsFocused } from 'expo-router';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
-import { AppText } from '@/components/AppText';
-import { Entrance } from '@/components/Entrance';
-import { Icon } from '@/components/Icon';
+import { Touchable } from '@/components/controls/Touchable';
+import { useAnnouncement } from '@/components/hooks/use-announcement';
+import { useWindowClass } from '@/components/hooks/use-window-class';
+import { AppText } from '@/components/primitives/AppText';
+import { Entrance } from '@/components/primitives/Entrance';
+import { Icon } from '@/components/primitives/Icon';
 import { useThemedStyles } from '@/components/theme/use-theme';
-import { Touchable } from '@/components/Touchable';
-import { useAnnouncement } from '@/components/use-announcement';
-import { useWindowClass } from '@/components/use-window-class';
 import type { Theme } from '@/constants/theme';
 
 /** The display cannot grow, and larger text would leave most of a message outside it. */

@@ -1,11 +1,11 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
 
+import { advanceTime } from '@/test/app/render-app';
+import { renderCalculator } from '@/test/app/render-calculator';
+import { readStoredData } from '@/test/app/store-helpers';
+import { pressControls } from '@/test/app/user-actions';
 import { createFakeEngine } from '@/test/fakes/engine';
-import { advanceTime } from '@/test/render-app';
-import { renderCalculator } from '@/test/render-calculator';
-import { readStoredData } from '@/test/store-helpers';
-import { pressControls } from '@/test/user-actions';
 
 describe('a result', () => {
   it.each([

@@ -1,9 +1,9 @@
 import { StyleSheet, View } from 'react-native';
 
-import { ControlText } from '@/components/AppText';
-import { Entrance } from '@/components/Entrance';
-import { Icon } from '@/components/Icon';
-import { describeValue, ValueView } from '@/components/ValueView';
+import { describeValue, ValueView } from '@/components/math/ValueView';
+import { ControlText } from '@/components/primitives/AppText';
+import { Entrance } from '@/components/primitives/Entrance';
+import { Icon } from '@/components/primitives/Icon';
 import { useThemedStyles } from '@/components/theme/use-theme';
 import type { Theme } from '@/constants/theme';
 import { ZERO_VALUE } from '@/lib/storage/memory-format';

@@ -1,9 +1,9 @@
 import { StyleSheet, View } from 'react-native';
 
-import { ControlText } from '@/components/AppText';
-import { MathView } from '@/components/MathView';
+import type { Size } from '@/components/hooks/use-layout-size';
+import { MathView } from '@/components/math/MathView';
+import { ControlText } from '@/components/primitives/AppText';
 import { useTheme } from '@/components/theme/use-theme';
-import type { Size } from '@/components/use-layout-size';
 import { fitLatex } from '@/lib/typesetting/fit';
 
 import {

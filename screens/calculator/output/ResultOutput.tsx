@@ -2,14 +2,14 @@ import { useIsFocused } from 'expo-router';
 import { useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { DisplayButton } from '@/components/DisplayButton';
-import { Entrance } from '@/components/Entrance';
-import { Icon } from '@/components/Icon';
-import { Touchable } from '@/components/Touchable';
-import { useAnnouncement } from '@/components/use-announcement';
-import type { Size } from '@/components/use-layout-size';
-import { useOpenResultDetail } from '@/components/use-open-result-detail';
-import { useWindowClass } from '@/components/use-window-class';
+import { Touchable } from '@/components/controls/Touchable';
+import { DisplayButton } from '@/components/display/DisplayButton';
+import { useAnnouncement } from '@/components/hooks/use-announcement';
+import type { Size } from '@/components/hooks/use-layout-size';
+import { useWindowClass } from '@/components/hooks/use-window-class';
+import { useOpenResultDetail } from '@/components/navigation/use-open-result-detail';
+import { Entrance } from '@/components/primitives/Entrance';
+import { Icon } from '@/components/primitives/Icon';
 import type { Evaluation } from '@/stores/calculator/live-evaluator';
 import { useCalculatorStore, useSettingsStore } from '@/stores/hooks';
 

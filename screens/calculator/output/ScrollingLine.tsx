@@ -1,9 +1,9 @@
 import { type ReactNode, useState } from 'react';
 import { ScrollView, type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
-import { ControlText } from '@/components/AppText';
-import { Touchable } from '@/components/Touchable';
-import { useLayoutSize } from '@/components/use-layout-size';
+import { Touchable } from '@/components/controls/Touchable';
+import { useLayoutSize } from '@/components/hooks/use-layout-size';
+import { ControlText } from '@/components/primitives/AppText';
 
 /** Layout rounds widths to whole pixels. */
 const WIDTH_TOLERANCE = 2;

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
-import { ControlText } from '@/components/AppText';
-import { useAnnouncement } from '@/components/use-announcement';
+import { useAnnouncement } from '@/components/hooks/use-announcement';
+import { ControlText } from '@/components/primitives/AppText';
 
 export function TemplateHint({ hint }: { hint: string }) {
   useAnnouncement(hint);

@@ -1,8 +1,8 @@
 import { useEffect, useState } from 'react';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 
-import { ControlText } from '@/components/AppText';
-import { Entrance } from '@/components/Entrance';
+import { ControlText } from '@/components/primitives/AppText';
+import { Entrance } from '@/components/primitives/Entrance';
 import { useTheme } from '@/components/theme/use-theme';
 import { DEBOUNCE_MS } from '@/stores/calculator/live-evaluator';
 

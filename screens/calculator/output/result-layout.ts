@@ -1,4 +1,4 @@
-import type { Size } from '@/components/use-layout-size';
+import type { Size } from '@/components/hooks/use-layout-size';
 
 export const SECONDARY_FONT_SIZE = 18;
 /** Wider math scrolls. */

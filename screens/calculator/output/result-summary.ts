@@ -1,6 +1,6 @@
 import type { EvalResult, ResultNote } from '@/engine/protocol';
-import type { Notation } from '@/lib/notation';
-import { getResultLines, type ResultLine } from '@/lib/result-display';
+import type { Notation } from '@/lib/formatting/notation';
+import { getResultLines, type ResultLine } from '@/lib/formatting/result-display';
 
 import type { DisplayMode } from '../use-display-mode';
 

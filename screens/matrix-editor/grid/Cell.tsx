@@ -1,10 +1,10 @@
 import { memo } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { describeValue, ValueView } from '@/components/ValueView';
+import { Touchable } from '@/components/controls/Touchable';
+import type { Size } from '@/components/hooks/use-layout-size';
+import { describeValue, ValueView } from '@/components/math/ValueView';
 import { useThemedStyles } from '@/components/theme/use-theme';
-import { Touchable } from '@/components/Touchable';
-import type { Size } from '@/components/use-layout-size';
 import type { Theme } from '@/constants/theme';
 import { useDefinitionsStore } from '@/stores/hooks';
 

@@ -1,9 +1,9 @@
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
-import { MatrixBracket } from '@/components/MatrixBracket';
-import { Panel } from '@/components/Panel';
-import { useLayoutSize } from '@/components/use-layout-size';
+import { useLayoutSize } from '@/components/hooks/use-layout-size';
+import { MatrixBracket } from '@/components/math/MatrixBracket';
+import { Panel } from '@/components/primitives/Panel';
 
 import { getVisibleRows, isSameCell } from '../matrix-draft';
 import type { MatrixStore } from '../matrix-store';

@@ -2,9 +2,9 @@ import { type ReactNode, useEffect, useRef } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedRef, useAnimatedStyle, useScrollOffset } from 'react-native-reanimated';
 
-import { ControlText } from '@/components/AppText';
+import type { Size } from '@/components/hooks/use-layout-size';
+import { ControlText } from '@/components/primitives/AppText';
 import { useThemedStyles } from '@/components/theme/use-theme';
-import type { Size } from '@/components/use-layout-size';
 import type { Theme } from '@/constants/theme';
 import { createRange } from '@/lib/range';
 

@@ -1,4 +1,4 @@
-import type { Size } from '@/components/use-layout-size';
+import type { Size } from '@/components/hooks/use-layout-size';
 
 import type { MatrixSize } from '../matrix-draft';
 

@@ -1,0 +1,36 @@
+import { useNavigation } from 'expo-router';
+import { type NavigationAction, usePreventRemove } from 'expo-router/react-navigation';
+import { useState } from 'react';
+
+import { Confirmation } from '@/components/modal/Confirmation';
+
+interface DiscardConfirmationProps {
+  /** Says what is lost. */
+  message: string;
+  onConfirm: () => void;
+  onCancel: () => void;
+}
+
+export function DiscardConfirmation(props: DiscardConfirmationProps) {
+  return <Confirmation title="Discard your changes?" confirmLabel="Discard" {...props} />;
+}
+
+interface UnsavedChangesGuardProps extends Pick<DiscardConfirmationProps, 'message'> {
+  hasChanges: boolean;
+}
+
+/** While `hasChanges` is true, asks before the back button, the back gesture or a link closes the screen. */
+export function UnsavedChangesGuard({ hasChanges, message }: UnsavedChangesGuardProps) {
+  const navigation = useNavigation();
+  const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
+  usePreventRemove(hasChanges, ({ data }) => setBlockedAction(data.action));
+
+  if (blockedAction === null) return null;
+  return (
+    <DiscardConfirmation
+      message={message}
+      onConfirm={() => navigation.dispatch(blockedAction)}
+      onCancel={() => setBlockedAction(null)}
+    />
+  );
+}
