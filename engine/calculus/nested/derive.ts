@@ -1,4 +1,3 @@
-import type { Evaluator } from '@/engine/algebra/values/types';
 import { ELEMENTARY_FUNCTIONS, isNameIn, TRIGONOMETRY_FUNCTIONS } from '@/engine/builtins/functions';
 import type { TermEvaluator } from '@/engine/calculus/series/types';
 import { createValueAnswer } from '@/engine/derivation/create';
