@@ -1,6 +1,7 @@
 /** The script of the engine's Web Worker. */
 import { type CasScript, runWithCas, setCasLoader } from '@/engine/cas/library';
 import { evaluate } from '@/engine/evaluate';
+import { clearNodeCaches } from '@/engine/expression/memoize';
 
 import { CAS_SCRIPT_VARIABLE, type EvaluateRequest, type MessageFromWorker, type MessageToWorker } from './messages';
 
@@ -32,6 +33,7 @@ setCasLoader(() => {
 
 function answerRequest({ requestId, input, options }: EvaluateRequest): MessageFromWorker {
   isCasNeeded = false;
+  clearNodeCaches();
   const result = evaluate(input, options);
   return isCasNeeded ? { type: 'casNeeded' } : { type: 'result', requestId, result };
 }
