@@ -32,7 +32,7 @@ export async function renderApp(options: RenderAppOptions = {}) {
     return <AppProviders services={services}>{children}</AppProviders>;
   }
 
-  const { getPathname, unmount } = renderRouter('@/test/app', { initialUrl: route, wrapper: Wrapper });
+  const { getPathname, unmount } = renderRouter('./app', { initialUrl: route, wrapper: Wrapper });
   await advanceTime(0);
   return { ...fakes, getPathname, unmount };
 }
