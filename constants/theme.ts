@@ -38,7 +38,7 @@ const SPACING_SCALE = { tiny: 4, extraSmall: 6, small: 8, medium: 12, large: 16,
 
 const CORNER_RADIUS = { tile: 12, field: 14, panel: 16, modal: 24, round: 999 };
 
-const SIZE = { touchTarget: 44, control: 48, iconTile: 36, maxContentWidth: 860, maxModalWidth: 560 };
+const SIZE = { touchTarget: 44, control: 48, listRow: 57, iconTile: 36, maxContentWidth: 860, maxModalWidth: 560 };
 
 const MOTION = {
   pressInMs: 60,

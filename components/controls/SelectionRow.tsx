@@ -3,8 +3,9 @@ import { type LayoutRectangle, type StyleProp, StyleSheet, View, type ViewStyle 
 import Animated, { useReducedMotion } from 'react-native-reanimated';
 
 import { ControlText } from '@/components/primitives/AppText';
-import { useTheme } from '@/components/theme/use-theme';
-import { type ColorName, MAX_CONTROL_FONT_SCALE, type TextVariant } from '@/constants/theme';
+import { useMotionDuration } from '@/components/theme/use-motion-duration';
+import { useThemedStyles } from '@/components/theme/use-theme';
+import { type ColorName, MAX_CONTROL_FONT_SCALE, type TextVariant, type Theme } from '@/constants/theme';
 import { useServices } from '@/lib/services';
 
 import { Touchable } from './Touchable';
@@ -38,9 +39,9 @@ interface SelectionRowProps<Value extends string> extends SelectionProps<Value> 
 /** Mutually exclusive options with an indicator that slides to the selected one. */
 export function SelectionRow<Value extends string>(props: SelectionRowProps<Value>) {
   const { options, value, optionRole, maxFontScale = MAX_CONTROL_FONT_SCALE } = props;
+  const styles = useThemedStyles(buildStyles);
   const { haptics } = useServices();
-  const { motion } = useTheme();
-  const isMotionReduced = useReducedMotion();
+  const transitionDuration = useMotionDuration('selectionMs');
   const [optionLayouts, setOptionLayouts] = useState<Partial<Record<string, LayoutRectangle>>>({});
   const selectedLayout = optionLayouts[value];
 
@@ -65,7 +66,7 @@ export function SelectionRow<Value extends string>(props: SelectionRowProps<Valu
               left: selectedLayout.x,
               width: selectedLayout.width,
               transitionProperty: ['left', 'width'],
-              transitionDuration: isMotionReduced ? 0 : motion.selectionMs,
+              transitionDuration,
             },
           ]}
         />
@@ -99,8 +100,10 @@ export function SelectionRow<Value extends string>(props: SelectionRowProps<Valu
   );
 }
 
-const styles = StyleSheet.create({
-  row: { height: 44, flexDirection: 'row' },
-  indicator: { position: 'absolute' },
-  option: { flexShrink: 1, alignItems: 'center', justifyContent: 'center' },
-});
+function buildStyles({ size }: Theme) {
+  return StyleSheet.create({
+    row: { height: size.touchTarget, flexDirection: 'row' },
+    indicator: { position: 'absolute' },
+    option: { flexShrink: 1, alignItems: 'center', justifyContent: 'center' },
+  });
+}

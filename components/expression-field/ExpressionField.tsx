@@ -1,10 +1,10 @@
 import { useState } from 'react';
 
+import { MathInput } from '@/components/math-input/MathInput';
+import { PlainTextInput } from '@/components/math-input/PlainTextInput';
 import type { EditorCommand, EditorState } from '@/editor/types';
 import type { EngineDefinition, SourceSpan } from '@/engine/protocol';
 
-import { MathInput } from '../math-input/MathInput';
-import { PlainTextInput } from '../math-input/PlainTextInput';
 import { EditSheet } from './EditSheet';
 
 interface ExpressionFieldProps {

@@ -5,12 +5,12 @@ import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 
 import { Chip } from '@/components/controls/Chip';
+import { useTheme } from '@/components/theme/use-theme';
 import { applyOpacity } from '@/constants/theme';
 import { listUnknownNames } from '@/editor/inspect';
 import { createDefinitionCommand } from '@/lib/insertion/commands';
 import { useDefinitionsStore } from '@/stores/hooks';
 
-import { useTheme } from '../theme/use-theme';
 import { useKeyMetrics } from './key-metrics';
 import type { KeypadTarget } from './keypad-target';
 import { NameChip } from './NameChip';

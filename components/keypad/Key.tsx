@@ -4,11 +4,11 @@ import Animated, { useReducedMotion } from 'react-native-reanimated';
 
 import { useLongPress } from '@/components/controls/use-long-press';
 import { usePressRepeat } from '@/components/controls/use-press-repeat';
+import { useTheme, useThemedStyles } from '@/components/theme/use-theme';
 import type { KeyFace } from '@/constants/keypad/keys';
 import { applyOpacity, type Theme } from '@/constants/theme';
 import { useServices } from '@/lib/services';
 
-import { useTheme, useThemedStyles } from '../theme/use-theme';
 import { useKeyMetrics } from './key-metrics';
 import { KeyGlyph } from './KeyGlyph';
 

@@ -3,8 +3,9 @@ import { StyleSheet, View } from 'react-native';
 import { TemplateGlyph } from '@/components/math/TemplateGlyph';
 import { ControlText } from '@/components/primitives/AppText';
 import { Icon } from '@/components/primitives/Icon';
+import { useThemedStyles } from '@/components/theme/use-theme';
 import type { KeyFace, KeyVariant } from '@/constants/keypad/keys';
-import type { ColorName, TextVariant } from '@/constants/theme';
+import type { ColorName, TextVariant, Theme } from '@/constants/theme';
 
 const FOREGROUND_COLORS: Record<KeyVariant, ColorName> = {
   numeric: 'foregroundPrimary',
@@ -20,6 +21,7 @@ const FOREGROUND_COLORS: Record<KeyVariant, ColorName> = {
 const MAX_SHORT_TEXT_LENGTH = 4;
 
 export function KeyGlyph({ variant, icon, latex, character, text, caption }: KeyFace) {
+  const styles = useThemedStyles(buildStyles);
   const color = FOREGROUND_COLORS[variant];
   const hasCaption = caption !== undefined;
   return (
@@ -70,9 +72,11 @@ function getCharacterVariant(character: string, variant: KeyVariant): TextVarian
   return '+−×÷='.includes(character) ? 'keyOperator' : 'keyNumeral';
 }
 
-const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: 6 },
-  // The font's brackets descend below the digits.
-  bracket: { top: -2 },
-  captionedRow: { height: 16 },
-});
+function buildStyles({ spacing }: Theme) {
+  return StyleSheet.create({
+    row: { flexDirection: 'row', alignItems: 'center', gap: spacing.extraSmall },
+    // The font's brackets descend below the digits.
+    bracket: { top: -2 },
+    captionedRow: { height: 16 },
+  });
+}

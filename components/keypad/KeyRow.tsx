@@ -1,9 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import type { KeyAction, KeyDefinition } from '@/constants/keypad/keys';
-
-import { Key } from './Key';
 import { useKeyMetrics } from './key-metrics';
 
 interface KeyRowProps {
@@ -19,17 +16,6 @@ export function KeyRow({ isTall = false, children }: KeyRowProps) {
       {children}
     </View>
   );
-}
-
-interface KeyListProps {
-  keys: readonly KeyDefinition[];
-  onAction: (action: KeyAction) => void;
-}
-
-export function KeyList({ keys, onAction }: KeyListProps) {
-  return keys.map((key) => (
-    <Key key={key.label} face={key} isRepeatable={key.isRepeatable} onPress={() => onAction(key.action)} />
-  ));
 }
 
 const styles = StyleSheet.create({

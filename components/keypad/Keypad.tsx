@@ -9,12 +9,13 @@ import { type KeypadTab, SECOND_FUNCTION_ROWS, TAB_ROWS } from '@/constants/keyp
 import { CatalogueSheet } from './CatalogueSheet';
 import { DefinitionChips } from './DefinitionChips';
 import { useKeyMetrics } from './key-metrics';
+import { KeyList } from './KeyList';
 import type { KeypadTarget } from './keypad-target';
 import { KeypadTabs } from './KeypadTabs';
-import { KeyList, KeyRow } from './KeyRow';
+import { KeyRow } from './KeyRow';
 import { MemoryKeys } from './MemoryKeys';
 
-interface KeypadProps {
+export interface KeypadProps {
   target: KeypadTarget;
   submitKey: KeyDefinition;
   onSubmit: () => void;
@@ -27,14 +28,14 @@ export const Keypad = memo(function Keypad(props: KeypadProps) {
   const { target, submitKey } = props;
   const { gap } = useKeyMetrics();
   const [tab, setTab] = useState<KeypadTab>('basic');
-  const [isSecondActive, setIsSecondActive] = useState(false);
+  const [showsSecondFunctions, setShowsSecondFunctions] = useState(false);
   const [isCatalogueOpen, setIsCatalogueOpen] = useState(false);
 
   function runAction(action: KeyAction) {
-    if (isSecondActive) setIsSecondActive(false);
+    if (showsSecondFunctions) setShowsSecondFunctions(false);
     switch (action.type) {
       case 'toggleSecondFunctions':
-        return setIsSecondActive(!isSecondActive);
+        return setShowsSecondFunctions(!showsSecondFunctions);
       case 'showMore':
         return setIsCatalogueOpen(true);
       case 'submit':
@@ -50,7 +51,7 @@ export const Keypad = memo(function Keypad(props: KeypadProps) {
 
   function selectTab(selectedTab: KeypadTab) {
     setTab(selectedTab);
-    setIsSecondActive(false);
+    setShowsSecondFunctions(false);
   }
 
   function insertTemplate(text: string) {
@@ -65,7 +66,7 @@ export const Keypad = memo(function Keypad(props: KeypadProps) {
         {tab === 'memory' ? (
           <MemoryKeys target={target} />
         ) : (
-          (isSecondActive ? SECOND_FUNCTION_ROWS : TAB_ROWS[tab]).map((keys, rowIndex) => (
+          (showsSecondFunctions ? SECOND_FUNCTION_ROWS : TAB_ROWS[tab]).map((keys, rowIndex) => (
             <KeyRow key={rowIndex}>
               <KeyList keys={keys} onAction={runAction} />
             </KeyRow>

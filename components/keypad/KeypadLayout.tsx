@@ -3,22 +3,27 @@ import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { type Edge, useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useWindowClass } from '@/components/hooks/use-window-class';
+import { useThemedStyles } from '@/components/theme/use-theme';
 import type { Theme } from '@/constants/theme';
 
-import { useThemedStyles } from '../theme/use-theme';
 import { useKeyMetrics } from './key-metrics';
+import { KeyboardAccessory } from './KeyboardAccessory';
+import { Keypad, type KeypadProps } from './Keypad';
+import type { InputMode } from './use-input-mode';
 
-interface KeypadLayoutProps {
+interface KeypadLayoutProps extends Omit<KeypadProps, 'onShowKeyboard'> {
   /** Renders the app bar. `edges` is given when the bar does not span the window. */
   renderBar: (edges?: readonly Edge[]) => ReactNode;
-  keypad: ReactNode;
-  /** True while the system keyboard covers the bottom inset and `keypad` is its accessory. */
-  isKeyboardMode: boolean;
+  inputMode: InputMode;
   children: ReactNode;
 }
 
-/** A screen with `keypad` under `children` in portrait and beside them in landscape. `children` take the rest. */
-export function KeypadLayout({ renderBar, keypad, isKeyboardMode, children }: KeypadLayoutProps) {
+/**
+ * A screen with the keypad under `children` in portrait and beside them in landscape. In keyboard mode the system
+ * keyboard covers the bottom inset, and its accessory replaces the keypad.
+ */
+export function KeypadLayout({ renderBar, inputMode, children, ...keypadProps }: KeypadLayoutProps) {
+  const { isKeyboardMode, showKeyboard, showKeypad } = inputMode;
   const styles = useThemedStyles(buildStyles);
   const insets = useSafeAreaInsets();
   const { gap, margin } = useKeyMetrics();
@@ -47,7 +52,11 @@ export function KeypadLayout({ renderBar, keypad, isKeyboardMode, children }: Ke
             isTablet && !isLandscape && !isKeyboardMode && styles.tabletKeypad,
           ]}
         >
-          {keypad}
+          {isKeyboardMode ? (
+            <KeyboardAccessory target={keypadProps.target} onShowKeypad={showKeypad} />
+          ) : (
+            <Keypad {...keypadProps} onShowKeyboard={showKeyboard} />
+          )}
         </View>
       </View>
     </KeyboardAvoidingView>

@@ -1,10 +1,10 @@
 import { StyleSheet } from 'react-native';
 
 import { type SelectionProps, SelectionRow } from '@/components/controls/SelectionRow';
+import { useThemedStyles } from '@/components/theme/use-theme';
 import { KEYPAD_TABS, type KeypadTab } from '@/constants/keypad/tabs';
 import type { Theme } from '@/constants/theme';
 
-import { useThemedStyles } from '../theme/use-theme';
 import { useKeyMetrics } from './key-metrics';
 
 /** Larger labels of the six tabs run together. */

@@ -2,6 +2,7 @@ import { useEffect, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { describeValue, ValueView } from '@/components/math/ValueView';
+import { MemorySheet } from '@/components/memory-sheet/MemorySheet';
 import { ControlText } from '@/components/primitives/AppText';
 import { Icon } from '@/components/primitives/Icon';
 import { MORE_KEY } from '@/constants/keypad/tabs';
@@ -9,7 +10,6 @@ import type { StoredValue } from '@/engine/protocol';
 import { MEMORY_SLOTS, type MemorySlot } from '@/lib/storage/memory-format';
 import { useMemoryStore } from '@/stores/hooks';
 
-import { MemorySheet } from '../memory-sheet/MemorySheet';
 import { Key } from './Key';
 import type { KeypadTarget } from './keypad-target';
 import { KeyRow } from './KeyRow';

@@ -1,9 +1,8 @@
 import { Chip } from '@/components/controls/Chip';
 import { MathView } from '@/components/math/MathView';
+import { useTheme } from '@/components/theme/use-theme';
 import { formatSignatureLatex } from '@/lib/definitions/display';
 import { useServices } from '@/lib/services';
-
-import { useTheme } from '../theme/use-theme';
 
 interface NameChipProps {
   name: string;

@@ -3,7 +3,8 @@ import { View } from 'react-native';
 
 import { EQUALS_SIGN_KEY, SYMBOL_KEYS, TIMES_KEY } from '@/constants/keypad/fixed-rows';
 
-import { KeyList, KeyRow } from './KeyRow';
+import { KeyList } from './KeyList';
+import { KeyRow } from './KeyRow';
 
 interface SymbolRowProps {
   onInsert: (text: string) => void;

@@ -1,8 +1,14 @@
 import { useCallback, useEffect, useState } from 'react';
 import { Keyboard } from 'react-native';
 
+export interface InputMode {
+  isKeyboardMode: boolean;
+  showKeyboard: () => void;
+  showKeypad: () => void;
+}
+
 /** Tracks whether the system keyboard replaces the keypad. Dismissing the keyboard brings the keypad back. */
-export function useInputMode() {
+export function useInputMode(): InputMode {
   const [isKeyboardMode, setIsKeyboardMode] = useState(false);
   const showKeyboard = useCallback(() => setIsKeyboardMode(true), []);
   const showKeypad = useCallback(() => setIsKeyboardMode(false), []);

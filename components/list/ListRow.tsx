@@ -62,10 +62,10 @@ export function ListRow(props: ListRowProps) {
   );
 }
 
-function buildStyles({ spacing }: Theme) {
+function buildStyles({ size, spacing }: Theme) {
   return StyleSheet.create({
     row: {
-      minHeight: 57,
+      minHeight: size.listRow,
       flexDirection: 'row',
       alignItems: 'center',
       gap: spacing.medium,

@@ -2,6 +2,8 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/primitives/AppText';
+import { useThemedStyles } from '@/components/theme/use-theme';
+import type { Theme } from '@/constants/theme';
 
 interface SectionLabelProps {
   label: string;
@@ -9,6 +11,7 @@ interface SectionLabelProps {
 }
 
 export function SectionLabel({ label, trailing }: SectionLabelProps) {
+  const styles = useThemedStyles(buildStyles);
   return (
     <View style={styles.row}>
       <AppText role="heading" variant="overline" color="foregroundTertiary" style={styles.label}>
@@ -19,7 +22,9 @@ export function SectionLabel({ label, trailing }: SectionLabelProps) {
   );
 }
 
-const styles = StyleSheet.create({
-  row: { minHeight: 26, flexDirection: 'row', alignItems: 'center', paddingHorizontal: 2, paddingTop: 4 },
-  label: { flex: 1 },
-});
+function buildStyles({ spacing }: Theme) {
+  return StyleSheet.create({
+    row: { minHeight: 26, flexDirection: 'row', alignItems: 'center', paddingHorizontal: 2, paddingTop: spacing.tiny },
+    label: { flex: 1 },
+  });
+}

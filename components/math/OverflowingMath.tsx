@@ -1,6 +1,7 @@
-import { type ReactNode, useState } from 'react';
-import { type NativeScrollEvent, type NativeSyntheticEvent, ScrollView, StyleSheet, View } from 'react-native';
+import type { ReactNode } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
+import { useScrollEnd } from '@/components/hooks/use-scroll-end';
 import { typesetLatex } from '@/lib/typesetting/typeset';
 
 import { MathDrawing, OVERHANG_EM } from './MathDrawing';
@@ -15,14 +16,9 @@ interface OverflowingMathProps {
 
 /** Fills its parent, and ends with dots while more follows: a number that is cut off would read as a different one. */
 export function OverflowingMath({ size, color, isScrollable, children }: OverflowingMathProps) {
-  const [isAtEnd, setAtEnd] = useState(false);
   const overhang = OVERHANG_EM * size;
+  const { isAtEnd, handleScroll } = useScrollEnd(overhang);
   const viewportStyle = [styles.viewport, { margin: -overhang, marginRight: overhang / 2 }];
-
-  function handleScroll({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>): void {
-    const { contentOffset, layoutMeasurement, contentSize } = nativeEvent;
-    setAtEnd(contentOffset.x + layoutMeasurement.width >= contentSize.width - overhang);
-  }
 
   return (
     <View style={[StyleSheet.absoluteFill, styles.row]}>

@@ -12,7 +12,6 @@ import { MathView } from './MathView';
 export const MIN_ROW_MATH_WIDTH = 140;
 
 const MIN_SIZE = 14;
-const UNBOUNDED_BOX = { minSize: MIN_SIZE, bold: false, wrap: false, maxWidth: Infinity, maxHeight: Infinity };
 
 interface RowMathProps {
   latex: string;
@@ -25,7 +24,7 @@ export const RowMath = memo(function RowMath({ latex, size, color = 'foregroundP
   const theme = useTheme();
   const scaledSize = size * useWindowDimensions().fontScale;
   const compactLatex = `\\textstyle ${summarizeLargeMatrices(latex)}`;
-  const fitted = fitLatex(compactLatex, { ...UNBOUNDED_BOX, size: scaledSize });
+  const fitted = fitLatex(compactLatex, { size: scaledSize });
   const width = Math.ceil(fitted.math.width * fitted.size);
   // Rows of fractional height leave visible gaps in a virtualized list.
   const height = Math.ceil(fitted.math.height * fitted.size);

@@ -28,15 +28,7 @@ export function TemplateGlyph({
 }: TemplateGlyphProps) {
   const theme = useTheme();
   const fitted = useMemo(
-    () =>
-      fitLatex(latex.replaceAll('▢', '{\\placeholder}'), {
-        size,
-        minSize: 0,
-        maxWidth,
-        maxHeight,
-        bold: false,
-        wrap: false,
-      }),
+    () => fitLatex(latex.replaceAll('▢', '{\\placeholder}'), { size, maxWidth, maxHeight }),
     [latex, size, maxWidth, maxHeight],
   );
   const classColors = { [PLACEHOLDER_CLASS]: applyOpacity(theme.color[boxColor], 0.66) };

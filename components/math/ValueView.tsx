@@ -44,7 +44,7 @@ export function ValueView({
   const fitted = useMemo(() => {
     if (text.length > MAX_TYPESET_LENGTH) return null;
     const latex = groupLatexDigits(formatValueLatex(text, maxHeight < STACKED_HEIGHT_EM * scaledSize, definitions));
-    return fitLatex(latex, { size: scaledSize, minSize: 0, maxWidth, maxHeight, bold: false, wrap: false });
+    return fitLatex(latex, { size: scaledSize, maxWidth, maxHeight });
   }, [text, definitions, scaledSize, maxWidth, maxHeight]);
 
   return (

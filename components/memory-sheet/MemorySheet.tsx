@@ -4,6 +4,8 @@ import { ListGroup } from '@/components/list/ListGroup';
 import { describeValue, ValueView } from '@/components/math/ValueView';
 import { Sheet } from '@/components/modal/Sheet';
 import { AppText } from '@/components/primitives/AppText';
+import { useThemedStyles } from '@/components/theme/use-theme';
+import type { Theme } from '@/constants/theme';
 import type { StoredValue } from '@/engine/protocol';
 import { useServices } from '@/lib/services';
 import { MEMORY_SLOTS } from '@/lib/storage/memory-format';
@@ -62,6 +64,7 @@ export function MemorySheet({ value, onRecall, onClose }: MemorySheetProps) {
 }
 
 function StoredValueHint({ value }: { value: StoredValue }) {
+  const styles = useThemedStyles(buildStyles);
   const { fontScale } = useWindowDimensions();
   const hint = 'Set stores the current result,';
   return (
@@ -80,6 +83,8 @@ function StoredValueHint({ value }: { value: StoredValue }) {
   );
 }
 
-const styles = StyleSheet.create({
-  hint: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 4 },
-});
+function buildStyles({ spacing }: Theme) {
+  return StyleSheet.create({
+    hint: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.tiny },
+  });
+}

@@ -6,10 +6,9 @@ import { useLayoutSize } from '@/components/hooks/use-layout-size';
 import { IconTile } from '@/components/list/IconTile';
 import { describeValue, ValueView } from '@/components/math/ValueView';
 import { AppText, ControlText } from '@/components/primitives/AppText';
+import { useThemedStyles } from '@/components/theme/use-theme';
 import type { Theme } from '@/constants/theme';
 import type { StoredValue } from '@/engine/protocol';
-
-import { useThemedStyles } from '../theme/use-theme';
 
 interface RegisterRowProps {
   name: string;

@@ -2,21 +2,12 @@ import { useNavigation } from 'expo-router';
 import { type NavigationAction, usePreventRemove } from 'expo-router/react-navigation';
 import { useState } from 'react';
 
-import { Confirmation } from '@/components/modal/Confirmation';
+import { DiscardConfirmation } from '@/components/modal/DiscardConfirmation';
 
-interface DiscardConfirmationProps {
-  /** Says what is lost. */
-  message: string;
-  onConfirm: () => void;
-  onCancel: () => void;
-}
-
-export function DiscardConfirmation(props: DiscardConfirmationProps) {
-  return <Confirmation title="Discard your changes?" confirmLabel="Discard" {...props} />;
-}
-
-interface UnsavedChangesGuardProps extends Pick<DiscardConfirmationProps, 'message'> {
+interface UnsavedChangesGuardProps {
   hasChanges: boolean;
+  /** Describes the changes that would be discarded. */
+  message: string;
 }
 
 /** While `hasChanges` is true, asks before the back button, the back gesture or a link closes the screen. */

@@ -1,8 +1,8 @@
-import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { SafeAreaView, useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { navigateBack } from '@/components/navigation/navigate-back';
 import { useThemedStyles } from '@/components/theme/use-theme';
 import { applyOpacity, type Theme } from '@/constants/theme';
 
@@ -42,12 +42,6 @@ export function ScreenFrame({ title, action, footer, hasBackdrop = true, childre
       )}
     </KeyboardAvoidingView>
   );
-}
-
-/** A screen that was opened by a link has no screen under it, so Back leads to the Calculator. */
-export function navigateBack(): void {
-  if (router.canGoBack()) router.back();
-  else router.replace('/');
 }
 
 function buildStyles({ color, radius, size, spacing }: Theme) {

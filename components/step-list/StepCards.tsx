@@ -80,7 +80,7 @@ function StepCard({ step, numbers, expansion }: { step: Step; numbers: number[];
           />
         )}
         {isExpanded && step.substeps.length > 0 && (
-          <View style={[styles.rail, isTopLevel && styles.topLevelRail]}>
+          <View style={[styles.substeps, isTopLevel && styles.topLevelSubsteps]}>
             <StepCards steps={step.substeps} parentNumbers={numbers} expansion={expansion} />
           </View>
         )}
@@ -118,12 +118,12 @@ function buildStyles({ color, radius, spacing }: Theme) {
     },
     math: { paddingTop: 2, paddingBottom: spacing.medium },
     indented: { marginLeft: STEP_INDENT },
-    rail: {
+    substeps: {
       marginBottom: spacing.medium,
       paddingLeft: spacing.small,
       borderLeftWidth: 2,
       borderLeftColor: color.tintOutline,
     },
-    topLevelRail: { marginLeft: spacing.medium - 1 },
+    topLevelSubsteps: { marginLeft: spacing.medium - 1 },
   });
 }

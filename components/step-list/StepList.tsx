@@ -15,7 +15,7 @@ import { isStepExpandable, StepCards, type StepExpansion } from './StepCards';
 export function StepList({ result }: { result: EvalResult }) {
   const { steps } = result;
   const styles = useThemedStyles(buildStyles);
-  const [areAllExpanded, setAllExpanded] = useState(false);
+  const [areAllExpanded, setAreAllExpanded] = useState(false);
   // The steps whose state is the opposite of `areAllExpanded`. A lone step holds all the work, so it starts expanded.
   const [toggledNumbers, setToggledNumbers] = useState(steps.length === 1 ? ['1'] : []);
 
@@ -28,7 +28,7 @@ export function StepList({ result }: { result: EvalResult }) {
   };
 
   function toggleAllSteps(): void {
-    setAllExpanded(!areAllExpanded);
+    setAreAllExpanded(!areAllExpanded);
     setToggledNumbers([]);
   }
 

@@ -8,7 +8,7 @@ export const START_TIMEOUT_MS = 20_000;
 export const PING_TIMEOUT_MS = 3000;
 
 /** The view that runs the engine page. */
-export interface PageConnection {
+interface PageConnection {
   postMessage(message: MessageToPage): void;
   /** Replaces the page with a new one. */
   remountPage(): void;

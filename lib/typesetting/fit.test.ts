@@ -2,7 +2,7 @@ import { fitLatex } from './fit';
 
 /** 10 em wide. */
 const TWENTY_DIGITS = '1234567890'.repeat(2);
-const OPTIONS = { size: 30, minSize: 18, bold: false, wrap: false, maxWidth: Infinity, maxHeight: Infinity };
+const OPTIONS = { size: 30, minSize: 18 };
 
 it.each([
   { maxWidth: 400, expected: 30 },

@@ -1,7 +1,9 @@
+import { clampValue } from '@/lib/range';
+
 import { abbreviateLatex } from './abbreviate';
 import { breakBetweenPhrases } from './line-breaks';
-import { typesetLatex } from './typeset';
 import type { TypesetMath } from './types';
+import { typesetLatex } from './typeset';
 
 const MAX_GLYPH_COUNT = { singleLine: 400, wrapped: 800 };
 /** MathJax does not count the space at a line break, so a line can be slightly too wide. Shrinking avoids scrolling. */
@@ -12,11 +14,11 @@ const BREAK_BEFORE_MATRIX_PATTERN = /\\allowbreak(?=(?:[\s{]|\\changed|\\left\[)
 
 interface FitOptions {
   size: number;
-  minSize: number;
-  bold: boolean;
-  wrap: boolean;
-  maxWidth: number;
-  maxHeight: number;
+  minSize?: number;
+  bold?: boolean;
+  wrap?: boolean;
+  maxWidth?: number;
+  maxHeight?: number;
 }
 
 interface FittedMath {
@@ -26,10 +28,11 @@ interface FittedMath {
 }
 
 /** Typesets `latex` at the largest size that fits the box. With `wrap`, what is too wide at `minSize` is broken. */
-export function fitLatex(latex: string, { size, minSize, bold, wrap, maxWidth, maxHeight }: FitOptions): FittedMath {
+export function fitLatex(latex: string, options: FitOptions): FittedMath {
+  const { size, minSize = 0, bold = false, wrap = false, maxWidth = Infinity, maxHeight = Infinity } = options;
   const source = abbreviateLatex(latex, wrap ? MAX_GLYPH_COUNT.wrapped : MAX_GLYPH_COUNT.singleLine);
   const math = typesetLatex(source, { bold });
-  const fittedSize = Math.min(size, Math.max(minSize, Math.min(maxWidth / math.width, maxHeight / math.height)));
+  const fittedSize = clampValue(Math.min(maxWidth / math.width, maxHeight / math.height), minSize, size);
   if (!wrap || fittedSize <= maxWidth / math.width) return limitDrawingArea(math, fittedSize);
   const wrapOptions = { bold, maxWidthEm: maxWidth / fittedSize };
   const lines = breakBetweenPhrases(source, wrapOptions);

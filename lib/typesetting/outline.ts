@@ -1,5 +1,7 @@
 import svgpath from 'svgpath';
 
+import { clampValue } from '@/lib/range';
+
 import type { Transform } from './svg-transform';
 import type { MathBox } from './types';
 
@@ -54,8 +56,8 @@ export function printOutline(outline: Outline, transform: Transform, viewport: M
       let x = transform.x + transform.scaleX * coordinates[index];
       let y = transform.y + transform.scaleY * coordinates[index + 1];
       if (viewport !== null) {
-        x = Math.min(Math.max(x, viewport.x), viewport.x + viewport.width);
-        y = Math.min(Math.max(y, viewport.y), viewport.y + viewport.height);
+        x = clampValue(x, viewport.x, viewport.x + viewport.width);
+        y = clampValue(y, viewport.y, viewport.y + viewport.height);
       }
       pathData += `${Math.round(x)} ${Math.round(y)} `;
     }

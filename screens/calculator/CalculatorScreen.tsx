@@ -1,8 +1,6 @@
 import { router } from 'expo-router';
 
 import { useWindowClass } from '@/components/hooks/use-window-class';
-import { KeyboardAccessory } from '@/components/keypad/KeyboardAccessory';
-import { Keypad } from '@/components/keypad/Keypad';
 import { KeypadLayout } from '@/components/keypad/KeypadLayout';
 import { useInputMode } from '@/components/keypad/use-input-mode';
 import { COMMIT_KEY } from '@/constants/keypad/fixed-rows';
@@ -19,26 +17,19 @@ export function CalculatorScreen() {
   const { calculator } = useStoresContext().stores;
   const showSteps = useSettingsStore((state) => state.settings.showSteps);
   const { isTablet } = useWindowClass();
-  const { isKeyboardMode, showKeyboard, showKeypad } = useInputMode();
+  const inputMode = useInputMode();
+  const { isKeyboardMode } = inputMode;
   const { isSaved, commitInput, confirmOverwrite } = useCommit();
   const hasLiveSteps = isTablet && showSteps && !isKeyboardMode;
 
-  const keypad = isKeyboardMode ? (
-    <KeyboardAccessory target={calculator} onShowKeypad={showKeypad} />
-  ) : (
-    <Keypad
-      target={calculator}
-      submitKey={COMMIT_KEY}
-      onSubmit={commitInput}
-      onShowKeyboard={showKeyboard}
-      onOpenMatrixEditor={openMatrixEditor}
-    />
-  );
   return (
     <KeypadLayout
       renderBar={(edges) => <CalculatorBar edges={edges} />}
-      isKeyboardMode={isKeyboardMode}
-      keypad={keypad}
+      inputMode={inputMode}
+      target={calculator}
+      submitKey={COMMIT_KEY}
+      onSubmit={commitInput}
+      onOpenMatrixEditor={openMatrixEditor}
     >
       <Display isKeyboardMode={isKeyboardMode} hasLiveSteps={hasLiveSteps} isSaved={isSaved} onSubmit={commitInput} />
       {hasLiveSteps && <LiveSteps />}

@@ -4,6 +4,7 @@ import { DisplayCard } from '@/components/display/DisplayCard';
 import { useLayoutSize } from '@/components/hooks/use-layout-size';
 import { useThemedStyles } from '@/components/theme/use-theme';
 import type { Theme } from '@/constants/theme';
+import { clampValue } from '@/lib/range';
 
 import { DisplayControls } from './DisplayControls';
 import { InputArea } from './InputArea';
@@ -28,7 +29,7 @@ export function Display({ isKeyboardMode, hasLiveSteps, isSaved, onSubmit }: Dis
   const [displayMode, setDisplayMode] = useDisplayMode();
   const outputSize = {
     width: cardSize.width - 2 * styles.content.paddingHorizontal,
-    height: Math.min(OUTPUT_HEIGHT.max, Math.max(OUTPUT_HEIGHT.min, cardSize.height - RESERVED_HEIGHT)),
+    height: clampValue(cardSize.height - RESERVED_HEIGHT, OUTPUT_HEIGHT.min, OUTPUT_HEIGHT.max),
   };
   return (
     <DisplayCard onLayout={measureCard} style={styles.card}>

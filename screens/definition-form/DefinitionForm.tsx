@@ -1,24 +1,23 @@
-import { useEffect, useMemo, useState } from 'react';
+import { useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/controls/Button';
 import { SegmentedControl } from '@/components/controls/SegmentedControl';
 import { SymbolRow } from '@/components/keypad/SymbolRow';
 import { SectionLabel } from '@/components/list/SectionLabel';
+import { navigateBack } from '@/components/navigation/navigate-back';
 import { UnsavedChangesGuard } from '@/components/navigation/UnsavedChangesGuard';
-import { navigateBack, ScreenFrame } from '@/components/screen/ScreenFrame';
+import { ScreenFrame } from '@/components/screen/ScreenFrame';
 import { ScreenScrollView } from '@/components/screen/ScreenScrollView';
 import { useThemedStyles } from '@/components/theme/use-theme';
 import type { Theme } from '@/constants/theme';
-import { collectDependants } from '@/lib/definitions/dependencies';
-import { describeDependants } from '@/lib/definitions/display';
 import type { DefinitionCandidate } from '@/lib/definitions/validate';
-import { useDefinitionsStore } from '@/stores/hooks';
 
 import { DefinitionPreview } from './DefinitionPreview';
 import { FormField } from './FormField';
 import { useDefinitionForm } from './use-definition-form';
 import { useFieldScroll } from './use-field-scroll';
+import { useRenameWarning } from './use-rename-warning';
 import { useSymbolInsertion } from './use-symbol-insertion';
 
 const MAX_DESCRIPTION_LENGTH = 120;
@@ -38,11 +37,11 @@ export function DefinitionForm({ original }: { original: DefinitionCandidate }) 
   const { control, candidate, errors, isSaved, hasChanges, setFocus, setValue, saveCandidate } =
     useDefinitionForm(original);
   const { selectionProps, insertSymbol } = useSymbolInsertion(control);
-  const { scrollViewProps, revealField } = useFieldScroll();
+  const { scrollViewProps, setFieldLayout } = useFieldScroll();
   const renameWarning = useRenameWarning(original.id);
   const [isEditingBody, setIsEditingBody] = useState(false);
   const { type } = candidate;
-  const fieldProps = { control, errors, onFocusedLayout: revealField, onFocus: () => setIsEditingBody(false) };
+  const fieldProps = { control, errors, onFocusedLayout: setFieldLayout, onFocus: () => setIsEditingBody(false) };
 
   useEffect(() => {
     if (isSaved) navigateBack();
@@ -131,18 +130,6 @@ export function DefinitionForm({ original }: { original: DefinitionCandidate }) 
       />
     </ScreenFrame>
   );
-}
-
-/** Says which definitions would break if the one with `id` were renamed. */
-function useRenameWarning(id: string | undefined): string | undefined {
-  const definitions = useDefinitionsStore((state) => state.definitions);
-  return useMemo(() => {
-    const target = definitions.find((definition) => definition.id === id);
-    if (target === undefined) return undefined;
-    const dependants = collectDependants(target, definitions);
-    if (dependants.length === 0) return undefined;
-    return `${describeDependants(dependants)} the old name and will show “Undefined: ${target.name}”.`;
-  }, [id, definitions]);
 }
 
 function buildStyles({ color, spacing }: Theme) {

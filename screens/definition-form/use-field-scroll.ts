@@ -9,7 +9,7 @@ export function useFieldScroll() {
   const margin = useTheme().spacing.medium;
   const scrollViewRef = useRef<ScrollView>(null);
   const [{ height: viewportHeight }, handleLayout] = useLayoutSize({ width: 0, height: Infinity });
-  const [fieldLayout, revealField] = useState<LayoutRectangle | null>(null);
+  const [fieldLayout, setFieldLayout] = useState<LayoutRectangle | null>(null);
 
   useEffect(() => {
     if (fieldLayout === null) return;
@@ -17,5 +17,5 @@ export function useFieldScroll() {
     scrollViewRef.current?.scrollTo({ y: Math.max(0, offset), animated: false });
   }, [fieldLayout, margin, viewportHeight]);
 
-  return { scrollViewProps: { ref: scrollViewRef, onLayout: handleLayout }, revealField };
+  return { scrollViewProps: { ref: scrollViewRef, onLayout: handleLayout }, setFieldLayout };
 }

@@ -1,13 +1,12 @@
-import { Fragment, useMemo, useState } from 'react';
+import { useMemo, useState } from 'react';
 
 import { Button } from '@/components/controls/Button';
 import { EmptyView } from '@/components/feedback/EmptyView';
-import { Divider } from '@/components/list/Divider';
+import { ListGroup } from '@/components/list/ListGroup';
 import { ListRow } from '@/components/list/ListRow';
 import { SectionLabel } from '@/components/list/SectionLabel';
 import { MathIcon } from '@/components/math/MathIcon';
 import { openDefinitionForm } from '@/components/navigation/definition-form-route';
-import { Panel } from '@/components/primitives/Panel';
 import { mapUndefinedNames } from '@/lib/definitions/dependencies';
 import type { Definition, DefinitionType } from '@/lib/storage/definitions-format';
 import { useDefinitionsStore } from '@/stores/hooks';
@@ -43,19 +42,17 @@ export function DefinitionList({ type }: { type: DefinitionType }) {
   return (
     <>
       <SectionLabel label="Yours" />
-      <Panel>
+      <ListGroup hasInsetDividers={false}>
         {isEmpty && <ListRow icon="add" title={`Add ${type}`} caption={EMPTY_MESSAGE} onPress={addDefinition} />}
-        {listedDefinitions.map((definition, index) => (
-          <Fragment key={definition.id}>
-            {index > 0 && <Divider />}
-            <DefinitionRow
-              definition={definition}
-              undefinedName={undefinedNames.get(definition)}
-              onOpenMenu={setMenuDefinition}
-            />
-          </Fragment>
+        {listedDefinitions.map((definition) => (
+          <DefinitionRow
+            key={definition.id}
+            definition={definition}
+            undefinedName={undefinedNames.get(definition)}
+            onOpenMenu={setMenuDefinition}
+          />
         ))}
-      </Panel>
+      </ListGroup>
       {menuDefinition && <DefinitionMenu definition={menuDefinition} onClose={() => setMenuDefinition(null)} />}
     </>
   );

@@ -3,8 +3,6 @@ import { type ReactNode, useCallback } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useLayoutSize } from '@/components/hooks/use-layout-size';
-import { KeyboardAccessory } from '@/components/keypad/KeyboardAccessory';
-import { Keypad } from '@/components/keypad/Keypad';
 import { KeypadLayout } from '@/components/keypad/KeypadLayout';
 import { useInputMode } from '@/components/keypad/use-input-mode';
 import { useAndroidBack } from '@/components/navigation/use-android-back';
@@ -23,32 +21,24 @@ interface CellEditorProps {
 
 /** The Matrix Editor while a cell is being typed: the grid, the cell's input and the docked keypad. */
 export function CellEditor({ store, ...barProps }: CellEditorProps) {
-  const { isKeyboardMode, showKeyboard, showKeypad } = useInputMode();
+  const inputMode = useInputMode();
   const [gridArea, measureGridArea] = useLayoutSize({ width: 0, height: 190 });
   const finishEditing = useCallback(() => store.getState().activateCell(null), [store]);
   useAndroidBack(useIsFocused() ? finishEditing : null);
 
-  const keypad = isKeyboardMode ? (
-    <KeyboardAccessory target={store} onShowKeypad={showKeypad} />
-  ) : (
-    <Keypad
+  return (
+    <KeypadLayout
+      renderBar={(edges) => <TitleBar {...barProps} edges={edges} onBack={finishEditing} />}
+      inputMode={inputMode}
       target={store}
       submitKey={NEXT_CELL_KEY}
       onSubmit={store.getState().activateNextCell}
-      onShowKeyboard={showKeyboard}
       onOpenMatrixEditor={finishEditing}
-    />
-  );
-  return (
-    <KeypadLayout
-      isKeyboardMode={isKeyboardMode}
-      renderBar={(edges) => <TitleBar {...barProps} edges={edges} onBack={finishEditing} />}
-      keypad={keypad}
     >
       <View onLayout={measureGridArea} style={styles.gridArea}>
         <CellGrid store={store} maxHeight={gridArea.height} />
       </View>
-      <CellCard store={store} isKeyboardMode={isKeyboardMode} />
+      <CellCard store={store} isKeyboardMode={inputMode.isKeyboardMode} />
     </KeypadLayout>
   );
 }

@@ -18,7 +18,7 @@ interface MatrixChipsProps {
 export function MatrixChips({ store, savedMatrices }: MatrixChipsProps) {
   const { draft, openDraft } = useStore(store);
   const definitions = useDefinitionsStore((state) => state.definitions);
-  const { discardConfirmation, runGuarded } = useDiscardGuard(store);
+  const { discardConfirmation, guardAction } = useDiscardGuard(store);
   const sortedMatrices = [...savedMatrices].sort((first, second) => first.name.localeCompare(second.name));
   return (
     <ChipRow>
@@ -27,7 +27,7 @@ export function MatrixChips({ store, savedMatrices }: MatrixChipsProps) {
         icon="add"
         label="New"
         accessibilityLabel="New matrix"
-        onPress={() => runGuarded(() => openDraft(createEmptyDraft(definitions)))}
+        onPress={() => guardAction(() => openDraft(createEmptyDraft(definitions)))}
       />
       {sortedMatrices.map((matrix) => {
         const isSelected = matrix.name === draft.savedName;
@@ -37,7 +37,7 @@ export function MatrixChips({ store, savedMatrices }: MatrixChipsProps) {
             label={matrix.name}
             accessibilityLabel={`Open matrix ${matrix.name}`}
             isSelected={isSelected}
-            onPress={() => runGuarded(() => openDraft(matrix))}
+            onPress={() => guardAction(() => openDraft(matrix))}
           >
             <ControlText variant="bodySmall" color={isSelected ? 'onSolid' : 'foregroundTertiary'}>
               {formatSize(matrix)}

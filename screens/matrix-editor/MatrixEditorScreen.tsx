@@ -9,11 +9,12 @@ import { useDefinitionsStore, useSettingsStore } from '@/stores/hooks';
 import { useStoresContext } from '@/stores/StoresProvider';
 
 import { CellEditor } from './CellEditor';
-import { createEmptyDraft, listSavedMatrices } from './matrix-draft';
+import { createEmptyDraft } from './matrix-draft';
 import { createMatrixStore, hasUnsavedCells, UNSAVED_CELLS_MESSAGE } from './matrix-store';
 import { MatrixMenu } from './MatrixMenu';
 import { MatrixOverview } from './MatrixOverview';
 import { SaveButton } from './SaveButton';
+import { listSavedMatrices } from './saved-matrices';
 
 export function MatrixEditorScreen() {
   const { engine } = useServices();

@@ -22,10 +22,10 @@ export function MatrixMenu({ store, onClose }: MatrixMenuProps) {
   const definitions = useDefinitionsStore((state) => state.definitions);
   const savedDefinition = definitions.find(({ name }) => name === draft.savedName);
   const [isDeleting, setIsDeleting] = useState(false);
-  const { discardConfirmation, runGuarded } = useDiscardGuard(store);
+  const { discardConfirmation, guardAction } = useDiscardGuard(store);
 
   function fillCells(getText: (position: CellPosition) => string) {
-    runGuarded(() => {
+    guardAction(() => {
       patchDraft({ cells: createCells(getText) });
       onClose();
     });

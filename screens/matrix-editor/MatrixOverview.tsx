@@ -28,7 +28,7 @@ export function MatrixOverview({ store, savedMatrices }: MatrixOverviewProps) {
   const maxGridHeight = GRID_HEIGHT_RATIO * useWindowDimensions().height;
   const scrollViewRef = useRef<ScrollView>(null);
 
-  function revealBanner({ nativeEvent: { layout } }: LayoutChangeEvent) {
+  function scrollToBanner({ nativeEvent: { layout } }: LayoutChangeEvent) {
     scrollViewRef.current?.scrollTo({ y: Math.max(0, layout.y - maxGridHeight) });
   }
 
@@ -43,7 +43,7 @@ export function MatrixOverview({ store, savedMatrices }: MatrixOverviewProps) {
       </View>
       <CellGrid store={store} maxHeight={maxGridHeight} />
       {error && (
-        <View onLayout={revealBanner}>
+        <View onLayout={scrollToBanner}>
           <ErrorBanner title={error.title} message={error.message} />
         </View>
       )}

@@ -1,7 +1,6 @@
-import { MAX_DEFINITION_BODY_LENGTH, MAX_MATRIX_DIMENSION } from '@/engine/builtins/limits';
-import type { AngleMode, EngineDefinition } from '@/engine/protocol';
-import { parseInput } from '@/engine/syntax/parse';
-import { convertAngleMode } from '@/lib/insertion/angle-mode';
+import { MAX_MATRIX_DIMENSION } from '@/engine/builtins/limits';
+import type { EngineDefinition } from '@/engine/protocol';
+import { createRange } from '@/lib/range';
 
 export const MATRIX_NAMES = [...'ABCDEFGHIJKLMNOPQRSTUVWXYZ'];
 
@@ -24,7 +23,7 @@ export interface MatrixDraft extends MatrixSize {
 }
 
 export function createCells(getText: (position: CellPosition) => string): string[][] {
-  const indexes = Array.from({ length: MAX_MATRIX_DIMENSION }, (_, index) => index);
+  const indexes = createRange(0, MAX_MATRIX_DIMENSION - 1);
   return indexes.map((rowIndex) => indexes.map((columnIndex) => getText({ rowIndex, columnIndex })));
 }
 
@@ -60,28 +59,4 @@ export function formatCellName({ rowIndex, columnIndex }: CellPosition): string 
 
 export function formatSize({ rowCount, columnCount }: MatrixSize): string {
   return `${rowCount}×${columnCount}`;
-}
-
-/** Returns the variables whose body is a matrix literal, with cells that are read in `angleMode`. */
-export function listSavedMatrices(definitions: readonly EngineDefinition[], angleMode: AngleMode): MatrixDraft[] {
-  return definitions
-    .filter(({ type, body }) => type === 'variable' && body.trimStart().startsWith('['))
-    .flatMap(({ name, body, angleMode: storedMode = angleMode }) => {
-      const rows = splitMatrixLiteral(convertAngleMode({ text: body, angleMode: storedMode }, angleMode), definitions);
-      if (rows === null) return [];
-      const cells = createCells(({ rowIndex, columnIndex }) => rows.at(rowIndex)?.at(columnIndex) ?? '');
-      return { name, savedName: name, rowCount: rows.length, columnCount: rows[0].length, cells };
-    });
-}
-
-/** Returns the text of each cell, or null unless `text` is a rectangular matrix literal of at most 10 × 10. */
-export function splitMatrixLiteral(text: string, definitions: readonly EngineDefinition[]): string[][] | null {
-  const { tree, error } = parseInput(text, { definitions, maxLength: MAX_DEFINITION_BODY_LENGTH });
-  if (error !== null || tree.kind !== 'list') return null;
-  const rows = tree.items.map((row) =>
-    row.kind === 'list' ? row.items.map(({ span }) => text.slice(span.start, span.end)) : [],
-  );
-  const columnCount = rows.at(0)?.length ?? 0;
-  const isRectangular = columnCount > 0 && rows.every((row) => row.length === columnCount);
-  return isRectangular && Math.max(rows.length, columnCount) <= MAX_MATRIX_DIMENSION ? rows : null;
 }

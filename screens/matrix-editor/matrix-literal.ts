@@ -1,9 +1,10 @@
+import { MAX_DEFINITION_BODY_LENGTH, MAX_MATRIX_DIMENSION } from '@/engine/builtins/limits';
 import type { EngineDefinition } from '@/engine/protocol';
 import { parseInput } from '@/engine/syntax/parse';
 import { listNodes } from '@/engine/syntax/traverse';
 import type { SyntaxNode } from '@/engine/syntax/types';
 
-import { type CellPosition, getVisibleRows, type MatrixDraft, splitMatrixLiteral } from './matrix-draft';
+import { type CellPosition, getVisibleRows, type MatrixDraft } from './matrix-draft';
 
 const NON_SCALAR_KINDS: readonly SyntaxNode['kind'][] = [
   'list',
@@ -24,6 +25,18 @@ interface CellError {
 export function formatMatrixLiteral(draft: MatrixDraft, definitions: readonly EngineDefinition[]): string {
   const rows = getVisibleRows(draft).map((row) => row.map((text) => completeCell(text, definitions)).join(','));
   return `[[${rows.join('],[')}]]`;
+}
+
+/** Returns the text of each cell, or null unless `text` is a rectangular matrix literal of at most 10 × 10. */
+export function splitMatrixLiteral(text: string, definitions: readonly EngineDefinition[]): string[][] | null {
+  const { tree, error } = parseInput(text, { definitions, maxLength: MAX_DEFINITION_BODY_LENGTH });
+  if (error !== null || tree.kind !== 'list') return null;
+  const rows = tree.items.map((row) =>
+    row.kind === 'list' ? row.items.map(({ span }) => text.slice(span.start, span.end)) : [],
+  );
+  const columnCount = rows.at(0)?.length ?? 0;
+  const isRectangular = columnCount > 0 && rows.every((row) => row.length === columnCount);
+  return isRectangular && Math.max(rows.length, columnCount) <= MAX_MATRIX_DIMENSION ? rows : null;
 }
 
 /** Returns the first visible cell that is not exactly one scalar expression, or null. */

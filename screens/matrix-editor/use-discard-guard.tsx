@@ -1,27 +1,27 @@
 import { useState } from 'react';
 
-import { DiscardConfirmation } from '@/components/navigation/UnsavedChangesGuard';
+import { DiscardConfirmation } from '@/components/modal/DiscardConfirmation';
 
 import { hasUnsavedCells, type MatrixStore, UNSAVED_CELLS_MESSAGE } from './matrix-store';
 
-/** `runGuarded` runs an action that replaces the cells. With unsaved cells, it waits for `discardConfirmation`. */
+/** `guardAction` runs an action that replaces the cells. With unsaved cells, it waits for `discardConfirmation`. */
 export function useDiscardGuard(store: MatrixStore) {
-  const [blocked, setBlocked] = useState<{ action: () => void } | null>(null);
+  const [pendingRequest, setPendingRequest] = useState<{ action: () => void } | null>(null);
 
-  function runGuarded(action: () => void) {
-    if (hasUnsavedCells(store.getState())) setBlocked({ action });
+  function guardAction(action: () => void) {
+    if (hasUnsavedCells(store.getState())) setPendingRequest({ action });
     else action();
   }
 
-  const discardConfirmation = blocked && (
+  const discardConfirmation = pendingRequest && (
     <DiscardConfirmation
       message={UNSAVED_CELLS_MESSAGE}
       onConfirm={() => {
-        setBlocked(null);
-        blocked.action();
+        setPendingRequest(null);
+        pendingRequest.action();
       }}
-      onCancel={() => setBlocked(null)}
+      onCancel={() => setPendingRequest(null)}
     />
   );
-  return { discardConfirmation, runGuarded };
+  return { discardConfirmation, guardAction };
 }

@@ -12,7 +12,7 @@ import { formatSpeech } from '@/engine/syntax/speech';
 import type { Calculation } from '@/stores/result-detail-store';
 
 import { MatrixGrid } from './MatrixGrid';
-import { getSummaryLabel, type LabelledForm } from './result-forms';
+import { getSummaryLabel, type LabeledForm } from './result-forms';
 import { UsedDefinitions } from './UsedDefinitions';
 
 const MATH_SIZE = { input: 19, minimumInput: 16, result: 28, minimumResult: 20, minimumApproximation: 16 };
@@ -20,7 +20,7 @@ const MATH_SIZE = { input: 19, minimumInput: 16, result: 28, minimumResult: 20, 
 interface ResultCardProps {
   calculation: Calculation;
   /** Absent while there is no result to show under the input. */
-  output?: { result: EvalResult; form: LabelledForm };
+  output?: { result: EvalResult; form: LabeledForm };
 }
 
 export function ResultCard({ calculation: { input, definitions, angleMode }, output }: ResultCardProps) {
@@ -56,7 +56,7 @@ export function ResultCard({ calculation: { input, definitions, angleMode }, out
   );
 }
 
-function LeadingForm({ result, form }: { result: EvalResult; form: LabelledForm }) {
+function LeadingForm({ result, form }: { result: EvalResult; form: LabeledForm }) {
   const { color } = useTheme();
   const styles = useThemedStyles(buildStyles);
   if (result.matrixCells !== null) return <MatrixGrid rows={result.matrixCells} />;

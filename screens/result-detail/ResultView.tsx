@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import { useState } from 'react';
 
 import { Button } from '@/components/controls/Button';
@@ -8,8 +7,8 @@ import { MemorySheet } from '@/components/memory-sheet/MemorySheet';
 import { ScreenFrame } from '@/components/screen/ScreenFrame';
 import { ScreenScrollView } from '@/components/screen/ScreenScrollView';
 import { StepList } from '@/components/step-list/StepList';
-import type { EvalResult, ResultAction, StoredValue } from '@/engine/protocol';
-import { useCalculatorStore, useSettingsStore } from '@/stores/hooks';
+import type { EvalResult, ResultAction } from '@/engine/protocol';
+import { useSettingsStore } from '@/stores/hooks';
 import type { Calculation } from '@/stores/result-detail-store';
 
 import { ActionsSheet } from './ActionsSheet';
@@ -19,6 +18,7 @@ import { NoteList } from './NoteList';
 import { listResultForms } from './result-forms';
 import { ResultCard } from './ResultCard';
 import { SolutionList } from './SolutionList';
+import { useResultInsertion } from './use-result-insertion';
 
 interface ResultViewProps {
   calculation: Calculation;
@@ -30,25 +30,11 @@ interface ResultViewProps {
 /** Result Detail for a successful result. */
 export function ResultView({ calculation, result, hasDetails, onAction }: ResultViewProps) {
   const settings = useSettingsStore((state) => state.settings);
-  const insertValue = useCalculatorStore((state) => state.insertValue);
-  const runCommand = useCalculatorStore((state) => state.runCommand);
-  const { input, originalInput = input } = calculation;
-  // At the cursor, a result would be multiplied by the input that produced it.
-  const replacesInput = useCalculatorStore((state) => state.editor.text === originalInput);
+  const { replacesInput, insertAtCursor, insertResult } = useResultInsertion(calculation);
   const copyText = useCopyText();
   const [openSheet, setOpenSheet] = useState<'actions' | 'memory' | null>(null);
   const [leadingForm, ...otherForms] = listResultForms(result, settings, hasDetails);
   const { storedValue } = result;
-
-  function insertAtCursor(value: StoredValue): void {
-    insertValue(value);
-    router.dismissTo('/');
-  }
-
-  function insertResult(value: StoredValue): void {
-    if (replacesInput) runCommand({ type: 'clear' });
-    insertAtCursor(value);
-  }
 
   const footer = (
     <>

@@ -13,9 +13,11 @@ import { Badge } from '@/components/primitives/Badge';
 import { useTheme, useThemedStyles } from '@/components/theme/use-theme';
 import type { Theme } from '@/constants/theme';
 import type { EvalResult, SolutionDetail } from '@/engine/protocol';
-import { formatDecimalLatex, formatDecimalText, groupLatexDigits, type Notation } from '@/lib/formatting/notation';
+import { formatDecimalLatex, groupLatexDigits } from '@/lib/formatting/notation';
 import { describeValues } from '@/lib/formatting/result-display';
 import { useSettingsStore } from '@/stores/hooks';
+
+import { formatSolutionCaption } from './solution-caption';
 
 const MATH_SIZE = { size: 21, minSize: 16 };
 const DOMAIN_LABELS = { real: 'Real', complex: 'Complex' };
@@ -36,24 +38,6 @@ export function SolutionList({ result: { solutions, solutionDetails, isApproxRou
   );
 }
 
-/** `text` is a decimal, or a system's solution such as `[x=0.5,y=2]`. */
-function formatDecimalCaption(text: string, notation: Notation, decimalSign: string): string {
-  const decimal = formatDecimalText(text, notation);
-  if (!decimal.includes('=')) return `${decimalSign} ${decimal}`;
-  return decimal.slice(1, -1).replaceAll('=', ` ${decimalSign} `).replaceAll(',', ', ');
-}
-
-function formatCaption(
-  { approx, isApproximate, multiplicity }: SolutionDetail,
-  notation: Notation,
-  decimalSign: string,
-): string {
-  const decimal = approx && formatDecimalCaption(approx.text, notation, decimalSign);
-  return [isApproximate ? 'approx' : decimal, multiplicity > 1 && `Multiplicity ${multiplicity}`]
-    .filter(Boolean)
-    .join(' · ');
-}
-
 interface SolutionRowProps {
   text: string;
   detail: SolutionDetail;
@@ -69,7 +53,7 @@ function SolutionRow({ text, detail, solutionNumber, decimalSign }: SolutionRowP
   const copyText = useCopyText();
   const { variableLatex, latex, isApproximate, domain } = detail;
   const nameLatex = variableLatex === null ? String(solutionNumber) : `{${variableLatex}}_{${solutionNumber}}`;
-  const caption = formatCaption(detail, notation, decimalSign);
+  const caption = formatSolutionCaption(detail, notation, decimalSign);
   const badge = domain !== null && <Badge label={DOMAIN_LABELS[domain]} />;
 
   return (
@@ -101,10 +85,10 @@ function SolutionRow({ text, detail, solutionNumber, decimalSign }: SolutionRowP
   );
 }
 
-function buildStyles({ spacing }: Theme) {
+function buildStyles({ size, spacing }: Theme) {
   return StyleSheet.create({
     row: {
-      minHeight: 57,
+      minHeight: size.listRow,
       flexDirection: 'row',
       alignItems: 'center',
       paddingLeft: spacing.medium,

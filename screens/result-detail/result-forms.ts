@@ -16,13 +16,13 @@ const FORM_LABELS: Record<ResultFormType, string> = {
 };
 const LONG_INTEGER_PATTERN = /^-?(\d{21,})$/;
 
-export interface LabelledForm extends ResultLine {
+export interface LabeledForm extends ResultLine {
   label: string;
   copyText: string;
 }
 
 /** Lists the forms of `result`, the leading one first. Until `hasDetails`, the simplified form is not known. */
-export function listResultForms(result: EvalResult, settings: Settings, hasDetails: boolean): LabelledForm[] {
+export function listResultForms(result: EvalResult, settings: Settings, hasDetails: boolean): LabeledForm[] {
   const { exact, decimal } = getResultLines(result, settings.notation);
   const exactForm = exact && { ...exact, label: getExactLabel(result, hasDetails), copyText: result.exact };
   const decimalForm = decimal && {
@@ -37,7 +37,7 @@ export function listResultForms(result: EvalResult, settings: Settings, hasDetai
 }
 
 /** Returns the label of the leading form with the size of the result, such as `Exact · 3 solutions`. */
-export function getSummaryLabel({ label }: LabelledForm, { matrixCells, solutions }: EvalResult): string {
+export function getSummaryLabel({ label }: LabeledForm, { matrixCells, solutions }: EvalResult): string {
   if (matrixCells !== null) return `${label} · ${matrixCells.length} × ${matrixCells[0].length}`;
   return solutions.length > 0 ? `${label} · ${formatCount(solutions.length, 'solution')}` : label;
 }
@@ -64,7 +64,7 @@ function addApproximationSign(line: ResultLine, { isApproxRounded }: EvalResult)
   return { ...line, speech, latex: `\\approx ${line.latex}`, text: line.text && `≈ ${line.text}` };
 }
 
-function convertForm({ type, text, latex }: ResultForm, { exact }: EvalResult): LabelledForm {
+function convertForm({ type, text, latex }: ResultForm, { exact }: EvalResult): LabeledForm {
   return {
     label: FORM_LABELS[type],
     copyText: text,

@@ -4,7 +4,8 @@ import Animated, { useReducedMotion } from 'react-native-reanimated';
 import { Touchable } from '@/components/controls/Touchable';
 import { ListRow } from '@/components/list/ListRow';
 import type { IconName } from '@/components/primitives/Icon';
-import { useTheme, useThemedStyles } from '@/components/theme/use-theme';
+import { useMotionDuration } from '@/components/theme/use-motion-duration';
+import { useThemedStyles } from '@/components/theme/use-theme';
 import type { Theme } from '@/constants/theme';
 import { useServices } from '@/lib/services';
 
@@ -23,9 +24,8 @@ interface SwitchRowProps {
 /** A list row that is a switch as a whole. */
 export function SwitchRow({ value, onChange, ...rowProps }: SwitchRowProps) {
   const { haptics } = useServices();
-  const { motion } = useTheme();
   const styles = useThemedStyles(buildStyles);
-  const transitionDuration = useReducedMotion() ? 0 : motion.selectionMs;
+  const transitionDuration = useMotionDuration('selectionMs');
 
   function toggleValue() {
     onChange(!value);

@@ -22,7 +22,7 @@ interface FakeEngineOptions {
   shouldThrow?: boolean;
 }
 
-export interface FakeEngine extends Engine {
+interface FakeEngine extends Engine {
   requests: { input: string; options: EvaluateOptions }[];
 }
 

@@ -5,7 +5,8 @@ import type { Size } from '@/components/hooks/use-layout-size';
 import { MathView } from '@/components/math/MathView';
 import { describeValue, ValueView } from '@/components/math/ValueView';
 import { ControlText } from '@/components/primitives/AppText';
-import { useTheme } from '@/components/theme/use-theme';
+import { useTheme, useThemedStyles } from '@/components/theme/use-theme';
+import type { Theme } from '@/constants/theme';
 import { formatSpeech } from '@/engine/syntax/speech';
 import { useCalculatorStore, useDraftStore } from '@/stores/hooks';
 
@@ -23,7 +24,8 @@ const TWO_ROW_HEIGHT = 116;
 
 /** The output for an empty input: the last answer or, before there is one, inputs to try. */
 export function IdleOutput({ size }: { size: Size }) {
-  const { color } = useTheme();
+  const { color, spacing } = useTheme();
+  const styles = useThemedStyles(buildStyles);
   const answer = useDraftStore((state) => state.draft.answer);
   const loadInput = useCalculatorStore((state) => state.loadInput);
 
@@ -37,7 +39,7 @@ export function IdleOutput({ size }: { size: Size }) {
           text={answer.text}
           size={22}
           maxWidth={0.6 * size.width}
-          maxHeight={size.height - 16}
+          maxHeight={size.height - spacing.large}
           color="displaySecondary"
         />
       </View>
@@ -63,9 +65,11 @@ export function IdleOutput({ size }: { size: Size }) {
   );
 }
 
-const styles = StyleSheet.create({
-  answer: { flexDirection: 'row', alignItems: 'center', gap: 8 },
-  suggestions: { gap: 2, paddingTop: 4 },
-  grid: { maxHeight: 88, overflow: 'hidden', flexDirection: 'row', flexWrap: 'wrap', columnGap: 6 },
-  suggestion: { height: 36, justifyContent: 'center' },
-});
+function buildStyles({ spacing }: Theme) {
+  return StyleSheet.create({
+    answer: { flexDirection: 'row', alignItems: 'center', gap: spacing.small },
+    suggestions: { gap: 2, paddingTop: spacing.tiny },
+    grid: { maxHeight: 88, overflow: 'hidden', flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.extraSmall },
+    suggestion: { height: 36, justifyContent: 'center' },
+  });
+}

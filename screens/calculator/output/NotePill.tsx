@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import { Touchable } from '@/components/controls/Touchable';
+import { DisplayBadge } from '@/components/display/DisplayBadge';
 import { ControlText } from '@/components/primitives/AppText';
 import { useThemedStyles } from '@/components/theme/use-theme';
 import type { Theme } from '@/constants/theme';
@@ -18,7 +19,7 @@ export function NotePill({ notes }: { notes: readonly ResultNote[] }) {
   const runResultAction = useCalculatorStore((state) => state.runResultAction);
   const action = notes.find((note) => note.action !== null)?.action;
   const pill = (
-    <View style={styles.pill}>
+    <DisplayBadge style={styles.pill}>
       <ControlText variant="labelMedium" color="displayPrimary" style={styles.messages}>
         {notes.map(({ message }) => message.replace(/\.$/, '')).join(' · ')}
       </ControlText>
@@ -27,7 +28,7 @@ export function NotePill({ notes }: { notes: readonly ResultNote[] }) {
           · {action.label}
         </ControlText>
       )}
-    </View>
+    </DisplayBadge>
   );
   if (!action) return <View style={[styles.touchTarget, styles.passive]}>{pill}</View>;
   return (
@@ -37,21 +38,11 @@ export function NotePill({ notes }: { notes: readonly ResultNote[] }) {
   );
 }
 
-function buildStyles({ color, radius, size, spacing }: Theme) {
+function buildStyles({ size, spacing }: Theme) {
   return StyleSheet.create({
     touchTarget: { height: size.touchTarget, maxWidth: '100%', alignSelf: 'flex-start', justifyContent: 'center' },
     passive: { pointerEvents: 'none' },
-    pill: {
-      height: NOTE_HEIGHT - spacing.tiny,
-      flexDirection: 'row',
-      alignItems: 'center',
-      gap: spacing.tiny,
-      paddingHorizontal: spacing.small + 2,
-      borderRadius: radius.round,
-      borderWidth: 1,
-      borderColor: color.displayOutline,
-      backgroundColor: color.displayControl,
-    },
+    pill: { height: NOTE_HEIGHT - spacing.tiny },
     messages: { flexShrink: 1 },
   });
 }

@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
+import { DisplayBadge } from '@/components/display/DisplayBadge';
 import { describeValue, ValueView } from '@/components/math/ValueView';
 import { ControlText } from '@/components/primitives/AppText';
 import { Entrance } from '@/components/primitives/Entrance';
@@ -18,26 +19,28 @@ export function OutputStatus({ isSaved }: { isSaved: boolean }) {
   return (
     <View style={styles.row}>
       {isSaved && (
-        <Entrance style={styles.badge}>
-          <Icon name="checkmark-circle" size={15} color="displayPrimary" />
-          <ControlText variant="labelMedium" color="displayPrimary">
-            Saved
-          </ControlText>
+        <Entrance>
+          <DisplayBadge style={styles.badge}>
+            <Icon name="checkmark-circle" size={15} color="displayPrimary" />
+            <ControlText variant="labelMedium" color="displayPrimary">
+              Saved
+            </ControlText>
+          </DisplayBadge>
         </Entrance>
       )}
       {memoryValue.text !== ZERO_VALUE.text && (
-        <View accessible accessibilityLabel={`Memory: ${describeValue(memoryValue.text)}`} style={styles.badge}>
+        <DisplayBadge accessible accessibilityLabel={`Memory: ${describeValue(memoryValue.text)}`} style={styles.badge}>
           <ControlText variant="labelMedium" color="displayPrimary">
             M =
           </ControlText>
           <ValueView text={memoryValue.text} size={15} maxWidth={90} maxHeight={17} color="displayPrimary" />
-        </View>
+        </DisplayBadge>
       )}
     </View>
   );
 }
 
-function buildStyles({ color, radius, spacing }: Theme) {
+function buildStyles({ color, spacing }: Theme) {
   return StyleSheet.create({
     row: {
       position: 'absolute',
@@ -47,16 +50,6 @@ function buildStyles({ color, radius, spacing }: Theme) {
       gap: spacing.extraSmall,
       pointerEvents: 'none',
     },
-    badge: {
-      height: BADGE_HEIGHT,
-      flexDirection: 'row',
-      alignItems: 'center',
-      gap: spacing.tiny,
-      paddingHorizontal: spacing.small + 2,
-      borderRadius: radius.round,
-      borderWidth: 1,
-      borderColor: color.displayOutline,
-      backgroundColor: color.displayBadge,
-    },
+    badge: { height: BADGE_HEIGHT, backgroundColor: color.displayBadge },
   });
 }

@@ -21,7 +21,6 @@ import { ScrollingLine } from './ScrollingLine';
 
 /** The average advance of a character in the UI font. */
 const CHARACTER_WIDTH_EM = 0.6;
-const UNBOUNDED_BOX = { size: 1, minSize: 1, maxWidth: Infinity, maxHeight: Infinity, wrap: false };
 
 interface ResultLinesProps {
   summary: ResultSummary;
@@ -83,7 +82,7 @@ export function ResultLines({ summary: { primary, secondary }, area, notesHeight
 /** Returns the size of `line` in em. */
 function measureLine(line: SummaryLine, bold: boolean): Size {
   if ('text' in line) return { width: line.text.length * CHARACTER_WIDTH_EM, height: 1 };
-  return fitLatex(line.latex, { ...UNBOUNDED_BOX, bold }).math;
+  return fitLatex(line.latex, { size: 1, bold }).math;
 }
 
 const styles = StyleSheet.create({

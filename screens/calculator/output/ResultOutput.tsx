@@ -10,6 +10,8 @@ import { useWindowClass } from '@/components/hooks/use-window-class';
 import { useOpenResultDetail } from '@/components/navigation/use-open-result-detail';
 import { Entrance } from '@/components/primitives/Entrance';
 import { Icon } from '@/components/primitives/Icon';
+import { useThemedStyles } from '@/components/theme/use-theme';
+import type { Theme } from '@/constants/theme';
 import type { Evaluation } from '@/stores/calculator/live-evaluator';
 import { useCalculatorStore, useSettingsStore } from '@/stores/hooks';
 
@@ -30,6 +32,7 @@ export interface ResultOutputProps {
 /** A result with its notes. All of it but a note opens Result Detail. */
 export function ResultOutput({ evaluation, size, displayMode, hasLiveSteps, isSaved }: ResultOutputProps) {
   const { result } = evaluation;
+  const styles = useThemedStyles(buildStyles);
   const { notation, showSteps } = useSettingsStore((state) => state.settings);
   const isFinished = useCalculatorStore((state) => state.isFinished);
   const openResultDetail = useOpenResultDetail();
@@ -78,16 +81,18 @@ export function ResultOutput({ evaluation, size, displayMode, hasLiveSteps, isSa
   );
 }
 
-const styles = StyleSheet.create({
-  bottomRow: {
-    position: 'absolute',
-    left: 0,
-    right: -5,
-    bottom: 6,
-    flexDirection: 'row',
-    gap: 6,
-    pointerEvents: 'box-none',
-  },
-  notes: { flex: 1, top: 5, pointerEvents: 'box-none' },
-  chevron: { marginRight: -4 },
-});
+function buildStyles({ spacing }: Theme) {
+  return StyleSheet.create({
+    bottomRow: {
+      position: 'absolute',
+      left: 0,
+      right: -5,
+      bottom: 6,
+      flexDirection: 'row',
+      gap: spacing.extraSmall,
+      pointerEvents: 'box-none',
+    },
+    notes: { flex: 1, top: 5, pointerEvents: 'box-none' },
+    chevron: { marginRight: -spacing.tiny },
+  });
+}

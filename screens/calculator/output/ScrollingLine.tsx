@@ -3,7 +3,10 @@ import { ScrollView, type StyleProp, StyleSheet, View, type ViewStyle } from 're
 
 import { Touchable } from '@/components/controls/Touchable';
 import { useLayoutSize } from '@/components/hooks/use-layout-size';
+import { useScrollEnd } from '@/components/hooks/use-scroll-end';
 import { ControlText } from '@/components/primitives/AppText';
+import { useThemedStyles } from '@/components/theme/use-theme';
+import type { Theme } from '@/constants/theme';
 
 /** Layout rounds widths to whole pixels. */
 const WIDTH_TOLERANCE = 2;
@@ -17,9 +20,10 @@ interface ScrollingLineProps {
 
 /** A line that scrolls sideways. An ellipsis marks hidden content, so that a clipped number never looks complete. */
 export function ScrollingLine({ style, onPress, children }: ScrollingLineProps) {
+  const styles = useThemedStyles(buildStyles);
   const [{ width }, measureLine] = useLayoutSize({ width: Infinity, height: 0 });
   const [contentWidth, setContentWidth] = useState(0);
-  const [isAtEnd, setIsAtEnd] = useState(false);
+  const { isAtEnd, handleScroll } = useScrollEnd(WIDTH_TOLERANCE);
   return (
     <View onLayout={measureLine} style={[styles.line, style]}>
       <ScrollView
@@ -28,9 +32,7 @@ export function ScrollingLine({ style, onPress, children }: ScrollingLineProps) 
         keyboardShouldPersistTaps="always"
         scrollEventThrottle={16}
         onContentSizeChange={(newWidth) => setContentWidth(newWidth)}
-        onScroll={({ nativeEvent: { contentOffset, layoutMeasurement, contentSize } }) =>
-          setIsAtEnd(contentOffset.x + layoutMeasurement.width >= contentSize.width - WIDTH_TOLERANCE)
-        }
+        onScroll={handleScroll}
         style={styles.viewport}
         contentContainerStyle={styles.content}
       >
@@ -51,9 +53,11 @@ export function ScrollingLine({ style, onPress, children }: ScrollingLineProps) 
   );
 }
 
-const styles = StyleSheet.create({
-  line: { flexDirection: 'row', alignItems: 'center', gap: 2 },
-  viewport: { flex: 1 },
-  content: { flexGrow: 1, flexDirection: 'row', alignItems: 'center', gap: 6 },
-  hidden: { opacity: 0 },
-});
+function buildStyles({ spacing }: Theme) {
+  return StyleSheet.create({
+    line: { flexDirection: 'row', alignItems: 'center', gap: 2 },
+    viewport: { flex: 1 },
+    content: { flexGrow: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.extraSmall },
+    hidden: { opacity: 0 },
+  });
+}

@@ -2,8 +2,11 @@ import { StyleSheet, View } from 'react-native';
 
 import { useAnnouncement } from '@/components/hooks/use-announcement';
 import { ControlText } from '@/components/primitives/AppText';
+import { useThemedStyles } from '@/components/theme/use-theme';
+import type { Theme } from '@/constants/theme';
 
 export function TemplateHint({ hint }: { hint: string }) {
+  const styles = useThemedStyles(buildStyles);
   useAnnouncement(hint);
   return (
     <View style={styles.hint}>
@@ -17,6 +20,8 @@ export function TemplateHint({ hint }: { hint: string }) {
   );
 }
 
-const styles = StyleSheet.create({
-  hint: { gap: 6 },
-});
+function buildStyles({ spacing }: Theme) {
+  return StyleSheet.create({
+    hint: { gap: spacing.extraSmall },
+  });
+}

@@ -3,7 +3,8 @@ import { ActivityIndicator, StyleSheet } from 'react-native';
 
 import { ControlText } from '@/components/primitives/AppText';
 import { Entrance } from '@/components/primitives/Entrance';
-import { useTheme } from '@/components/theme/use-theme';
+import { useTheme, useThemedStyles } from '@/components/theme/use-theme';
+import type { Theme } from '@/constants/theme';
 import { DEBOUNCE_MS } from '@/stores/calculator/live-evaluator';
 
 const INDICATOR_DELAY_MS = 200;
@@ -11,6 +12,7 @@ const INDICATOR_DELAY_MS = 200;
 /** Appears once the engine has run for 200 ms, so that a quick result causes no flicker. */
 export function WorkingIndicator({ isLive }: { isLive: boolean }) {
   const { color } = useTheme();
+  const styles = useThemedStyles(buildStyles);
   const [isVisible, setIsVisible] = useState(false);
 
   useEffect(() => {
@@ -29,6 +31,8 @@ export function WorkingIndicator({ isLive }: { isLive: boolean }) {
   );
 }
 
-const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: 8 },
-});
+function buildStyles({ spacing }: Theme) {
+  return StyleSheet.create({
+    row: { flexDirection: 'row', alignItems: 'center', gap: spacing.small },
+  });
+}

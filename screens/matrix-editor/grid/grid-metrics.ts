@@ -1,4 +1,5 @@
 import type { Size } from '@/components/hooks/use-layout-size';
+import { clampValue } from '@/lib/range';
 
 import type { MatrixSize } from '../matrix-draft';
 
@@ -19,9 +20,9 @@ interface GridMetrics {
 export function computeGridMetrics({ rowCount, columnCount }: MatrixSize, area: Size): GridMetrics {
   const width = Math.floor((area.width - FRAME_SIZE.width) / columnCount);
   const height = Math.floor((area.height - FRAME_SIZE.height) / rowCount);
-  const pitchWidth = Math.min(MAX_PITCH.width, Math.max(MIN_PITCH.width, width));
+  const pitchWidth = clampValue(width, MIN_PITCH.width, MAX_PITCH.width);
   return {
-    pitch: { width: pitchWidth, height: Math.min(MAX_PITCH.height, pitchWidth, Math.max(MIN_PITCH.height, height)) },
+    pitch: { width: pitchWidth, height: clampValue(height, MIN_PITCH.height, Math.min(MAX_PITCH.height, pitchWidth)) },
     isScrolling: width < MIN_PITCH.width || height < MIN_PITCH.height,
   };
 }
