@@ -49,6 +49,11 @@ function getDecimalLine({ approx, approxLatex }: EvalResult, notation: Notation)
   };
 }
 
+/** Returns null when a solution has a parameter: `pi*n` represents infinitely many solutions. */
+export function countSolutions({ solutionDetails }: EvalResult): number | null {
+  return solutionDetails.every(({ domain }) => domain !== null) ? solutionDetails.length : null;
+}
+
 /** Returns `texts` as a screen reader says them. */
 export function describeValues(texts: readonly string[]): string {
   if (texts.join().length > MAX_SPOKEN_LENGTH) return 'too long to read aloud';

@@ -1,6 +1,7 @@
 import { IDLE_RESULT } from '@/engine/protocol';
+import { evaluateInput } from '@/test/engine-helpers';
 
-import { listResultForms } from './result-forms';
+import { getSummaryLabel, listResultForms } from './result-forms';
 
 const SETTINGS = { precision: 10, notation: 'normal', displayMode: 'exactFirst' };
 const THIRD = {
@@ -43,4 +44,13 @@ it('labels a numeric-only result as approximate', () => {
 it('groups digits on screen and copies them without separators', () => {
   const [form] = listResultForms({ ...IDLE_RESULT, exact: '1048576', exactLatex: '1048576' }, SETTINGS, true);
   expect(form).toMatchObject({ latex: String.raw`1\,048\,576`, copyText: '1048576' });
+});
+
+it.each([
+  { input: '2x=6', expected: 'Exact · 1 solution' },
+  { input: 'x^2=4', expected: 'Exact · 2 solutions' },
+  { input: 'tan(x)=1', expected: 'Exact' },
+  { input: '[x+y=1,2x+2y=2]', expected: 'Exact' },
+])('counts the solutions only when there are finitely many: $input', ({ input, expected }) => {
+  expect(getSummaryLabel({ label: 'Exact' }, evaluateInput(input))).toBe(expected);
 });

@@ -1,7 +1,7 @@
 import type { EvalResult, ResultForm, ResultFormType } from '@/engine/protocol';
 import { groupLatexDigits } from '@/lib/formatting/notation';
 import { formatCount } from '@/lib/formatting/pluralize';
-import { describeValues, getResultLines, type ResultLine } from '@/lib/formatting/result-display';
+import { countSolutions, describeValues, getResultLines, type ResultLine } from '@/lib/formatting/result-display';
 import type { Settings } from '@/lib/storage/settings-format';
 
 const FORM_LABELS: Record<ResultFormType, string> = {
@@ -37,9 +37,11 @@ export function listResultForms(result: EvalResult, settings: Settings, hasDetai
 }
 
 /** Returns the label of the leading form with the size of the result, such as `Exact · 3 solutions`. */
-export function getSummaryLabel({ label }: LabeledForm, { matrixCells, solutions }: EvalResult): string {
+export function getSummaryLabel({ label }: LabeledForm, result: EvalResult): string {
+  const { matrixCells } = result;
   if (matrixCells !== null) return `${label} · ${matrixCells.length} × ${matrixCells[0].length}`;
-  return solutions.length > 0 ? `${label} · ${formatCount(solutions.length, 'solution')}` : label;
+  const solutionCount = countSolutions(result) ?? 0;
+  return solutionCount > 0 ? `${label} · ${formatCount(solutionCount, 'solution')}` : label;
 }
 
 /** Equal forms share one label. */

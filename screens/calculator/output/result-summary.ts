@@ -1,6 +1,6 @@
 import type { EvalResult, ResultNote } from '@/engine/protocol';
 import type { Notation } from '@/lib/formatting/notation';
-import { getResultLines, type ResultLine } from '@/lib/formatting/result-display';
+import { countSolutions, getResultLines, type ResultLine } from '@/lib/formatting/result-display';
 
 import type { DisplayMode } from '../use-display-mode';
 
@@ -43,7 +43,9 @@ export function summarizeResult(
       ? prefixRelation({ ...firstLine, text: null }, true)
       : { latex: firstLine.latex, speech: firstLine.speech },
     secondary:
-      secondLine === undefined ? countSolutions(result) : prefixRelation(compactLine(secondLine), isSecondRounded),
+      secondLine === undefined
+        ? createSolutionCountLine(result)
+        : prefixRelation(compactLine(secondLine), isSecondRounded),
   };
 }
 
@@ -63,10 +65,9 @@ function prefixRelation({ latex, text, speech, isStatement }: ResultLine, isRoun
   return { latex: `${isRounded ? '\\approx' : '='} ${latex}`, speech: prefixedSpeech };
 }
 
-/** A solution with a parameter, such as `pi*n`, stands for a whole family, so such a list has no count. */
-function countSolutions({ solutionDetails }: EvalResult): SummaryLine | null {
-  const isCountable = solutionDetails.length > 1 && solutionDetails.every(({ domain }) => domain !== null);
-  return isCountable ? createTextLine(`${solutionDetails.length} solutions`) : null;
+function createSolutionCountLine(result: EvalResult): SummaryLine | null {
+  const solutionCount = countSolutions(result) ?? 0;
+  return solutionCount > 1 ? createTextLine(`${solutionCount} solutions`) : null;
 }
 
 /** Keeps `line` one line high: a plain fraction gets a slash, and any other one the small text style. */
