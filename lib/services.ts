@@ -8,7 +8,7 @@ import type { Engine } from './engine/types';
 
 export type KeyValueStorage = Pick<AsyncStorageStatic, 'getItem' | 'setItem' | 'multiRemove'>;
 
-/** Everything outside the app's own code. An entry point builds these and passes them to `AppRoot`. */
+/** The app's external dependencies. An entry point builds these and passes them to `AppRoot`. */
 export interface Services {
   engine: Engine;
   /** The invisible view in which `engine` runs. `AppRoot` mounts it once. */

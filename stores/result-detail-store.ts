@@ -1,12 +1,9 @@
 import { createStore } from 'zustand';
 
-import type { AngleMode, EngineDefinition, EvalResult } from '@/engine/protocol';
+import type { EvalResult } from '@/engine/protocol';
+import type { Calculation } from '@/lib/history/entry';
 
-export interface Calculation {
-  input: string;
-  angleMode: AngleMode;
-  /** The definitions that `input` is read with, `Ans` included. */
-  definitions: readonly EngineDefinition[];
+export interface DetailCalculation extends Omit<Calculation, 'result'> {
   /** Shown at once when known; otherwise Result Detail evaluates `input`. */
   result?: EvalResult;
   /** For a follow-up: the input that the chain of follow-ups started from. */
@@ -15,8 +12,8 @@ export interface Calculation {
 
 interface ResultDetailState {
   /** What the next Result Detail screen shows. */
-  calculation: Calculation | null;
-  setCalculation(calculation: Calculation): void;
+  calculation: DetailCalculation | null;
+  setCalculation(calculation: DetailCalculation): void;
 }
 
 export function createResultDetailStore() {

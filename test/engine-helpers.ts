@@ -7,6 +7,8 @@ import type { EngineDefinition, EvaluateOptions, Step } from '@/engine/protocol'
 import { resolveInput } from '@/engine/resolve/resolve';
 import { parseInput } from '@/engine/syntax/parse';
 
+import { parseDefinition } from './parse-definition';
+
 setCasLoader(() => casScript);
 
 const DEFAULT_OPTIONS = { angleMode: 'RAD', precision: 10, budgetMs: 10_000 } as const;
@@ -35,10 +37,6 @@ export function flattenSteps(steps: Step[]): Step[] {
   return steps.flatMap((step) => [step, ...flattenSteps(step.substeps)]);
 }
 
-/** Reads definitions such as `r=3/4` and `f(x,y)=x*y`. */
 export function parseDefinitions(...sources: string[]): EngineDefinition[] {
-  return sources.map((source) => {
-    const [, name, params, body] = /^(\w+)(?:\((.*?)\))?=(.*)$/.exec(source) ?? [];
-    return { type: params ? 'function' : 'variable', name, params: params?.split(',') ?? [], body };
-  });
+  return sources.map(parseDefinition);
 }

@@ -6,7 +6,7 @@ import { pressControls } from '@/test/app/user-actions';
 it.each([
   { route: '/', controls: ['Keyboard'], label: 'Expression' },
   { route: '/definition-form', controls: [], label: 'Value' },
-])('asks for a keyboard without smart punctuation: $label', async ({ route, controls, label }) => {
+])('requests a keyboard without smart punctuation: $label', async ({ route, controls, label }) => {
   await renderApp({ route });
   await pressControls(...controls);
   expect(screen.getByLabelText(label)).toHaveProp('keyboardType', 'ascii-capable');

@@ -9,7 +9,7 @@ interface TouchableProps extends Omit<PressableProps, 'style' | 'onLongPress'> {
   longPressLabel?: string;
 }
 
-/** A button with no look of its own beyond its pressed and disabled states. */
+/** An unstyled button with pressed and disabled states. */
 export function Touchable({ style, onLongPress, longPressLabel, ...pressableProps }: TouchableProps) {
   const longPressProps = useLongPress(onLongPress, longPressLabel);
   return (

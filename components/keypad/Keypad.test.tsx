@@ -42,10 +42,15 @@ it('lists a letter that has no key before the definitions', async () => {
 });
 
 describe('catalogue', () => {
-  it('inserts a template and closes', async () => {
+  it('inserts a template', async () => {
     const { getInput } = await renderCalculator('');
     await pressControls('Calculus', 'More', 'taylor(f, x, a, degree)');
     expect(getInput()).toBe('taylor(,x,,)');
+  });
+
+  it('closes after an insertion', async () => {
+    await renderCalculator('');
+    await pressControls('Calculus', 'More', 'taylor(f, x, a, degree)');
     expect(screen.queryByLabelText('Search all functions')).toBeNull();
   });
 
@@ -56,7 +61,7 @@ describe('catalogue', () => {
     expect(screen.getByLabelText('median(list)')).toBeOnTheScreen();
   });
 
-  it('says when a search has no match', async () => {
+  it('shows the empty state when a search has no match', async () => {
     await renderCalculator('');
     await pressControls('More');
     fireEvent.changeText(screen.getByLabelText('Search all functions'), 'graph');

@@ -32,7 +32,7 @@ it('adds no history entry for M+', async () => {
   expect(readStoredData(storage, 'history')).toBeUndefined();
 });
 
-it.each(['', '2+', '1/0'])('refuses to add the input "%s"', async (input) => {
+it.each(['', '2+', '1/0'])('rejects M+ for the input "%s"', async (input) => {
   const { storage } = await renderCalculator(input);
   await pressControls('Memory', 'Add to memory');
   expect(screen.getByText('Memory is unchanged')).toBeOnTheScreen();

@@ -7,7 +7,7 @@ export interface InputMode {
   showKeypad: () => void;
 }
 
-/** Tracks whether the system keyboard replaces the keypad. Dismissing the keyboard brings the keypad back. */
+/** Tracks whether the system keyboard replaces the keypad. Dismissing the keyboard restores the keypad. */
 export function useInputMode(): InputMode {
   const [isKeyboardMode, setIsKeyboardMode] = useState(false);
   const showKeyboard = useCallback(() => setIsKeyboardMode(true), []);

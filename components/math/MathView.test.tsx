@@ -9,7 +9,7 @@ function renderDigits({ overflow, width }) {
   fireEvent(screen.getByTestId('math').children[0], 'layout', { nativeEvent: { layout: { width } } });
 }
 
-it('is read by its spoken label', () => {
+it('exposes its accessibility label', () => {
   render(<MathView latex="x^{2}" size={20} color="black" accessibilityLabel="x squared" />);
   expect(screen.getByLabelText('x squared')).toBeOnTheScreen();
 });
@@ -22,7 +22,7 @@ it.each([
   expect(screen.UNSAFE_queryAllByType(ScrollView)).toHaveLength(expected);
 });
 
-it.each(['shrink', 'scroll'])('ends math that is cut off with dots: %s', (overflow) => {
+it.each(['shrink', 'scroll'])('ends clipped math with an ellipsis: %s', (overflow) => {
   renderDigits({ overflow, width: 100 });
   expect(screen.getByTestId('overflow-dots')).toBeVisible();
 });

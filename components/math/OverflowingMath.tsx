@@ -14,7 +14,7 @@ interface OverflowingMathProps {
   children: ReactNode;
 }
 
-/** Fills its parent, and ends with dots while more follows: a number that is cut off would read as a different one. */
+/** Fills its parent, and ends with an ellipsis while content is clipped: a truncated number has a different value. */
 export function OverflowingMath({ size, color, isScrollable, children }: OverflowingMathProps) {
   const overhang = OVERHANG_EM * size;
   const { isAtEnd, handleScroll } = useScrollEnd(overhang);

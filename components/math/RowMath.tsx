@@ -8,7 +8,7 @@ import { fitLatex } from '@/lib/typesetting/fit';
 
 import { MathView } from './MathView';
 
-/** The least width of the parent. Narrower math cannot overflow, so it is drawn without measuring the parent. */
+/** The minimum width of the parent. Narrower math cannot overflow, so it is drawn without measuring the parent. */
 export const MIN_ROW_MATH_WIDTH = 140;
 
 const MIN_SIZE = 14;

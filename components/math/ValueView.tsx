@@ -15,7 +15,7 @@ import { MathDrawing } from './MathDrawing';
 const MAX_TYPESET_LENGTH = 80;
 /** Math that needs a smaller fraction of its size to fit is not legible. */
 const MIN_SCALE = 0.65;
-/** The least height in which a stacked fraction is legible. */
+/** The minimum height in which a stacked fraction is legible. */
 const STACKED_HEIGHT_EM = 1.6;
 
 interface ValueViewProps {
@@ -68,7 +68,7 @@ function formatValueLatex(text: string, isInline: boolean, definitions?: readonl
     : formatInputLatex(text, definitions);
 }
 
-/** Returns `text` as a screen reader says it. */
+/** Returns the accessibility label of `text`. */
 export function describeValue(text: string, definitions?: readonly DefinitionSignature[]): string {
   return text.length > MAX_TYPESET_LENGTH ? 'a long value' : formatSpeech(text, definitions);
 }

@@ -18,7 +18,7 @@ import { useModalRegistration } from './ModalHost';
 
 interface BottomModalProps extends Omit<BottomSheetModalProps, 'children' | 'onDismiss' | 'style'> {
   backgroundColor: ColorName;
-  /** The least space between the modal and each side of the window. */
+  /** The minimum margin between the modal and each side of the window. */
   sideMargin?: number;
   onClose: () => void;
   children: ReactNode;
@@ -65,7 +65,7 @@ export function BottomModal({ backgroundColor, sideMargin = 0, onClose, children
       style={{ marginHorizontal: Math.max(sideMargin, (width - size.maxModalWidth) / 2) }}
       {...modalProps}
     >
-      {/* While it slides out, the content is still there, and a second tap would repeat its action. */}
+      {/* During the exit animation the content is still mounted, and a second tap would repeat its action. */}
       <View
         onStartShouldSetResponderCapture={() => modalRef.current === null}
         onAccessibilityEscape={onClose}

@@ -15,7 +15,7 @@ import { BottomModal } from './BottomModal';
 
 interface ConfirmationProps {
   title: string;
-  /** Says what is lost. */
+  /** Describes the data that the action deletes. */
   message: string;
   confirmLabel: string;
   icon?: IconName;
@@ -25,7 +25,7 @@ interface ConfirmationProps {
   children?: ReactNode;
 }
 
-/** A card at the bottom edge that asks before a destructive action. It is open while mounted. */
+/** A card at the bottom edge that requests confirmation of a destructive action. It is open while mounted. */
 export function Confirmation(props: ConfirmationProps) {
   const { title, message, confirmLabel, icon = 'trash-outline', onConfirm, onCancel, children } = props;
   const { spacing } = useTheme();

@@ -1,7 +1,7 @@
 import { Confirmation } from './Confirmation';
 
 interface DiscardConfirmationProps {
-  /** Says what is lost. */
+  /** Describes the changes that would be discarded. */
   message: string;
   onConfirm: () => void;
   onCancel: () => void;

@@ -7,7 +7,7 @@ import { useDefinitionsStore } from '@/stores/hooks';
 import { Confirmation } from './Confirmation';
 
 interface ReplaceDefinitionConfirmationProps {
-  /** The saved definition that would be lost. */
+  /** The saved definition that would be overwritten. */
   definition: Definition;
   onConfirm: () => void;
   onCancel: () => void;

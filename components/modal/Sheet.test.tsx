@@ -26,7 +26,7 @@ it("closes with VoiceOver's escape gesture", async () => {
 });
 
 if (Platform.OS === 'android') {
-  it('takes the back button before the screen does', async () => {
+  it('handles the back button before the screen does', async () => {
     const { getPathname } = await renderApp();
     await pressControls('Matrix', 'Matrix Editor', 'Matrix options');
     act(() => DeviceEventEmitter.emit('hardwareBackPress'));

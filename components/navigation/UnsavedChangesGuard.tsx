@@ -10,7 +10,7 @@ interface UnsavedChangesGuardProps {
   message: string;
 }
 
-/** While `hasChanges` is true, asks before the back button, the back gesture or a link closes the screen. */
+/** While `hasChanges` is true, requires confirmation of any navigation that removes the screen. */
 export function UnsavedChangesGuard({ hasChanges, message }: UnsavedChangesGuardProps) {
   const navigation = useNavigation();
   const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);

@@ -3,9 +3,9 @@ import { useCallback } from 'react';
 import { Keyboard } from 'react-native';
 
 import { useResultDetailStore } from '@/stores/hooks';
-import type { Calculation } from '@/stores/result-detail-store';
+import type { DetailCalculation } from '@/stores/result-detail-store';
 
-export function useOpenResultDetail(): (calculation: Calculation) => void {
+export function useOpenResultDetail(): (calculation: DetailCalculation) => void {
   const setCalculation = useResultDetailStore((state) => state.setCalculation);
   const navigation = useNavigation();
   return useCallback(

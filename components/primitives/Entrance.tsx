@@ -14,7 +14,7 @@ const SHAKE_KEYFRAMES: CSSAnimationKeyframes = {
 };
 
 interface EntranceProps extends ViewProps {
-  /** Adds the shake that marks a refused action, unless the system asks for reduced motion. */
+  /** Adds the shake that marks a rejected action, unless reduced motion is on. */
   shouldShake?: boolean;
 }
 

@@ -36,7 +36,7 @@ it('expands every level with Expand all', async () => {
   expect(listStepLabels()).toContain('Step 1.1.1: Inner');
 });
 
-it('starts a lone step expanded', async () => {
+it('starts a single step expanded', async () => {
   await showSteps(NESTED_STEPS.slice(0, 1));
   expect(screen.getByRole('button', { name: 'Step 1: Outer' })).toBeExpanded();
 });

@@ -11,12 +11,12 @@ import type { EvalResult } from '@/engine/protocol';
 
 import { isStepExpandable, StepCards, type StepExpansion } from './StepCards';
 
-/** The Steps section of a result: its heading, and its step cards or the notice that it has none. It does not scroll. */
+/** The Steps section of a result: a heading, and the step cards or the empty state. It does not scroll. */
 export function StepList({ result }: { result: EvalResult }) {
   const { steps } = result;
   const styles = useThemedStyles(buildStyles);
   const [areAllExpanded, setAreAllExpanded] = useState(false);
-  // The steps whose state is the opposite of `areAllExpanded`. A lone step holds all the work, so it starts expanded.
+  // The steps whose state is the opposite of `areAllExpanded`. A single top-level step starts expanded.
   const [toggledNumbers, setToggledNumbers] = useState(steps.length === 1 ? ['1'] : []);
 
   const expansion: StepExpansion = {

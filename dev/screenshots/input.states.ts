@@ -3,7 +3,7 @@ import type { Page } from 'playwright-core';
 import { pressControls, typeInput } from '../browser/actions';
 import type { ScreenshotState } from './types';
 
-/** With reduced motion the caret does not blink, so it is in every picture. */
+/** With reduced motion the caret does not blink, so it is in every screenshot. */
 function createCaretState(name: string, input: string, leftMoveCount: number, awaitedText?: string): ScreenshotState {
   async function prepare(page: Page): Promise<void> {
     await page.emulateMedia({ reducedMotion: 'reduce' });

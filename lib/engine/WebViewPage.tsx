@@ -12,7 +12,7 @@ export function WebViewPage({ ref, uri, onLoad, onMessage, onCrash }: EnginePage
       ref={webViewRef}
       source={{ uri }}
       allowFileAccess
-      // The WebView hands a URL outside this list to the system browser, so the list allows all and the handler refuses.
+      // The WebView opens a URL outside this list in the system browser, so the handler does the filtering.
       originWhitelist={['*']}
       onShouldStartLoadWithRequest={({ url }) => url.startsWith('file:')}
       onLoad={onLoad}

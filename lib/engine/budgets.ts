@@ -1,4 +1,4 @@
-/** The time that the engine gets while the user types. */
+/** The timeout of a live evaluation. */
 export const LIVE_BUDGET_MS = 2000;
-/** The time that the engine gets when the user asks for a result. */
+/** The timeout of an evaluation that the user requests explicitly. */
 export const COMMIT_BUDGET_MS = 10_000;

@@ -24,7 +24,7 @@ beforeEach(() => vi.useFakeTimers());
 afterEach(() => vi.useRealTimers());
 
 describe('requests', () => {
-  it('holds a request until the page is ready', () => {
+  it('queues a request until the page is ready', () => {
     const { client, getSentInputs } = createClient({ isReady: false });
     client.evaluate('1', OPTIONS);
     expect(getSentInputs()).toEqual([]);

@@ -4,7 +4,7 @@ import { CRASH_RESULT, type MessageFromPage, type MessageToPage } from '@/engine
 import type { Engine } from './types';
 
 export const START_TIMEOUT_MS = 20_000;
-/** The page enforces budgets and its thread is never busy, so a page that does not answer a ping is dead. */
+/** The page enforces budgets and its thread is never busy, so a page that does not respond to a ping has crashed. */
 export const PING_TIMEOUT_MS = 3000;
 
 /** The view that runs the engine page. */
@@ -84,7 +84,7 @@ export class EngineClient implements Engine {
     }
   }
 
-  /** The system freezes a background app, so its deadlines are void and the running request is sent again later. */
+  /** The system suspends a background app, so this cancels the timeout and requeues the running request. */
   suspendRequests(): void {
     this.isSuspended = true;
     clearTimeout(this.timer);

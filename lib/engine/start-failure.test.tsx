@@ -13,7 +13,7 @@ async function renderWithUnresponsivePage() {
   return { remountPage };
 }
 
-it('tells the user when the engine page never starts', async () => {
+it('shows an error when the engine page never starts', async () => {
   await renderWithUnresponsivePage();
   expect(screen.getByText("The calculator couldn't start.")).toBeOnTheScreen();
 });

@@ -54,7 +54,7 @@ export function countSolutions({ solutionDetails }: EvalResult): number | null {
   return solutionDetails.every(({ domain }) => domain !== null) ? solutionDetails.length : null;
 }
 
-/** Returns `texts` as a screen reader says them. */
+/** Returns the accessibility label of `texts`. */
 export function describeValues(texts: readonly string[]): string {
   if (texts.join().length > MAX_SPOKEN_LENGTH) return 'too long to read aloud';
   return texts.map((text) => formatSpeech(text)).join(', ');

@@ -24,6 +24,6 @@ it.each([
   expect(abbreviateLatex(latex, 3)).toBe(expected);
 });
 
-it('cuts a product that has no separator', () => {
+it('truncates a product that has no separator', () => {
   expect(abbreviateLatex('x'.repeat(2000), 10)).toMatch(/^x{10,100}\\cdots $/);
 });

@@ -1,5 +1,5 @@
-import { typesetLatex } from './typeset';
 import { PATH_UNITS_PER_EM } from './types';
+import { typesetLatex } from './typeset';
 
 const POLYNOMIAL = 'x^{6}+6x^{5}+15x^{4}+20x^{3}+15x^{2}+6x+1';
 
@@ -11,7 +11,7 @@ it('sets bold math wider than regular math', () => {
   expect(typesetLatex('x+1', { bold: true }).width).toBeGreaterThan(typesetLatex('x+1').width);
 });
 
-it('gives each class its own path, where the innermost class wins', () => {
+it('gives each class its own path, where the innermost class takes precedence', () => {
   const { layers } = typesetLatex(String.raw`1\class{outer}{2\class{inner}{3}}\placeholder`);
   expect(layers.map(({ className }) => className)).toEqual([null, 'outer', 'inner', 'placeholder']);
 });

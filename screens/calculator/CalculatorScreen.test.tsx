@@ -57,7 +57,7 @@ describe('commit', () => {
   it.each([
     { label: 'Replace', expected: '5' },
     { label: 'Cancel', expected: '2' },
-  ])('asks before := overwrites a definition, whose body is $expected after $label', async ({ label, expected }) => {
+  ])('confirms a := overwrite: the body is $expected after $label', async ({ label, expected }) => {
     const { storage } = await renderCalculator('r:=5', { data: { definitions: [buildDefinition('r=2')] } });
     await pressControls('Calculate', label);
     expect(readStoredData(storage, 'definitions')).toMatchObject([{ name: 'r', body: expected }]);
@@ -72,7 +72,7 @@ describe('commit', () => {
     expect(screen.getByLabelText(`Result: ${expected}`)).toBeOnTheScreen();
   });
 
-  it('says why a := definition was refused', async () => {
+  it('shows the validation error of a := definition', async () => {
     await renderCalculator('b:=a*2', { data: { definitions: [buildDefinition('a=b+1')] } });
     await pressControls('Calculate');
     expect(screen.getByText('Circular definition')).toBeOnTheScreen();
@@ -117,21 +117,22 @@ describe('long-press menu', () => {
     expect(getInput()).toBe('2*21');
   });
 
-  it('says that an empty clipboard has nothing to paste', async () => {
+  it('shows a warning on Paste when the clipboard is empty', async () => {
     await renderApp();
     openMenu();
     await pressControls('Paste');
     expect(screen.getByText('Nothing to paste')).toBeOnTheScreen();
   });
 
-  it('undoes and redoes Clear', async () => {
+  it.each([
+    { labels: ['Undo'], expected: '1+2' },
+    { labels: ['Undo', 'Redo'], expected: '' },
+  ])('applies $labels to Clear', async ({ labels, expected }) => {
     const { getInput } = await renderCalculator('1+2');
     await pressControls('Clear');
     openMenu();
-    await pressControls('Undo');
-    expect(getInput()).toBe('1+2');
-    await pressControls('Redo');
-    expect(getInput()).toBe('');
+    await pressControls(...labels);
+    expect(getInput()).toBe(expected);
   });
 
   it('is an accessibility action too', async () => {

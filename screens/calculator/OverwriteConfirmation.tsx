@@ -1,7 +1,7 @@
 import { ReplaceDefinitionConfirmation } from '@/components/modal/ReplaceDefinitionConfirmation';
 import { useCalculatorStore } from '@/stores/hooks';
 
-/** Asks before a `:=` input overwrites a definition. */
+/** Requests confirmation before a `:=` input overwrites a definition. */
 export function OverwriteConfirmation({ onConfirm }: { onConfirm: () => void }) {
   const definition = useCalculatorStore((state) => state.conflictingDefinition);
   const cancelOverwrite = useCalculatorStore((state) => state.cancelOverwrite);

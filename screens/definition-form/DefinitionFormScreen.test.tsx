@@ -82,7 +82,7 @@ describe('errors', () => {
     expect(screen.queryByRole('alert')).toBeNull();
   });
 
-  it('asks for the empty fields on Save', async () => {
+  it('shows an error for each empty required field on Save', async () => {
     await openForm({ type: 'variable' });
     await pressControls('Save');
     expect(screen.getAllByText(/^Enter a (name|value)$/)).toHaveLength(2);
@@ -110,13 +110,13 @@ it('inserts a symbol at the cursor', async () => {
 });
 
 describe('leaving', () => {
-  it('closes an untouched form at once', async () => {
+  it('closes an unmodified form without confirmation', async () => {
     const { getPathname } = await openForm({ type: 'variable' });
     await pressControls('Function', 'Cancel');
     expect(getPathname()).toBe('/definitions');
   });
 
-  it('asks before it discards typed text', async () => {
+  it('requires confirmation to discard typed text', async () => {
     await openForm({ type: 'variable' });
     await fillFields({ Name: 'rate' });
     await pressControls('Back');

@@ -27,10 +27,15 @@ it('lists the definitions of the selected type, spoken as math', async () => {
   expect(screen.getByTestId('definition')).toHaveAccessibleName(/^f of x equals x squared plus 1/);
 });
 
-it('shows built-in constants with units and without a menu', async () => {
+it('shows built-in constants with units', async () => {
   await renderDefinitions();
   await pressControls('Constants');
   expect(screen.getByText('299 792 458 m/s')).toBeOnTheScreen();
+});
+
+it('has no menu for a built-in constant', async () => {
+  await renderDefinitions();
+  await pressControls('Constants');
   expect(screen.queryByLabelText(/^Actions for/)).toBeNull();
 });
 

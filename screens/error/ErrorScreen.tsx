@@ -13,7 +13,7 @@ export function ErrorScreen({ retry }: Pick<ErrorBoundaryProps, 'retry'>) {
   const hasInput = useCalculatorStore((state) => state.editor.text !== '');
   const runCommand = useCalculatorStore((state) => state.runCommand);
 
-  // The input is restored at every launch, so an input that cannot be rendered needs a way out.
+  // The input is restored at every launch, so an input that cannot be rendered must be clearable here.
   function retryWithoutInput() {
     runCommand({ type: 'clear' });
     void retry();

@@ -14,9 +14,13 @@ async function openQuadraticExample() {
   return { ...app, engine };
 }
 
-it('replaces the input with a tapped example and evaluates it live', async () => {
-  const { engine, getPathname } = await openQuadraticExample();
+it('returns to the Calculator when an example is tapped', async () => {
+  const { getPathname } = await openQuadraticExample();
   expect(getPathname()).toBe('/');
+});
+
+it('evaluates a tapped example instead of the previous input', async () => {
+  const { engine } = await openQuadraticExample();
   expect(engine.requests.at(-1).input).toBe('x^2-5x+6=0');
 });
 

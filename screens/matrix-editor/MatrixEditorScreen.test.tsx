@@ -72,7 +72,7 @@ describe('operations', () => {
 });
 
 describe('cells', () => {
-  it('survive shrinking and regrowing the grid', async () => {
+  it('are preserved when the grid is resized down and up', async () => {
     await openEditor([MATRIX_A]);
     await pressControls('Decrease rows', 'Decrease columns', 'Increase rows', 'Increase columns');
     expect(screen.getByLabelText('Saved as A')).toBeDisabled();
@@ -109,13 +109,13 @@ describe('saving', () => {
   it.each([
     { label: 'Replace', expected: ['R=[[1,2],[3,4]]', MATRIX_A] },
     { label: 'Cancel', expected: [MATRIX_A, 'R=8'] },
-  ])('asks before it overwrites another definition: $label', async ({ label, expected }) => {
+  ])('requires confirmation to overwrite another definition: $label', async ({ label, expected }) => {
     const { listDefinitions } = await openEditor([MATRIX_A, 'R=8']);
     await pressControls('Name: A', 'Matrix R', 'Save as R', label);
     expect(listDefinitions()).toEqual(expected);
   });
 
-  it('refuses a matrix that uses itself', async () => {
+  it('rejects a matrix that uses itself', async () => {
     await openEditor([MATRIX_A, 'd=det(A)']);
     await pressControls(FIRST_CELL, 'Insert d', 'Done', 'Save as A');
     expect(screen.getByText('Circular definition')).toBeOnTheScreen();
@@ -132,14 +132,14 @@ describe('unsaved cells', () => {
   it.each([
     { label: 'Discard', expected: '/' },
     { label: 'Cancel', expected: '/matrix' },
-  ])('make Back ask first: $label', async ({ label, expected }) => {
+  ])('require confirmation of Back: $label', async ({ label, expected }) => {
     const { getPathname } = await openEditor([]);
     await pressControls(FIRST_CELL, '5', 'Done', 'Back', label);
     expect(getPathname()).toBe(expected);
   });
 
   it.each([[['New matrix']], [['Open matrix B']], [['Matrix options', 'Clear cells']]])(
-    'make %j ask first',
+    'require confirmation of %j',
     async (labels) => {
       await openEditor([MATRIX_A, MATRIX_B]);
       await pressControls(FIRST_CELL, '5', 'Done', ...labels);

@@ -87,7 +87,7 @@ function buildStyles({ color, radius, size, spacing }: Theme) {
       borderWidth: 1,
       borderColor: color.outlineEmphasis,
       backgroundColor: color.backgroundField,
-      // A disabled picker says how to enable it, so its text keeps its contrast.
+      // A disabled picker shows how to enable it, so its text keeps its contrast.
       opacity: 1,
     },
     value: { flexShrink: 1 },

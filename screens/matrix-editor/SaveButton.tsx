@@ -14,7 +14,7 @@ interface SaveButtonProps {
   savedMatrices: readonly MatrixDraft[];
 }
 
-/** Saves the draft as a variable. It asks before it overwrites any definition but the one that was opened. */
+/** Saves the draft as a variable. Overwriting a definition other than `draft.savedName` requires confirmation. */
 export function SaveButton({ store, savedMatrices }: SaveButtonProps) {
   const { haptics } = useServices();
   const saveDefinition = useDefinitionsStore((state) => state.saveDefinition);

@@ -4,7 +4,7 @@ import { ListRow } from '@/components/list/ListRow';
 import { Sheet } from '@/components/modal/Sheet';
 import { openDefinitionForm } from '@/components/navigation/definition-form-route';
 import type { EvalResult, StoredValue } from '@/engine/protocol';
-import type { Calculation } from '@/stores/result-detail-store';
+import type { DetailCalculation } from '@/stores/result-detail-store';
 
 import {
   convertToStandardLatex,
@@ -17,7 +17,7 @@ import {
 const MAX_PREVIEW_LENGTH = 40;
 
 interface ActionsSheetProps {
-  calculation: Calculation;
+  calculation: DetailCalculation;
   result: EvalResult;
   /** True when `onInsert` replaces the Calculator's input. */
   replacesInput: boolean;

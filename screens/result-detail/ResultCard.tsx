@@ -9,7 +9,7 @@ import type { Theme } from '@/constants/theme';
 import type { EvalResult } from '@/engine/protocol';
 import { formatInputLatex } from '@/engine/syntax/input-latex';
 import { formatSpeech } from '@/engine/syntax/speech';
-import type { Calculation } from '@/stores/result-detail-store';
+import type { DetailCalculation } from '@/stores/result-detail-store';
 
 import { MatrixGrid } from './MatrixGrid';
 import { getSummaryLabel, type LabeledForm } from './result-forms';
@@ -18,7 +18,7 @@ import { UsedDefinitions } from './UsedDefinitions';
 const MATH_SIZE = { input: 19, minimumInput: 16, result: 28, minimumResult: 20, minimumApproximation: 16 };
 
 interface ResultCardProps {
-  calculation: Calculation;
+  calculation: DetailCalculation;
   /** Absent while there is no result to show under the input. */
   output?: { result: EvalResult; form: LabeledForm };
 }

@@ -67,7 +67,7 @@ describe('content', () => {
     expect(screen.getByLabelText('Row 1, column 2: 3')).toBeOnTheScreen();
   });
 
-  it('says so when there are no steps', async () => {
+  it('shows the empty state when there are no steps', async () => {
     await showResult('1/3+1/6', { engine: createFakeEngine() });
     expect(screen.getByText('Steps not available for this result')).toBeOnTheScreen();
   });
@@ -164,11 +164,16 @@ describe('actions', () => {
     expect(getInput()).toBe('1+42');
   });
 
-  it('replaces the input with its result and returns to the Calculator', async () => {
-    const { getPathname, storage } = await showResult('1/3+1/6');
+  it('replaces the input with its result', async () => {
+    const { storage } = await showResult('1/3+1/6');
+    await pressControls('Insert');
+    expect(readStoredData(storage, 'draft').input).toBe('(1/2)');
+  });
+
+  it('returns to the Calculator after Insert', async () => {
+    const { getPathname } = await showResult('1/3+1/6');
     await pressControls('Insert');
     expect(getPathname()).toBe('/');
-    expect(readStoredData(storage, 'draft').input).toBe('(1/2)');
   });
 
   it('stores the result in a memory slot', async () => {

@@ -12,7 +12,7 @@ import { StepList } from '@/components/step-list/StepList';
 import { useTheme } from '@/components/theme/use-theme';
 import type { ResultAction } from '@/engine/protocol';
 import { useResultDetailStore, useSettingsStore } from '@/stores/hooks';
-import type { Calculation } from '@/stores/result-detail-store';
+import type { DetailCalculation } from '@/stores/result-detail-store';
 
 import { ResultCard } from './ResultCard';
 import { ResultView } from './ResultView';
@@ -23,7 +23,7 @@ export function ResultDetailScreen() {
   return calculation === null ? <Redirect href="/" /> : <CalculationDetail initialCalculation={calculation} />;
 }
 
-function CalculationDetail({ initialCalculation }: { initialCalculation: Calculation }) {
+function CalculationDetail({ initialCalculation }: { initialCalculation: DetailCalculation }) {
   // A follow-up opens another of these screens, so each keeps the calculation that it was opened with.
   const [calculation, setCalculation] = useState(initialCalculation);
   const { result, hasDetails } = useDetailedResult(calculation);

@@ -9,7 +9,7 @@ import { ScreenScrollView } from '@/components/screen/ScreenScrollView';
 import { StepList } from '@/components/step-list/StepList';
 import type { EvalResult, ResultAction } from '@/engine/protocol';
 import { useSettingsStore } from '@/stores/hooks';
-import type { Calculation } from '@/stores/result-detail-store';
+import type { DetailCalculation } from '@/stores/result-detail-store';
 
 import { ActionsSheet } from './ActionsSheet';
 import { FollowUpChips } from './FollowUpChips';
@@ -21,7 +21,7 @@ import { SolutionList } from './SolutionList';
 import { useResultInsertion } from './use-result-insertion';
 
 interface ResultViewProps {
-  calculation: Calculation;
+  calculation: DetailCalculation;
   result: EvalResult;
   hasDetails: boolean;
   onAction: (action: ResultAction) => void;

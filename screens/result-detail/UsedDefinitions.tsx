@@ -6,12 +6,12 @@ import { AppText } from '@/components/primitives/AppText';
 import { collectUsedDefinitions } from '@/lib/definitions/dependencies';
 import { formatDefinitionLatex, formatDefinitionSpeech } from '@/lib/definitions/display';
 import { groupLatexDigits } from '@/lib/formatting/notation';
-import type { Calculation } from '@/stores/result-detail-store';
+import type { DetailCalculation } from '@/stores/result-detail-store';
 
 const MAX_LISTED_COUNT = 4;
 
 /** The definitions that the input uses, `Ans` included, with the bodies that they had in this calculation. */
-export function UsedDefinitions({ input, definitions }: Pick<Calculation, 'input' | 'definitions'>) {
+export function UsedDefinitions({ input, definitions }: Pick<DetailCalculation, 'input' | 'definitions'>) {
   const usedDefinitions = useMemo(() => collectUsedDefinitions(input, definitions), [input, definitions]);
   const unlistedCount = usedDefinitions.length - MAX_LISTED_COUNT;
   return (

@@ -4,7 +4,7 @@ import type { EvalResult, MathText, Step } from '@/engine/protocol';
 import { formatInputLatex } from '@/engine/syntax/input-latex';
 import { collectUsedDefinitions } from '@/lib/definitions/dependencies';
 import { formatDefinitionLatex, formatSignature } from '@/lib/definitions/display';
-import type { Calculation } from '@/stores/result-detail-store';
+import type { DetailCalculation } from '@/stores/result-detail-store';
 
 /** A line of a worked solution: words or math, indented by `depth`. */
 interface SolutionLine {
@@ -23,7 +23,7 @@ export function convertToStandardLatex(latex: string): string {
 }
 
 /** Returns the input and the definitions that it uses, without which a worked solution cannot be read. */
-export function listProblemLines({ input, definitions }: Calculation): MathText[] {
+export function listProblemLines({ input, definitions }: DetailCalculation): MathText[] {
   const definitionLines = collectUsedDefinitions(input, definitions).map((definition) => ({
     text: `where ${formatSignature(definition)}=${definition.body}`,
     latex: `\\text{where }${formatDefinitionLatex(definition, definitions)}`,

@@ -4,16 +4,16 @@ import type { EvalResult } from '@/engine/protocol';
 import { COMMIT_BUDGET_MS } from '@/lib/engine/budgets';
 import { useServices } from '@/lib/services';
 import { useSettingsStore } from '@/stores/hooks';
-import type { Calculation } from '@/stores/result-detail-store';
+import type { DetailCalculation } from '@/stores/result-detail-store';
 
 /**
  * Evaluates `calculation` with its other forms and follow-ups. Until that succeeds, returns the result that is already
  * known, or null when there is none.
  */
-export function useDetailedResult(calculation: Calculation): { result: EvalResult | null; hasDetails: boolean } {
+export function useDetailedResult(calculation: DetailCalculation): { result: EvalResult | null; hasDetails: boolean } {
   const { engine } = useServices();
   const precision = useSettingsStore((state) => state.settings.precision);
-  const [evaluation, setEvaluation] = useState<{ calculation: Calculation; result: EvalResult } | null>(null);
+  const [evaluation, setEvaluation] = useState<{ calculation: DetailCalculation; result: EvalResult } | null>(null);
 
   useEffect(() => {
     const { input, angleMode, definitions } = calculation;

@@ -2,10 +2,10 @@ import { router } from 'expo-router';
 
 import type { StoredValue } from '@/engine/protocol';
 import { useCalculatorStore } from '@/stores/hooks';
-import type { Calculation } from '@/stores/result-detail-store';
+import type { DetailCalculation } from '@/stores/result-detail-store';
 
 /** Returns the actions that insert a value into the Calculator's input and navigate to it. */
-export function useResultInsertion({ input, originalInput = input }: Calculation) {
+export function useResultInsertion({ input, originalInput = input }: DetailCalculation) {
   const insertValue = useCalculatorStore((state) => state.insertValue);
   const runCommand = useCalculatorStore((state) => state.runCommand);
   // At the cursor, a result would be multiplied by the input that produced it.

@@ -48,7 +48,7 @@ describe.each([
     expect(screen.getByText(preview)).toBeOnTheScreen();
   });
 
-  it('stops the stepper', async () => {
+  it('disables the stepper button', async () => {
     await renderSettings({ settings: { precision } });
     expect(screen.getByRole('button', { name: button })).toBeDisabled();
   });
@@ -60,7 +60,7 @@ describe('lowering the history limit below the entry count', () => {
     history: [...buildEntries(129), buildEntry('7', { pinned: true })],
   };
 
-  it('says how many entries would go', async () => {
+  it('shows the count of entries that would be deleted', async () => {
     await renderSettings(dataByKey);
     await pressControls('Decrease history limit');
     expect(screen.getByText(/Your 30 oldest calculations will be deleted/)).toBeOnTheScreen();
@@ -107,7 +107,7 @@ describe('Clear all data', () => {
     expect(readStoredData(storage, 'settings')).toMatchObject({ precision: 10, theme: 'dark' });
   });
 
-  it('says so when the removal fails', async () => {
+  it('shows a warning when the removal fails', async () => {
     const { storage } = await renderSettings(dataByKey);
     storage.rejectWrites = true;
     await pressControls('Clear all data', 'Clear data');

@@ -6,19 +6,19 @@ import type { Definition } from '@/lib/storage/definitions-format';
 import type { Evaluation } from './live-evaluator';
 
 /** `pending` is a commit that was superseded, had no input, or waits for a confirmation. */
-export type CommitOutcome = 'saved' | 'refused' | 'pending';
+export type CommitOutcome = 'saved' | 'rejected' | 'pending';
 
 export interface CalculatorState {
   editor: EditorState;
   /** Always belongs to the current input, settings and definitions. */
   evaluation: Evaluation;
-  /** True when the result starts on Decimal: the engine says so, or it continues from an answer that did. */
+  /** True when the result starts on Decimal: `result.prefersDecimal` is set, or the input uses an `Ans` that did. */
   prefersDecimal: boolean;
   /** True from a commit, M+ or M− until the next command, which may start a new input. */
   isFinished: boolean;
   /** The reason why the `:=` definition of `evaluation` was not saved. */
   definitionError: DefinitionError | null;
-  /** The definition that a commit would overwrite, while the user is asked about it. */
+  /** The definition that a commit would overwrite, while its confirmation is open. */
   conflictingDefinition: Definition | null;
 
   runCommand(command: EditorCommand): void;

@@ -143,9 +143,9 @@ describe('commit', () => {
     expect(listHistoryResults()).toEqual(['7']);
   });
 
-  it('refuses an input with an error', async () => {
+  it('rejects an input with an error', async () => {
     const { outcome, listHistoryResults } = await createCommittedCalculator('7+');
-    expect(outcome).toBe('refused');
+    expect(outcome).toBe('rejected');
     expect(listHistoryResults()).toEqual([]);
   });
 });
@@ -223,7 +223,7 @@ describe(':= definitions', () => {
     expect(listDefinitionBodies()).toEqual(['3', '2r']);
   });
 
-  it('refuses a circular definition without asking to overwrite', async () => {
+  it('rejects a circular definition without an overwrite confirmation', async () => {
     const { getState } = await createCommittedCalculator('r:=s', { definitions });
     expect(getState()).toMatchObject({
       definitionError: { title: 'Circular definition' },

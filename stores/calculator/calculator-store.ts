@@ -24,7 +24,7 @@ export function createCalculatorStore(options: CalculatorStoreOptions) {
   /** `Ans` as the input reads it. A commit changes `Ans`, which must not change the result on display. */
   let inputAnswer = draft.getState().draft.answer;
   let committedEvaluation: Evaluation | null = null;
-  /** The answers that were shown as decimals. An answer is stored exact, which alone does not tell. */
+  /** The answers that were shown as decimals. A stored fraction, such as that of `0.1/3`, does not record this. */
   const decimalAnswers = new WeakSet<StoredValue>();
 
   const store: StoreApi<CalculatorState> = createStore<CalculatorState>()((set, get) => ({
@@ -131,7 +131,7 @@ export function createCalculatorStore(options: CalculatorStoreOptions) {
     if (store.getState().evaluation === committedEvaluation && usesAnswer(committedEvaluation)) handleInputChange();
     const evaluation = await evaluateInput();
     if (evaluation === null || evaluation.result.status === 'idle') return 'pending';
-    if (evaluation.result.status !== 'ok') return 'refused';
+    if (evaluation.result.status !== 'ok') return 'rejected';
     if (evaluation === committedEvaluation) {
       markFinished(evaluation);
       return 'saved';
@@ -153,10 +153,10 @@ export function createCalculatorStore(options: CalculatorStoreOptions) {
       evaluator.cancelEvaluation();
       publishEvaluation(evaluation);
       store.setState({ definitionError });
-      if (definitionError !== null) return 'refused';
+      if (definitionError !== null) return 'rejected';
     }
     markFinished(evaluation);
-    if (!history.getState().addEntry(evaluation)) return 'refused';
+    if (!history.getState().addEntry(evaluation)) return 'rejected';
     committedEvaluation = evaluation;
     draft.getState().patchDraft({ input: '' });
     return 'saved';

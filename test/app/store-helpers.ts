@@ -8,6 +8,7 @@ import { serializeRecord } from '@/lib/storage/record-format';
 import { loadAppStores } from '@/stores/app-stores';
 import { createFakeEngine } from '@/test/fakes/engine';
 import { createFakeStorage, type FakeStorage } from '@/test/fakes/storage';
+import { parseDefinition } from '@/test/parse-definition';
 
 /** Returns a storage that holds each value of `dataByKey` in the current format. */
 export function createSeededStorage(dataByKey: Record<string, unknown>): FakeStorage {
@@ -31,10 +32,8 @@ export function waitForWrites(): Promise<void> {
 
 /** Builds a definition from `a=b+1` or `f(x,y)=x*y`. Its id is its name. */
 export function buildDefinition(source: string, fields: Partial<Definition> = {}): Definition {
-  const [signature, body] = source.split(/=(.*)/);
-  const [name, ...params] = signature.replace(')', '').split(/[(,]/);
-  const type = params.length > 0 ? 'function' : 'variable';
-  return { id: name, type, name, params, body, description: null, updatedAt: new Date().toISOString(), ...fields };
+  const definition = parseDefinition(source);
+  return { ...definition, id: definition.name, description: null, updatedAt: new Date().toISOString(), ...fields };
 }
 
 export function buildEntry(input: string, fields: Partial<HistoryEntry> = {}): HistoryEntry {

@@ -4,7 +4,7 @@ import { pressControls } from '@/dev/browser/actions';
 import { openApp } from './open-app';
 import { readResultLabel } from './page-queries';
 
-it('returns the keypad to the user after a catalogue entry is inserted', async () => {
+it('accepts key presses after a catalogue entry is inserted', async () => {
   const page = await openApp();
   await pressControls(page, 'More');
   await page.getByLabel('Search all functions').fill('lcm');

@@ -1,4 +1,4 @@
-import { longPressControl, pressControls, typeInput } from '@/dev/browser/actions';
+import { longPressControl, openResultDetail, pressControls } from '@/dev/browser/actions';
 import { createSampleEntries } from '@/dev/sample-data';
 
 import { openApp } from './open-app';
@@ -7,8 +7,7 @@ import { readResultLabel, readStoredData } from './page-queries';
 it('stores a result as a variable with its text and angle mode', async () => {
   const page = await openApp();
   await pressControls(page, 'Degrees');
-  await typeInput(page, '1+sin(20)');
-  await page.getByTestId('result').click();
+  await openResultDetail(page, '1+sin(20)');
   await pressControls(page, 'Store', 'Store as a variable');
   await page.getByRole('textbox', { name: 'Name' }).fill('s');
   await pressControls(page, 'Save');

@@ -70,23 +70,27 @@ describe('the Exact/Decimal toggle', () => {
     expect(screen.getByLabelText('Result: 64.97')).toBeOnTheScreen();
   });
 
-  it('starts on Decimal for an input with a decimal point, and swaps in one tap', async () => {
+  it('starts on Decimal for an input with a decimal point', async () => {
     await renderCalculator('19.99*3');
     expect(screen.getByLabelText('Result: 59.97')).toBeOnTheScreen();
+  });
+
+  it('switches a result that starts on Decimal to Exact', async () => {
+    await renderCalculator('19.99*3');
     await pressControls('Exact');
     expect(screen.getByLabelText('Result: 5997 over 100')).toBeOnTheScreen();
   });
 });
 
 describe('an error', () => {
-  it('is withheld for a trailing operator until commit', async () => {
+  it('is hidden for a trailing operator until commit', async () => {
     await renderCalculator('2+');
     expect(screen.queryByTestId('notice')).toBeNull();
     await pressControls('Calculate');
     expect(screen.getByTestId('notice')).toBeOnTheScreen();
   });
 
-  it('moves the cursor to the offending token', async () => {
+  it('moves the cursor to the invalid token', async () => {
     const { getInput } = await renderCalculator('2+*3');
     fireEvent.press(screen.getByText('Tap here to move the cursor to it.'));
     await pressControls('5');

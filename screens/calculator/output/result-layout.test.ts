@@ -4,7 +4,7 @@ const REGULAR_AREA = { width: 334, height: 124 };
 const COMPACT_AREA = { width: 312, height: 70 };
 const FRACTION = { primary: { width: 1, height: 2 }, secondaryWidth: 50, notesHeight: 0 };
 
-it('puts the decimal under a fraction when there is room', () => {
+it('puts the decimal under a fraction in the regular area', () => {
   expect(computeResultLayout({ ...FRACTION, area: REGULAR_AREA })).toMatchObject({
     isSecondaryBeside: false,
     fontSize: 32,

@@ -13,7 +13,7 @@ export const CELL_GAP = 6;
 
 interface GridMetrics {
   pitch: Size;
-  /** True when cells of the least pitch do not fit. */
+  /** True when cells of the minimum pitch do not fit. */
   isScrolling: boolean;
 }
 
