@@ -1,6 +1,6 @@
 import { Badge } from '@/components/primitives/Badge';
-import { collectDependants, mapUndefinedNames } from '@/lib/definitions/dependencies';
 import { describeDependants, formatSignature } from '@/lib/definitions/display';
+import { analyzeNameRemoval } from '@/lib/definitions/removal';
 import type { Definition } from '@/lib/storage/definitions-format';
 import { useDefinitionsStore } from '@/stores/hooks';
 
@@ -15,10 +15,7 @@ interface DeleteDefinitionConfirmationProps {
 /** Deletes `definition` once confirmed, and names the definitions that use it. */
 export function DeleteDefinitionConfirmation({ definition, onDeleted, onCancel }: DeleteDefinitionConfirmationProps) {
   const { definitions, deleteDefinition } = useDefinitionsStore((state) => state);
-  const dependants = collectDependants(definition, definitions);
-  const undefinedNames = mapUndefinedNames(definitions.filter(({ id }) => id !== definition.id));
-  // A deleted x, y, z or t becomes an unknown again, so its dependants change without becoming undefined.
-  const leavesUndefinedName = dependants.some((dependant) => undefinedNames.has(dependant));
+  const { dependants, leavesUndefinedName } = analyzeNameRemoval(definition, definitions);
 
   function confirmDeletion() {
     deleteDefinition(definition.id);

@@ -93,6 +93,12 @@ describe('errors', () => {
     await fillFields({ Name: 'k' });
     expect(screen.getByText('b uses the old name and will show “Undefined: a”.')).toBeOnTheScreen();
   });
+
+  it('warns of a change, not of an undefined name, when the old name becomes an unknown', async () => {
+    await openForm({ id: 't' }, 't=1', 'b=2t');
+    await fillFields({ Name: 'k' });
+    expect(screen.getByText('b uses the old name and will change.')).toBeOnTheScreen();
+  });
 });
 
 it('previews the definition while it is typed', async () => {

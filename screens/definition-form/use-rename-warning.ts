@@ -1,7 +1,7 @@
 import { useMemo } from 'react';
 
-import { collectDependants } from '@/lib/definitions/dependencies';
 import { describeDependants } from '@/lib/definitions/display';
+import { analyzeNameRemoval } from '@/lib/definitions/removal';
 import { useDefinitionsStore } from '@/stores/hooks';
 
 /** Returns the warning that names the dependants of the definition `id`, or undefined when it has none. */
@@ -10,8 +10,9 @@ export function useRenameWarning(id: string | undefined): string | undefined {
   return useMemo(() => {
     const target = definitions.find((definition) => definition.id === id);
     if (target === undefined) return undefined;
-    const dependants = collectDependants(target, definitions);
+    const { dependants, leavesUndefinedName } = analyzeNameRemoval(target, definitions);
     if (dependants.length === 0) return undefined;
-    return `${describeDependants(dependants)} the old name and will show “Undefined: ${target.name}”.`;
+    const effect = leavesUndefinedName ? `show “Undefined: ${target.name}”` : 'change';
+    return `${describeDependants(dependants)} the old name and will ${effect}.`;
   }, [id, definitions]);
 }
