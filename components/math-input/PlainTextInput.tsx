@@ -23,6 +23,8 @@ export function PlainTextInput({ value: { text, cursor }, definitions, onCommand
   /** The editor has a cursor only, so a selected range is kept here for as long as the text and its end match. */
   const [range, setRange] = useState({ text, start: cursor, end: cursor });
   const selectionStart = range.text === text && range.end === cursor ? range.start : cursor;
+  // A new object would reapply the selection on an unrelated render, over a change whose event is still pending.
+  const selection = useMemo(() => ({ start: selectionStart, end: cursor }), [selectionStart, cursor]);
   const previewText = useDeferredValue(text);
   const latex = useMemo(
     () => summarizeLargeMatrices(formatInputLatex(previewText, definitions)),
@@ -36,9 +38,10 @@ export function PlainTextInput({ value: { text, cursor }, definitions, onCommand
     onCommand({ type: 'replace', text: newText, cursor: isForwardDeletion ? cursor : newText.length - suffix.length });
   }
 
-  function changeSelection({ nativeEvent: { selection } }: TextInputSelectionChangeEvent): void {
-    setRange({ text, ...selection });
-    if (selection.end !== cursor) onCommand({ type: 'setCursor', cursor: selection.end });
+  function changeSelection(event: TextInputSelectionChangeEvent): void {
+    const { start, end } = event.nativeEvent.selection;
+    setRange({ text, start, end });
+    if (end !== cursor) onCommand({ type: 'setCursor', cursor: end });
   }
 
   return (
@@ -46,7 +49,7 @@ export function PlainTextInput({ value: { text, cursor }, definitions, onCommand
       <AppTextInput
         accessibilityLabel="Expression"
         value={text}
-        selection={{ start: selectionStart, end: cursor }}
+        selection={selection}
         onChangeText={changeText}
         onSelectionChange={changeSelection}
         onSubmitEditing={onSubmit}
