@@ -13,13 +13,13 @@ import { rewriteBottomUp } from '@/engine/expression/substitute';
 import type { Expression } from '@/engine/expression/types';
 
 /** sin(m*pi*k + b) is (-1)^(m*k)*sin(b), and likewise for the cosine. */
-export function rewriteHalfTurns(expression: Expression, variable: string): Expression {
+export function rewritePiMultiples(expression: Expression, variable: string): Expression {
   const rewritten = rewriteBottomUp(expression, (node) => {
     const angle = isCallTo(node, 'sin', 'cos') ? readLinear(node.args[0], variable) : null;
-    const halfTurnCount = angle && getInteger(divideExpressions(angle.slope, PI));
-    if (node.kind !== 'call' || angle === null || halfTurnCount === null) return null;
+    const piMultiple = angle && getInteger(divideExpressions(angle.slope, PI));
+    if (node.kind !== 'call' || angle === null || piMultiple === null) return null;
     return multiplyExpressions(
-      halfTurnCount % 2n === 0n ? ONE : raiseToPower(NEGATIVE_ONE, createSymbol(variable)),
+      piMultiple % 2n === 0n ? ONE : raiseToPower(NEGATIVE_ONE, createSymbol(variable)),
       createCall(node.name, angle.offset),
     );
   });

@@ -1,8 +1,9 @@
 import { createIntegrationConstant } from '@/engine/calculus/integral/derive';
 import { deriveValue } from '@/engine/algebra/derive';
 import { evaluateExact } from '@/engine/algebra/exact-value';
-import { dischargeAssumptions, restrictToAssumptions } from '@/engine/calculus/definite/assumptions';
-import { listRangeAssumptions } from '@/engine/calculus/series/range';
+import { dischargeAssumptions } from '@/engine/calculus/assumptions/bound-variable';
+import { restrictToAssumptions } from '@/engine/calculus/assumptions/restrict-answer';
+import { listRangeAssumptions } from '@/engine/calculus/assumptions/series-notes';
 import { createStep, createValueAnswer } from '@/engine/derivation/create';
 import { MathError, UndefinedValueError } from '@/engine/derivation/errors';
 import type { Answer, ComputeContext, Derivation, DerivationStep, Note } from '@/engine/derivation/types';

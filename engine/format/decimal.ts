@@ -3,7 +3,7 @@ import type Fraction from 'fraction.js';
 import { estimateLog10 } from '@/engine/expression/rational';
 
 /** The value `d.ddd… × 10^exponent`, where `digits` has no leading zero. */
-export interface DecimalDigits {
+interface DecimalDigits {
   isNegative: boolean;
   digits: string;
   exponent: number;
@@ -12,7 +12,7 @@ export interface DecimalDigits {
 const MIN_POSITIONAL_EXPONENT = -6;
 
 /** Drops trailing zeros, and uses an exponent below 1e-6 and from `10^precision` up. */
-export function formatDecimalDigits({ isNegative, digits, exponent }: DecimalDigits, precision: number): string {
+function formatDecimalDigits({ isNegative, digits, exponent }: DecimalDigits, precision: number): string {
   const sign = isNegative ? '-' : '';
   const trimmedDigits = digits.replace(/0+$/, '');
   if (exponent < MIN_POSITIONAL_EXPONENT || exponent >= precision)

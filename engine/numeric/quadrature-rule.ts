@@ -28,8 +28,8 @@ import {
   ONE_BALL,
   ONE_HALF_BALL,
   subtractBalls,
-  ZERO_BALL,
 } from './ball';
+import { sumBalls } from './ball-sum';
 import { isProvenNonReal } from './complex-ball';
 import { evaluateBall } from './evaluate';
 import { addMagnitudes } from './magnitude';
@@ -175,8 +175,7 @@ export function createTanhSinhRule(
   }
 
   function sumTerms(terms: readonly Ball[], step: number): Ball {
-    const sum = terms.reduce((total, term) => addBalls(total, term, precision), ZERO_BALL);
-    return multiplyBalls(sum, createExactBall(step), precision);
+    return multiplyBalls(sumBalls(terms, precision), createExactBall(step), precision);
   }
 
   function createPanel(bounds: PanelBounds): Panel | null {

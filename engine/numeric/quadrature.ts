@@ -3,7 +3,8 @@ import { getInfinitySign } from '@/engine/expression/inspect';
 import { addExpressions, multiplyExpressions } from '@/engine/expression/normal-form';
 import type { Expression } from '@/engine/expression/types';
 
-import { addBalls, type Ball, getLowerMagnitude, ZERO_BALL } from './ball';
+import { type Ball, getLowerMagnitude } from './ball';
+import { sumBalls } from './ball-sum';
 import { addMagnitudes } from './magnitude';
 import { createTanhSinhRule, type Panel, type PanelBounds, type TanhSinhRule } from './quadrature-rule';
 import { computeFloor } from './sign';
@@ -61,7 +62,8 @@ export function computeQuadrature(
   let panels = points.slice(1).map((upperBound, index) => rule.createPanel({ lowerBound: points[index], upperBound }));
 
   while (panels.every((panel) => panel !== null)) {
-    const total = panels.reduce((sum, panel) => addBalls(sum, panel.value, precision), ZERO_BALL);
+    const values = panels.map((panel) => panel.value);
+    const total = sumBalls(values, precision);
     const logError = panels.map(getTrustedError).reduce(addMagnitudes);
     // Refinement cannot bring the error below that of the rounding and of the dropped tails.
     const logNoise = 1 + panels.map((panel) => panel.logTail).reduce(addMagnitudes, total.logRadius);

@@ -18,12 +18,13 @@ import {
   subtractBalls,
   ZERO_BALL,
 } from './ball';
+import { sumBalls } from './ball-sum';
 import { isProvenReal } from './complex-ball';
 import { evaluateBall } from './evaluate';
 import { measureLongestLiteral } from './refine';
 import { compileRealFunction } from './sample';
 
-export interface NumericSeries {
+interface NumericSeries {
   term: Expression;
   index: string;
   firstIndex: bigint;
@@ -42,10 +43,6 @@ function countHeadTerms(term: Expression): number {
   return Math.ceil(2 * Math.max(10 ** measureLongestLiteral(term), ...constants));
 }
 
-function addAll(terms: readonly Ball[], precision: number): Ball {
-  return terms.reduce((sum, term) => addBalls(sum, term, precision), ZERO_BALL);
-}
-
 function listTerms({ term, index, firstIndex }: NumericSeries, count: number, precision: number): Ball[] | null {
   const terms: Ball[] = [];
   for (let offset = 0n; offset < count; offset += 1n) {
@@ -59,7 +56,7 @@ function listTerms({ term, index, firstIndex }: NumericSeries, count: number, pr
 /** Levin's u-transform of the last `order + 1` partial sums of `terms`. */
 function accelerateSum(terms: readonly Ball[], order: number, precision: number): Ball | null {
   const headCount = terms.length - order - 1;
-  let partialSum = addAll(terms.slice(0, headCount), precision);
+  let partialSum = sumBalls(terms.slice(0, headCount), precision);
   let [numerator, denominator] = [ZERO_BALL, ZERO_BALL];
   let signedBinomial = 1n;
   for (const [offset, term] of terms.slice(headCount).entries()) {
@@ -88,7 +85,7 @@ function filterOscillation(
     precision,
   });
   if (typeof gain === 'string') return null;
-  let sums = [addAll(terms.slice(0, -2 * passCount), precision)];
+  let sums = [sumBalls(terms.slice(0, -2 * passCount), precision)];
   for (const term of terms.slice(-2 * passCount)) sums.push(addBalls(sums[sums.length - 1], term, precision));
   while (sums.length > 1) {
     const secondDifferences = listDifferences(listDifferences(sums, precision), precision);
@@ -132,7 +129,7 @@ export function approximateSumLessTailIntegral(
     differences = listDifferences(differences, precision);
     return correction;
   });
-  const sum = addAll([...terms.slice(0, headCount), ...corrections], precision);
+  const sum = sumBalls([...terms.slice(0, headCount), ...corrections], precision);
   const logRadius = Math.max(sum.logRadius, getUpperMagnitude(corrections[digitCount - 1])) + 1;
   const value = convertBallToApproximation({ ...sum, logRadius });
   return value && { value, tailStart: series.firstIndex + BigInt(headCount) };

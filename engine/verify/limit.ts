@@ -53,7 +53,7 @@ function evaluateNearPoint(
   return null;
 }
 
-/** Verifies `limit` when the error shrinks toward 0, and refutes it when the error settles on another value. */
+/** Verifies `limit` when the error shrinks toward 0, and refutes it when the error converges to another value. */
 export function verifyLimit(expression: Expression, side: Side, limit: Expression): Verification {
   const infinitySign = getInfinitySign(limit);
   const error = infinitySign === 0 ? createDifference(expression, limit) : createQuotient(ONE, expression);
@@ -71,9 +71,9 @@ export function verifyLimit(expression: Expression, side: Side, limit: Expressio
   ) {
     return infinitySign !== 0 && getBallSign(nearError.real) !== infinitySign ? 'inconclusive' : 'verified';
   }
-  const hasSettled =
+  const hasConverged =
     boundModulus(subtractComplex(nearError, farError, precision)) < nearMagnitude - AGREEMENT_DIGIT_COUNT;
-  return hasSettled && isProvenNonZero(nearError) ? 'refuted' : 'inconclusive';
+  return hasConverged && isProvenNonZero(nearError) ? 'refuted' : 'inconclusive';
 }
 
 /** A Taylor polynomial is the only one of its degree n for which (f(x)-p(x))/(x-a)^n tends to 0 from both sides. */

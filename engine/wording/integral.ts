@@ -236,13 +236,13 @@ export const INTEGRAL_MESSAGES = {
     "Surd couldn't find a reliable value for this integral. It may diverge or oscillate too much.",
   definiteIntegralNeedsNumbers:
     "Surd couldn't find a formula for this integral. Give the other letters values and try again.",
-  innerIntegralHasCases:
+  innerFormulaHasCases:
     "An inner integral or sum has different formulas for different values, and Surd couldn't combine them.",
   integrandUndefined: 'The expression to integrate is undefined.',
   integrandNotReal:
     'The expression to integrate has no real value between {lowerBound} and {upperBound}. Check the bounds.',
   integralBoundNotReal: 'The bounds of an integral must be real numbers or ±∞.',
-  integralAssumes: 'Assumes {conditions}.',
+  assumesConditions: 'Assumes {conditions}.',
   integralAssumesContinuity: 'Holds when the expression is defined everywhere between the bounds.',
   integralIsNumeric: 'No exact value was found, so this one comes from numerical integration.',
 } satisfies MessageTable;

@@ -2,8 +2,8 @@ import { evaluateExact } from '@/engine/algebra/exact-value';
 import { findLinearZero } from '@/engine/algebra/polynomial/coefficients';
 import { estimateDegree } from '@/engine/algebra/polynomial/degree-bound';
 import { differentiateExpression } from '@/engine/calculus/derivative/differentiate';
-import { listVanishingFactors } from '@/engine/calculus/integral/conditions';
-import { isSmooth } from '@/engine/calculus/limit/smoothness';
+import { isSmooth } from '@/engine/calculus/smoothness';
+import { listVanishingFactors } from '@/engine/calculus/vanishing-factors';
 import { findFirstResult } from '@/engine/derivation/attempt';
 import { createNumber, INFINITY } from '@/engine/expression/create';
 import { containsConstant, containsKind, getInfinitySign, isCallTo } from '@/engine/expression/inspect';
@@ -20,7 +20,7 @@ import { isPositiveAtSample, mapIntegral, sortInteriorPoints } from './interval'
 import { createScanGrid, findSignChanges } from './scan';
 import type { Bounds, DefiniteIntegral, DefiniteProblem } from './types';
 
-const MIN_CLEARANCE = 1e-7;
+const MIN_EXTREMUM_MAGNITUDE = 1e-7;
 /** How far beyond the sample of a symbolic bound the nearest of infinitely many zeros is searched for. */
 const SEARCH_MARGINS = [INFINITY, createNumber(10), createNumber(1000)];
 
@@ -43,11 +43,11 @@ function isFreeOfZeros(expression: Expression, variable: string, bounds: Bounds)
   if (containsConstant(expression, 'i') || findSignChanges(expression, variable, grid).length > 0) return false;
   const computeValue = compileRealFunction(expression, [variable]);
   const extrema = findSignChanges(differentiateExpression(expression, variable), variable, grid);
-  return extrema.every((point) => Math.abs(computeValue(point)) > MIN_CLEARANCE);
+  return extrema.every((point) => Math.abs(computeValue(point)) > MIN_EXTREMUM_MAGNITUDE);
 }
 
 /** Records that no bound may pass the nearest of the ascending `zeros` on either side of it. */
-function assumeBoundsKeepOrder(zeros: readonly Expression[], problem: DefiniteProblem): void {
+function assumeBoundOrder(zeros: readonly Expression[], problem: DefiniteProblem): void {
   for (const bound of [problem.lowerBound, problem.upperBound].filter(
     (candidate) => getInfinitySign(candidate) === 0,
   )) {
@@ -89,7 +89,7 @@ export function findInteriorZeros(expressions: readonly Expression[], problem: D
   for (const expression of expressions.filter((candidate) => containsVariable(candidate, variable))) {
     const zeros = findRelevantZeros(expression, problem);
     if (zeros === null || zeros.some((zero) => containsKind(zero, 'approximation'))) return null;
-    assumeBoundsKeepOrder(zeros, problem);
+    assumeBoundOrder(zeros, problem);
     for (const zero of zeros) zerosBySample.set(bindParameters(zero), zero);
   }
   const samples = sortInteriorPoints([...zerosBySample.keys()], mapIntegral(problem, bindParameters));

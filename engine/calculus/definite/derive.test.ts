@@ -54,7 +54,7 @@ describe('exact values', () => {
     { input: '∫(ln(sec(x)),x,0,pi/2)', expected: 'pi*ln(2)/2' },
     { input: '∫(sin(x)^60,x,0,pi)', expected: 'pi*nCr(60,30)/2^60' },
     { input: '∫(1/(x^7+1),x,0,inf)', expected: 'pi/(7sin(pi/7))' },
-  ])('knows the standard integrals: $input is $expected', expectExactValue);
+  ])('recognizes the standard integrals: $input is $expected', expectExactValue);
 
   it('follows the angle mode', () => {
     expect(evaluateInput('∫(sin(x),x,0,180)', { angleMode: 'DEG' }).exact).toBe('360/pi');
@@ -71,7 +71,7 @@ describe('integrals without a value', () => {
     '∫(x^3,x,-inf,inf)',
     '∫(e^x/x,x,-1,1)',
     '∫(1/ln(x),x,2,inf)',
-  ])('says that %s diverges', (input) => {
+  ])('reports that %s diverges', (input) => {
     expect(evaluateInput(input).exact).toBe('Diverges');
   });
 

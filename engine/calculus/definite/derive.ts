@@ -1,7 +1,7 @@
 import { evaluateExact } from '@/engine/algebra/exact-value';
 import { gatherOverDenominator } from '@/engine/algebra/forms/display-layout';
 import { normalizeIntegrand } from '@/engine/calculus/integral/derive';
-import { appendResult } from '@/engine/calculus/integral/steps';
+import { appendResult } from '@/engine/calculus/steps';
 import { createValueAnswer, createVerdictAnswer } from '@/engine/derivation/create';
 import { MathError, UnsolvedError } from '@/engine/derivation/errors';
 import type { Answer, ComputeContext, Derivation } from '@/engine/derivation/types';

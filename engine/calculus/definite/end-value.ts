@@ -3,6 +3,7 @@ import { evaluateExact } from '@/engine/algebra/exact-value';
 import { factorToProduct } from '@/engine/algebra/polynomial/factor';
 import { findLimit } from '@/engine/calculus/limit/find-limit';
 import { createLimit } from '@/engine/calculus/limit/steps';
+import { isFiniteValue } from '@/engine/calculus/values';
 import { createSum } from '@/engine/expression/create';
 import {
   containsConstant,
@@ -57,10 +58,6 @@ function findLimitAtSample(
   });
   if (!limits.every((limit) => limit !== null)) return null;
   return limits.filter((limit) => !isFiniteValue(limit)).length > 1 ? null : addExpressions(...limits);
-}
-
-export function isFiniteValue(value: Expression): boolean {
-  return value.kind !== 'undefined' && !containsConstant(value, 'inf');
 }
 
 /** Returns the value at `point`, or null when `expression` is not continuous there. */

@@ -3,7 +3,7 @@ import { readLinear } from '@/engine/algebra/polynomial/coefficients';
 import { CIRCULAR_RATIOS, listAngles } from '@/engine/algebra/trigonometry/sine-cosine';
 import type { Integral } from '@/engine/calculus/integral/types';
 import { findLimit } from '@/engine/calculus/limit/find-limit';
-import { isSmooth } from '@/engine/calculus/limit/smoothness';
+import { isSmooth } from '@/engine/calculus/smoothness';
 import { createCall, createNumber, INFINITY, PI } from '@/engine/expression/create';
 import { equalsNumber, isCallTo } from '@/engine/expression/inspect';
 import { addExpressions, divideExpressions, multiplyExpressions } from '@/engine/expression/normal-form';

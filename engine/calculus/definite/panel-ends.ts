@@ -2,7 +2,7 @@ import { estimateValue } from '@/engine/algebra/estimate';
 import { convertToAbsAndFloor } from '@/engine/algebra/piecewise';
 import { isPolynomialIn } from '@/engine/algebra/polynomial/degree-bound';
 import { differentiateExpression } from '@/engine/calculus/derivative/differentiate';
-import { isSmooth } from '@/engine/calculus/limit/smoothness';
+import { isSmooth } from '@/engine/calculus/smoothness';
 import { createNumber, ZERO } from '@/engine/expression/create';
 import { getFactors, getInteger } from '@/engine/expression/inspect';
 import { addExpressions, divideExpressions } from '@/engine/expression/normal-form';

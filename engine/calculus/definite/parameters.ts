@@ -10,15 +10,15 @@ import { isNonNegative } from '@/engine/algebra/non-negative';
 import { getPolynomialCoefficients } from '@/engine/algebra/polynomial/coefficients';
 import { estimateDegree } from '@/engine/algebra/polynomial/degree-bound';
 import { simplifySigns } from '@/engine/algebra/signs';
-import { createAssumptionNotes, createCondition, listVanishingFactors } from '@/engine/calculus/integral/conditions';
-import { appendResult } from '@/engine/calculus/integral/steps';
+import { createAssumptionNotes, createCondition } from '@/engine/calculus/assumptions/notes';
+import { appendResult } from '@/engine/calculus/steps';
+import { listVanishingFactors } from '@/engine/calculus/vanishing-factors';
 import { findFirstResult } from '@/engine/derivation/attempt';
 import { MathError } from '@/engine/derivation/errors';
 import type { Derivation } from '@/engine/derivation/types';
-import { createList, createRational, createSymbol, ONE, UNDEFINED } from '@/engine/expression/create';
+import { createList, createSymbol, ONE, UNDEFINED } from '@/engine/expression/create';
 import { isCallTo } from '@/engine/expression/inspect';
 import { multiplyExpressions } from '@/engine/expression/normal-form';
-import { substituteVariable } from '@/engine/expression/substitute';
 import { listDistinct, listSubexpressions } from '@/engine/expression/traverse';
 import type { Expression } from '@/engine/expression/types';
 import { getFreeVariables } from '@/engine/expression/variables';
@@ -28,33 +28,12 @@ import { verifyEquivalence } from '@/engine/verify/equivalence';
 import { listCriticalExpressions } from './critical-points';
 import { mapIntegral } from './interval';
 import { verifyDefiniteIntegral } from './numeric-value';
+import { listBinders, type ParameterBinder } from './parameter-samples';
 import { searchDefiniteIntegral } from './search';
 import { createDefiniteIntegral, isDivergent, simplifyValue } from './steps';
 import type { DefiniteIntegral, ParameterSample } from './types';
 
-type ParameterBinder = ParameterSample['bindParameters'];
-
-/** In hundredths. They lie on both sides of 1 and of 2π, and none is an integer. */
-const SAMPLE_MAGNITUDES = [237, 143, 61, 727, 29, 419];
 const DERIVATION_ATTEMPT_COUNT = 5;
-
-/** Lists samples with all parameters positive first, then with each one negative, then with all negative. */
-function listBinders(parameters: readonly string[]): ParameterBinder[] {
-  const negatedSets = [[], ...parameters.map((name) => [name]), ...(parameters.length > 1 ? [parameters] : [])];
-  return negatedSets.flatMap((negatedNames) =>
-    (negatedNames.length === 0 ? [0, 2, 3, 4] : [0, 2]).map(
-      (rotation) => (expression: Expression) =>
-        parameters.reduce((bound, name, index) => {
-          const magnitude = SAMPLE_MAGNITUDES[(index + rotation) % SAMPLE_MAGNITUDES.length];
-          return substituteVariable(
-            bound,
-            name,
-            createRational(negatedNames.includes(name) ? -magnitude : magnitude, 100),
-          );
-        }, expression),
-    ),
-  );
-}
 
 function listBoundaryFactors(expressions: readonly Expression[]): Expression[] {
   return listDistinct(expressions.map(factorOutCommonFactor).flatMap(listVanishingFactors)).filter(

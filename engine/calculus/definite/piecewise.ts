@@ -1,5 +1,5 @@
-import { listVanishingFactors } from '@/engine/calculus/integral/conditions';
-import { isSmooth } from '@/engine/calculus/limit/smoothness';
+import { isSmooth } from '@/engine/calculus/smoothness';
+import { listVanishingFactors } from '@/engine/calculus/vanishing-factors';
 import { createNumber, ONE, UNDEFINED } from '@/engine/expression/create';
 import { containsKind, isCallTo } from '@/engine/expression/inspect';
 import { normalizeExpression, subtractExpressions } from '@/engine/expression/normal-form';
@@ -16,7 +16,7 @@ import { sampleInside } from './interval';
 import { createScanGrid } from './scan';
 import type { DefiniteIntegral, DefiniteProblem } from './types';
 
-const MAX_STEP_COUNT = 200n;
+const MAX_LEVEL_COUNT = 200;
 
 /** Lists the calls to `abs`, `sign` and `floor` in `variable` that have no such call inside them. */
 export function listInnermostPiecewiseCalls(expression: Expression, variable: string): CallNode[] {
@@ -33,7 +33,7 @@ export function listSwitchExpressions(call: CallNode, integral: DefiniteIntegral
   const values = createScanGrid(integral).map((point) => Math.floor(computeValue(point)));
   const lowestLevel = Math.min(...values);
   const levelCount = Math.max(...values) - lowestLevel + 2;
-  if (!Number.isFinite(levelCount) || levelCount > MAX_STEP_COUNT) return null;
+  if (!Number.isFinite(levelCount) || levelCount > MAX_LEVEL_COUNT) return null;
   const levels = Array.from({ length: levelCount }, (_, index) => createNumber(lowestLevel + index));
   return [...levels.map((level) => subtractExpressions(argument, level)), ...listCriticalExpressions(argument)];
 }
@@ -47,7 +47,8 @@ export function selectBranches(
   const selected = replaceOutermost(expression, (node) => {
     const call = calls.find((candidate) => areIdentical(candidate, node));
     if (call === undefined) return null;
-    const level = (call.name === 'floor' ? computeFloor : computeSign)(sampleInside(call.args[0], problem));
+    const sample = sampleInside(call.args[0], problem);
+    const level = call.name === 'floor' ? computeFloor(sample) : computeSign(sample);
     if (level === null) return UNDEFINED;
     return multiplyEachTerm(call.name === 'abs' ? call.args[0] : ONE, createNumber(level));
   });

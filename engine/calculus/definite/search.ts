@@ -1,8 +1,8 @@
 import { findAntiderivative } from '@/engine/calculus/integral/find-antiderivative';
 import { TEXTBOOK_METHODS } from '@/engine/calculus/integral/method-order';
 import { integrateByRootSum } from '@/engine/calculus/integral/methods/root-sum';
-import { createIntegral } from '@/engine/calculus/integral/steps';
-import { isSmooth } from '@/engine/calculus/limit/smoothness';
+import { createIntegral } from '@/engine/calculus/integral/notation';
+import { isSmooth } from '@/engine/calculus/smoothness';
 import { attemptWithinLimits, findFirstResult } from '@/engine/derivation/attempt';
 import { MathError } from '@/engine/derivation/errors';
 import type { Derivation } from '@/engine/derivation/types';

@@ -2,7 +2,7 @@ import { evaluateExact } from '@/engine/algebra/exact-value';
 import { selectSimplest } from '@/engine/algebra/forms/complexity';
 import { expandExpression } from '@/engine/algebra/polynomial/expand';
 import { simplifyExpression } from '@/engine/algebra/simplify';
-import { prependStep } from '@/engine/calculus/integral/steps';
+import { prependStep } from '@/engine/calculus/steps';
 import { createStep } from '@/engine/derivation/create';
 import type { Derivation, DerivationStep, LinePart } from '@/engine/derivation/types';
 import {
@@ -15,7 +15,7 @@ import {
 } from '@/engine/expression/create';
 import { addExpressions } from '@/engine/expression/normal-form';
 import type { Expression } from '@/engine/expression/types';
-import type { RuleId } from '@/engine/wording';
+import type { RuleId } from '@/engine/wording/index';
 
 import type { DefiniteIntegral, DefiniteProblem } from './types';
 

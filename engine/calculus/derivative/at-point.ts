@@ -1,9 +1,9 @@
 import { evaluateExact } from '@/engine/algebra/exact-value';
 import { simplifyExpression } from '@/engine/algebra/simplify';
-import { isFreeOfJumps } from '@/engine/calculus/limit/continuity';
+import { isFreeOfJumps } from '@/engine/calculus/continuity';
 import { deriveLimit } from '@/engine/calculus/limit/derive';
-import { isSmooth } from '@/engine/calculus/limit/smoothness';
 import { createLimit } from '@/engine/calculus/limit/steps';
+import { isSmooth } from '@/engine/calculus/smoothness';
 import { createStep } from '@/engine/derivation/create';
 import type { Derivation } from '@/engine/derivation/types';
 import { createEquation, createQuotient, createSymbol, markChanged, ONE, UNDEFINED } from '@/engine/expression/create';
@@ -17,7 +17,7 @@ import { type DerivativeProblem, deriveDerivative } from './derive';
 
 const NO_DERIVATIVE: Derivation = { result: UNDEFINED, steps: [] };
 
-/** f'(a) = lim (f(x)-f(a))/(x-a), for a point at which the general derivative says nothing, such as a corner. */
+/** f'(a) = lim (f(x)-f(a))/(x-a), for a point at which the general derivative does not apply, such as a corner. */
 function deriveFromDefinition(problem: DerivativeProblem, point: Expression): Derivation {
   const { variable } = problem;
   const previousOrder = { ...problem, order: subtractExpressions(problem.order, ONE) };

@@ -37,12 +37,12 @@ function hasSameTerms(left: Expression, right: Expression): boolean {
 
 function deriveFirstDerivative(expression: Expression, variable: string): Derivation {
   const tree = buildRuleTree(expression, variable);
-  const { steps, lastShown } = listDerivativeSteps(tree);
+  const { steps, unsimplifiedDerivative } = listDerivativeSteps(tree);
   const result = simplifyExpression(evaluateExact(tree.derivative));
   if (verifyDerivative(result, expression, variable) === 'refuted') throw new UnsolvedError('unsolved');
   return {
     result,
-    steps: hasSameTerms(result, lastShown) ? steps : [...steps, createStep('simplify', result)],
+    steps: hasSameTerms(result, unsimplifiedDerivative) ? steps : [...steps, createStep('simplify', result)],
   };
 }
 
@@ -57,7 +57,7 @@ function restoreWrittenOrder(normalForm: Expression, written: Expression): Expre
 }
 
 /** True when an identity has removed a logarithm or a trigonometric function, as in ln(e^x) = x. */
-function losesFunction(written: Expression, normalForm: Expression, variable: string): boolean {
+function hasEliminatedFunction(written: Expression, normalForm: Expression, variable: string): boolean {
   return containsNode(
     written,
     (node) =>
@@ -72,7 +72,7 @@ export function deriveDerivative({ expression, variable, order }: DerivativeProb
   const finalOrder = Number(getInteger(order) ?? -1);
   if (finalOrder < 0 || finalOrder > MAX_ORDER) throw new MathError('invalidDerivativeOrder', { maximum: MAX_ORDER });
   let result = evaluateExact(expression);
-  const steps = losesFunction(expression, result, variable)
+  const steps = hasEliminatedFunction(expression, result, variable)
     ? [createStep('rewriteBeforeDifferentiating', createEquation(expression, markChanged(result)))]
     : [];
   if (finalOrder === 1) {

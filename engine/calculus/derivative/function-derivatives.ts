@@ -10,7 +10,7 @@ import {
   takeSquareRoot,
 } from '@/engine/expression/normal-form';
 import type { Expression } from '@/engine/expression/types';
-import type { RuleId } from '@/engine/wording';
+import type { RuleId } from '@/engine/wording/index';
 
 export interface FunctionDerivative {
   ruleId: RuleId;

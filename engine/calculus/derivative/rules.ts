@@ -1,3 +1,5 @@
+import { convertToAbsAndFloor } from '@/engine/algebra/piecewise';
+import { findFirstResult } from '@/engine/derivation/attempt';
 import { UnsolvedError } from '@/engine/derivation/errors';
 import {
   createCall,
@@ -25,13 +27,12 @@ import {
   multiplyExpressions,
   negateExpression,
   raiseToPower,
-  subtractExpressions,
   takeSquareRoot,
 } from '@/engine/expression/normal-form';
 import { splitConstantFactor, splitQuotient } from '@/engine/expression/split';
 import type { CallNode, Expression } from '@/engine/expression/types';
 import { containsVariable } from '@/engine/expression/variables';
-import type { RuleId } from '@/engine/wording';
+import type { RuleId } from '@/engine/wording/index';
 
 import { FUNCTION_DERIVATIVES, type FunctionDerivative } from './function-derivatives';
 
@@ -180,9 +181,9 @@ function matchComplexPartRule(expression: Expression): RuleMatch | null {
 }
 
 /** Returns `call` in terms of functions that have a rule, or null when it needs no rewriting or has none. */
-function rewriteForDifferentiation({ name, args }: CallNode): Expression | null {
-  const [first, second] = args;
-  switch (name) {
+function rewriteForDifferentiation(call: CallNode, variable: string): Expression | null {
+  const [first, second] = call.args;
+  switch (call.name) {
     case 'log':
       return divideExpressions(createCall('ln', first), createCall('ln', second));
     case 'arg':
@@ -192,27 +193,17 @@ function rewriteForDifferentiation({ name, args }: CallNode): Expression | null 
         ? takeSquareRoot(multiplyExpressions(first, createCall('conj', first)))
         : null;
     case 'mod':
-      return subtractExpressions(
-        first,
-        multiplyExpressions(second, createCall('floor', divideExpressions(first, second))),
-      );
     case 'min':
     case 'max':
-      return args.reduce((left, right) => {
-        const distance = createCall('abs', subtractExpressions(left, right));
-        return divideExpressions(
-          addExpressions(left, right, name === 'max' ? distance : negateExpression(distance)),
-          TWO,
-        );
-      });
+      return convertToAbsAndFloor(call, variable);
     default:
       return null;
   }
 }
 
-function matchFunctionRule(expression: Expression): RuleMatch | null {
+function matchFunctionRule(expression: Expression, variable: string): RuleMatch | null {
   if (expression.kind !== 'call') return null;
-  const rewritten = rewriteForDifferentiation(expression);
+  const rewritten = rewriteForDifferentiation(expression, variable);
   if (rewritten !== null)
     return {
       ruleId: 'rewriteBeforeDifferentiating',
@@ -242,9 +233,7 @@ const DERIVATIVE_RULES: readonly DerivativeRule[] = [
 
 /** Throws `UnsolvedError` for a function with no derivative, such as a factorial. */
 export function findDerivativeRule(expression: Expression, variable: string): RuleMatch {
-  for (const matchRule of DERIVATIVE_RULES) {
-    const match = matchRule(expression, variable);
-    if (match !== null) return match;
-  }
-  throw new UnsolvedError('notDifferentiable', { expression });
+  const match = findFirstResult(DERIVATIVE_RULES, (matchRule) => matchRule(expression, variable));
+  if (match === null) throw new UnsolvedError('notDifferentiable', { expression });
+  return match;
 }

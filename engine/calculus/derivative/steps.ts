@@ -4,7 +4,7 @@ import type { DerivationStep } from '@/engine/derivation/types';
 import { createCall, createEquation, createSymbol, markChanged } from '@/engine/expression/create';
 import type { Expression } from '@/engine/expression/types';
 import { findUnusedName } from '@/engine/expression/variables';
-import type { RuleId } from '@/engine/wording';
+import type { RuleId } from '@/engine/wording/index';
 
 import type { RuleTree } from './differentiate';
 
@@ -37,27 +37,30 @@ function listOuterFunctionSteps({ expression, match }: RuleTree): DerivationStep
 function nestSteps(tree: RuleTree): DerivationStep {
   const { expression, variable, match, children, derivative } = tree;
   const result = markChanged(derivative);
-  const working = match.combineDerivatives(children.map((child) => child.derivative));
-  const showsWorking = children.length > 0 && !isRearrangement(working, derivative);
+  const calculation = match.combineDerivatives(children.map((child) => child.derivative));
+  const showsCalculation = children.length > 0 && !isRearrangement(calculation, derivative);
   const substeps = [...listOuterFunctionSteps(tree), ...children.map(nestSteps)];
   return createStep(
     match.ruleId,
-    createEquation(createDerivative(expression, variable), showsWorking ? createEquation(working, result) : result),
+    createEquation(
+      createDerivative(expression, variable),
+      showsCalculation ? createEquation(calculation, result) : result,
+    ),
     { substeps },
   );
 }
 
 /** Returns the steps of `tree`, and the unsimplified derivative that the last of them shows. */
-export function listDerivativeSteps(tree: RuleTree): { steps: DerivationStep[]; lastShown: Expression } {
+export function listDerivativeSteps(tree: RuleTree): { steps: DerivationStep[]; unsimplifiedDerivative: Expression } {
   const { variable, match, children } = tree;
-  if (children.length === 0) return { steps: [nestSteps(tree)], lastShown: tree.derivative };
+  if (children.length === 0) return { steps: [nestSteps(tree)], unsimplifiedDerivative: tree.derivative };
   const pending = match.combineDerivatives(match.parts.map((part) => markChanged(createDerivative(part, variable))));
-  const lastShown = match.combineDerivatives(children.map((child) => markChanged(child.derivative)));
+  const unsimplifiedDerivative = match.combineDerivatives(children.map((child) => markChanged(child.derivative)));
   const steps = [
     createStep(match.ruleId, pending, { substeps: listOuterFunctionSteps(tree) }),
-    createStep(PART_RULES[match.ruleId] ?? 'differentiateRemainingPart', lastShown, {
+    createStep(PART_RULES[match.ruleId] ?? 'differentiateRemainingPart', unsimplifiedDerivative, {
       substeps: children.map(nestSteps),
     }),
   ];
-  return { steps, lastShown };
+  return { steps, unsimplifiedDerivative };
 }

@@ -1,5 +1,5 @@
 import { expandExpression } from '@/engine/algebra/polynomial/expand';
-import { evaluateFiniteValue } from '@/engine/calculus/limit/continuity';
+import { evaluateFiniteValue } from '@/engine/calculus/values';
 import { createNumber, createSymbol } from '@/engine/expression/create';
 import {
   divideExpressions,

@@ -1,11 +1,13 @@
 import { evaluateExact } from '@/engine/algebra/exact-value';
 import { getPolynomialCoefficients } from '@/engine/algebra/polynomial/coefficients';
 import { isRearrangement } from '@/engine/algebra/steps/repeated-lines';
-import { evaluateFiniteValue, isFreeOfJumps } from '@/engine/calculus/limit/continuity';
+import { isFreeOfJumps } from '@/engine/calculus/continuity';
+import { evaluateFiniteValue } from '@/engine/calculus/values';
 import { findMaclaurinPolynomialWithCas } from '@/engine/cas/series';
 import { createStep } from '@/engine/derivation/create';
 import { MathError, UnsolvedError } from '@/engine/derivation/errors';
 import type { Derivation, DerivationStep } from '@/engine/derivation/types';
+import { joinWithCommas } from '@/engine/derivation/worked-line';
 import {
   createCall,
   createEquation,
@@ -40,7 +42,8 @@ function createDerivativesStep(terms: readonly TaylorTerm[], { variable, point }
     );
     return createStep(order === 0 ? 'taylorFunctionValue' : 'derivativeOfOrder', line, { parameters: { order } });
   });
-  return createStep('taylorDerivatives', terms.flatMap(({ derivativeValue }) => [',', derivativeValue]).slice(1), {
+  const values = terms.map(({ derivativeValue }) => derivativeValue);
+  return createStep('taylorDerivatives', joinWithCommas(values), {
     parameters: { point },
     substeps,
   });
@@ -60,7 +63,7 @@ function writeTaylorFormula(terms: readonly TaylorTerm[], problem: TaylorProblem
 }
 
 /** The CAS also expands a function with a removable singularity, such as sin(x)/x, and needs no large derivatives. */
-function expandWithCas(problem: TaylorProblem): Expression | null {
+function findTaylorPolynomialWithCas(problem: TaylorProblem): Expression | null {
   const { expression, variable, point, degree } = problem;
   const centered = substituteVariable(expression, variable, addExpressions(createSymbol(variable), point));
   const series = findMaclaurinPolynomialWithCas(centered, variable, degree);
@@ -92,7 +95,7 @@ export function deriveTaylorPolynomial(
       steps: isRearrangement(formula, result) ? steps : [...steps, createStep('taylorWorkOutCoefficients', result)],
     };
   }
-  const result = isOrdinaryPoint ? expandWithCas(problem) : null;
+  const result = isOrdinaryPoint ? findTaylorPolynomialWithCas(problem) : null;
   if (result === null) throw new UnsolvedError('noTaylorPolynomial', { variable, point });
   return { result, steps: [] };
 }

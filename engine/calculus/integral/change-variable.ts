@@ -9,8 +9,9 @@ import { type Replacement, replaceSubexpression } from '@/engine/algebra/replace
 import { isNonNegativeOnDomain, simplifySigns } from '@/engine/algebra/signs';
 import { convertToSineCosine } from '@/engine/algebra/trigonometry/sine-cosine';
 import { differentiateExpression } from '@/engine/calculus/derivative/differentiate';
+import { appendResult } from '@/engine/calculus/steps';
 import { createStep } from '@/engine/derivation/create';
-import type { Derivation, DerivationStep } from '@/engine/derivation/types';
+import type { Derivation } from '@/engine/derivation/types';
 import { createEquation, markChanged } from '@/engine/expression/create';
 import { containsConstant, containsKind, getTerms, isCallTo } from '@/engine/expression/inspect';
 import { addExpressions, divideExpressions } from '@/engine/expression/normal-form';
@@ -18,13 +19,14 @@ import { rewriteBottomUp, substituteVariable } from '@/engine/expression/substit
 import { containsNode } from '@/engine/expression/traverse';
 import type { Expression, SymbolNode } from '@/engine/expression/types';
 import { containsVariable } from '@/engine/expression/variables';
-import type { RuleId } from '@/engine/wording';
+import type { RuleId } from '@/engine/wording/index';
 
-import { appendResult, applyFormula, createScaledIntegral, formatDifferential } from './steps';
+import { createScaledIntegral, formatDifferential } from './notation';
+import { applyFormula, omitConstantMultipleStep } from './steps';
 import type { IntegrationProblem } from './types';
 
-/** From this depth on, a linear substitution is a side calculation and takes one step. */
-const MIN_ROUTINE_DEPTH = 2;
+/** From this depth on, a linear substitution is summarized in one step. */
+const MIN_SUMMARIZED_DEPTH = 2;
 
 export interface Substitution {
   /** The new variable. */
@@ -120,7 +122,7 @@ export function continueWithSubstitution(
   const innerSteps = omitConstantMultipleStep(derivation.steps);
   const isStandardIntegral =
     innerSteps.length === 1 && innerSteps[0].substeps.length === 0 && !containsKind(integrand, 'sum');
-  if (isStandardIntegral && problem.depth >= MIN_ROUTINE_DEPTH && estimateDegree(definition, variable) === 1)
+  if (isStandardIntegral && problem.depth >= MIN_SUMMARIZED_DEPTH && estimateDegree(definition, variable) === 1)
     return applyFormula(problem, 'integralLinearArgument', result);
   const differential = formatDifferential(symbol.name, differentiateToFraction(definition, variable), variable);
   const newIntegral = markChanged(createScaledIntegral(integrand, symbol.name));
@@ -132,9 +134,4 @@ export function continueWithSubstitution(
       createStep('integralSubstituteBack', [createEquation(symbol, definition), 'gives', markChanged(result)]),
     ],
   };
-}
-
-/** For a line that already shows the constant factor in front of the integral. */
-export function omitConstantMultipleStep(steps: readonly DerivationStep[]): readonly DerivationStep[] {
-  return steps[0].ruleId === 'integralConstantMultiple' ? steps.slice(1) : steps;
 }

@@ -88,6 +88,14 @@ describe('steps', () => {
     expect(integrateText('x*e^(5x)').steps[0].expression).toContain('u=x and dv=e^(5*x) dx');
   });
 
+  it('adds the constant of integration in the last step', () => {
+    expect(integrateText('2x').steps.at(-1)?.expression).toBe('x^2+C');
+  });
+
+  it('substitutes the exponent of an exponential', () => {
+    expect(integrateText('e^(2x)').steps[0].expression).toContain('u=2*x');
+  });
+
   it('marks the part that a step changes', () => {
     expect(integrateText('x^2/(3x+2)').steps[0].latex).toContain('\\changed{');
   });
@@ -99,17 +107,9 @@ describe('conditions and failures', () => {
   });
 
   it.each(['e^(x^3)', 'cos(x)/x', '1+e^(-1000*(x-50)^2)'])(
-    'says that it finds no antiderivative of %s',
+    'reports that it finds no antiderivative of %s',
     (integrand) => {
       expect(integrateText(integrand).errorMessage).toContain("couldn't find an antiderivative");
     },
   );
-});
-
-it('adds the constant of integration in the last step', () => {
-  expect(integrateText('2x').steps.at(-1)?.expression).toBe('x^2+C');
-});
-
-it('substitutes the exponent of an exponential', () => {
-  expect(integrateText('e^(2x)').steps[0].expression).toContain('u=2*x');
 });

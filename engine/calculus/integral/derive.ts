@@ -1,4 +1,6 @@
 import { evaluateExact } from '@/engine/algebra/exact-value';
+import { createAssumptionNotes } from '@/engine/calculus/assumptions/notes';
+import { listParameterConditions } from '@/engine/calculus/assumptions/parameter-conditions';
 import { createStep } from '@/engine/derivation/create';
 import { MathError, UnsolvedError } from '@/engine/derivation/errors';
 import type { Derivation } from '@/engine/derivation/types';
@@ -7,7 +9,6 @@ import { containsConstant, getTerms } from '@/engine/expression/inspect';
 import type { Expression } from '@/engine/expression/types';
 import { findUnusedName } from '@/engine/expression/variables';
 
-import { createAssumptionNotes, listParameterConditions } from './conditions';
 import { findAntiderivative, findLibraryAntiderivative } from './find-antiderivative';
 
 /** Returns the integrand in normal form. Throws `MathError` when it is undefined everywhere. */

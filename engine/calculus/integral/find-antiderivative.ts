@@ -1,5 +1,6 @@
 import { isRadical } from '@/engine/algebra/expression-kinds';
 import { listNonNegativeOperands, simplifySigns } from '@/engine/algebra/signs';
+import { appendResult } from '@/engine/calculus/steps';
 import { integrateWithCas } from '@/engine/cas/integral';
 import { attemptWithinLimits, findFirstResult } from '@/engine/derivation/attempt';
 import type { Derivation } from '@/engine/derivation/types';
@@ -16,7 +17,6 @@ import { removeJumps } from './remove-jumps';
 import { searchAntiderivative } from './search';
 import { restoreAbsoluteValue } from './sign-symbol';
 import { simplifyAntiderivative } from './simplify-antiderivative';
-import { appendResult } from './steps';
 import type { Integral } from './types';
 
 function finishAntiderivative(derivation: Derivation, { integrand, variable }: Integral): Derivation {

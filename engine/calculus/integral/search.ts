@@ -17,6 +17,12 @@ const MAX_SUBPROBLEM_NODE_COUNT = 1000;
 const SUBSTITUTION_NAMES = ['u', 'w', 't', 'z', 'y'];
 const KEY_VARIABLE = createSymbol('#');
 
+interface Ancestor {
+  integrand: Expression;
+  /** `integrand` with its variable renamed, so that a cycle through substitutions is detected. */
+  pattern: Expression;
+}
+
 /** Tries `methods` in order, depth first. Takes normal form. The result is not yet verified. */
 export function searchAntiderivative(integral: Integral, methods: readonly IntegrationMethod[]): Derivation | null {
   const resultsByKey = new Map<string, Derivation | null>();
@@ -57,10 +63,4 @@ export function searchAntiderivative(integral: Integral, methods: readonly Integ
   }
 
   return solveIntegral(integral, []);
-}
-
-interface Ancestor {
-  integrand: Expression;
-  /** `integrand` with its variable renamed, so that a cycle through substitutions is detected. */
-  pattern: Expression;
 }

@@ -31,7 +31,7 @@ import { mergeOppositeLogarithms, shortenLogarithm } from './simplify-logarithms
 const MAX_SIMPLIFIED_NODE_COUNT = 1500;
 const MAX_COMBINED_EXPONENT = 12;
 
-/** Multiplies out each bracket with a term that is not rational, so that like terms of different brackets meet. */
+/** Multiplies out each bracket with a term that is not rational, so that like terms of different brackets combine. */
 function listFlatTerms(expression: Expression, variable: string): Expression[] {
   return getTerms(expression).flatMap((term) => {
     const { dependent } = splitConstantFactor(term, variable);

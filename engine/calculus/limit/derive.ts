@@ -1,7 +1,8 @@
 import { evaluateExact } from '@/engine/algebra/exact-value';
 import { simplifyExpression } from '@/engine/algebra/simplify';
-import { listSimplifySteps } from '@/engine/calculus/display';
-import { rewriteHalfTurns } from '@/engine/calculus/integer-variable';
+import { rewritePiMultiples } from '@/engine/calculus/integer-variable';
+import { listSimplifySteps } from '@/engine/calculus/steps';
+import { decideEqualValues } from '@/engine/calculus/values';
 import { createStep, createValueAnswer, createVerdictAnswer } from '@/engine/derivation/create';
 import { MathError, UnsolvedError } from '@/engine/derivation/errors';
 import type { Answer, Derivation, DerivationStep, Note } from '@/engine/derivation/types';
@@ -14,7 +15,6 @@ import { containsVariable } from '@/engine/expression/variables';
 import { collectDomainConditions } from '@/engine/verify/domain';
 import { verifyLimit } from '@/engine/verify/limit';
 
-import { decideEqualValues } from './continuity';
 import { findEventualSign } from './eventual-sign';
 import { deriveOneSidedLimit, orientApproach } from './find-limit';
 import { runLimitSearch } from './search';
@@ -25,7 +25,7 @@ import type { Approach } from './types';
 const MAX_TWO_SIDED_DEPTH = 4;
 
 /** True when a condition of the real domain is proven to fail near the limit point. */
-function liesOutsideDomain(rawExpression: Expression, side: Approach): boolean {
+function isOutsideDomain(rawExpression: Expression, side: Approach): boolean {
   return collectDomainConditions(rawExpression).some(({ left, operator, right }) => {
     if (operator === '=' || operator === '≠' || !containsVariable(left, side.variable)) return false;
     const difference = subtractExpressions(evaluateExact(left), evaluateExact(right));
@@ -50,7 +50,7 @@ function finishLimit(
 /** A student may mean sin(pi*n) as a sequence, which has a limit although the function has none. */
 function listSequenceNotes(expression: Expression, approach: Approach): Note[] {
   const { variable, point } = approach;
-  const sequence = getInfinitySign(point) === 0 ? expression : rewriteHalfTurns(expression, variable);
+  const sequence = getInfinitySign(point) === 0 ? expression : rewritePiMultiples(expression, variable);
   const value = areIdentical(sequence, expression) ? undefined : deriveOneSidedLimit(sequence, approach)?.result;
   return value === undefined || value.kind === 'undefined'
     ? []
@@ -99,7 +99,7 @@ export function deriveLimit(rawExpression: Expression, requestedApproach: Approa
   if (containsVariable(point, variable)) throw new MathError('limitPointHasVariable', { variable });
   const requestedSides =
     approach.direction === 0 ? ([-1, 1] as const).map((direction) => ({ ...approach, direction })) : [approach];
-  const sides = requestedSides.filter((side) => !liesOutsideDomain(rawExpression, side));
+  const sides = requestedSides.filter((side) => !isOutsideDomain(rawExpression, side));
   if (sides.length === 0) throw new MathError('limitOutsideDomain', { variable, point });
   if (!containsVariable(expression, variable)) {
     return createValueAnswer({

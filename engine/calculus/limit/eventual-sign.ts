@@ -1,20 +1,15 @@
 import { differentiateExpression } from '@/engine/calculus/derivative/differentiate';
-import { equalsNumber, getInfinitySign, isCallTo } from '@/engine/expression/inspect';
+import { isSmooth } from '@/engine/calculus/smoothness';
+import { getValueSign } from '@/engine/calculus/values';
+import { equalsNumber, isCallTo } from '@/engine/expression/inspect';
 import { countNodes } from '@/engine/expression/traverse';
 import type { Expression, PowerNode } from '@/engine/expression/types';
-import { containsVariable, hasFreeVariables } from '@/engine/expression/variables';
-import { computeSign } from '@/engine/numeric/sign';
+import { containsVariable } from '@/engine/expression/variables';
 
-import { isSmooth } from './smoothness';
 import type { LimitSearch } from './types';
 
 const MAX_DERIVATIVE_ORDER = 6;
 const MAX_DIFFERENTIATED_NODE_COUNT = 200;
-
-/** Returns the sign of a limit's value, which may be infinite. Null when it depends on a parameter or is not real. */
-export function getValueSign(value: Expression): number | null {
-  return getInfinitySign(value) || (hasFreeVariables(value) ? null : computeSign(value));
-}
 
 /** Returns the sign that `expression` keeps near the limit point, or null when none is proven. */
 export function findEventualSign(expression: Expression, search: LimitSearch): number | null {
@@ -36,19 +31,22 @@ function findOneSidedSign(expression: Expression, search: LimitSearch, order: nu
   const { variable, direction } = search.approach;
   if (!containsVariable(expression, variable)) return getValueSign(expression);
   if (expression.kind === 'power') return findPowerSign(expression, search, order);
-  if (expression.kind === 'product' || isCallTo(expression, 'abs')) {
-    const factors = expression.kind === 'product' ? expression.factors : [expression.args[0], expression.args[0]];
-    const signs = factors.map((factor) => findOneSidedSign(factor, search, order));
+  if (isCallTo(expression, 'abs')) {
+    const sign = findOneSidedSign(expression.args[0], search, order);
+    return sign === null ? null : Math.abs(sign);
+  }
+  if (expression.kind === 'product') {
+    const signs = expression.factors.map((factor) => findOneSidedSign(factor, search, order));
     return signs.every((sign) => sign !== null) ? signs.reduce((product, sign) => product * sign) || 0 : null;
   }
   const value = search.findValue(expression);
   if (value === null || !equalsNumber(value, 0)) return value && getValueSign(value);
-  const termSigns = new Set(
-    expression.kind === 'sum'
-      ? expression.terms.map((term) => findOneSidedSign(term, search, MAX_DERIVATIVE_ORDER))
-      : [null],
-  );
-  if (termSigns.size === 1 && !termSigns.has(null)) return [...termSigns][0];
+  if (expression.kind === 'sum') {
+    const [firstSign, ...otherSigns] = expression.terms.map((term) =>
+      findOneSidedSign(term, search, MAX_DERIVATIVE_ORDER),
+    );
+    if (firstSign !== null && otherSigns.every((sign) => sign === firstSign)) return firstSign;
+  }
   if (
     order === MAX_DERIVATIVE_ORDER ||
     countNodes(expression) > MAX_DIFFERENTIATED_NODE_COUNT ||

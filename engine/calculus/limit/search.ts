@@ -1,75 +1,13 @@
+import { evaluateFiniteValue } from '@/engine/calculus/values';
+import { findFirstResult } from '@/engine/derivation/attempt';
 import type { Derivation } from '@/engine/derivation/types';
 import { getInfinitySign } from '@/engine/expression/inspect';
 import { countNodes, getStructuralKey } from '@/engine/expression/traverse';
 import type { Expression } from '@/engine/expression/types';
 import { containsVariable } from '@/engine/expression/variables';
 
-import { evaluateFiniteValue } from './continuity';
-import { cancelCommonFactors, combineInnerFractions } from './methods/cancellation';
-import { multiplyByConjugate } from './methods/conjugate';
-import { applyFunctionDefinitions } from './methods/definitions';
-import { keepDominantTerms } from './methods/dominant-terms';
-import { rewritePowerAsExponential, rewriteProductAsExponential } from './methods/exponential-form';
-import { removeFactorials } from './methods/factorial-growth';
-import { applyLhopitalRule } from './methods/lhopital';
-import { applyLimitLaws } from './methods/limit-laws';
-import { combineLogarithms, expandAndCollect } from './methods/logarithms';
-import { compareSequences } from './methods/oscillation';
-import { selectPieces } from './methods/piecewise';
-import { combineSquareRoots } from './methods/radicals';
-import { substituteReciprocal } from './methods/reciprocal-substitution';
-import { evaluateRegularParts } from './methods/regular-parts';
-import { keepLeadingSeriesTerms } from './methods/series-expansion';
-import {
-  applySqueezeTheorem,
-  distributeOverOscillatingSum,
-  factorOscillatingDifference,
-  squeezeByMagnitude,
-} from './methods/squeeze';
-import { applyStandardLimits } from './methods/standard-limits';
-import { applyDirectSubstitution } from './methods/substitution';
-import type { Approach, LimitMethod, LimitSearch } from './types';
-
-const DIRECT_METHODS = [
-  applyDirectSubstitution,
-  applyLimitLaws,
-  selectPieces,
-  applySqueezeTheorem,
-  squeezeByMagnitude,
-  distributeOverOscillatingSum,
-  factorOscillatingDifference,
-  applyFunctionDefinitions,
-  removeFactorials,
-];
-const GENERAL_METHODS = [
-  multiplyByConjugate,
-  applyStandardLimits,
-  combineLogarithms,
-  evaluateRegularParts,
-  compareSequences,
-  rewritePowerAsExponential,
-  combineSquareRoots,
-  keepLeadingSeriesTerms,
-  applyLhopitalRule,
-  expandAndCollect,
-];
-const METHODS_AT_FINITE_POINT: readonly LimitMethod[] = [
-  ...DIRECT_METHODS,
-  combineInnerFractions,
-  cancelCommonFactors,
-  ...GENERAL_METHODS,
-  keepDominantTerms,
-  rewriteProductAsExponential,
-];
-const METHODS_AT_INFINITY: readonly LimitMethod[] = [
-  ...DIRECT_METHODS,
-  keepDominantTerms,
-  combineInnerFractions,
-  cancelCommonFactors,
-  ...GENERAL_METHODS,
-  rewriteProductAsExponential,
-  substituteReciprocal,
-];
+import { METHODS_AT_FINITE_POINT, METHODS_AT_INFINITY } from './method-order';
+import type { Approach, LimitSearch } from './types';
 
 /** Iterative deepening finds the derivation with the fewest costly rewrites, such as L'Hôpital's rule. */
 const SEARCH_DEPTHS = [1, 2, 3, 4, 6, 8];
@@ -86,13 +24,8 @@ interface SearchState {
 }
 
 function applyFirstMethod(expression: Expression, search: LimitSearch): Derivation | null {
-  for (const applyMethod of getInfinitySign(search.approach.point) === 0
-    ? METHODS_AT_FINITE_POINT
-    : METHODS_AT_INFINITY) {
-    const derivation = applyMethod(expression, search);
-    if (derivation !== null) return derivation;
-  }
-  return null;
+  const methods = getInfinitySign(search.approach.point) === 0 ? METHODS_AT_FINITE_POINT : METHODS_AT_INFINITY;
+  return findFirstResult(methods, (applyMethod) => applyMethod(expression, search));
 }
 
 function createSearch(approach: Approach, remainingDepth: number, state: SearchState): LimitSearch {

@@ -1,4 +1,4 @@
-import { writePowersAsDivisors } from '@/engine/calculus/display';
+import { writePowersAsDivisors } from '@/engine/calculus/powers-as-divisors';
 import { createStep } from '@/engine/derivation/create';
 import type { Derivation, DerivationStep } from '@/engine/derivation/types';
 import { createCall, createEquation, createNumber, createSymbol, markChanged } from '@/engine/expression/create';
@@ -8,7 +8,7 @@ import { areIdentical, countNodes } from '@/engine/expression/traverse';
 import type { Expression } from '@/engine/expression/types';
 import { containsVariable } from '@/engine/expression/variables';
 import { formatText } from '@/engine/format/text';
-import type { RuleId } from '@/engine/wording';
+import type { RuleId } from '@/engine/wording/index';
 
 import type { Approach, LimitSearch } from './types';
 

@@ -22,5 +22,5 @@ export interface LimitSearch {
   changeApproach(approach: Approach): LimitSearch;
 }
 
-/** Returns null when the method does not apply to `expression`, which is in normal form, or leads nowhere. */
+/** Returns null when the method does not apply to `expression`, which is in normal form, or finds no limit. */
 export type LimitMethod = (expression: Expression, search: LimitSearch) => Derivation | null;

@@ -8,7 +8,9 @@ import { containsNode } from '@/engine/expression/traverse';
 import type { CallNode, Expression } from '@/engine/expression/types';
 import { computeSign } from '@/engine/numeric/sign';
 
-import { deriveIntegralDerivative, deriveIntegralLimit, deriveIntegralTaylorPolynomial } from './integral-function';
+import { deriveIntegralDerivative } from './integral-derivative';
+import { deriveIntegralLimit } from './integral-limit';
+import { deriveIntegralTaylorPolynomial } from './integral-taylor';
 import { deriveRiemannSumLimit } from './riemann-sum';
 
 type CallHandler<Evaluator> = (call: CallNode, evaluator: Evaluator) => Derivation<Answer>;

@@ -1,6 +1,7 @@
 import { deriveFactored } from '@/engine/algebra/derive';
 import { simplifyExpression } from '@/engine/algebra/simplify';
-import { listSimplifySteps, writePowersAsDivisors } from '@/engine/calculus/display';
+import { writePowersAsDivisors } from '@/engine/calculus/powers-as-divisors';
+import { listSimplifySteps } from '@/engine/calculus/steps';
 import { createStep, createValueAnswer } from '@/engine/derivation/create';
 import { MathError, recoverFromMathError, UndefinedValueError, UnsolvedError } from '@/engine/derivation/errors';
 import type { Answer, Derivation } from '@/engine/derivation/types';
@@ -12,12 +13,14 @@ import type { Expression } from '@/engine/expression/types';
 import { containsVariable, hasFreeVariables } from '@/engine/expression/variables';
 import { verifyEquivalence } from '@/engine/verify/equivalence';
 
-import { applyBinomialTheorem } from './binomial-theorem';
+import { deriveFiniteProduct } from './finite-product';
+import { countTerms, isInfiniteRange } from './index-range';
+import { deriveInfiniteProduct } from './infinite-product';
 import { deriveInfiniteSum } from './infinite-sum';
-import { sumPowersAndGeometricTerms } from './power-sums';
-import { deriveFiniteProduct, deriveInfiniteProduct } from './product';
-import { countTerms, createIteration, isInfiniteRange } from './range';
-import { sumTelescopingTerms } from './telescoping';
+import { applyBinomialTheorem } from './methods/binomial-theorem';
+import { sumPowersAndGeometricTerms } from './methods/power-sums';
+import { sumTelescopingTerms } from './methods/telescoping';
+import { createIteration } from './steps';
 import { evaluateTermByTerm } from './term-by-term';
 import type { IndexRange, IteratedOperation, TermEvaluator } from './types';
 import { hasUndefinedTerm, hasZeroFactor } from './undefined-terms';
@@ -85,14 +88,16 @@ function deriveByFormula(problem: IteratedOperation, evaluator: TermEvaluator): 
   if (hasFreeVariables(problem.upperBound) && hasUndefinedTerm({ ...problem, upperBound: INFINITY }, evaluator))
     throw new UnsolvedError('laterTermUndefined');
   if (isInfiniteRange(problem))
-    return (problem.operation === 'sum' ? deriveInfiniteSum : deriveInfiniteProduct)(term, problem, evaluator.context);
+    return problem.operation === 'sum'
+      ? deriveInfiniteSum(term, problem, evaluator.context)
+      : deriveInfiniteProduct(term, problem, evaluator.context);
   const derivation = findVerifiedClosedForm(term, problem, evaluator);
   if (derivation === null) throw new UnsolvedError(problem.operation === 'sum' ? 'sumUnsolved' : 'productUnsolved');
   return createValueAnswer(derivation);
 }
 
 /** Textbooks give such a closed form in factors, as in n(n+1)(2n+1)/6. */
-function isRationalFunction(value: Expression): boolean {
+function isRationalInUnknowns(value: Expression): boolean {
   return (
     hasFreeVariables(value) &&
     !containsNode(
@@ -114,7 +119,7 @@ function simplifyAnswer(derivation: Derivation<Answer>, { computeValue }: TermEv
   const { result: answer, steps } = derivation;
   if (answer.kind !== 'value' || containsKind(answer.value, 'approximation')) return derivation;
   const value = computeValue(answer.value);
-  const result = isRationalFunction(value) ? deriveFactored(value).result : selectShorterForm(value);
+  const result = isRationalInUnknowns(value) ? deriveFactored(value).result : selectShorterForm(value);
   return createValueAnswer({ ...derivation, result, steps: [...steps, ...listSimplifySteps(steps, result)] });
 }
 

@@ -15,7 +15,7 @@ import { splitGeometricFactor } from './geometric-factor';
  * Writes a polynomial times m! or over m! as a sum of neighboring factorials: k*k! is (k+1)!-k!, and k/(k+1)! is
  * 1/k!-1/(k+1)!. Returns null for any other term.
  */
-export function absorbIntoFactorials(term: Expression, index: string): Expression | null {
+export function writeAsFactorialSum(term: Expression, index: string): Expression | null {
   const { remainder } = splitGeometricFactor(term, index);
   const factor = getFactors(remainder).find((candidate) => isCallTo(splitPower(candidate).base, 'factorial'));
   if (factor === undefined) return null;

@@ -8,14 +8,14 @@ import { containsVariable, hasFreeVariables } from '@/engine/expression/variable
 import { compareValues, computeSign } from '@/engine/numeric/sign';
 
 /** The term `scale * ratio^index * remainder`. */
-export interface GeometricSplit {
+interface GeometricSplit {
   scale: Expression;
   ratio: Expression;
   remainder: Expression;
 }
 
 /** A negative base has real odd roots and principal even roots, so (-1)^(k/6) is not a power of (-1)^(1/6). */
-function obeysPowerLaws(base: Expression, exponents: readonly Expression[]): boolean {
+function satisfiesPowerLaws(base: Expression, exponents: readonly Expression[]): boolean {
   return (
     exponents.every((exponent) => exponent.kind === 'number' && exponent.value.d <= 2n) ||
     hasFreeVariables(base) ||
@@ -28,13 +28,15 @@ export function splitGeometricFactor(term: Expression, index: string): Geometric
   const ratios: Expression[] = [];
   const otherFactors: Expression[] = [];
   for (const factor of getFactors(term)) {
-    const isExponential = factor.kind === 'power' && !containsVariable(factor.base, index);
-    const coefficients = isExponential ? getPolynomialCoefficients(factor.exponent, index) : null;
-    if (isExponential && coefficients?.length === 2 && obeysPowerLaws(factor.base, coefficients)) {
+    const hasConstantBase = factor.kind === 'power' && !containsVariable(factor.base, index);
+    const coefficients = hasConstantBase ? getPolynomialCoefficients(factor.exponent, index) : null;
+    if (hasConstantBase && coefficients?.length === 2 && satisfiesPowerLaws(factor.base, coefficients)) {
       scales.push(raiseToPower(factor.base, coefficients[0]));
       ratios.push(raiseToPower(factor.base, coefficients[1]));
+    } else if (containsVariable(factor, index)) {
+      otherFactors.push(factor);
     } else {
-      (containsVariable(factor, index) ? otherFactors : scales).push(factor);
+      scales.push(factor);
     }
   }
   return {

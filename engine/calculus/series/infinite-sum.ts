@@ -1,6 +1,8 @@
-import { listConditions } from '@/engine/calculus/definite/assumptions';
-import { writePowersAsDivisors } from '@/engine/calculus/display';
-import { extractConstantSigns, rewriteHalfTurns } from '@/engine/calculus/integer-variable';
+import { listAssumedConditions } from '@/engine/calculus/assumptions/notes';
+import { extractConstantSigns, rewritePiMultiples } from '@/engine/calculus/integer-variable';
+import { writePowersAsDivisors } from '@/engine/calculus/powers-as-divisors';
+import { prependStep } from '@/engine/calculus/steps';
+import { areProvenDifferent } from '@/engine/calculus/values';
 import { findIterationWithCas } from '@/engine/cas/series';
 import { findFirstResult } from '@/engine/derivation/attempt';
 import { createStep, createValueAnswer, createVerdictAnswer } from '@/engine/derivation/create';
@@ -13,20 +15,19 @@ import { multiplyEachTerm } from '@/engine/expression/operations';
 import { areIdentical } from '@/engine/expression/traverse';
 import type { Expression } from '@/engine/expression/types';
 import { getFreeVariables } from '@/engine/expression/variables';
-import { compareValues } from '@/engine/numeric/sign';
 import { deriveInequalitySolutions } from '@/engine/solve/derive';
 
-import { testConvergence } from './convergence';
-import { absorbIntoFactorials } from './factorial-terms';
+import { testConvergence } from './convergence/test-convergence';
+import { writeAsFactorialSum } from './factorial-terms';
 import { compareModulusToOne, splitGeometricFactor } from './geometric-factor';
-import { splitIntoParts, sumEachPart } from './linearity';
+import { splitIntoParts, sumEachPart } from './methods/linearity';
+import { sumPowerSeries } from './methods/power-series';
+import { sumPowersAndGeometricTerms } from './methods/power-sums';
+import { sumRationalSeries } from './methods/rational-series';
+import { sumTelescopingTerms } from './methods/telescoping';
 import { estimateSum, extrapolateSum } from './numeric-sum';
-import { sumPowerSeries } from './power-series';
-import { sumPowersAndGeometricTerms } from './power-sums';
-import { createSumEquation } from './range';
-import { sumRationalSeries } from './rational-series';
 import { findPartialFractions } from './rational-terms';
-import { sumTelescopingTerms } from './telescoping';
+import { createSumEquation } from './steps';
 import type { IndexRange, SummationMethod } from './types';
 
 /** The series converges, as `steps` show, but its value is unknown. */
@@ -62,7 +63,7 @@ function splitRationalFactor(term: Expression, index: string): Expression | null
 /** Sums a combination of standard series, such as 1/k^2+1/2^k, k^2/k! or x^k/(k*(k+1)). */
 function sumCombination(term: Expression, range: IndexRange): Derivation | null {
   if (term.kind === 'sum') return sumStandardParts(term, range);
-  const factorialForm = absorbIntoFactorials(term, range.index);
+  const factorialForm = writeAsFactorialSum(term, range.index);
   const rewritten = factorialForm ?? splitRationalFactor(term, range.index);
   const derivation = rewritten && sumStandardParts(rewritten, range);
   if (rewritten === null || derivation === null) return null;
@@ -80,19 +81,19 @@ function sumNumerically(term: Expression, range: IndexRange, { precision }: Comp
   const estimate = estimateSum(term, range, precision + GUARD_DIGIT_COUNT);
   if (estimate === null) return null;
   const closedForm = findIterationWithCas('Sum', term, range);
-  if (closedForm === null || compareValues(closedForm, estimate)) return { result: estimate, steps: [] };
+  if (closedForm === null || areProvenDifferent(closedForm, estimate)) return { result: estimate, steps: [] };
   return { result: closedForm, steps: [createStep('knownSeries', createSumEquation(term, range, closedForm))] };
 }
 
 function checkClosedForm(term: Expression, range: IndexRange, derivation: Derivation): Derivation {
   const estimate = extrapolateSum(term, range, CHECK_DIGIT_COUNT);
-  if (estimate !== null && compareValues(derivation.result, estimate)) throw new UnsolvedError('sumUnsolved');
+  if (estimate !== null && areProvenDifferent(derivation.result, estimate)) throw new UnsolvedError('sumUnsolved');
   return derivation;
 }
 
 /** True when no value of the unknown meets the conditions for convergence, as for the ratio x^2+2. */
 function hasImpossibleConditions({ notes = [] }: Derivation, context: ComputeContext): boolean {
-  const conditions = notes.flatMap(listConditions);
+  const conditions = notes.flatMap(listAssumedConditions);
   const variables = getFreeVariables(createList(conditions));
   if (variables.length !== 1) return false;
   const answer = recoverFromMathError(
@@ -107,13 +108,13 @@ export function deriveInfiniteSum(
   range: IndexRange,
   context: ComputeContext,
 ): Derivation<Answer> {
-  const term = extractConstantSigns(rewriteHalfTurns(writtenTerm, range.index), range.index);
+  const term = extractConstantSigns(rewritePiMultiples(writtenTerm, range.index), range.index);
   const derivation = deriveSeries(term, range, context);
   if (areIdentical(term, writtenTerm)) return derivation;
   const step = createStep('rewriteForIntegers', createEquation(writtenTerm, markChanged(term)), {
     parameters: { variable: range.index },
   });
-  return { ...derivation, steps: [step, ...derivation.steps] };
+  return prependStep(step, derivation);
 }
 
 function deriveSeries(term: Expression, range: IndexRange, context: ComputeContext): Derivation<Answer> {

@@ -1,5 +1,5 @@
 import { deriveDefiniteIntegral } from '@/engine/calculus/definite/derive';
-import { isSmooth } from '@/engine/calculus/limit/smoothness';
+import { isSmooth } from '@/engine/calculus/smoothness';
 import { recoverFromMathError } from '@/engine/derivation/errors';
 import { createNumber, createSum, INFINITY } from '@/engine/expression/create';
 import { getInteger } from '@/engine/expression/inspect';
@@ -9,9 +9,11 @@ import { getFreeVariables } from '@/engine/expression/variables';
 import { convertToNumericOnly } from '@/engine/numeric/approximate';
 import { approximateSeries, approximateSumLessTailIntegral } from '@/engine/numeric/series-sum';
 
-import { isFreeOfOscillation, testConvergence } from './convergence';
-import { splitIntoParts } from './linearity';
-import { readSinusoidalTerm } from './sinusoid';
+import { isFreeOfOscillation } from './convergence/sequence';
+import { testConvergence } from './convergence/test-convergence';
+import { createIndexApproach } from './index-range';
+import { splitIntoParts } from './methods/linearity';
+import { readSinusoidalTerm } from './sinusoidal-term';
 import type { IndexRange } from './types';
 
 /** Extrapolates the partial sums. This is cheap, but fails for a term with a logarithm. */
@@ -30,8 +32,7 @@ export function extrapolateSum(
 /** Estimates the tail by its integral, which suits any smooth, monotonic term. */
 function integrateTail(term: Expression, { index, lowerBound }: IndexRange, digitCount: number): Expression | null {
   const firstIndex = getInteger(lowerBound);
-  const isMonotonic =
-    isSmooth(term, index) && isFreeOfOscillation(term, { variable: index, point: INFINITY, direction: -1 });
+  const isMonotonic = isSmooth(term, index) && isFreeOfOscillation(term, createIndexApproach(index));
   const head =
     isMonotonic && firstIndex !== null ? approximateSumLessTailIntegral({ term, index, firstIndex, digitCount }) : null;
   if (head === null) return null;

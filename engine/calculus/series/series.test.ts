@@ -64,7 +64,7 @@ it('states the condition on a symbolic ratio', () => {
   expect(evaluateInput('Σ(r^k,k,0,inf)').notes[0].message).toContain('|r| < 1');
 });
 
-it('refuses a bound that is not an integer', () => {
+it('rejects a bound that is not an integer', () => {
   expect(evaluateInput('Σ(k,k,1,2.5)').errorMessage).toContain('must be integers');
 });
 

@@ -1,8 +1,8 @@
 import { findCommonUnit } from '@/engine/algebra/common-factor';
 import { isNumericConstant } from '@/engine/algebra/expression-kinds';
+import { collectByDependentPart } from '@/engine/algebra/like-terms';
 import { createLogarithm, getLogarithmBase, isLogarithm, type LogarithmCall } from '@/engine/algebra/logarithms';
 import { startDerivation } from '@/engine/algebra/steps/derivation';
-import { collectByDependentPart } from '@/engine/calculus/like-terms';
 import { createEquation, createSum, E } from '@/engine/expression/create';
 import { equalsNumber, getFactors, getTerms, hasNegativeCoefficient, splitPower } from '@/engine/expression/inspect';
 import {
@@ -26,7 +26,6 @@ import { mapSides, multiplySides } from '../relations';
 import { simplifyValue } from '../simplify-value';
 import { appendRewrite } from '../steps';
 import type { EquationProblem, Reduction } from '../types';
-
 import { takeLogarithmOfProduct } from './exponential';
 
 function listLogarithms(expression: Expression, variable: string): LogarithmCall[] {

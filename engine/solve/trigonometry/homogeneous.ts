@@ -1,5 +1,5 @@
+import { collectByDependentPart } from '@/engine/algebra/like-terms';
 import { replaceSubexpression } from '@/engine/algebra/replace';
-import { collectByDependentPart } from '@/engine/calculus/like-terms';
 import { createCall, createNumber } from '@/engine/expression/create';
 import { getTerms } from '@/engine/expression/inspect';
 import { multiplyExpressions, raiseToPower } from '@/engine/expression/normal-form';
@@ -11,7 +11,6 @@ import { listAssumptions } from '../assumptions';
 import { reduceToEquation } from '../reductions';
 import { mapSides } from '../relations';
 import type { EquationProblem, Reduction } from '../types';
-
 import { findSharedAngle, listCircularCalls } from './angles';
 
 /** Divides an equation whose terms all have the same degree in `sin` and `cos` by that power of `cos`. */

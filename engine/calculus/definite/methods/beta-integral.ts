@@ -2,6 +2,7 @@
 import { CIRCULAR_RATIOS } from '@/engine/algebra/trigonometry/sine-cosine';
 import { readMonomial } from '@/engine/calculus/integral/trigonometric-monomial';
 import type { Derivation } from '@/engine/derivation/types';
+import { HALF_PI } from '@/engine/expression/angle-units';
 import {
   createCall,
   createNumber,
@@ -10,7 +11,6 @@ import {
   INFINITY,
   ONE,
   PI,
-  TWO,
   ZERO,
 } from '@/engine/expression/create';
 import { equalsNumber, getInteger } from '@/engine/expression/inspect';
@@ -41,18 +41,9 @@ function applyWallisFormula(problem: DefiniteProblem): Derivation | null {
   const monomial = readMonomial(dependent, createSymbol(variable), CIRCULAR_RATIOS);
   if (monomial === null) return null;
   const { m, n } = monomial;
-  if (
-    m + n < MIN_WALLIS_DEGREE ||
-    m + n > MAX_WALLIS_DEGREE ||
-    [m, n].some((exponent) => exponent < 0 || exponent % 2 !== 0)
-  )
-    return null;
-  if (
-    [lowerBound, upperBound].some(
-      (bound) => getInteger(divideExpressions(multiplyExpressions(TWO, bound), PI)) === null,
-    )
-  )
-    return null;
+  const hasEvenExponents = [m, n].every((exponent) => exponent >= 0 && exponent % 2 === 0);
+  if (!hasEvenExponents || m + n < MIN_WALLIS_DEGREE || m + n > MAX_WALLIS_DEGREE) return null;
+  if ([lowerBound, upperBound].some((bound) => getInteger(divideExpressions(bound, HALF_PI)) === null)) return null;
   const halfDegree = BigInt((m + n) / 2);
   const mean = createRational(
     multiplyOddIntegers(m) * multiplyOddIntegers(n),

@@ -22,7 +22,7 @@ import type { DefiniteProblem } from '../types';
 const SCREENING_DISTANCES = [1e-2, 1e-12];
 const MIN_SCREENING_DECAY = 100;
 
-/** A floating-point screen that spares most convergent integrals the search for a limit. */
+/** A floating-point check that skips the limit search for most convergent integrals. */
 function isNumericallyVanishing(expression: Expression, variable: string, { point, direction }: IntervalEnd): boolean {
   const computeValue = compileRealFunction(expression, [variable]);
   const position = estimateValue(point);

@@ -1,5 +1,6 @@
 import { isRearrangement } from '@/engine/algebra/steps/repeated-lines';
-import { createIntegral } from '@/engine/calculus/integral/steps';
+import { createIntegral } from '@/engine/calculus/integral/notation';
+import { isFiniteValue } from '@/engine/calculus/values';
 import { createStep } from '@/engine/derivation/create';
 import type { Derivation, DerivationStep } from '@/engine/derivation/types';
 import { createDifference, createEquation, markChanged } from '@/engine/expression/create';
@@ -10,7 +11,7 @@ import { formatMathText } from '@/engine/format/latex';
 import type { MathText } from '@/engine/protocol';
 
 import { findInteriorZeros, listCriticalExpressions } from '../critical-points';
-import { type EndValue, evaluateAtEnd, isFiniteValue, listEnds } from '../end-value';
+import { type EndValue, evaluateAtEnd, listEnds } from '../end-value';
 import { listInnermostPiecewiseCalls, selectBranches } from '../piecewise';
 import { concludeDivergence, simplifyValue, splitInterval } from '../steps';
 import type { Bounds, DefiniteProblem } from '../types';

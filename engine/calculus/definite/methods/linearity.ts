@@ -1,5 +1,5 @@
-import { expandNumerator } from '@/engine/calculus/integral/methods/expanding';
-import { prependStep } from '@/engine/calculus/integral/steps';
+import { expandNumerator } from '@/engine/calculus/integral/expand-numerator';
+import { prependStep } from '@/engine/calculus/steps';
 import { createStep } from '@/engine/derivation/create';
 import type { Derivation } from '@/engine/derivation/types';
 import { createSum, INFINITY, markChanged, NEGATIVE_INFINITY, ZERO } from '@/engine/expression/create';

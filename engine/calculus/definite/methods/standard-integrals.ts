@@ -6,6 +6,7 @@ import { readQuadratic } from '@/engine/algebra/polynomial/coefficients';
 import { CIRCULAR_RATIOS, readRatio } from '@/engine/algebra/trigonometry/sine-cosine';
 import { findFirstResult } from '@/engine/derivation/attempt';
 import type { Derivation } from '@/engine/derivation/types';
+import { HALF_PI } from '@/engine/expression/angle-units';
 import {
   createCall,
   createNumber,
@@ -32,7 +33,7 @@ import { invertExpression } from '@/engine/expression/operations';
 import { partitionFactors, splitConstantFactor, splitConstantTerm, splitQuotient } from '@/engine/expression/split';
 import type { Expression } from '@/engine/expression/types';
 import { multiplyIntegerRange } from '@/engine/numeric/factorial';
-import type { RuleId } from '@/engine/wording';
+import type { RuleId } from '@/engine/wording/index';
 
 import { hasBounds, isPositiveAtSample } from '../interval';
 import { readPowerTerm, readRate, splitVariablePower } from '../power-terms';
@@ -54,7 +55,6 @@ const ZETA_COEFFICIENTS = new Map([
   [6, createRational(1, 945)],
   [8, createRational(1, 9450)],
 ]);
-const HALF_PI = multiplyExpressions(ONE_HALF, PI);
 
 /** `sin(a*x^2)` and `cos(a*x^2)`, and the forms `sin(a*x)/sqrt(x)` and `cos(a*x)/sqrt(x)` with twice their value. */
 function findFresnelValue(integrand: Expression, problem: DefiniteProblem): Expression | null {

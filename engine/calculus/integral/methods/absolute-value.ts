@@ -1,3 +1,4 @@
+import { prependStep } from '@/engine/calculus/steps';
 import type { Derivation } from '@/engine/derivation/types';
 import { markChanged } from '@/engine/expression/create';
 import { containsConstant, isCallTo } from '@/engine/expression/inspect';
@@ -7,8 +8,8 @@ import { areIdentical, getChildren } from '@/engine/expression/traverse';
 import type { CallNode, Expression } from '@/engine/expression/types';
 import { containsVariable } from '@/engine/expression/variables';
 
+import { createIntegral } from '../notation';
 import { createSignStep, reduceSignPowers, restoreSign } from '../sign-symbol';
-import { createIntegral, prependStep } from '../steps';
 import type { IntegrationProblem } from '../types';
 
 /** Lists the calls to `abs` and `sign` in `variable`, innermost first. `ln(abs(u))` is smooth and does not count. */

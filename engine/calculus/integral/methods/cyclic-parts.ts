@@ -15,7 +15,8 @@ import { splitConstantFactor } from '@/engine/expression/split';
 import type { Expression } from '@/engine/expression/types';
 import { containsVariable } from '@/engine/expression/variables';
 
-import { applyFormula, createIntegral, createScaledIntegral } from '../steps';
+import { createIntegral, createScaledIntegral } from '../notation';
+import { applyFormula } from '../steps';
 import type { IntegrationProblem } from '../types';
 import { chooseParts } from './parts';
 

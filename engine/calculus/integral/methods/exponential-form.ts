@@ -1,9 +1,4 @@
-import {
-  getRatioFamily,
-  HYPERBOLIC_FAMILY,
-  isRatioCall,
-  writeWithExponentials,
-} from '@/engine/algebra/trigonometry/ratios';
+import { isHyperbolicCall, writeWithExponentials } from '@/engine/algebra/trigonometry/ratios';
 import type { Derivation } from '@/engine/derivation/types';
 import { normalizeExpression } from '@/engine/expression/normal-form';
 import { rewriteBottomUp } from '@/engine/expression/substitute';
@@ -15,8 +10,7 @@ import type { IntegrationProblem } from '../types';
 /** Replaces the hyperbolic functions by their definitions. */
 export function integrateByExponentialForm(problem: IntegrationProblem): Derivation | null {
   const rewritten = rewriteBottomUp(problem.integrand, (node) => {
-    const isHyperbolic = isRatioCall(node) && getRatioFamily(node.name) === HYPERBOLIC_FAMILY;
-    return isHyperbolic && containsVariable(node, problem.variable)
+    return isHyperbolicCall(node) && containsVariable(node, problem.variable)
       ? normalizeExpression(writeWithExponentials(node))
       : null;
   });

@@ -1,6 +1,7 @@
 import { isExponential } from '@/engine/algebra/compositions';
 import { takeLogarithm } from '@/engine/algebra/logarithms';
 import { differentiateExpression } from '@/engine/calculus/derivative/differentiate';
+import { prependStep } from '@/engine/calculus/steps';
 import { createStep } from '@/engine/derivation/create';
 import type { Derivation } from '@/engine/derivation/types';
 import { createPower, createSymbol, E, markChanged, ONE, ZERO } from '@/engine/expression/create';
@@ -10,7 +11,8 @@ import { multiplyEachTerm } from '@/engine/expression/operations';
 import { substituteVariable } from '@/engine/expression/substitute';
 import { containsVariable } from '@/engine/expression/variables';
 
-import { applyFormula, continueWithRewrite, createIntegral, prependStep } from '../steps';
+import { createIntegral } from '../notation';
+import { applyFormula, continueWithRewrite } from '../steps';
 import type { IntegrationProblem } from '../types';
 
 /** Integrates a product such as `2^x*e^(3*x)`, which is a constant multiple of its own derivative. */

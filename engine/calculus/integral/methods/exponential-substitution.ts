@@ -9,8 +9,9 @@ import { containsNode, listSubexpressions } from '@/engine/expression/traverse';
 import { containsVariable } from '@/engine/expression/variables';
 
 import { continueWithSubstitution, findSubstitution } from '../change-variable';
+import { expandNumerator } from '../expand-numerator';
 import type { IntegrationProblem } from '../types';
-import { expandNumerator, integrateByExpanding } from './expanding';
+import { integrateByExpanding } from './expanding';
 
 /** Substitutes `u = a^(k*x)`, with the greatest `k` that makes every exponential an integer power of `u`. */
 export function integrateByExponentialSubstitution(problem: IntegrationProblem): Derivation | null {

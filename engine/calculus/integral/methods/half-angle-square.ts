@@ -5,10 +5,10 @@ import {
   listAngles,
 } from '@/engine/algebra/trigonometry/sine-cosine';
 import type { Derivation } from '@/engine/derivation/types';
-import { createCall, ONE, ONE_HALF, PI, TWO } from '@/engine/expression/create';
+import { HALF_PI } from '@/engine/expression/angle-units';
+import { createCall, ONE, ONE_HALF, TWO } from '@/engine/expression/create';
 import { isCallTo } from '@/engine/expression/inspect';
 import {
-  divideExpressions,
   multiplyExpressions,
   negateExpression,
   raiseToPower,
@@ -20,9 +20,9 @@ import { rewriteBottomUp } from '@/engine/expression/substitute';
 import { areIdentical } from '@/engine/expression/traverse';
 import type { Expression } from '@/engine/expression/types';
 
+import { expandNumerator } from '../expand-numerator';
 import { continueWithRewrite } from '../steps';
 import type { IntegrationProblem } from '../types';
-import { expandNumerator } from './expanding';
 
 /** Writes a multiple of `1±cos(θ)`, `1±sin(θ)` or `cosh(θ)±1` as a square, or returns null. */
 function convertToSquare(sum: Expression, variable: string): Expression | null {
@@ -32,8 +32,7 @@ function convertToSquare(sum: Expression, variable: string): Expression | null {
   if (!isCallTo(sinusoid, 'sin', 'cos', 'cosh') || !(isSum || areIdentical(amplitude, negateExpression(constant))))
     return null;
   const family = sinusoid.name === 'cosh' ? HYPERBOLIC_RATIOS : CIRCULAR_RATIOS;
-  const cosineAngle =
-    sinusoid.name === 'sin' ? subtractExpressions(sinusoid.args[0], divideExpressions(PI, TWO)) : sinusoid.args[0];
+  const cosineAngle = sinusoid.name === 'sin' ? subtractExpressions(sinusoid.args[0], HALF_PI) : sinusoid.args[0];
   const halfSinusoid = createCall(isSum ? family.cosine : family.sine, multiplyEachTerm(cosineAngle, ONE_HALF));
   return multiplyExpressions(TWO, constant, isSum ? ONE : family.sign, raiseToPower(halfSinusoid, TWO));
 }

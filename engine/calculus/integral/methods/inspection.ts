@@ -2,7 +2,9 @@
 import { FUNCTION_FAMILIES, listAngles } from '@/engine/algebra/trigonometry/sine-cosine';
 import { decideZero } from '@/engine/algebra/zero-test';
 import { differentiateExpression } from '@/engine/calculus/derivative/differentiate';
-import { isSmooth } from '@/engine/calculus/limit/smoothness';
+import { createDerivative } from '@/engine/calculus/derivative/steps';
+import { isSmooth } from '@/engine/calculus/smoothness';
+import { prependStep } from '@/engine/calculus/steps';
 import { createStep } from '@/engine/derivation/create';
 import type { Derivation } from '@/engine/derivation/types';
 import { createCall, createEquation, createNumber, createSymbol, markChanged, ONE } from '@/engine/expression/create';
@@ -18,10 +20,10 @@ import { countNodes, listDistinct } from '@/engine/expression/traverse';
 import type { Expression } from '@/engine/expression/types';
 import { containsVariable, getFreeVariables } from '@/engine/expression/variables';
 
+import { expandNumerator } from '../expand-numerator';
 import { fitLinearCombination } from '../linear-fit';
-import { applyFormula, prependStep } from '../steps';
+import { applyFormula } from '../steps';
 import type { Integral } from '../types';
-import { expandNumerator } from './expanding';
 
 const MAX_TRIAL_TERM_COUNT = 150;
 const MAX_SHIFTED_FACTOR_COUNT = 4;
@@ -75,7 +77,7 @@ export function integrateByInspection(integral: Integral): Derivation | null {
   );
   // Sampling cannot see a term that is negligible at every sample, so the fit must also hold symbolically.
   if (decideZero(subtractExpressions(differentiateExpression(result, variable), integrand)) !== true) return null;
-  const derivative = createCall('diff', result, createSymbol(variable));
+  const derivative = createDerivative(result, variable);
   return prependStep(
     createStep('integralRecognizeDerivative', createEquation(integrand, markChanged(derivative))),
     applyFormula(integral, 'integralOfDerivative', result),

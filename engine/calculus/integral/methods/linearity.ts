@@ -9,8 +9,8 @@ import type { Expression } from '@/engine/expression/types';
 import { containsVariable } from '@/engine/expression/variables';
 import { leadWithPositiveTerm } from '@/engine/format/layout';
 
-import { omitConstantMultipleStep } from '../change-variable';
-import { createScaledIntegral } from '../steps';
+import { createScaledIntegral } from '../notation';
+import { omitConstantMultipleStep } from '../steps';
 import type { Integral, IntegrationProblem } from '../types';
 
 function integrateSum({ integrand, variable, integrate }: IntegrationProblem): Derivation | null {

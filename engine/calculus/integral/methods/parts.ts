@@ -2,6 +2,7 @@ import { isExponential, isInverseFunctionCall } from '@/engine/algebra/compositi
 import { estimateDegree, isPolynomialIn } from '@/engine/algebra/polynomial/degree-bound';
 import { expandExpression } from '@/engine/algebra/polynomial/expand';
 import { listNonNegativeOperands, simplifySigns } from '@/engine/algebra/signs';
+import { prependStep } from '@/engine/calculus/steps';
 import { findFirstResult } from '@/engine/derivation/attempt';
 import { createStep } from '@/engine/derivation/create';
 import type { Derivation, DerivationStep } from '@/engine/derivation/types';
@@ -19,10 +20,11 @@ import type { Expression } from '@/engine/expression/types';
 import { containsVariable } from '@/engine/expression/variables';
 
 import { differentiateToFraction } from '../change-variable';
+import { expandNumerator } from '../expand-numerator';
+import { formatDifferential } from '../notation';
 import { simplifyAntiderivative } from '../simplify-antiderivative';
-import { continueWithReduction, formatDifferential, prependStep } from '../steps';
+import { continueWithReduction } from '../steps';
 import type { IntegrationProblem } from '../types';
-import { expandNumerator } from './expanding';
 
 /** From this degree on, a textbook lists the repeated integrations in a table. */
 const MIN_TABULAR_DEGREE = 3;

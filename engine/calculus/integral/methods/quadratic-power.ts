@@ -7,6 +7,7 @@ import { expandExpression } from '@/engine/algebra/polynomial/expand';
 import { takeUnsignedRoot } from '@/engine/algebra/radicals';
 import { isAssumedNegative } from '@/engine/algebra/signs';
 import { differentiateExpression } from '@/engine/calculus/derivative/differentiate';
+import { prependStep } from '@/engine/calculus/steps';
 import { createStep } from '@/engine/derivation/create';
 import type { Derivation } from '@/engine/derivation/types';
 import { createNumber, createPower, createSymbol, markChanged, NEGATIVE_ONE, TWO } from '@/engine/expression/create';
@@ -25,7 +26,8 @@ import type { Expression } from '@/engine/expression/types';
 import { containsVariable } from '@/engine/expression/variables';
 
 import { continueWithSubstitution } from '../change-variable';
-import { continueWithReduction, continueWithRewrite, createIntegral, prependStep } from '../steps';
+import { createIntegral } from '../notation';
+import { continueWithReduction, continueWithRewrite } from '../steps';
 import type { IntegrationProblem } from '../types';
 
 /** The integrand `numerator * base^exponent`, where `base` is quadratic. */

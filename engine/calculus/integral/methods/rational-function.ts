@@ -3,6 +3,7 @@ import { hasNestedFraction, writeAsSingleFraction } from '@/engine/algebra/fract
 import { deriveDecomposition } from '@/engine/algebra/partial-fractions/decompose';
 import { estimateDegree, isPolynomialIn, isRationalIn } from '@/engine/algebra/polynomial/degree-bound';
 import { dividePolynomials } from '@/engine/algebra/polynomial/divide';
+import { prependStep } from '@/engine/calculus/steps';
 import { createStep } from '@/engine/derivation/create';
 import type { Derivation } from '@/engine/derivation/types';
 import { markChanged } from '@/engine/expression/create';
@@ -10,7 +11,8 @@ import { splitPower } from '@/engine/expression/inspect';
 import { addExpressions, divideExpressions } from '@/engine/expression/normal-form';
 import { splitConstantFactor, splitQuotient } from '@/engine/expression/split';
 
-import { continueWithRewrite, createIntegral, prependStep } from '../steps';
+import { createIntegral } from '../notation';
+import { continueWithRewrite } from '../steps';
 import type { IntegrationProblem } from '../types';
 
 /** Writes a rational function as one fraction, divides when it is improper, and splits it into partial fractions. */

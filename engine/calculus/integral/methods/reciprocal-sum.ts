@@ -5,6 +5,7 @@ import { expandExpression } from '@/engine/algebra/polynomial/expand';
 import { createRoot, listRadicals } from '@/engine/algebra/radicals';
 import { decideZero } from '@/engine/algebra/zero-test';
 import { differentiateExpression } from '@/engine/calculus/derivative/differentiate';
+import { prependStep } from '@/engine/calculus/steps';
 import { buildPolynomial } from '@/engine/cas/coefficients';
 import { findFirstResult } from '@/engine/derivation/attempt';
 import type { Derivation } from '@/engine/derivation/types';
@@ -35,16 +36,15 @@ import { containsVariable } from '@/engine/expression/variables';
 
 import { continueWithSubstitution } from '../change-variable';
 import { createSignStep, restoreSign } from '../sign-symbol';
-import { prependStep } from '../steps';
 import type { IntegrationProblem } from '../types';
 
 /** Writes a rational function of `x` in `u = x+offset/x` by reducing modulo `x^2-u*x+offset`, or returns null. */
 function expressInReciprocalSum(fraction: Expression, modulus: Expression, variable: string): Expression | null {
   const { numerator, denominator } = combineFractions(fraction);
-  const [top, bottom] = [numerator, denominator].map(
+  const [reducedNumerator, reducedDenominator] = [numerator, denominator].map(
     (polynomial) => dividePolynomials(polynomial, modulus, variable).remainder,
   );
-  const { quotient, remainder } = dividePolynomials(top, bottom, variable);
+  const { quotient, remainder } = dividePolynomials(reducedNumerator, reducedDenominator, variable);
   return !containsVariable(quotient, variable) && decideZero(remainder) === true
     ? writeAsSingleFraction(quotient)
     : null;

@@ -40,15 +40,18 @@ function replaceRoot({ integrand, variable }: Integral, radical: Radical, value:
 function findLinearRatio(problem: IntegrationProblem, radicals: readonly Radical[]): Substitution | null {
   const { variable } = problem;
   const index = new Fraction(radicals[0].index).lcm(radicals[1].index).valueOf();
-  const [top, bottom] = radicals.map(({ radicand }) => ({ radicand, index }));
+  const [numerator, denominator] = radicals.map(({ radicand }) => ({ radicand, index }));
   const symbol = problem.createUnusedSymbol();
-  const ratio = { target: divideExpressions(top.radicand, bottom.radicand), value: raiseToInteger(symbol, index) };
+  const ratio = {
+    target: divideExpressions(numerator.radicand, denominator.radicand),
+    value: raiseToInteger(symbol, index),
+  };
   const inverse = isolateFromLinearQuotient(ratio, variable)?.value;
-  const rationalized = replaceRoot(problem, top, multiplyExpressions(symbol, createRoot(bottom)));
+  const rationalized = replaceRoot(problem, numerator, multiplyExpressions(symbol, createRoot(denominator)));
   if (inverse === undefined || !isRationalIn(rationalized, variable)) return null;
   return {
     symbol,
-    definition: divideExpressions(createRoot(top), createRoot(bottom)),
+    definition: divideExpressions(createRoot(numerator), createRoot(denominator)),
     integrand: multiplyExpressions(
       substituteVariable(rationalized, variable, inverse),
       differentiateExpression(inverse, symbol.name),

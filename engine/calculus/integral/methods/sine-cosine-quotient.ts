@@ -34,9 +34,12 @@ function readAmplitudes(expression: Expression, variable: string): Expression[] 
 export function integrateSineCosineQuotient(problem: IntegrationProblem): Derivation | null {
   const { integrand, variable } = problem;
   const { numerator, denominator } = splitQuotient(integrand);
-  const [top, bottom] = [readAmplitudes(numerator, variable), readAmplitudes(denominator, variable)];
-  if (top === null || bottom === null) return null;
-  const [[a, b], [c, d]] = [top, bottom];
+  const [numeratorAmplitudes, denominatorAmplitudes] = [
+    readAmplitudes(numerator, variable),
+    readAmplitudes(denominator, variable),
+  ];
+  if (numeratorAmplitudes === null || denominatorAmplitudes === null) return null;
+  const [[a, b], [c, d]] = [numeratorAmplitudes, denominatorAmplitudes];
   const scale = invertExpression(addExpressions(raiseToPower(c, TWO), raiseToPower(d, TWO)));
   const logarithmicDerivative = divideExpressions(differentiateExpression(denominator, variable), denominator);
   const split = addExpressions(

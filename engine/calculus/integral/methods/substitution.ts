@@ -19,8 +19,8 @@ import { isPowerSum } from './power-sum';
 
 const MAX_ATTEMPT_COUNT = 2;
 const MAX_SHORT_TERM_COUNT = 6;
-/** Larger than any rounding error of `measureDifficulty`. */
-const MIN_DIFFICULTY_GAIN = 1e-9;
+/** Larger than any rounding error of `measureComplexity`. */
+const MIN_COMPLEXITY_REDUCTION = 1e-9;
 
 /** Returns `x^k` for the greatest `k` that can make `x*integrand` a function of `x^k`. */
 function findPowerCandidate({ integrand, variable }: Integral): Expression[] {
@@ -47,10 +47,10 @@ function listCandidates(integral: Integral): Expression[] {
 }
 
 /** Counts the nodes that depend on `variable`, and a little for each degree, so that a lower power is simpler. */
-function measureDifficulty(expression: Expression, variable: string): number {
+function measureComplexity(expression: Expression, variable: string): number {
   if (!containsVariable(expression, variable)) return 0;
   const ownCost = 1 + Math.log(1 + splitRationalPower(expression).exponent.abs().valueOf()) / 100;
-  return getChildren(expression).reduce((cost, child) => cost + measureDifficulty(child, variable), ownCost);
+  return getChildren(expression).reduce((cost, child) => cost + measureComplexity(child, variable), ownCost);
 }
 
 /** Continues with the `candidates` that leave the simplest integrands, if those are simpler than the present one. */
@@ -58,7 +58,7 @@ function substituteBestCandidate(problem: IntegrationProblem, candidates: readon
   const { integrand, variable } = problem;
   // A short sum of powers is multiplied out, unless the substitution leaves a single power.
   const isShortPowerSum = isPowerSum(integrand, variable) && countPartialProducts(integrand) <= MAX_SHORT_TERM_COUNT;
-  const currentDifficulty = measureDifficulty(
+  const currentComplexity = measureComplexity(
     isRationalIn(integrand, variable) ? factorEachSum(integrand) : integrand,
     variable,
   );
@@ -67,14 +67,14 @@ function substituteBestCandidate(problem: IntegrationProblem, candidates: readon
     .flatMap((substitution) => {
       const { name } = substitution.symbol;
       const { dependent } = splitConstantFactor(substitution.integrand, name);
-      const difficulty = measureDifficulty(dependent, name);
+      const complexity = measureComplexity(dependent, name);
       const isSimpler = isShortPowerSum
         ? !containsKind(dependent, 'sum')
-        : difficulty < currentDifficulty - MIN_DIFFICULTY_GAIN;
+        : complexity < currentComplexity - MIN_COMPLEXITY_REDUCTION;
       // For e^(2x) a textbook takes u = 2x, although u = e^(2x) leaves only a constant.
-      return isSimpler ? { substitution, difficulty: difficulty || currentDifficulty } : [];
+      return isSimpler ? { substitution, complexity: complexity || currentComplexity } : [];
     })
-    .sort((left, right) => left.difficulty - right.difficulty)
+    .sort((left, right) => left.complexity - right.complexity)
     .slice(0, MAX_ATTEMPT_COUNT);
   return findFirstResult(attempts, ({ substitution }) => continueWithSubstitution(problem, substitution));
 }

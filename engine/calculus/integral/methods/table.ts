@@ -26,9 +26,10 @@ import { areIdentical } from '@/engine/expression/traverse';
 import type { Expression } from '@/engine/expression/types';
 import { containsVariable } from '@/engine/expression/variables';
 import { formatText } from '@/engine/format/text';
-import type { RuleId } from '@/engine/wording';
+import type { RuleId } from '@/engine/wording/index';
 
-import { applyFormula, createIntegral } from '../steps';
+import { createIntegral } from '../notation';
+import { applyFormula } from '../steps';
 import type { Integral, IntegrationProblem } from '../types';
 
 type TableEntry = [ruleId: RuleId, integrand: Expression, antiderivative: Expression];

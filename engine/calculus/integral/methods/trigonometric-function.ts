@@ -11,6 +11,7 @@ import {
   listAngles,
 } from '@/engine/algebra/trigonometry/sine-cosine';
 import { differentiateExpression } from '@/engine/calculus/derivative/differentiate';
+import { prependStep } from '@/engine/calculus/steps';
 import { findFirstResult } from '@/engine/derivation/attempt';
 import { createStep } from '@/engine/derivation/create';
 import type { Derivation } from '@/engine/derivation/types';
@@ -38,8 +39,8 @@ import type { Expression, SymbolNode } from '@/engine/expression/types';
 import { containsVariable } from '@/engine/expression/variables';
 
 import { continueWithSubstitution, type Substitution } from '../change-variable';
+import { createIntegral } from '../notation';
 import { createSignStep, reduceSignPowers, restoreSign } from '../sign-symbol';
-import { createIntegral, prependStep } from '../steps';
 import type { Integral, IntegrationProblem } from '../types';
 
 const SINE = createSymbol('#sine');

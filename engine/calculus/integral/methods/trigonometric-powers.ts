@@ -1,5 +1,6 @@
 import { FUNCTION_FAMILIES, HYPERBOLIC_RATIOS } from '@/engine/algebra/trigonometry/sine-cosine';
 import { differentiateExpression } from '@/engine/calculus/derivative/differentiate';
+import { prependStep } from '@/engine/calculus/steps';
 import { findFirstResult } from '@/engine/derivation/attempt';
 import { createStep } from '@/engine/derivation/create';
 import type { Derivation } from '@/engine/derivation/types';
@@ -26,7 +27,8 @@ import { areIdentical } from '@/engine/expression/traverse';
 import type { Expression } from '@/engine/expression/types';
 
 import { continueWithSubstitution } from '../change-variable';
-import { continueWithReduction, continueWithRewrite, createIntegral, prependStep } from '../steps';
+import { createIntegral } from '../notation';
+import { continueWithReduction, continueWithRewrite } from '../steps';
 import { buildMonomial, type Monomial, readMonomial } from '../trigonometric-monomial';
 import type { IntegrationProblem } from '../types';
 
@@ -99,13 +101,9 @@ function reduceReciprocalPower(problem: IntegrationProblem, monomial: Monomial):
   const { m, n, family } = monomial;
   const exponent = -(m + n);
   const isSecant = m === 0;
+  const circularRuleId = isSecant ? 'integralSecantReduction' : 'integralCosecantReduction';
   return continueWithReduction(problem, {
-    ruleId:
-      family === HYPERBOLIC_RATIOS
-        ? 'integralReduction'
-        : isSecant
-          ? 'integralSecantReduction'
-          : 'integralCosecantReduction',
+    ruleId: family === HYPERBOLIC_RATIOS ? 'integralReduction' : circularRuleId,
     integratedPart: multiplyExpressions(
       createRational(isSecant ? 1 : -1, exponent - 1),
       buildMonomial({ ...monomial, m: m + 1, n: n + 1 }),

@@ -20,10 +20,10 @@ import { getNumerator } from '@/engine/expression/rational';
 import { getExponentOf, splitRationalPower } from '@/engine/expression/split';
 import { substituteVariable } from '@/engine/expression/substitute';
 import type { Expression } from '@/engine/expression/types';
-import type { RuleId } from '@/engine/wording';
+import type { RuleId } from '@/engine/wording/index';
 
-import { omitConstantMultipleStep } from '../change-variable';
-import { createScaledIntegral, formatDifferential } from '../steps';
+import { createScaledIntegral, formatDifferential } from '../notation';
+import { omitConstantMultipleStep } from '../steps';
 import type { IntegrationProblem } from '../types';
 
 /** The substitution `x = scale*name(θ)`, with the right triangle that undoes it. */
@@ -76,7 +76,10 @@ export function integrateByTrigonometricSubstitution(problem: IntegrationProblem
   if (quadratic === null || !equalsNumber(quadratic.b, 0) || [quadratic.a, quadratic.c].every(isAssumedNegative))
     return null;
 
-  const rootScale = (isAssumedNegative(quadratic.a) ? takeSquareRoot : takeUnsignedRoot)(takeMagnitude(quadratic.c));
+  const squaredRootScale = takeMagnitude(quadratic.c);
+  const rootScale = isAssumedNegative(quadratic.a)
+    ? takeSquareRoot(squaredRootScale)
+    : takeUnsignedRoot(squaredRootScale);
   const scale = divideExpressions(rootScale, takeUnsignedRoot(takeMagnitude(quadratic.a)));
   const triangle = chooseTriangle(
     quadratic,

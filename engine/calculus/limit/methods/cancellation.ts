@@ -1,5 +1,6 @@
 import { writeAsSingleFraction } from '@/engine/algebra/fractions/single-fraction';
 import { factorToProduct } from '@/engine/algebra/polynomial/factor';
+import { prependStep } from '@/engine/calculus/steps';
 import { createStep } from '@/engine/derivation/create';
 import type { Derivation } from '@/engine/derivation/types';
 import { createQuotient, markChanged } from '@/engine/expression/create';
@@ -56,5 +57,5 @@ export function cancelCommonFactors(expression: Expression, search: LimitSearch)
     'limitFactor',
     createLimit(createQuotient(shownNumerator, shownDenominator), search.approach),
   );
-  return { ...remainder, steps: [factoringStep, ...remainder.steps] };
+  return prependStep(factoringStep, remainder);
 }

@@ -1,4 +1,5 @@
-import { createLimitEquation, continueWithRewrite } from '@/engine/calculus/limit/steps';
+import { continueWithRewrite, createLimitEquation } from '@/engine/calculus/limit/steps';
+import { evaluateFiniteValue } from '@/engine/calculus/values';
 import { createStep } from '@/engine/derivation/create';
 import type { Derivation, DerivationStep } from '@/engine/derivation/types';
 import { createCall, createQuotient, createSum, ONE, ZERO } from '@/engine/expression/create';
@@ -8,7 +9,6 @@ import { splitConstantFactor } from '@/engine/expression/split';
 import type { Expression } from '@/engine/expression/types';
 import { containsVariable } from '@/engine/expression/variables';
 
-import { evaluateFiniteValue } from '../continuity';
 import { replaceEquivalentFactors } from '../equivalent-factors';
 import type { LimitSearch } from '../types';
 

@@ -46,7 +46,7 @@ function deriveThroughLogarithm(expression: Expression, search: LimitSearch, cos
 }
 
 /** True when differentiation makes `expression` more complicated, as it does for x^x, e^(1/x)/x and 2^x/3^x. */
-function resistsDifferentiation(expression: Expression, variable: string): boolean {
+function growsUnderDifferentiation(expression: Expression, variable: string): boolean {
   const exponentials = getFactors(expression)
     .map(splitPower)
     .filter(({ exponent }) => containsVariable(exponent, variable));
@@ -60,7 +60,7 @@ function resistsDifferentiation(expression: Expression, variable: string): boole
 
 /** lim u^v = e^(lim v*ln(u)), for the forms 1^∞, 0^0 and ∞^0 and for products of exponentials. */
 export function rewritePowerAsExponential(expression: Expression, search: LimitSearch): Derivation | null {
-  return resistsDifferentiation(expression, search.approach.variable)
+  return growsUnderDifferentiation(expression, search.approach.variable)
     ? deriveThroughLogarithm(expression, search, 0)
     : null;
 }

@@ -1,5 +1,7 @@
 import { differentiateExpression } from '@/engine/calculus/derivative/differentiate';
 import { createDerivative } from '@/engine/calculus/derivative/steps';
+import { isSmooth } from '@/engine/calculus/smoothness';
+import { prependStep } from '@/engine/calculus/steps';
 import { createStep } from '@/engine/derivation/create';
 import type { Derivation } from '@/engine/derivation/types';
 import {
@@ -22,10 +24,9 @@ import { countNodes } from '@/engine/expression/traverse';
 import type { Expression, ProductNode } from '@/engine/expression/types';
 import { containsVariable } from '@/engine/expression/variables';
 
-import { isSmooth } from '../smoothness';
+import { listOscillators } from '../oscillators';
 import { continueWithRewrite, createLimit } from '../steps';
 import type { LimitSearch } from '../types';
-import { listOscillators } from './oscillation';
 
 const MAX_NODE_COUNT = 120;
 
@@ -106,5 +107,5 @@ export function applyLhopitalRule(expression: Expression, search: LimitSearch): 
     'limitAsQuotient',
     createLimit(markChanged(createQuotient(parts[0], parts[1])), search.approach),
   );
-  return { ...remainder, steps: [quotientStep, ...remainder.steps] };
+  return prependStep(quotientStep, remainder);
 }

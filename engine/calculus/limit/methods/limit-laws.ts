@@ -1,36 +1,22 @@
 import { readLinear } from '@/engine/algebra/polynomial/coefficients';
 import type { BuiltinName } from '@/engine/builtins/functions';
+import { hasNoJumpAtArguments } from '@/engine/calculus/continuity';
+import { evaluateFiniteValue, getValueSign } from '@/engine/calculus/values';
 import { createStep } from '@/engine/derivation/create';
 import type { Derivation } from '@/engine/derivation/types';
-import {
-  createNumber,
-  INFINITY,
-  NEGATIVE_INFINITY,
-  NEGATIVE_ONE,
-  ONE,
-  PI,
-  TWO,
-  ZERO,
-} from '@/engine/expression/create';
+import { HALF_PI } from '@/engine/expression/angle-units';
+import { createNumber, INFINITY, NEGATIVE_INFINITY, NEGATIVE_ONE, ONE, ZERO } from '@/engine/expression/create';
 import { containsConstant, equalsNumber, getFactors, getInfinitySign } from '@/engine/expression/inspect';
-import {
-  divideExpressions,
-  multiplyExpressions,
-  negateExpression,
-  subtractExpressions,
-} from '@/engine/expression/normal-form';
+import { multiplyExpressions, negateExpression, subtractExpressions } from '@/engine/expression/normal-form';
 import { splitQuotient } from '@/engine/expression/split';
 import { getChildren, mapChildren } from '@/engine/expression/traverse';
 import type { Expression, PowerNode } from '@/engine/expression/types';
 import { containsVariable } from '@/engine/expression/variables';
-import type { RuleId } from '@/engine/wording';
+import type { RuleId } from '@/engine/wording/index';
 
-import { evaluateFiniteValue, hasNoJumpAtArguments } from '../continuity';
-import { findEventualSign, getValueSign } from '../eventual-sign';
+import { findEventualSign } from '../eventual-sign';
 import { createLimitEquation, summarizeLimit } from '../steps';
 import type { LimitSearch } from '../types';
-
-const HALF_PI = divideExpressions(PI, TWO);
 
 /** Each function's limits at `-inf` and at `inf`; null where the function is not real. */
 const END_BEHAVIOR: Partial<Record<BuiltinName, [Expression | null, Expression]>> = {

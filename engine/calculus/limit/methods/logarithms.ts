@@ -1,5 +1,5 @@
+import { collectByDependentPart } from '@/engine/algebra/like-terms';
 import { expandExpression } from '@/engine/algebra/polynomial/expand';
-import { collectByDependentPart } from '@/engine/calculus/like-terms';
 import type { Derivation } from '@/engine/derivation/types';
 import { createCall, createNumber, markChanged, ONE } from '@/engine/expression/create';
 import {

@@ -1,92 +1,23 @@
 import { evaluateExact } from '@/engine/algebra/exact-value';
-import { isCircularCall } from '@/engine/algebra/trigonometry/ratios';
 import { differentiateExpression } from '@/engine/calculus/derivative/differentiate';
+import { isSmooth } from '@/engine/calculus/smoothness';
+import { decideEqualValues } from '@/engine/calculus/values';
 import { createStep } from '@/engine/derivation/create';
 import type { Derivation, DerivationStep } from '@/engine/derivation/types';
-import {
-  createCall,
-  createEquation,
-  createProduct,
-  createRational,
-  createSum,
-  createSymbol,
-  NEGATIVE_ONE,
-  ONE,
-  PI,
-  TWO,
-  UNDEFINED,
-  ZERO,
-} from '@/engine/expression/create';
-import { equalsNumber, getInfinitySign, getInteger, isCallTo } from '@/engine/expression/inspect';
+import { createEquation, createProduct, createSum, createSymbol, UNDEFINED } from '@/engine/expression/create';
+import { equalsNumber, getInteger } from '@/engine/expression/inspect';
 import {
   addExpressions,
   divideExpressions,
   multiplyExpressions,
-  negateExpression,
-  raiseToPower,
   subtractExpressions,
 } from '@/engine/expression/normal-form';
 import { rewriteBottomUp } from '@/engine/expression/substitute';
-import { listSubexpressions } from '@/engine/expression/traverse';
 import type { Expression } from '@/engine/expression/types';
-import { containsVariable, findUnusedName, hasFreeVariables } from '@/engine/expression/variables';
+import { containsVariable, findUnusedName } from '@/engine/expression/variables';
 
-import { decideEqualValues } from '../continuity';
-import { isSmooth } from '../smoothness';
+import { listOscillators, type Oscillator, readPeriodicNode } from '../oscillators';
 import type { LimitSearch } from '../types';
-
-interface Oscillator {
-  /** The continuous, unbounded argument in which the node is periodic. */
-  phase: Expression;
-  period: Expression;
-  /** Values of `phase`, modulo `period`, at which to compare the expression. */
-  samplePhases: readonly Expression[];
-  evaluateAt(phase: Expression): Expression;
-}
-
-const SAMPLE_ANGLES = [0, 2, 4, 6, 1, 3].map((quarterCount) =>
-  multiplyExpressions(createRational(quarterCount, 4), PI),
-);
-
-function readPeriodicNode(node: Expression): Oscillator | null {
-  if (isCircularCall(node)) {
-    return {
-      phase: node.args[0],
-      period: multiplyExpressions(TWO, PI),
-      samplePhases: SAMPLE_ANGLES,
-      evaluateAt: (phase) => createCall(node.name, phase),
-    };
-  }
-  if (isCallTo(node, 'mod') && !hasFreeVariables(node.args[1])) {
-    const [phase, period] = node.args;
-    return {
-      phase,
-      period,
-      samplePhases: [ZERO, divideExpressions(period, TWO)],
-      evaluateAt: (value) =>
-        subtractExpressions(value, multiplyExpressions(period, createCall('floor', divideExpressions(value, period)))),
-    };
-  }
-  if (node.kind !== 'power' || node.base.kind !== 'number' || node.base.value.s > 0n) return null;
-  const magnitude = raiseToPower(negateExpression(node.base), node.exponent);
-  return {
-    phase: node.exponent,
-    period: TWO,
-    samplePhases: [ZERO, ONE],
-    evaluateAt: (phase) => multiplyExpressions(raiseToPower(NEGATIVE_ONE, phase), magnitude),
-  };
-}
-
-/** Lists the periodic parts of `expression` that run through infinitely many periods near the limit point. */
-export function listOscillators(expression: Expression, search: LimitSearch): Oscillator[] {
-  return listSubexpressions(expression)
-    .map(readPeriodicNode)
-    .filter((oscillator) => oscillator !== null)
-    .filter(
-      ({ phase }) =>
-        isSmooth(phase, search.approach.variable) && getInfinitySign(search.findValue(phase) ?? ZERO) !== 0,
-    );
-}
 
 /** Returns `expression` at the points where `reference.phase` is `samplePhase` plus a multiple of its period. */
 function restrictToPhase(

@@ -1,3 +1,4 @@
+import { evaluateFiniteValue } from '@/engine/calculus/values';
 import { createStep } from '@/engine/derivation/create';
 import type { Derivation, DerivationStep } from '@/engine/derivation/types';
 import { createCall, createEquation, createNumber, markChanged, ONE, ONE_HALF } from '@/engine/expression/create';
@@ -13,7 +14,6 @@ import { replaceOutermost } from '@/engine/expression/substitute';
 import type { Expression } from '@/engine/expression/types';
 import { containsVariable, hasFreeVariables } from '@/engine/expression/variables';
 
-import { evaluateFiniteValue } from '../continuity';
 import { findEventualSign } from '../eventual-sign';
 import { continueWithRewrite } from '../steps';
 import type { LimitSearch } from '../types';
@@ -56,7 +56,8 @@ function resolveCall(call: Expression, search: LimitSearch): Expression | null {
     case 'max': {
       const sign = call.args.length === 2 ? findEventualSign(subtractExpressions(first, second), search) : null;
       if (sign === null) return null;
-      return sign > 0 === (call.name === 'max') ? first : second;
+      const [larger, smaller] = sign > 0 ? [first, second] : [second, first];
+      return call.name === 'max' ? larger : smaller;
     }
     default:
       return null;

@@ -1,3 +1,4 @@
+import { isRadical } from '@/engine/algebra/expression-kinds';
 import type { Derivation } from '@/engine/derivation/types';
 import { createPower, createProduct, markChanged, ONE_HALF, TWO } from '@/engine/expression/create';
 import { getFactors } from '@/engine/expression/inspect';
@@ -10,15 +11,10 @@ import { continueWithRewrite } from '../steps';
 import type { LimitSearch } from '../types';
 
 export function isHalfIntegerPower(factor: Expression, variable: string): boolean {
-  return (
-    factor.kind === 'power' &&
-    factor.exponent.kind === 'number' &&
-    factor.exponent.value.d === 2n &&
-    containsVariable(factor, variable)
-  );
+  return isRadical(factor) && factor.exponent.value.d === 2n && containsVariable(factor, variable);
 }
 
-/** sqrt(u)/sqrt(v) = sqrt(u/v), a quotient that L'Hôpital's rule only turns upside down. */
+/** sqrt(u)/sqrt(v) = sqrt(u/v), a quotient that L'Hôpital's rule only inverts. */
 export function combineSquareRoots(expression: Expression, search: LimitSearch): Derivation | null {
   const factors = getFactors(expression);
   const roots = factors.filter((factor) => isHalfIntegerPower(factor, search.approach.variable));

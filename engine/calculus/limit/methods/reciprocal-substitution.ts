@@ -1,4 +1,5 @@
 import { combineFractions } from '@/engine/algebra/fractions/single-fraction';
+import { prependStep } from '@/engine/calculus/steps';
 import { createStep } from '@/engine/derivation/create';
 import type { Derivation } from '@/engine/derivation/types';
 import { createEquation, createNumber, createSymbol, markChanged, ZERO } from '@/engine/expression/create';
@@ -33,11 +34,6 @@ export function substituteReciprocal(expression: Expression, search: LimitSearch
   const remainder = newSearch.deriveLimit(substituted, 1);
   if (remainder === null) return null;
   const parameters = { substitution: createEquation(createSymbol(variable), reciprocal) };
-  return {
-    ...remainder,
-    steps: [
-      createStep('limitChangeOfVariable', createLimit(markChanged(substituted), newSearch.approach), { parameters }),
-      ...remainder.steps,
-    ],
-  };
+  const line = createLimit(markChanged(substituted), newSearch.approach);
+  return prependStep(createStep('limitChangeOfVariable', line, { parameters }), remainder);
 }

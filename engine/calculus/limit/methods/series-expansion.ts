@@ -1,12 +1,12 @@
+import { isFreeOfJumps } from '@/engine/calculus/continuity';
 import { generateTaylorTerms } from '@/engine/calculus/derivative/taylor-terms';
+import { isSmooth } from '@/engine/calculus/smoothness';
 import type { Derivation } from '@/engine/derivation/types';
 import { equalsNumber, getInfinitySign } from '@/engine/expression/inspect';
 import { countNodes } from '@/engine/expression/traverse';
 import type { Expression } from '@/engine/expression/types';
 
-import { isFreeOfJumps } from '../continuity';
 import { replaceEquivalentFactors } from '../equivalent-factors';
-import { isSmooth } from '../smoothness';
 import { continueWithRewrite } from '../steps';
 import type { Approach, LimitSearch } from '../types';
 
@@ -18,12 +18,15 @@ const MAX_LHOPITAL_NODE_COUNT = 30;
 function findLeadingTerm(
   factor: Expression,
   { variable, point }: Approach,
-): { term: Expression; suitsLhopital: boolean } | null {
+): { term: Expression; isLhopitalPreferred: boolean } | null {
   if (factor.kind === 'symbol' || !isSmooth(factor, variable) || !isFreeOfJumps(factor, variable, point)) return null;
   let order = 0;
   for (const { term, derivative } of generateTaylorTerms({ expression: factor, variable, point, degree: MAX_DEGREE })) {
     if (!equalsNumber(term, 0))
-      return { term, suitsLhopital: order <= MAX_LHOPITAL_COUNT && countNodes(derivative) <= MAX_LHOPITAL_NODE_COUNT };
+      return {
+        term,
+        isLhopitalPreferred: order <= MAX_LHOPITAL_COUNT && countNodes(derivative) <= MAX_LHOPITAL_NODE_COUNT,
+      };
     order += 1;
   }
   return null;
@@ -32,15 +35,15 @@ function findLeadingTerm(
 /** Replaces each factor with the first non-zero term of its Taylor series. */
 export function keepLeadingSeriesTerms(expression: Expression, search: LimitSearch): Derivation | null {
   if (search.remainingDepth < 2 || getInfinitySign(search.approach.point) !== 0) return null;
-  let suitsLhopital = true;
+  let isLhopitalPreferred = true;
   const rewritten = replaceEquivalentFactors(expression, search, (factor) => {
     const leadingTerm = findLeadingTerm(factor, search.approach);
-    suitsLhopital &&= leadingTerm?.suitsLhopital ?? true;
+    isLhopitalPreferred &&= leadingTerm?.isLhopitalPreferred ?? true;
     return leadingTerm?.term ?? null;
   });
   return continueWithRewrite(expression, search, {
     ruleId: 'limitBySeries',
     rewritten,
-    cost: suitsLhopital ? MAX_LHOPITAL_COUNT + 1 : 1,
+    cost: isLhopitalPreferred ? MAX_LHOPITAL_COUNT + 1 : 1,
   });
 }

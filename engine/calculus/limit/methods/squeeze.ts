@@ -1,8 +1,8 @@
 import { evaluateExact } from '@/engine/algebra/exact-value';
 import { applySumToProduct } from '@/engine/algebra/trigonometry/sum-to-product';
-import { writePowersAsDivisors } from '@/engine/calculus/display';
-import { getValueSign } from '@/engine/calculus/limit/eventual-sign';
-import { isPositiveRange, type Range } from '@/engine/calculus/limit/range';
+import { writePowersAsDivisors } from '@/engine/calculus/powers-as-divisors';
+import { createBounds, findRange, isPositiveRange, type ValueRange } from '@/engine/calculus/value-range';
+import { getValueSign } from '@/engine/calculus/values';
 import { createStep } from '@/engine/derivation/create';
 import type { Derivation, DerivationStep } from '@/engine/derivation/types';
 import {
@@ -27,15 +27,14 @@ import { getChildren, mapChildren } from '@/engine/expression/traverse';
 import type { Expression } from '@/engine/expression/types';
 import { containsVariable } from '@/engine/expression/variables';
 
-import { createBounds, findRange } from '../range';
+import { listOscillators } from '../oscillators';
 import { continueWithRewrite, createLimitEquation, summarizeLimit } from '../steps';
 import type { LimitSearch } from '../types';
-import { listOscillators } from './oscillation';
 
 function createEnclosingStep(
   product: Expression,
   vanishingFactor: Expression,
-  { minimum, maximum }: Range,
+  { minimum, maximum }: ValueRange,
 ): DerivationStep {
   const bound = evaluateExact(
     createProduct(createNumber(Math.ceil(Math.max(-minimum, maximum))), createCall('abs', vanishingFactor)),
@@ -62,11 +61,11 @@ export function applySqueezeTheorem(expression: Expression, search: LimitSearch)
   const remainderLimit = search.deriveLimit(remainder);
   if (range === null || remainderLimit === null) return null;
   const { result } = remainderLimit;
-  const isForced =
+  const isDetermined =
     getInfinitySign(result) === 0
       ? expression.kind === 'product' && equalsNumber(result, 0)
       : expression.kind === 'sum' || isPositiveRange(range);
-  if (!isForced) return null;
+  if (!isDetermined) return null;
 
   return {
     result,

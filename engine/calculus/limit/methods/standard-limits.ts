@@ -13,7 +13,7 @@ import {
 } from '@/engine/expression/normal-form';
 import type { Expression, NumberNode } from '@/engine/expression/types';
 import { containsVariable } from '@/engine/expression/variables';
-import type { RuleId } from '@/engine/wording';
+import type { RuleId } from '@/engine/wording/index';
 
 import { replaceEquivalentFactors } from '../equivalent-factors';
 import { continueWithRewrite, createLimitEquation } from '../steps';
@@ -22,7 +22,7 @@ import type { LimitSearch } from '../types';
 interface StandardForm {
   ruleId: RuleId;
   /** The form applies when this tends to 0. */
-  smallQuantity: Expression;
+  infinitesimal: Expression;
   equivalent: Expression;
 }
 
@@ -35,7 +35,7 @@ function matchDifferenceFromOne(factor: Expression, variable: string): StandardF
     const [angle] = subtrahend.args;
     return {
       ruleId: 'standardLimitOfCosine',
-      smallQuantity: angle,
+      infinitesimal: angle,
       equivalent: multiplyExpressions(scale, ONE_HALF, raiseToPower(angle, TWO)),
     };
   }
@@ -47,7 +47,7 @@ function matchDifferenceFromOne(factor: Expression, variable: string): StandardF
   );
   return {
     ruleId: 'standardLimitOfExponential',
-    smallQuantity: logarithm,
+    infinitesimal: logarithm,
     equivalent: multiplyExpressions(NEGATIVE_ONE, scale, logarithm),
   };
 }
@@ -56,13 +56,13 @@ function matchStandardForm(factor: Expression, variable: string): StandardForm |
   if (isCallTo(factor, 'sin', 'tan', 'asin', 'atan', 'sinh', 'tanh', 'asinh', 'atanh')) {
     return {
       ruleId: factor.name === 'sin' ? 'standardLimitOfSine' : 'standardLimit',
-      smallQuantity: factor.args[0],
+      infinitesimal: factor.args[0],
       equivalent: factor.args[0],
     };
   }
   if (!isCallTo(factor, 'ln')) return matchDifferenceFromOne(factor, variable);
   const distanceFromOne = subtractExpressions(factor.args[0], ONE);
-  return { ruleId: 'standardLimitOfLogarithm', smallQuantity: distanceFromOne, equivalent: distanceFromOne };
+  return { ruleId: 'standardLimitOfLogarithm', infinitesimal: distanceFromOne, equivalent: distanceFromOne };
 }
 
 function getStandardValue(ruleId: RuleId): NumberNode {
@@ -74,7 +74,7 @@ export function applyStandardLimits(expression: Expression, search: LimitSearch)
   const standardSteps: DerivationStep[] = [];
   const rewritten = replaceEquivalentFactors(expression, search, (factor) => {
     const form = matchStandardForm(factor, search.approach.variable);
-    if (form === null || !equalsNumber(search.findValue(form.smallQuantity) ?? ONE, 0)) return null;
+    if (form === null || !equalsNumber(search.findValue(form.infinitesimal) ?? ONE, 0)) return null;
     const value = getStandardValue(form.ruleId);
     const quotient = createQuotient(factor, divideExpressions(form.equivalent, value));
     standardSteps.push(createStep(form.ruleId, createLimitEquation(quotient, search.approach, value)));

@@ -1,12 +1,13 @@
+import { isFreeOfJumps } from '@/engine/calculus/continuity';
+import { evaluateFiniteValue } from '@/engine/calculus/values';
 import { createStep } from '@/engine/derivation/create';
 import type { Derivation } from '@/engine/derivation/types';
-import { createEquation, markChanged } from '@/engine/expression/create';
+import { createWorkedLine } from '@/engine/derivation/worked-line';
+import { createEquation } from '@/engine/expression/create';
 import { getInfinitySign } from '@/engine/expression/inspect';
 import { replaceVariable } from '@/engine/expression/substitute';
 import type { Expression } from '@/engine/expression/types';
-import { formatText } from '@/engine/format/text';
 
-import { evaluateFiniteValue, isFreeOfJumps } from '../continuity';
 import { createLimit } from '../steps';
 import type { LimitSearch } from '../types';
 
@@ -17,12 +18,9 @@ export function applyDirectSubstitution(expression: Expression, { approach }: Li
   const substituted = replaceVariable(expression, variable, point);
   const result = evaluateFiniteValue(substituted);
   if (result === null || !isFreeOfJumps(expression, variable, point)) return null;
-  const working =
-    formatText(substituted) === formatText(result)
-      ? markChanged(result)
-      : createEquation(substituted, markChanged(result));
+  const calculation = createWorkedLine(substituted, result);
   return {
     result,
-    steps: [createStep('limitBySubstitution', createEquation(createLimit(expression, approach), working))],
+    steps: [createStep('limitBySubstitution', createEquation(createLimit(expression, approach), calculation))],
   };
 }

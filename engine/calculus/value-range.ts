@@ -6,15 +6,15 @@ import type { Expression } from '@/engine/expression/types';
 import { hasFreeVariables } from '@/engine/expression/variables';
 import { compileRealFunction } from '@/engine/numeric/sample';
 
-export interface Range {
+export interface ValueRange {
   minimum: number;
   maximum: number;
 }
 
 /** A lower bound below this may be a rounded 0, so it does not prove that a value is positive. */
 const POSITIVITY_MARGIN = 1e-9;
-const UNIT_RANGE: Range = { minimum: -1, maximum: 1 };
-const FUNCTION_RANGES: Partial<Record<BuiltinName, Range>> = {
+const UNIT_RANGE: ValueRange = { minimum: -1, maximum: 1 };
+const FUNCTION_RANGES: Partial<Record<BuiltinName, ValueRange>> = {
   sin: UNIT_RANGE,
   cos: UNIT_RANGE,
   tanh: UNIT_RANGE,
@@ -22,12 +22,12 @@ const FUNCTION_RANGES: Partial<Record<BuiltinName, Range>> = {
   atan: { minimum: -Math.PI / 2, maximum: Math.PI / 2 },
 };
 
-export function isPositiveRange({ minimum }: Range): boolean {
+export function isPositiveRange({ minimum }: ValueRange): boolean {
   return minimum > POSITIVITY_MARGIN;
 }
 
 /** Returns the chain `a<=expression<=b` with integer bounds. */
-export function createBounds(expression: Expression, { minimum, maximum }: Range): Expression {
+export function createBounds(expression: Expression, { minimum, maximum }: ValueRange): Expression {
   return createRelation(
     createNumber(Math.floor(minimum)),
     '<=',
@@ -35,18 +35,22 @@ export function createBounds(expression: Expression, { minimum, maximum }: Range
   );
 }
 
-function encloseValues(values: readonly number[]): Range {
+function encloseValues(values: readonly number[]): ValueRange {
   return { minimum: Math.min(...values), maximum: Math.max(...values) };
 }
 
 /** Valid for an `operation` that is monotonic in each operand. */
-function combineRanges(left: Range, right: Range, operation: (left: number, right: number) => number): Range {
+function combineRanges(
+  left: ValueRange,
+  right: ValueRange,
+  operation: (left: number, right: number) => number,
+): ValueRange {
   return encloseValues(
     [left.minimum, left.maximum].flatMap((value) => [operation(value, right.minimum), operation(value, right.maximum)]),
   );
 }
 
-function combineChildRanges(expression: Expression, ranges: readonly Range[]): Range | null {
+function combineChildRanges(expression: Expression, ranges: readonly ValueRange[]): ValueRange | null {
   if (expression.kind === 'sum') return ranges.reduce((left, right) => combineRanges(left, right, (a, b) => a + b));
   if (expression.kind === 'product') return ranges.reduce((left, right) => combineRanges(left, right, (a, b) => a * b));
   if (expression.kind === 'call')
@@ -61,7 +65,7 @@ function combineChildRanges(expression: Expression, ranges: readonly Range[]): R
 }
 
 /** Returns finite bounds that hold for all real values of the unknowns, or null when none are found. */
-export function findRange(expression: Expression): Range | null {
+export function findRange(expression: Expression): ValueRange | null {
   if (containsConstant(expression, 'i')) return null;
   const range = hasFreeVariables(expression)
     ? findVariableRange(expression)
@@ -69,7 +73,7 @@ export function findRange(expression: Expression): Range | null {
   return range !== null && Number.isFinite(range.minimum + range.maximum) ? range : null;
 }
 
-function findVariableRange(expression: Expression): Range | null {
+function findVariableRange(expression: Expression): ValueRange | null {
   if (expression.kind === 'power' && equalsNumber(expression.base, -1)) return UNIT_RANGE;
   if (expression.kind === 'call') {
     const modulus = expression.name === 'mod' ? findRange(expression.args[1]) : null;

@@ -1,9 +1,10 @@
 /** Sums of k^m*r^k, which include the sums of powers and the geometric series. */
 import { expandExpression } from '@/engine/algebra/polynomial/expand';
 import { simplifyExpression } from '@/engine/algebra/simplify';
-import { writePowersAsDivisors } from '@/engine/calculus/display';
-import { createAssumptionNotes } from '@/engine/calculus/integral/conditions';
-import { prependStep } from '@/engine/calculus/integral/steps';
+import { createAssumptionNotes } from '@/engine/calculus/assumptions/notes';
+import { listConvergenceAssumptions } from '@/engine/calculus/assumptions/series-notes';
+import { writePowersAsDivisors } from '@/engine/calculus/powers-as-divisors';
+import { prependStep } from '@/engine/calculus/steps';
 import { buildPolynomial } from '@/engine/cas/coefficients';
 import { createStep } from '@/engine/derivation/create';
 import type { Derivation, DerivationStep } from '@/engine/derivation/types';
@@ -34,13 +35,14 @@ import {
 import { substituteVariable } from '@/engine/expression/substitute';
 import type { Expression } from '@/engine/expression/types';
 import { findUnusedName, hasFreeVariables } from '@/engine/expression/variables';
-import type { RuleId } from '@/engine/wording';
+import type { RuleId } from '@/engine/wording/index';
 
-import { compareModulusToOne, splitGeometricFactor } from './geometric-factor';
+import { compareModulusToOne, splitGeometricFactor } from '../geometric-factor';
+import { countTerms, isInfiniteRange } from '../index-range';
+import { createSumEquation } from '../steps';
+import type { IndexRange } from '../types';
 import { splitIntoParts, sumEachPart } from './linearity';
-import { countTerms, createSumEquation, isInfiniteRange, listConvergenceAssumptions } from './range';
 import { sumSinusoid } from './sinusoid';
-import type { IndexRange } from './types';
 
 const MAX_DEGREE = 40;
 
@@ -83,7 +85,7 @@ function solveAntidifference(degree: number, ratio: Expression, index: string): 
 }
 
 /** Returns the unsimplified sum of `term`, which is `scale * ratio^k * k^degree`. */
-function applyFormula(term: Expression, degree: number, range: IndexRange): { ruleId: RuleId; value: Expression } {
+function applySumFormula(term: Expression, degree: number, range: IndexRange): { ruleId: RuleId; value: Expression } {
   const { index, lowerBound, upperBound } = range;
   const { scale, ratio } = splitGeometricFactor(term, index);
   const formula = equalsNumber(ratio, 1) && equalsNumber(scale, 1) ? POWER_SUM_FORMULAS[degree] : undefined;
@@ -137,7 +139,7 @@ function listPreparingSteps(term: Expression, degree: number, range: IndexRange)
   if (!isInfiniteRange(range) || hasFreeVariables(createSum(ratio, range.lowerBound))) return [];
   const x = createSymbol(findUnusedName(term, ['x', 'r']));
   const generalTerm = multiplyExpressions(remainder, raiseToPower(x, createSymbol(range.index)));
-  const formula = simplifyExpression(applyFormula(generalTerm, degree, range).value);
+  const formula = simplifyExpression(applySumFormula(generalTerm, degree, range).value);
   return [createStep('differentiatedGeometricSeries', createSumEquation(generalTerm, range, formula))];
 }
 
@@ -147,7 +149,7 @@ function sumOneTerm(term: Expression, range: IndexRange): Derivation | null {
   const degree = equalsNumber(remainder, 1) ? 0 : Number((base.kind === 'symbol' ? getInteger(exponent) : null) ?? -1);
   const mayConverge = !isInfiniteRange(range) || hasFreeVariables(ratio) || compareModulusToOne(ratio) === -1;
   if (degree < 0 || degree > MAX_DEGREE || !mayConverge) return null;
-  const { ruleId, value } = applyFormula(term, degree, range);
+  const { ruleId, value } = applySumFormula(term, degree, range);
   const notes = isInfiniteRange(range)
     ? listConvergenceAssumptions(ratio)
     : createAssumptionNotes(hasFreeVariables(ratio) ? [createRelation(ratio, '≠', ONE)] : []);

@@ -1,10 +1,8 @@
 import { evaluateExact } from '@/engine/algebra/exact-value';
-import { getValueSign } from '@/engine/calculus/limit/eventual-sign';
-import { listOscillators } from '@/engine/calculus/limit/methods/oscillation';
-import { createBounds, findRange, isPositiveRange } from '@/engine/calculus/limit/range';
-import { runLimitSearch } from '@/engine/calculus/limit/search';
 import { createLimit, createLimitEquation, listLimitSubsteps } from '@/engine/calculus/limit/steps';
 import type { Approach } from '@/engine/calculus/limit/types';
+import { createBounds, findRange, isPositiveRange } from '@/engine/calculus/value-range';
+import { getValueSign } from '@/engine/calculus/values';
 import { createStep } from '@/engine/derivation/create';
 import {
   createCall,
@@ -12,42 +10,31 @@ import {
   createRelation,
   createSum,
   createSymbol,
-  INFINITY,
   markChanged,
   ONE,
   ZERO,
 } from '@/engine/expression/create';
-import { containsConstant, equalsNumber, getFactors, isCallTo } from '@/engine/expression/inspect';
+import { equalsNumber, getFactors } from '@/engine/expression/inspect';
 import {
   divideExpressions,
   multiplyExpressions,
   negateExpression,
   raiseToPower,
 } from '@/engine/expression/normal-form';
-import { containsNode } from '@/engine/expression/traverse';
 import type { Expression } from '@/engine/expression/types';
 import { getFreeVariables } from '@/engine/expression/variables';
 
-import { compareModulusToOne, splitGeometricFactor } from './geometric-factor';
-import { splitIntoParts } from './linearity';
-import { type Convergence, deriveSequenceLimit, testMonotonicSeries } from './monotonic-tests';
-import { createIteration } from './range';
-import { readSinusoidalTerm } from './sinusoid';
-import type { IndexRange } from './types';
+import { compareModulusToOne, splitGeometricFactor } from '../geometric-factor';
+import { createIndexApproach } from '../index-range';
+import { splitIntoParts } from '../methods/linearity';
+import { readSinusoidalTerm } from '../sinusoidal-term';
+import { createIteration } from '../steps';
+import type { IndexRange } from '../types';
+import { testMonotonicSeries } from './monotonic-tests';
+import { deriveSequenceLimit, isFreeOfOscillation } from './sequence';
+import type { Convergence } from './types';
 
-/** Only such functions are certain to be eventually monotonic. */
-export function isFreeOfOscillation(expression: Expression, approach: Approach): boolean {
-  const hasStepFunction = containsNode(expression, (node) =>
-    isCallTo(node, 'floor', 'ceil', 'round', 'mod', 'gcd', 'lcm'),
-  );
-  return (
-    !hasStepFunction &&
-    !containsConstant(expression, 'i') &&
-    runLimitSearch(approach, (search) => listOscillators(expression, search)[0] ?? null, 3) === null
-  );
-}
-
-/** A wave does not tend to 0 but has bounded partial sums, so the limit of a monotonic amplitude decides. */
+/** A sinusoid does not tend to 0 but has bounded partial sums, so the limit of a monotonic amplitude decides. */
 function testSinusoidalSeries(term: Expression, approach: Approach): Convergence | null {
   const sinusoid = readSinusoidalTerm(term, approach.variable);
   if (sinusoid === null || getFreeVariables(term).length > 1 || !isFreeOfOscillation(sinusoid.amplitude, approach))
@@ -69,7 +56,7 @@ function testSinusoidalSeries(term: Expression, approach: Approach): Convergence
 }
 
 function testWholeTerm(term: Expression, index: string): Convergence | null {
-  const approach: Approach = { variable: index, point: INFINITY, direction: -1 };
+  const approach = createIndexApproach(index);
   const { scale, ratio, remainder } = splitGeometricFactor(term, index);
   const ratioSign = getValueSign(ratio);
   if (!ratioSign) return null;
@@ -103,7 +90,8 @@ function testEachPart(term: Expression, range: IndexRange): Convergence | null {
   const parts = splitIntoParts(term, range.index).map(({ constant, dependent }) =>
     multiplyExpressions(constant, dependent),
   );
-  const outcomes = parts.length > 1 ? parts.map((part) => testWholeTerm(part, range.index)) : [null];
+  if (parts.length < 2) return null;
+  const outcomes = parts.map((part) => testWholeTerm(part, range.index));
   if (!outcomes.every((outcome) => outcome !== null)) return null;
   const divergentCount = outcomes.filter(({ result }) => !result).length;
   if (divergentCount > 1) return null;

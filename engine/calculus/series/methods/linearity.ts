@@ -1,7 +1,7 @@
 import { evaluateExact } from '@/engine/algebra/exact-value';
+import { collectByDependentPart, type ScaledTerm } from '@/engine/algebra/like-terms';
 import { expandExpression } from '@/engine/algebra/polynomial/expand';
 import { linearizeProducts } from '@/engine/algebra/trigonometry/polynomials';
-import { collectByDependentPart, type ScaledTerm } from '@/engine/calculus/like-terms';
 import { createStep } from '@/engine/derivation/create';
 import type { Derivation } from '@/engine/derivation/types';
 import { createProduct, createSum, markChanged } from '@/engine/expression/create';
@@ -9,10 +9,10 @@ import { equalsNumber, getInfinitySign } from '@/engine/expression/inspect';
 import { normalizeExpression } from '@/engine/expression/normal-form';
 import type { Expression } from '@/engine/expression/types';
 
-import { createIteration } from './range';
-import type { IndexRange, SummationMethod } from './types';
+import { createIteration } from '../steps';
+import type { IndexRange, SummationMethod } from '../types';
 
-function attachConstant(constant: Expression, factor: Expression): Expression {
+function multiplyByConstant(constant: Expression, factor: Expression): Expression {
   return equalsNumber(constant, 1) ? factor : createProduct(constant, factor);
 }
 
@@ -32,10 +32,10 @@ export function sumEachPart(
   if (parts.length === 1 && equalsNumber(parts[0].constant, 1)) return sums[0];
 
   const splitSum = createSum(
-    ...parts.map(({ constant, dependent }) => attachConstant(constant, createIteration('sum', dependent, range))),
+    ...parts.map(({ constant, dependent }) => multiplyByConstant(constant, createIteration('sum', dependent, range))),
   );
   const total = createSum(
-    ...parts.map(({ constant }, partIndex) => attachConstant(constant, markChanged(sums[partIndex].result))),
+    ...parts.map(({ constant }, partIndex) => multiplyByConstant(constant, markChanged(sums[partIndex].result))),
   );
   return {
     result: normalizeExpression(total),

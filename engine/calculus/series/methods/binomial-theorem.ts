@@ -15,9 +15,9 @@ import { areIdentical } from '@/engine/expression/traverse';
 import type { Expression } from '@/engine/expression/types';
 import { findUnusedName } from '@/engine/expression/variables';
 
-import { splitGeometricFactor } from './geometric-factor';
-import { createSumEquation } from './range';
-import type { IndexRange } from './types';
+import { splitGeometricFactor } from '../geometric-factor';
+import { createSumEquation } from '../steps';
+import type { IndexRange } from '../types';
 
 const MAX_WEIGHT_DEGREE = 4n;
 

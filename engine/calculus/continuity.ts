@@ -1,8 +1,7 @@
 import { evaluateExact } from '@/engine/algebra/exact-value';
 import { decideZero } from '@/engine/algebra/zero-test';
 import { isNameIn, TRIGONOMETRY_FUNCTIONS } from '@/engine/builtins/functions';
-import { createCall, createDifference, createQuotient, createSum, ONE_HALF, ZERO } from '@/engine/expression/create';
-import { containsConstant, getInfinitySign } from '@/engine/expression/inspect';
+import { createCall, createDifference, createQuotient, createSum, ONE_HALF } from '@/engine/expression/create';
 import { replaceVariable } from '@/engine/expression/substitute';
 import { listSubexpressions } from '@/engine/expression/traverse';
 import type { CallNode, Expression } from '@/engine/expression/types';
@@ -41,20 +40,4 @@ export function isFreeOfJumps(expression: Expression, variable: string, point: E
     .every((call) =>
       hasNoJumpAtArguments({ ...call, args: call.args.map((argument) => replaceVariable(argument, variable, point)) }),
     );
-}
-
-/** Evaluates a finite value so that a zero is the literal 0. Returns null when it is undefined or undecided. */
-export function evaluateFiniteValue(expression: Expression): Expression | null {
-  const value = evaluateExact(expression);
-  if (value.kind === 'undefined' || containsConstant(value, 'inf')) return null;
-  const isZero = decideZero(value);
-  if (isZero === null) return null;
-  return isZero ? ZERO : value;
-}
-
-/** Compares two values that may be infinite. Returns null when it cannot decide. */
-export function decideEqualValues(left: Expression, right: Expression): boolean | null {
-  if (getInfinitySign(left) !== 0 || getInfinitySign(right) !== 0)
-    return getInfinitySign(left) === getInfinitySign(right);
-  return decideZero(evaluateExact(createDifference(left, right)));
 }

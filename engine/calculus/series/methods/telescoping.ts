@@ -1,9 +1,11 @@
 import { evaluateExact } from '@/engine/algebra/exact-value';
+import { collectByDependentPart } from '@/engine/algebra/like-terms';
 import { isPolynomialIn } from '@/engine/algebra/polynomial/degree-bound';
 import { expandExpression } from '@/engine/algebra/polynomial/expand';
 import { reduceFactorials } from '@/engine/calculus/factorials';
-import { collectByDependentPart } from '@/engine/calculus/like-terms';
 import { findLimit } from '@/engine/calculus/limit/find-limit';
+import { prependStep } from '@/engine/calculus/steps';
+import { findFirstResult } from '@/engine/derivation/attempt';
 import { createStep } from '@/engine/derivation/create';
 import type { Derivation } from '@/engine/derivation/types';
 import {
@@ -12,7 +14,6 @@ import {
   createEquation,
   createNumber,
   createSum,
-  createSymbol,
   INFINITY,
   markChanged,
   ONE,
@@ -29,15 +30,16 @@ import { splitConstantTerm } from '@/engine/expression/split';
 import { rewriteBottomUp, substituteVariable } from '@/engine/expression/substitute';
 import { areIdentical } from '@/engine/expression/traverse';
 import type { Expression } from '@/engine/expression/types';
-import { findUnusedName, getFreeVariables } from '@/engine/expression/variables';
+import { getFreeVariables } from '@/engine/expression/variables';
 import { formatMathText } from '@/engine/format/latex';
 import type { MathText } from '@/engine/protocol';
-import type { RuleId } from '@/engine/wording';
+import type { RuleId } from '@/engine/wording/index';
 
-import { absorbIntoFactorials } from './factorial-terms';
-import { createSumEquation, isInfiniteRange, shiftIndex } from './range';
-import { factorQuotient, findPartialFractions } from './rational-terms';
-import type { IndexRange } from './types';
+import { writeAsFactorialSum } from '../factorial-terms';
+import { createLastIndex, isInfiniteRange, shiftIndex } from '../index-range';
+import { factorQuotient, findPartialFractions } from '../rational-terms';
+import { createSumEquation } from '../steps';
+import type { IndexRange } from '../types';
 
 const MAX_SHIFT = 12;
 
@@ -105,7 +107,7 @@ function rationalizeDenominators(term: Expression): Expression {
 const REWRITES: readonly { ruleId: RuleId; rewriteTerm(term: Expression, index: string): Expression | null }[] = [
   { ruleId: 'sumSplitLogarithms', rewriteTerm: splitLogarithms },
   { ruleId: 'sumPartialFractions', rewriteTerm: findPartialFractions },
-  { ruleId: 'sumAsFactorials', rewriteTerm: absorbIntoFactorials },
+  { ruleId: 'sumAsFactorials', rewriteTerm: writeAsFactorialSum },
   { ruleId: 'sumRationalize', rewriteTerm: rationalizeDenominators },
 ];
 
@@ -122,9 +124,7 @@ function writeBracketedTerms(term: Expression, { index, lowerBound, upperBound }
 function cancelInnerTerms(term: Expression, range: IndexRange): Derivation | null {
   const antidifference = findTelescopingForm(term, range.index);
   if (antidifference === null) return null;
-  const lastIndex = createSymbol(
-    findUnusedName(createSum(term, range.lowerBound, createSymbol(range.index)), ['n', 'N', 'm']),
-  );
+  const lastIndex = createLastIndex(term, range);
   const upperBound = isInfiniteRange(range) ? lastIndex : range.upperBound;
   const [lowerValue, upperValue] = [range.lowerBound, addExpressions(upperBound, ONE)].map((value) =>
     substituteVariable(antidifference, range.index, value),
@@ -159,14 +159,10 @@ function cancelInnerTerms(term: Expression, range: IndexRange): Derivation | nul
 export function sumTelescopingTerms(term: Expression, range: IndexRange): Derivation | null {
   const asWritten = cancelInnerTerms(term, range);
   if (asWritten !== null) return asWritten;
-  for (const { ruleId, rewriteTerm } of REWRITES) {
+  return findFirstResult(REWRITES, ({ ruleId, rewriteTerm }) => {
     const rewritten = rewriteTerm(term, range.index);
-    const derivation = rewritten === null || areIdentical(rewritten, term) ? null : cancelInnerTerms(rewritten, range);
-    if (rewritten !== null && derivation !== null)
-      return {
-        ...derivation,
-        steps: [createStep(ruleId, createEquation(term, markChanged(rewritten))), ...derivation.steps],
-      };
-  }
-  return null;
+    if (rewritten === null || areIdentical(rewritten, term)) return null;
+    const derivation = cancelInnerTerms(rewritten, range);
+    return derivation && prependStep(createStep(ruleId, createEquation(term, markChanged(rewritten))), derivation);
+  });
 }

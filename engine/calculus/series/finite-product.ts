@@ -1,36 +1,19 @@
 import { evaluateExact } from '@/engine/algebra/exact-value';
 import { getPolynomialCoefficients } from '@/engine/algebra/polynomial/coefficients';
 import { reduceFactorials } from '@/engine/calculus/factorials';
-import { findEventualSign } from '@/engine/calculus/limit/eventual-sign';
-import { findLimit } from '@/engine/calculus/limit/find-limit';
-import { runLimitSearch } from '@/engine/calculus/limit/search';
-import type { Approach } from '@/engine/calculus/limit/types';
-import { findIterationWithCas } from '@/engine/cas/series';
-import { attemptWithinLimits } from '@/engine/derivation/attempt';
-import { createStep, createValueAnswer, createVerdictAnswer } from '@/engine/derivation/create';
-import { UnsolvedError } from '@/engine/derivation/errors';
-import type { Answer, ComputeContext, Derivation } from '@/engine/derivation/types';
+import { createStep } from '@/engine/derivation/create';
+import type { Derivation } from '@/engine/derivation/types';
 import {
   createCall,
   createEquation,
   createNumber,
   createProduct,
-  createSymbol,
   E,
-  INFINITY,
   markChanged,
   ONE,
   TWO,
-  ZERO,
 } from '@/engine/expression/create';
-import {
-  equalsNumber,
-  getFactors,
-  getInfinitySign,
-  getInteger,
-  getTerms,
-  splitPower,
-} from '@/engine/expression/inspect';
+import { equalsNumber, getFactors, getInteger, getTerms, splitPower } from '@/engine/expression/inspect';
 import {
   addExpressions,
   divideExpressions,
@@ -41,15 +24,13 @@ import {
 import { substituteVariable } from '@/engine/expression/substitute';
 import { areIdentical } from '@/engine/expression/traverse';
 import type { Expression } from '@/engine/expression/types';
-import { containsVariable, findUnusedName } from '@/engine/expression/variables';
+import { containsVariable } from '@/engine/expression/variables';
 import { leadWithPositiveTerm } from '@/engine/format/layout';
-import { compareValues } from '@/engine/numeric/sign';
 
-import { deriveInfiniteSum } from './infinite-sum';
-import { sumPowersAndGeometricTerms } from './power-sums';
-import { createIteration } from './range';
+import { sumPowersAndGeometricTerms } from './methods/power-sums';
+import { findTelescopingForm } from './methods/telescoping';
 import { factorQuotient } from './rational-terms';
-import { findTelescopingForm } from './telescoping';
+import { createIteration } from './steps';
 import type { IndexRange } from './types';
 
 /** Returns the product of the positive integers, or of the odd ones when `stride` is 2, up to `last`. */
@@ -124,51 +105,4 @@ export function deriveFiniteProduct(term: Expression, range: IndexRange): Deriva
     { substeps },
   );
   return { result, steps: [...factoringSteps, ...(factors.length === 1 ? substeps : [combiningStep])] };
-}
-
-/** A product is the exponential of the series of its logarithms. */
-function multiplyThroughLogarithms(term: Expression, range: IndexRange, context: ComputeContext): Derivation<Answer> {
-  const logarithm = evaluateExact(createCall('ln', term));
-  const series = attemptWithinLimits(() => deriveInfiniteSum(logarithm, range, context));
-  if (series === null) throw new UnsolvedError('productUnsolved');
-  const product = createIteration('product', term, range);
-  const steps = [
-    createStep('productThroughLogarithms', createIteration('sum', markChanged(logarithm), range)),
-    ...series.steps,
-  ];
-  if (series.result.kind !== 'value') {
-    const approach: Approach = { variable: range.index, point: INFINITY, direction: -1 };
-    const sign = runLimitSearch(approach, (search) => findEventualSign(logarithm, search));
-    if (!sign) throw new UnsolvedError('productUnsolved');
-    if (sign > 0) return createVerdictAnswer('diverges', steps);
-    const step = createStep('productTendsToZero', createEquation(product, markChanged(ZERO)));
-    return createValueAnswer({ result: ZERO, steps: [...steps, step] });
-  }
-  const value = raiseToPower(E, series.result.value);
-  const closedForm = series.result.value.kind === 'approximation' ? findIterationWithCas('Product', term, range) : null;
-  if (closedForm === null || compareValues(closedForm, value))
-    return createValueAnswer({ ...series, result: value, steps });
-  const step = createStep('knownProduct', createEquation(product, markChanged(closedForm)));
-  return createValueAnswer({ result: closedForm, steps: [...steps, step] });
-}
-
-export function deriveInfiniteProduct(
-  term: Expression,
-  range: IndexRange,
-  context: ComputeContext,
-): Derivation<Answer> {
-  const lastIndex = createSymbol(
-    findUnusedName(addExpressions(term, range.lowerBound, createSymbol(range.index)), ['n', 'N', 'm']),
-  );
-  const partialProduct = deriveFiniteProduct(term, { ...range, upperBound: lastIndex });
-  const result = partialProduct && findLimit(partialProduct.result, lastIndex.name, INFINITY, -1);
-  if (partialProduct === null || result === null) return multiplyThroughLogarithms(term, range, context);
-  const limitStep = createStep(
-    'limitOfPartialProducts',
-    createEquation(createCall('limit', partialProduct.result, lastIndex, INFINITY, ZERO), markChanged(result)),
-  );
-  const steps = [...partialProduct.steps, limitStep];
-  return result.kind === 'undefined' || getInfinitySign(result) !== 0
-    ? createVerdictAnswer('diverges', steps)
-    : createValueAnswer({ result, steps });
 }

@@ -1,6 +1,3 @@
-import { isRearrangement } from '@/engine/algebra/steps/repeated-lines';
-import { createStep } from '@/engine/derivation/create';
-import type { DerivationStep } from '@/engine/derivation/types';
 import { createPower, NEGATIVE_ONE } from '@/engine/expression/create';
 import { getTerms, hasNegativeCoefficient, isConstantNamed } from '@/engine/expression/inspect';
 import { addExpressions, negateExpression } from '@/engine/expression/normal-form';
@@ -16,16 +13,4 @@ export function writePowersAsDivisors(expression: Expression): Expression {
   return terms.every(hasNegativeCoefficient)
     ? createPower(createPower(node.base, addExpressions(...terms.map(negateExpression))), NEGATIVE_ONE)
     : node;
-}
-
-function getLastSide(line: Expression): Expression {
-  return line.kind === 'relation' ? getLastSide(line.right) : line;
-}
-
-/** Returns the step that shows `result`, or none when the last of `steps` already ends in it, in any order. */
-export function listSimplifySteps(steps: readonly DerivationStep[], result: Expression): DerivationStep[] {
-  const lastPart = steps.at(-1)?.line.at(-1);
-  const isShown =
-    typeof lastPart !== 'object' || !('kind' in lastPart) || isRearrangement(getLastSide(lastPart), result);
-  return isShown ? [] : [createStep('simplify', result)];
 }

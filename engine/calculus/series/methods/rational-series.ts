@@ -1,9 +1,10 @@
 import type Fraction from 'fraction.js';
 
 import { evaluateExact } from '@/engine/algebra/exact-value';
+import { collectByDependentPart } from '@/engine/algebra/like-terms';
 import { getPolynomialCoefficients } from '@/engine/algebra/polynomial/coefficients';
 import { simplifyExpression } from '@/engine/algebra/simplify';
-import { collectByDependentPart } from '@/engine/calculus/like-terms';
+import { createPiMultiple } from '@/engine/algebra/trigonometry/special-angles';
 import { evaluateWithCas } from '@/engine/cas/evaluate';
 import { createStep } from '@/engine/derivation/create';
 import type { Derivation } from '@/engine/derivation/types';
@@ -29,31 +30,28 @@ import { substituteVariable } from '@/engine/expression/substitute';
 import { areIdentical } from '@/engine/expression/traverse';
 import type { Expression } from '@/engine/expression/types';
 
-import { splitGeometricFactor } from './geometric-factor';
-import { createSumEquation, listConsecutiveValues } from './range';
-import { findPartialFractions } from './rational-terms';
-import type { IndexRange } from './types';
+import { splitGeometricFactor } from '../geometric-factor';
+import { listConsecutiveValues } from '../index-range';
+import { findPartialFractions } from '../rational-terms';
+import { createSumEquation } from '../steps';
+import type { IndexRange } from '../types';
 
 const MAX_OFFSET_DENOMINATOR = 12n;
 const MAX_OFFSET = 200;
-
-function multiplyByPi(value: Fraction): Expression {
-  return multiplyExpressions(createNumber(value), PI);
-}
 
 /** Gauss's digamma theorem: returns -(ψ(a)+γ) for a rational `offset` a in (0, 1]. */
 function computeHarmonicConstant(offset: Fraction): Expression {
   if (offset.d === 1n) return ZERO;
   const terms = [
     createCall('ln', createNumber(2n * offset.d)),
-    multiplyExpressions(createRational(1, 2), PI, createCall('cot', multiplyByPi(offset))),
+    multiplyExpressions(createRational(1, 2), PI, createCall('cot', createPiMultiple(offset))),
   ];
   for (let n = 1n; 2n * n < offset.d; n += 1n) {
-    const sine = createCall('sin', multiplyByPi(createRational(n, offset.d).value));
+    const sine = createCall('sin', createPiMultiple(createRational(n, offset.d).value));
     terms.push(
       multiplyExpressions(
         createNumber(-2),
-        createCall('cos', multiplyByPi(offset.mul(2n * n))),
+        createCall('cos', createPiMultiple(offset.mul(2n * n))),
         createCall('ln', sine),
       ),
     );

@@ -1,4 +1,5 @@
 import { evaluateExact } from '@/engine/algebra/exact-value';
+import { listConvergenceAssumptions } from '@/engine/calculus/assumptions/series-notes';
 import { reduceFactorials } from '@/engine/calculus/factorials';
 import { createStep } from '@/engine/derivation/create';
 import type { Derivation } from '@/engine/derivation/types';
@@ -16,11 +17,12 @@ import {
 import { areIdentical } from '@/engine/expression/traverse';
 import type { Expression } from '@/engine/expression/types';
 import { hasFreeVariables } from '@/engine/expression/variables';
-import type { RuleId } from '@/engine/wording';
+import type { RuleId } from '@/engine/wording/index';
 
-import { compareModulusToOne, splitGeometricFactor } from './geometric-factor';
-import { createSumEquation, listConsecutiveValues, listConvergenceAssumptions } from './range';
-import type { IndexRange } from './types';
+import { compareModulusToOne, splitGeometricFactor } from '../geometric-factor';
+import { listConsecutiveValues } from '../index-range';
+import { createSumEquation } from '../steps';
+import type { IndexRange } from '../types';
 
 interface SeriesValue {
   ruleId: RuleId;
@@ -106,7 +108,7 @@ export function sumPowerSeries(term: Expression, range: IndexRange): Derivation 
     const firstPower = shift === undefined ? null : getInteger(addExpressions(range.lowerBound, shift));
     if (shift === undefined || firstPower === null || firstPower > MAX_SKIPPED_TERM_COUNT) continue;
     if (firstPower < 0n && series.hasUnitRadius) continue;
-    // `absorbIntoFactorials` can leave 1/j! with j < 0, which stands for a term that is 0.
+    // `writeAsFactorialSum` can leave 1/j! with j < 0, which stands for a term that is 0.
     const skippedCount = Math.max(0, Number(firstPower));
     const lowerBound = subtractExpressions(createNumber(skippedCount), shift);
 
