@@ -1,6 +1,6 @@
 import { type ReactNode, useState } from 'react';
 import { type LayoutRectangle, type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
-import Animated, { useReducedMotion } from 'react-native-reanimated';
+import Animated from 'react-native-reanimated';
 
 import { ControlText } from '@/components/primitives/AppText';
 import { useMotionDuration } from '@/components/theme/use-motion-duration';

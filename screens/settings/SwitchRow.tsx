@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import Animated, { useReducedMotion } from 'react-native-reanimated';
+import Animated from 'react-native-reanimated';
 
 import { Touchable } from '@/components/controls/Touchable';
 import { ListRow } from '@/components/list/ListRow';
