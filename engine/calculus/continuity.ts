@@ -1,19 +1,15 @@
 import { evaluateExact } from '@/engine/algebra/exact-value';
 import { decideZero } from '@/engine/algebra/zero-test';
 import { isNameIn, TRIGONOMETRY_FUNCTIONS } from '@/engine/builtins/functions';
-import { createCall, createDifference, createQuotient, createSum, ONE_HALF } from '@/engine/expression/create';
+import { createQuotient, createSum, ONE_HALF } from '@/engine/expression/create';
 import { replaceVariable } from '@/engine/expression/substitute';
 import { listSubexpressions } from '@/engine/expression/traverse';
 import type { CallNode, Expression } from '@/engine/expression/types';
-import { containsVariable, hasFreeVariables } from '@/engine/expression/variables';
+import { containsVariable } from '@/engine/expression/variables';
+
+import { isProvenNonInteger } from './values';
 
 const CONTINUOUS_FUNCTIONS = ['ln', 'log', 'abs', 'min', 'max', 're', 'im', 'conj'];
-
-function isProvenNonInteger(value: Expression): boolean {
-  return (
-    !hasFreeVariables(value) && decideZero(evaluateExact(createDifference(value, createCall('floor', value)))) === false
-  );
-}
 
 /** True when the function of `call` has no jump at the finite values in `call.args`. It may have a pole there. */
 export function hasNoJumpAtArguments({ name, args }: CallNode): boolean {

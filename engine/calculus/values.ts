@@ -1,6 +1,6 @@
 import { evaluateExact } from '@/engine/algebra/exact-value';
 import { decideZero } from '@/engine/algebra/zero-test';
-import { createDifference, ZERO } from '@/engine/expression/create';
+import { createCall, createDifference, ZERO } from '@/engine/expression/create';
 import { containsConstant, getInfinitySign } from '@/engine/expression/inspect';
 import type { Expression } from '@/engine/expression/types';
 import { hasFreeVariables } from '@/engine/expression/variables';
@@ -34,4 +34,10 @@ export function getValueSign(value: Expression): number | null {
 /** False both when the constants are equal and when their error bounds overlap. */
 export function areProvenDifferent(left: Expression, right: Expression): boolean {
   return (compareValues(left, right) ?? 0) !== 0;
+}
+
+export function isProvenNonInteger(value: Expression): boolean {
+  return (
+    !hasFreeVariables(value) && decideZero(evaluateExact(createDifference(value, createCall('floor', value)))) === false
+  );
 }

@@ -144,6 +144,8 @@ export const SERIES_MESSAGES = {
   sumUnsolved: "Surd couldn't find a formula for this sum.",
   productUnsolved: "Surd couldn't find a formula for this product.",
   laterTermUndefined: 'One of the terms is undefined, so no formula holds for every upper bound.',
+  assumesIntegerBound: 'Assumes that {bound} is an integer.',
+  noSolutionWithIntegerBounds: "Surd couldn't find a solution for which the bounds of the sum or product are integers.",
   convergenceUnknown: "Surd couldn't tell whether this converges.",
   convergentSumUnsolved: "This converges, but Surd couldn't find its value.",
 } satisfies MessageTable;

@@ -5,21 +5,14 @@ import { createRational, ZERO } from '@/engine/expression/create';
 import { equalsNumber, getInfinitySign } from '@/engine/expression/inspect';
 import { addExpressions, negateExpression, subtractExpressions } from '@/engine/expression/normal-form';
 import { invertExpression } from '@/engine/expression/operations';
-import type { CallNode, Expression, RelationNode } from '@/engine/expression/types';
+import type { CallNode, Expression } from '@/engine/expression/types';
 import { containsVariable, getBoundVariable } from '@/engine/expression/variables';
 import { compareValues } from '@/engine/numeric/sign';
 
 import { isSatisfiedInside } from './inequalities';
-import { createAssumptionNotes, listAssumedConditions } from './notes';
+import { createAssumptionNotes, listAssumedConditions, listAssumedInequalities } from './notes';
 
 const LIMIT_NEIGHBORHOOD = createRational(1, 10n ** 12n);
-
-/** Lists the inequalities of `note` that contain `variable`. At an excluded point the formula is undefined anyway. */
-function listInequalities(note: Note, variable: string): RelationNode[] {
-  return listAssumedConditions(note).filter(
-    (condition) => condition.operator !== '≠' && containsVariable(condition, variable),
-  );
-}
 
 /** Returns the values that `call` gives its bound variable. `values` are its evaluated arguments after the variable. */
 function findBoundRange(call: CallNode, [first, second = ZERO]: readonly Expression[]): Bounds {
@@ -47,14 +40,17 @@ export function dischargeAssumptions(
   evaluateArgument: (argument: Expression) => Expression,
 ): Note[] {
   const variable = getBoundVariable(call);
+  if (variable === null) return [...notes];
   return notes.flatMap((note) => {
-    const inequalities = variable === null ? [] : listInequalities(note, variable);
-    if (variable === null || inequalities.length === 0) return note;
-    const bounds = findBoundRange(call, call.args.slice(2).map(evaluateArgument));
-    if (!inequalities.every((inequality) => isSatisfiedInside(inequality, variable, bounds)))
-      throw new UnsolvedError('innerFormulaHasCases');
-    return createAssumptionNotes(
-      listAssumedConditions(note).filter((condition) => !containsVariable(condition, variable)),
-    );
+    const conditions = listAssumedConditions(note);
+    if (conditions.length === 0) return note;
+    // A condition with ≠ needs no check, because the formula is undefined at the excluded point.
+    const inequalities = listAssumedInequalities(note).filter((inequality) => containsVariable(inequality, variable));
+    if (inequalities.length > 0) {
+      const bounds = findBoundRange(call, call.args.slice(2).map(evaluateArgument));
+      if (!inequalities.every((inequality) => isSatisfiedInside(inequality, variable, bounds)))
+        throw new UnsolvedError('innerFormulaHasCases');
+    }
+    return createAssumptionNotes(conditions.filter((condition) => !containsVariable(condition, variable)));
   });
 }

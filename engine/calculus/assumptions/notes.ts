@@ -33,3 +33,12 @@ export function listAssumedConditions({ code, parameters }: Note): RelationNode[
   if (code !== 'assumesConditions' || typeof conditions !== 'object') return [];
   return listSubexpressions(conditions).filter((node) => node.kind === 'relation');
 }
+
+export function listAssumedInequalities(note: Note): RelationNode[] {
+  return listAssumedConditions(note).filter(({ operator }) => operator !== '≠');
+}
+
+export function listAssumedIntegers({ code, parameters }: Note): Expression[] {
+  const bound = parameters?.bound;
+  return code === 'assumesIntegerBound' && typeof bound === 'object' ? [bound] : [];
+}

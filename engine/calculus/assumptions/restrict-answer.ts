@@ -1,12 +1,17 @@
+import { evaluateExact } from '@/engine/algebra/exact-value';
+import { isProvenNonInteger } from '@/engine/calculus/values';
 import { UnsolvedError } from '@/engine/derivation/errors';
-import type { Answer, Note, RealInterval } from '@/engine/derivation/types';
+import type { Answer, Note, RealInterval, Solution } from '@/engine/derivation/types';
 import { replaceVariable } from '@/engine/expression/substitute';
-import type { RelationNode } from '@/engine/expression/types';
+import type { Expression, RelationNode } from '@/engine/expression/types';
 import { hasFreeVariables } from '@/engine/expression/variables';
 import { compareValues, computeSign, isRealValue } from '@/engine/numeric/sign';
 
 import { computeMargin, isSatisfiedInside } from './inequalities';
-import { listAssumedConditions } from './notes';
+import { listAssumedConditions, listAssumedInequalities, listAssumedIntegers } from './notes';
+
+type SolutionsAnswer = Extract<Answer, { kind: 'solutions' }>;
+type IntervalsAnswer = Extract<Answer, { kind: 'intervals' }>;
 
 /** Returns the part of `interval` in which a condition of the form `variable > constant` holds. */
 function clipInterval(interval: RealInterval, { left, operator, right }: RelationNode): RealInterval[] {
@@ -16,32 +21,64 @@ function clipInterval(interval: RealInterval, { left, operator, right }: Relatio
   return [isClipped ? { ...interval, lowerBound: right, includesLowerBound: false } : interval];
 }
 
-/** Drops each solution of an equation at which the formula of an integral in that equation does not hold. */
-export function restrictToAssumptions(answer: Answer, notes: readonly Note[]): Answer {
-  const inequalities = notes.flatMap(listAssumedConditions).filter(({ operator }) => operator !== '≠');
-  if (inequalities.length === 0) return answer;
-  if (answer.kind === 'solutions') {
-    const solutions = answer.solutions.filter(({ values }) =>
-      inequalities.every((inequality) => {
-        const margin = answer.variables.reduce(
-          (bound, name, index) => replaceVariable(bound, name, values[index]),
-          computeMargin(inequality),
-        );
-        return computeSign(margin) !== -1 && isRealValue(margin) !== false;
-      }),
+/** The assumed inequalities are strict, so a `margin` of 0 violates its inequality. */
+function isProvenViolated(margin: Expression): boolean {
+  return (computeSign(margin) ?? 1) <= 0 || isRealValue(margin) === false;
+}
+
+function restrictSolutions(answer: SolutionsAnswer, notes: readonly Note[]): SolutionsAnswer {
+  function evaluateAt(expression: Expression, { values }: Solution): Expression {
+    return evaluateExact(
+      answer.variables.reduce((result, name, index) => replaceVariable(result, name, values[index]), expression),
     );
-    if (solutions.length > 0) return { ...answer, solutions };
   }
-  if (answer.kind === 'intervals') {
-    const intervals = inequalities.reduce(
+  const margins = notes.flatMap(listAssumedInequalities).map(computeMargin);
+  const solutionsInRange = answer.solutions.filter(
+    (solution) => !margins.some((margin) => isProvenViolated(evaluateAt(margin, solution))),
+  );
+  if (solutionsInRange.length === 0) throw new UnsolvedError('innerFormulaHasCases');
+
+  const bounds = notes.flatMap(listAssumedIntegers);
+  const solutions = solutionsInRange.filter(
+    (solution) => !bounds.some((bound) => isProvenNonInteger(evaluateAt(bound, solution))),
+  );
+  if (solutions.length === 0) throw new UnsolvedError('noSolutionWithIntegerBounds');
+  return { ...answer, solutions };
+}
+
+function restrictIntervals(answer: IntervalsAnswer, inequalities: readonly RelationNode[]): IntervalsAnswer {
+  function isExcluded(point: Expression): boolean {
+    return inequalities.some((inequality) =>
+      isProvenViolated(replaceVariable(computeMargin(inequality), answer.variable, point)),
+    );
+  }
+  const intervals = inequalities
+    .reduce(
       (remaining, inequality) => remaining.flatMap((interval) => clipInterval(interval, inequality)),
       answer.intervals,
-    );
-    const isInside = intervals.every((interval) =>
-      inequalities.every((inequality) => isSatisfiedInside(inequality, answer.variable, interval)),
-    );
-    if (isInside && intervals.length > 0) return { ...answer, intervals };
-  }
-  if (answer.kind === 'value' || answer.kind === 'antiderivative') return answer;
-  throw new UnsolvedError('innerFormulaHasCases');
+    )
+    .map((interval) => ({
+      ...interval,
+      includesLowerBound: interval.includesLowerBound && !isExcluded(interval.lowerBound),
+      includesUpperBound: interval.includesUpperBound && !isExcluded(interval.upperBound),
+    }));
+  const isInside = intervals.every((interval) =>
+    inequalities.every((inequality) => isSatisfiedInside(inequality, answer.variable, interval)),
+  );
+  if (!isInside || intervals.length === 0) throw new UnsolvedError('innerFormulaHasCases');
+  return { ...answer, intervals };
+}
+
+/**
+ * Drops each solution at which the formula of an inner integral, sum or product does not hold. Throws `UnsolvedError`
+ * for a verdict that the excluded values could contradict.
+ */
+export function restrictToAssumptions(answer: Answer, notes: readonly Note[]): Answer {
+  if (notes.flatMap(listAssumedConditions).length === 0) return answer;
+  if (answer.kind === 'solutions') return restrictSolutions(answer, notes);
+  const inequalities = notes.flatMap(listAssumedInequalities);
+  if (answer.kind === 'intervals') return restrictIntervals(answer, inequalities);
+  if (answer.kind === 'verdict' && (answer.verdict === 'noSolution' || inequalities.length > 0))
+    throw new UnsolvedError('innerFormulaHasCases');
+  return answer;
 }

@@ -12,6 +12,7 @@ it.each([
 it.each([
   { input: '∫(1/x,x,1,t)', expected: 'ln(t)', condition: 't > 0' },
   { input: '∫(e^(-a*x),x,0,inf)', expected: '1/a', condition: 'a > 0' },
+  { input: '∫(cos(n*x),x,0,1)', expected: 'sin(n)/n', condition: 'n ≠ 0' },
   { input: '∫(x^(-p),x,1,inf)', expected: '1/(p-1)', condition: 'p > 1' },
   { input: '∫(sec(x)^2,x,0,t)', expected: 'tan(t)', condition: 't > −π/2 and t < π/2' },
 ])('gives $expected for $input when $condition', ({ input, expected, condition }) => {

@@ -11,6 +11,7 @@ import { getPolynomialCoefficients } from '@/engine/algebra/polynomial/coefficie
 import { estimateDegree } from '@/engine/algebra/polynomial/degree-bound';
 import { simplifySigns } from '@/engine/algebra/signs';
 import { createAssumptionNotes, createCondition } from '@/engine/calculus/assumptions/notes';
+import { listParameterConditions } from '@/engine/calculus/assumptions/parameter-conditions';
 import { appendResult } from '@/engine/calculus/steps';
 import { listVanishingFactors } from '@/engine/calculus/vanishing-factors';
 import { findFirstResult } from '@/engine/derivation/attempt';
@@ -134,9 +135,10 @@ function deriveAtSample(integral: DefiniteIntegral, binder: ParameterBinder): De
   if (verifyDefiniteIntegral(mapIntegral(integral, binder), binder(value)) === 'refuted') return null;
   const boundaries = completeBoundaries(integral, { value, binder, assumedBoundaries });
   if (boundaries === null) return null;
-  const notes = createAssumptionNotes(
-    boundaries.map((boundary) => createCondition(boundary, isPositive(boundary) ? '>' : '<')),
-  );
+  const signConditions = boundaries.map((boundary) => createCondition(boundary, isPositive(boundary) ? '>' : '<'));
+  // A formula that holds for every sign can still divide by a parameter, as sin(n)/n does.
+  const excludedValues = listParameterConditions(value, integral).filter(({ operator }) => operator === '≠');
+  const notes = createAssumptionNotes(signConditions.length > 0 ? signConditions : excludedValues);
   return {
     ...appendResult(derivation, 'simplify', value),
     notes: hasMovingSingularity(integral) ? [...notes, { code: 'integralAssumesContinuity' }] : notes,

@@ -1,5 +1,6 @@
 import { isCircularCall } from '@/engine/algebra/trigonometry/ratios';
 import { isSmooth } from '@/engine/calculus/smoothness';
+import { isFiniteValue } from '@/engine/calculus/values';
 import { TWO_PI } from '@/engine/expression/angle-units';
 import { createCall, createRational, NEGATIVE_ONE, ONE, PI, TWO, ZERO } from '@/engine/expression/create';
 import { getInfinitySign, isCallTo } from '@/engine/expression/inspect';
@@ -58,13 +59,21 @@ export function readPeriodicNode(node: Expression): Oscillator | null {
   };
 }
 
+function listPeriodicNodes(expression: Expression): Oscillator[] {
+  return listSubexpressions(expression).flatMap((node) => readPeriodicNode(node) ?? []);
+}
+
 /** Lists the periodic parts of `expression` that run through infinitely many periods near the limit point. */
 export function listOscillators(expression: Expression, search: LimitSearch): Oscillator[] {
-  return listSubexpressions(expression)
-    .map(readPeriodicNode)
-    .filter((oscillator) => oscillator !== null)
-    .filter(
-      ({ phase }) =>
-        isSmooth(phase, search.approach.variable) && getInfinitySign(search.findValue(phase) ?? ZERO) !== 0,
-    );
+  return listPeriodicNodes(expression).filter(
+    ({ phase }) => isSmooth(phase, search.approach.variable) && getInfinitySign(search.findValue(phase) ?? ZERO) !== 0,
+  );
+}
+
+/** True when the argument of each periodic part of `expression` is proven to have a finite limit. */
+export function hasOnlyConvergentPhases(expression: Expression, search: LimitSearch): boolean {
+  return listPeriodicNodes(expression).every(({ phase }) => {
+    const limit = search.findValue(phase);
+    return limit !== null && isFiniteValue(limit);
+  });
 }

@@ -5,7 +5,7 @@ import { listSimplifySteps } from '@/engine/calculus/steps';
 import { createStep, createValueAnswer } from '@/engine/derivation/create';
 import { MathError, recoverFromMathError, UndefinedValueError, UnsolvedError } from '@/engine/derivation/errors';
 import type { Answer, Derivation } from '@/engine/derivation/types';
-import { createEquation, createNumber, INFINITY, markChanged, ZERO } from '@/engine/expression/create';
+import { createEquation, createNumber, markChanged, ZERO } from '@/engine/expression/create';
 import { containsKind, getInfinitySign, getInteger, isCallTo } from '@/engine/expression/inspect';
 import { addExpressions } from '@/engine/expression/normal-form';
 import { containsNode, countNodes } from '@/engine/expression/traverse';
@@ -23,7 +23,7 @@ import { sumTelescopingTerms } from './methods/telescoping';
 import { createIteration } from './steps';
 import { evaluateTermByTerm } from './term-by-term';
 import type { IndexRange, IteratedOperation, TermEvaluator } from './types';
-import { hasUndefinedTerm, hasZeroFactor } from './undefined-terms';
+import { canReachUndefinedTerm, hasUndefinedTerm, hasZeroFactor } from './undefined-terms';
 
 /** Up to this many terms, a student writes them out. */
 const MAX_SHORT_TERM_COUNT = 6n;
@@ -84,9 +84,7 @@ function deriveByFormula(problem: IteratedOperation, evaluator: TermEvaluator): 
         ),
       ],
     });
-  // A formula in the upper bound would be wrong from the first undefined term on.
-  if (hasFreeVariables(problem.upperBound) && hasUndefinedTerm({ ...problem, upperBound: INFINITY }, evaluator))
-    throw new UnsolvedError('laterTermUndefined');
+  if (canReachUndefinedTerm(problem, evaluator)) throw new UnsolvedError('laterTermUndefined');
   if (isInfiniteRange(problem))
     return problem.operation === 'sum'
       ? deriveInfiniteSum(term, problem, evaluator.context)

@@ -108,8 +108,15 @@ it.each(['Σ((x^2+2)^k,k,0,inf)', 'Σ(x^k+x^(-k),k,0,inf)'])(
   },
 );
 
-it('gives no formula in n when a later term is undefined', () => {
-  expect(evaluateInput('Σ(1/((k-5)(k-6)),k,1,n)').errorMessage).toContain('undefined');
+it.each(['Σ(1/((k-5)(k-6)),k,1,n)', 'Σ(1/((n-k)(n-k+1)),k,1,2n)', 'Σ(1/(k(k+1)),k,-n,n)'])(
+  'gives no formula for %s, whose range can contain an undefined term',
+  (input) => {
+    expect(evaluateInput(input).errorMessage).toContain('undefined');
+  },
+);
+
+it('does not apply the alternating series test to a magnitude that oscillates through abs', () => {
+  expect(evaluateInput('Σ((-1)^k*e^cos(pi*abs(k-3))/k,k,1,inf)').errorMessage).toContain("couldn't tell whether");
 });
 
 it('restricts an inequality in the upper bound to a non-empty range', () => {

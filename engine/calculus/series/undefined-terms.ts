@@ -1,7 +1,7 @@
 import { evaluateExact } from '@/engine/algebra/exact-value';
 import { combineFractions } from '@/engine/algebra/fractions/single-fraction';
 import { getPolynomialCoefficients } from '@/engine/algebra/polynomial/coefficients';
-import { createDifference, createNumber, createQuotient, ONE } from '@/engine/expression/create';
+import { createDifference, createList, createNumber, createQuotient, INFINITY, ONE } from '@/engine/expression/create';
 import { getFactors, getInteger, splitPower } from '@/engine/expression/inspect';
 import { replaceVariable } from '@/engine/expression/substitute';
 import type { Expression } from '@/engine/expression/types';
@@ -15,6 +15,8 @@ import type { IteratedOperation, TermEvaluator } from './types';
 const SCANNED_TERM_COUNT = 1000;
 const ZERO_TOLERANCE = 1e-9;
 const MAX_CANDIDATE_COUNT = 4;
+/** One even and one odd value, for a pole at an index such as `n/2`. */
+const BOUND_SAMPLES = [46, 47];
 
 /** Solves a polynomial exactly, and scans the first indexes of any other function. */
 function listCandidateZeros(factor: Expression, { index, lowerBound, upperBound }: IteratedOperation): Expression[] {
@@ -41,6 +43,25 @@ export function hasUndefinedTerm(problem: IteratedOperation, { computeValue }: T
     getInteger(upperBound) === null || conditions.length === 0 ? [lowerBound] : [lowerBound, upperBound];
   return [...endIndexes, ...candidates].some(
     (value) => computeValue(replaceVariable(term, index, value)).kind === 'undefined',
+  );
+}
+
+/** Gives the unknowns in the bounds the values `sample`, `2*sample` and so on. */
+function bindBoundUnknowns(problem: IteratedOperation, sample: number): IteratedOperation {
+  const unknowns = getFreeVariables(createList([problem.lowerBound, problem.upperBound]));
+  const [term, lowerBound, upperBound] = [problem.term, problem.lowerBound, problem.upperBound].map((part) =>
+    unknowns.reduce((result, name, index) => replaceVariable(result, name, createNumber(sample * (index + 1))), part),
+  );
+  return { ...problem, term, lowerBound: evaluateExact(lowerBound), upperBound: evaluateExact(upperBound) };
+}
+
+/** True when a large upper bound, or a sample of the unknowns in the bounds, puts an undefined term in the range. */
+export function canReachUndefinedTerm(problem: IteratedOperation, evaluator: TermEvaluator): boolean {
+  const { lowerBound, upperBound } = problem;
+  if (hasFreeVariables(upperBound) && hasUndefinedTerm({ ...problem, upperBound: INFINITY }, evaluator)) return true;
+  return (
+    [lowerBound, upperBound].some(hasFreeVariables) &&
+    BOUND_SAMPLES.some((sample) => hasUndefinedTerm(bindBoundUnknowns(problem, sample), evaluator))
   );
 }
 

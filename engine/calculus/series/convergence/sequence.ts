@@ -1,5 +1,5 @@
 import { reduceFactorials } from '@/engine/calculus/factorials';
-import { listOscillators } from '@/engine/calculus/limit/oscillators';
+import { hasOnlyConvergentPhases } from '@/engine/calculus/limit/oscillators';
 import { runLimitSearch } from '@/engine/calculus/limit/search';
 import type { Approach } from '@/engine/calculus/limit/types';
 import type { Derivation } from '@/engine/derivation/types';
@@ -9,6 +9,8 @@ import { containsNode } from '@/engine/expression/traverse';
 import type { Expression } from '@/engine/expression/types';
 
 import { shiftIndex } from '../index-range';
+
+const MAX_PHASE_SEARCH_DEPTH = 3;
 
 export function deriveSequenceLimit(expression: Expression, approach: Approach): Derivation | null {
   const derivation = runLimitSearch(approach, (search) => search.deriveLimit(expression));
@@ -27,6 +29,10 @@ export function isFreeOfOscillation(expression: Expression, approach: Approach):
   return (
     !hasStepFunction &&
     !containsConstant(expression, 'i') &&
-    runLimitSearch(approach, (search) => listOscillators(expression, search)[0] ?? null, 3) === null
+    runLimitSearch(
+      approach,
+      (search) => (hasOnlyConvergentPhases(expression, search) ? true : null),
+      MAX_PHASE_SEARCH_DEPTH,
+    ) === true
   );
 }
