@@ -2,10 +2,10 @@ import { createIntegrationConstant } from '@/engine/calculus/integral/derive';
 import { deriveValue } from '@/engine/algebra/derive';
 import { evaluateExact } from '@/engine/algebra/exact-value';
 import { dischargeAssumptions } from '@/engine/calculus/assumptions/bound-variable';
-import { restrictToAssumptions } from '@/engine/calculus/assumptions/restrict-answer';
+import { listExcludedCases, restrictToAssumptions } from '@/engine/calculus/assumptions/restrict-answer';
 import { listRangeAssumptions } from '@/engine/calculus/assumptions/series-notes';
 import { createStep, createValueAnswer } from '@/engine/derivation/create';
-import { MathError, UndefinedValueError } from '@/engine/derivation/errors';
+import { MathError, UndefinedValueError, UnsolvedError } from '@/engine/derivation/errors';
 import type { Answer, ComputeContext, Derivation, DerivationStep, Note } from '@/engine/derivation/types';
 import { createEquation, createSet, createSum, createSymbol, markChanged, UNDEFINED } from '@/engine/expression/create';
 import { isCallTo } from '@/engine/expression/inspect';
@@ -141,6 +141,11 @@ function createComputeState(expression: Expression, context: ComputeContext): Co
   };
 }
 
+function isFalseStatement(statement: Expression, context: ComputeContext): boolean {
+  const { result } = computeAnswer(statement, context);
+  return result.kind === 'verdict' && (result.verdict === 'false' || result.verdict === 'noSolution');
+}
+
 /** Computes a resolved input, nested operations first. */
 export function computeAnswer(expression: Expression, context: ComputeContext): Derivation<Answer> {
   const state = createComputeState(expression, context);
@@ -150,6 +155,13 @@ export function computeAnswer(expression: Expression, context: ComputeContext): 
       ...state.notes,
       ...(result.kind === 'solutions' || result.kind === 'intervals' ? listRangeAssumptions(expression) : []),
     ];
+    const statement = isCallTo(expression, 'solve') ? expression.args[0] : expression;
+    if (
+      !listExcludedCases(statement, result, operandNotes).every((excludedCase) =>
+        isFalseStatement(excludedCase, context),
+      )
+    )
+      throw new UnsolvedError('innerFormulaHasCases');
     return {
       result: restrictToAssumptions(result, operandNotes),
       steps: [...state.steps, ...steps],

@@ -45,3 +45,11 @@ it('does not report "No solution" when the formula excludes a value, here the so
 it('omits the excluded value of a bound variable from the notes', () => {
   expect(evaluateInput('lim(∫(cos(n*x),x,0,1),n,0)')).toMatchObject({ exact: '1', notes: [] });
 });
+
+it('gives no solution set that omits a value which the inner formula excludes', () => {
+  expect(evaluateInput('∫(e^(k*x),x,0,1)>=1').errorCategory).toBe('unsolved');
+});
+
+it('solves a statement that is false at the value which the inner formula excludes', () => {
+  expect(evaluateInput('∫(e^(k*x),x,0,1)>1').exact).toBe('k>0');
+});

@@ -2,10 +2,12 @@ import { evaluateExact } from '@/engine/algebra/exact-value';
 import { isProvenNonInteger } from '@/engine/calculus/values';
 import { UnsolvedError } from '@/engine/derivation/errors';
 import type { Answer, Note, RealInterval, Solution } from '@/engine/derivation/types';
+import { createDifference, INFINITY, NEGATIVE_INFINITY } from '@/engine/expression/create';
 import { replaceVariable } from '@/engine/expression/substitute';
 import type { Expression, RelationNode } from '@/engine/expression/types';
-import { hasFreeVariables } from '@/engine/expression/variables';
+import { getFreeVariables, hasFreeVariables } from '@/engine/expression/variables';
 import { compareValues, computeSign, isRealValue } from '@/engine/numeric/sign';
+import { findRealZeros } from '@/engine/solve/real-zeros';
 
 import { computeMargin, isSatisfiedInside } from './inequalities';
 import { listAssumedConditions, listAssumedInequalities, listAssumedIntegers } from './notes';
@@ -81,4 +83,18 @@ export function restrictToAssumptions(answer: Answer, notes: readonly Note[]): A
   if (answer.kind === 'verdict' && (answer.verdict === 'noSolution' || inequalities.length > 0))
     throw new UnsolvedError('innerFormulaHasCases');
   return answer;
+}
+
+/** Lists `statement` at each value of its unknown that an inner formula excludes, so that it was never tested. */
+export function listExcludedCases(statement: Expression, answer: Answer, notes: readonly Note[]): Expression[] {
+  if (answer.kind !== 'solutions' && answer.kind !== 'intervals') return [];
+  const variable = answer.kind === 'intervals' ? answer.variable : answer.variables[0];
+  const exclusions = notes
+    .flatMap(listAssumedConditions)
+    .filter((condition) => condition.operator === '≠' && getFreeVariables(condition).join() === variable);
+  return exclusions.flatMap(({ left, right }) => {
+    const values = findRealZeros(evaluateExact(createDifference(left, right)), variable, NEGATIVE_INFINITY, INFINITY);
+    if (values === null) throw new UnsolvedError('innerFormulaHasCases');
+    return values.map((value) => replaceVariable(statement, variable, value));
+  });
 }
