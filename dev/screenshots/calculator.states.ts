@@ -23,7 +23,7 @@ function createInputState(name: string, input: string, ...labels: string[]): Scr
   return {
     name,
     entries,
-    async prepare(page) {
+    async preparePage(page) {
       await enterInput(page, input);
       await waitForOutput(page);
       await pressControls(page, ...labels);
@@ -56,13 +56,13 @@ export const STATES: ScreenshotState[] = [
   {
     name: 'template',
     entries,
-    prepare: (page) => pressControls(page, 'Calculus', 'Definite integral', 'x', 'Power', '2', 'Move right'),
+    preparePage: (page) => pressControls(page, 'Calculus', 'Definite integral', 'x', 'Power', '2', 'Move right'),
   },
-  { name: 'catalogue', devices: ALL_DEVICES, prepare: (page) => pressControls(page, 'Calculus', 'More') },
-  { name: 'basic-catalogue', prepare: (page) => pressControls(page, 'More') },
+  { name: 'catalogue', devices: ALL_DEVICES, preparePage: (page) => pressControls(page, 'Calculus', 'More') },
+  { name: 'basic-catalogue', preparePage: (page) => pressControls(page, 'More') },
   {
     name: 'last-answer',
-    async prepare(page) {
+    async preparePage(page) {
       await pressControls(page, '3', 'Divide', '8', 'Calculate');
       await waitForOutput(page);
       await pressControls(page, 'Clear');
@@ -71,21 +71,21 @@ export const STATES: ScreenshotState[] = [
   {
     name: 'keyboard',
     entries,
-    async prepare(page) {
+    async preparePage(page) {
       await typeInput(page, 'cos(x)=x');
       await waitForOutput(page);
     },
   },
   {
     name: 'edit-menu',
-    async prepare(page) {
+    async preparePage(page) {
       await enterInput(page, '1/3+1/6');
       await longPressControl(page.getByTestId('math-input'));
     },
   },
   {
     name: 'working',
-    async prepare(page) {
+    async preparePage(page) {
       await enterInput(page, SLOW_INPUT);
       await pressControls(page, 'Calculate');
     },
@@ -93,7 +93,7 @@ export const STATES: ScreenshotState[] = [
   createInputState('timeout', SLOW_INPUT, SETS_TAB),
   {
     name: 'storage-failure',
-    async prepare(page) {
+    async preparePage(page) {
       await enterInput(page, 'det([[1,2],[3,4]])');
       await waitForOutput(page);
       await page.evaluate("Storage.prototype.setItem = () => { throw new Error('quota exceeded'); }; undefined");

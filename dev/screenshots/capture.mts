@@ -36,7 +36,7 @@ async function captureState(name: string, state: ScreenshotState, device: Device
     hasExtendedBudgets: true,
   });
   try {
-    await state.prepare?.(page);
+    await state.preparePage?.(page);
   } finally {
     // A state that was not reached is captured too, to show why.
     for (const colorScheme of ['light', 'dark'] as const) {

@@ -14,23 +14,23 @@ async function fillForm(page: Page, controlNames: string[], textByLabel: Record<
 
 export const STATES: ScreenshotState[] = [
   { name: 'empty', route },
-  { name: 'built-in', route, prepare: (page) => pressControls(page, 'Constants') },
-  { name: 'variables', route, entries, prepare: (page) => pressControls(page, 'Variables') },
-  { name: 'constants', route, entries, prepare: (page) => pressControls(page, 'Constants') },
-  { name: 'menu', route, entries, prepare: (page) => pressControls(page, 'Actions for hyp') },
-  { name: 'delete', route, entries, prepare: (page) => pressControls(page, 'Actions for f', 'Delete') },
-  { name: 'new-form', route, prepare: (page) => pressControls(page, 'Add variable') },
+  { name: 'built-in', route, preparePage: (page) => pressControls(page, 'Constants') },
+  { name: 'variables', route, entries, preparePage: (page) => pressControls(page, 'Variables') },
+  { name: 'constants', route, entries, preparePage: (page) => pressControls(page, 'Constants') },
+  { name: 'menu', route, entries, preparePage: (page) => pressControls(page, 'Actions for hyp') },
+  { name: 'delete', route, entries, preparePage: (page) => pressControls(page, 'Actions for f', 'Delete') },
+  { name: 'new-form', route, preparePage: (page) => pressControls(page, 'Add variable') },
   {
     name: 'rename',
     route,
     entries,
-    prepare: (page) => fillForm(page, ['Actions for f', 'Edit'], { Name: 'parabola' }),
+    preparePage: (page) => fillForm(page, ['Actions for f', 'Edit'], { Name: 'parabola' }),
   },
   {
     name: 'circular',
     route,
     entries,
-    async prepare(page) {
+    async preparePage(page) {
       await fillForm(page, ['Constants', 'Add definition'], { Name: 'b', Value: 'a*2' });
       await page.getByRole('alert').waitFor();
     },
@@ -38,7 +38,7 @@ export const STATES: ScreenshotState[] = [
   {
     name: 'built-in-name',
     route,
-    async prepare(page) {
+    async preparePage(page) {
       await fillForm(page, ['Add variable'], { Value: '5', Name: 'i' });
       await page.getByRole('alert').waitFor();
     },

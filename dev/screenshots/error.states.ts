@@ -5,7 +5,7 @@ export const STATES: ScreenshotState[] = [
   {
     name: 'render-error',
     route: '/settings',
-    async prepare(page) {
+    async preparePage(page) {
       // The steppers in Settings call this method while they render.
       await page.evaluate('delete Array.prototype.findLast');
       await pressControls(page, 'Increase decimal precision');

@@ -6,6 +6,6 @@ const route = '/examples';
 
 export const STATES: ScreenshotState[] = [
   { name: 'all', route, devices: ALL_DEVICES },
-  { name: 'matrices', route, prepare: (page) => pressControls(page, 'Matrices') },
-  { name: 'calculus', route, prepare: (page) => pressControls(page, 'Calculus') },
+  { name: 'matrices', route, preparePage: (page) => pressControls(page, 'Matrices') },
+  { name: 'calculus', route, preparePage: (page) => pressControls(page, 'Calculus') },
 ];

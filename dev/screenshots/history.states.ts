@@ -13,13 +13,18 @@ export const STATES: ScreenshotState[] = [
     name: 'older',
     route,
     entries,
-    async prepare(page) {
+    async preparePage(page) {
       await page.getByTestId('history-entry').nth(4).hover();
       await page.mouse.wheel(0, 2000);
     },
   },
-  { name: 'search', route, entries, prepare: (page) => page.getByLabel('Search history').fill('sin') },
-  { name: 'no-matches', route, entries, prepare: (page) => page.getByLabel('Search history').fill('tanh') },
-  { name: 'actions', route, entries, prepare: (page) => longPressControl(page.getByTestId('history-entry').nth(1)) },
-  { name: 'clear-all', route, entries, prepare: (page) => pressControls(page, 'Clear all') },
+  { name: 'search', route, entries, preparePage: (page) => page.getByLabel('Search history').fill('sin') },
+  { name: 'no-matches', route, entries, preparePage: (page) => page.getByLabel('Search history').fill('tanh') },
+  {
+    name: 'actions',
+    route,
+    entries,
+    preparePage: (page) => longPressControl(page.getByTestId('history-entry').nth(1)),
+  },
+  { name: 'clear-all', route, entries, preparePage: (page) => pressControls(page, 'Clear all') },
 ];

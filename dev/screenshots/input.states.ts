@@ -5,14 +5,14 @@ import type { ScreenshotState } from './types';
 
 /** With reduced motion the caret does not blink, so it is in every screenshot. */
 function createCaretState(name: string, input: string, leftMoveCount: number, awaitedText?: string): ScreenshotState {
-  async function prepare(page: Page): Promise<void> {
+  async function preparePage(page: Page): Promise<void> {
     await page.emulateMedia({ reducedMotion: 'reduce' });
     await page.reload();
     await typeInput(page, input);
     await pressControls(page, 'Keypad', ...Array.from({ length: leftMoveCount }, () => 'Move left'));
     await (awaitedText === undefined ? page.getByTestId('result') : page.getByText(awaitedText)).waitFor();
   }
-  return { name, prepare };
+  return { name, preparePage };
 }
 
 export const STATES: ScreenshotState[] = [

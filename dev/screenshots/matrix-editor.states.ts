@@ -24,7 +24,7 @@ function createState(name: string, labels: string[], devices?: DeviceName[]): Sc
     devices,
     route: '/matrix',
     entries: createSampleEntries(),
-    prepare: (page) => pressControls(page, ...labels),
+    preparePage: (page) => pressControls(page, ...labels),
   };
 }
 
@@ -34,7 +34,7 @@ export const STATES: ScreenshotState[] = [
   createState('typing', TYPE_TWO_ROWS, ALL_DEVICES),
   {
     ...createState('singular', []),
-    async prepare(page) {
+    async preparePage(page) {
       await pressControls(page, 'Open matrix B', 'Inverse');
       await page.getByText('Matrix is singular').waitFor();
     },

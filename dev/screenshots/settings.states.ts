@@ -11,7 +11,7 @@ export const STATES: ScreenshotState[] = [
     name: 'lower-limit',
     route,
     entries: createLargeHistoryEntries(2640),
-    prepare: (page) => pressControls(page, 'Decrease history limit'),
+    preparePage: (page) => pressControls(page, 'Decrease history limit'),
   },
-  { name: 'clear-data', route, prepare: (page) => pressControls(page, 'Engineering', 'Clear all data') },
+  { name: 'clear-data', route, preparePage: (page) => pressControls(page, 'Engineering', 'Clear all data') },
 ];

@@ -8,5 +8,5 @@ export interface ScreenshotState extends Pick<AppPageOptions, 'route' | 'entries
   /** Defaults to `phone` and `small`. */
   devices?: DeviceName[];
   /** Brings the opened app into the state, and waits until the state is visible. */
-  prepare?(page: Page): Promise<unknown>;
+  preparePage?(page: Page): Promise<unknown>;
 }

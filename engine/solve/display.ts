@@ -68,29 +68,32 @@ function arrangeLine(line: Expression, integerName: string): Expression {
 }
 
 export function arrangeStepsForDisplay(steps: readonly DerivationStep[], integerName: string): DerivationStep[] {
-  const arrange = (expression: Expression) => arrangeLine(expression, integerName);
+  const arrangeForDisplay = (expression: Expression) => arrangeLine(expression, integerName);
   return steps.map(({ ruleId, parameters, line, substeps }) => ({
     ruleId,
     parameters: Object.fromEntries(
-      Object.entries(parameters).map(([name, value]) => [name, typeof value === 'object' ? arrange(value) : value]),
+      Object.entries(parameters).map(([name, value]) => [
+        name,
+        typeof value === 'object' ? arrangeForDisplay(value) : value,
+      ]),
     ),
-    line: line.map((part) => (typeof part === 'object' && 'kind' in part ? arrange(part) : part)),
+    line: line.map((part) => (typeof part === 'object' && 'kind' in part ? arrangeForDisplay(part) : part)),
     substeps: arrangeStepsForDisplay(substeps, integerName),
   }));
 }
 
 export function arrangeAnswerForDisplay(answer: Answer, integerName: string): Answer {
-  const arrange = (value: Expression) => arrangeSolutionValue(value, integerName);
+  const arrangeForDisplay = (value: Expression) => arrangeSolutionValue(value, integerName);
   if (answer.kind === 'solutions')
     return {
       ...answer,
-      solutions: answer.solutions.map((solution) => ({ ...solution, values: solution.values.map(arrange) })),
+      solutions: answer.solutions.map((solution) => ({ ...solution, values: solution.values.map(arrangeForDisplay) })),
     };
   if (answer.kind !== 'intervals') return answer;
   const intervals = answer.intervals.map((interval) => ({
     ...interval,
-    lowerBound: arrange(interval.lowerBound),
-    upperBound: arrange(interval.upperBound),
+    lowerBound: arrangeForDisplay(interval.lowerBound),
+    upperBound: arrangeForDisplay(interval.upperBound),
   }));
   return { ...answer, intervals };
 }

@@ -48,14 +48,14 @@ function listPivots({ equations, unknowns }: SystemProblem): Pivot[] {
 }
 
 function createBranch(equations: readonly RelationNode[], variable: string, root: Root): SystemBranch {
-  const substitute = (equation: RelationNode, value: Expression) =>
+  const substituteValue = (equation: RelationNode, value: Expression) =>
     applyToRelation(equation, new Map([[variable, value]]));
   const affectedEquations = equations.filter((equation) => containsVariable(equation, variable));
-  const normalizations = affectedEquations.map((equation) => normalizeSides(substitute(equation, root.value)));
+  const normalizations = affectedEquations.map((equation) => normalizeSides(substituteValue(equation, root.value)));
   const parameters = { substitution: createAssignmentLine(variable, root.value) };
   const step = createSystemStep(
     'solveSubstitute',
-    affectedEquations.map((equation) => substitute(equation, markChanged(root.value))),
+    affectedEquations.map((equation) => substituteValue(equation, markChanged(root.value))),
     parameters,
   );
   return {
