@@ -1,4 +1,5 @@
 import { writeFile } from 'node:fs/promises';
+import { gzipSync } from 'node:zlib';
 
 import { bundleEngine, bundleScript } from './bundle-engine';
 
@@ -24,7 +25,8 @@ export async function buildEnginePage(): Promise<void> {
     '<title>Surd engine</title>',
     embedSource('worker', workerSource),
     `<script>${pageSource}</script>`,
-    embedSource('cas', casSource),
+    // Compressed, the CAS is a quarter of the text that the page must parse before it can relay a result.
+    embedSource('cas', gzipSync(casSource).toString('base64')),
   ];
   await writeFile('generated/engine.html', lines.join('\n'));
   await writeFile('generated/engine-sources.json', JSON.stringify({ workerSource, casSource }));

@@ -13,6 +13,13 @@ function readEmbeddedSource(name: string): string {
   return Array.from(document.querySelectorAll(`script[data-source="${name}"]`), (chunk) => chunk.textContent).join('');
 }
 
+function decompressSource(gzipBase64: string): Promise<string> {
+  const binary = atob(gzipBase64);
+  const bytes = new Uint8Array(binary.length);
+  for (let index = 0; index < binary.length; index += 1) bytes[index] = binary.charCodeAt(index);
+  return new Response(new Blob([bytes]).stream().pipeThrough(new DecompressionStream('gzip'))).text();
+}
+
 function postToApp(message: MessageFromPage): void {
   window.ReactNativeWebView?.postMessage(JSON.stringify(message));
 }
@@ -27,7 +34,7 @@ const supervisor = new WorkerSupervisor({
     worker.addEventListener('error', onError);
     return worker;
   },
-  readCasSource: () => documentParsed.then(() => readEmbeddedSource('cas')),
+  readCasSource: () => documentParsed.then(() => decompressSource(readEmbeddedSource('cas'))),
   onMessage: postToApp,
 });
 
