@@ -1,4 +1,5 @@
 import { evaluateExact } from '@/engine/algebra/exact-value';
+import { writeAsSingleFraction } from '@/engine/algebra/fractions/single-fraction';
 import { simplifyExpression } from '@/engine/algebra/simplify';
 import { isNameIn, TRIGONOMETRY_FUNCTIONS } from '@/engine/builtins/functions';
 import { createStep } from '@/engine/derivation/create';
@@ -18,6 +19,8 @@ import { listDerivativeSteps } from './steps';
 const MAX_ORDER = 1000;
 /** Of a higher derivative's many orders, only the first few and the last are shown. */
 const MAX_SHOWN_ORDER_COUNT = 8;
+/** The search for the shortest form is slow on large expressions, so later intermediate orders only collect terms. */
+const MAX_SIMPLIFIED_ORDER = 3;
 
 export interface DerivativeProblem {
   expression: Expression;
@@ -35,10 +38,14 @@ function hasSameTerms(left: Expression, right: Expression): boolean {
   return leftTerms === rightTerms;
 }
 
-function deriveFirstDerivative(expression: Expression, variable: string): Derivation {
+function deriveFirstDerivative(
+  expression: Expression,
+  variable: string,
+  shortenResult = simplifyExpression,
+): Derivation {
   const tree = buildRuleTree(expression, variable);
   const { steps, unsimplifiedDerivative } = listDerivativeSteps(tree);
-  const result = simplifyExpression(evaluateExact(tree.derivative));
+  const result = shortenResult(evaluateExact(tree.derivative));
   if (verifyDerivative(result, expression, variable) === 'refuted') throw new UnsolvedError('unsolved');
   return {
     result,
@@ -81,7 +88,12 @@ export function deriveDerivative({ expression, variable, order }: DerivativeProb
   }
 
   for (let currentOrder = 1; currentOrder <= finalOrder; currentOrder += 1) {
-    const derivation = deriveFirstDerivative(evaluateExact(result), variable);
+    const searchesForms = currentOrder === finalOrder || currentOrder <= MAX_SIMPLIFIED_ORDER;
+    const derivation = deriveFirstDerivative(
+      evaluateExact(result),
+      variable,
+      searchesForms ? simplifyExpression : writeAsSingleFraction,
+    );
     const isShown = currentOrder === finalOrder || (currentOrder < MAX_SHOWN_ORDER_COUNT && !equalsNumber(result, 0));
     result = derivation.result;
     const line = createEquation(
