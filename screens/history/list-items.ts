@@ -1,5 +1,3 @@
-import dayjs from 'dayjs';
-
 import { formatCount } from '@/lib/formatting/pluralize';
 import type { HistoryEntry } from '@/lib/storage/history-format';
 
@@ -25,11 +23,11 @@ export function buildListItems(entries: readonly HistoryEntry[], searchTerm: str
     return buildSection({ type: 'label', key: 'matches', label: formatMatchCount(matches.length) }, matches);
   }
   const pinnedEntries = entries.filter((entry) => entry.pinned);
-  const daySections = groupEntriesByDay(entries.filter((entry) => !entry.pinned)).flatMap((dayEntries) => {
+  const daySections = groupEntriesByDay(entries.filter((entry) => !entry.pinned)).map((dayEntries) => {
     const [{ id, createdAt }] = dayEntries;
     return buildSection({ type: 'day', key: `day-${id}`, timestamp: createdAt }, dayEntries);
   });
-  return [...buildSection({ type: 'label', key: 'pinned', label: 'Pinned' }, pinnedEntries), ...daySections];
+  return buildSection({ type: 'label', key: 'pinned', label: 'Pinned' }, pinnedEntries).concat(...daySections);
 }
 
 export function formatMatchCount(matchCount: number): string {
@@ -55,8 +53,9 @@ function groupEntriesByDay(entries: readonly HistoryEntry[]): HistoryEntry[][] {
   let [dayStart, dayEnd] = ['', ''];
   for (const entry of entries) {
     if (entry.createdAt < dayStart || entry.createdAt > dayEnd) {
-      const date = dayjs(entry.createdAt);
-      [dayStart, dayEnd] = [date.startOf('day').toISOString(), date.endOf('day').toISOString()];
+      const date = new Date(entry.createdAt);
+      dayStart = new Date(date.setHours(0, 0, 0, 0)).toISOString();
+      dayEnd = new Date(date.setHours(23, 59, 59, 999)).toISOString();
       groups.push([]);
     }
     groups[groups.length - 1].push(entry);
