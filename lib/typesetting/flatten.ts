@@ -1,4 +1,4 @@
-import { createRectangleOutline, getGlyphOutline, type Outline, printOutline } from './outline';
+import { createRectangleOutline, getGlyphOutline, type Outline, printGlyph, printOutline } from './outline';
 import { applyTransformAttribute, parseNumbers, type Transform, translateTransform } from './svg-transform';
 import {
   type FallbackText,
@@ -72,9 +72,12 @@ function enterElement(element: SvgElement, parent: Scope): Scope {
 }
 
 function addShape(element: SvgElement, { transform, viewport, className }: Scope, output: Output): void {
-  const outline = getOutline(element, className);
+  const path =
+    element.tagName === 'path' && viewport === null
+      ? printGlyph(element.attributes.d ?? '', transform)
+      : printOutline(getOutline(element, className), transform, viewport);
   const previousPath = output.pathsByClassName.get(className) ?? '';
-  output.pathsByClassName.set(className, previousPath + printOutline(outline, transform, viewport));
+  output.pathsByClassName.set(className, previousPath + path);
 }
 
 function getOutline(element: SvgElement, className: string | null): Outline {

@@ -10,6 +10,8 @@ export type Outline = { command: string; coordinates: number[] }[];
 
 /** Bounded by the number of glyphs in the font. */
 const glyphOutlines = new Map<string, Outline>();
+/** Bounded by the number of glyphs times the number of script sizes. */
+const relativeGlyphPaths = new Map<string, string>();
 
 function parseOutline(pathData: string): Outline {
   const outline: Outline = [];
@@ -28,6 +30,18 @@ export function getGlyphOutline(pathData: string): Outline {
   const outline = glyphOutlines.get(pathData) ?? parseOutline(pathData);
   glyphOutlines.set(pathData, outline);
   return outline;
+}
+
+/** Prints an unclipped glyph as a move to its origin and relative segments, which all of its occurrences share. */
+export function printGlyph(pathData: string, { scaleX, scaleY, x, y }: Transform): string {
+  const key = `${scaleX} ${scaleY} ${pathData}`;
+  let relativePath = relativeGlyphPaths.get(key);
+  if (relativePath === undefined) {
+    // `rel` leaves the first move absolute.
+    relativePath = svgpath(pathData).unshort().scale(scaleX, scaleY).round(0).rel().toString().replace('M', 'm');
+    relativeGlyphPaths.set(key, relativePath);
+  }
+  return `M${Math.round(x)} ${Math.round(y)}${relativePath}`;
 }
 
 /** Winds in the direction of the font's contours, so that a rule which overlaps a glyph leaves no hole. */

@@ -18,7 +18,8 @@ export function translateTransform(transform: Transform, x: number, y: number): 
 }
 
 /** Returns the transform of a child of `parent` whose `transform` attribute is `attribute`. */
-export function applyTransformAttribute(parent: Transform, attribute = ''): Transform {
+export function applyTransformAttribute(parent: Transform, attribute?: string): Transform {
+  if (attribute === undefined) return parent;
   let transform = parent;
   for (const [, name, argumentList] of attribute.matchAll(/(translate|scale)\(([^)]*)\)/g)) {
     const [x, y] = parseNumbers(argumentList);

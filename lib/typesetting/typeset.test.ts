@@ -1,3 +1,8 @@
+import svgpath from 'svgpath';
+
+import { convertLatexToSvg } from '@/generated/mathjax';
+
+import { flattenSvg } from './flatten';
 import { PATH_UNITS_PER_EM } from './types';
 import { typesetLatex } from './typeset';
 
@@ -18,9 +23,17 @@ it('gives each class its own path, where the innermost class takes precedence', 
 
 it('keeps the extenders of a tall bracket inside the box', () => {
   const { layers, height } = typesetLatex(String.raw`\begin{bmatrix}1\\2\\3\\4\\5\\6\\7\\8\\9\\0\end{bmatrix}`);
-  const yCoordinates = [...layers[0].path.matchAll(/-?\d+ (-?\d+)/g)].map(([, y]) => Number(y) / PATH_UNITS_PER_EM);
+  const yCoordinates: number[] = [];
+  svgpath(layers[0].path).iterate((_segment, index, _x, y) => {
+    if (index > 0) yCoordinates.push(y / PATH_UNITS_PER_EM);
+  });
   expect(Math.min(...yCoordinates)).toBeCloseTo(0, 1);
   expect(Math.max(...yCoordinates)).toBeCloseTo(height, 1);
+});
+
+it('keeps the layout of a matrix whose numeric cells are in braces', () => {
+  const latex = String.raw`\begin{matrix}{1}&{-2.5}&{-\frac{1}{3}}\\[3pt]{x}&{\frac{4}{5}}&{-6}\end{matrix}`;
+  expect(typesetLatex(latex)).toEqual(flattenSvg(convertLatexToSvg(latex)));
 });
 
 it('draws the bar of an augmented matrix', () => {

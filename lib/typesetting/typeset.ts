@@ -8,6 +8,7 @@ const MAX_CACHE_ENTRY_COUNT = 400;
 /** A number is one token to TeX, which cannot break inside it. */
 const DIGIT_GROUP_PATTERN = /\d{5}(?=\d)|\d(?=\\,)/g;
 const LONG_NUMBER_PATTERN = /(?:\d(?:\\,)?){16,}/g;
+const NUMERIC_CELL_PATTERN = /&\{(-?(?:[\d.]+|\\frac\{\d+\}\{\d+\}))\}(?=&|\\\\|\\end)/g;
 
 /** In least-recently-used order. */
 const cache = new Map<string, TypesetMath>();
@@ -26,7 +27,7 @@ export function typesetLatex(latex: string, options: TypesetOptions = {}): Types
 }
 
 function convertWithOptions(latex: string, { bold, maxWidthEm }: TypesetOptions): SvgElement {
-  const source = maxWidthEm === undefined ? latex : allowBreaksInNumbers(latex);
+  const source = maxWidthEm === undefined ? ungroupNumericCells(latex) : allowBreaksInNumbers(latex);
   try {
     return convertLatexToSvg(bold ? `\\boldsymbol{${source}}` : source, maxWidthEm);
   } catch (error) {
@@ -35,6 +36,11 @@ function convertWithOptions(latex: string, { bold, maxWidthEm }: TypesetOptions)
     if (!(error instanceof SyntaxError)) throw error;
     return convertLatexToSvg(formatLatexText(latex), maxWidthEm);
   }
+}
+
+/** The braces around a matrix cell do not affect its layout, but cost MathJax two more nodes. */
+function ungroupNumericCells(latex: string): string {
+  return latex.replace(NUMERIC_CELL_PATTERN, '&$1');
 }
 
 function allowBreaksInNumbers(latex: string): string {
