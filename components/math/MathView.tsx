@@ -57,7 +57,8 @@ export const MathView = memo(function MathView({
     () => fitLatex(latex, { size: size * scale, minSize: minSize * scale, bold, wrap, maxWidth, maxHeight }),
     [latex, size, minSize, scale, bold, wrap, maxWidth, maxHeight],
   );
-  const drawing = <MathDrawing {...fitted} color={color} classColors={{ [HIGHLIGHT_CLASS]: highlightColor }} />;
+  const classColors = useMemo(() => ({ [HIGHLIGHT_CLASS]: highlightColor }), [highlightColor]);
+  const drawing = <MathDrawing {...fitted} color={color} classColors={classColors} />;
   const accessibilityProps = accessibilityLabel === undefined ? {} : { accessible: true, accessibilityLabel };
 
   if (overflow === 'visible') {

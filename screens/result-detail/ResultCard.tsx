@@ -1,3 +1,4 @@
+import { useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { DisplayCard } from '@/components/display/DisplayCard';
@@ -26,13 +27,15 @@ interface ResultCardProps {
 export function ResultCard({ calculation: { input, definitions, angleMode }, output }: ResultCardProps) {
   const { color } = useTheme();
   const styles = useThemedStyles(buildStyles);
-  const inputLine = useIncrementalItems([{ latex: formatInputLatex(input, definitions) }]).at(0);
+  const inputLatex = useMemo(() => formatInputLatex(input, definitions), [input, definitions]);
+  const inputSpeech = useMemo(() => formatSpeech(input, definitions), [input, definitions]);
+  const inputLine = useIncrementalItems([{ latex: inputLatex }]).at(0);
   return (
     <DisplayCard style={styles.card}>
       <View style={styles.inputRow}>
         <MathView
           latex={inputLine?.latex ?? ''}
-          accessibilityLabel={`Input: ${formatSpeech(input, definitions)}`}
+          accessibilityLabel={`Input: ${inputSpeech}`}
           size={MATH_SIZE.input}
           minSize={MATH_SIZE.minimumInput}
           color={color.displayPrimary}
@@ -43,7 +46,7 @@ export function ResultCard({ calculation: { input, definitions, angleMode }, out
           {angleMode === 'DEG' ? 'Input · DEG' : 'Input'}
         </AppText>
       </View>
-      <UsedDefinitions input={input} definitions={definitions} />
+      {definitions.length > 0 && <UsedDefinitions input={input} definitions={definitions} />}
       {output && (
         <View style={styles.output}>
           <AppText variant="overline" color="displaySecondary">
