@@ -1,5 +1,5 @@
-import { FlashList, type FlashListRef, type ListRenderItemInfo } from '@shopify/flash-list';
-import { memo, useEffect, useRef, useState } from 'react';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { Fragment, memo, useEffect, useMemo, useRef, useState } from 'react';
 
 import { SectionLabel } from '@/components/list/SectionLabel';
 import { useScreenContentPadding } from '@/components/screen/ScreenScrollView';
@@ -12,8 +12,11 @@ import type { ListItem } from './list-items';
 /** Each rendered row is typeset again when its highlight changes, so few are kept outside the viewport. */
 const DRAW_DISTANCE = 150;
 
-/** The screen transition waits for the first render, so that render typesets only the top rows. */
-const INITIAL_ITEM_COUNT = 4;
+/**
+ * The screen transition waits for the first render, so it has only the top items. They are the list's header, which
+ * needs none of the passes in which the list measures its items.
+ */
+const HEADER_ITEM_COUNT = 4;
 
 interface EntryListProps {
   items: readonly ListItem[];
@@ -26,12 +29,18 @@ export const EntryList = memo(function EntryList({ items, ...rowProps }: EntryLi
   const padding = useScreenContentPadding();
   const [hasPainted, setHasPainted] = useState(false);
   const listRef = useRef<FlashListRef<ListItem>>(null);
+  const virtualizedItems = useMemo(() => (hasPainted ? items.slice(HEADER_ITEM_COUNT) : []), [hasPainted, items]);
+
+  useEffect(() => {
+    const frameId = requestAnimationFrame(() => setHasPainted(true));
+    return () => cancelAnimationFrame(frameId);
+  }, []);
 
   useEffect(() => {
     listRef.current?.scrollToTop({ animated: false });
   }, [rowProps.searchTerm]);
 
-  function renderItem({ item }: ListRenderItemInfo<ListItem>) {
+  function renderItem({ item }: { item: ListItem }) {
     if (item.type !== 'entry')
       return <SectionLabel label={item.type === 'day' ? formatDay(item.timestamp) : item.label} />;
     const { entry, isFirst, isLast, isInDayGroup } = item;
@@ -41,8 +50,14 @@ export const EntryList = memo(function EntryList({ items, ...rowProps }: EntryLi
   return (
     <FlashList
       ref={listRef}
-      data={hasPainted ? items : items.slice(0, INITIAL_ITEM_COUNT)}
-      onLoad={() => setHasPainted(true)}
+      ListHeaderComponent={
+        <>
+          {items.slice(0, HEADER_ITEM_COUNT).map((item, index) => (
+            <Fragment key={index}>{renderItem({ item })}</Fragment>
+          ))}
+        </>
+      }
+      data={virtualizedItems}
       drawDistance={DRAW_DISTANCE}
       renderItem={renderItem}
       keyExtractor={(item) => item.key}
